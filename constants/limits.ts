@@ -1,0 +1,15 @@
+/** Text lengths count Unicode code points. */
+export const LIMITS = {
+  projectName: 80,
+  /** A company, a location or a person. */
+  name: 80,
+  code: 20,
+  title: 120,
+  /** A description or a note. */
+  longText: 4_000,
+  crewSize: 999,
+  locationDepth: 3,
+  activitiesPerProject: 100_000,
+  changesPerBatch: 2_000,
+  bytesPerBatch: 4 * 1024 * 1024,
+} as const;
