@@ -1,0 +1,121 @@
+import { promiseFor } from './promises';
+import { isPlanner } from './rights';
+import type { Activity, ActivitySet, Day, Draft, Member, Reason, Week } from './types';
+import { addDays, columnOf, daysBetween, daysOf, lastDayOf } from './weeks';
+
+export type ActivityDraft = Draft<'activity'>;
+
+export interface Span {
+  plannedStart: Day;
+  plannedFinish: Day;
+}
+
+/** Where work goes: days of a week, for an owner. Without an owner the draft is refused with `owner_required`. */
+export interface Placement extends Span {
+  week: Week;
+  ownerId: string | null;
+}
+
+export const DETAIL_FIELDS = ['title', 'description', 'companyId', 'locationId', 'wbsId', 'crewSize'] as const;
+export type Details = Pick<Activity, 'title' | 'companyId' | 'locationId'> &
+  Partial<Pick<Activity, (typeof DETAIL_FIELDS)[number]>>;
+export type Editable = Partial<Pick<Activity, (typeof DETAIL_FIELDS)[number] | keyof Span | 'ownerId'>>;
+
+const draft = (targetId: string, week: Week | null, set: ActivitySet, reason?: Reason): ActivityDraft => ({
+  kind: 'activity',
+  targetId,
+  week,
+  set,
+  ...(reason && { reason }),
+});
+
+function commitment({ week, plannedStart, plannedFinish, ownerId }: Placement): ActivitySet {
+  return { status: 'committed', committedWeek: week, plannedStart, plannedFinish, ownerId };
+}
+
+/** Without a placement the new activity is in the backlog, where its dates and owner are optional. */
+export const create = (id: string, details: Details & Editable, placement?: Placement): ActivityDraft =>
+  draft(id, null, { ...details, ...(placement && commitment(placement)) });
+
+export function duplicate(id: string, original: Activity, placement?: Placement, other?: Editable): ActivityDraft {
+  const { title, description, companyId, locationId, wbsId, crewSize } = original;
+  return create(id, { title, description, companyId, locationId, wbsId, crewSize, ...other }, placement);
+}
+
+/**
+ * Writes only the values that differ from `seen`; null when none does. For a form, `seen` is the activity as it was
+ * when the form was filled, so that a save does not overwrite what others changed meanwhile.
+ */
+export function edit(seen: Activity, values: Editable): ActivityDraft | null {
+  const wanted = { ...seen, ...values };
+  const changed = (Object.keys(values) as (keyof Editable)[]).filter((field) => values[field] !== seen[field]);
+  const set: ActivitySet = Object.fromEntries(changed.map((field) => [field, values[field]]));
+  if ('plannedStart' in set || 'plannedFinish' in set) {
+    set.plannedStart = wanted.plannedStart;
+    set.plannedFinish = wanted.plannedFinish;
+  }
+  return changed.length > 0 ? draft(seen.id, seen.committedWeek, set) : null;
+}
+
+/** Commits, re-plans, or moves within the week; `other` may change the lane too. Null when nothing would change. */
+export function place(activity: Activity, placement: Placement, other: Editable = {}): ActivityDraft | null {
+  const { week, ...datesAndOwner } = placement;
+  if (week === activity.committedWeek) return edit(activity, { ...other, ...datesAndOwner });
+  return draft(activity.id, activity.committedWeek, { ...edit(activity, other)?.set, ...commitment(placement) });
+}
+
+export function toBacklog({ id, committedWeek, plannedStart, plannedFinish, ownerId }: Activity): ActivityDraft {
+  return draft(id, committedWeek, { status: 'backlog', committedWeek: null, plannedStart, plannedFinish, ownerId });
+}
+
+/** `week` is the week of the card that was tapped, which the activity may since have left. */
+export const complete = (activity: Activity, week: Week): ActivityDraft =>
+  draft(activity.id, week, { status: 'complete' });
+
+export const incomplete = (activity: Activity, week: Week, reason: Reason): ActivityDraft =>
+  draft(activity.id, week, { status: 'incomplete' }, reason);
+
+/** Undo of a wrong tap: clears that week's outcome and reason. */
+export const reopen = (activity: Activity, week: Week): ActivityDraft =>
+  draft(activity.id, week, { status: 'committed' });
+
+export const remove = (activity: Activity): ActivityDraft =>
+  draft(activity.id, activity.committedWeek, { deleted: true });
+
+export const restore = (activity: Activity): ActivityDraft =>
+  draft(activity.id, activity.committedWeek, { deleted: false });
+
+export function lengthInDays({ plannedStart, plannedFinish }: Pick<Activity, keyof Span>): number {
+  return plannedStart && plannedFinish ? daysBetween(plannedStart, plannedFinish) + 1 : 1;
+}
+
+/** A card keeps its length, cut at the week's end. */
+export function spanFrom(start: Day, days: number, week: Week, weekStartDay: number): Span {
+  const finish = addDays(start, Math.min(days, 7) - 1);
+  const last = lastDayOf(week, weekStartDay);
+  return { plannedStart: start, plannedFinish: finish < last ? finish : last };
+}
+
+/**
+ * The days to offer when an activity is committed to a week: its own dates if they start in it, else the same weekday
+ * as in the week that it comes from, else the first day. A running week offers no day before today.
+ */
+export function suggestSpan(activity: Activity, week: Week, weekStartDay: number, today: Day): Span {
+  const days = daysOf(week, weekStartDay);
+  const { plannedStart, committedWeek } = activity;
+  const column = plannedStart && committedWeek ? columnOf(plannedStart, committedWeek, weekStartDay) : 0;
+  const start =
+    plannedStart && days.includes(plannedStart) ? plannedStart : days[Math.max(column, days.indexOf(today))];
+  return spanFrom(start, lengthInDays(activity), week, weekStartDay);
+}
+
+/** continue: it stays, and a copy goes there. missed: it moves, with a reason. withdrawn: it moves, uncounted. */
+export type LeaveChoice = 'continue' | 'missed' | 'withdrawn';
+
+/** What to ask before an activity leaves its week. Empty when it moves freely. */
+export function leaveChoices(activity: Activity, member: Member, today: Day, thisWeek: Week): LeaveChoice[] {
+  const promise = promiseFor(activity, activity.committedWeek);
+  if (!promise || promise.outcome || promise.week > thisWeek) return [];
+  const mayWithdraw = promise.week === thisWeek && (promise.plannedFinish >= today || isPlanner(member));
+  return mayWithdraw ? ['continue', 'missed', 'withdrawn'] : ['continue', 'missed'];
+}

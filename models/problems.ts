@@ -1,0 +1,26 @@
+export const PROBLEM_CODES = [
+  'required',
+  'too_long',
+  'out_of_range',
+  'invalid',
+  'invalid_text',
+  'owner_required',
+  'reason_required',
+  'dates_required',
+  'finish_before_start',
+  'dates_outside_week',
+  'no_promise',
+  'unknown_id',
+  'too_deep',
+  'location_in_use',
+  'not_deletable',
+  'too_many_activities',
+  'forbidden',
+] as const;
+export type ProblemCode = (typeof PROBLEM_CODES)[number];
+
+/** Why a change cannot be made. `field` is a key of `set`, or `reason`, `note` or a key of the change itself. */
+export interface Problem {
+  code: ProblemCode;
+  field?: string;
+}

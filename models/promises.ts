@@ -1,0 +1,42 @@
+import type { Activity, Day, Week, WeekPromise } from './types';
+
+export const promiseFor = (activity: Activity, week: Week | null | undefined): WeekPromise | undefined =>
+  activity.promises.find((promise) => promise.week === week);
+
+/** How a promise counts. `incomplete` and `unmarked` are both misses; an unmarked one still needs its reason. */
+export type Standing = 'complete' | 'incomplete' | 'unmarked' | 'open' | 'withdrawn';
+
+/** Null for a promise that counts as nothing and is not shown. `thisWeek` is read in the project's zone. */
+export function standingOf(activity: Activity, promise: WeekPromise, thisWeek: Week): Standing | null {
+  if (activity.deleted) return null;
+  if (promise.outcome) return promise.outcome;
+  if (activity.committedWeek === promise.week) return promise.week < thisWeek ? 'unmarked' : 'open';
+  if (promise.heldAtEnd) return 'unmarked';
+  return promise.withdrawn ? 'withdrawn' : null;
+}
+
+/** One activity as one week saw it: a card on that week's board, a row in Commitments, a unit of PPC. */
+export interface Commitment {
+  activity: Activity;
+  promise: WeekPromise;
+  standing: Standing;
+  /** The activity has since gone to another week or to the backlog. */
+  movedOn: boolean;
+}
+
+export function commitmentsIn(activities: Iterable<Activity>, week: Week, thisWeek: Week): Commitment[] {
+  const commitments: Commitment[] = [];
+  for (const activity of activities) {
+    const promise = promiseFor(activity, week);
+    const standing = promise && standingOf(activity, promise, thisWeek);
+    if (standing) commitments.push({ activity, promise, standing, movedOn: activity.committedWeek !== week });
+  }
+  return commitments;
+}
+
+/** Work due today is not overdue until the project's day has ended. */
+export const isOverdue = ({ standing, promise }: Commitment, today: Day): boolean =>
+  standing === 'unmarked' || (standing === 'open' && promise.plannedFinish < today);
+
+export const isDeletable = (activity: Activity): boolean =>
+  activity.committedWeek === null && !activity.promises.some((promise) => promise.outcome || promise.heldAtEnd);

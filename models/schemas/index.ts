@@ -1,0 +1,12 @@
+import { changeSchema, reasonSchema, setSchemas } from './change';
+
+/** Each becomes a validator of the same name in `models/generated`. */
+export const schemas: Record<string, object> = {
+  change: changeSchema,
+  reason: reasonSchema,
+  activitySet: setSchemas.activity,
+  companySet: setSchemas.company,
+  locationSet: setSchemas.location,
+  workBreakdownSet: setSchemas.workBreakdown,
+  projectSet: setSchemas.project,
+};

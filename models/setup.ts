@@ -1,0 +1,80 @@
+import type { Company, Location, Member, Setup, WorkBreakdown } from './types';
+
+export const live = <Row extends { deleted: boolean }>(rows: readonly Row[]): Row[] =>
+  rows.filter((row) => !row.deleted);
+
+const indexes = new WeakMap<object, Map<string, unknown>>();
+
+/** Setup lists are never changed in place, so each is indexed once. */
+function lookUp<Row>(rows: readonly Row[], idOf: (row: Row) => string, id: string | null | undefined): Row | undefined {
+  let index = indexes.get(rows);
+  if (!index) indexes.set(rows, (index = new Map(rows.map((row) => [idOf(row), row]))));
+  return id ? (index.get(id) as Row | undefined) : undefined;
+}
+
+type Id = string | null | undefined;
+
+/** Finds deleted rows too. */
+export const rowOf = <Row extends { id: string }>(rows: readonly Row[], id: Id): Row | undefined =>
+  lookUp(rows, (row) => row.id, id);
+
+export const companyOf = (setup: Setup, id: Id): Company | undefined => rowOf(setup.companies, id);
+export const locationOf = (setup: Setup, id: Id): Location | undefined => rowOf(setup.locations, id);
+/** Finds former members too. */
+export const memberOf = (setup: Setup, userId: Id): Member | undefined =>
+  lookUp(setup.members, (member) => member.userId, userId);
+
+/** A deleted code reads as none. */
+export function codeOf(setup: Setup, id: Id): WorkBreakdown | undefined {
+  const code = rowOf(setup.workBreakdowns, id);
+  return code?.deleted ? undefined : code;
+}
+
+/** The location with its parents, outermost first. */
+export function locationChain(setup: Setup, id: Id): Location[] {
+  const location = locationOf(setup, id);
+  return location ? [...locationChain(setup, location.parentId), location] : [];
+}
+
+/** `Level 2 › West` */
+export const locationPath = (setup: Setup, id: Id): string =>
+  locationChain(setup, id)
+    .map((location) => location.name)
+    .join(' › ');
+
+/** Live locations, each followed by its children. */
+export function locationTree(setup: Setup): Location[] {
+  const childrenOf = new Map<string | null, Location[]>();
+  for (const location of live(setup.locations)) {
+    const siblings = childrenOf.get(location.parentId);
+    if (siblings) siblings.push(location);
+    else childrenOf.set(location.parentId, [location]);
+  }
+  const below = (parentId: string | null): Location[] =>
+    (childrenOf.get(parentId) ?? []).flatMap((location) => [location, ...below(location.id)]);
+  return below(null);
+}
+
+/** `usedIds` are the locations of live activities. */
+export const isLocationInUse = (setup: Setup, id: string, usedIds: ReadonlySet<string>): boolean =>
+  usedIds.has(id) || setup.locations.some((location) => location.parentId === id && !location.deleted);
+
+/** A hidden location shows again while a live activity or location refers to it. Unchanged rows keep their identity. */
+export function settleLocations(setup: Setup, usedIds: ReadonlySet<string>): Location[] {
+  const shown = new Set(
+    setup.locations
+      .filter((location) => !location.hidden || usedIds.has(location.id))
+      .flatMap((location) => locationChain(setup, location.id)),
+  );
+  return setup.locations.map((location) =>
+    location.deleted === !shown.has(location) ? location : { ...location, deleted: !location.deleted },
+  );
+}
+
+/** Who a new commitment of this company goes to: its last-planner (the author, if they are one), or else the author. */
+export function defaultOwnerId(setup: Setup, companyId: string, authorId: string): string {
+  const foremen = live(setup.members).filter(
+    (member) => member.role === 'lastPlanner' && member.companyId === companyId,
+  );
+  return foremen.length === 0 || foremen.some((member) => member.userId === authorId) ? authorId : foremen[0].userId;
+}

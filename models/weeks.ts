@@ -1,0 +1,98 @@
+import { addDays as addCalendarDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getISOWeek } from 'date-fns/getISOWeek';
+import { getISOWeekYear } from 'date-fns/getISOWeekYear';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import type { Calendar, Day, Instant, Week } from './types';
+
+/** Plans ask about the same few days thousands of times. The cap keeps odd input from filling memory. */
+function remembered<Value>(): (key: string, compute: () => Value) => Value {
+  const known = new Map<string, Value>();
+  return (key, compute) => {
+    if (!known.has(key)) {
+      if (known.size >= 5_000) known.clear();
+      known.set(key, compute());
+    }
+    return known.get(key) as Value;
+  };
+}
+
+/** Noon on the device's clock, which no clock change moves to another date. For calendar sums and display only. */
+export const dateOf = (day: Day): Date => parseISO(`${day}T12:00`);
+export const dayOf = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
+
+const sums = remembered<Day>();
+export const addDays = (day: Day, days: number): Day =>
+  sums(`${day}+${days}`, () => dayOf(addCalendarDays(dateOf(day), days)));
+
+export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(dateOf(to), dateOf(from));
+
+export const weekdayOf = (day: Day): number => dateOf(day).getDay();
+
+const validDays = remembered<boolean>();
+export const isDay = (text: string): boolean =>
+  /^2\d{3}-\d\d-\d\d$/.test(text) && validDays(text, () => isValid(dateOf(text)));
+
+const weeks = remembered<Week>();
+/** A project week is named after the ISO week of its fourth day. */
+export const weekOf = (day: Day, weekStartDay: number): Week =>
+  weeks(`${day}/${weekStartDay}`, () => {
+    const fourthDay = dateOf(addDays(day, 3 - ((weekdayOf(day) - weekStartDay + 7) % 7)));
+    return `${getISOWeekYear(fourthDay)}-W${String(getISOWeek(fourthDay)).padStart(2, '0')}`;
+  });
+
+const starts = remembered<Day>();
+export const firstDayOf = (week: Week, weekStartDay: number): Day =>
+  starts(`${week}/${weekStartDay}`, () => addDays(dayOf(parseISO(`${week}-1T12:00`)), ((weekStartDay + 2) % 7) - 3));
+
+export const lastDayOf = (week: Week, weekStartDay: number): Day => addDays(firstDayOf(week, weekStartDay), 6);
+
+export const daysOf = (week: Week, weekStartDay: number): Day[] =>
+  Array.from({ length: 7 }, (_, index) => addDays(firstDayOf(week, weekStartDay), index));
+
+export const addWeeks = (week: Week, count: number): Week => weekOf(addDays(firstDayOf(week, 1), count * 7), 1);
+
+/** False for a 53rd week in a year that has 52. */
+export const isWeek = (text: string): boolean =>
+  /^2\d{3}-W(0[1-9]|[1-4]\d|5[0-3])$/.test(text) && addWeeks(text, 0) === text;
+
+export const fitsWeek = (start: Day, finish: Day, week: Week, weekStartDay: number): boolean =>
+  start >= firstDayOf(week, weekStartDay) && finish <= lastDayOf(week, weekStartDay);
+
+/** The column, 0 to 6, of a day. One outside the week (its start day was changed) gets the nearest. */
+export function columnOf(day: Day, week: Week, weekStartDay: number): number {
+  const column = daysOf(week, weekStartDay).findIndex((each) => each >= day);
+  return column === -1 ? 6 : column;
+}
+
+// Intl is used directly because @date-fns/tz needs a `longOffset` zone name, which Hermes lacks without polyfills.
+const formats = remembered<Intl.DateTimeFormat>();
+const formatIn = (timeZone: string): Intl.DateTimeFormat =>
+  formats(
+    timeZone,
+    () => new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }),
+  );
+
+export function isTimeZone(text: string): boolean {
+  try {
+    // Offsets such as `+01:00` are left out: they ignore clock changes, and not every device accepts them.
+    return /^[A-Za-z][\w+/-]{0,63}$/.test(text) && Boolean(formatIn(text));
+  } catch {
+    return false;
+  }
+}
+
+/** Every zone's midnight falls on a quarter hour. */
+const QUARTER_HOUR = 15 * 60_000;
+const zonedDays = remembered<Day>();
+
+export const dayAt = (instant: Instant, timeZone: string): Day =>
+  zonedDays(`${Math.floor(instant / QUARTER_HOUR)}/${timeZone}`, () => {
+    const [month, day, year] = formatIn(timeZone).format(instant).match(/\d+/g) ?? [];
+    return `${year}-${month}-${day}`;
+  });
+
+export const weekAt = (instant: Instant, calendar: Calendar): Week =>
+  weekOf(dayAt(instant, calendar.timeZone), calendar.weekStartDay);
