@@ -16,6 +16,9 @@ export const PROBLEM_CODES = [
   'not_deletable',
   'too_many_activities',
   'forbidden',
+  // These two arise only on a device: its storage refused the write, or the project's subscription has lapsed.
+  'not_saved',
+  'read_only',
 ] as const;
 export type ProblemCode = (typeof PROBLEM_CODES)[number];
 

@@ -1,0 +1,7 @@
+/** The part of AsyncStorage that we rely on. Only a single `setItem` is atomic. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<readonly string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setItem(key: string, value: string): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}

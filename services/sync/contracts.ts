@@ -1,0 +1,44 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { Draft, HistoryEvent, Instant, Week } from '@/models/types';
+import type { EditResult, ProjectState, WorkspaceState } from './types';
+
+/** One project on this device. No method rejects: a failure shows in the result or in `state`. */
+export interface ProjectSync {
+  readonly id: string;
+  readonly state: StoreApi<ProjectState>;
+  /** Loads the plan, `week` first, downloads it if need be, and keeps it current until the returned function is called. */
+  open(week?: Week): () => void;
+  /** Checks the drafts and queues all of them or none. Resolves once they are stored and part of the plan. */
+  edit(drafts: readonly Draft[]): Promise<EditResult>;
+  newId(): string;
+  /** The device's time, corrected by the error measured at the last sync. */
+  now(): Instant;
+  /** "Sync now", and the retry after `unreadable`. True when the server was reached and the queue is not paused. */
+  sync(): Promise<boolean>;
+  /** "Download snapshot": fetches the whole plan afresh. */
+  download(): Promise<boolean>;
+  /** Oldest first, queued changes included. `whole` is false when older events are on a server that is out of reach. */
+  historyOf(activityId: string): Promise<{ events: HistoryEvent[]; whole: boolean }>;
+  retryChange(changeId: string): Promise<void>;
+  /** For refused and held changes only, and for all of them once the user has been removed from the project. */
+  discardChange(changeId: string): Promise<void>;
+  /** The queue as JSON text, to save to a file. */
+  exportQueue(): string;
+  dismissNotice(changeId: string): void;
+  setPreference(name: string, value: unknown): void;
+}
+
+/** One user's projects from one server. */
+export interface Workspace {
+  readonly state: StoreApi<WorkspaceState>;
+  /** Reads storage, then syncs in the background. Call it again to retry after `unreadable`. */
+  start(): Promise<void>;
+  stop(): void;
+  /** Fetches the project list; false if that failed. Call it after creating, joining, leaving or subscribing. */
+  refreshList(): Promise<boolean>;
+  /** The list, and every project with a snapshot or a queue. Call it on reconnect and on return to the foreground. */
+  syncAll(): Promise<boolean>;
+  project(id: string): ProjectSync;
+  /** For sign-out: stops, and removes this user's snapshots. Queued changes stay. */
+  forgetSnapshots(): Promise<void>;
+}
