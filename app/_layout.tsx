@@ -1,0 +1,56 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Startup } from '@/components/Startup';
+import { DialogHost, ToastHost } from '@/components/ui';
+import { linking, type RootParams } from '@/config/routes';
+import { colors } from '@/constants/theme';
+
+import GateScreen from './gate';
+import JoinScreen from './join';
+import ProjectLayout from './project/_layout';
+import ProjectsScreen from './projects';
+import SettingsScreen from './settings';
+import SignInScreen from './sign-in';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+const theme: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
+};
+
+function Screens(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Projects" component={ProjectsScreen} />
+      <Stack.Screen name="Project" component={ProjectLayout} getId={({ params }) => params.projectId} />
+      <Stack.Screen name="Join" component={JoinScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Gate" component={GateScreen} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Callback" component={SignInScreen} />
+    </Stack.Navigator>
+  );
+}
+
+export default function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style="dark" />
+        <Startup>
+          <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+            <Screens />
+          </NavigationContainer>
+          <DialogHost />
+          <ToastHost />
+        </Startup>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,53 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Activity as Pausable, type ReactElement, type ReactNode } from 'react';
+
+import { TabBar } from '@/components/TabBar';
+import type { ProjectParams, TabParams } from '@/config/routes';
+
+import ActivityScreen from './activity';
+import BoardScreen from './board';
+import CommitmentsScreen from './commitments';
+import InsightsScreen from './insights';
+import OfflineScreen from './offline';
+import SetupScreen from './setup';
+
+const Stack = createNativeStackNavigator<ProjectParams>();
+const Tab = createBottomTabNavigator<TabParams>();
+
+/** A tab that is not in front keeps its state but drops its subscriptions, so an edit does not redraw it. */
+function PausedBehind({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactElement {
+  const inFront = useNavigationState((state) => state.routes[state.index].key === routeKey);
+  return <Pausable mode={inFront ? 'visible' : 'hidden'}>{children}</Pausable>;
+}
+
+function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <PausedBehind routeKey={route.key}>{children}</PausedBehind>}
+    >
+      <Tab.Screen name="Board" component={BoardScreen} />
+      <Tab.Screen name="Commitments" component={CommitmentsScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} />
+      <Tab.Screen name="Offline" component={OfflineScreen} />
+      <Tab.Screen name="Setup" component={SetupScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export default function ProjectLayout(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {/* The screen draws a Sheet; its route only gives it an address and a place in the back stack. */}
+      <Stack.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={{ presentation: 'containedTransparentModal', animation: 'none' }}
+      />
+    </Stack.Navigator>
+  );
+}

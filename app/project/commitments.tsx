@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Page, Text } from '@/components/ui';
+
+export default function CommitmentsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page>
+      <Text variant="title">{t('commitments.title')}</Text>
+    </Page>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { radius, size, space, type Tone, tones } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface Props {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  message,
+  tone = 'warning',
+  icon = 'alert-circle-outline',
+  action,
+  style,
+}: Props): ReactElement {
+  const { fill, mark } = tones[tone];
+  return (
+    <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor: fill }, style]}>
+      <Icon name={icon} color={mark} />
+      <Text variant="small" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="small" bold color={mark}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.target,
+    paddingHorizontal: space.md,
+    borderRadius: radius.sm,
+  },
+  message: { flex: 1, paddingVertical: space.sm },
+  action: { justifyContent: 'center', alignItems: 'center', maxWidth: '40%' },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { colors, radius, shadow, space } from '@/constants/theme';
+
+import { Text } from './Text';
+
+export function Card({ title, children, style, ...rest }: ViewProps & { title?: string }): ReactElement {
+  return (
+    <View {...rest} style={[styles.card, style]}>
+      {title ? <Text variant="heading">{title}</Text> : null}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, padding: space.lg, borderRadius: radius.md, backgroundColor: colors.surface, ...shadow },
+});

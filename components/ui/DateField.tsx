@@ -1,0 +1,73 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { colors } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+
+import { Button, IconButton } from './Button';
+import type { DateFieldProps } from './DateField.types';
+import { Field } from './Field';
+import { FieldButton } from './FieldButton';
+import { Sheet } from './Sheet';
+
+export function DateField({ value, onChange, disabled, ...field }: DateFieldProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const [shown, setShown] = useState<Date | null>(null);
+
+  const close = (): void => setShown(null);
+  const pick = (date: Date): void => {
+    close();
+    onChange(lightFormat(date, 'yyyy-MM-dd'));
+  };
+
+  return (
+    <Field {...field}>
+      {(control) => (
+        <View style={styles.row}>
+          <FieldButton
+            {...control}
+            text={value ? format.day(value) : t('common.choose')}
+            icon="calendar-outline"
+            disabled={disabled}
+            onPress={() => setShown(value ? new Date(`${value}T12:00:00`) : new Date())}
+            style={styles.button}
+          />
+          {value && !disabled ? (
+            <IconButton
+              icon="close-circle-outline"
+              label={t('common.clearField', { label: field.label })}
+              onPress={() => onChange(null)}
+            />
+          ) : null}
+          {shown && Platform.OS === 'android' && (
+            <DateTimePicker value={shown} onValueChange={(_, date) => pick(date)} onDismiss={close} />
+          )}
+          {shown && Platform.OS === 'ios' && (
+            <Sheet
+              title={field.label}
+              onClose={close}
+              footer={<Button label={t('common.done')} onPress={() => pick(shown)} />}
+            >
+              <DateTimePicker
+                value={shown}
+                display="inline"
+                locale={i18n.language}
+                accentColor={colors.primary}
+                onValueChange={(_, date) => setShown(date)}
+              />
+            </Sheet>
+          )}
+        </View>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  button: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { type ReactElement, type ReactNode, useId } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { colors, fontSize, radius, size, space } from '@/constants/theme';
+
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  /** Keeps the label for screen readers only. */
+  hideLabel?: boolean;
+  error?: string;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface ControlProps {
+  'aria-label': string;
+  'aria-invalid': boolean;
+  'aria-describedby': string | undefined;
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({
+  label,
+  hideLabel,
+  error,
+  hint,
+  style,
+  children,
+}: FieldProps & { children: (control: ControlProps) => ReactNode }): ReactElement {
+  const noteId = useId();
+  const note = error || hint;
+  return (
+    <View style={[styles.field, style]}>
+      {!hideLabel && (
+        <Text aria-hidden variant="small" bold secondary>
+          {label}
+        </Text>
+      )}
+      {children({ 'aria-label': label, 'aria-invalid': Boolean(error), 'aria-describedby': note ? noteId : undefined })}
+      {note ? (
+        <Text
+          id={noteId}
+          role={error ? 'alert' : undefined}
+          variant="small"
+          color={error ? colors.danger : colors.textSecondary}
+        >
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });
+
+export const controlStyles = StyleSheet.create({
+  box: {
+    minHeight: size.target,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    borderRadius: radius.sm,
+    backgroundColor: colors.input,
+  },
+  // Under 16 px, Safari on a phone zooms the page when a field takes the focus.
+  text: { fontSize: fontSize.body, color: colors.text },
+  invalid: { borderColor: colors.danger },
+});

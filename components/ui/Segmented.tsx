@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { colors, radius, space } from '@/constants/theme';
+
+import type { Option } from './Select';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props<T> {
+  /** The group's name to a screen reader. */
+  label: string;
+  value: T;
+  options: readonly Option<T>[];
+  onChange: (value: NoInfer<T>) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** One of a few choices, all in view. */
+export function Segmented<T extends string | number>({
+  label,
+  value,
+  options,
+  onChange,
+  style,
+}: Props<T>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+      {options.map((option) => {
+        const checked = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={checked}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, checked && styles.checked]}
+          >
+            <Text variant="small" bold color={checked ? colors.onPrimary : colors.text} style={styles.label}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    borderRadius: radius.round,
+  },
+  checked: { backgroundColor: colors.primary },
+  label: { textAlign: 'center' },
+});

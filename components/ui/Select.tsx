@@ -1,0 +1,96 @@
+import { Picker } from '@react-native-picker/picker';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { controlStyles, Field, type FieldProps } from './Field';
+import { FieldButton } from './FieldButton';
+import { Sheet } from './Sheet';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+}
+
+interface Props<T> extends FieldProps {
+  value: T;
+  options: readonly Option<T>[];
+  onChange: (value: NoInfer<T>) => void;
+  /** Shown while `value` is none of the options. To let the user clear it, give an option whose value is null. */
+  placeholder?: string;
+  disabled?: boolean;
+}
+
+export function Select<T extends string | number | null>({
+  value,
+  options,
+  onChange,
+  placeholder,
+  disabled,
+  ...field
+}: Props<T>): ReactElement {
+  const { t } = useTranslation();
+  const [wheelOpen, setWheelOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  const prompt = placeholder ?? t('common.choose');
+
+  // The web's picker hands back strings, so values travel as text everywhere.
+  const picker = (props: object): ReactElement => (
+    <Picker
+      {...props}
+      enabled={!disabled}
+      selectedValue={chosen ? String(value) : ''}
+      onValueChange={(picked) => {
+        const option = options.find((each) => String(each.value) === picked);
+        if (option) onChange(option.value);
+      }}
+    >
+      {[...(chosen ? [] : [{ value: '', label: prompt }]), ...options].map((option) => (
+        <Picker.Item key={String(option.value)} value={String(option.value)} label={option.label} />
+      ))}
+    </Picker>
+  );
+
+  const closeWheel = (): void => setWheelOpen(false);
+  const box = [controlStyles.box, field.error ? controlStyles.invalid : null];
+  return (
+    <Field {...field}>
+      {(control) => {
+        if (Platform.OS === 'web') return picker({ ...control, style: [box, controlStyles.text, styles.web] });
+        if (Platform.OS === 'android') {
+          return (
+            <View style={[box, styles.android]}>
+              {picker({ accessibilityLabel: field.label, style: controlStyles.text })}
+            </View>
+          );
+        }
+        // On iOS the picker is a wheel, too tall to sit in a form.
+        return (
+          <>
+            <FieldButton
+              {...control}
+              text={chosen?.label ?? prompt}
+              icon="chevron-down"
+              disabled={disabled}
+              onPress={() => setWheelOpen(true)}
+            />
+            <Sheet
+              visible={wheelOpen}
+              title={field.label}
+              onClose={closeWheel}
+              footer={<Button label={t('common.done')} onPress={closeWheel} />}
+            >
+              {picker({ itemStyle: controlStyles.text })}
+            </Sheet>
+          </>
+        );
+      }}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  web: { width: '100%', paddingHorizontal: 8 },
+  android: { paddingHorizontal: 0 },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { colors, space } from '@/constants/theme';
+
+import { controlStyles, Field, type FieldProps } from './Field';
+import { Icon, type IconName } from './Icon';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  icon?: IconName;
+  /** Enter submits and leaves the cursor here, ready for the next entry. */
+  keepFocus?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  style,
+  icon,
+  keepFocus,
+  ...input
+}: TextFieldProps): ReactElement {
+  return (
+    <Field {...{ label, hideLabel, error, hint, style }}>
+      {(control) => (
+        <View>
+          <TextInput
+            placeholderTextColor={colors.textMuted}
+            // react-native-web knows only the older of these two.
+            {...(keepFocus && { submitBehavior: 'submit', blurOnSubmit: false })}
+            {...control}
+            {...input}
+            style={[
+              controlStyles.box,
+              controlStyles.text,
+              input.multiline && styles.multiline,
+              icon && styles.afterIcon,
+              error ? controlStyles.invalid : null,
+            ]}
+          />
+          {icon && (
+            <View style={styles.icon}>
+              <Icon name={icon} color={colors.textMuted} />
+            </View>
+          )}
+        </View>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 88, paddingVertical: space.sm, textAlignVertical: 'top' },
+  afterIcon: { paddingLeft: 38 },
+  icon: { position: 'absolute', top: 0, bottom: 0, left: 10, justifyContent: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,74 @@
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+
+import type { Week } from '@/models/types';
+
+export type TabParams = {
+  Board: { week?: Week } | undefined;
+  Commitments: undefined;
+  Insights: undefined;
+  Offline: undefined;
+  Setup: undefined;
+};
+
+export type ProjectParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  /** `activityId` is `NEW_ACTIVITY` to make one. `week` is the week in which the user saw it. */
+  Activity: { activityId: string; week?: Week };
+};
+
+export type RootParams = {
+  SignIn: undefined;
+  /** Where the server's sign-in page sends the browser back to. */
+  Callback: { code?: string; state?: string; error?: string } | undefined;
+  Gate: undefined;
+  Projects: undefined;
+  Join: { code: string };
+  Settings: undefined;
+  Project: NavigatorScreenParams<ProjectParams> & { projectId: string };
+};
+
+export const NEW_ACTIVITY = 'new';
+
+declare global {
+  namespace ReactNavigation {
+    /** `navigate` bubbles up, so a tab reaches all of these by name; Activity reaches a tab through `Tabs`. */
+    interface RootParamList extends RootParams, ProjectParams, TabParams {}
+  }
+}
+
+export const linking: LinkingOptions<RootParams> = {
+  prefixes: ['weekboard://'],
+  config: {
+    path: 'app',
+    initialRouteName: 'Projects',
+    screens: {
+      SignIn: 'sign-in',
+      Callback: 'callback',
+      Gate: 'subscription',
+      Projects: 'projects',
+      Join: 'join/:code',
+      Settings: 'settings',
+      Project: {
+        path: 'projects/:projectId',
+        initialRouteName: 'Tabs',
+        screens: {
+          Tabs: {
+            screens: {
+              Board: 'board',
+              Commitments: 'commitments',
+              Insights: 'insights',
+              Offline: 'offline',
+              Setup: 'setup',
+            },
+          },
+          Activity: 'activities/:activityId',
+        },
+      },
+    },
+  },
+};
+
+/** The params that open a project on one of its tabs: `navigate('Project', projectTab(id))`. */
+export function projectTab(projectId: string, tab: keyof TabParams = 'Board'): RootParams['Project'] {
+  return { projectId, screen: 'Tabs', params: { screen: tab } };
+}

@@ -1,0 +1,49 @@
+import { TZDate } from '@date-fns/tz';
+import type { Locale } from 'date-fns';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import { useTranslation } from 'react-i18next';
+
+import type { Day, Instant } from '@/models/types';
+
+export interface Format {
+  /** `Wed 6 Jan`, or any date-fns pattern: `EEE d` for a day head, `EEEE d MMMM` for a heading. */
+  day: (day: Day, pattern?: string) => string;
+  /** `4–10 Jan`, `28 Dec – 3 Jan`, or `6 Jan` when both are the same day; `year` adds the last day's year. */
+  range: (first: Day, last: Day, options?: { year?: boolean }) => string;
+  /** `6 Jan 2027, 14:05`, in `timeZone` or else the device's. */
+  instant: (at: Instant, timeZone?: string) => string;
+  /** `5 minutes ago`. */
+  ago: (at: Instant, now: Instant) => string;
+  /** `Monday` for 1. */
+  weekday: (index: number) => string;
+}
+
+function createFormat(locale: Locale): Format {
+  // Local noon exists on every date, whatever the device's zone does to its clocks.
+  const day: Format['day'] = (value, pattern = 'EEE d MMM') =>
+    format(new Date(`${value}T12:00:00`), pattern, { locale });
+  return {
+    day,
+    range(first, last, { year = false } = {}) {
+      const end = day(last, year ? 'd MMM yyyy' : 'd MMM');
+      if (first === last) return end;
+      return first.slice(0, 7) === last.slice(0, 7) ? `${day(first, 'd')}–${end}` : `${day(first, 'd MMM')} – ${end}`;
+    },
+    instant: (at, timeZone) => format(timeZone ? new TZDate(at, timeZone) : at, 'd MMM yyyy, HH:mm', { locale }),
+    ago: (at, now) =>
+      formatDistanceStrict(Math.min(at, now - 1000), now, { locale, addSuffix: true, roundingMethod: 'floor' }),
+    // 1 January 2023 was a Sunday.
+    weekday: (index) => format(new Date(2023, 0, 1 + index, 12), 'EEEE', { locale }),
+  };
+}
+
+const ENGLISH = createFormat(enGB);
+const SPANISH = createFormat(es);
+
+/** Dates in the current language. The result keeps its identity until the language changes. */
+export function useFormat(): Format {
+  return useTranslation().i18n.language === 'es' ? SPANISH : ENGLISH;
+}

@@ -1,0 +1,5 @@
+import type en from '../en/activity';
+
+export default {
+  title: 'Actividad',
+} satisfies typeof en;

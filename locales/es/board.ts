@@ -1,0 +1,5 @@
+import type en from '../en/board';
+
+export default {
+  title: 'Tablero',
+} satisfies typeof en;

@@ -1,0 +1,5 @@
+import type en from '../en/commitments';
+
+export default {
+  title: 'Compromisos',
+} satisfies typeof en;

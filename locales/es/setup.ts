@@ -1,0 +1,5 @@
+import type en from '../en/setup';
+
+export default {
+  title: 'Configuración',
+} satisfies typeof en;
