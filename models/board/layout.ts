@@ -1,0 +1,118 @@
+import type { Lane } from './lanes';
+import type { ColumnSpan, PackedCard } from './packRows';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Band {
+  top: number;
+  height: number;
+}
+
+export interface Box extends Band {
+  left: number;
+  width: number;
+}
+
+/** Eight x positions: where each day begins, and where the last one ends. */
+export type Edges = readonly number[];
+
+export function columnEdges(left: number, widths: readonly number[]): Edges {
+  const edges = [left];
+  for (const width of widths) edges.push(edges[edges.length - 1] + width);
+  return edges.map(Math.round);
+}
+
+export const spanBox = (edges: Edges, { first, last }: ColumnSpan, inset = 0): Pick<Box, 'left' | 'width'> => ({
+  left: edges[first] + inset,
+  width: edges[last + 1] - edges[first] - 2 * inset,
+});
+
+export interface Spacing {
+  edges: Edges;
+  gap: number;
+  /** The height of the strip with the lane's name, where that lies above the cards. */
+  laneHead: number;
+  minLaneHeight(lane: Lane): number;
+  cardHeight(card: PackedCard, width: number): number;
+}
+
+export type PlacedCard = PackedCard & Box;
+
+/** A stretch of one day that no card covers. */
+export interface FreeCell extends Band {
+  column: number;
+}
+
+/** The tops of its cards and cells count from the lane's own top. */
+export interface PlacedLane extends Band {
+  lane: Lane;
+  cards: PlacedCard[];
+  freeCells: FreeCell[];
+}
+
+export interface BoardLayout {
+  edges: Edges;
+  lanes: PlacedLane[];
+  height: number;
+}
+
+/** Anything lower is the gap between two cards, or too small to tap. */
+const MIN_CELL_HEIGHT = 24;
+
+function freeCellsOf(cards: readonly PlacedCard[], from: number, to: number): FreeCell[] {
+  const cells: FreeCell[] = [];
+  for (let column = 0; column < 7; column++) {
+    let top = from;
+    const covering = cards.filter(({ first, last }) => first <= column && column <= last);
+    for (const card of [...covering, { top: to, height: 0 }]) {
+      if (card.top - top >= MIN_CELL_HEIGHT) cells.push({ column, top, height: card.top - top });
+      top = card.top + card.height;
+    }
+  }
+  return cells;
+}
+
+function placeLane(lane: Lane, laneTop: number, spacing: Spacing): PlacedLane {
+  const { edges, gap, laneHead } = spacing;
+  const cards: PlacedCard[] = [];
+  let top = laneHead + gap;
+  for (const row of lane.rows) {
+    const boxed = row.map((card) => ({ ...card, ...spanBox(edges, card, gap / 2) }));
+    const height = Math.max(...boxed.map((card) => spacing.cardHeight(card, card.width)));
+    for (const card of boxed) cards.push({ ...card, top, height });
+    top += height + gap;
+  }
+  const height = Math.max(top, spacing.minLaneHeight(lane));
+  return { lane, top: laneTop, height, cards, freeCells: freeCellsOf(cards, laneHead, height) };
+}
+
+export function layOut(lanes: readonly Lane[], spacing: Spacing): BoardLayout {
+  let height = 0;
+  const placed = lanes.map((lane) => {
+    const next = placeLane(lane, height, spacing);
+    height += next.height;
+    return next;
+  });
+  return { edges: spacing.edges, lanes: placed, height };
+}
+
+export const overlaps = (band: Band, from: number, to: number): boolean =>
+  band.top < to && band.top + band.height > from;
+
+export const contains = ({ left, top, width, height }: Box, { x, y }: Point): boolean =>
+  x >= left && x < left + width && y >= top && y < top + height;
+
+/** The nearest day's column, for an x beside the days. */
+export function columnAt(edges: Edges, x: number): number {
+  const next = edges.findIndex((edge) => edge > x);
+  return next === -1 ? 6 : Math.max(next - 1, 0);
+}
+
+export const laneAt = (layout: BoardLayout, y: number): PlacedLane | undefined =>
+  layout.lanes.find(({ top, height }) => y >= top && y < top + height);
+
+export const cardAt = (lane: PlacedLane, { x, y }: Point): PlacedCard | undefined =>
+  lane.cards.find((card) => contains(card, { x, y: y - lane.top }));
