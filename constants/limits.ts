@@ -10,6 +10,8 @@ export const LIMITS = {
   crewSize: 999,
   locationDepth: 3,
   activitiesPerProject: 100_000,
+  /** Companies, locations or codes, each, deleted ones included. */
+  rowsPerList: 5_000,
   changesPerBatch: 2_000,
   bytesPerBatch: 4 * 1024 * 1024,
 } as const;

@@ -1,6 +1,6 @@
 import { DETAIL_FIELDS } from './moves';
 import { isDeletable, promiseFor } from './promises';
-import type { Activity, ActivitySet, LoggedChange, Reassignment, Week, WeekPromise } from './types';
+import type { Activity, ActivitySet, LoggedChange, Reason, Reassignment, Week, WeekPromise } from './types';
 
 /** What one step of the replay needs of a change, whether it is on the server's log or in a device's queue. */
 export type Step = Pick<LoggedChange<'activity'>, 'targetId' | 'week' | 'set' | 'reason' | 'at' | 'atWeek' | 'by'>;
@@ -87,6 +87,9 @@ function writeDatesAndOwner(activity: Working, set: ActivitySet): void {
   if (set.ownerId !== undefined) holder.ownerId = set.ownerId;
 }
 
+const reasonOf = ({ reason }: Step): Reason | null =>
+  reason ? { category: reason.category, note: reason.note ?? null } : null;
+
 /** Sets the status, dates and owner from the promise for the activity's week. */
 export function mirrorPromise(activity: Activity): Activity {
   const promise = promiseFor(activity, activity.committedWeek);
@@ -126,7 +129,7 @@ export function applyChange(before: Activity, step: Step, reassignments: readonl
   const judged = writesOutcome(set) && promiseFor(activity, week);
   if (judged) {
     judged.outcome = set.status === 'complete' || set.status === 'incomplete' ? set.status : null;
-    judged.reason = set.status === 'incomplete' ? (step.reason ?? null) : null;
+    judged.reason = set.status === 'incomplete' ? reasonOf(step) : null;
     creditOpenPromise(activity, atWeek);
   }
 

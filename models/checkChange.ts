@@ -91,6 +91,9 @@ function activityProblem(draft: Draft<'activity'>, { setup, member, activity }: 
 const unknownTarget: Problem = { code: 'unknown_id', field: 'targetId' };
 
 function setupProblem(draft: Exclude<Draft, Draft<'activity'>>, setup: Setup): Found {
+  const { companies: company, locations: location, workBreakdowns: workBreakdown } = setup;
+  const rows: readonly { id: string }[] = { company, location, workBreakdown, project: [] }[draft.kind];
+  if (rows.length >= LIMITS.rowsPerList && !rowOf(rows, draft.targetId)) return { code: 'too_many_rows' };
   switch (draft.kind) {
     case 'project':
       return draft.targetId !== setup.project.id && unknownTarget;

@@ -15,6 +15,7 @@ export const PROBLEM_CODES = [
   'location_in_use',
   'not_deletable',
   'too_many_activities',
+  'too_many_rows',
   'forbidden',
   // These two arise only on a device: its storage refused the write, or the project's subscription has lapsed.
   'not_saved',

@@ -89,6 +89,7 @@ interface SetupRow {
 /** A company's deletion, which takes its place in the replay of every activity that named the company. */
 export interface Reassignment {
   changeId: string;
+  seq: number;
   from: string;
   to: string;
   at: Instant;

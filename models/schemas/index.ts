@@ -1,4 +1,6 @@
 import { changeSchema, reasonSchema, setSchemas } from './change';
+import { packedSchemas } from './packed';
+import { storedSchemas } from './stored';
 
 /** Each becomes a validator of the same name in `models/generated`. */
 export const schemas: Record<string, object> = {
@@ -9,4 +11,6 @@ export const schemas: Record<string, object> = {
   locationSet: setSchemas.location,
   workBreakdownSet: setSchemas.workBreakdown,
   projectSet: setSchemas.project,
+  ...packedSchemas,
+  ...storedSchemas,
 };

@@ -1,0 +1,113 @@
+import { isMove, setsWeek, weekWritten, writesOutcome } from './applyChange';
+import { DETAIL_FIELDS } from './moves';
+import type { Activity, LoggedChange, Week } from './types';
+
+type Logged = LoggedChange<'activity'>;
+
+/** A piece of an activity that one change replaces as a whole. */
+export type Part = (typeof DETAIL_FIELDS)[number] | 'week' | 'dates' | 'owner' | 'outcome' | 'deleted';
+
+export interface Loss {
+  parts: Set<Part>;
+  winner: Logged;
+}
+
+interface Slot {
+  part: Part;
+  value: unknown;
+  /** Every change that wrote the value which now stands. */
+  writers: Logged[];
+}
+
+export const hasSeen = (
+  later: Pick<LoggedChange, 'seenSeq' | 'deviceId' | 'by'>,
+  earlier: Pick<LoggedChange, 'seq' | 'deviceId' | 'by'>,
+): boolean => earlier.seq <= later.seenSeq || (earlier.deviceId === later.deviceId && earlier.by === later.by);
+
+const datesOf = (holder: Partial<Pick<Activity, 'plannedStart' | 'plannedFinish'>>): string =>
+  `${holder.plannedStart}/${holder.plannedFinish}`;
+
+/** Follows a replay, and finds the changes that were replaced by somebody who had not seen them. */
+export class Losses {
+  private readonly slots = new Map<string, Slot>();
+  private readonly found = new Map<Logged, Loss>();
+  private previous: Logged | undefined;
+  private lastMove: Logged | undefined;
+  private deletion: Logged | undefined;
+
+  follow(change: Logged, before: Activity, after: Activity): void {
+    // Whoever edits an activity has seen it made, so the first change never loses.
+    if (this.previous) {
+      this.followMove(change, before, after);
+      this.followFields(change, after);
+      this.followDeletion(change, before, after);
+    }
+    if (before.committedWeek !== after.committedWeek) this.lastMove = change;
+    this.previous = change;
+  }
+
+  /** A delete replaces everything, but only if no later edit has restored the activity: so it is judged last. */
+  finish(): ReadonlyMap<Logged, Loss> {
+    if (this.deletion) for (const slot of this.slots.values()) this.replace(slot, this.deletion);
+    return this.found;
+  }
+
+  private followMove(change: Logged, before: Activity, after: Activity): void {
+    if (setsWeek(change.set)) this.write('week', null, weekWritten(change), change);
+    if (before.committedWeek === after.committedWeek) return;
+    for (const [part, value] of [
+      ['dates', datesOf(after)],
+      ['owner', after.ownerId],
+    ]) {
+      const key = `${part}/${before.committedWeek}`;
+      const slot = this.slots.get(key);
+      if (slot && slot.value !== value) this.replace(slot, change);
+      this.slots.delete(key);
+    }
+  }
+
+  private followFields(change: Logged, after: Activity): void {
+    const { set, reason } = change;
+    const week = weekWritten(change);
+    for (const field of DETAIL_FIELDS) if (set[field] !== undefined) this.write(field, null, after[field], change);
+    if (writesOutcome(set))
+      this.write('outcome', week, `${set.status}/${reason?.category}/${reason?.note ?? ''}`, change);
+
+    const writeInWeek = (part: Part, value: unknown): void => {
+      if (isMove(set) || week === after.committedWeek) this.write(part, week, value, change);
+      else this.lose(change, part, this.lastMove ?? change);
+    };
+    if (set.plannedStart !== undefined) writeInWeek('dates', datesOf(set));
+    if (set.ownerId !== undefined) writeInWeek('owner', set.ownerId);
+  }
+
+  private followDeletion(change: Logged, before: Activity, after: Activity): void {
+    if (change.set.deleted && !after.deleted) this.lose(change, 'deleted', this.previous ?? change);
+    if (before.deleted || after.deleted) this.write('deleted', null, after.deleted, change);
+    this.deletion = after.deleted ? (this.deletion ?? change) : undefined;
+    // Only a delete can lose this part: an edit that restored the activity did not ask for that.
+    if (!after.deleted) this.slots.delete('deleted/null');
+  }
+
+  private write(part: Part, week: Week | null, value: unknown, change: Logged): void {
+    const key = `${part}/${week}`;
+    const slot = this.slots.get(key);
+    if (slot && slot.value === value) {
+      slot.writers.push(change);
+      return;
+    }
+    if (slot) this.replace(slot, change);
+    this.slots.set(key, { part, value, writers: [change] });
+  }
+
+  private replace(slot: Slot, winner: Logged): void {
+    if (slot.part === 'deleted' && winner.set.deleted) return;
+    for (const writer of slot.writers) if (!hasSeen(winner, writer)) this.lose(writer, slot.part, winner);
+  }
+
+  private lose(change: Logged, part: Part, winner: Logged): void {
+    const loss = this.found.get(change) ?? { parts: new Set<Part>(), winner };
+    this.found.set(change, loss);
+    loss.parts.add(part);
+  }
+}
