@@ -13,7 +13,7 @@ export interface OpenProject {
 
 export const ProjectContext = createContext<OpenProject | null>(null);
 
-function useOpenProject(): OpenProject {
+export function useOpenProject(): OpenProject {
   const open = useContext(ProjectContext);
   if (!open) throw new Error('This screen must be inside a ProjectContext');
   return open;

@@ -3,6 +3,7 @@ import { useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Activity as Pausable, type ReactElement, type ReactNode } from 'react';
 
+import { ReasonPickerHost } from '@/components/activity/ReasonPicker';
 import { TabBar } from '@/components/TabBar';
 import type { ProjectParams, TabParams } from '@/config/routes';
 
@@ -40,14 +41,17 @@ function Tabs(): ReactElement {
 
 export default function ProjectLayout(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={Tabs} />
-      {/* The screen draws a Sheet; its route only gives it an address and a place in the back stack. */}
-      <Stack.Screen
-        name="Activity"
-        component={ActivityScreen}
-        options={{ presentation: 'containedTransparentModal', animation: 'none' }}
-      />
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {/* The screen draws a Sheet; its route only gives it an address and a place in the back stack. */}
+        <Stack.Screen
+          name="Activity"
+          component={ActivityScreen}
+          options={{ presentation: 'containedTransparentModal', animation: 'none' }}
+        />
+      </Stack.Navigator>
+      <ReasonPickerHost />
+    </>
   );
 }

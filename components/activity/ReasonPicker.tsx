@@ -1,0 +1,89 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Icon, Sheet, Text, TextField, Touchable } from '@/components/ui';
+import { colors, radius, space, tones } from '@/constants/theme';
+import { useProblemText } from '@/hooks/useProblemText';
+import { type OpenReasonQuestion, useReasonQuestion } from '@/hooks/useReasonQuestion';
+import { draftProblems } from '@/models/checkFields';
+import { cleanText } from '@/models/text';
+import { REASON_CATEGORIES, type ReasonCategory } from '@/models/types';
+
+import { askDiscard } from './questions';
+import { REASON_ICONS } from './reasonIcons';
+
+/** Draws the picker that `askReason` opens. One per open project. */
+export function ReasonPickerHost(): ReactElement | null {
+  const question = useReasonQuestion();
+  useEffect(() => () => useReasonQuestion.getState()?.close(false), []);
+  return question && <ReasonPicker {...question} />;
+}
+
+function ReasonPicker({ title, given, accept, close }: OpenReasonQuestion): ReactElement {
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const [typed, setTyped] = useState(given?.note ?? '');
+  const saving = useRef(false);
+  const note = cleanText(typed) || null;
+  const [problem] = draftProblems({ kind: 'activity', set: {}, reason: { category: 'other', note } });
+
+  async function pick(category: ReasonCategory): Promise<void> {
+    if (problem || saving.current) return;
+    saving.current = true;
+    if (await accept({ category, note })) close(true);
+    saving.current = false;
+  }
+
+  async function cancel(): Promise<void> {
+    if (note === null || note === given?.note || (await askDiscard(t))) close(false);
+  }
+
+  return (
+    <Sheet title={t('activity.reasonPicker.title')} onClose={cancel}>
+      <Text secondary>{title}</Text>
+      <TextField
+        label={t('activity.reasonPicker.note')}
+        value={typed}
+        onChangeText={setTyped}
+        error={problem && problemText(problem)}
+      />
+      <Text variant="small" bold secondary>
+        {t('activity.reasonPicker.prompt')}
+      </Text>
+      <View style={styles.tiles}>
+        {REASON_CATEGORIES.map((category) => {
+          const isGiven = category === given?.category;
+          return (
+            <Touchable key={category} onPress={() => pick(category)} style={[styles.tile, isGiven && styles.given]}>
+              <Icon name={REASON_ICONS[category]} size={24} color={isGiven ? tones.danger.mark : colors.primary} />
+              <Text variant="small" bold style={styles.label}>
+                {t(`common.reason.${category}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <Button variant="plain" label={t('common.cancel')} onPress={cancel} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    minHeight: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.sm,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceAlt,
+  },
+  given: { borderColor: tones.danger.mark, backgroundColor: tones.danger.fill },
+  label: { textAlign: 'center' },
+});

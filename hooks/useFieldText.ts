@@ -1,0 +1,85 @@
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import en from '@/locales/en/activity';
+import { companyOf, locationPath, memberOf, rowOf } from '@/models/setup';
+import type { ReasonCategory, Setup, Status, Week } from '@/models/types';
+import { firstDayOf, isDay, lastDayOf } from '@/models/weeks';
+
+import { type Format, useFormat } from './useFormat';
+import { useSetup } from './useProject';
+
+type Value = string | number | boolean | null | undefined;
+
+export interface FieldText {
+  /** The label of a history field, or of any key of a change's `set`. */
+  name: (field: string) => string;
+  /** Ids as names, and dates, weeks, statuses and reasons in words. Empty text and null are "None". */
+  value: (field: string, value: Value) => string;
+  /** `4–10 Jan` */
+  weekDates: (week: Week) => string;
+  /** `4–10 Jan · W01` */
+  week: (week: Week) => string;
+}
+
+export function fieldName(t: TFunction, field = 'other'): string {
+  return t(`activity.field.${Object.keys(en.field).includes(field) ? (field as keyof typeof en.field) : 'other'}`);
+}
+
+export function fieldText(t: TFunction, format: Format, setup: Setup): FieldText {
+  const { weekStartDay } = setup.project;
+  const weekDates = (week: Week): string => format.range(firstDayOf(week, weekStartDay), lastDayOf(week, weekStartDay));
+  const week = (label: Week): string => t('activity.weekLabel', { dates: weekDates(label), number: label.slice(-2) });
+
+  function worded(field: string, text: string): string | undefined {
+    switch (field) {
+      case 'companyId':
+      case 'reassignTo':
+        return companyOf(setup, text)?.name;
+      case 'locationId':
+      case 'parentId':
+        return locationPath(setup, text);
+      case 'wbsId': {
+        const row = rowOf(setup.workBreakdowns, text);
+        return row && [row.code, row.title].filter(Boolean).join(' · ');
+      }
+      case 'ownerId':
+        return memberOf(setup, text)?.displayName;
+      case 'plannedStart':
+      case 'plannedFinish':
+        return isDay(text) ? format.day(text) : text;
+      case 'committedWeek':
+        return week(text);
+      case 'status':
+        return t(`common.status.${text as Status}`);
+      case 'reason':
+        return t(`common.reason.${text as ReasonCategory}`);
+      case 'weekStartDay':
+        return format.weekday(Number(text));
+      case 'deleted':
+        return t(text === 'true' ? 'activity.yes' : 'activity.no');
+      default:
+        return text;
+    }
+  }
+
+  return {
+    name: (field) => fieldName(t, field),
+    value(field, value) {
+      const text = String(value ?? '');
+      if (text === '') return t(field === 'committedWeek' ? 'common.status.backlog' : 'common.none');
+      return worded(field, text) || t('activity.unknown');
+    },
+    weekDates,
+    week,
+  };
+}
+
+/** Words the fields of the open project. */
+export function useFieldText(): FieldText {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const setup = useSetup();
+  return useMemo(() => fieldText(t, format, setup), [t, format, setup]);
+}

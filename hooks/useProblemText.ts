@@ -1,0 +1,41 @@
+import type { TFunction } from 'i18next';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LIMITS } from '@/constants/limits';
+import type { Problem, ProblemCode } from '@/models/problems';
+
+import { fieldName } from './useFieldText';
+
+const FIELD_LIMITS: Record<string, number | undefined> = {
+  title: LIMITS.title,
+  description: LIMITS.longText,
+  note: LIMITS.longText,
+  name: LIMITS.name,
+  code: LIMITS.code,
+  crewSize: LIMITS.crewSize,
+  weekStartDay: 6,
+};
+const PLAN_LIMITS: Partial<Record<ProblemCode, number>> = {
+  too_deep: LIMITS.locationDepth,
+  too_many_activities: LIMITS.activitiesPerProject,
+};
+
+/** The schemas call `2.5` and `30 February` just invalid; the message says what the field takes. */
+function wordingOf({ code, field }: Problem): ProblemCode | 'invalid_date' {
+  if (code === 'invalid' && field === 'crewSize') return 'out_of_range';
+  if (code === 'invalid' && (field === 'plannedStart' || field === 'plannedFinish')) return 'invalid_date';
+  const namesLimit = code === 'too_long' || code === 'out_of_range';
+  return namesLimit && !FIELD_LIMITS[field ?? ''] ? 'invalid' : code;
+}
+
+export function problemText(t: TFunction, problem: Problem, label = fieldName(t, problem.field)): string {
+  const limit = PLAN_LIMITS[problem.code] ?? FIELD_LIMITS[problem.field ?? ''] ?? 0;
+  return t(`activity.problem.${wordingOf(problem)}`, { field: label, limit });
+}
+
+/** A problem in plain words. `label` names the field when the form calls it something else. Needs no open project. */
+export function useProblemText(): (problem: Problem, label?: string) => string {
+  const { t } = useTranslation();
+  return useCallback((problem, label) => problemText(t, problem, label), [t]);
+}

@@ -1,0 +1,63 @@
+import { checkChange, type CheckContext } from './checkChange';
+import { fieldProblems } from './checkFields';
+import * as moves from './moves';
+import type { ActivityDraft, Editable } from './moves';
+import type { Problem } from './problems';
+import { cleanText } from './text';
+import type { Activity, Week } from './types';
+
+export const FORM_FIELDS = [...moves.DETAIL_FIELDS, 'plannedStart', 'plannedFinish', 'ownerId'] as const;
+export type FormField = (typeof FORM_FIELDS)[number];
+/** Every field as the text that its input holds; empty is "none". */
+export type FormValues = Record<FormField, string>;
+
+export const formValuesOf = (activity: Editable): FormValues =>
+  Object.fromEntries(FORM_FIELDS.map((field) => [field, String(activity[field] ?? '')])) as FormValues;
+
+/** `Number` alone would take `1e2` and `0x10`. What is no whole number becomes NaN, which the schema refuses. */
+function readCrewSize(text: string): number | null {
+  const digits = text.normalize('NFKC').trim();
+  return digits === '' ? null : /^[-+]?\d+$/.test(digits) ? Number(digits) : NaN;
+}
+
+function readForm(values: FormValues): Required<Editable> {
+  return {
+    title: cleanText(values.title),
+    description: cleanText(values.description) || null,
+    companyId: values.companyId,
+    locationId: values.locationId,
+    wbsId: values.wbsId || null,
+    crewSize: readCrewSize(values.crewSize),
+    plannedStart: values.plannedStart || null,
+    plannedFinish: values.plannedFinish || null,
+    ownerId: values.ownerId || null,
+  };
+}
+
+/** What a form saves to: an activity as it was when the form was filled, or a new one, in a week or the backlog. */
+export type FormTarget = { seen: Activity } | { newId: string; week: Week | null };
+
+/** Null when the user changed nothing. */
+export function formDraft(target: FormTarget, values: FormValues): ActivityDraft | null {
+  const wanted = readForm(values);
+  if ('seen' in target) return moves.edit(target.seen, wanted);
+  const draft = moves.create(target.newId, wanted);
+  return target.week ? { ...draft, set: { ...draft.set, status: 'committed', committedWeek: target.week } } : draft;
+}
+
+/** The first problem of each field. */
+export function formProblems(target: FormTarget, values: FormValues, context: CheckContext): Map<FormField, Problem> {
+  const draft = formDraft(target, values);
+  const unchosen = (['companyId', 'locationId'] as const).filter((field) => !values[field]);
+  const problems: (Problem | undefined)[] = [
+    ...unchosen.map((field): Problem => ({ code: 'required', field })),
+    ...fieldProblems('activity', readForm(values)),
+    draft ? checkChange(draft, context).problem : undefined,
+  ];
+  const byField = new Map<FormField, Problem>();
+  for (const field of FORM_FIELDS) {
+    const problem = problems.find((each) => each?.field === field);
+    if (problem) byField.set(field, problem);
+  }
+  return byField;
+}
