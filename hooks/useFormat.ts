@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import type { Locale } from 'date-fns';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
@@ -7,6 +6,7 @@ import { es } from 'date-fns/locale/es';
 import { useTranslation } from 'react-i18next';
 
 import type { Day, Instant } from '@/models/types';
+import { dateOf, dayAt } from '@/models/weeks';
 
 export interface Format {
   /** `Wed 6 Jan`, or any date-fns pattern: `EEE d` for a day head, `EEEE d MMMM` for a heading. */
@@ -22,9 +22,7 @@ export interface Format {
 }
 
 function createFormat(locale: Locale): Format {
-  // Local noon exists on every date, whatever the device's zone does to its clocks.
-  const day: Format['day'] = (value, pattern = 'EEE d MMM') =>
-    format(new Date(`${value}T12:00:00`), pattern, { locale });
+  const day: Format['day'] = (value, pattern = 'EEE d MMM') => format(dateOf(value), pattern, { locale });
   return {
     day,
     range(first, last, { year = false } = {}) {
@@ -32,7 +30,11 @@ function createFormat(locale: Locale): Format {
       if (first === last) return end;
       return first.slice(0, 7) === last.slice(0, 7) ? `${day(first, 'd')}–${end}` : `${day(first, 'd MMM')} – ${end}`;
     },
-    instant: (at, timeZone) => format(timeZone ? new TZDate(at, timeZone) : at, 'd MMM yyyy, HH:mm', { locale }),
+    instant(at, timeZone) {
+      if (!timeZone) return format(at, 'd MMM yyyy, HH:mm', { locale });
+      const time = new Date(at).toLocaleTimeString('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
+      return `${day(dayAt(at, timeZone), 'd MMM yyyy')}, ${time}`;
+    },
     ago: (at, now) =>
       formatDistanceStrict(Math.min(at, now - 1000), now, { locale, addSuffix: true, roundingMethod: 'floor' }),
     // 1 January 2023 was a Sunday.

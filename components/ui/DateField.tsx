@@ -1,11 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { dateOf, dayOf } from '@/models/weeks';
 
 import { Button, IconButton } from './Button';
 import type { DateFieldProps } from './DateField.types';
@@ -21,7 +21,7 @@ export function DateField({ value, onChange, disabled, ...field }: DateFieldProp
   const close = (): void => setShown(null);
   const pick = (date: Date): void => {
     close();
-    onChange(lightFormat(date, 'yyyy-MM-dd'));
+    onChange(dayOf(date));
   };
 
   return (
@@ -33,7 +33,7 @@ export function DateField({ value, onChange, disabled, ...field }: DateFieldProp
             text={value ? format.day(value) : t('common.choose')}
             icon="calendar-outline"
             disabled={disabled}
-            onPress={() => setShown(value ? new Date(`${value}T12:00:00`) : new Date())}
+            onPress={() => setShown(value ? dateOf(value) : new Date())}
             style={styles.button}
           />
           {value && !disabled ? (

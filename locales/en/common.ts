@@ -15,6 +15,11 @@ export default {
   loading: 'Loading…',
   notSaved: 'Not saved',
   clearField: 'Clear {{label}}',
+  needsHttps: {
+    title: 'This address needs https',
+    message:
+      'Over plain http, a browser will not let Weekboard sign you in or work offline. Ask whoever runs the server for its https address.',
+  },
   tabs: { Board: 'Board', Commitments: 'Commitments', Insights: 'Insights', Offline: 'Offline', Setup: 'Setup' },
   status: { backlog: 'Backlog', committed: 'Committed', complete: 'Complete', incomplete: 'Incomplete' },
   role: { planner: 'Planner', lastPlanner: 'Last-planner', viewer: 'Viewer' },

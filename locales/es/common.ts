@@ -17,6 +17,11 @@ export default {
   loading: 'Cargando…',
   notSaved: 'No se guardó',
   clearField: 'Borrar {{label}}',
+  needsHttps: {
+    title: 'Esta dirección necesita https',
+    message:
+      'Con http, el navegador no deja que Weekboard inicie sesión ni funcione sin conexión. Pide la dirección https a quien administra el servidor.',
+  },
   tabs: {
     Board: 'Tablero',
     Commitments: 'Compromisos',

@@ -1,0 +1,16 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/app', '<rootDir>/components', '<rootDir>/hooks', '<rootDir>/testing'],
+  testMatch: ['**/*.test.tsx'],
+  // The per-platform presets name no Babel preset, and Metro needs no babel.config.js.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.ts'],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
