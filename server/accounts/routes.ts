@@ -1,0 +1,54 @@
+import { cleanText } from '@/models/text';
+import { checkCredentials } from '../auth/credentials';
+import type { Routes } from '../context';
+import { HttpError } from '../http/errors';
+import { checkName, checkPassword } from '../http/fields';
+import { noContent, object, text, userSchema } from '../http/schemas';
+import { listProjects } from '../projects/access';
+import { getUser, replacePassword } from './users';
+
+const response = { 200: object({ user: userSchema }) };
+
+export const accountRoutes: Routes = (app, context) => {
+  const { db, clock, live, passwords } = context;
+
+  app.get('/account', { schema: { summary: "Read one's own account", response } }, async ({ userId }) => ({
+    user: await getUser(db, userId),
+  }));
+
+  app.patch<{ Body: { displayName: string } }>(
+    '/account',
+    { schema: { summary: "Change one's name", body: object({ displayName: text }), response } },
+    async ({ userId, body }) => {
+      checkName('displayName', body.displayName);
+      await db
+        .updateTable('users')
+        .set({ display_name: cleanText(body.displayName) })
+        .where('id', '=', userId)
+        .execute();
+      for (const { id } of await listProjects(db, userId, clock.now())) live.announce(id);
+      return { user: await getUser(db, userId) };
+    },
+  );
+
+  app.post<{ Body: { currentPassword: string; newPassword: string } }>(
+    '/account/password',
+    {
+      schema: {
+        summary: "Change one's password and end all other sessions",
+        body: object({ currentPassword: text, newPassword: text }),
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      const { userId, sessionId, body } = request;
+      checkPassword('newPassword', body.newPassword);
+      const { email } = await getUser(db, userId);
+      if (!(await checkCredentials(context, request, { email, password: body.currentPassword }))) {
+        throw new HttpError('wrong_password', 'The current password is wrong.');
+      }
+      live.endSessions(await replacePassword(db, userId, await passwords.hash(body.newPassword), sessionId));
+      return reply.code(204).send();
+    },
+  );
+};

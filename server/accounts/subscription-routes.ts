@@ -1,0 +1,60 @@
+import { DAY } from '../clock';
+import type { Routes } from '../context';
+import { HttpError } from '../http/errors';
+import { flag, instant, listOf, object } from '../http/schemas';
+import {
+  endSubscription,
+  getSubscription,
+  PLAN_DAYS,
+  subscribeUntil,
+  type PlanId,
+  type Subscription,
+} from './subscriptions';
+
+const planId = { type: 'string', enum: Object.keys(PLAN_DAYS) };
+const plans = Object.entries(PLAN_DAYS).map(([id, days]) => ({ id, days }));
+const response = {
+  200: object({
+    status: { type: 'string', enum: ['active', 'lapsed', 'none'] },
+    expiresAt: { ...instant, type: ['string', 'null'] },
+  }),
+};
+
+export const subscriptionRoutes: Routes = (app, { db, settings, clock, live }) => {
+  async function changeOwn(userId: string, change: () => Promise<void>): Promise<Subscription> {
+    if (!settings.selfService)
+      throw new HttpError('forbidden', 'Ask whoever runs this server to change your subscription.');
+    await change();
+    for (const { id } of await db.selectFrom('projects').select('id').where('owner_id', '=', userId).execute())
+      live.announce(id);
+    return getSubscription(db, userId, clock.now());
+  }
+
+  app.get('/subscription', { schema: { summary: "Read one's own subscription", response } }, ({ userId }) =>
+    getSubscription(db, userId, clock.now()),
+  );
+
+  app.get(
+    '/subscription/plans',
+    {
+      schema: {
+        summary: 'List the plans',
+        response: {
+          200: object({ plans: listOf(object({ id: planId, days: { type: 'integer' } })), selfService: flag }),
+        },
+      },
+    },
+    async () => ({ plans, selfService: settings.selfService }),
+  );
+
+  app.post<{ Body: { planId: PlanId } }>(
+    '/subscription',
+    { schema: { summary: 'Start or renew a subscription; no payment is taken', body: object({ planId }), response } },
+    ({ userId, body }) =>
+      changeOwn(userId, () => subscribeUntil(db, userId, clock.now() + PLAN_DAYS[body.planId] * DAY)),
+  );
+
+  app.delete('/subscription', { schema: { summary: 'End the subscription now', response } }, ({ userId }) =>
+    changeOwn(userId, () => endSubscription(db, userId, clock.now())),
+  );
+};

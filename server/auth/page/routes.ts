@@ -1,0 +1,108 @@
+import { createHash } from 'node:crypto';
+import formbody from '@fastify/formbody';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Routes } from '../../context';
+import { object, text, type Schema } from '../../http/schemas';
+import { isAllowedRedirect, isWebRedirect } from '../redirects';
+import { issueSignInCode } from '../sign-in-codes';
+import { renderBadLink, renderForm, type Field, type Problems } from './render';
+import { STYLE } from './style';
+import { submitForm, type Values } from './submit';
+import { pickLanguage, type Language } from './texts';
+
+type Query = {
+  redirect_uri: string;
+  code_challenge: string;
+  state?: string;
+  ui_locales?: string;
+  invite?: string;
+  prompt?: string;
+};
+type PageRoute = { Querystring: Query; Body: Partial<Values> };
+type PageRequest = FastifyRequest<PageRoute>;
+
+const only = (value: string): Schema => ({ type: 'string', enum: [value] });
+const querystring = object(
+  {
+    client_id: only('weekboard'),
+    response_type: only('code'),
+    redirect_uri: text,
+    code_challenge: { type: 'string', pattern: '^[A-Za-z0-9_-]{43}$' },
+    code_challenge_method: only('S256'),
+  },
+  { state: text, ui_locales: text, invite: text, prompt: { ...text, description: '`create` opens "Create account".' } },
+);
+const STYLE_SOURCE = `'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`;
+
+/** The authorization endpoint of OAuth's code flow with PKCE. The page has no script. */
+export const signInPageRoutes: Routes = (app, context) => {
+  const { db, settings, clock } = context;
+  app.register(formbody);
+
+  async function refuseBadLink(request: PageRequest, reply: FastifyReply): Promise<FastifyReply | undefined> {
+    if (!request.validationError && isAllowedRedirect(request.query.redirect_uri, request, settings)) return undefined;
+    return sendPage(reply.code(400), renderBadLink(languageOf(request)));
+  }
+
+  function sendForm(
+    request: PageRequest,
+    reply: FastifyReply,
+    values: Partial<Values>,
+    problems: Problems,
+  ): FastifyReply {
+    const { prompt, ...query } = request.query;
+    const creating = prompt === 'create';
+    const fields: Field[] = creating ? ['displayName', 'email', 'password'] : ['email', 'password'];
+    if (creating && settings.signUp === 'invite') fields.push('invite');
+    const otherUrl = `?${new URLSearchParams(creating ? query : { ...query, prompt: 'create' })}`;
+    const html = renderForm({ language: languageOf(request), creating, fields, values, problems, otherUrl });
+    return sendPage(reply, html, query.redirect_uri);
+  }
+
+  const shared = { attachValidation: true, preHandler: refuseBadLink };
+  const page = { description: 'The page.', content: { 'text/html': { schema: text } } };
+
+  app.get<PageRoute>(
+    '/auth/authorize',
+    { ...shared, schema: { summary: 'Show the sign-in page', security: [], querystring, response: { 200: page } } },
+    async (request, reply) => sendForm(request, reply, { invite: request.query.invite }, {}),
+  );
+
+  app.post<PageRoute>(
+    '/auth/authorize',
+    {
+      ...shared,
+      schema: {
+        hide: true,
+        querystring,
+        body: object({}, { displayName: text, email: text, password: text, invite: text }),
+      },
+    },
+    async (request, reply) => {
+      const { redirect_uri: redirectUri, code_challenge: challenge, state, prompt } = request.query;
+      const values = { displayName: '', email: '', password: '', invite: '', ...request.body };
+      const result = await submitForm(context, request, values, prompt === 'create');
+      if (typeof result !== 'string') {
+        return sendForm(request, reply.code(result.status).headers(result.headers ?? {}), values, result.problems);
+      }
+      const target = new URL(redirectUri);
+      target.searchParams.set(
+        'code',
+        await issueSignInCode(db, { userId: result, challenge, redirectUri }, clock.now()),
+      );
+      if (state !== undefined) target.searchParams.set('state', state);
+      return reply.redirect(target.href, 303);
+    },
+  );
+};
+
+function languageOf({ query, headers }: PageRequest): Language {
+  return pickLanguage(`${query.ui_locales ?? ''} ${headers['accept-language'] ?? ''}`);
+}
+
+function sendPage(reply: FastifyReply, html: string, redirectUri?: string): FastifyReply {
+  // Browsers apply form-action to the redirect that follows the form, too.
+  const target = redirectUri ? new URL(redirectUri)[isWebRedirect(redirectUri) ? 'origin' : 'protocol'] : '';
+  const policy = `default-src 'none'; style-src ${STYLE_SOURCE}; img-src data:; base-uri 'none'; frame-ancestors 'none'; form-action 'self' ${target}`;
+  return reply.header('content-security-policy', policy).type('text/html; charset=utf-8').send(html);
+}

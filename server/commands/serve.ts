@@ -1,0 +1,25 @@
+import type { AddressInfo } from 'node:net';
+import { buildServer } from '../app';
+import { openDatabase } from '../db/open';
+import type { Settings } from '../settings';
+
+/** How long open requests get to finish. A device whose request is cut off sends it again. */
+const SHUTDOWN_GRACE = 20_000;
+
+export async function serve(settings: Settings): Promise<void> {
+  const db = await openDatabase(settings);
+  const app = await buildServer({ db, settings });
+  await app.listen({ port: settings.port, host: settings.host });
+
+  async function stop(): Promise<void> {
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE).unref();
+    await app.close();
+    await db.destroy();
+    process.exit(0);
+  }
+  process.once('SIGTERM', stop).once('SIGINT', stop);
+
+  const { address, family, port } = app.server.address() as AddressInfo;
+  const host = ['0.0.0.0', '::'].includes(address) ? 'localhost' : family === 'IPv6' ? `[${address}]` : address;
+  console.log(`Weekboard is running at ${settings.publicUrl ?? `http://${host}:${port}`}`);
+}

@@ -1,0 +1,20 @@
+import { Migrator, sql } from 'kysely';
+import { OperatorError } from '../operator-error';
+import { MIGRATIONS } from './migrations';
+import type { Db } from './tables';
+
+/** Safe to run from several processes at once: PostgreSQL makes them take turns. */
+export async function migrate(db: Db): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (!error) return;
+  if (await isNewerThanThisServer(db).catch(() => false)) {
+    throw new OperatorError('This database was written by a newer Weekboard. Update Weekboard; nothing was changed.');
+  }
+  throw error;
+}
+
+async function isNewerThanThisServer(db: Db): Promise<boolean> {
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
+  return rows.some(({ name }) => !(name in MIGRATIONS));
+}

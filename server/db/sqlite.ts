@@ -1,0 +1,52 @@
+import Database from 'better-sqlite3';
+import { SqliteAdapter, SqliteDialect, type Dialect, type DialectAdapter } from 'kysely';
+
+/** Lists and multi-row inserts make new SQL for every length, so the cache needs a bound. */
+const CACHED_STATEMENTS = 200;
+const LONGEST_CACHED_SQL = 4_000;
+
+/** SQLite does roll back DDL. Saying so makes each run of migrations one transaction. */
+class AtomicMigrationAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class EmbeddedDialect extends SqliteDialect {
+  override createAdapter(): DialectAdapter {
+    return new AtomicMigrationAdapter();
+  }
+}
+
+/** `source` is a file, `:memory:`, or the bytes of a database to hold in memory. */
+export function openSqlite(source: string | Buffer): Database.Database {
+  const sqlite = new Database(source);
+  sqlite.pragma('journal_mode = WAL');
+  // An acknowledged edit must outlive a power cut.
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  return sqlite;
+}
+
+export function sqliteDialect(sqlite: Database.Database): Dialect {
+  const statements = new Map<string, Database.Statement>();
+
+  function prepare(sql: string): Database.Statement {
+    if (sql.length > LONGEST_CACHED_SQL) return sqlite.prepare(sql);
+    if (statements.size > CACHED_STATEMENTS) statements.clear();
+    const statement = statements.get(sql) ?? sqlite.prepare(sql);
+    statements.set(sql, statement);
+    return statement;
+  }
+
+  return new EmbeddedDialect({
+    database: {
+      prepare,
+      close: () => sqlite.close(),
+      // Kysely reads this to learn that SQLite has rolled back by itself, as it does on a full disk.
+      get inTransaction() {
+        return sqlite.inTransaction;
+      },
+    },
+  });
+}

@@ -1,0 +1,93 @@
+import type { Generated, Kysely } from 'kysely';
+import type { Instant, Role } from '@/models/types';
+
+/** SQLite has no booleans. */
+export type Flag = 0 | 1;
+
+export interface UsersTable {
+  id: string;
+  email: string;
+  display_name: string;
+  password_hash: string;
+  /** When the subscription ends or ended; null if there never was one. */
+  subscribed_until: Instant | null;
+  created_at: Instant;
+}
+
+export interface SessionsTable {
+  id: string;
+  user_id: string;
+  expires_at: Instant;
+}
+
+export interface AccessTokensTable {
+  hash: string;
+  session_id: string;
+  /** Copied from the session, so that authenticating a request reads one row. */
+  user_id: string;
+  expires_at: Instant;
+}
+
+export interface RefreshTokensTable {
+  hash: string;
+  session_id: string;
+  generation: number;
+}
+
+export interface SignInCodesTable {
+  hash: string;
+  user_id: string;
+  challenge: string;
+  redirect_uri: string;
+  expires_at: Instant;
+}
+
+export interface ProjectsTable {
+  id: string;
+  name: string;
+  owner_id: string;
+  week_start_day: number;
+  /** JSON: every start day that the project has had. */
+  week_start_days: string;
+  time_zone: string;
+  /** The number and tag of the project's last change. */
+  seq: Generated<number>;
+  tag: Generated<string>;
+  rev: string | null;
+  created_at: Instant;
+  updated_at: Instant;
+}
+
+export interface MembershipsTable {
+  project_id: string;
+  user_id: string;
+  role: Role;
+  company_id: string | null;
+  joined_at: Instant;
+  deleted: Flag;
+}
+
+export interface InvitesTable {
+  code: string;
+  project_id: string;
+  role: Role;
+  company_id: string | null;
+  created_by: string;
+  expires_at: Instant;
+  used_by: string | null;
+  used_at_sign_up: Generated<Flag>;
+}
+
+export interface Tables {
+  users: UsersTable;
+  sessions: SessionsTable;
+  access_tokens: AccessTokensTable;
+  refresh_tokens: RefreshTokensTable;
+  sign_in_codes: SignInCodesTable;
+  projects: ProjectsTable;
+  memberships: MembershipsTable;
+  invites: InvitesTable;
+}
+
+/** The database or a transaction. SQLite has one connection: inside a transaction, query only through it. */
+export type Db = Kysely<Tables>;

@@ -1,0 +1,67 @@
+import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify';
+
+const STATUS_BY_CODE = {
+  invalid_request: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  subscription_lapsed: 403,
+  wrong_password: 403,
+  not_found: 404,
+  invite_invalid: 409,
+  email_taken: 409,
+  too_large: 413,
+  rate_limited: 429,
+  server_error: 500,
+  unavailable: 503,
+} as const;
+export type ErrorCode = keyof typeof STATUS_BY_CODE;
+
+/** Throw one from a route to answer `{error, message}`. The message says what to do. */
+export class HttpError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+    this.status = STATUS_BY_CODE[code];
+  }
+}
+
+export const invalidField = (field: string, advice: string): HttpError =>
+  new HttpError('invalid_request', `${field} ${advice}`);
+
+/** Error codes of SQLite, of the network and of PostgreSQL (classes 08, 53 and 57) that pass with time. */
+const DATABASE_OUTAGE = /^(SQLITE_(FULL|IOERR|BUSY)|ECONN|EPIPE|(08|53|57)\w{3}$)/;
+
+export function sendError(error: FastifyError | HttpError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, headers, code, message } = error instanceof HttpError ? error : translate(error, request);
+  // The route's pattern, not its address: an address can hold a code.
+  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  reply.code(status).headers(headers).type('application/json').send({ error: code, message });
+}
+
+function translate(error: FastifyError, request: FastifyRequest): HttpError {
+  const status = error.statusCode ?? 500;
+  if (error.validation) return describe(error.validation[0], error.validationContext ?? 'body');
+  if (status === 413) {
+    return new HttpError('too_large', `Send at most ${request.routeOptions.bodyLimit} bytes in one request.`);
+  }
+  if (status < 500) return new HttpError('invalid_request', error.message);
+  if (DATABASE_OUTAGE.test(error.code)) {
+    return new HttpError('unavailable', 'The database is out of reach or out of space. Try again later.');
+  }
+  return new HttpError('server_error', 'Something went wrong on the server. Try again later.');
+}
+
+function describe({ instancePath, keyword, params, message }: FastifySchemaValidationError, part: string): HttpError {
+  const steps = [...instancePath.split('/'), params.missingProperty, params.additionalProperty];
+  const field = steps.filter(Boolean).join('.') || part;
+  if (keyword === 'required') return invalidField(field, 'is required.');
+  if (keyword === 'enum')
+    return invalidField(field, `must be one of: ${(params.allowedValues as string[]).join(', ')}.`);
+  if (keyword === 'maxItems') return new HttpError('too_large', `Send at most ${params.limit} ${field} at a time.`);
+  return invalidField(field, `${message}.`);
+}

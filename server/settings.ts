@@ -1,0 +1,74 @@
+import { isIP } from 'node:net';
+import path from 'node:path';
+import { OperatorError } from './operator-error';
+
+export interface Settings {
+  port: number;
+  host: string;
+  /** The embedded database, used when there is no `databaseUrl`. */
+  databaseFile: string;
+  databaseUrl: string | null;
+  /** The origin that people type, when a proxy stands in front. */
+  publicUrl: string | null;
+  /** The addresses of proxies whose X-Forwarded-* headers are believed. */
+  trustProxy: string | false;
+  expoRedirectUri: string | null;
+  signUp: 'open' | 'invite';
+  selfService: boolean;
+  logLevel: 'info' | 'warn' | 'error' | 'silent';
+  webDir: string;
+}
+
+type Environment = Record<string, string | undefined>;
+
+// This file runs as server/settings.ts in a clone, and inside dist/server/weekboard.js once bundled.
+const BUILT_WEB_APP = path.join(__dirname, __filename.endsWith('.ts') ? '../dist/web' : '../web');
+
+export function readSettings(env: Environment): Settings {
+  const text = (name: string): string | null => env[name]?.trim() || null;
+
+  function checked(name: string, expected: string, isValid: (value: string) => boolean): string | null {
+    const value = text(name);
+    // The value is not echoed: an address can hold a password.
+    if (value !== null && !isValid(value)) throw new OperatorError(`${name} must be ${expected}.`);
+    return value;
+  }
+
+  /** The first choice is the default. */
+  function oneOf<Choice extends string>(name: string, ...choices: Choice[]): Choice {
+    const find = (value: string): Choice | undefined => choices.find((choice) => choice === value.toLowerCase());
+    return find(checked(name, `one of: ${choices.join(', ')}`, (value) => !!find(value)) ?? '') ?? choices[0];
+  }
+
+  const publicUrl = checked('PUBLIC_URL', 'an address with no path, such as https://plan.example.com', isOrigin);
+  return {
+    port: Number(checked('PORT', 'a number from 0 to 65535', (port) => /^\d+$/.test(port) && +port < 65_536) ?? 3000),
+    host: text('HOST') ?? '127.0.0.1',
+    databaseFile: path.resolve(text('DATA_DIR') ?? 'data', 'weekboard.db'),
+    databaseUrl: checked('DATABASE_URL', 'a postgres:// address', (url) => /^postgres(ql)?:\/\//.test(url)),
+    publicUrl: publicUrl && new URL(publicUrl).origin,
+    trustProxy:
+      checked('TRUST_PROXY', "the proxy's addresses, such as 127.0.0.1 or 10.0.0.0/8", isAddressList) ?? false,
+    expoRedirectUri: checked(
+      'EXPO_REDIRECT_URI',
+      'an exp:// address',
+      (uri) => /^exps?:\/\/[!-~]+$/.test(uri) && URL.canParse(uri),
+    ),
+    signUp: oneOf('SIGN_UP', 'open', 'invite'),
+    selfService: oneOf('SELF_SERVICE', 'on', 'off') === 'on',
+    logLevel: oneOf('LOG_LEVEL', 'warn', 'info', 'error', 'silent'),
+    webDir: path.resolve(text('WEB_DIR') ?? BUILT_WEB_APP),
+  };
+}
+
+function isOrigin(text: string): boolean {
+  const url = URL.parse(text);
+  return url !== null && /^https?:$/.test(url.protocol) && url.href === `${url.origin}/`;
+}
+
+function isAddressList(text: string): boolean {
+  return text.split(',').every((entry) => {
+    const [, address = '', bits = '1'] = /^([^/]+)(?:\/(\d+))?$/.exec(entry.trim()) ?? [];
+    return isIP(address) !== 0 && +bits >= 1 && +bits <= (isIP(address) === 4 ? 32 : 128);
+  });
+}
