@@ -19,6 +19,20 @@ export interface Settings {
   webDir: string;
 }
 
+export const SETTINGS_HELP = `
+Settings, from the environment:
+  PORT               3000
+  HOST               127.0.0.1; 0.0.0.0 lets other machines in
+  DATA_DIR           ./data, the embedded database's folder
+  DATABASE_URL       postgres://…, to use PostgreSQL instead
+  PUBLIC_URL         the address that people type, behind a proxy
+  TRUST_PROXY        that proxy's IP addresses
+  SIGN_UP            open, or invite
+  SELF_SERVICE       on, or off: only the operator grants subscriptions
+  LOG_LEVEL          warn, info, error or silent
+  EXPO_REDIRECT_URI  one exp:// address that may receive a sign-in
+  WEB_DIR            a web app to serve instead of the built-in one`;
+
 type Environment = Record<string, string | undefined>;
 
 // This file runs as server/settings.ts in a clone, and inside dist/server/weekboard.js once bundled.

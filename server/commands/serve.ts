@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { buildServer } from '../app';
 import { openDatabase } from '../db/open';
+import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 
 /** How long open requests get to finish. A device whose request is cut off sends it again. */
@@ -9,7 +10,9 @@ const SHUTDOWN_GRACE = 20_000;
 export async function serve(settings: Settings): Promise<void> {
   const db = await openDatabase(settings);
   const app = await buildServer({ db, settings });
-  await app.listen({ port: settings.port, host: settings.host });
+  await app.listen({ port: settings.port, host: settings.host }).catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(explainListenError(error, settings));
+  });
 
   async function stop(): Promise<void> {
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE).unref();
@@ -22,4 +25,9 @@ export async function serve(settings: Settings): Promise<void> {
   const { address, family, port } = app.server.address() as AddressInfo;
   const host = ['0.0.0.0', '::'].includes(address) ? 'localhost' : family === 'IPv6' ? `[${address}]` : address;
   console.log(`Weekboard is running at ${settings.publicUrl ?? `http://${host}:${port}`}`);
+}
+
+function explainListenError({ code, message }: NodeJS.ErrnoException, { host, port }: Settings): string {
+  if (code === 'EADDRINUSE') return `Port ${port} is already in use. Stop what is using it, or set PORT to another.`;
+  return `Cannot listen on ${host}, port ${port} (${message}). Check HOST and PORT.`;
 }

@@ -8,13 +8,12 @@ export async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
   if (!error) return;
-  if (await isNewerThanThisServer(db).catch(() => false)) {
-    throw new OperatorError('This database was written by a newer Weekboard. Update Weekboard; nothing was changed.');
-  }
+  const applied = await sql<{ name: string }>`select name from kysely_migration`.execute(db).catch(() => undefined);
+  refuseNewerDatabase(applied?.rows.map(({ name }) => name) ?? []);
   throw error;
 }
 
-async function isNewerThanThisServer(db: Db): Promise<boolean> {
-  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
-  return rows.some(({ name }) => !(name in MIGRATIONS));
+export function refuseNewerDatabase(appliedMigrations: string[]): void {
+  if (appliedMigrations.every((name) => name in MIGRATIONS)) return;
+  throw new OperatorError('This database was written by a newer Weekboard. Update Weekboard; nothing was changed.');
 }

@@ -18,9 +18,8 @@ class EmbeddedDialect extends SqliteDialect {
   }
 }
 
-/** `source` is a file, `:memory:`, or the bytes of a database to hold in memory. */
-export function openSqlite(source: string | Buffer): Database.Database {
-  const sqlite = new Database(source);
+export function openSqlite(file: string): Database.Database {
+  const sqlite = new Database(file);
   sqlite.pragma('journal_mode = WAL');
   // An acknowledged edit must outlive a power cut.
   sqlite.pragma('synchronous = FULL');

@@ -10,6 +10,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   await app.register(fastifyStatic, {
     root,
     prefix: '/app/',
+    preCompressed: true,
     dotfiles: 'ignore',
     suppressWarning: true,
     setHeaders: (reply, file) =>

@@ -5,7 +5,7 @@ import { openPool } from '../db/postgres';
 import { openSqlite, sqliteDialect } from '../db/sqlite';
 import type { Db } from '../db/tables';
 
-/** Set by scripts/with-postgres. Tests then run on PostgreSQL instead of SQLite. */
+/** Set by `npm run test:postgres`. Tests then run on PostgreSQL instead of SQLite. */
 export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 export interface TestDatabase {

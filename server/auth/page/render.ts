@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import { LOGO, STYLE } from './style';
+import { STYLE } from './style';
 import { TEXTS, type Language, type TextKey } from './texts';
 
 export type Field = 'displayName' | 'email' | 'password' | 'invite';
@@ -15,6 +15,7 @@ export interface FormView {
   otherUrl: string;
 }
 
+const ICON = '/app/icons/icon.svg';
 const INPUT_ATTRIBUTES: Record<Field, string> = {
   displayName: 'autocomplete="name" autocapitalize="words"',
   // Not type="email": browsers rewrite accented domains, and refuse accented names that the server accepts.
@@ -72,11 +73,11 @@ function renderPage(language: Language, title: string, content: string, footer: 
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title} · Weekboard</title>
-<link rel="icon" href="data:,">
+<link rel="icon" href="${ICON}">
 <style>${STYLE}</style>
 </head>
 <body><main>
-<header>${LOGO}<strong>Weekboard</strong>${TEXTS[language].tagline}</header>
+<header><img src="${ICON}" alt="" width="56" height="56"><strong>Weekboard</strong>${TEXTS[language].tagline}</header>
 <section><h1>${title}</h1>
 ${content}
 </section>${footer}

@@ -103,6 +103,6 @@ function languageOf({ query, headers }: PageRequest): Language {
 function sendPage(reply: FastifyReply, html: string, redirectUri?: string): FastifyReply {
   // Browsers apply form-action to the redirect that follows the form, too.
   const target = redirectUri ? new URL(redirectUri)[isWebRedirect(redirectUri) ? 'origin' : 'protocol'] : '';
-  const policy = `default-src 'none'; style-src ${STYLE_SOURCE}; img-src data:; base-uri 'none'; frame-ancestors 'none'; form-action 'self' ${target}`;
+  const policy = `default-src 'none'; style-src ${STYLE_SOURCE}; img-src 'self'; base-uri 'none'; frame-ancestors 'none'; form-action 'self' ${target}`;
   return reply.header('content-security-policy', policy).type('text/html; charset=utf-8').send(html);
 }

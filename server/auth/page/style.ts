@@ -4,7 +4,7 @@ body { min-height: 100dvh; display: grid; place-items: center; padding: 24px 16p
   font: 16px/1.4 -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; }
 main { width: 100%; max-width: 400px; }
 header { margin-bottom: 20px; text-align: center; color: #374151; }
-header svg { display: block; margin: 0 auto 8px; }
+header img { display: block; margin: 0 auto 8px; }
 header strong { display: block; font-size: 24px; color: #2e78b7; }
 section { display: grid; gap: 16px; padding: 24px; border-radius: 12px; background: #fff; box-shadow: 0 2px 4px #0000001a; }
 form { display: grid; gap: 16px; }
@@ -24,8 +24,3 @@ a { display: inline-flex; align-items: center; min-height: 44px; padding: 0 6px;
 .other { margin: -4px 0 -12px; text-align: center; color: #6b7280; }
 footer { margin-top: 16px; text-align: center; font-size: 14px; color: #374151; }
 `;
-
-export const LOGO =
-  '<svg width="56" height="56" viewBox="0 0 56 56" aria-hidden="true"><rect width="56" height="56" rx="12" fill="#2e78b7"/>' +
-  '<rect x="10" y="12" width="24" height="8" rx="3" fill="#d4edda"/><rect x="17" y="24" width="29" height="8" rx="3" fill="#fff9c4"/>' +
-  '<rect x="10" y="36" width="17" height="8" rx="3" fill="#fff"/></svg>';

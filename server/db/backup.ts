@@ -1,0 +1,76 @@
+import { existsSync, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { OperatorError } from '../operator-error';
+import { refuseNewerDatabase } from './migrate';
+
+/** Safe while the server runs: the copy is the database as of one moment. */
+export function backUp(databaseFile: string, backupFile: string): void {
+  const source = new Database(databaseFile, { fileMustExist: true });
+  try {
+    renameSync(copyBeside(source, backupFile), backupFile);
+  } finally {
+    source.close();
+  }
+}
+
+/** Returns where the database that it replaced has been put, if there was one. */
+export function restore(backupFile: string, databaseFile: string): string | undefined {
+  const source = openBackup(backupFile);
+  try {
+    mkdirSync(path.dirname(databaseFile), { recursive: true, mode: 0o700 });
+    if (existsSync(databaseFile)) refuseIfInUse(databaseFile);
+    const copy = copyBeside(source, databaseFile);
+    const kept = `${databaseFile}.replaced-${new Date().toISOString().replace(/\D/g, '')}`;
+    // A log left beside the restored file would be replayed into it.
+    const present = ['', '-wal', '-shm'].filter((suffix) => existsSync(databaseFile + suffix));
+    for (const suffix of present) renameSync(databaseFile + suffix, kept + suffix);
+    renameSync(copy, databaseFile);
+    return present.length > 0 ? kept : undefined;
+  } finally {
+    source.close();
+  }
+}
+
+/** Writes under another name, so that an interrupted copy is never taken for a whole one. */
+function copyBeside(source: Database.Database, destination: string): string {
+  const partial = `${destination}.partial-${process.pid}`;
+  writeFileSync(partial, '', { mode: 0o600, flag: 'wx' });
+  try {
+    source.pragma('synchronous = FULL');
+    source.prepare('vacuum into ?').run(path.resolve(partial));
+    return partial;
+  } catch (error) {
+    rmSync(partial);
+    throw error;
+  }
+}
+
+function openBackup(file: string): Database.Database {
+  if (!existsSync(file)) throw new OperatorError(`${file} does not exist.`);
+  try {
+    const backup = new Database(file, { readonly: true });
+    refuseNewerDatabase(backup.prepare<[], string>('select name from kysely_migration').pluck().all());
+    backup.prepare('select 1 from memberships');
+    if (backup.pragma('integrity_check', { simple: true }) !== 'ok') throw new Error('it fails the integrity check');
+    return backup;
+  } catch (error) {
+    if (error instanceof OperatorError) throw error;
+    throw new OperatorError(
+      `${file} is not a whole Weekboard backup (${(error as Error).message}). Nothing was changed.`,
+    );
+  }
+}
+
+function refuseIfInUse(databaseFile: string): void {
+  const probe = new Database(databaseFile, { timeout: 0 });
+  try {
+    probe.exec('pragma locking_mode = exclusive; begin exclusive; commit');
+  } catch (error) {
+    // Any other failure means a damaged database, which is just what a restore is for.
+    if ((error as { code?: string }).code === 'SQLITE_BUSY')
+      throw new OperatorError('The database is in use. Stop the server, then restore.');
+  } finally {
+    probe.close();
+  }
+}
