@@ -46,10 +46,12 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: '@expo/vector-icons', message: 'The package root brings 19 fonts. Use Icon from components/ui.' },
-        { name: 'date-fns', message: 'Metro would bundle all of it. Import date-fns/<function>.' },
+        { name: 'date-fns', allowTypeImports: true, message: 'Metro would bundle all of it. Import date-fns/<function>.' },
       ],
     },
   },
+  // Jest's mock factories must require, and Playwright's fixtures must destructure.
+  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off', 'no-empty-pattern': 'off' } },
   { files: ['{services,server}/**', 'e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {
     files: ['*.config.js', 'scripts/**', 'config/plugins/**'],
