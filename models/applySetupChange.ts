@@ -12,6 +12,20 @@ const DEFAULT_COLOUR = '#64748b';
 export const reassignmentsOf = (setup: Setup): Reassignment[] =>
   setup.companies.flatMap((company) => company.reassignment ?? []);
 
+/** The row that a change is for; undefined when the change makes it. */
+export function setupRowOf(
+  setup: Setup,
+  { kind, targetId }: Pick<Draft<SetupKind>, 'kind' | 'targetId'>,
+): { rev: string | null } | undefined {
+  if (kind === 'project') return setup.project;
+  const rows: readonly { id: string; rev: string | null }[] = {
+    company: setup.companies,
+    location: setup.locations,
+    workBreakdown: setup.workBreakdowns,
+  }[kind];
+  return rowOf(rows, targetId);
+}
+
 /** Replaces rows by id and adds new ones, keeping the order in which they were made. */
 export function mergeRows<Row extends { id: string; createdAt: number }>(
   rows: readonly Row[],

@@ -1,12 +1,13 @@
 import { record, rev } from './change';
-import { count, listOf, ref, text } from './packed';
+import { count, flag, listOf, ref, text } from './packed';
 
-const entry = record({ order: count, change: ref('change') });
+const entry = record({ order: count, change: ref('change'), creates: flag, resent: count }, ['order', 'change']);
 
 /** What a device stores. `services/storage` has the matching types. */
 export const storedSchemas = {
   storedEntry: entry,
   storedRefusal: record({ problem: record({ code: text }), cursor: rev }),
+  storedPreference: { type: 'object' },
   storedKept: record({ cursor: rev, entries: listOf(entry) }),
   storedHead: record({
     cursor: rev,

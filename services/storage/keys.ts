@@ -1,0 +1,58 @@
+import type { KeyValueStore } from './types';
+
+const serverPrefix = (server: string): string => `plan/${encodeURIComponent(server)}/`;
+
+/** Everything of one user on one server lies under this prefix, so nobody else on the device sees or sends it. */
+export const userPrefix = (server: string, userId: string): string =>
+  `${serverPrefix(server)}${encodeURIComponent(userId)}/`;
+
+/** The folders of one project. */
+export interface ProjectKeys {
+  root: string;
+  /** One key for each change that the server has not yet accepted. */
+  queue: string;
+  /** Why the server refused a change, by its id. */
+  refusals: string;
+  /** Accepted changes, in case the server is restored from a backup. */
+  kept: string;
+  snapshot: string;
+  preferences: string;
+}
+
+export function projectKeys(server: string, userId: string, projectId: string): ProjectKeys {
+  const root = `${userPrefix(server, userId)}${encodeURIComponent(projectId)}/`;
+  const folder = (name: string): string => `${root}${name}/`;
+  return {
+    root,
+    queue: folder('queue'),
+    refusals: folder('refusal'),
+    kept: folder('kept'),
+    snapshot: folder('snapshot'),
+    preferences: folder('preference'),
+  };
+}
+
+export interface KeyParts {
+  /** The project's `root`. */
+  root: string;
+  projectId: string;
+  folder: string;
+  rest: string;
+}
+
+export function splitKey(key: string): KeyParts | null {
+  const match = /^(plan\/[^/]+\/[^/]+\/([^/]+)\/)([^/]+)\/(.+)$/.exec(key);
+  return match && { root: match[1], projectId: decodeURIComponent(match[2]), folder: match[3], rest: match[4] };
+}
+
+export const keysUnder = (keys: readonly string[], prefix: string): string[] =>
+  keys.filter((key) => key.startsWith(prefix)).sort();
+
+/** Numbers in keys sort as text. */
+export const padded = (number: number): string => String(number).padStart(15, '0');
+
+/** Changes of any user that wait on this device for that server. */
+export async function countUnsent(storage: KeyValueStore, server: string): Promise<number> {
+  const keys = keysUnder(await storage.getAllKeys(), serverPrefix(server));
+  return keys.filter((key) => splitKey(key)?.folder === 'queue').length;
+}

@@ -1,0 +1,72 @@
+import type { Activity, Week } from '@/models/types';
+
+const BACKLOG = 'backlog';
+const NONE: readonly Activity[] = [];
+
+interface Group {
+  members: Map<string, Activity>;
+  list: readonly Activity[] | null;
+}
+
+/** Activities by id and by week. A change costs the same in any size of plan, and renews only the lists that it is in. */
+export class ActivityIndex {
+  readonly byId = new Map<string, Activity>();
+  readonly withConflicts = new Set<Activity>();
+  private readonly groups = new Map<string, Group>();
+  private readonly locationCounts = new Map<string, number>();
+  private weekList: readonly Week[] | null = null;
+
+  set(id: string, activity: Activity | undefined): void {
+    const previous = this.byId.get(id);
+    if (previous === activity) return;
+    if (previous) this.file(previous, false);
+    if (activity) {
+      this.byId.set(id, activity);
+      this.file(activity, true);
+    } else {
+      this.byId.delete(id);
+    }
+  }
+
+  week(week: Week): readonly Activity[] {
+    const group = this.groups.get(week);
+    return group ? (group.list ??= [...group.members.values()]) : NONE;
+  }
+
+  backlog(): readonly Activity[] {
+    return this.week(BACKLOG);
+  }
+
+  weeks(): readonly Week[] {
+    return (this.weekList ??= [...this.groups.keys()].filter((name) => name !== BACKLOG).sort());
+  }
+
+  *live(): Iterable<Activity> {
+    for (const activity of this.byId.values()) if (!activity.deleted) yield activity;
+  }
+
+  usedLocationIds(): Set<string> {
+    return new Set([...this.locationCounts].filter(([, count]) => count > 0).map(([id]) => id));
+  }
+
+  private file(activity: Activity, present: boolean): void {
+    if (!present) this.withConflicts.delete(activity);
+    else if (activity.conflicts.length > 0) this.withConflicts.add(activity);
+    if (activity.deleted) return;
+    const { locationId } = activity;
+    this.locationCounts.set(locationId, (this.locationCounts.get(locationId) ?? 0) + (present ? 1 : -1));
+    if (activity.committedWeek === null) this.fileUnder(BACKLOG, activity, present);
+    for (const { week } of activity.promises) this.fileUnder(week, activity, present);
+  }
+
+  private fileUnder(name: string, activity: Activity, present: boolean): void {
+    let group = this.groups.get(name);
+    if (!group) {
+      this.groups.set(name, (group = { members: new Map(), list: null }));
+      this.weekList = null;
+    }
+    if (present) group.members.set(activity.id, activity);
+    else group.members.delete(activity.id);
+    group.list = null;
+  }
+}

@@ -1,0 +1,67 @@
+import { lastWeekOf, packActivities, ROWS_PER_CHUNK } from '@/models/packed/activities';
+import { packHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
+import type { Activity } from '@/models/types';
+import type { ChunkRef, Head, SnapshotStore } from '../storage/snapshotStore';
+import type { Replica } from './replica';
+
+export const historiesFor = (
+  ids: readonly string[],
+  histories: ReadonlyMap<string, LazyHistory | undefined>,
+): PackedHistories =>
+  packHistories(
+    ids.flatMap((id) => {
+      const history = histories.get(id);
+      return history ? [[id, history()] as const] : [];
+    }),
+  );
+
+/** Chunk names sort by week, so that the oldest history is the first to make room. */
+export const chunkName = (rows: readonly Activity[], headName: string, index: number): string =>
+  `${lastWeekOf(rows[0])}/${headName}-${index}`;
+
+export interface Compacted {
+  chunks: ChunkRef[];
+  chunkIds: Map<string, string[]>;
+  historyFits: boolean;
+}
+
+/**
+ * Writes new chunks in place of those that the journal has touched; the others stay as they are. Nothing counts until
+ * the caller writes a head that names them. The replica must be whole.
+ */
+export async function compact(replica: Replica, head: Head, newName: string, store: SnapshotStore): Promise<Compacted> {
+  const idsOf = (chunk: ChunkRef): string[] => replica.chunkIds.get(chunk.name) ?? [];
+  // Small chunks are merged too, or each compaction would leave one more.
+  const isStale = (chunk: ChunkRef): boolean =>
+    idsOf(chunk).length < ROWS_PER_CHUNK / 2 || idsOf(chunk).some((id) => replica.journaled.has(id));
+  const stale = head.chunks.filter(isStale);
+  const untouched = head.chunks.filter((chunk) => !stale.includes(chunk));
+
+  const rows = [...new Set([...stale.flatMap(idsOf), ...replica.journaled.keys()])]
+    .map((id) => replica.activities.get(id) as Activity)
+    .map((activity) => ({ activity, week: lastWeekOf(activity) }))
+    .sort((a, b) => Number(a.week > b.week) - Number(a.week < b.week))
+    .map(({ activity }) => activity);
+
+  const chunkIds = new Map(untouched.map((chunk) => [chunk.name, idsOf(chunk)]));
+  const written: ChunkRef[] = [];
+  for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK) {
+    const slice = rows.slice(start, start + ROWS_PER_CHUNK);
+    const packed = packActivities(slice);
+    const chunk = { name: chunkName(slice, newName, written.length), weeks: packed.weeks };
+    await store.writeChunk(chunk, JSON.stringify(packed));
+    chunkIds.set(chunk.name, packed.id);
+    written.push(chunk);
+  }
+
+  const histories = new Map<string, LazyHistory | undefined>();
+  for (const chunk of stale) for (const [id, history] of await store.readHistories(chunk)) histories.set(id, history);
+  for (const [id, history] of replica.journaled) histories.set(id, history);
+  const hadAll = rows.every(({ id }) => histories.get(id));
+  // On a full phone the old history must go before the new fits. A kill here costs history, which the server has.
+  await store.removeHistories(stale);
+  const fits = await store.writeHistories(written, (chunk) => historiesFor(chunkIds.get(chunk.name) ?? [], histories));
+
+  const chunks = [...untouched, ...written].sort((a, b) => (a.name < b.name ? -1 : 1));
+  return { chunks, chunkIds, historyFits: hadAll && fits };
+}

@@ -1,0 +1,199 @@
+import type { BatchAnswer } from '@/models/packed/messages';
+import type { ProblemCode } from '@/models/problems';
+import { ApiError } from '../api/types';
+import { StorageFull } from '../storage/format';
+import { nameOf, type Entry } from '../storage/queueStore';
+import type { PlanApi, WholePlan } from './planApi';
+import type { ProjectData } from './projectData';
+import type { ServerClock } from './serverClock';
+import type { Pause } from './types';
+
+const MAX_BATCH = 1_000;
+/** At three bytes a character this stays under 1 MB, which is all that some proxies take. */
+const MAX_BATCH_LENGTH = 330_000;
+
+/** What a refused change lacked may come from another device, when all of them refill a restored server. */
+const MAY_PASS_LATER: ProblemCode[] = ['unknown_id', 'no_promise'];
+
+export interface Round {
+  /** Whether to download the plan if none is stored. */
+  needsPlan: boolean;
+  /** Whether to download the whole plan in any case. */
+  afresh: boolean;
+}
+
+export interface ExchangeEvents {
+  /** Stored data has changed. */
+  onChange(): void;
+  onProgress(bytes: number): void;
+}
+
+/** Sends one project's queue and takes in what changed. The caller is the project's sender. */
+export class Exchange {
+  /** Halved after each failure, so that a weak signal still gets something through. */
+  private batchSize = MAX_BATCH;
+
+  constructor(
+    private readonly data: ProjectData,
+    private readonly api: PlanApi,
+    private readonly clock: ServerClock,
+    private readonly events: ExchangeEvents,
+  ) {}
+
+  /** Resolves to why the queue still waits, if it does. Rejects when the server or storage failed. */
+  async run({ needsPlan, afresh }: Round): Promise<Pause | null> {
+    const { snapshot } = this.data;
+    const { replica } = snapshot;
+    await this.data.locked(() => this.data.refresh());
+    // Without a stored snapshot another tab may have settled changes that this one never saw.
+    if (!snapshot.stored) replica.cursor = undefined;
+
+    let current = false;
+    let lapsed = false;
+    const pull = async (whole: boolean): Promise<void> => {
+      await this.pull(whole || !replica.cursor);
+      current = true;
+    };
+    if ((needsPlan && !replica.cursor) || (replica.cursor && !replica.setup?.project.subscribed)) await pull(false);
+
+    for (;;) {
+      const batch = lapsed || (replica.cursor && !replica.setup?.project.subscribed) ? [] : this.nextBatch();
+      if (batch.length > 0) {
+        const answer = await this.send(batch);
+        if (answer === 'lapsed') {
+          lapsed = true;
+          current = false;
+        } else if (answer.reset && !replica.cursor) await this.store(() => this.requeueKept());
+        else if (replica.cursor && !answer.difference) await pull(false);
+        else {
+          await this.store(() => this.settle(batch, answer));
+          current = true;
+        }
+      } else if (afresh || (!current && (replica.cursor || needsPlan))) {
+        await pull(afresh);
+        afresh = false;
+      } else if (!current && !lapsed && (await this.data.kept.lastCursor())) {
+        // With no snapshot and nothing to send, an empty batch asks whether the server still has what it accepted.
+        const answer = await this.send([]);
+        if (answer !== 'lapsed' && answer.reset) await this.store(() => this.requeueKept());
+        current = true;
+      } else if (!(await this.retryWhatMayPass())) {
+        break;
+      }
+    }
+    if (lapsed || (replica.cursor && !replica.setup?.project.subscribed)) return 'lapsed';
+    return needsPlan && !snapshot.stored ? 'storageFull' : null;
+  }
+
+  private nextBatch(): Entry[] {
+    const batch: Entry[] = [];
+    let length = 0;
+    for (const { entry, state } of this.data.items()) {
+      if (state !== 'pending') continue;
+      length += JSON.stringify(entry.change).length;
+      if (batch.length >= this.batchSize || (batch.length > 0 && length > MAX_BATCH_LENGTH)) break;
+      batch.push(entry);
+    }
+    return batch;
+  }
+
+  private async since(): Promise<string | undefined> {
+    return this.data.snapshot.replica.cursor ?? this.data.kept.lastCursor();
+  }
+
+  private async send(batch: readonly Entry[]): Promise<BatchAnswer | 'lapsed'> {
+    try {
+      const answer = await this.api.send(
+        batch.map(({ change }) => change),
+        await this.since(),
+      );
+      this.batchSize = Math.min(MAX_BATCH, this.batchSize * 4);
+      return answer;
+    } catch (error) {
+      if (error instanceof ApiError && error.code === 'subscription_lapsed') return 'lapsed';
+      this.batchSize = Math.max(25, Math.floor(this.batchSize / 2));
+      throw error;
+    }
+  }
+
+  /** An entry leaves the queue last: once it is kept, and a download that includes it is stored. */
+  private async settle(batch: readonly Entry[], { results, cursor, difference }: BatchAnswer): Promise<void> {
+    const { queue, kept, snapshot } = this.data;
+    const accepted: Entry[] = [];
+    for (const [index, entry] of batch.entries()) {
+      const { outcome, at = entry.change.at } = results[index];
+      // It is kept with the time that the server gave it, to take the same place if it must be sent again.
+      if (outcome !== 'refused') accepted.push({ ...entry, change: { ...entry.change, at } });
+    }
+    const record = async (): Promise<void> => {
+      if (accepted.length > 0) await kept.add(accepted, cursor, this.clock.now());
+      for (const [index, { change }] of batch.entries()) {
+        const { outcome, error = 'invalid', field } = results[index];
+        if (outcome === 'refused') await queue.refuse(change.id, { problem: { code: error, field }, cursor });
+      }
+      if (difference) await snapshot.append(difference, accepted.map(nameOf));
+    };
+    try {
+      await record();
+    } catch (error) {
+      if (!(error instanceof StorageFull) || !snapshot.stored) throw error;
+      // The queue itself has filled the device. The snapshot can be downloaded again, so it gives way.
+      const { cursor: shown } = snapshot.replica;
+      await snapshot.remove();
+      snapshot.replica.cursor = shown;
+      await record();
+    }
+    await queue.remove(accepted);
+  }
+
+  private async pull(whole: boolean): Promise<void> {
+    const download = await this.api.download(await this.since(), whole, (bytes) => {
+      if (whole) this.events.onProgress(bytes);
+    });
+    await this.store(async () => {
+      if (download.whole) await this.takeWhole(download.whole, download.reset);
+      else await this.data.snapshot.append(download.difference, []);
+    });
+  }
+
+  private async takeWhole(whole: WholePlan, reset: boolean): Promise<void> {
+    const { snapshot } = this.data;
+    // Before the new snapshot is stored: until then, the old cursor tells of the restore again after a kill.
+    if (reset) await this.requeueKept();
+    try {
+      await snapshot.replace(whole);
+    } catch (error) {
+      if (!(error instanceof StorageFull)) throw error;
+      // There is no room for the old and the new side by side, and the old one can no longer be brought up to date.
+      await snapshot.remove();
+      await snapshot.replace(whole).catch(() => snapshot.holdInMemory(whole));
+    }
+  }
+
+  private async requeueKept(): Promise<void> {
+    const { queue, kept } = this.data;
+    const queued = new Set(this.data.items().map(({ change }) => change.id));
+    await kept.handOver(async (entry) => {
+      if (!queued.has(entry.change.id)) await queue.put({ ...entry, resent: (entry.resent ?? 0) + 1 });
+      queued.add(entry.change.id);
+    });
+  }
+
+  private async retryWhatMayPass(): Promise<boolean> {
+    const { queue, snapshot } = this.data;
+    const { cursor } = snapshot.replica;
+    const ids = [...queue.refusals]
+      .filter(([, refusal]) => cursor && refusal.cursor !== cursor && MAY_PASS_LATER.includes(refusal.problem.code))
+      .map(([id]) => id);
+    if (ids.length > 0) await this.store(() => queue.clearRefusals(ids));
+    return ids.length > 0;
+  }
+
+  private async store(task: () => Promise<void>): Promise<void> {
+    try {
+      await this.data.locked(task);
+    } finally {
+      this.events.onChange();
+    }
+  }
+}

@@ -1,0 +1,106 @@
+import * as validators from '@/models/generated/validators';
+import { unpackActivities, type PackedActivities } from '@/models/packed/activities';
+import { MalformedData } from '@/models/packed/dictionary';
+import { indexHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
+import { PACKED_FORM, type BatchAnswer, type Difference, type SnapshotHeader } from '@/models/packed/messages';
+import type { Activity, Change, Setup, Week } from '@/models/types';
+import { isTimeZone } from '@/models/weeks';
+import type { ApiRequest } from '../api/types';
+import { parse } from '../storage/format';
+import type { ServerClock } from './serverClock';
+import type { SyncEnvironment } from './types';
+
+export interface WholePlan {
+  cursor: string;
+  setup: Setup;
+  /** Each chunk is stored as the text in which it came. */
+  chunks: { text: string; weeks: Week[]; activities: Activity[] }[];
+}
+
+export type Download = { now: string; reset: boolean } & (
+  { difference: Difference; whole?: undefined } | { whole: WholePlan }
+);
+
+type OnProgress = ApiRequest['onProgress'];
+
+/** Catches what would pass the schema and then break every screen. */
+function checkSetup({ project, members }: Setup, userId: string): void {
+  if (!isTimeZone(project.timeZone) || !members.some((member) => member.userId === userId)) {
+    throw new MalformedData('The setup is not usable');
+  }
+}
+
+function readChunk(text: string): WholePlan['chunks'][number] {
+  const packed = parse<PackedActivities>(text, validators.packedActivities);
+  if (packed.id.length === 0) throw new MalformedData('A chunk is empty');
+  return { text, weeks: packed.weeks, activities: unpackActivities(packed) };
+}
+
+/** One project's calls. An answer that is cut off or is not the server's, such as a portal's page, throws `MalformedData`. */
+export class PlanApi {
+  private readonly path: string;
+
+  constructor(
+    private readonly env: SyncEnvironment,
+    private readonly clock: ServerClock,
+    projectId: string,
+  ) {
+    this.path = `/projects/${encodeURIComponent(projectId)}`;
+  }
+
+  send(changes: readonly Change[], since: string | undefined): Promise<BatchAnswer> {
+    const { api, deviceId, userId } = this.env;
+    return this.clock.measure(async () => {
+      const body = { deviceId, userId, changes, since, form: PACKED_FORM };
+      const answer = parse<BatchAnswer>(
+        await api({ method: 'POST', path: `${this.path}/changes`, body }),
+        validators.batchAnswer,
+      );
+      if (!answer.reset && !changes.every(({ id }, index) => answer.results[index]?.id === id)) {
+        throw new MalformedData('The answer is for other changes');
+      }
+      if (answer.difference) checkSetup(answer.difference, userId);
+      return answer;
+    });
+  }
+
+  /** With `whole`, `since` only asks whether the server still knows that cursor. */
+  download(since: string | undefined, whole: boolean, onProgress: OnProgress): Promise<Download> {
+    return this.clock.measure(async () => {
+      const [first, ...lines] = await this.getLines(
+        '/snapshot',
+        { since, whole: whole ? 'true' : undefined },
+        onProgress,
+      );
+      const header = parse<SnapshotHeader>(first, validators.snapshotHeader);
+      const { now, reset, difference } = header;
+      if (difference) {
+        checkSetup(difference, this.env.userId);
+        return { now, reset, difference };
+      }
+      if (header.whole?.chunks !== lines.length) throw new MalformedData('The download was cut off');
+      checkSetup(header.whole.setup, this.env.userId);
+      return { now, reset, whole: { ...header.whole, chunks: lines.map(readChunk) } };
+    });
+  }
+
+  /** Of every activity, or of one. The answer's last line is empty of rows, which shows that it is whole. */
+  async histories(activityId?: string, onProgress?: OnProgress): Promise<Map<string, LazyHistory>> {
+    const path = activityId ? `/activities/${encodeURIComponent(activityId)}/history` : '/history';
+    const pages = (await this.getLines(path, {}, onProgress)).map((line) =>
+      parse<PackedHistories>(line, validators.packedHistories),
+    );
+    if (pages.at(-1)?.id.length !== 0) throw new MalformedData('The download was cut off');
+    return new Map(pages.flatMap(indexHistories));
+  }
+
+  private async getLines(path: string, query: ApiRequest['query'], onProgress: OnProgress): Promise<string[]> {
+    const text = await this.env.api({
+      method: 'GET',
+      path: this.path + path,
+      query: { ...query, form: PACKED_FORM },
+      onProgress,
+    });
+    return text.trimEnd().split('\n');
+  }
+}

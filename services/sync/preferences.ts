@@ -1,0 +1,29 @@
+import * as validators from '@/models/generated/validators';
+import { parseStored, serialise, unlessMalformed } from '../storage/format';
+import { keysUnder } from '../storage/keys';
+import type { Shelf } from '../storage/shelf';
+
+/** One project's choices on this device, a key each so that tabs do not overwrite each other's. */
+export class Preferences {
+  values: Readonly<Record<string, unknown>> = {};
+  private writes: Promise<unknown> = Promise.resolve();
+
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly folder: string,
+  ) {}
+
+  async load(listing: readonly string[]): Promise<void> {
+    const keys = keysUnder(listing, this.folder);
+    const stored = (await this.shelf.read(keys)).map((text, index) => [
+      keys[index].slice(this.folder.length),
+      unlessMalformed(() => parseStored<{ value?: unknown }>(text, validators.storedPreference))?.value,
+    ]);
+    this.values = { ...Object.fromEntries(stored), ...this.values };
+  }
+
+  set(name: string, value: unknown): void {
+    this.values = { ...this.values, [name]: value };
+    this.writes = this.writes.then(() => this.shelf.writeIfRoom(this.folder + name, serialise({ value })));
+  }
+}

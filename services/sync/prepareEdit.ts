@@ -1,0 +1,59 @@
+import { applyChange, blankActivity } from '@/models/applyChange';
+import { applySetupChange, deletionProblem, needsUsage, reassignmentsOf, setupRowOf } from '@/models/applySetupChange';
+import { checkChange } from '@/models/checkChange';
+import type { Problem } from '@/models/problems';
+import { memberOf } from '@/models/setup';
+import type { Activity, Change, Draft, Instant, Setup } from '@/models/types';
+import { undoDrafts } from '@/models/undo';
+import type { Entry } from '../storage/queueStore';
+import { stepOf } from './overlay';
+import type { Plan } from './types';
+
+export interface Author {
+  userId: string;
+  at: Instant;
+  newId(): string;
+}
+
+export type PreparedEdit =
+  { changes: Omit<Entry, 'order'>[]; undo: Draft[]; problem?: undefined } | { problem: Problem };
+
+function usageProblem(draft: Draft, setup: Setup, plan: Plan): Problem | undefined {
+  if (!needsUsage(draft)) return;
+  // A part of the plan cannot show that something is unused.
+  if (!plan.isWhole) return { code: 'not_saved' };
+  const activities = [...plan.all()];
+  return deletionProblem(draft, setup, {
+    companyIds: new Set(activities.map(({ companyId }) => companyId)),
+    locationIds: new Set(activities.map(({ locationId }) => locationId)),
+  });
+}
+
+/** Checks drafts as the server will, each against the plan as those before it leave it. */
+export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, newId }: Author): PreparedEdit {
+  let { setup } = plan;
+  const edited = new Map<string, Activity>();
+  const changes: Omit<Entry, 'order'>[] = [];
+  for (const given of drafts) {
+    const activity = edited.get(given.targetId) ?? plan.activity(given.targetId);
+    const checked = checkChange(given, { setup, member: memberOf(setup, userId), activity });
+    if (checked.problem) return checked;
+    const { draft } = checked;
+    const problem = usageProblem(draft, setup, plan);
+    if (problem) return { problem };
+
+    const target = draft.kind === 'activity' ? activity : setupRowOf(setup, draft);
+    const change: Change = { ...draft, id: newId(), rev: target?.rev ?? null, at: new Date(at).toISOString() };
+    changes.push(target ? { change } : { change, creates: true });
+    if (change.kind === 'activity') {
+      const before = activity ?? blankActivity(change.targetId);
+      const after = applyChange(before, stepOf(change, setup, userId), reassignmentsOf(setup));
+      if (change.set.deleted && !after.deleted) return { problem: { code: 'not_deletable' } };
+      edited.set(change.targetId, after);
+    } else {
+      setup = applySetupChange(setup, stepOf(change, setup, userId), change.rev ?? null);
+    }
+  }
+  const undo = [...edited.values()].reverse().flatMap((after) => undoDrafts(plan.activity(after.id), after));
+  return { changes, undo };
+}

@@ -1,0 +1,69 @@
+import { KeptStore } from '../storage/keptStore';
+import { projectKeys, type ProjectKeys } from '../storage/keys';
+import { nameOf, QueueStore } from '../storage/queueStore';
+import { Shelf } from '../storage/shelf';
+import { SnapshotStore } from '../storage/snapshotStore';
+import { classify, type QueuedEntry } from './queueItems';
+import { Snapshot } from './snapshot';
+import type { SyncEnvironment } from './types';
+
+/** The workspace has stopped, as at sign-out. Work that was under way must write nothing more. */
+export class Stopped extends Error {}
+
+/** All that the device stores for one project, and the two locks under which tabs share it. */
+export class ProjectData {
+  readonly keys: ProjectKeys;
+  readonly shelf: Shelf;
+  readonly queue: QueueStore;
+  readonly kept: KeptStore;
+  readonly snapshot: Snapshot;
+  /** The project's keys at the last refresh. */
+  listing: readonly string[] = [];
+  stopped = false;
+
+  constructor(
+    private readonly env: SyncEnvironment,
+    projectId: string,
+  ) {
+    this.keys = projectKeys(env.server, env.userId, projectId);
+    this.shelf = new Shelf(env.storage, this.keys.root);
+    this.queue = new QueueStore(this.shelf, this.keys);
+    this.kept = new KeptStore(this.shelf, this.keys);
+    this.snapshot = new Snapshot(new SnapshotStore(this.shelf, this.keys.snapshot), env.newId);
+  }
+
+  /** The queue, without changes that the snapshot already includes. */
+  items(): QueuedEntry[] {
+    const { settled } = this.snapshot.replica;
+    return classify(
+      this.queue.entries.filter((entry) => !settled.has(nameOf(entry))),
+      this.queue.refusals,
+    );
+  }
+
+  /** One sender at a time, and only a sender writes the snapshot. Held while the network is waited for. */
+  asSender<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.env.tabs.exclusive(`${this.keys.root}sender`, task);
+  }
+
+  /** Keeps readers from seeing a sender's writes half done. Never held over the network, and not needed to queue an edit. */
+  locked<Result>(task: () => Promise<Result>): Promise<Result> {
+    return this.env.tabs.exclusive(`${this.keys.root}storage`, () =>
+      this.stopped ? Promise.reject(new Stopped()) : task(),
+    );
+  }
+
+  /** Takes in what is stored, and finishes what a kill interrupted. Call it under `locked`. */
+  async refresh(): Promise<void> {
+    this.listing = await this.queue.refresh();
+    this.kept.refresh(this.listing);
+    await this.snapshot.refresh(this.listing);
+    const { settled } = this.snapshot.replica;
+    await this.queue.remove(this.queue.entries.filter((entry) => settled.has(nameOf(entry))));
+  }
+
+  /** Works after `stopped` too, since sign-out stops first. */
+  removeSnapshot(): Promise<void> {
+    return this.env.tabs.exclusive(`${this.keys.root}storage`, () => this.snapshot.remove());
+  }
+}

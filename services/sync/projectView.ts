@@ -1,0 +1,116 @@
+import { createStore } from 'zustand/vanilla';
+import type { Instant } from '@/models/types';
+import { dayAt, weekAt } from '@/models/weeks';
+import { KEEP_MS } from '../storage/keptStore';
+import { LocalPlan } from './localPlan';
+import { Preferences } from './preferences';
+import type { ProjectData } from './projectData';
+import type { ServerClock } from './serverClock';
+import type { ProjectState, QueueItem } from './types';
+
+const DISMISSED = 'dismissedNotices';
+
+const INITIAL: ProjectState = {
+  status: 'opening',
+  plan: null,
+  today: '',
+  thisWeek: '',
+  queue: [],
+  damagedEntries: 0,
+  pendingIds: new Set(),
+  notices: [],
+  syncing: false,
+  pause: null,
+  syncedAt: null,
+  downloadedBytes: null,
+  history: 'complete',
+  preferences: {},
+};
+
+/** The old list if the new one says the same, so that screens which select it do not redraw. */
+function keepIfSame<Item>(old: readonly Item[], next: Item[], same: (a: Item, b: Item) => boolean): readonly Item[] {
+  return old.length === next.length && next.every((item, index) => same(item, old[index])) ? old : next;
+}
+
+/** Turns a project's data into the state that screens read. */
+export class ProjectView {
+  readonly state = createStore<ProjectState>(() => INITIAL);
+  readonly localPlan: LocalPlan;
+  readonly preferences: Preferences;
+  /** How many screens have the project open. */
+  openCount = 0;
+  /** What to show while there is no plan. */
+  statusWithoutPlan: Exclude<ProjectState['status'], 'ready'> = 'opening';
+  syncedAt: Instant | null = null;
+
+  constructor(
+    private readonly data: ProjectData,
+    private readonly clock: ServerClock,
+    private readonly userId: string,
+  ) {
+    this.localPlan = new LocalPlan(data.snapshot.replica, userId);
+    this.preferences = new Preferences(data.shelf, data.keys.preferences);
+  }
+
+  publish(extra?: Partial<ProjectState>): void {
+    const old = this.state.getState();
+    const { snapshot } = this.data;
+    const items = this.data.items().map(({ change, state, problem }): QueueItem => ({ change, state, problem }));
+    const queue = keepIfSame(old.queue, items, (a, b) => a.change === b.change && a.state === b.state);
+    const pending = queue.filter(({ state }) => state === 'pending').map(({ change }) => change);
+    const plan = this.canShowPlan(old) ? this.localPlan.update(pending) : null;
+    const now = this.clock.now();
+    this.state.setState({
+      status: plan && this.statusWithoutPlan !== 'needsUpdate' ? 'ready' : this.statusWithoutPlan,
+      plan,
+      today: plan ? dayAt(now, plan.setup.project.timeZone) : '',
+      thisWeek: plan ? weekAt(now, plan.setup.project) : '',
+      queue,
+      damagedEntries: this.data.queue.damaged.size,
+      pendingIds: queue === old.queue ? old.pendingIds : new Set(pending.map(({ targetId }) => targetId)),
+      notices: keepIfSame(
+        old.notices,
+        this.notices(now),
+        (a, b) => a.activity === b.activity && a.conflict === b.conflict,
+      ),
+      syncedAt: snapshot.stored ? this.syncedAt : null,
+      history: snapshot.history,
+      preferences: this.preferences.values,
+      ...extra,
+    });
+  }
+
+  dismissNotice(changeId: string): void {
+    const current = new Set(this.recentLosses(this.clock.now()).map(({ conflict }) => conflict.changeId));
+    const stillNeeded = this.dismissed().filter((id) => current.has(id) || !this.data.snapshot.replica.isWhole);
+    this.preferences.set(DISMISSED, [...stillNeeded, changeId]);
+    this.publish();
+  }
+
+  /** A plan on screen stays. A closed one without a snapshot goes: its queue may drain without it. */
+  private canShowPlan(old: ProjectState): boolean {
+    const { replica, stored } = this.data.snapshot;
+    if (this.openCount === 0) return Boolean(old.plan && stored);
+    return Boolean(old.plan ?? (replica.cursor && (replica.isWhole || replica.loadedWeeks.size > 0)));
+  }
+
+  private dismissed(): string[] {
+    const ids = this.preferences.values[DISMISSED];
+    return Array.isArray(ids) ? ids : [];
+  }
+
+  private recentLosses(now: Instant): ProjectState['notices'][number][] {
+    return [...this.localPlan.index.withConflicts].flatMap((activity) =>
+      activity.conflicts
+        .filter(({ by, arisenAt }) => by === this.userId && arisenAt > now - KEEP_MS)
+        .map((conflict) => ({ activity, conflict })),
+    );
+  }
+
+  private notices(now: Instant): ProjectState['notices'][number][] {
+    const dismissed = new Set(this.dismissed());
+    return this.recentLosses(now)
+      .filter(({ conflict }) => !dismissed.has(conflict.changeId))
+      .sort((a, b) => a.conflict.arisenAt - b.conflict.arisenAt);
+  }
+}

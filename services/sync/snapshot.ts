@@ -1,0 +1,223 @@
+import { mergeRows } from '@/models/applySetupChange';
+import { MalformedData } from '@/models/packed/dictionary';
+import type { LazyHistory } from '@/models/packed/histories';
+import type { Difference } from '@/models/packed/messages';
+import type { Activity, Setup, Week } from '@/models/types';
+import { SnapshotStore, type ChunkRef, type Head, type JournalEntry } from '../storage/snapshotStore';
+import { chunkName, compact, historiesFor } from './compaction';
+import type { WholePlan } from './planApi';
+import { Replica } from './replica';
+import type { ProjectState } from './types';
+
+/** A cold start reads the whole journal, so it is folded into the chunks past either size. */
+const JOURNAL_ENTRIES = 100;
+const JOURNAL_LENGTH = 300_000;
+
+/** Between two reads the screen gets its turn. */
+const CHUNKS_PER_READ = 4;
+
+/** The setup after a difference, or undefined when it is as before. */
+function changedSetup(setup: Setup, difference: Difference): Setup | undefined {
+  const keepIfEqual = <Value>(old: Value, next: Value): Value =>
+    JSON.stringify(old) === JSON.stringify(next) ? old : next;
+  const next: Setup = {
+    project: keepIfEqual(setup.project, difference.project),
+    members: keepIfEqual(setup.members, difference.members),
+    companies: mergeRows(setup.companies, difference.companies),
+    locations: mergeRows(setup.locations, difference.locations),
+    workBreakdowns: mergeRows(setup.workBreakdowns, difference.workBreakdowns),
+  };
+  return (Object.keys(next) as (keyof Setup)[]).some((list) => next[list] !== setup[list]) ? next : undefined;
+}
+
+/** Keeps a replica and its stored form in step. The caller holds the project's storage lock for every method. */
+export class Snapshot {
+  readonly replica = new Replica();
+  /** Undefined while nothing usable is stored. */
+  stored: { name: string; head: Head; journalEntries: number; journalLength: number } | undefined;
+  private hasAllHistory = true;
+
+  constructor(
+    readonly store: SnapshotStore,
+    private readonly newId: () => string,
+  ) {}
+
+  get history(): ProjectState['history'] {
+    const history = this.stored?.head.history ?? 'partial';
+    return history === 'complete' && !this.hasAllHistory ? 'partial' : history;
+  }
+
+  get wantsCompaction(): boolean {
+    const { journalEntries = 0, journalLength = 0 } = this.stored ?? {};
+    return journalEntries > JOURNAL_ENTRIES || journalLength > JOURNAL_LENGTH;
+  }
+
+  /** Takes in what is stored: everything at a cold start, later only what another tab has added. */
+  refresh(listing: readonly string[]): Promise<void> {
+    return this.droppingIfDamaged(async () => {
+      const name = this.store.headName(listing);
+      if (!name) {
+        if (this.stored) this.forgetStored();
+        return;
+      }
+      const known = this.stored?.name === name ? this.stored : undefined;
+      const [head, journal] = await Promise.all([
+        known?.head ?? this.store.readHead(name, listing),
+        this.store.readJournal(name, known?.journalEntries ?? 0, listing),
+      ]);
+      const steps = journal.map(([entry]) => this.replica.prepare(entry));
+      // A plan that is on screen is replaced in one step, never by a part of the next one.
+      const onScreen = !known && (this.replica.isWhole || this.replica.loadedWeeks.size > 0);
+      const chunks = onScreen ? await this.store.readChunks(head.chunks) : undefined;
+
+      if (!known) this.restart(name, head, chunks);
+      for (const step of steps) step();
+      for (const [, length] of journal) this.countJournalEntry(length);
+      this.hasAllHistory = this.store.hasAllHistory(head, listing);
+    });
+  }
+
+  /** Reads the chunks that hold one week, or without a week all that are left. */
+  load(week?: Week): Promise<void> {
+    return this.droppingIfDamaged(async () => {
+      const { replica, stored } = this;
+      if (!stored || replica.isWhole) return;
+      const unread = stored.head.chunks.filter((chunk) => !replica.chunkIds.has(chunk.name));
+      const wanted = unread.filter((chunk) => !week || chunk.weeks.includes(week));
+      for (let start = 0; start < wanted.length; start += CHUNKS_PER_READ) {
+        const group = wanted.slice(start, start + CHUNKS_PER_READ);
+        (await this.store.readChunks(group)).forEach((rows, index) => replica.addChunk(group[index], rows));
+      }
+      if (week) replica.loadedWeeks.add(week);
+      replica.isWhole = wanted.length === unread.length;
+    });
+  }
+
+  async append(difference: Difference, settled: string[]): Promise<void> {
+    const { replica, stored } = this;
+    if (!replica.setup || !replica.cursor) return;
+    const { cursor, activities, histories } = difference;
+    const entry: JournalEntry = {
+      cursor,
+      setup: changedSetup(replica.setup, difference),
+      activities,
+      histories,
+      settled,
+    };
+    if (cursor === replica.cursor && !entry.setup && settled.length === 0) return;
+    const apply = replica.prepare(entry);
+    if (stored) this.countJournalEntry(await this.store.writeJournal(stored.name, stored.journalEntries, entry));
+    apply();
+  }
+
+  /** The old snapshot stays whole until the new head is written. */
+  async replace(whole: WholePlan): Promise<void> {
+    const name = this.nextName();
+    const head = this.headFor(whole, name);
+    try {
+      const writes = head.chunks.map((chunk, index) => this.store.writeChunk(chunk, whole.chunks[index].text));
+      for (const write of await Promise.allSettled(writes)) if (write.status === 'rejected') throw write.reason;
+      await this.store.writeHead(name, head);
+    } catch (error) {
+      await this.store.sweep(this.stored?.name, this.stored?.head);
+      throw error;
+    }
+    this.restart(
+      name,
+      head,
+      whole.chunks.map((chunk) => chunk.activities),
+    );
+    await this.store.sweep(name, head);
+  }
+
+  /** For a device with no room: the plan is shown, and downloaded again at the next sync. */
+  holdInMemory(whole: WholePlan): void {
+    const name = this.nextName();
+    this.restart(
+      name,
+      this.headFor(whole, name),
+      whole.chunks.map((chunk) => chunk.activities),
+    );
+    this.stored = undefined;
+  }
+
+  /** Folds the journal into the chunks. `downloaded` is the history that follows a whole plan, as its second stage. */
+  async compact(downloaded?: ReadonlyMap<string, LazyHistory>): Promise<void> {
+    await this.load();
+    const { replica, stored, store } = this;
+    if (!stored || !replica.setup || !replica.cursor) return;
+    let { history } = stored.head;
+    if (downloaded) {
+      const historiesOf = (chunk: ChunkRef) => historiesFor(replica.chunkIds.get(chunk.name) ?? [], downloaded);
+      this.hasAllHistory = await store.writeHistories(stored.head.chunks, historiesOf);
+      history = 'complete';
+    }
+    const name = this.nextName();
+    try {
+      const { chunks, chunkIds, historyFits } = await compact(replica, stored.head, name, store);
+      const lacksHistory = history === 'complete' && !(historyFits && this.hasAllHistory);
+      const head: Head = {
+        cursor: replica.cursor,
+        setup: replica.setup,
+        chunks,
+        history: lacksHistory ? 'partial' : history,
+      };
+      await store.writeHead(name, head);
+      this.stored = { name, head, journalEntries: 0, journalLength: 0 };
+      replica.rechunk(chunkIds);
+    } finally {
+      await store.sweep(this.stored?.name, this.stored?.head);
+    }
+  }
+
+  /** Undefined when this device has no history for the activity. */
+  async historyOf(activityId: string): Promise<LazyHistory | undefined> {
+    const { replica } = this;
+    if (replica.journaled.has(activityId)) return replica.journaled.get(activityId);
+    const chunk = this.stored?.head.chunks.find(({ name }) => replica.chunkIds.get(name)?.includes(activityId));
+    return chunk && (await this.store.readHistories(chunk)).get(activityId);
+  }
+
+  async remove(): Promise<void> {
+    await this.store.sweep(undefined, undefined);
+    this.forgetStored();
+  }
+
+  private forgetStored(): void {
+    this.stored = undefined;
+    this.replica.cursor = undefined;
+  }
+
+  private restart(name: string, head: Head, chunks?: Activity[][]): void {
+    this.stored = { name, head, journalEntries: 0, journalLength: 0 };
+    this.hasAllHistory = true;
+    this.replica.restart(head);
+    chunks?.forEach((rows, index) => this.replica.addChunk(head.chunks[index], rows));
+    if (chunks) this.replica.isWhole = true;
+  }
+
+  private headFor({ cursor, setup, chunks }: WholePlan, name: string): Head {
+    const refs = chunks.map(({ activities, weeks }, index) => ({ name: chunkName(activities, name, index), weeks }));
+    return { cursor, setup, chunks: refs, history: refs.length > 0 ? 'coming' : 'complete' };
+  }
+
+  private nextName(): string {
+    return SnapshotStore.nameAfter(this.stored?.name, this.newId());
+  }
+
+  private countJournalEntry(length: number): void {
+    if (!this.stored) return;
+    this.stored.journalEntries += 1;
+    this.stored.journalLength += length;
+  }
+
+  /** A damaged snapshot is only a copy: it is removed, and downloaded again. */
+  private async droppingIfDamaged(read: () => Promise<void>): Promise<void> {
+    try {
+      await read();
+    } catch (error) {
+      if (!(error instanceof MalformedData)) throw error;
+      await this.remove();
+    }
+  }
+}

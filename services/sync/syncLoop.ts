@@ -1,0 +1,122 @@
+import { seqOf } from '@/models/cursor';
+import { ApiError } from '../api/types';
+import { NewerFormat, StorageFull, Unreadable } from '../storage/format';
+import { Exchange } from './exchange';
+import type { PlanApi } from './planApi';
+import type { ProjectData } from './projectData';
+import type { ProjectView } from './projectView';
+import { Scheduler, type Attempt } from './scheduler';
+import type { ServerClock } from './serverClock';
+import type { Clock, LiveListener, Pause } from './types';
+
+const POLL_MS = 5_000;
+/** With a socket, a rare poll still covers a message that got lost. It also notices a renewed subscription. */
+const SLOW_POLL_MS = 60_000;
+
+export function pauseFor(error: unknown): Pause {
+  if (error instanceof StorageFull || error instanceof Unreadable) return 'storageFull';
+  if (error instanceof ApiError && error.code === 'unauthorized') return 'signedOut';
+  return error instanceof ApiError && error.code === 'not_found' ? 'removed' : 'offline';
+}
+
+export interface SyncLoopParts {
+  data: ProjectData;
+  view: ProjectView;
+  api: PlanApi;
+  clock: ServerClock;
+  timers: Clock;
+  /** Stored data has changed. */
+  onChange(): void;
+  /** After each attempt, with why the queue waits. */
+  onDone(pause: Pause | null): void;
+}
+
+/** Decides when a project syncs, and shows how it went. */
+export class SyncLoop implements LiveListener {
+  private readonly scheduler: Scheduler;
+  private readonly exchange: Exchange;
+  private listening = false;
+  private afresh = false;
+  /** The highest change that the socket has told of during the present attempt. */
+  private announcedSeq = 0;
+  private quietUntil = 0;
+  private syncedAtStored = 0;
+
+  constructor(private readonly parts: SyncLoopParts) {
+    const { data, view, api, clock, timers, onChange } = parts;
+    const onProgress = (downloadedBytes: number): void => view.state.setState({ downloadedBytes });
+    this.exchange = new Exchange(data, api, clock, { onChange, onProgress });
+    this.scheduler = new Scheduler(timers, () => this.attempt());
+  }
+
+  run(afresh = false): Promise<boolean> {
+    this.afresh ||= afresh;
+    return this.scheduler.run();
+  }
+
+  /** A sync that nobody asked for in person, which therefore respects the server's Retry-After. */
+  nudge(): void {
+    if (this.parts.timers.now() >= this.quietUntil) void this.run();
+  }
+
+  stop(): void {
+    this.scheduler.stop();
+  }
+
+  onChanged(cursor?: string): void {
+    // This device's own batch is announced before its answer arrives, and needs no second call.
+    if (cursor && this.scheduler.isRunning) this.announcedSeq = Math.max(this.announcedSeq, seqOf(cursor));
+    else if (!cursor || cursor !== this.parts.data.snapshot.replica.cursor) this.nudge();
+  }
+
+  onListening(listening: boolean): void {
+    const changed = listening || this.listening;
+    this.listening = listening;
+    if (changed && this.parts.view.openCount > 0) this.nudge();
+  }
+
+  private async attempt(): Promise<Attempt> {
+    const { data, view, timers, onDone } = this.parts;
+    const round = { needsPlan: view.openCount > 0 || this.afresh, afresh: this.afresh };
+    this.afresh = false;
+    this.announcedSeq = 0;
+    view.state.setState({ syncing: true });
+    let pause: Pause | null;
+    let retryAfterMs = 0;
+    try {
+      pause = await data.asSender(() => this.exchange.run(round));
+      await this.noteSynced();
+    } catch (error) {
+      if (error instanceof NewerFormat) view.statusWithoutPlan = 'needsUpdate';
+      pause = pauseFor(error);
+      if (error instanceof ApiError) retryAfterMs = error.retryAfterMs;
+    }
+    this.quietUntil = retryAfterMs && timers.now() + retryAfterMs;
+    view.publish({ syncing: false, downloadedBytes: null, pause });
+    onDone(pause);
+
+    const { queue } = view.state.getState();
+    const wanted = view.openCount > 0 || queue.some(({ state }) => state === 'pending');
+    if (!wanted || view.statusWithoutPlan === 'needsUpdate') return { succeeded: !pause, againInMs: null };
+    if (pause)
+      return {
+        succeeded: false,
+        againInMs: pause === 'lapsed' || pause === 'removed' ? SLOW_POLL_MS / 4 : retryAfterMs,
+      };
+    if (this.announcedSeq > seqOf(data.snapshot.replica.cursor)) this.nudge();
+    return { succeeded: true, againInMs: this.listening ? SLOW_POLL_MS : POLL_MS };
+  }
+
+  private async noteSynced(): Promise<void> {
+    const { data, view, clock } = this.parts;
+    const now = (view.syncedAt = clock.now());
+    const store = data.snapshot.store;
+    if (
+      !data.snapshot.stored ||
+      (Math.abs(now - this.syncedAtStored) < SLOW_POLL_MS && store.hasSyncedAt(data.listing))
+    )
+      return;
+    this.syncedAtStored = now;
+    await data.locked(() => store.writeSyncedAt(now));
+  }
+}

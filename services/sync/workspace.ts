@@ -1,0 +1,171 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import * as validators from '@/models/generated/validators';
+import type { ProjectListing } from '@/models/types';
+import { NewerFormat, parse, parseStored, serialise, unlessMalformed } from '../storage/format';
+import { isExpiredKeptKey } from '../storage/keptStore';
+import { splitKey, userPrefix } from '../storage/keys';
+import { Shelf } from '../storage/shelf';
+import type { Workspace } from './contracts';
+import { DeviceProject } from './deviceProject';
+import { Scheduler, type Attempt } from './scheduler';
+import { ServerClock } from './serverClock';
+import { pauseFor } from './syncLoop';
+import type { ProjectSummary, SyncEnvironment, WorkspaceState } from './types';
+
+interface StoredList {
+  projects: ProjectListing[];
+  /** The names of projects that the user has left, while changes for them are still here. */
+  formerNames?: Record<string, string>;
+}
+
+class DeviceWorkspace implements Workspace {
+  readonly state = createStore<WorkspaceState>(() => ({
+    status: 'opening',
+    listed: false,
+    projects: [],
+    offline: false,
+  }));
+  private readonly prefix: string;
+  private readonly shelf: Shelf;
+  private readonly clock: ServerClock;
+  private readonly lister: Scheduler;
+  private readonly projects = new Map<string, DeviceProject>();
+  private list: StoredList = { projects: [] };
+  private stopHearing: (() => void) | undefined;
+  private stopped = false;
+
+  constructor(private readonly env: SyncEnvironment) {
+    this.prefix = userPrefix(env.server, env.userId);
+    this.shelf = new Shelf(env.storage, this.prefix);
+    this.clock = new ServerClock(env.clock, this.shelf, `${this.prefix}clock`);
+    this.lister = new Scheduler(env.clock, () => this.fetchList());
+  }
+
+  async start(): Promise<void> {
+    try {
+      const [[text]] = await Promise.all([this.shelf.read([this.listKey]), this.clock.load()]);
+      const list = this.readList(text);
+      this.list = list ?? this.list;
+      this.publish({ status: 'ready', listed: Boolean(list) });
+    } catch {
+      return this.publish({ status: 'unreadable' });
+    }
+    if (this.stopped) return;
+    this.stopHearing ??= this.env.tabs.onAnnounce((projectId) => void this.project(projectId).hearFromTab());
+    void this.syncAll();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.stopHearing?.();
+    this.lister.stop();
+    for (const project of this.projects.values()) project.stop();
+  }
+
+  refreshList(): Promise<boolean> {
+    return this.lister.run();
+  }
+
+  async syncAll(): Promise<boolean> {
+    const keys = await this.shelf.list().catch(() => undefined);
+    if (!keys) return false;
+    const storedIds = keys.flatMap((key) => splitKey(key) ?? []).filter(({ folder }) => folder !== 'preference');
+    const open = [...this.projects.values()].filter((project) => project.isOpen);
+    const projects = new Set([...open, ...storedIds.map(({ projectId }) => this.project(projectId))]);
+    const synced = await Promise.all([
+      this.refreshList(),
+      ...[...projects].map(async (project) => {
+        // An open project has read its own data, the shown week first.
+        if (!project.isOpen) await project.read();
+        return (await project.sync()) || project.state.getState().pause === 'removed';
+      }),
+    ]);
+    await this.shelf.remove(keys.filter((key) => isExpiredKeptKey(key, this.clock.now()))).catch(() => undefined);
+    return synced.every(Boolean);
+  }
+
+  project(id: string): DeviceProject {
+    const known = this.projects.get(id);
+    if (known) return known;
+    const project: DeviceProject = new DeviceProject(this.env, this.clock, id, (pause) => {
+      this.publish({ offline: pause === 'offline' });
+      if (pause !== 'removed') return;
+      if (this.list.projects.some((listing) => listing.id === id)) void this.refreshList();
+      if (!project.isOpen) void project.removeSnapshot();
+    });
+    this.projects.set(id, project);
+    project.state.subscribe(() => this.publish());
+    if (this.stopped) project.stop();
+    return project;
+  }
+
+  async forgetSnapshots(): Promise<void> {
+    this.stop();
+    for (const key of await this.shelf.list().catch(() => [])) {
+      const parts = splitKey(key);
+      if (parts?.folder === 'snapshot') this.project(parts.projectId);
+    }
+    await Promise.all([...this.projects.values()].map((project) => project.removeSnapshot()));
+  }
+
+  private get listKey(): string {
+    return `${this.prefix}projects`;
+  }
+
+  /** The list is only a copy of the server's, so one that this app cannot read is fetched again. */
+  private readList(text: string | null): StoredList | undefined {
+    try {
+      return unlessMalformed(() => parseStored<StoredList>(text, validators.projectList));
+    } catch (error) {
+      if (!(error instanceof NewerFormat)) throw error;
+    }
+  }
+
+  private async fetchList(): Promise<Attempt> {
+    try {
+      const text = await this.env.api({ method: 'GET', path: '/projects' });
+      const { projects } = parse<StoredList>(text, validators.projectList);
+      const names = this.list.projects.map(({ id, name }) => [id, name]);
+      const formerNames = Object.fromEntries(
+        [...Object.entries(this.list.formerNames ?? {}), ...names].filter(
+          ([id]) => this.projects.has(id) && !projects.some((listing) => listing.id === id),
+        ),
+      );
+      this.list = { projects, formerNames };
+      this.publish({ listed: true, offline: false });
+      await this.shelf.writeIfRoom(this.listKey, serialise(this.list));
+      return { succeeded: true, againInMs: null };
+    } catch (error) {
+      this.publish({ offline: pauseFor(error) === 'offline' });
+      return { succeeded: false, againInMs: 0 };
+    }
+  }
+
+  private summaryOf(id: string, listing: ProjectListing | null): ProjectSummary {
+    const {
+      plan,
+      queue = [],
+      damagedEntries = 0,
+      syncedAt = null,
+      pause = null,
+    } = this.projects.get(id)?.state.getState() ?? {};
+    const pending = queue.filter(({ state }) => state === 'pending').length;
+    const name = plan?.setup.project.name ?? listing?.name ?? this.list.formerNames?.[id] ?? '';
+    return { id, name, listing, pending, needsAttention: queue.length - pending + damagedEntries, syncedAt, pause };
+  }
+
+  private publish(extra?: Partial<WorkspaceState>): void {
+    const listed = this.list.projects.map((listing) => this.summaryOf(listing.id, listing));
+    const left = [...this.projects.keys()]
+      .filter((id) => !listed.some((summary) => summary.id === id))
+      .map((id) => this.summaryOf(id, null))
+      .filter(({ pending, needsAttention }) => pending + needsAttention > 0);
+    const old = this.state.getState().projects;
+    const projects = [...listed, ...left];
+    const same = projects.length === old.length && projects.every((summary, index) => shallow(summary, old[index]));
+    if (extra || !same) this.state.setState({ projects: same ? old : projects, ...extra });
+  }
+}
+
+export const createWorkspace = (env: SyncEnvironment): Workspace => new DeviceWorkspace(env);
