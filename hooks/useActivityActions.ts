@@ -46,7 +46,7 @@ export interface ActivityActions {
 type WriteMove = (leaving?: Relocation['leaving']) => Promise<boolean>;
 
 // A device without a haptic engine rejects, which must not fail the edit.
-const buzz = (type: NotificationFeedbackType): void => void notificationAsync(type).catch(() => {});
+export const buzz = (type: NotificationFeedbackType): void => void notificationAsync(type).catch(() => {});
 
 function createActions({ sync, userId }: OpenProject, t: TFunction, format: Format): ActivityActions {
   // Read afresh at every step: the plan goes on changing while a question is open.

@@ -1,13 +1,27 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Page, Text } from '@/components/ui';
+import { Board } from '@/components/board/Board';
+import type { TabParams } from '@/config/routes';
+import { size } from '@/constants/theme';
+import { useShownWeek } from '@/hooks/board/useShownWeek';
 
-export default function BoardScreen(): ReactElement {
-  const { t } = useTranslation();
+export default function BoardScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Board'>): ReactElement {
+  const { navigate } = useNavigation();
+  const shown = useShownWeek(route.params?.week);
+  const aboveBoard = useSafeAreaInsets().top + size.header;
   return (
-    <Page>
-      <Text variant="title">{t('board.title')}</Text>
-    </Page>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={aboveBoard} style={styles.screen}>
+      <Board
+        shown={shown}
+        onWeek={(week) => navigation.setParams({ week })}
+        onOpen={(activityId) => navigate('Activity', { activityId, week: shown.week })}
+      />
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

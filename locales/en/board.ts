@@ -52,6 +52,8 @@ export default {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
     close: 'Close quick add',
+    addedHidden: 'Added “{{title}}”. The filter hides it.',
+    daysShort: '{{count}} d',
     added: 'Added “{{title}}”',
   },
   filter: {

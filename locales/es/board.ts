@@ -54,6 +54,8 @@ export default {
     days_one: '{{count}} día',
     days_other: '{{count}} días',
     close: 'Cerrar el alta rápida',
+    addedHidden: 'Se añadió «{{title}}». El filtro la oculta.',
+    daysShort: '{{count}} d',
     added: 'Se añadió «{{title}}»',
   },
   filter: {

@@ -1,5 +1,6 @@
-import { spanFrom, type Span } from '../moves';
+import { spanFrom } from '../moves';
 import type { Standing } from '../promises';
+import type { Destination } from '../relocation';
 import { canEditWorkOf } from '../rights';
 import type { Activity, Member, Setup, Week } from '../types';
 import { daysOf } from '../weeks';
@@ -47,7 +48,7 @@ export type Refusal = 'otherCompany' | 'deletedLane' | 'counted';
 export type Drop =
   | { kind: 'stay' }
   | { kind: 'refused'; refusal: Refusal }
-  | { kind: 'move'; to: (Span & { week: Week }) | null; other?: { companyId: string } | { locationId: string } };
+  | { kind: 'move'; to: Destination; other?: { companyId: string } | { locationId: string } };
 
 function refusalOf({ from }: Held, lane: Lane, { setup, me, grouping }: DropContext): Refusal | null {
   if (lane.deleted) return 'deletedLane';

@@ -35,7 +35,8 @@ export interface Spacing {
   gap: number;
   /** The height of the strip with the lane's name, where that lies above the cards. */
   laneHead: number;
-  minLaneHeight(lane: Lane): number;
+  /** `cardsEnd` is the least that it may answer. */
+  laneHeight(lane: Lane, cardsEnd: number): number;
   cardHeight(card: PackedCard, width: number): number;
 }
 
@@ -85,7 +86,7 @@ function placeLane(lane: Lane, laneTop: number, spacing: Spacing): PlacedLane {
     for (const card of boxed) cards.push({ ...card, top, height });
     top += height + gap;
   }
-  const height = Math.max(top, spacing.minLaneHeight(lane));
+  const height = spacing.laneHeight(lane, top);
   return { lane, top: laneTop, height, cards, freeCells: freeCellsOf(cards, laneHead, height) };
 }
 

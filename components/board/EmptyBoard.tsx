@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, EmptyState, Text } from '@/components/ui';
+import { colors, space } from '@/constants/theme';
+import { useMe } from '@/hooks/useProject';
+import { isPlanner } from '@/models/rights';
+
+/** Work needs a company and a location before it can be planned. */
+export function SetupNeeded({ missing }: { missing: 'noCompanies' | 'noLocations' }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const planner = isPlanner(useMe());
+  return (
+    <EmptyState
+      icon={missing === 'noCompanies' ? 'business-outline' : 'location-outline'}
+      title={t(`board.empty.${missing}`)}
+      message={t(planner ? 'board.empty.setUp' : 'board.empty.askPlanner')}
+    >
+      {planner && <Button label={t('board.empty.openSetup')} onPress={() => navigation.navigate('Setup')} />}
+    </EmptyState>
+  );
+}
+
+/** Says why the lanes are empty, and what to do about it. */
+export function EmptyWeek({ why }: { why: 'week' | 'weekForReader' | 'filtered' }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.hint}>
+      <Text variant="small" secondary style={styles.text}>
+        {t(`board.empty.${why}`)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    paddingVertical: space.md,
+    paddingLeft: space.lg,
+    // Clear of the round button.
+    paddingRight: 72,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surfaceAlt,
+  },
+  text: { textAlign: 'center' },
+});

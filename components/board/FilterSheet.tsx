@@ -1,0 +1,118 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { Button, CheckRow, Sheet, Text } from '@/components/ui';
+import { radius, space } from '@/constants/theme';
+import { useLatestCallback } from '@/hooks/board/useLatestCallback';
+import { useSetup } from '@/hooks/useProject';
+import { type Filter, filterSize, NO_FILTER } from '@/models/filters';
+import { live, locationChain, locationTree } from '@/models/setup';
+import type { Setup } from '@/models/types';
+
+interface Props {
+  filter: Filter;
+  /** Each choice applies at once. */
+  onChange(filter: Filter): void;
+  onClose(): void;
+}
+
+interface Entry {
+  list: keyof Filter;
+  id: string;
+  label: string;
+  colour?: string;
+  /** Outermost first. */
+  parentIds?: string[];
+}
+
+const HEADINGS = { companyIds: 'companies', locationIds: 'locations', wbsIds: 'codes' } as const;
+
+const entriesOf = (setup: Setup): Entry[] => [
+  ...live(setup.companies).map(({ id, name, colour }): Entry => ({ list: 'companyIds', id, label: name, colour })),
+  ...locationTree(setup).map(({ id, name, parentId }): Entry => {
+    return { list: 'locationIds', id, label: name, parentIds: locationChain(setup, parentId).map((each) => each.id) };
+  }),
+  ...live(setup.workBreakdowns).map(({ id, code, title }): Entry => ({
+    list: 'wbsIds',
+    id,
+    label: `${code} ${title}`,
+  })),
+];
+
+export function FilterSheet({ filter, onChange, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const setup = useSetup();
+  const entries = useMemo(() => entriesOf(setup), [setup]);
+  // The rows stay as they are when the filter changes, so they get a handler that does too.
+  const toggle = useLatestCallback(({ list, id }: Entry, checked: boolean) =>
+    onChange({ ...filter, [list]: checked ? [...filter[list], id] : filter[list].filter((each) => each !== id) }),
+  );
+  const footer = (
+    <View style={styles.buttons}>
+      <Button
+        variant="secondary"
+        label={t('board.filter.clear')}
+        onPress={() => filterSize(filter) > 0 && onChange(NO_FILTER)}
+        style={styles.button}
+      />
+      <Button label={t('common.done')} onPress={onClose} style={styles.button} />
+    </View>
+  );
+  return (
+    <Sheet title={t('board.filter.title')} onClose={onClose} footer={footer} scroll={false}>
+      <FlatList
+        data={entries}
+        extraData={filter}
+        keyExtractor={({ id }) => id}
+        initialNumToRender={20}
+        ListEmptyComponent={<Text secondary>{t('board.filter.nothing')}</Text>}
+        renderItem={({ item, index }) => (
+          <EntryRow
+            entry={item}
+            heading={entries[index - 1]?.list === item.list ? null : t(`board.filter.${HEADINGS[item.list]}`)}
+            checked={filter[item.list].includes(item.id)}
+            included={item.parentIds?.some((id) => filter.locationIds.includes(id)) ?? false}
+            onToggle={toggle}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+interface RowProps {
+  entry: Entry;
+  heading: string | null;
+  checked: boolean;
+  /** One of its parents is chosen, which takes it in. */
+  included: boolean;
+  onToggle(entry: Entry, checked: boolean): void;
+}
+
+const EntryRow = memo(function EntryRow({ entry, heading, checked, included, onToggle }: RowProps): ReactElement {
+  return (
+    <>
+      {heading && (
+        <Text role="heading" variant="small" bold secondary style={styles.heading}>
+          {heading}
+        </Text>
+      )}
+      <CheckRow
+        label={entry.label}
+        checked={checked || included}
+        disabled={included}
+        onChange={(next) => onToggle(entry, next)}
+        leading={entry.colour && <View style={[styles.dot, { backgroundColor: entry.colour }]} />}
+        style={{ paddingLeft: space.xl * (entry.parentIds?.length ?? 0) }}
+      />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.md, paddingBottom: space.xs },
+  dot: { width: 12, height: 12, borderRadius: radius.round },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,96 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, type TextInput, View } from 'react-native';
+
+import { Button, IconButton, TextField } from '@/components/ui';
+import { colors, radius, shadow, space } from '@/constants/theme';
+import type { QuickAdd } from '@/hooks/board/useQuickAdd';
+import { useProblemText } from '@/hooks/useProblemText';
+import type { Slot } from '@/models/board/quickAdd';
+import { fieldProblems } from '@/models/checkFields';
+import type { Day } from '@/models/types';
+
+import { SlotFields } from './SlotFields';
+
+interface Props {
+  quickAdd: QuickAdd;
+  days: readonly Day[];
+}
+
+/** Stays mounted while closed, so that a half-typed title is still there when it opens again. */
+export function QuickAddBar({ quickAdd, days }: Props): ReactElement | null {
+  const { slot, opening, change, close, add } = quickAdd;
+  const { t } = useTranslation();
+  const problemText = useProblemText();
+  const input = useRef<TextInput>(null);
+  const [title, setTitle] = useState('');
+  const [error, setError] = useState<string>();
+  const byKeyboard = useRef(false);
+  useEffect(() => input.current?.focus(), [opening]);
+  if (!slot) return null;
+
+  const submit = async (): Promise<void> => {
+    input.current?.focus();
+    const [problem] = fieldProblems('activity', { title });
+    setError(problem && problemText(problem));
+    if (problem) return;
+    // The field is free for the next title at once, and gets this one back if it cannot be saved.
+    setTitle('');
+    if (!(await add(title))) setTitle((next) => (next ? `${title} ${next}` : title));
+  };
+  const choose = (values: Partial<Slot>): void => {
+    change(values);
+    // Arrow keys change a list at every step, so the cursor goes back to the title only after a tap or click.
+    if (Platform.OS === 'web' && !byKeyboard.current) input.current?.focus();
+  };
+  const keys = {
+    onPointerDown: () => (byKeyboard.current = false),
+    onKeyDownCapture({ key }: { key: string }): void {
+      byKeyboard.current = true;
+      if (key === 'Escape') close();
+    },
+  };
+
+  return (
+    <View role="form" aria-label={t('board.add.region')} {...(keys as object)} style={styles.bar}>
+      <View style={styles.entry}>
+        <TextField
+          ref={input}
+          hideLabel
+          keepFocus
+          label={t('board.add.title')}
+          placeholder={t('board.add.placeholder')}
+          enterKeyHint="next"
+          value={title}
+          error={error}
+          onChangeText={(text) => {
+            setTitle(text);
+            setError(undefined);
+          }}
+          onSubmitEditing={submit}
+          style={styles.title}
+        />
+        <Button label={t('common.add')} onPress={submit} />
+        <IconButton icon="close" label={t('board.add.close')} color={colors.textSecondary} onPress={close} />
+      </View>
+      <SlotFields slot={slot} days={days} onChange={choose} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: 6,
+    marginHorizontal: space.md,
+    marginBottom: space.sm,
+    padding: 6,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+    ...shadow,
+  },
+  entry: { flexGrow: 4, flexShrink: 1, flexBasis: 400, flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  title: { flex: 1 },
+});

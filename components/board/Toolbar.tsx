@@ -1,0 +1,106 @@
+import { memo, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip, IconButton, Text } from '@/components/ui';
+import { colors, radius, space } from '@/constants/theme';
+import type { BoardChoices } from '@/hooks/board/useBoardChoices';
+import type { ShownWeek } from '@/hooks/board/useShownWeek';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsWide } from '@/hooks/useIsWide';
+import { filterSize } from '@/models/filters';
+import type { Week } from '@/models/types';
+import { addWeeks } from '@/models/weeks';
+
+import { FilterSheet } from './FilterSheet';
+
+interface WeekProps {
+  shown: ShownWeek;
+  onWeek(week: Week): void;
+}
+
+export const WeekSelector = memo(function WeekSelector({ shown, onWeek }: WeekProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const wide = useIsWide();
+  const { week, thisWeek, days } = shown;
+  const range = format.range(days[0], days[6], { year: wide });
+  return (
+    <View style={styles.week}>
+      <IconButton icon="chevron-back" label={t('board.week.previous')} onPress={() => onWeek(addWeeks(week, -1))} />
+      <Text
+        testID="week"
+        aria-live="polite"
+        variant="small"
+        bold
+        color={week === thisWeek ? undefined : colors.primaryText}
+      >
+        {wide ? `${range} · ${week.slice(5)}` : range}
+      </Text>
+      <IconButton icon="chevron-forward" label={t('board.week.next')} onPress={() => onWeek(addWeeks(week, 1))} />
+    </View>
+  );
+});
+
+interface ChipsProps {
+  choices: BoardChoices;
+  onToday(): void;
+}
+
+export const ViewChips = memo(function ViewChips({ choices, onToday }: ChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const wide = useIsWide();
+  const [filtering, setFiltering] = useState(false);
+  const { filter, grouping, oneLine, choose } = choices;
+  const count = filterSize(filter);
+  const today = <Chip label={t(wide ? 'board.week.thisWeek' : 'board.week.today')} onPress={onToday} />;
+  const oneLineSwitch = { role: 'switch', onPress: () => choose('oneLine', !oneLine) } as const;
+  return (
+    <View style={styles.chips}>
+      {wide && today}
+      <Chip
+        icon={count > 0 ? 'funnel' : 'funnel-outline'}
+        label={count > 0 ? t('board.filter.on', { count }) : t('board.filter.title')}
+        selected={count > 0}
+        onPress={() => setFiltering(true)}
+      />
+      <Chip
+        icon={grouping === 'company' ? 'business-outline' : 'location-outline'}
+        trailingIcon={wide ? 'swap-horizontal' : undefined}
+        label={t(`board.grouping.${grouping}`)}
+        accessibilityHint={t('board.grouping.hint')}
+        onPress={() => choose('grouping', grouping === 'company' ? 'location' : 'company')}
+      />
+      {!wide && today}
+      {wide ? (
+        <Chip {...oneLineSwitch} icon="reorder-four-outline" label={t('board.oneLine')} selected={oneLine} />
+      ) : (
+        <IconButton
+          {...oneLineSwitch}
+          aria-checked={oneLine}
+          icon="reorder-four-outline"
+          label={t('board.oneLine')}
+          color={oneLine ? colors.onPrimary : undefined}
+          style={oneLine ? styles.switchOn : styles.pill}
+        />
+      )}
+      {filtering && (
+        <FilterSheet filter={filter} onChange={(next) => choose('filter', next)} onClose={() => setFiltering(false)} />
+      )}
+    </View>
+  );
+});
+
+const pill = {
+  borderWidth: 1,
+  borderColor: colors.border,
+  borderRadius: radius.round,
+  backgroundColor: colors.surface,
+};
+
+const styles = StyleSheet.create({
+  pill,
+  week: { ...pill, flexDirection: 'row', alignItems: 'center' },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6, rowGap: space.sm },
+  switchOn: { backgroundColor: colors.primary },
+});

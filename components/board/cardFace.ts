@@ -1,0 +1,167 @@
+import type { TFunction } from 'i18next';
+
+import type { IconName } from '@/components/ui';
+import { colors, statusLook, tones } from '@/constants/theme';
+import type { Grouping } from '@/models/board/lanes';
+import { lineCount, textWidth } from '@/models/board/textFit';
+import type { Commitment, Standing } from '@/models/promises';
+import { codeOf, companyOf, locationPath, memberOf } from '@/models/setup';
+import { initialsOf } from '@/models/text';
+import type { Activity, Setup, Week } from '@/models/types';
+
+import { CARD, DETAIL, TITLE } from './metrics';
+
+interface Look {
+  fill: string;
+  mark: string;
+  icon: IconName | null;
+}
+
+const LOOKS: Record<Standing, Look> = {
+  open: statusLook.committed,
+  complete: statusLook.complete,
+  incomplete: statusLook.incomplete,
+  unmarked: { fill: statusLook.committed.fill, mark: tones.danger.mark, icon: 'alert-circle' },
+  withdrawn: { ...tones.neutral, icon: 'remove-circle-outline' },
+};
+
+/** All that a card shows. It keeps its identity while its activity is unchanged, which spares the card a redraw. */
+export interface CardFace extends Look {
+  id: string;
+  title: string;
+  status: string;
+  place: string;
+  code: string;
+  /** The reason for a miss, or where the work has gone. */
+  note: string;
+  owner: string;
+  initials: string;
+  /** The company's colour, where no lane shows it. */
+  stripe: string | null;
+  faded: boolean;
+}
+
+function baseFace(activity: Activity, ownerId: string | null, setup: Setup) {
+  const owner = memberOf(setup, ownerId)?.displayName ?? '';
+  return {
+    id: activity.id,
+    title: activity.title.replace(/\s+/g, ' '),
+    place: locationPath(setup, activity.locationId),
+    code: codeOf(setup, activity.wbsId)?.code ?? '',
+    owner,
+    initials: initialsOf(owner),
+  };
+}
+
+export const joinParts = (parts: readonly (string | false | null | undefined)[], separator = ' · '): string =>
+  parts.filter(Boolean).join(separator);
+
+function noteOf({ activity, promise, standing, movedOn }: Commitment, t: TFunction): string {
+  const { committedWeek } = activity;
+  return joinParts([
+    promise.reason && t(`common.reason.${promise.reason.category}`),
+    standing === 'unmarked' && t('board.card.needsReason'),
+    standing === 'withdrawn' && t('board.card.withdrawn'),
+    movedOn &&
+      (committedWeek ? t('board.card.movedTo', { week: committedWeek.slice(5) }) : t('board.card.movedToBacklog')),
+  ]);
+}
+
+export type FaceOf = (commitment: Commitment) => CardFace;
+
+function onceEach<Item>(
+  activityOf: (item: Item) => Activity,
+  make: (item: Item) => CardFace,
+): (item: Item) => CardFace {
+  const known = new WeakMap<Activity, CardFace>();
+  return (item) => {
+    const face = known.get(activityOf(item)) ?? make(item);
+    known.set(activityOf(item), face);
+    return face;
+  };
+}
+
+/** The faces hold for these two weeks only, since a promise's standing depends on both. */
+interface FaceScope {
+  setup: Setup;
+  grouping: Grouping;
+  week: Week;
+  thisWeek: Week;
+}
+
+export function weekFaces({ setup, grouping }: FaceScope, t: TFunction): FaceOf {
+  const committed = t('common.status.committed');
+  const statuses = {
+    open: committed,
+    unmarked: committed,
+    complete: t('common.status.complete'),
+    incomplete: t('common.status.incomplete'),
+    withdrawn: '',
+  };
+  return onceEach(
+    ({ activity }: Commitment) => activity,
+    (commitment) => {
+      const { activity, promise, standing, movedOn } = commitment;
+      const base = baseFace(activity, promise.ownerId, setup);
+      const company = grouping === 'location' ? companyOf(setup, promise.companyId) : undefined;
+      return {
+        ...base,
+        ...LOOKS[standing],
+        status: statuses[standing],
+        place: joinParts([company?.name, base.place]),
+        note: noteOf(commitment, t),
+        stripe: company?.colour ?? null,
+        faded: movedOn,
+      };
+    },
+  );
+}
+
+function backlogFace(activity: Activity, setup: Setup, status: string): CardFace {
+  const base = baseFace(activity, activity.ownerId, setup);
+  const company = companyOf(setup, activity.companyId);
+  return {
+    ...base,
+    fill: colors.surface,
+    mark: colors.textSecondary,
+    icon: null,
+    status,
+    code: joinParts([base.code, company?.name]),
+    note: '',
+    stripe: company?.colour ?? null,
+    faded: false,
+  };
+}
+
+export const backlogFaces = (setup: Setup, t: TFunction): ((activity: Activity) => CardFace) =>
+  onceEach(
+    (activity) => activity,
+    (activity: Activity) => backlogFace(activity, setup, t('common.status.backlog')),
+  );
+
+/** How many lines each text gets. A note with none shares the last line with the code. */
+export interface CardFit {
+  title: number;
+  place: number;
+  note: number;
+  code: number;
+  height: number;
+}
+
+const fits = new WeakMap<CardFace, { width: number; fontScale: number; fit: CardFit }>();
+
+export function fitOf(face: CardFace, width: number, fontScale: number): CardFit {
+  const known = fits.get(face);
+  if (known?.width === width && known.fontScale === fontScale) return known.fit;
+  const inner = (width - 2 * CARD.padX - (face.stripe ? CARD.stripe : 0)) / fontScale;
+  const footer = inner - CARD.pending - (face.initials ? CARD.initials : 0);
+  const shares = !face.note || textWidth(`${face.code}  ${face.note}`, DETAIL.fontSize) <= footer;
+  const title = lineCount(face.title, TITLE.fontSize, inner - (face.icon ? CARD.icon : 0));
+  const place = lineCount(face.place, DETAIL.fontSize, inner);
+  const note = shares ? 0 : lineCount(face.note, DETAIL.fontSize, inner);
+  const code = lineCount(face.code, DETAIL.fontSize, footer);
+  const text = title * TITLE.lineHeight + (place + note + code - 1) * DETAIL.lineHeight + CARD.footer;
+  const fit = { title, place, note, code, height: Math.ceil(text * fontScale) + 2 * CARD.padY };
+  fits.set(face, { width, fontScale, fit });
+  return fit;
+}

@@ -1,0 +1,38 @@
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+
+import { useBoardTools } from '../BoardContext';
+import { holdAndDrag, panFor } from './dragGesture';
+
+const MOUSE_SLOP = 8;
+
+export function DragSurface(props: ViewProps): ReactElement {
+  const { drag } = useBoardTools();
+  const view = useRef<View>(null);
+  const gesture = useMemo(() => {
+    // A mouse cannot swipe, so it need not wait.
+    const byMouse = panFor(drag)
+      .minDistance(MOUSE_SLOP)
+      .onTouchesDown(({ pointerType }, manager) => pointerType !== PointerType.MOUSE && manager.fail());
+    return Gesture.Race(holdAndDrag(drag), byMouse);
+  }, [drag]);
+
+  useEffect(() => {
+    const element = view.current as unknown as HTMLElement;
+    const listening = new AbortController();
+    const options = { passive: false, signal: listening.signal };
+    // The browser decides at the touch's start whether anything may stop its scrolling, so these are always there.
+    for (const type of ['touchmove', 'touchend', 'contextmenu']) {
+      element.addEventListener(type, (event) => !drag.isTap() && event.cancelable && event.preventDefault(), options);
+    }
+    window.addEventListener('keydown', ({ key }) => key === 'Escape' && drag.cancel(), options);
+    return () => listening.abort();
+  }, [drag]);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View ref={view} {...props} />
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,59 @@
+import { dayTargetAt, edgeSpeed } from '@/models/board/drop';
+import { type BoardLayout, cardAt, columnAt, laneAt, type Point } from '@/models/board/layout';
+import type { Activity } from '@/models/types';
+
+import type { FaceOf } from '../cardFace';
+import type { Geometry } from '../metrics';
+import type { Viewport } from '../scroll/useViewport';
+import { fitOnBoard } from '../spacing';
+import type { Pane } from './createDrag';
+
+interface Parts {
+  layout: BoardLayout;
+  geometry: Geometry;
+  viewport: Pick<Viewport, 'offset' | 'scroller'>;
+  faceOf: FaceOf;
+  mayMove(activity: Activity): boolean;
+}
+
+/** The lanes as a pane of the drag. */
+export function gridPane({ layout, geometry, viewport: { offset, scroller }, faceOf, mayMove }: Parts): Pane {
+  const { dayHead, fitted } = geometry;
+  // Over the day heads, the lane just below them is meant.
+  const inLayout = ({ x, y }: Point): Point => ({
+    x: x + offset.current.x,
+    y: Math.max(y - dayHead, 0) + offset.current.y,
+  });
+  return {
+    cardAt(local) {
+      const point = inLayout(local);
+      const placed = local.y > dayHead ? laneAt(layout, point.y) : undefined;
+      const card = placed && cardAt(placed, point);
+      if (!card || card.commitment.movedOn || !mayMove(card.commitment.activity)) return null;
+      const { first, last, left, top, width, height, commitment } = card;
+      const face = faceOf(commitment);
+      return {
+        face,
+        fit: fitOnBoard(face, width, geometry),
+        box: { left: left - offset.current.x, top: dayHead + placed.top + top - offset.current.y, width, height },
+        held: {
+          activity: commitment.activity,
+          days: last - first + 1,
+          grip: columnAt(layout.edges, point.x) - first,
+          from: { laneId: placed.lane.id, first, standing: commitment.standing },
+        },
+      };
+    },
+    targetAt: (local, held) => dayTargetAt(layout, inLayout(local), held),
+    scrollNear({ x, y }, { width, height }, ms) {
+      const across = fitted ? 0 : edgeSpeed(x, 0, width);
+      const down = edgeSpeed(y, dayHead, height);
+      if (ms > 0 && (across || down)) {
+        const onward = (from: number, speed: number): number =>
+          Math.max(from + Math.sign(speed) * Math.ceil(Math.abs(speed) * ms), 0);
+        scroller.current?.scrollTo({ x: onward(offset.current.x, across), y: onward(offset.current.y, down) });
+      }
+      return across !== 0 || down !== 0;
+    },
+  };
+}

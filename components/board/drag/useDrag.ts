@@ -1,0 +1,32 @@
+import { impactAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui';
+import { buzz, useActivityActions } from '@/hooks/useActivityActions';
+import { type DropContext, dropOn } from '@/models/board/drop';
+
+import { createDrag, type Drag } from './createDrag';
+
+/** The board's drag, with what a drop does. */
+export function useDrag(context: DropContext): Drag {
+  const { t } = useTranslation();
+  const { moveTo } = useActivityActions();
+  const [drag] = useState(createDrag);
+  useEffect(() => drag.release, [drag]);
+  useEffect(() => {
+    drag.listen({
+      onLift: () => void impactAsync().catch(() => {}),
+      onDrop(target, held) {
+        const drop = dropOn(target, held, context);
+        if (drop.kind === 'refused') {
+          buzz(NotificationFeedbackType.Error);
+          showToast({ message: t(`board.drop.${drop.refusal}`) });
+        } else if (drop.kind === 'move') {
+          void moveTo(held.activity, drop.to, drop.other);
+        }
+      },
+    });
+  }, [drag, context, moveTo, t]);
+  return drag;
+}

@@ -1,0 +1,35 @@
+import { type CSSProperties, type ReactElement, useImperativeHandle, useRef } from 'react';
+
+import type { ScrollerProps } from './types';
+
+/** One element scrolls both ways, so that the browser itself keeps heads and names in place, with no lag. */
+export function Scroller({ ref, width, height, sideways, head, children, onScroll }: ScrollerProps): ReactElement {
+  const element = useRef<HTMLDivElement>(null);
+  useImperativeHandle(ref, () => ({ scrollTo: ({ x, y }) => element.current?.scrollTo({ left: x, top: y }) }), []);
+  return (
+    <div
+      ref={element}
+      data-testid="board-scroller"
+      tabIndex={0}
+      style={{ ...SCROLLER, overflowX: sideways ? 'auto' : 'hidden' }}
+      onScroll={({ currentTarget }) => onScroll({ x: currentTarget.scrollLeft, y: currentTarget.scrollTop })}
+    >
+      <div style={{ ...HEAD, width }}>{head}</div>
+      <div style={{ position: 'relative', width, height }}>{children}</div>
+    </div>
+  );
+}
+
+const SCROLLER: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  overflowY: 'auto',
+  overflowAnchor: 'none',
+  overscrollBehavior: 'none',
+  scrollbarWidth: 'thin',
+  // A card that takes the keyboard's focus must not end up under the heads.
+  scrollPaddingTop: 72,
+  // On a layer of its own it scrolls without being painted again.
+  willChange: 'scroll-position',
+};
+const HEAD: CSSProperties = { position: 'sticky', top: 0, zIndex: 1 };

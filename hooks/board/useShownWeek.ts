@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+
+import { useProjectState, useSetup } from '@/hooks/useProject';
+import type { Day, Week } from '@/models/types';
+import { daysOf, isWeek } from '@/models/weeks';
+
+export interface ShownWeek {
+  week: Week;
+  thisWeek: Week;
+  days: Day[];
+  /** -1 in any week but this one. */
+  todayColumn: number;
+}
+
+/** `asked` comes from the address, so it may be anything. Without a week there, the board follows the calendar. */
+export function useShownWeek(asked: string | undefined): ShownWeek {
+  const { weekStartDay } = useSetup().project;
+  const today = useProjectState((state) => state.today);
+  const thisWeek = useProjectState((state) => state.thisWeek);
+  const week = asked && isWeek(asked) ? asked : thisWeek;
+  return useMemo(() => {
+    const days = daysOf(week, weekStartDay);
+    return { week, thisWeek, days, todayColumn: days.indexOf(today) };
+  }, [week, thisWeek, weekStartDay, today]);
+}

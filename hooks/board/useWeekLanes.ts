@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import { useMe, usePlan, useSetup } from '@/hooks/useProject';
+import { buildLanes, type WeekLanes } from '@/models/board/lanes';
+import { commitmentsIn } from '@/models/promises';
+
+import type { BoardChoices } from './useBoardChoices';
+import type { ShownWeek } from './useShownWeek';
+
+/** Null until the device has read all of the week: a part of it would give a wrong PPC. */
+export function useWeekLanes({ week, thisWeek }: ShownWeek, { grouping, filter }: BoardChoices): WeekLanes | null {
+  const setup = useSetup();
+  const me = useMe();
+  const activities = usePlan((plan) => (plan.hasWeek(week) ? plan.week(week) : null));
+  return useMemo(
+    () => activities && buildLanes(commitmentsIn(activities, week, thisWeek), { setup, me, week, grouping, filter }),
+    [activities, week, thisWeek, setup, me, grouping, filter],
+  );
+}

@@ -1,0 +1,63 @@
+import { matchesLocation, type Filter } from '../filters';
+import { create, spanFrom, type ActivityDraft } from '../moves';
+import { editableCompanies } from '../rights';
+import { defaultOwnerId, locationTree } from '../setup';
+import type { Member, Setup, Week } from '../types';
+import { daysOf } from '../weeks';
+import type { LastEntry } from './choices';
+
+/** Where the next title goes. */
+export interface Slot {
+  companyId: string;
+  locationId: string;
+  /** The day of the shown week, from 0. Null is the backlog. */
+  column: number | null;
+  days: number;
+}
+
+export type SlotRequest = Partial<Slot> & Pick<Slot, 'column'>;
+
+/**
+ * Completes what the user pointed at with the last entry, or else with something that the filter shows.
+ * Null when the member has no company to add to, or the project has no location.
+ */
+export function fillSlot(asked: SlotRequest, last: LastEntry, setup: Setup, me: Member, filter: Filter): Slot | null {
+  const pick = (
+    field: 'companyId' | 'locationId',
+    ids: string[],
+    isShown: (id: string) => boolean,
+  ): string | undefined => {
+    const shown = ids.filter(isShown);
+    return ids.find((id) => id === asked[field]) ?? shown.find((id) => id === last[field]) ?? shown[0] ?? ids[0];
+  };
+  const companyId = pick(
+    'companyId',
+    editableCompanies(setup, me).map(({ id }) => id),
+    (id) => filter.companyIds.length === 0 || filter.companyIds.includes(id),
+  );
+  const locationId = pick(
+    'locationId',
+    locationTree(setup).map(({ id }) => id),
+    (id) => matchesLocation(filter, setup, id),
+  );
+  return companyId && locationId
+    ? { companyId, locationId, column: asked.column, days: asked.days ?? last.days }
+    : null;
+}
+
+interface Entry {
+  id: string;
+  title: string;
+  slot: Slot;
+  week: Week;
+}
+
+/** On a day it is committed, for the company's last-planner or else the author. In the backlog it has no owner. */
+export function entryDraft({ id, title, slot, week }: Entry, setup: Setup, authorId: string): ActivityDraft {
+  const { companyId, locationId, column, days } = slot;
+  const details = { title, companyId, locationId };
+  if (column === null) return create(id, details);
+  const { weekStartDay } = setup.project;
+  const span = spanFrom(daysOf(week, weekStartDay)[column], days, week, weekStartDay);
+  return create(id, details, { week, ...span, ownerId: defaultOwnerId(setup, companyId, authorId) });
+}
