@@ -43,7 +43,9 @@ export function geometryFor({ viewWidth, fontScale, oneLine, idleWeekend }: Room
   const labelWidth = (oneLine ? 176 : 136) * fontScale;
   const daysWidth = viewWidth - labelWidth - GUTTER;
   const fitted = daysWidth / (5 + 2 * IDLE_WEEKEND) >= NARROWEST_FITTED_DAY * fontScale;
-  const shares = Array.from({ length: 7 }, (_, column) => (fitted && idleWeekend & (1 << column) ? IDLE_WEEKEND : 1));
+  const shares = Array.from({ length: 7 }, (_, column): number =>
+    fitted && idleWeekend & (1 << column) ? IDLE_WEEKEND : 1,
+  );
   const day = fitted
     ? daysWidth / shares.reduce((sum, share) => sum + share)
     : Math.max(PHONE_DAY * Math.min(fontScale, 1.5), viewWidth / 7);

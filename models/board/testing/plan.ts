@@ -1,0 +1,81 @@
+import { blankActivity, mirrorPromise } from '../../applyChange';
+import { NO_FILTER } from '../../filters';
+import { commitmentsIn } from '../../promises';
+import type { Activity, Member, Setup, WeekPromise } from '../../types';
+import { daysOf } from '../../weeks';
+import { buildLanes, type LaneQuery } from '../lanes';
+import { columnEdges, layOut } from '../layout';
+
+export const WEEK = '2027-W01';
+export const DAYS = daysOf(WEEK, 1);
+
+const row = { createdAt: 0, deleted: false, rev: null };
+const member = (userId: string, role: Member['role'], companyId: string | null = null): Member => ({
+  ...{ projectId: 'project', joinedAt: '', deleted: false },
+  ...{ userId, displayName: userId, role, companyId },
+});
+const company = (id: string, deleted = false) => ({
+  ...row,
+  id,
+  name: id,
+  colour: '#64748b',
+  deleted,
+  reassignment: null,
+});
+const location = (id: string, parentId: string | null = null) => ({
+  ...{ ...row, id, name: id },
+  ...{ parentId, depth: parentId ? 2 : 1, hidden: false },
+});
+
+export const planner = member('Maria', 'planner');
+export const electrician = member('Amir', 'lastPlanner', 'Electrical');
+export const viewer = member('Vera', 'viewer');
+
+export const setup: Setup = {
+  project: {
+    ...{ id: 'project', name: 'Clinic', ownerId: 'Maria', subscribed: true, rev: null },
+    ...{ weekStartDay: 1, weekStartDays: [1], timeZone: 'UTC', createdAt: '', updatedAt: '' },
+  },
+  members: [planner, electrician, viewer],
+  companies: [company('Gone', true), company('Concrete'), company('Electrical')],
+  locations: [location('Level 1'), location('East', 'Level 1'), location('Roof')],
+  workBreakdowns: [{ ...row, id: 'code', code: '03-100', title: 'Formwork' }],
+};
+
+/** Concrete's work on the roof, promised from column `first` to `last`. */
+export function promised(
+  title: string,
+  first: number,
+  last = first,
+  activity = {},
+  promise: Partial<WeekPromise> = {},
+) {
+  const base = waiting(title, { committedWeek: WEEK, ...activity });
+  const open = { outcome: null, reason: null, enteredIn: WEEK, heldAtEnd: false, withdrawn: false };
+  const span = { week: WEEK, plannedStart: DAYS[first], plannedFinish: DAYS[last] };
+  return mirrorPromise({
+    ...base,
+    promises: [{ ...open, ...span, ownerId: 'Maria', companyId: base.companyId, ...promise }],
+  });
+}
+
+export const waiting = (title: string, values: Partial<Activity> = {}): Activity => ({
+  ...blankActivity(title),
+  ...{ title, companyId: 'Concrete', locationId: 'Roof', ...values },
+});
+
+export const lanesOf = (activities: Activity[], query: Partial<LaneQuery> = {}) =>
+  buildLanes(commitmentsIn(activities, WEEK, WEEK), {
+    ...{ setup, me: planner, week: WEEK, grouping: 'company', filter: NO_FILTER },
+    ...query,
+  });
+
+/** Days of 100 px after a label of 50; cards 60 high, and lanes 100 at least. */
+export const layoutOf = (activities: Activity[], query: Partial<LaneQuery> = {}) =>
+  layOut(lanesOf(activities, query).lanes, {
+    edges: columnEdges(50, Array(7).fill(100)),
+    gap: 6,
+    laneHead: 0,
+    cardHeight: ({ commitment }) => 60 + commitment.activity.title.length,
+    laneHeight: (_, cardsEnd) => Math.max(cardsEnd, 100),
+  });
