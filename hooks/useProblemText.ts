@@ -19,6 +19,7 @@ const FIELD_LIMITS: Record<string, number | undefined> = {
 const PLAN_LIMITS: Partial<Record<ProblemCode, number>> = {
   too_deep: LIMITS.locationDepth,
   too_many_activities: LIMITS.activitiesPerProject,
+  too_many_rows: LIMITS.rowsPerList,
 };
 
 /** The schemas call `2.5` and `30 February` just invalid; the message says what the field takes. */

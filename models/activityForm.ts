@@ -4,7 +4,8 @@ import * as moves from './moves';
 import type { ActivityDraft, Editable } from './moves';
 import type { Problem } from './problems';
 import { cleanText } from './text';
-import type { Activity, Week } from './types';
+import type { Activity } from './types';
+import { isDay, weekOf } from './weeks';
 
 export const FORM_FIELDS = [...moves.DETAIL_FIELDS, 'plannedStart', 'plannedFinish', 'ownerId'] as const;
 export type FormField = (typeof FORM_FIELDS)[number];
@@ -34,21 +35,25 @@ function readForm(values: FormValues): Required<Editable> {
   };
 }
 
-/** What a form saves to: an activity as it was when the form was filled, or a new one, in a week or the backlog. */
-export type FormTarget = { seen: Activity } | { newId: string; week: Week | null };
+/** What a form saves to: an activity as it was when the form was filled, or a new one. */
+export type FormTarget = { seen: Activity } | { newId: string; committed: boolean; weekStartDay: number };
 
-/** Null when the user changed nothing. */
+/** Null when the user changed nothing. A new commitment goes to the week of its start date. */
 export function formDraft(target: FormTarget, values: FormValues): ActivityDraft | null {
   const wanted = readForm(values);
   if ('seen' in target) return moves.edit(target.seen, wanted);
   const draft = moves.create(target.newId, wanted);
-  return target.week ? { ...draft, set: { ...draft.set, status: 'committed', committedWeek: target.week } } : draft;
+  if (!target.committed || !isDay(values.plannedStart)) return draft;
+  const committedWeek = weekOf(values.plannedStart, target.weekStartDay);
+  return { ...draft, set: { ...draft.set, status: 'committed', committedWeek } };
 }
 
 /** The first problem of each field. */
 export function formProblems(target: FormTarget, values: FormValues, context: CheckContext): Map<FormField, Problem> {
   const draft = formDraft(target, values);
-  const unchosen = (['companyId', 'locationId'] as const).filter((field) => !values[field]);
+  const needed: FormField[] = ['companyId', 'locationId'];
+  if ('committed' in target && target.committed) needed.push('plannedStart', 'plannedFinish');
+  const unchosen = needed.filter((field) => !values[field]);
   const problems: (Problem | undefined)[] = [
     ...unchosen.map((field): Problem => ({ code: 'required', field })),
     ...fieldProblems('activity', readForm(values)),

@@ -1,9 +1,10 @@
 import * as moves from './moves';
 import type { ActivityDraft, Span } from './moves';
+import { promiseFor } from './promises';
 import { canEditWorkOf } from './rights';
 import { defaultOwnerId, live, memberOf } from './setup';
 import type { Activity, Day, Member, Reason, Setup, Week } from './types';
-import { addWeeks } from './weeks';
+import { addWeeks, weekOf } from './weeks';
 
 /** Days of a week. Null is the backlog. */
 export type Destination = (Span & { week: Week }) | null;
@@ -61,4 +62,13 @@ export const suggestDestination = (
 export function replanWeek(missedWeek: Week, thisWeek: Week): Week {
   const following = addWeeks(missedWeek, 1);
   return following > thisWeek ? following : thisWeek;
+}
+
+/**
+ * The week to which Commit takes backlog work: that of its own dates, or else the one shown on the board. Dates that
+ * are past, or that only came along from an earlier promise, say nothing about where it should go now.
+ */
+export function commitWeek(activity: Activity, shownWeek: Week, thisWeek: Week, weekStartDay: number): Week {
+  const own = activity.plannedStart && weekOf(activity.plannedStart, weekStartDay);
+  return own && own >= thisWeek && !promiseFor(activity, own) ? own : shownWeek;
 }

@@ -1,13 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
 
-import { Page, Text } from '@/components/ui';
+import { PpcSummary } from '@/components/board/PpcSummary';
+import { AgendaHeading } from '@/components/commitments/AgendaHeading';
+import { CommitmentRow } from '@/components/commitments/CommitmentRow';
+import { Banner, Button, EmptyState, Loading, Segmented } from '@/components/ui';
+import { size, space } from '@/constants/theme';
+import { useCommitments } from '@/hooks/useCommitments';
+import { useMe } from '@/hooks/useProject';
+import { commitmentKey, scopesFor } from '@/models/commitments';
+
+/** Room to scroll the last row's buttons clear of a toast. */
+const TOAST_ROOM = 80;
 
 export default function CommitmentsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const scopes = scopesFor(useMe());
+  const { scope, setScope, agenda, hold } = useCommitments();
+  if (!agenda) return <Loading />;
+  const { sections, tally } = agenda;
+  const isClosedOut = sections.length > 0 && sections.every(({ data }) => data.every(({ promise }) => promise.outcome));
+
   return (
-    <Page>
-      <Text variant="title">{t('commitments.title')}</Text>
-    </Page>
+    <SectionList
+      sections={sections}
+      keyExtractor={commitmentKey}
+      renderItem={({ item }) => <CommitmentRow {...item} onMark={hold} />}
+      renderSectionHeader={({ section }) => <AgendaHeading section={section} />}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={14}
+      windowSize={9}
+      contentContainerStyle={styles.list}
+      ListHeaderComponent={
+        <View style={styles.top}>
+          {scopes.length > 1 && (
+            <Segmented
+              label={t('commitments.scope.label')}
+              value={scope}
+              options={scopes.map((value) => ({ value, label: t(`commitments.scope.${value}`) }))}
+              onChange={setScope}
+              style={styles.scope}
+            />
+          )}
+          <PpcSummary running tally={tally} filtered={scope !== 'everyone'} testID="commitments-ppc" />
+        </View>
+      }
+      ListFooterComponent={
+        isClosedOut ? <Banner tone="success" icon="checkmark-done" message={t('commitments.allMarked')} /> : null
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="checkbox-outline"
+          title={t(`commitments.empty.${scope}`)}
+          message={t('commitments.empty.help')}
+        >
+          <Button label={t('commitments.empty.openBoard')} onPress={() => navigation.navigate('Board')} />
+        </EmptyState>
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  list: { alignSelf: 'center', width: '100%', maxWidth: size.page + 160, padding: space.md, paddingBottom: TOAST_ROOM },
+  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  scope: { flexGrow: 1, maxWidth: 400 },
+});

@@ -1,3 +1,16 @@
 export default {
-  title: 'Insights',
+  allCompanies: 'All companies',
+  total: 'PPC, last 12 weeks',
+  byWeek: 'PPC by week',
+  chart: 'Line chart of PPC in the last 12 weeks. The list “Week by week” has the same figures.',
+  weekNumber: 'W{{number}}',
+  soFar: 'so far',
+  weeks: 'Week by week',
+  reasons: 'Reasons for misses',
+  reasonsHint: 'Choose a reason to see its misses.',
+  noReason: 'No reason yet',
+  bar: '{{reason}} ({{count}})',
+  noMisses: 'No misses in the last 12 weeks.',
+  empty: 'Nothing to count yet',
+  emptyHelp: 'PPC and the reasons for misses show here once commitments are marked complete or incomplete.',
 };

@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Sheet } from '@/components/ui';
+import { useActivityActions } from '@/hooks/useActivityActions';
+import { useActivityForm } from '@/hooks/useActivityForm';
+import { useFieldText } from '@/hooks/useFieldText';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useCanEditWorkOf, useProjectState } from '@/hooks/useProject';
+import { formValuesOf } from '@/models/activityForm';
+import { commitmentsIn } from '@/models/promises';
+import type { Destination } from '@/models/relocation';
+import type { Activity, Week } from '@/models/types';
+
+import { ActivityFacts } from './ActivityFacts';
+import { ActivityFields } from './ActivityFields';
+import { BacklogPanel } from './BacklogPanel';
+import { EditNotice } from './EditNotice';
+import { HistoryLog } from './HistoryLog';
+import type { RunAction } from './MarkButtons';
+import { MoreActions } from './MoreActions';
+import { PromisePanel } from './PromisePanel';
+
+interface Props {
+  activity: Activity;
+  /** The week in which the user saw it. On a faded card, the status buttons act on that week. */
+  week: Week | undefined;
+  onShowWeek: (week: Week) => void;
+  onClose: () => void;
+}
+
+export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const text = useFieldText();
+  const actions = useActivityActions();
+  const thisWeek = useProjectState((state) => state.thisWeek);
+  const canEdit = useCanEditWorkOf(activity.companyId) && !activity.deleted;
+
+  // An untouched form follows the plan. From the first keystroke it keeps the activity as the user saw it.
+  const [seen, setSeen] = useState(activity);
+  const { form, submit } = useActivityForm({ seen }, formValuesOf(seen));
+  const { isDirty, isSubmitting } = form.formState;
+  if (!isDirty && seen !== activity) setSeen(activity);
+  const leave = useLeaveGuard(isDirty);
+
+  const shownWeek = week ?? activity.committedWeek ?? thisWeek;
+  const [commitment] = [shownWeek, activity.committedWeek].flatMap((each) =>
+    each ? commitmentsIn([activity], each, thisWeek) : [],
+  );
+  const currentWeek = commitment?.movedOn ? activity.committedWeek : null;
+
+  // Whatever was typed is saved first, so that an owner just chosen counts for Commit.
+  const run: RunAction = async (action) => (await submit()) && action();
+  const save = (): void => void submit(t('activity.done.saved'));
+  const commit = (destination: NonNullable<Destination>): void =>
+    run(async () => (await actions.moveTo(activity, destination)) && onShowWeek(destination.week));
+  // Typed text stays in view even if the right to save it is lost meanwhile.
+  const showsForm = canEdit || isDirty;
+
+  return (
+    <Sheet
+      large
+      title={activity.title}
+      onClose={onClose}
+      footer={showsForm && <Button label={t('common.save')} disabled={!isDirty} busy={isSubmitting} onPress={save} />}
+    >
+      <EditNotice companyId={activity.companyId} />
+      {activity.deleted && <Banner message={t(`activity.detail.${isDirty ? 'deletedMeanwhile' : 'deleted'}`)} />}
+      {commitment && <PromisePanel commitment={commitment} run={canEdit ? run : undefined} />}
+      {currentWeek && (
+        <Banner
+          tone="info"
+          icon="arrow-redo-outline"
+          message={t('activity.detail.nowIn', { week: text.week(currentWeek) })}
+          action={{ label: t('activity.action.showWeek'), onPress: () => onShowWeek(currentWeek) }}
+        />
+      )}
+      {activity.committedWeek === null && !activity.deleted && (
+        <BacklogPanel {...{ activity, shownWeek }} control={form.control} onCommit={canEdit ? commit : undefined} />
+      )}
+      {canEdit && <MoreActions {...{ activity, shownWeek, run, onShowWeek }} onDeleted={leave} />}
+      {showsForm ? <ActivityFields control={form.control} onSubmit={save} /> : <ActivityFacts activity={activity} />}
+      <HistoryLog activity={activity} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useFieldText } from '@/hooks/useFieldText';
+import { useSetup } from '@/hooks/useProject';
+import { codeOf } from '@/models/setup';
+import type { Activity } from '@/models/types';
+
+const FIELDS = ['plannedStart', 'plannedFinish', 'ownerId', 'companyId', 'locationId', 'wbsId', 'crewSize'] as const;
+
+/** The fields for someone who may not edit them. */
+export function ActivityFacts({ activity }: { activity: Activity }): ReactElement {
+  const text = useFieldText();
+  const shown = { ...activity, wbsId: codeOf(useSetup(), activity.wbsId)?.id };
+  return (
+    <View style={styles.facts}>
+      {[...FIELDS, 'description' as const].map((field) => (
+        <View key={field} style={field === 'description' ? styles.whole : styles.fact}>
+          <Text variant="small" bold secondary>
+            {text.name(field)}
+          </Text>
+          <Text selectable>{text.value(field, shown[field])}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  fact: { flexBasis: '40%', flexGrow: 1, flexShrink: 1 },
+  whole: { width: '100%' },
+});

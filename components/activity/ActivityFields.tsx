@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { type Control, Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DateField, Select, TextField, type TextFieldProps } from '@/components/ui';
+import { space } from '@/constants/theme';
+import type { FormField, FormValues } from '@/models/activityForm';
+
+import { type ChosenField, useOptions } from './useOptions';
+
+interface Props {
+  control: Control<FormValues>;
+  onSubmit: () => void;
+}
+
+/** One column on a phone, two on a wide screen. */
+export function ActivityFields({ control, onSubmit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [companyId, ownerId] = useWatch({ control, name: ['companyId', 'ownerId'] });
+  const options = useOptions(companyId, ownerId);
+
+  const typed = (name: FormField, props: Partial<TextFieldProps>): ReactElement => (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          ref={field.ref}
+          label={t(`activity.field.${name}`)}
+          value={field.value}
+          onChangeText={field.onChange}
+          onSubmitEditing={props.multiline ? undefined : onSubmit}
+          error={fieldState.error?.message}
+          style={styles.whole}
+          {...props}
+        />
+      )}
+    />
+  );
+
+  const chosen = (name: ChosenField): ReactElement => (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <Select
+          label={t(`activity.field.${name}`)}
+          value={field.value}
+          options={options[name]}
+          onChange={field.onChange}
+          placeholder={name === 'wbsId' ? t('common.none') : undefined}
+          error={fieldState.error?.message}
+          style={styles.half}
+        />
+      )}
+    />
+  );
+
+  const dated = (name: 'plannedStart' | 'plannedFinish'): ReactElement => (
+    <Controller
+      control={control}
+      name={name}
+      rules={{ deps: ['plannedStart', 'plannedFinish'] }}
+      render={({ field, fieldState }) => (
+        <DateField
+          label={t(`activity.field.${name}`)}
+          value={field.value || null}
+          onChange={(day) => field.onChange(day ?? '')}
+          error={fieldState.error?.message}
+          style={styles.date}
+        />
+      )}
+    />
+  );
+
+  return (
+    <View style={styles.fields}>
+      {typed('title', { keepFocus: true })}
+      <View style={styles.row}>
+        {dated('plannedStart')}
+        {dated('plannedFinish')}
+      </View>
+      <View style={styles.row}>
+        {chosen('ownerId')}
+        {chosen('companyId')}
+        {chosen('locationId')}
+        {chosen('wbsId')}
+      </View>
+      {typed('crewSize', { inputMode: 'numeric', keepFocus: true })}
+      {typed('description', { multiline: true })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  whole: { width: '100%' },
+  half: { flexBasis: 280, flexGrow: 1, flexShrink: 1 },
+  date: { flexBasis: 160, flexGrow: 1, flexShrink: 1 },
+});

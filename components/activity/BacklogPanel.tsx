@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui';
+import { colors, statusLook } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useProjectState, useSetup } from '@/hooks/useProject';
+import type { FormValues } from '@/models/activityForm';
+import { commitWeek, type Destination, suggestDestination } from '@/models/relocation';
+import type { Activity, Week } from '@/models/types';
+import { isDay } from '@/models/weeks';
+
+import { StatusPanel } from './StatusPanel';
+
+interface Props {
+  activity: Activity;
+  shownWeek: Week;
+  control: Control<FormValues>;
+  /** Left out for someone who may not edit. */
+  onCommit?: (destination: NonNullable<Destination>) => void;
+}
+
+/** Says on which days Commit would promise the work, going by the dates in the form. */
+export function BacklogPanel({ activity, shownWeek, control, onCommit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { weekStartDay } = useSetup().project;
+  const today = useProjectState((state) => state.today);
+  const thisWeek = useProjectState((state) => state.thisWeek);
+  const [start, finish] = useWatch({ control, name: ['plannedStart', 'plannedFinish'] });
+
+  const typed = {
+    ...activity,
+    plannedStart: isDay(start) ? start : null,
+    plannedFinish: isDay(finish) && finish >= start ? finish : null,
+  };
+  const week = commitWeek(typed, shownWeek, thisWeek, weekStartDay);
+  const destination = suggestDestination(typed, week, weekStartDay, today);
+  const dates = format.range(destination.plannedStart, destination.plannedFinish);
+
+  return (
+    <StatusPanel
+      testID="backlog-status"
+      look={{ ...statusLook.backlog, fill: colors.page, label: t('common.status.backlog') }}
+      detail={onCommit && t('activity.action.commitHint', { dates })}
+    >
+      {onCommit && (
+        <Button icon="time-outline" label={t('activity.action.commit')} onPress={() => onCommit(destination)} />
+      )}
+    </StatusPanel>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui';
+import { useMe, useProjectState, useReadOnly, useSetup } from '@/hooks/useProject';
+import { canEditWorkOf } from '@/models/rights';
+import { companyOf } from '@/models/setup';
+
+/** Says why someone who would expect to edit cannot. */
+export function EditNotice({ companyId }: { companyId?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const setup = useSetup();
+  const me = useMe();
+  const readOnly = useReadOnly();
+  const removed = useProjectState((state) => state.pause === 'removed');
+  if (readOnly) {
+    return <Banner icon="lock-closed-outline" message={t(`activity.detail.${removed ? 'removed' : 'readOnly'}`)} />;
+  }
+  if (!companyId || me.role !== 'lastPlanner' || canEditWorkOf(setup, me, companyId)) return null;
+  const message = t('activity.detail.otherCompany', { company: companyOf(setup, companyId)?.name });
+  return <Banner tone="info" icon="eye-outline" message={message} />;
+}

@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Segmented, Sheet } from '@/components/ui';
+import { useActivityForm } from '@/hooks/useActivityForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
+import { formValuesOf } from '@/models/activityForm';
+import { blankActivity } from '@/models/applyChange';
+import { suggestSpan } from '@/models/moves';
+import { editableCompanies } from '@/models/rights';
+import { defaultOwnerId, live } from '@/models/setup';
+import type { Week } from '@/models/types';
+
+import { ActivityFields } from './ActivityFields';
+import { EditNotice } from './EditNotice';
+
+const onlyId = (rows: { id: string }[]): string | undefined => (rows.length === 1 ? rows[0].id : undefined);
+
+/** The full form for a new activity. `week` is the one shown on the board. */
+export function NewActivity({ week, onClose }: { week: Week | undefined; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const sync = useProjectSync();
+  const setup = useSetup();
+  const me = useMe();
+  const readOnly = useReadOnly();
+  const today = useProjectState((state) => state.today);
+  const thisWeek = useProjectState((state) => state.thisWeek);
+  const { weekStartDay } = setup.project;
+  const companies = editableCompanies(setup, me);
+  const locations = live(setup.locations);
+
+  const [newId] = useState(() => sync.newId());
+  const [blank] = useState(() => formValuesOf({ companyId: onlyId(companies), locationId: onlyId(locations) }));
+  const [status, setStatus] = useState<'backlog' | 'committed'>('backlog');
+  const { form, submit } = useActivityForm({ newId, committed: status === 'committed', weekStartDay }, blank);
+  const { isDirty, isSubmitting } = form.formState;
+  const leave = useLeaveGuard(isDirty);
+
+  function chooseStatus(chosen: typeof status): void {
+    setStatus(chosen);
+    if (chosen === 'backlog') return form.clearErrors(['plannedStart', 'plannedFinish', 'ownerId']);
+    const typed = form.getValues();
+    const start =
+      typed.plannedStart || suggestSpan(blankActivity(newId), week ?? thisWeek, weekStartDay, today).plannedStart;
+    const fill = { shouldDirty: true };
+    form.setValue('plannedStart', start, fill);
+    form.setValue('plannedFinish', typed.plannedFinish || start, fill);
+    form.setValue('ownerId', typed.ownerId || defaultOwnerId(setup, typed.companyId, me.userId), fill);
+  }
+
+  async function save(): Promise<void> {
+    if (isSubmitting) return;
+    if (await submit(t('activity.done.created', { title: form.getValues('title') }))) leave();
+  }
+
+  const showsForm = isDirty || (!readOnly && companies.length > 0 && locations.length > 0);
+  return (
+    <Sheet
+      large
+      title={t('activity.newTitle')}
+      onClose={onClose}
+      footer={showsForm && <Button label={t('common.save')} busy={isSubmitting} onPress={save} />}
+    >
+      <EditNotice />
+      {showsForm ? (
+        <>
+          <Segmented
+            label={t('activity.field.status')}
+            value={status}
+            options={(['backlog', 'committed'] as const).map((value) => ({
+              value,
+              label: t(`common.status.${value}`),
+            }))}
+            onChange={chooseStatus}
+          />
+          <ActivityFields control={form.control} onSubmit={save} />
+        </>
+      ) : (
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('activity.detail.cannotCreate')}
+          message={readOnly ? undefined : t('activity.detail.cannotCreateHelp')}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Segmented, Select, Sheet } from '@/components/ui';
+import { useActivityActions } from '@/hooks/useActivityActions';
+import { useFormat } from '@/hooks/useFormat';
+import { useProjectState, useSetup } from '@/hooks/useProject';
+import { type Destination, type Lane, suggestDestination } from '@/models/relocation';
+import type { Activity, Week } from '@/models/types';
+
+import { SpanPicker } from './SpanPicker';
+import { useOptions } from './useOptions';
+
+export type PlaceMode = 'move' | 'duplicate';
+
+interface Props {
+  mode: PlaceMode;
+  activity: Activity;
+  /** The week to offer first. */
+  week: Week;
+  onClose: () => void;
+  onMoved: (destination: Destination) => void;
+}
+
+/** The board's drag as a form: moves the activity, or a copy of it, to any week, day and lane. */
+export function PlaceSheet({ mode, activity, week, onClose, onMoved }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const actions = useActivityActions();
+  const { weekStartDay } = useSetup().project;
+  const today = useProjectState((state) => state.today);
+  const moving = mode === 'move';
+  const [days, setDays] = useState(() => suggestDestination(activity, week, weekStartDay, today));
+  const [where, setWhere] = useState<'week' | 'backlog'>(moving || activity.committedWeek ? 'week' : 'backlog');
+  const [lane, setLane] = useState<Lane>({});
+  const [busy, setBusy] = useState(false);
+  const options = useOptions(activity.companyId, null);
+
+  async function submit(): Promise<void> {
+    const destination = where === 'week' ? days : null;
+    setBusy(true);
+    const saved = await (moving ? actions.moveTo : actions.duplicateTo)(activity, destination, lane);
+    setBusy(false);
+    if (saved && moving) onMoved(destination);
+    if (saved) onClose();
+  }
+
+  const verb = moving ? 'moveTo' : 'copyTo';
+  const label =
+    where === 'week'
+      ? t(`activity.place.${verb}`, { dates: format.range(days.plannedStart, days.plannedFinish) })
+      : t(`activity.place.${verb}Backlog`);
+
+  return (
+    <Sheet
+      title={t(`activity.place.${mode}Title`)}
+      onClose={onClose}
+      footer={<Button label={label} busy={busy} onPress={submit} />}
+    >
+      <Segmented
+        label={t('activity.place.where')}
+        value={where}
+        options={[
+          { value: 'week', label: t('activity.place.aWeek') },
+          { value: 'backlog', label: t('common.status.backlog') },
+        ]}
+        onChange={setWhere}
+      />
+      {where === 'week' && <SpanPicker value={days} onChange={setDays} />}
+      {(['locationId', 'companyId'] as const).map(
+        (field) =>
+          options[field].length > 1 && (
+            <Select
+              key={field}
+              label={t(`activity.field.${field}`)}
+              value={lane[field] ?? activity[field]}
+              options={options[field]}
+              onChange={(id) => setLane({ ...lane, [field]: id })}
+            />
+          ),
+      )}
+    </Sheet>
+  );
+}

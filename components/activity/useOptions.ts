@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Option } from '@/components/ui';
+import { useFieldText } from '@/hooks/useFieldText';
+import { useMe, useSetup } from '@/hooks/useProject';
+import { ownerCandidates } from '@/models/relocation';
+import { editableCompanies } from '@/models/rights';
+import { live, locationTree, memberOf } from '@/models/setup';
+
+export type ChosenField = 'companyId' | 'locationId' | 'wbsId' | 'ownerId';
+
+/** What each list offers. A former member stays on offer while they are the owner. */
+export function useOptions(companyId: string, ownerId: string | null): Record<ChosenField, Option<string>[]> {
+  const { t } = useTranslation();
+  const setup = useSetup();
+  const me = useMe();
+  const text = useFieldText();
+  return useMemo(() => {
+    const named = (field: ChosenField, rows: { id: string }[]): Option<string>[] =>
+      rows.map(({ id }) => ({ value: id, label: text.value(field, id) }));
+    const none = { value: '', label: t('common.none') };
+    const owners = ownerCandidates(setup, companyId).map((each) => ({ value: each.userId, label: each.displayName }));
+    const owner = memberOf(setup, ownerId);
+    if (owner?.deleted) {
+      owners.push({ value: owner.userId, label: t('activity.formerMember', { name: owner.displayName }) });
+    }
+    return {
+      companyId: named('companyId', editableCompanies(setup, me)),
+      locationId: named('locationId', locationTree(setup)),
+      wbsId: [none, ...named('wbsId', live(setup.workBreakdowns))],
+      ownerId: [none, ...owners],
+    };
+  }, [t, setup, me, text, companyId, ownerId]);
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MarkButtons } from '@/components/activity/MarkButtons';
+import { standingLook } from '@/components/activity/standingLook';
+import { Badge, Icon, Text, Touchable } from '@/components/ui';
+import { colors, radius, shadow, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsWide } from '@/hooks/useIsWide';
+import { useCanEditWorkOf, useProjectState, useSetup } from '@/hooks/useProject';
+import { commitmentKey } from '@/models/commitments';
+import type { Commitment } from '@/models/promises';
+import { companyOf, locationPath, memberOf } from '@/models/setup';
+
+interface Props extends Commitment {
+  /** Called with the row's key as one of its buttons is pressed. Without it the row has no buttons. */
+  onMark?: (key: string) => void;
+}
+
+const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+/** One promise in a list. Takes the commitment's parts as props, so an edit redraws only its own row. */
+export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment }: Props): ReactElement {
+  const { activity, promise, movedOn } = commitment;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const setup = useSetup();
+  const wide = useIsWide();
+  const canEdit = useCanEditWorkOf(activity.companyId);
+  const today = useProjectState((state) => state.today);
+  const pending = useProjectState((state) => state.pendingIds.has(activity.id));
+  const look = standingLook(t, commitment, today);
+  const company = companyOf(setup, promise.companyId);
+  const { reason } = promise;
+
+  return (
+    <View testID="commitment" style={[styles.row, { backgroundColor: look.fill }, look.warning ? styles.late : null]}>
+      <View style={[styles.stripe, { backgroundColor: company?.colour }]} />
+      <View style={[styles.body, wide && styles.beside]}>
+        <Touchable
+          onPress={() => navigation.navigate('Activity', { activityId: activity.id, week: promise.week })}
+          style={[styles.words, wide && styles.fill]}
+        >
+          <View style={styles.head}>
+            <Icon name={look.icon} color={look.mark} label={look.label} />
+            <Text bold style={styles.title}>
+              {activity.title}
+            </Text>
+            {pending && (
+              <Icon
+                name="cloud-upload-outline"
+                size={18}
+                color={colors.textSecondary}
+                label={t('activity.detail.pending')}
+              />
+            )}
+            {look.warning ? <Badge tone="danger" icon="alert-circle" label={look.warning} /> : null}
+          </View>
+          <Text variant="small" secondary>
+            {joined(
+              format.range(promise.plannedStart, promise.plannedFinish),
+              locationPath(setup, activity.locationId),
+            )}
+          </Text>
+          <Text variant="small" secondary>
+            {joined(company?.name, memberOf(setup, promise.ownerId)?.displayName, movedOn && t('commitments.movedOn'))}
+          </Text>
+          {reason && (
+            <Text variant="small" numberOfLines={3}>
+              <Text variant="small" bold color={look.mark}>
+                {t(`common.reason.${reason.category}`)}
+              </Text>
+              {reason.note ? ` · ${reason.note}` : ''}
+            </Text>
+          )}
+        </Touchable>
+        {onMark && canEdit && (
+          <MarkButtons
+            nameEach
+            commitment={commitment}
+            run={(action) => {
+              onMark(commitmentKey(commitment));
+              action();
+            }}
+            style={wide && styles.buttons}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginBottom: space.sm, borderRadius: radius.md, overflow: 'hidden', ...shadow },
+  late: { boxShadow: `0 0 0 2px ${colors.danger}` },
+  stripe: { width: 6 },
+  body: { flex: 1, gap: space.sm, padding: space.md },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  fill: { flex: 1 },
+  words: { gap: 2 },
+  head: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  title: { flexShrink: 1 },
+  buttons: { width: 360 },
+});
