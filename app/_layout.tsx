@@ -5,10 +5,12 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { SessionBoundary } from '@/components/account/SessionBoundary';
 import { Startup } from '@/components/Startup';
 import { DialogHost, ToastHost } from '@/components/ui';
 import { linking, type RootParams } from '@/config/routes';
 import { colors } from '@/constants/theme';
+import { useIsStoppedAtGate } from '@/hooks/useAccount';
 
 import GateScreen from './gate';
 import JoinScreen from './join';
@@ -24,16 +26,18 @@ const theme: Theme = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
 };
 
+function ProjectsOrGate(): ReactElement {
+  return useIsStoppedAtGate() ? <GateScreen /> : <ProjectsScreen />;
+}
+
 function Screens(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Projects" component={ProjectsScreen} />
+      <Stack.Screen name="Projects" component={ProjectsOrGate} />
       <Stack.Screen name="Project" component={ProjectLayout} getId={({ params }) => params.projectId} />
       <Stack.Screen name="Join" component={JoinScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Gate" component={GateScreen} />
-      <Stack.Screen name="SignIn" component={SignInScreen} />
-      <Stack.Screen name="Callback" component={SignInScreen} />
     </Stack.Navigator>
   );
 }
@@ -44,9 +48,11 @@ export default function RootLayout(): ReactElement {
       <SafeAreaProvider>
         <StatusBar style="dark" />
         <Startup>
-          <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
-            <Screens />
-          </NavigationContainer>
+          <SessionBoundary signIn={(device) => <SignInScreen device={device} />}>
+            <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+              <Screens />
+            </NavigationContainer>
+          </SessionBoundary>
           <DialogHost />
           <ToastHost />
         </Startup>

@@ -1,13 +1,34 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Page, Text } from '@/components/ui';
+import { useJoin } from '@/components/account/useJoin';
+import { AppHeader } from '@/components/AppHeader';
+import { Banner, Button, EmptyState, Page } from '@/components/ui';
+import type { RootParams } from '@/config/routes';
+import { useUser } from '@/hooks/useAccount';
+import { useServerCall } from '@/hooks/useServerCall';
 
-export default function JoinScreen(): ReactElement {
+/** Where an invite link leads. It asks first: an invite works once, and a shared tablet may be signed in as anyone. */
+export default function JoinScreen({ navigation, route }: NativeStackScreenProps<RootParams, 'Join'>): ReactElement {
   const { t } = useTranslation();
+  const { displayName, email } = useUser();
+  const join = useJoin();
+  const { run, busy, failure } = useServerCall();
+
   return (
-    <Page>
-      <Text variant="title">{t('account.title')}</Text>
-    </Page>
+    <>
+      <AppHeader title={t('account.join.title')} />
+      <Page maxWidth={440}>
+        <EmptyState
+          icon="mail-open-outline"
+          title={t('account.join.invited')}
+          message={t('account.join.as', { name: displayName, email })}
+        />
+        {failure && <Banner tone="danger" message={failure} />}
+        <Button label={t('account.join.action')} busy={busy} onPress={() => run(() => join(route.params.code))} />
+        <Button variant="plain" label={t('account.projects.goTo')} onPress={() => navigation.popTo('Projects')} />
+      </Page>
+    </>
   );
 }

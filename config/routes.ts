@@ -1,6 +1,7 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Week } from '@/models/types';
+import { askedLink } from '@/services/platform/links';
 
 export type TabParams = {
   Board: { week?: Week } | undefined;
@@ -17,9 +18,6 @@ export type ProjectParams = {
 };
 
 export type RootParams = {
-  SignIn: undefined;
-  /** Where the server's sign-in page sends the browser back to. */
-  Callback: { code?: string; state?: string; error?: string } | undefined;
   Gate: undefined;
   Projects: undefined;
   Join: { code: string };
@@ -38,12 +36,11 @@ declare global {
 
 export const linking: LinkingOptions<RootParams> = {
   prefixes: ['weekboard://'],
+  getInitialURL: askedLink,
   config: {
     path: 'app',
     initialRouteName: 'Projects',
     screens: {
-      SignIn: 'sign-in',
-      Callback: 'callback',
       Gate: 'subscription',
       Projects: 'projects',
       Join: 'join/:code',

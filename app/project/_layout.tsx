@@ -1,11 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Activity as Pausable, type ReactElement, type ReactNode } from 'react';
 
 import { ReasonPickerHost } from '@/components/activity/ReasonPicker';
+import { ProjectHeader } from '@/components/sync/ProjectHeader';
+import { ProjectProvider } from '@/components/sync/ProjectProvider';
 import { TabBar } from '@/components/TabBar';
-import type { ProjectParams, TabParams } from '@/config/routes';
+import type { ProjectParams, RootParams, TabParams } from '@/config/routes';
 
 import ActivityScreen from './activity';
 import BoardScreen from './board';
@@ -25,23 +27,26 @@ function PausedBehind({ routeKey, children }: { routeKey: string; children: Reac
 
 function Tabs(): ReactElement {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => <PausedBehind routeKey={route.key}>{children}</PausedBehind>}
-    >
-      <Tab.Screen name="Board" component={BoardScreen} />
-      <Tab.Screen name="Commitments" component={CommitmentsScreen} />
-      <Tab.Screen name="Insights" component={InsightsScreen} />
-      <Tab.Screen name="Offline" component={OfflineScreen} />
-      <Tab.Screen name="Setup" component={SetupScreen} />
-    </Tab.Navigator>
+    <>
+      <ProjectHeader />
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => <PausedBehind routeKey={route.key}>{children}</PausedBehind>}
+      >
+        <Tab.Screen name="Board" component={BoardScreen} />
+        <Tab.Screen name="Commitments" component={CommitmentsScreen} />
+        <Tab.Screen name="Insights" component={InsightsScreen} />
+        <Tab.Screen name="Offline" component={OfflineScreen} />
+        <Tab.Screen name="Setup" component={SetupScreen} />
+      </Tab.Navigator>
+    </>
   );
 }
 
-export default function ProjectLayout(): ReactElement {
+export default function ProjectLayout({ route }: NativeStackScreenProps<RootParams, 'Project'>): ReactElement {
   return (
-    <>
+    <ProjectProvider projectId={route.params.projectId}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {/* The screen draws a Sheet; its route only gives it an address and a place in the back stack. */}
@@ -52,6 +57,6 @@ export default function ProjectLayout(): ReactElement {
         />
       </Stack.Navigator>
       <ReasonPickerHost />
-    </>
+    </ProjectProvider>
   );
 }

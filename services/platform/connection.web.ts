@@ -1,4 +1,4 @@
-/** NetInfo is left out here: in Chromium it listens to `navigator.connection` alone, and misses `online`. */
+/** The browser's own events: they need no polling, and NetInfo ignores them where `navigator.connection` exists. */
 export function onChanceToSync(_server: string, listener: () => void): () => void {
   const listening = new AbortController();
   const { signal } = listening;

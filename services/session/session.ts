@@ -16,7 +16,7 @@ const SIGN_OUT_RETRY_MS = 15_000;
 const ignore = (): void => {};
 
 export function createSession({ server, transport, tokens, storage, tabs, clock }: SessionEnvironment): Session {
-  const state = createStore<SessionState>(() => ({ status: 'opening', user: null, expired: false }));
+  const state = createStore<SessionState>(() => ({ user: null, expired: false }));
   const memory = createSessionMemory(storage, server);
   const topic = `session/${server}`;
   /** Tabs share one refresh token, and each use replaces it, so they take turns. */
@@ -26,10 +26,11 @@ export function createSession({ server, transport, tokens, storage, tabs, clock 
   let accessToken: string | null = null;
   let stopListening: (() => void) | null = null;
   let cancelRetry = ignore;
+  let stopped = false;
 
   function become(user: User | null, expired: boolean = false): void {
     if (!user || !isCurrent(user.id)) accessToken = null;
-    state.setState({ status: 'ready', user, expired });
+    state.setState({ user, expired });
   }
 
   async function obtainGrant(path: string, body: object): Promise<Grant> {
@@ -57,7 +58,7 @@ export function createSession({ server, transport, tokens, storage, tabs, clock 
   function keepTrying(task: () => Promise<void>): void {
     cancelRetry();
     inTurn(task).catch(() => {
-      if (stopListening) cancelRetry = clock.after(SIGN_OUT_RETRY_MS, () => keepTrying(revokeIfOwed));
+      if (!stopped) cancelRetry = clock.after(SIGN_OUT_RETRY_MS, () => keepTrying(revokeIfOwed));
     });
   }
 
@@ -99,13 +100,13 @@ export function createSession({ server, transport, tokens, storage, tabs, clock 
     state,
 
     async start() {
+      await followMemory();
       stopListening ??= tabs.onAnnounce((announced) => announced === topic && followMemory().catch(ignore));
-      await followMemory().catch(() => state.setState({ status: 'unreadable' }));
     },
 
     stop() {
       stopListening?.();
-      stopListening = null;
+      stopped = true;
       cancelRetry();
     },
 

@@ -27,8 +27,6 @@ export type Credentials =
   { code: string; codeVerifier: string; redirectUri: string } | { email: string; password: string };
 
 export interface SessionState {
-  /** `unreadable`: storage would not say who is signed in, which is not the same as nobody. */
-  status: 'opening' | 'ready' | 'unreadable';
   user: User | null;
   /** The server ended the last session; the user did not ask for it. */
   expired: boolean;
@@ -44,7 +42,7 @@ export interface Access {
 /** Who is signed in to one server on this device. */
 export interface Session {
   readonly state: StoreApi<SessionState>;
-  /** Reads who was signed in, without the network. Call it again to retry after `unreadable`. */
+  /** Reads who was signed in, without the network. Rejects when storage will not answer. */
   start(): Promise<void>;
   stop(): void;
   signIn(credentials: Credentials): Promise<void>;

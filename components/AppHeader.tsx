@@ -1,0 +1,82 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSignOut } from '@/components/account/useSignOut';
+import { IconButton, Row, Sheet, Text } from '@/components/ui';
+import { colors, size, space } from '@/constants/theme';
+import { useUser } from '@/hooks/useAccount';
+
+interface Props {
+  title: string;
+  /** A back button in place of the menu. */
+  back?: boolean;
+  /** The right-hand side, for the state of the connection. */
+  children?: ReactNode;
+}
+
+export function AppHeader({ title, back, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { top, left, right } = useSafeAreaInsets();
+  const [menuOpen, setMenuOpen] = useState(false);
+
+  return (
+    <View role="banner" style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View style={styles.bar}>
+        <View style={styles.side}>
+          {back ? (
+            <IconButton icon="arrow-back-outline" label={t('common.back')} onPress={navigation.goBack} />
+          ) : (
+            <IconButton icon="menu-outline" label={t('account.menu')} onPress={() => setMenuOpen(true)} />
+          )}
+        </View>
+        <Text role="heading" aria-level={1} bold numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <View style={[styles.side, styles.end]}>{children}</View>
+      </View>
+      {menuOpen && <Menu onClose={() => setMenuOpen(false)} />}
+    </View>
+  );
+}
+
+function Menu({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
+  const signOut = useSignOut();
+  const closeAnd = (action: () => unknown) => (): void => {
+    onClose();
+    action();
+  };
+
+  return (
+    <Sheet title={user.displayName} onClose={onClose}>
+      <View>
+        <Row
+          icon="albums-outline"
+          label={t('account.projects.title')}
+          onPress={closeAnd(() => navigation.dispatch(StackActions.popTo('Projects')))}
+        />
+        <Row
+          icon="settings-outline"
+          label={t('account.settings.title')}
+          onPress={closeAnd(() => navigation.navigate('Settings'))}
+        />
+        <Row icon="log-out-outline" label={t('account.signOut.action')} onPress={closeAnd(signOut)} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.border },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.header - 1, paddingHorizontal: space.xs },
+  // Both sides start equally wide, which centres the title; a long title then pushes into the emptier one.
+  side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  end: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1, textAlign: 'center', paddingHorizontal: space.xs },
+});

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, Select, Sheet, TextField } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { type NewProject, useCreateProject } from '@/hooks/useCreateProject';
+import { useProblemText } from '@/hooks/useProblemText';
+import { useServerCall } from '@/hooks/useServerCall';
+import { fieldProblems } from '@/models/checkFields';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+
+interface Props {
+  onCreated: (projectId: string) => void;
+  onClose: () => void;
+}
+
+export function NewProjectSheet({ onCreated, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const problemText = useProblemText();
+  const { createEmpty } = useCreateProject();
+  const { run, busy, failure } = useServerCall();
+  const { control, handleSubmit } = useForm<NewProject>({ defaultValues: { name: '', weekStartDay: 1 } });
+  const submit = handleSubmit((values) => run(async () => onCreated(await createEmpty(values))));
+
+  function checkName(name: string): string | true {
+    const [problem] = fieldProblems('project', { name });
+    return problem ? problemText(problem, t('account.projects.name')) : true;
+  }
+
+  return (
+    <Sheet
+      title={t('account.projects.new')}
+      onClose={onClose}
+      footer={<Button label={t('account.projects.create')} busy={busy} onPress={submit} />}
+    >
+      <Controller
+        control={control}
+        name="name"
+        rules={{ validate: checkName }}
+        render={({ field, fieldState }) => (
+          <TextField
+            autoFocus
+            keepFocus
+            ref={field.ref}
+            label={t('account.projects.name')}
+            error={fieldState.error?.message}
+            value={field.value}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => submit()}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="weekStartDay"
+        render={({ field }) => (
+          <Select
+            label={t('account.projects.weekStart')}
+            options={WEEKDAYS.map((value) => ({ value, label: format.weekday(value) }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {failure && <Banner tone="danger" message={failure} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
+
+import { syncLook } from '@/components/sync/syncLook';
+import { Badge, Icon, Text, Touchable } from '@/components/ui';
+import { colors, radius, shadow, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { isStale } from '@/models/snapshotAge';
+import type { Instant } from '@/models/types';
+import type { ProjectSummary } from '@/services/sync/types';
+
+interface Props {
+  project: ProjectSummary;
+  offline: boolean;
+  now: Instant;
+  width: DimensionValue;
+  onOpen: () => void;
+}
+
+export function ProjectTile({ project, offline, now, width, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { name, listing, syncedAt } = project;
+  const { label, tone, icon } = syncLook(t, { ...project, offline });
+
+  return (
+    <View style={[styles.cell, { width }]}>
+      <Touchable onPress={onOpen} style={styles.tile}>
+        <View style={styles.head}>
+          <View style={styles.disc}>
+            <Icon name="business-outline" size={24} />
+          </View>
+          <View style={styles.words}>
+            <Text bold>{name || t('account.projects.unnamed')}</Text>
+            <Text variant="small" color={colors.textMuted}>
+              {listing ? t(`common.role.${listing.role}`) : t('account.projects.formerMember')}
+            </Text>
+          </View>
+          <Icon name="chevron-forward-outline" color={colors.textMuted} />
+        </View>
+        <View style={styles.badges}>
+          <Badge label={label} tone={tone} icon={icon} />
+          <Badge
+            icon="time-outline"
+            tone={isStale(syncedAt, now) ? 'warning' : 'neutral'}
+            label={syncedAt === null ? t('sync.noSnapshot') : t('sync.snapshotAge', { ago: format.ago(syncedAt, now) })}
+          />
+          {listing?.subscribed === false && (
+            <Badge icon="lock-closed-outline" tone="warning" label={t('sync.readOnly')} />
+          )}
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { padding: space.md / 2 },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+    ...shadow,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  disc: { padding: 10, borderRadius: radius.sm, backgroundColor: colors.badge },
+  words: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

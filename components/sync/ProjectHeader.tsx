@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppHeader } from '@/components/AppHeader';
+import { Badge, IconButton, Touchable } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
+import { usePlan, useProjectState } from '@/hooks/useProject';
+
+import { ConflictNotice } from './ConflictNotice';
+import { ProjectBanners } from './ProjectBanners';
+import { syncLook } from './syncLook';
+import { useSyncNow } from './useSyncNow';
+
+/** What stands above every tab of a project: its name, the state of its sync, and any notices. */
+export function ProjectHeader(): ReactElement {
+  return (
+    <>
+      <AppHeader title={usePlan((plan) => plan.setup.project.name)}>
+        <SyncIndicator />
+      </AppHeader>
+      <ProjectBanners />
+      <ConflictNotice />
+    </>
+  );
+}
+
+function SyncIndicator(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const wide = useIsWide();
+  const syncNow = useSyncNow();
+  const queue = useProjectState((state) => state.queue);
+  const damaged = useProjectState((state) => state.damagedEntries);
+  const offline = useProjectState((state) => state.pause === 'offline');
+  const pending = queue.filter((item) => item.state === 'pending').length;
+  const needsAttention = queue.length - pending + damaged;
+  const { label, shortLabel, tone, icon } = syncLook(t, { pending, needsAttention, offline });
+
+  return (
+    <>
+      <Touchable
+        testID="sync-indicator"
+        aria-label={label}
+        style={styles.indicator}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Offline' })}
+      >
+        <Badge label={wide ? label : shortLabel} tone={tone} icon={icon} style={styles.badge} />
+      </Touchable>
+      {wide && <IconButton icon="refresh-outline" label={t('sync.refresh')} onPress={syncNow} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { justifyContent: 'center', paddingHorizontal: space.xs },
+  badge: { minHeight: 30, paddingHorizontal: 10 },
+});

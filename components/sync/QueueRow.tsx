@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, confirm, Icon, Text } from '@/components/ui';
+import { colors, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useProblemText } from '@/hooks/useProblemText';
+import { useProjectState, useProjectSync } from '@/hooks/useProject';
+import type { QueueItem } from '@/services/sync/types';
+
+import { useChangeText } from './useChangeText';
+
+/** One queued change in plain words, with what the user can do about it. */
+export function QueueRow({ item: { change, state, problem } }: { item: QueueItem }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const project = useProjectSync();
+  const problemText = useProblemText();
+  const removed = useProjectState(({ pause }) => pause === 'removed');
+  const { subject, action } = useChangeText()(change);
+  const waiting = state === 'pending';
+
+  async function discard(): Promise<void> {
+    const agreed = await confirm({
+      title: t('sync.queue.discardTitle'),
+      message: t('sync.queue.discardMessage', { change: `${subject}\n${action}` }),
+      confirmLabel: t('sync.queue.discard'),
+      destructive: true,
+    });
+    if (agreed) await project.discardChange(change.id);
+  }
+
+  return (
+    <View testID="queued-change" style={styles.row}>
+      <Icon
+        name={waiting ? 'cloud-upload-outline' : 'alert-circle-outline'}
+        color={waiting ? colors.primary : colors.danger}
+      />
+      <View style={styles.words}>
+        <Text bold>{subject}</Text>
+        <Text variant="small" numberOfLines={4}>
+          {action}
+        </Text>
+        <Text variant="caption" color={colors.textMuted}>
+          {format.instant(Date.parse(change.at))}
+        </Text>
+        {!waiting && (
+          <Text variant="small" bold color={colors.danger}>
+            {state === 'refused' && problem ? problemText(problem) : t('sync.queue.held')}
+          </Text>
+        )}
+        {(!waiting || removed) && (
+          <View style={styles.buttons}>
+            {state === 'refused' && !removed && (
+              <Button
+                variant="secondary"
+                label={t('common.retry')}
+                aria-label={t('sync.queue.retryChange', { name: subject })}
+                onPress={() => project.retryChange(change.id)}
+              />
+            )}
+            <Button
+              variant="danger"
+              label={t('sync.queue.discard')}
+              aria-label={t('sync.queue.discardChange', { name: subject })}
+              onPress={discard}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
+  words: { flex: 1, gap: 2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.sm },
+});

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, showToast } from '@/components/ui';
+import { useProjectSync } from '@/hooks/useProject';
+import { dayOf } from '@/models/weeks';
+import { saveJsonFile } from '@/services/platform/saveFile';
+
+export function SaveQueueButton(): ReactElement {
+  const { t } = useTranslation();
+  const project = useProjectSync();
+  const save = (): Promise<void> =>
+    saveJsonFile(`weekboard-changes-${dayOf(new Date(project.now()))}.json`, project.exportQueue()).catch(() =>
+      showToast({ message: t('common.notSaved') }),
+    );
+  return <Button variant="plain" icon="document-outline" label={t('sync.queue.saveToFile')} onPress={save} />;
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, Button, Card, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
+import { useProjectState, useProjectSync } from '@/hooks/useProject';
+
+import { useSyncNow } from './useSyncNow';
+
+export function SnapshotCard(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow(useProjectSync());
+  const { syncedAt, downloadedBytes, history, pause } = useProjectState((state) => state);
+  const actions = { sync: useSyncNow('sync'), download: useSyncNow('download') };
+  const [running, setRunning] = useState<keyof typeof actions | null>(null);
+
+  async function run(action: keyof typeof actions): Promise<void> {
+    setRunning(action);
+    await actions[action]();
+    setRunning(null);
+  }
+
+  return (
+    <Card title={t('sync.snapshot.title')}>
+      <View style={styles.words}>
+        <Text>{t(syncedAt === null ? 'sync.snapshot.notStored' : 'sync.snapshot.stored')}</Text>
+        {syncedAt !== null && (
+          <Text variant="small" secondary>
+            {t('sync.snapshot.time', { ago: format.ago(syncedAt, now), time: format.instant(syncedAt) })}
+          </Text>
+        )}
+      </View>
+      {pause === 'offline' && <Banner icon="cloud-offline-outline" message={t('sync.pause.offline')} />}
+      {history !== 'complete' && <Banner tone="info" icon="time-outline" message={t(`sync.snapshot.${history}`)} />}
+      <View style={styles.buttons}>
+        <Button
+          icon="sync-outline"
+          label={t('sync.syncNow')}
+          busy={running === 'sync'}
+          style={styles.button}
+          onPress={() => run('sync')}
+        />
+        <Button
+          variant="secondary"
+          icon="cloud-download-outline"
+          label={t('sync.download')}
+          busy={running === 'download'}
+          style={styles.button}
+          onPress={() => run('download')}
+        />
+      </View>
+      {downloadedBytes !== null && (
+        <Text variant="small" secondary>
+          {t('sync.downloading', { kilobytes: Math.round(downloadedBytes / 1000) })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { gap: space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, flexBasis: 220 },
+});

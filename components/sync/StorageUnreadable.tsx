@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Page } from '@/components/ui';
+
+export function StorageUnreadable({ onRetry }: { onRetry: () => unknown }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page centred>
+      <EmptyState icon="warning-outline" title={t('sync.unreadable.title')} message={t('sync.unreadable.message')}>
+        <Button label={t('common.retry')} onPress={onRetry} />
+      </EmptyState>
+    </Page>
+  );
+}

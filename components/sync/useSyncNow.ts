@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '@/components/ui';
+import { useProjectSync } from '@/hooks/useProject';
+
+/** A sync, or a fresh download, that the user asked for. Unlike one in the background, it always says how it went. */
+export function useSyncNow(action: 'sync' | 'download' = 'sync'): () => Promise<void> {
+  const { t } = useTranslation();
+  const project = useProjectSync();
+
+  return async function syncNow() {
+    if (await project[action]()) return showToast({ message: t(`sync.done.${action}`) });
+    const pause = project.state.getState().pause ?? 'offline';
+    showToast({ message: t(`sync.pause.${pause}`), action: { label: t('common.retry'), onPress: syncNow } });
+  };
+}

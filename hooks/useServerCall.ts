@@ -1,0 +1,51 @@
+import type { TFunction } from 'i18next';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '@/services/api/types';
+
+const WORDED_CODES = [
+  'unreachable',
+  'unauthorized',
+  'forbidden',
+  'not_found',
+  'subscription_lapsed',
+  'invite_invalid',
+  'wrong_password',
+  'invalid_request',
+  'rate_limited',
+] as const;
+
+/** Why a call to the server failed, in the user's language. The server's own messages are English only. */
+export function wordFailure(t: TFunction, error: unknown): string {
+  const code = WORDED_CODES.find((each) => error instanceof ApiError && error.code === each);
+  return t(`account.failure.${code ?? 'other'}`);
+}
+
+export interface ServerCall {
+  /** Runs the task unless the last one is still running. Never rejects. */
+  run(task: () => Promise<void>): Promise<void>;
+  busy: boolean;
+  /** Why the last task failed, worded. */
+  failure: string | null;
+}
+
+/** For the few actions that need a connection. Edits of the plan go through the queue instead. */
+export function useServerCall(): ServerCall {
+  const { t } = useTranslation();
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<unknown>(null);
+
+  async function run(task: () => Promise<void>): Promise<void> {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    setError(null);
+    await task().catch(setError);
+    running.current = false;
+    setBusy(false);
+  }
+
+  return { run, busy, failure: error ? wordFailure(t, error) : null };
+}

@@ -1,0 +1,34 @@
+import { isMove } from './applyChange';
+import { promiseFor } from './promises';
+import type { Activity, ActivitySet, Conflict, Reason } from './types';
+
+type Value = ActivitySet[keyof ActivitySet];
+
+export interface Difference {
+  field: string;
+  /** What the losing change wrote. */
+  mine: Value;
+  /** What stands now. */
+  current: Value;
+}
+
+const reasonFields = (reason: Reason | null | undefined): Record<string, Value> => ({
+  reason: reason?.category ?? null,
+  reasonNote: reason?.note ?? null,
+});
+
+/** Both values of each field in which a lost change differs from the activity. Empty once it has been put back. */
+export function differences(activity: Activity, { week, set, reason }: Conflict): Difference[] {
+  const promise = isMove(set) ? undefined : promiseFor(activity, week);
+  // An outcome is compared with that of its own week, which the activity may since have left.
+  const outcome = promise && { status: promise.outcome ?? 'committed', ...reasonFields(promise.reason) };
+  const standing: Record<string, unknown> = { ...activity, ...outcome };
+  const written: Record<string, Value> = {
+    ...(activity.deleted && { deleted: false }),
+    ...set,
+    ...(reason && reasonFields(reason)),
+  };
+  return Object.entries(written)
+    .map(([field, mine]) => ({ field, mine, current: standing[field] as Value }))
+    .filter(({ mine, current }) => mine !== current);
+}

@@ -1,0 +1,24 @@
+export interface InviteLink {
+  code: string;
+  /** Null for a link within the app. */
+  server: string | null;
+}
+
+export const joinPath = (code: string): string => `/app/join/${encodeURIComponent(code)}`;
+
+/** The origin of an address as people type or paste it; https unless it says otherwise. Null when it is no address. */
+export function parseServer(text: string): string | null {
+  const typed = text.trim();
+  try {
+    const url = new URL(/^[a-z][a-z\d+.-]*:\/\//i.test(typed) ? typed : `https://${typed}`);
+    return /^https?:$/.test(url.protocol) && !url.username && !/\s/.test(typed) ? url.origin : null;
+  } catch {
+    return null;
+  }
+}
+
+/** Finds an invite link, also in the middle of a pasted message. */
+export function findInviteLink(text: string): InviteLink | null {
+  const link = /(?:^|\s)(\S*)\/app\/join\/([a-z\d-]+)/i.exec(text);
+  return link && { code: link[2], server: link[1].startsWith('weekboard:') ? null : parseServer(link[1]) };
+}

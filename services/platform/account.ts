@@ -1,0 +1,72 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { fetchAccount } from '../api/calls';
+import type { Api } from '../api/types';
+import { createServerEntitlements } from '../entitlements/serverEntitlements';
+import type { Entitlement, Entitlements } from '../entitlements/types';
+import type { Session } from '../session/types';
+import type { Workspace } from '../sync/contracts';
+import { createWorkspace } from '../sync/workspace';
+import { clock } from './clock';
+import { onChanceToSync } from './connection';
+import type { Device } from './device';
+import { newId } from './ids';
+import { createLiveUpdates } from './liveUpdates';
+import { askToKeepStorage, storage } from './storage';
+import { createTabs } from './tabs';
+
+/** Everything that belongs to the signed-in user. */
+export interface Account {
+  userId: string;
+  server: string;
+  deviceId: string;
+  api: Api;
+  session: Session;
+  workspace: Workspace;
+  entitlements: Entitlements;
+  /** The user's own subscription, as the server last gave it. `unknown`: it could not be asked. */
+  subscription: StoreApi<Entitlement | 'asking' | 'unknown'>;
+}
+
+const tabs = createTabs('weekboard/plans');
+
+export function createAccount({ id: deviceId, server, session }: Device, userId: string): Account {
+  const access = session.accessFor(userId);
+  const { api } = access;
+  const watch = createLiveUpdates(server, access);
+  return {
+    userId,
+    server,
+    deviceId,
+    api,
+    session,
+    workspace: createWorkspace({ server, userId, deviceId, api, storage, clock, tabs, watch, newId }),
+    entitlements: createServerEntitlements(api),
+    subscription: createStore<Entitlement | 'asking' | 'unknown'>(() => 'asking'),
+  };
+}
+
+/** Fetches the subscription and the user's name, either of which may have changed elsewhere. Never rejects. */
+export async function checkAccount({ api, session, entitlements, subscription }: Account): Promise<void> {
+  try {
+    subscription.setState(await entitlements.getStatus(), true);
+    await session.updateUser(await fetchAccount(api));
+  } catch {
+    if (subscription.getState() === 'asking') subscription.setState('unknown', true);
+  }
+}
+
+/** Keeps the user's projects in step with the server until the returned function is called. */
+export function runAccount(account: Account): () => void {
+  const { server, workspace } = account;
+  askToKeepStorage();
+  void workspace.start();
+  void checkAccount(account);
+  const stopListening = onChanceToSync(server, () => {
+    void workspace.syncAll();
+    void checkAccount(account);
+  });
+  return () => {
+    stopListening();
+    workspace.stop();
+  };
+}

@@ -1,0 +1,40 @@
+import { AuthRequest } from 'expo-auth-session';
+import type { Credentials } from '../session/types';
+import { CLIENT_ID, credentialsFrom, discoveryOf, newAuthRequest, type PageOptions } from './authRequest';
+import { askedLink, askForLink } from './links';
+
+const CALLBACK_PATH = '/app/callback';
+const VISIT_KEY = 'weekboard/signIn';
+
+/** What this tab needs to know when it comes back. */
+interface Visit {
+  state: string;
+  codeVerifier?: string;
+  returnTo: string | null;
+}
+
+const redirectUri = (): string => window.location.origin + CALLBACK_PATH;
+
+/** Leaves the app for the server's sign-in page: a popup could not report back under the server's opener policy. */
+export async function visitSignInPage(options: PageOptions): Promise<Credentials | null> {
+  const request = newAuthRequest(redirectUri(), options);
+  const url = await request.makeAuthUrlAsync(discoveryOf(options.server));
+  const visit: Visit = { state: request.state, codeVerifier: request.codeVerifier, returnTo: await askedLink() };
+  sessionStorage.setItem(VISIT_KEY, JSON.stringify(visit));
+  window.location.assign(url);
+  return null;
+}
+
+/** Reads what the sign-in page sent back, if this start came from there, and restores the address first asked for. */
+export function takeReturnedCredentials(): Credentials | null {
+  const { pathname, href } = window.location;
+  if (pathname !== CALLBACK_PATH) return null;
+  const visit = JSON.parse(sessionStorage.getItem(VISIT_KEY) ?? 'null') as Visit | null;
+  sessionStorage.removeItem(VISIT_KEY);
+  askForLink(visit?.returnTo ?? '/app/');
+
+  // Without a visit the request gets a new random state, which no answer matches.
+  const request = new AuthRequest({ clientId: CLIENT_ID, redirectUri: redirectUri(), state: visit?.state });
+  request.codeVerifier = visit?.codeVerifier;
+  return credentialsFrom(request.parseReturnUrl(href), request);
+}
