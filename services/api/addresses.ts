@@ -19,6 +19,6 @@ export function parseServer(text: string): string | null {
 
 /** Finds an invite link, also in the middle of a pasted message. */
 export function findInviteLink(text: string): InviteLink | null {
-  const link = /(?:^|\s)(\S*)\/app\/join\/([a-z\d-]+)/i.exec(text);
+  const link = /(?:^|[\s(<"“«])([^\s(<"“«]*)\/app\/join\/([a-z\d-]+)/i.exec(text);
   return link && { code: link[2], server: link[1].startsWith('weekboard:') ? null : parseServer(link[1]) };
 }

@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, it, onTestFinished } from 'vitest';
+import { createAxiosTransport } from './axiosTransport';
+import { send } from './transport';
+
+const request = { method: 'GET', path: '/projects' } as const;
+
+async function transportTo(listener: RequestListener, silenceMs?: number) {
+  const server = createServer(listener).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => void server.close().closeAllConnections());
+  return createAxiosTransport(`http://127.0.0.1:${(server.address() as AddressInfo).port}`, silenceMs);
+}
+
+it('gives up on a server that goes silent halfway', async () => {
+  const transport = await transportTo((_request, response) => response.write('{"projects":['), 200);
+  await expect(send(transport, request)).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+it('waits for a download that outlasts the limit but keeps coming, and reports its bytes', async () => {
+  const transport = await transportTo(async (_request, response) => {
+    response.write('{');
+    for (let piece = 0; piece < 40; piece++) await sleep(100, response.write(' '));
+    response.end('}');
+  }, 3_000);
+  const reported: number[] = [];
+  const text = await send(transport, { ...request, onProgress: (bytes) => reported.push(bytes) });
+  expect(text).toHaveLength(42);
+  expect(reported.some((bytes) => bytes > 1 && bytes < 42)).toBe(true);
+});
+
+it("takes a portal's page for no answer", async () => {
+  const transport = await transportTo((_request, response) => response.end('<html>Welcome to the site Wi-Fi</html>'));
+  await expect(send(transport, request)).rejects.toMatchObject({ code: 'unreachable', status: 0 });
+});
+
+it("passes on the server's code, and how long it asks to wait", async () => {
+  const transport = await transportTo((_request, response) =>
+    response.writeHead(429, { 'Retry-After': '30' }).end('{"error":"rate_limited","message":"Wait."}'),
+  );
+  await expect(send(transport, request)).rejects.toMatchObject({ code: 'rate_limited', retryAfterMs: 30_000 });
+});
+
+it("reads a proxy's own 413 page as too large", async () => {
+  const transport = await transportTo((_request, response) => response.writeHead(413).end('<h1>Too large</h1>'));
+  await expect(send(transport, request)).rejects.toMatchObject({ code: 'too_large' });
+});
