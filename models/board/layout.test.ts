@@ -40,7 +40,9 @@ describe('the layout of any week', () => {
     }));
 
   it('is the same in whatever order a device holds the activities', () =>
-    forAnyWeek((activities) => expect(layoutOf([...activities].reverse())).toEqual(layoutOf(activities))));
+    forAnyWeek((activities) => {
+      expect(layoutOf([...activities].reverse())).toEqual(layoutOf(activities));
+    }));
 
   it('finds every card again under its own middle', () =>
     forAnyWeek((activities) => {
