@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Activity as Pausable, type ReactElement, type ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { ProjectHeader } from '@/components/sync/ProjectHeader';
 import { ProjectProvider } from '@/components/sync/ProjectProvider';
 import { TabBar } from '@/components/TabBar';
 import type { ProjectParams, RootParams, TabParams } from '@/config/routes';
+import { useNeedsReasonCount } from '@/hooks/useCommitments';
 
 import ActivityScreen from './activity';
 import BoardScreen from './board';
@@ -25,12 +26,16 @@ function PausedBehind({ routeKey, children }: { routeKey: string; children: Reac
   return <Pausable mode={inFront ? 'visible' : 'hidden'}>{children}</Pausable>;
 }
 
+function CountedTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} counts={{ Commitments: useNeedsReasonCount() }} />;
+}
+
 function Tabs(): ReactElement {
   return (
     <>
       <ProjectHeader />
       <Tab.Navigator
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => <CountedTabBar {...props} />}
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => <PausedBehind routeKey={route.key}>{children}</PausedBehind>}
       >

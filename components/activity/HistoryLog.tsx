@@ -65,7 +65,7 @@ function Entry({ event }: { event: HistoryEvent }): ReactElement {
           <Text variant="caption" color={colors.textMuted}>
             {format.instant(event.at, timeZone)}
           </Text>
-          {event.seq === null && <Badge icon="cloud-upload-outline" label={t('activity.detail.pending')} />}
+          {event.seq === null && <Badge icon="cloud-upload-outline" label={t('board.card.pending')} />}
         </View>
         {historyLines(t, text, event).map((line, index) => (
           <View key={index} style={styles.line}>

@@ -17,10 +17,10 @@ export interface StandingLook {
 export function standingLook(t: TFunction, commitment: Commitment, today: Day): StandingLook {
   const { standing, promise } = commitment;
   if (standing === 'withdrawn') {
-    return { ...tones.neutral, icon: 'remove-circle-outline', label: t('activity.detail.withdrawn') };
+    return { ...tones.neutral, icon: 'remove-circle-outline', label: t('board.card.withdrawn') };
   }
   const status = promise.outcome ?? 'committed';
-  const late = t(standing === 'unmarked' ? 'activity.detail.needsReason' : 'activity.detail.overdue');
+  const late = t(standing === 'unmarked' ? 'board.card.needsReason' : 'activity.detail.overdue');
   const warning = isOverdue(commitment, today) ? late : undefined;
   return { ...statusLook[status], label: t(`common.status.${status}`), warning };
 }

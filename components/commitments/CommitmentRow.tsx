@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MarkButtons } from '@/components/activity/MarkButtons';
 import { standingLook } from '@/components/activity/standingLook';
+import { joinParts } from '@/components/board/cardFace';
 import { Badge, Icon, Text, Touchable } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
@@ -18,8 +19,6 @@ interface Props extends Commitment {
   /** Called with the row's key as one of its buttons is pressed. Without it the row has no buttons. */
   onMark?: (key: string) => void;
 }
-
-const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
 /** One promise in a list. Takes the commitment's parts as props, so an edit redraws only its own row. */
 export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment }: Props): ReactElement {
@@ -54,19 +53,23 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
                 name="cloud-upload-outline"
                 size={18}
                 color={colors.textSecondary}
-                label={t('activity.detail.pending')}
+                label={t('board.card.pending')}
               />
             )}
             {look.warning ? <Badge tone="danger" icon="alert-circle" label={look.warning} /> : null}
           </View>
           <Text variant="small" secondary>
-            {joined(
+            {joinParts([
               format.range(promise.plannedStart, promise.plannedFinish),
               locationPath(setup, activity.locationId),
-            )}
+            ])}
           </Text>
           <Text variant="small" secondary>
-            {joined(company?.name, memberOf(setup, promise.ownerId)?.displayName, movedOn && t('commitments.movedOn'))}
+            {joinParts([
+              company?.name,
+              memberOf(setup, promise.ownerId)?.displayName,
+              movedOn && t('commitments.movedOn'),
+            ])}
           </Text>
           {reason && (
             <Text variant="small" numberOfLines={3}>
