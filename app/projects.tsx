@@ -14,15 +14,12 @@ import { projectTab, type TabParams } from '@/config/routes';
 import { size, space } from '@/constants/theme';
 import { useAccount, useEntitlement, useWorkspaceState } from '@/hooks/useAccount';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useNow } from '@/hooks/useNow';
-import { clock } from '@/services/platform/clock';
 
 export default function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
-  const now = useNow(clock);
   const { workspace } = useAccount();
   const projects = useWorkspaceState((state) => state.projects);
   const offline = useWorkspaceState((state) => state.offline);
@@ -59,7 +56,8 @@ export default function ProjectsScreen(): ReactElement {
               {projects.map((project) => (
                 <ProjectTile
                   key={project.id}
-                  {...{ project, offline, now }}
+                  project={project}
+                  offline={offline}
                   width={wide ? '50%' : '100%'}
                   onOpen={() => open(project.id)}
                 />

@@ -44,7 +44,7 @@ export default function SignInScreen({ device }: { device: Device }): ReactEleme
   useEffect(() => {
     if (failure) offerRetry(failure);
   }, [failure]);
-  useEffect(() => void askedInviteCode().then((code) => setInvited(Boolean(code))), []);
+  useEffect(() => void askedInviteCode().then((code) => setInvited(Boolean(code))), [device]);
 
   return (
     <Page centred maxWidth={440}>

@@ -8,6 +8,7 @@ import { useSignOut } from '@/components/account/useSignOut';
 import { IconButton, Row, Sheet, Text } from '@/components/ui';
 import { colors, size, space } from '@/constants/theme';
 import { useUser } from '@/hooks/useAccount';
+import { useIsWide } from '@/hooks/useIsWide';
 
 interface Props {
   title: string;
@@ -21,12 +22,14 @@ export function AppHeader({ title, back, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
+  const wide = useIsWide();
+  const sideWidth = !children ? size.target : wide ? 280 : 104;
   const [menuOpen, setMenuOpen] = useState(false);
 
   return (
     <View role="banner" style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={styles.bar}>
-        <View style={styles.side}>
+        <View style={[styles.side, styles.start, { flexBasis: sideWidth }]}>
           {back ? (
             <IconButton icon="arrow-back-outline" label={t('common.back')} onPress={navigation.goBack} />
           ) : (
@@ -36,7 +39,7 @@ export function AppHeader({ title, back, children }: Props): ReactElement {
         <Text role="heading" aria-level={1} bold numberOfLines={2} style={styles.title}>
           {title}
         </Text>
-        <View style={[styles.side, styles.end]}>{children}</View>
+        <View style={[styles.side, styles.end, { minWidth: sideWidth }]}>{children}</View>
       </View>
       {menuOpen && <Menu onClose={() => setMenuOpen(false)} />}
     </View>
@@ -77,6 +80,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.header - 1, paddingHorizontal: space.xs },
   // Both sides start equally wide, which centres the title; a long title then pushes into the emptier one.
   side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  start: { flexShrink: 1000, minWidth: size.target },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, textAlign: 'center', paddingHorizontal: space.xs },
 });

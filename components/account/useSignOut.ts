@@ -34,13 +34,14 @@ export function useSignOut(): () => Promise<boolean> {
       if (!agreed) return false;
     }
 
+    // The next user must not land on this one's page.
+    askForLink('/app/');
     try {
       await session.signOut();
     } catch {
       showToast({ message: t('account.signOut.failed'), action: { label: t('common.retry'), onPress: signOut } });
       return false;
     }
-    askForLink('/app/');
     await workspace.forgetSnapshots();
     return true;
   };

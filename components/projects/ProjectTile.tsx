@@ -5,22 +5,23 @@ import { type DimensionValue, StyleSheet, View } from 'react-native';
 import { syncLook } from '@/components/sync/syncLook';
 import { Badge, Icon, Text, Touchable } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
+import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { isStale } from '@/models/snapshotAge';
-import type { Instant } from '@/models/types';
 import type { ProjectSummary } from '@/services/sync/types';
 
 interface Props {
   project: ProjectSummary;
   offline: boolean;
-  now: Instant;
   width: DimensionValue;
   onOpen: () => void;
 }
 
-export function ProjectTile({ project, offline, now, width, onOpen }: Props): ReactElement {
+export function ProjectTile({ project, offline, width, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const now = useNow(useAccount().workspace.project(project.id));
   const { name, listing, syncedAt } = project;
   const { label, tone, icon } = syncLook(t, { ...project, offline });
 
