@@ -20,6 +20,7 @@ const { warnings } = await generateSW({
   maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   navigateFallback: '/app/index.html',
+  navigateFallbackAllowlist: [/^\/(app(\/.*)?)?(\?.*)?$/],
   clientsClaim: true,
   cleanupOutdatedCaches: true,
   inlineWorkboxRuntime: true,

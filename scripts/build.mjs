@@ -8,7 +8,7 @@ const SHARED = ['package.json', 'package-lock.json', 'scripts', 'constants', 'mo
 
 const PARTS = [
   { script: 'schemas', output: 'models/generated', sources: SHARED },
-  { script: 'build:server', output: 'dist/server', sources: [...SHARED, 'server', 'locales'] },
+  { script: 'build:server', output: 'dist/server', sources: [...SHARED, 'server'] },
   {
     script: 'build:web',
     output: 'dist/web',

@@ -13,8 +13,11 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     preCompressed: true,
     dotfiles: 'ignore',
     suppressWarning: true,
-    setHeaders: (reply, file) =>
-      reply.header('cache-control', NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+    setHeaders(reply, file) {
+      reply.header('cache-control', NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
+      // So that the server's bare address opens the app with no signal too.
+      if (path.basename(file).startsWith('sw.js')) reply.header('service-worker-allowed', '/');
+    },
   });
 
   for (const url of ['/', '/app']) app.get(url, { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'));
