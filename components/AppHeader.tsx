@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSignOut } from '@/components/account/useSignOut';
+import { LeaveProject } from '@/components/setup/LeaveProject';
 import { IconButton, Row, Sheet, Text } from '@/components/ui';
 import { colors, size, space } from '@/constants/theme';
 import { useUser } from '@/hooks/useAccount';
@@ -14,11 +15,13 @@ interface Props {
   title: string;
   /** A back button in place of the menu. */
   back?: boolean;
+  /** Adds "Leave project" to the menu. Only where a project's plan is open. */
+  inProject?: boolean;
   /** The right-hand side, for the state of the connection. */
   children?: ReactNode;
 }
 
-export function AppHeader({ title, back, children }: Props): ReactElement {
+export function AppHeader({ title, back, inProject, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();
@@ -41,12 +44,12 @@ export function AppHeader({ title, back, children }: Props): ReactElement {
         </Text>
         <View style={[styles.side, styles.end, { minWidth: sideWidth }]}>{children}</View>
       </View>
-      {menuOpen && <Menu onClose={() => setMenuOpen(false)} />}
+      {menuOpen && <Menu inProject={inProject} onClose={() => setMenuOpen(false)} />}
     </View>
   );
 }
 
-function Menu({ onClose }: { onClose: () => void }): ReactElement {
+function Menu({ inProject, onClose }: { inProject?: boolean; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
@@ -69,6 +72,7 @@ function Menu({ onClose }: { onClose: () => void }): ReactElement {
           label={t('account.settings.title')}
           onPress={closeAnd(() => navigation.navigate('Settings'))}
         />
+        {inProject && <LeaveProject onStart={onClose} />}
         <Row icon="log-out-outline" label={t('account.signOut.action')} onPress={closeAnd(signOut)} />
       </View>
     </Sheet>

@@ -9,6 +9,8 @@ import { ProjectProvider } from '@/components/sync/ProjectProvider';
 import { TabBar } from '@/components/TabBar';
 import type { ProjectParams, RootParams, TabParams } from '@/config/routes';
 import { useNeedsReasonCount } from '@/hooks/useCommitments';
+import { useMe } from '@/hooks/useProject';
+import { isPlanner } from '@/models/rights';
 
 import ActivityScreen from './activity';
 import BoardScreen from './board';
@@ -31,6 +33,7 @@ function CountedTabBar(props: BottomTabBarProps): ReactElement {
 }
 
 function Tabs(): ReactElement {
+  const me = useMe();
   return (
     <>
       <ProjectHeader />
@@ -43,7 +46,7 @@ function Tabs(): ReactElement {
         <Tab.Screen name="Commitments" component={CommitmentsScreen} />
         <Tab.Screen name="Insights" component={InsightsScreen} />
         <Tab.Screen name="Offline" component={OfflineScreen} />
-        <Tab.Screen name="Setup" component={SetupScreen} />
+        {isPlanner(me) && <Tab.Screen name="Setup" component={SetupScreen} />}
       </Tab.Navigator>
     </>
   );

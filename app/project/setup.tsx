@@ -1,13 +1,38 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Page, Text } from '@/components/ui';
+import { Codes } from '@/components/setup/Codes';
+import { Companies } from '@/components/setup/Companies';
+import { Locations } from '@/components/setup/Locations';
+import { ProjectCard } from '@/components/setup/ProjectCard';
+import { DeleteProject } from '@/components/setup/DeleteProject';
+import { Team } from '@/components/setup/Team';
+import { Page } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 
 export default function SetupScreen(): ReactElement {
-  const { t } = useTranslation();
+  const wide = useIsWide();
   return (
-    <Page>
-      <Text variant="title">{t('setup.title')}</Text>
+    <Page maxWidth={1100}>
+      <View style={[styles.stack, wide && styles.columns]}>
+        <View style={[styles.stack, wide && styles.column]}>
+          <Companies />
+          <Locations />
+          <Codes />
+        </View>
+        <View style={[styles.stack, wide && styles.column]}>
+          <Team />
+          <ProjectCard />
+          <DeleteProject />
+        </View>
+      </View>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: space.md },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

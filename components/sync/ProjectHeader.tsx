@@ -18,7 +18,7 @@ import { useSyncNow } from './useSyncNow';
 export function ProjectHeader(): ReactElement {
   return (
     <>
-      <AppHeader title={usePlan((plan) => plan.setup.project.name)}>
+      <AppHeader inProject title={usePlan((plan) => plan.setup.project.name)}>
         <SyncIndicator />
       </AppHeader>
       <ProjectBanners />

@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
+  'aria-invalid'?: boolean;
   /** Enter submits and leaves the cursor here, ready for the next entry. */
   keepFocus?: boolean;
   ref?: Ref<TextInput>;
@@ -38,7 +39,7 @@ export function TextField({
               controlStyles.text,
               input.multiline && styles.multiline,
               icon && styles.afterIcon,
-              error ? controlStyles.invalid : null,
+              error || input['aria-invalid'] ? controlStyles.invalid : null,
             ]}
           />
           {icon && (

@@ -5,12 +5,21 @@ import { size } from '@/constants/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** Not dimmed while disabled, for a line whose text is still there to be read. */
+  keepContrast?: boolean;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 }
 
 /** The base of every control: a button unless told otherwise, large enough for a glove, dimmed while pressed. */
-export function Touchable({ role = 'button', onPress, disabled, style, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  role = 'button',
+  onPress,
+  disabled,
+  keepContrast,
+  style,
+  ...rest
+}: TouchableProps): ReactElement {
   // react-native-web answers Space on buttons only, but check boxes, radios and switches must too.
   const keys = {
     onKeyDown(event: { key?: string; preventDefault: () => void }): void {
@@ -26,7 +35,12 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...rest }
       onPress={() => onPress()}
       {...(role === 'button' ? null : (keys as object))}
       {...rest}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && !keepContrast && styles.disabled,
+      ]}
     />
   );
 }

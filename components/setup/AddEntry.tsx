@@ -1,0 +1,86 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import { IconButton, Text, TextField } from '@/components/ui';
+import { colors, radius, size, space } from '@/constants/theme';
+import { useProjectSync, useReadOnly } from '@/hooks/useProject';
+import { type FieldErrors, type SetupDraft, useSetupEdits } from '@/hooks/useSetupEdits';
+import type { ListKind } from '@/models/setupLists';
+
+interface Props {
+  kind: ListKind;
+  /** Enter goes from each field to the next, and from the last one adds the row. */
+  fields: { name: string; label: string; flex?: number }[];
+  /** The rest of the new row, read at the moment of adding. */
+  more?: () => object;
+  buttonLabel: string;
+  autoFocus?: boolean;
+}
+
+type Typed = Record<string, string>;
+
+/** The last line of a list. It empties at once, so that the next row can be typed while this one is being stored. */
+export function AddEntry({ kind, fields, more, buttonLabel, autoFocus }: Props): ReactElement | null {
+  const sync = useProjectSync();
+  const edits = useSetupEdits();
+  const blank: Typed = Object.fromEntries(fields.map(({ name }) => [name, '']));
+  const [typed, setTyped] = useState(blank);
+  const [errors, setErrors] = useState<FieldErrors>({});
+  const inputs = useRef<(TextInput | null)[]>([]);
+  if (useReadOnly()) return null;
+
+  async function add(): Promise<void> {
+    const draft = { kind, targetId: sync.newId(), set: { ...typed, ...more?.() } } as SetupDraft;
+    const found = edits.check(draft);
+    const wrong = fields.findIndex(({ name }) => found[name]);
+    setErrors(found);
+    inputs.current[Math.max(wrong, 0)]?.focus();
+    if (wrong >= 0) return;
+    setTyped(blank);
+    if (!(await edits.save(draft))) setTyped((now) => (Object.values(now).some(Boolean) ? now : typed));
+  }
+
+  const message = Object.values(errors).find(Boolean);
+  return (
+    <View style={styles.entry}>
+      <View style={styles.line}>
+        {fields.map(({ name, label, flex = 1 }, index) => {
+          const isLast = index === fields.length - 1;
+          return (
+            <TextField
+              key={name}
+              ref={(input) => void (inputs.current[index] = input)}
+              hideLabel
+              keepFocus
+              label={label}
+              placeholder={label}
+              aria-invalid={Boolean(errors[name])}
+              autoFocus={autoFocus && index === 0}
+              autoCorrect={false}
+              returnKeyType={isLast ? 'done' : 'next'}
+              value={typed[name]}
+              onChangeText={(text) => {
+                setTyped((now) => ({ ...now, [name]: text }));
+                setErrors({});
+              }}
+              onSubmitEditing={isLast ? add : () => inputs.current[index + 1]?.focus()}
+              style={{ flex }}
+            />
+          );
+        })}
+        <IconButton icon="add" label={buttonLabel} color={colors.roundButtonIcon} onPress={add} style={styles.add} />
+      </View>
+      {message ? (
+        <Text role="alert" variant="small" color={colors.danger}>
+          {message}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { gap: space.xs },
+  line: { flexDirection: 'row', gap: space.sm },
+  add: { width: size.target, borderRadius: radius.sm, backgroundColor: colors.roundButton },
+});

@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Field, Icon, Touchable } from '@/components/ui';
+import { colors, radius, space } from '@/constants/theme';
+import { useSetup } from '@/hooks/useProject';
+import { useSetupEdits } from '@/hooks/useSetupEdits';
+import { useSetupForm } from '@/hooks/useSetupForm';
+import { companyOf, live } from '@/models/setup';
+import { COMPANY_COLOURS, nextCompanyColour } from '@/models/setupLists';
+import type { Company } from '@/models/types';
+
+import { AddEntry } from './AddEntry';
+import { EditSheet } from './EditSheet';
+import { EntryRow } from './EntryRow';
+import { FormText } from './FormText';
+import { ListCard } from './ListCard';
+
+export function Companies(): ReactElement {
+  const { t } = useTranslation();
+  const setup = useSetup();
+  const [openId, setOpenId] = useState<string | null>(null);
+  const open = companyOf(setup, openId);
+  const rows = live(setup.companies).map(({ id, name, colour }) => (
+    <EntryRow
+      key={id}
+      label={name}
+      leading={<View style={[styles.dot, { backgroundColor: colour }]} />}
+      onPress={() => setOpenId(id)}
+    />
+  ));
+  return (
+    <ListCard title={t('setup.companies.title')} hint={t('setup.companies.hint')} rows={rows}>
+      <AddEntry
+        kind="company"
+        fields={[{ name: 'name', label: t('setup.companies.new') }]}
+        more={() => ({ colour: nextCompanyColour(setup) })}
+        buttonLabel={t('setup.companies.add')}
+      />
+      {open?.deleted === false && <CompanySheet company={open} onClose={() => setOpenId(null)} />}
+    </ListCard>
+  );
+}
+
+function CompanySheet({ company, onClose }: { company: Company; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { deleteCompany } = useSetupEdits();
+  const { id, name, colour } = company;
+  const { control, formState, submit } = useSetupForm({ kind: 'company', targetId: id }, { name, colour }, onClose);
+  return (
+    <EditSheet
+      title={t('setup.companies.edit')}
+      dirty={formState.isDirty}
+      onSave={submit}
+      onDelete={() => deleteCompany(company)}
+      onClose={onClose}
+    >
+      <FormText control={control} name="name" label={t('activity.field.name')} onSubmitEditing={submit} />
+      <Controller
+        control={control}
+        name="colour"
+        render={({ field }) => <Swatches value={field.value} onChange={field.onChange} />}
+      />
+    </EditSheet>
+  );
+}
+
+function Swatches({ value, onChange }: { value: string; onChange: (colour: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const names = Object.keys(COMPANY_COLOURS) as (keyof typeof COMPANY_COLOURS)[];
+  return (
+    <Field label={t('activity.field.colour')}>
+      {(control) => (
+        <View role="radiogroup" {...control} style={styles.swatches}>
+          {names.map((name) => {
+            const colour = COMPANY_COLOURS[name];
+            const checked = colour === value.toLowerCase();
+            return (
+              <Touchable
+                key={name}
+                role="radio"
+                aria-checked={checked}
+                aria-label={t(`setup.colour.${name}`)}
+                onPress={() => onChange(colour)}
+                style={[styles.swatch, { backgroundColor: colour }]}
+              >
+                {checked && <Icon name="checkmark-circle" size={28} color={colors.onPrimary} />}
+              </Touchable>
+            );
+          })}
+        </View>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 16, height: 16, borderRadius: radius.round },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, maxWidth: 324 },
+  swatch: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+});

@@ -1,0 +1,102 @@
+import { Fragment, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui';
+import { LIMITS } from '@/constants/limits';
+import { size, space } from '@/constants/theme';
+import { useSetup } from '@/hooks/useProject';
+import { useSetupEdits } from '@/hooks/useSetupEdits';
+import { useSetupForm } from '@/hooks/useSetupForm';
+import { live, locationOf, locationPath } from '@/models/setup';
+import type { Location } from '@/models/types';
+
+import { AddEntry } from './AddEntry';
+import { EditSheet } from './EditSheet';
+import { EntryRow } from './EntryRow';
+import { FormText } from './FormText';
+import { ListCard } from './ListCard';
+
+const INDENT = 20;
+
+export function Locations(): ReactElement {
+  const { t } = useTranslation();
+  const setup = useSetup();
+  const [openId, setOpenId] = useState<string | null>(null);
+  const [addingInId, setAddingInId] = useState<string | null>(null);
+  const open = locationOf(setup, openId);
+  const locations = live(setup.locations);
+
+  const branch = ({ id, name, depth }: Location): ReactElement => {
+    const path = locationPath(setup, id);
+    const adding = addingInId === id;
+    return (
+      <Fragment key={id}>
+        <EntryRow label={name} name={path} indent={(depth - 1) * INDENT} onPress={() => setOpenId(id)}>
+          {depth < LIMITS.locationDepth ? (
+            <IconButton
+              icon={adding ? 'remove-circle-outline' : 'add-circle-outline'}
+              label={t('setup.locations.addInside', { name: path })}
+              aria-expanded={adding}
+              onPress={() => setAddingInId(adding ? null : id)}
+            />
+          ) : (
+            <View style={styles.gap} />
+          )}
+        </EntryRow>
+        {branchesOf(id)}
+        {adding && (
+          <View style={[styles.inside, { marginLeft: depth * INDENT }]}>
+            <AddEntry
+              autoFocus
+              kind="location"
+              fields={[{ name: 'name', label: t('setup.locations.newInside', { name }) }]}
+              more={() => ({ parentId: id })}
+              buttonLabel={t('setup.locations.addTo', { name })}
+            />
+          </View>
+        )}
+      </Fragment>
+    );
+  };
+  const branchesOf = (parentId: string | null): ReactElement[] =>
+    locations.filter((each) => each.parentId === parentId).map(branch);
+
+  return (
+    <ListCard title={t('setup.locations.title')} hint={t('setup.locations.hint')} rows={branchesOf(null)}>
+      <AddEntry
+        kind="location"
+        fields={[{ name: 'name', label: t('setup.locations.new') }]}
+        more={() => ({ parentId: null })}
+        buttonLabel={t('setup.locations.add')}
+      />
+      {open?.deleted === false && <LocationSheet location={open} onClose={() => setOpenId(null)} />}
+    </ListCard>
+  );
+}
+
+function LocationSheet({ location, onClose }: { location: Location; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { deleteLocation } = useSetupEdits();
+  const { control, formState, submit } = useSetupForm(
+    { kind: 'location', targetId: location.id },
+    { name: location.name },
+    onClose,
+  );
+  return (
+    <EditSheet
+      title={t('setup.locations.edit')}
+      dirty={formState.isDirty}
+      onSave={submit}
+      onDelete={() => deleteLocation(location)}
+      onClose={onClose}
+    >
+      <FormText control={control} name="name" label={t('activity.field.name')} onSubmitEditing={submit} />
+    </EditSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { width: size.target },
+  inside: { paddingVertical: space.sm },
+});
