@@ -15,7 +15,9 @@ export async function serve(settings: Settings): Promise<void> {
   });
 
   async function stop(): Promise<void> {
-    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE).unref();
+    setTimeout(() => process.exit(0), SHUTDOWN_GRACE);
+    // A kept-alive connection stays open after its last answer, and would hold the server for the whole grace.
+    setInterval(() => app.server.closeIdleConnections(), 100);
     await app.close();
     await db.destroy();
     process.exit(0);
