@@ -1,6 +1,6 @@
 import type { Problem } from './problems';
 import { inOrderMade } from './replay';
-import { companyOf, isLocationInUse, locationOf, rowOf } from './setup';
+import { companyOf, isLocationInUse, locationOf, rowOf, type IdSet } from './setup';
 import type { Company, Draft, Kind, Location, LoggedChange, Reassignment, Setup } from './types';
 
 export type SetupKind = Exclude<Kind, 'activity'>;
@@ -9,7 +9,7 @@ export type SetupStep = Draft<SetupKind> & Pick<LoggedChange, 'id' | 'at' | 'atW
 /** For a company made without a colour. */
 const DEFAULT_COLOUR = '#64748b';
 
-export const reassignmentsOf = (setup: Setup): Reassignment[] =>
+export const reassignmentsOf = (setup: Pick<Setup, 'companies'>): Reassignment[] =>
   setup.companies.flatMap((company) => company.reassignment ?? []);
 
 /** The row that a change is for; undefined when the change makes it. */
@@ -111,8 +111,8 @@ export function survivingPart(
 
 /** The companies and locations of live activities. */
 export interface Usage {
-  companyIds: ReadonlySet<string>;
-  locationIds: ReadonlySet<string>;
+  companyIds: IdSet;
+  locationIds: IdSet;
 }
 
 export const needsUsage = (draft: Draft): boolean =>

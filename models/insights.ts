@@ -1,21 +1,28 @@
 import { tally, type Tally } from './ppc';
-import { commitmentsIn, type Commitment } from './promises';
+import { commitmentsIn, lastingStanding, standingNow, type Commitment, type Standing } from './promises';
 import { REASON_CATEGORIES, type Activity, type ReasonCategory, type Week } from './types';
 import { addWeeks } from './weeks';
 
-export interface RankedReason {
+/** So many promises that count alike. `open` here means unjudged and in its week, whether or not that has ended. */
+export interface PromiseCount {
+  week: Week;
+  companyId: string;
+  standing: Standing;
   /** Null for misses that have no reason yet. */
   category: ReasonCategory | null;
   count: number;
+}
+
+export interface RankedReason extends Pick<PromiseCount, 'category' | 'count'> {
   misses: Commitment[];
 }
 
-export interface Insights {
+export interface Insights<Reason = RankedReason> {
   /** Oldest first. */
   weeks: (Tally & { week: Week })[];
   total: Tally;
   /** Commonest first. */
-  reasons: RankedReason[];
+  reasons: Reason[];
 }
 
 export interface InsightsQuery {
@@ -27,29 +34,49 @@ export interface InsightsQuery {
 export const insightWeeks = (lastWeek: Week): Week[] =>
   Array.from({ length: 12 }, (_, index) => addWeeks(lastWeek, index - 11));
 
-function rankReasons(commitments: Commitment[]): RankedReason[] {
-  const missed = commitments.filter(({ standing }) => standing === 'incomplete' || standing === 'unmarked');
-  return [...REASON_CATEGORIES, null]
-    .map((category) => {
-      const misses = missed.filter(({ promise }) => (promise.reason?.category ?? null) === category);
-      return { category, count: misses.length, misses };
-    })
-    .filter(({ count }) => count > 0)
-    .sort((a, b) => b.count - a.count);
+const countOf = ({ promise, standing }: Pick<Commitment, 'promise' | 'standing'>): PromiseCount => ({
+  week: promise.week,
+  companyId: promise.companyId,
+  standing,
+  category: promise.reason?.category ?? null,
+  count: 1,
+});
+
+/** What an activity adds to its project's counts. Time alone never changes it. */
+export const countsOf = (activity: Activity): PromiseCount[] =>
+  activity.promises.flatMap((promise) => {
+    const standing = lastingStanding(activity, promise);
+    return standing ? countOf({ promise, standing }) : [];
+  });
+
+/** Insights, for the server and the screen alike. `counts` are those of the query's 12 weeks. */
+export function summarise<Count extends PromiseCount>(
+  counts: readonly Count[],
+  { lastWeek, thisWeek, companyId }: InsightsQuery,
+): Insights<Pick<PromiseCount, 'category' | 'count'> & { parts: Count[] }> {
+  const counted = counts
+    .filter((each) => !companyId || each.companyId === companyId)
+    .map((each) => ({ ...each, standing: standingNow(each.standing, each.week, thisWeek) }));
+  const missed = counted.filter(({ standing }) => standing === 'incomplete' || standing === 'unmarked');
+  const reasons = [...REASON_CATEGORIES, null].map((category) => {
+    const parts = missed.filter((each) => each.category === category);
+    return { category, count: tally(parts).committed, parts };
+  });
+  return {
+    weeks: insightWeeks(lastWeek).map((week) => ({ week, ...tally(counted.filter((each) => each.week === week)) })),
+    total: tally(counted),
+    reasons: reasons.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count),
+  };
 }
 
-/** `activitiesOf` gives at least every activity that has a promise for the week. */
+/** With the misses behind each reason. `activitiesOf` gives at least every activity that has a promise for the week. */
 export function insightsOf(activitiesOf: (week: Week) => Iterable<Activity>, query: InsightsQuery): Insights {
-  const weeks = insightWeeks(query.lastWeek).map((week) => ({
-    week,
-    commitments: commitmentsIn(activitiesOf(week), week, query.thisWeek).filter(
-      ({ promise }) => !query.companyId || promise.companyId === query.companyId,
-    ),
-  }));
-  const all = weeks.flatMap(({ commitments }) => commitments);
+  const counts = insightWeeks(query.lastWeek)
+    .flatMap((week) => commitmentsIn(activitiesOf(week), week, query.thisWeek))
+    .map((commitment) => ({ ...countOf(commitment), commitment }));
+  const { reasons, ...tallies } = summarise(counts, query);
   return {
-    weeks: weeks.map(({ week, commitments }) => ({ week, ...tally(commitments) })),
-    total: tally(all),
-    reasons: rankReasons(all),
+    ...tallies,
+    reasons: reasons.map(({ parts, ...reason }) => ({ ...reason, misses: parts.map((part) => part.commitment) })),
   };
 }

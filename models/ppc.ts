@@ -13,9 +13,9 @@ export interface Tally {
 }
 
 /** Pass the commitments of several weeks for their joint PPC: it divides the totals. */
-export function tally(commitments: Iterable<Pick<Commitment, 'standing'>>): Tally {
+export function tally(commitments: Iterable<Pick<Commitment, 'standing'> & { count?: number }>): Tally {
   const counts = { complete: 0, incomplete: 0, unmarked: 0, open: 0, withdrawn: 0 };
-  for (const { standing } of commitments) counts[standing] += 1;
+  for (const { standing, count = 1 } of commitments) counts[standing] += count;
   const { complete, incomplete, unmarked, open, withdrawn } = counts;
   const committed = complete + incomplete + unmarked;
   return { committed, completed: complete, ppc: committed ? complete / committed : null, open, withdrawn, unmarked };

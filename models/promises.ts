@@ -6,13 +6,22 @@ export const promiseFor = (activity: Activity, week: Week | null | undefined): W
 /** How a promise counts. `incomplete` and `unmarked` are both misses; an unmarked one still needs its reason. */
 export type Standing = 'complete' | 'incomplete' | 'unmarked' | 'open' | 'withdrawn';
 
-/** Null for a promise that counts as nothing and is not shown. `thisWeek` is read in the project's zone. */
-export function standingOf(activity: Activity, promise: WeekPromise, thisWeek: Week): Standing | null {
+/** How a promise counts for as long as its week has not ended. Null when it counts as nothing and is not shown. */
+export function lastingStanding(activity: Activity, promise: WeekPromise): Standing | null {
   if (activity.deleted) return null;
   if (promise.outcome) return promise.outcome;
-  if (activity.committedWeek === promise.week) return promise.week < thisWeek ? 'unmarked' : 'open';
+  if (activity.committedWeek === promise.week) return 'open';
   if (promise.heldAtEnd) return 'unmarked';
   return promise.withdrawn ? 'withdrawn' : null;
+}
+
+/** An open promise is missed once its week has ended. `thisWeek` is read in the project's zone. */
+export const standingNow = (standing: Standing, week: Week, thisWeek: Week): Standing =>
+  standing === 'open' && week < thisWeek ? 'unmarked' : standing;
+
+export function standingOf(activity: Activity, promise: WeekPromise, thisWeek: Week): Standing | null {
+  const standing = lastingStanding(activity, promise);
+  return standing && standingNow(standing, promise.week, thisWeek);
 }
 
 /** One activity as one week saw it: a card on that week's board, a row in Commitments, a unit of PPC. */

@@ -12,6 +12,8 @@ function lookUp<Row>(rows: readonly Row[], idOf: (row: Row) => string, id: strin
   return id ? (index.get(id) as Row | undefined) : undefined;
 }
 
+export type IdSet = Pick<ReadonlySet<string>, 'has'>;
+
 type Id = string | null | undefined;
 
 /** Finds deleted rows too. */
@@ -56,11 +58,11 @@ export function locationTree(setup: Setup): Location[] {
 }
 
 /** `usedIds` are the locations of live activities. */
-export const isLocationInUse = (setup: Setup, id: string, usedIds: ReadonlySet<string>): boolean =>
+export const isLocationInUse = (setup: Setup, id: string, usedIds: IdSet): boolean =>
   usedIds.has(id) || setup.locations.some((location) => location.parentId === id && !location.deleted);
 
 /** A hidden location shows again while a live activity or location refers to it. Unchanged rows keep their identity. */
-export function settleLocations(setup: Setup, usedIds: ReadonlySet<string>): Location[] {
+export function settleLocations(setup: Setup, usedIds: IdSet): Location[] {
   const shown = new Set(
     setup.locations
       .filter((location) => !location.hidden || usedIds.has(location.id))

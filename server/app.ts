@@ -15,6 +15,8 @@ import { registerOpenApi } from './http/openapi';
 import { registerPlugins } from './http/plugins';
 import { serveWebApp } from './http/web-app';
 import { attachLive, type Live } from './live/live';
+import { changeRoutes } from './plan/change-routes';
+import { readRoutes } from './plan/read-routes';
 import { inviteRoutes } from './projects/invite-routes';
 import { memberRoutes } from './projects/member-routes';
 import { projectRoutes } from './projects/routes';
@@ -37,7 +39,15 @@ export interface ServerOptions {
 const BODY_LIMIT = 64 * 1024;
 
 const PUBLIC_ROUTES: Routes[] = [healthRoutes, authRoutes];
-const SIGNED_IN_ROUTES: Routes[] = [accountRoutes, subscriptionRoutes, projectRoutes, inviteRoutes, memberRoutes];
+const SIGNED_IN_ROUTES: Routes[] = [
+  accountRoutes,
+  subscriptionRoutes,
+  projectRoutes,
+  inviteRoutes,
+  memberRoutes,
+  changeRoutes,
+  readRoutes,
+];
 
 /** The whole server, not yet listening. Closing it leaves `db` open. */
 export async function buildServer({ db, settings, clock = Date, bcryptCost }: ServerOptions): Promise<FastifyInstance> {

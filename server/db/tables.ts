@@ -1,5 +1,6 @@
 import type { Generated, Kysely } from 'kysely';
 import type { Instant, Role } from '@/models/types';
+import type { PlanTables } from '../plan/tables';
 
 /** SQLite has no booleans. */
 export type Flag = 0 | 1;
@@ -78,7 +79,7 @@ export interface InvitesTable {
   used_at_sign_up: Generated<Flag>;
 }
 
-export interface Tables {
+export interface Tables extends PlanTables {
   users: UsersTable;
   sessions: SessionsTable;
   access_tokens: AccessTokensTable;

@@ -1,0 +1,68 @@
+import { LIMITS } from '@/constants/limits';
+import type { BatchAnswer } from '@/models/packed/messages';
+import { toIso } from '../clock';
+import type { Routes } from '../context';
+import { HttpError } from '../http/errors';
+import { projectParams } from '../http/schemas';
+import { withLockedProject } from '../projects/access';
+import { applyBatch } from './apply-batch';
+import { cursorAt } from './log';
+import { readDifference } from './packed-form';
+import { seqOfKnown } from './reading';
+import { batchAnswer, batchBody } from './schemas';
+
+interface Body {
+  deviceId: string;
+  changes: unknown[];
+  userId?: string;
+  since?: string;
+  form?: string;
+}
+
+export const changeRoutes: Routes = (app, { db, clock, live }) => {
+  app.post<{ Params: { id: string }; Body: Body }>(
+    '/projects/:id/changes',
+    {
+      bodyLimit: LIMITS.bytesPerBatch,
+      schema: {
+        summary: 'Apply a batch of changes',
+        params: projectParams,
+        body: batchBody,
+        response: { 200: batchAnswer },
+      },
+    },
+    async ({ userId, params, body }, reply) => {
+      if (body.userId !== undefined && body.userId !== userId) {
+        throw new HttpError('unauthorized', 'These changes were queued by another user. Sign in as that user.');
+      }
+      let changed = false;
+      const answer = await withLockedProject(
+        db,
+        params.id,
+        userId,
+        clock.now(),
+        async (trx, access): Promise<BatchAnswer> => {
+          if (!access.project.subscribed) {
+            throw new HttpError(
+              'subscription_lapsed',
+              "The plan is read-only until the project's owner renews the subscription.",
+            );
+          }
+          const now = clock.now();
+          const since = body.form && body.since;
+          const afterSeq = since ? await seqOfKnown(trx, access, since) : undefined;
+          if (since && afterSeq === undefined)
+            return { now: toIso(now), cursor: cursorAt(access), results: [], reset: true };
+
+          const batch = await applyBatch(trx, access, body.deviceId, body.changes, now);
+          changed = batch.access !== access;
+          const difference =
+            afterSeq === undefined ? undefined : await readDifference(trx, batch.access, afterSeq, batch.replayed);
+          return { now: toIso(now), cursor: cursorAt(batch.access), results: batch.results, difference };
+        },
+      );
+      if (changed) live.announce(params.id, answer.cursor);
+      return body.form ? reply.type('application/json').send(JSON.stringify(answer)) : answer;
+    },
+  );
+};

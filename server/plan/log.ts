@@ -1,0 +1,108 @@
+import { cursorOf, seqOf } from '@/models/cursor';
+import { replay, type Replayed } from '@/models/replay';
+import type { LoggedChange, Reassignment } from '@/models/types';
+import type { Db } from '../db/tables';
+import type { Access } from '../projects/access';
+import { ROWS_PER_INSERT, selectInSlices, slicesOf } from './slices';
+
+export type StoredChange = LoggedChange & { rev: string; lost: boolean };
+export type Logs = Map<string, StoredChange[]>;
+
+export const cursorAt = ({ seq, tag }: Access): string => cursorOf(seq, tag);
+
+export function replayStored(log: readonly StoredChange[], reassignments: readonly Reassignment[]): Replayed {
+  const replayed = replay(log as readonly LoggedChange<'activity'>[], reassignments);
+  replayed.activity.rev = log[log.length - 1].rev;
+  return replayed;
+}
+
+const selectChanges = (db: Db, projectId: string) =>
+  db.selectFrom('changes').select(['tag', 'lost', 'body']).where('project_id', '=', projectId);
+
+function toChange({ tag, lost, body }: { tag: string; lost: number; body: string }): StoredChange {
+  const change: StoredChange = JSON.parse(body);
+  change.rev = cursorOf(change.seq, tag);
+  change.lost = lost === 1;
+  return change;
+}
+
+/** Each target's changes in order of arrival, up to a change number. Changes never alter, so this needs no lock. */
+export async function readLogs(
+  db: Db,
+  projectId: string,
+  targetIds: Iterable<string>,
+  upToSeq = Infinity,
+): Promise<Logs> {
+  const rows = await selectInSlices(targetIds, (ids) =>
+    selectChanges(db, projectId).where('target_id', 'in', ids).execute(),
+  );
+  const logs: Logs = new Map();
+  for (const change of rows.map(toChange).sort((a, b) => a.seq - b.seq)) {
+    if (change.seq > upToSeq) break;
+    const log = logs.get(change.targetId);
+    if (log) log.push(change);
+    else logs.set(change.targetId, [change]);
+  }
+  return logs;
+}
+
+export async function readChangesById(
+  db: Db,
+  projectId: string,
+  ids: Iterable<string>,
+): Promise<Map<string, StoredChange>> {
+  const rows = await selectInSlices(ids, (slice) => selectChanges(db, projectId).where('id', 'in', slice).execute());
+  return new Map(rows.map(toChange).map((change) => [change.id, change]));
+}
+
+/** Those of these cursors and revs that name a change of this database. */
+export async function knownCursors(
+  db: Db,
+  { project, seq, tag }: Access,
+  cursors: readonly string[],
+): Promise<Set<string>> {
+  const known = new Set([cursorOf(0, ''), cursorOf(seq, tag)]);
+  const rows = await selectInSlices(cursors.filter((cursor) => !known.has(cursor)).map(seqOf), (numbers) =>
+    db
+      .selectFrom('changes')
+      .select(['seq', 'tag'])
+      .where('project_id', '=', project.id)
+      .where('seq', 'in', numbers)
+      .execute(),
+  );
+  for (const row of rows) known.add(cursorOf(row.seq, row.tag));
+  return known;
+}
+
+export async function activitiesThatNamed(db: Db, projectId: string, companyIds: string[]): Promise<string[]> {
+  const rows = await selectInSlices(companyIds, (ids) =>
+    db
+      .selectFrom('changes')
+      .select('target_id')
+      .where('project_id', '=', projectId)
+      .where('company_id', 'in', ids)
+      .execute(),
+  );
+  return [...new Set(rows.map((row) => row.target_id))];
+}
+
+export async function appendChanges(
+  db: Db,
+  projectId: string,
+  tag: string,
+  changes: readonly StoredChange[],
+): Promise<void> {
+  for (const slice of slicesOf(changes, ROWS_PER_INSERT)) {
+    const rows = slice.map((change) => ({
+      project_id: projectId,
+      seq: change.seq,
+      id: change.id,
+      tag,
+      target_id: change.targetId,
+      company_id: (change.kind === 'activity' && change.set.companyId) || null,
+      lost: change.lost ? (1 as const) : (0 as const),
+      body: JSON.stringify({ ...change, rev: undefined, lost: undefined }),
+    }));
+    await db.insertInto('changes').values(rows).execute();
+  }
+}

@@ -1,0 +1,77 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { reassignmentsOf } from '@/models/applySetupChange';
+import { packActivities, ROWS_PER_CHUNK } from '@/models/packed/activities';
+import { packHistories } from '@/models/packed/histories';
+import type { Difference } from '@/models/packed/messages';
+import type { Replayed } from '@/models/replay';
+import type { Activity, Reassignment, Setup } from '@/models/types';
+import type { Db } from '../db/tables';
+import type { Access } from '../projects/access';
+import { changedActivityIds, readActivityRows } from './activity-rows';
+import { cursorAt, readLogs, replayStored } from './log';
+import { replayInPages } from './reading';
+import { readDeletedCompanies, readSetup } from './setup-rows';
+import { slicesOf } from './slices';
+
+/** A device that is further behind gets the whole plan, which is cheaper to make and to store. It fits any batch. */
+const MOST_IN_A_DIFFERENCE = 2_500;
+
+export const line = (value: object): string => `${JSON.stringify(value)}\n`;
+
+const historiesOf = (page: readonly Replayed[]) =>
+  packHistories(page.map(({ activity, history }) => [activity.id, history]));
+
+/** Undefined when too much has changed. `ready` are activities that the caller has just replayed. */
+export async function readDifference(
+  trx: Db,
+  access: Access,
+  afterSeq: number,
+  ready: ReadonlyMap<string, Replayed> = new Map(),
+): Promise<Difference | undefined> {
+  const projectId = access.project.id;
+  const ids =
+    afterSeq === access.seq ? [] : await changedActivityIds(trx, projectId, afterSeq, MOST_IN_A_DIFFERENCE + 1);
+  if (ids.length > MOST_IN_A_DIFFERENCE) return undefined;
+  const logs = await readLogs(
+    trx,
+    projectId,
+    ids.filter((id) => !ready.has(id)),
+  );
+  const reassignments: Reassignment[] =
+    logs.size > 0 ? reassignmentsOf({ companies: await readDeletedCompanies(trx, projectId) }) : [];
+  const changed = ids.map((id) => ready.get(id) ?? replayStored(logs.get(id) ?? [], reassignments));
+  return {
+    ...(await readSetup(trx, access.project, afterSeq)),
+    cursor: cursorAt(access),
+    activities: packActivities(changed.map(({ activity }) => activity)),
+    histories: historiesOf(changed),
+  };
+}
+
+/** A line for each chunk of the plan as it was at change number `seq`, a page at a time. */
+export async function* chunkLines(db: Db, setup: Setup, ids: readonly string[], seq: number): AsyncGenerator<string> {
+  const projectId = setup.project.id;
+  for (const page of slicesOf(ids, ROWS_PER_CHUNK)) {
+    const rows = await readActivityRows(db, projectId, page);
+    // The few that were edited since the download began are replayed as they were then.
+    const logs = await readLogs(
+      db,
+      projectId,
+      rows.filter((row) => row.seq > seq).map((row) => row.id),
+      seq,
+    );
+    const byId = new Map(rows.map((row) => [row.id, row.state]));
+    const activities = page.map((id): Activity => {
+      const log = logs.get(id);
+      return log ? replayStored(log, reassignmentsOf(setup)).activity : JSON.parse(byId.get(id) as string);
+    });
+    yield line(packActivities(activities));
+    await nextTurn();
+  }
+}
+
+/** The last line has no rows, which tells a device that nothing was cut off. */
+export async function* historyLines(db: Db, setup: Setup, ids: readonly string[], seq: number): AsyncGenerator<string> {
+  for await (const page of replayInPages(db, setup, ids, seq)) yield line(historiesOf(page));
+  yield line(packHistories([]));
+}

@@ -1,0 +1,110 @@
+import { codeOf, live } from '@/models/setup';
+import type { Replayed } from '@/models/replay';
+import type { Activity, Setup } from '@/models/types';
+import { toIso } from '../clock';
+
+/** The plan as the HTTP API documents it, with the field names of the data model. */
+
+function plainActivity(setup: Setup, activity: Activity): object {
+  return {
+    ...activity,
+    conflicts: undefined,
+    projectId: setup.project.id,
+    wbsId: codeOf(setup, activity.wbsId)?.id ?? null,
+    updatedAt: toIso(activity.updatedAt),
+  };
+}
+
+export const plainHistory = ({ activity, history }: Replayed): object[] =>
+  history.flatMap(({ seq, at, by, arrivedAt, week, edits }) =>
+    edits.map((edit) => ({
+      id: `${activity.id}:${seq}:${edit.field}`,
+      activityId: activity.id,
+      ...edit,
+      at: toIso(at),
+      by,
+      week,
+      arrivedAt: arrivedAt && toIso(arrivedAt),
+    })),
+  );
+
+const plainReasons = ({ activity, history }: Replayed): object[] =>
+  activity.promises.flatMap(({ week, reason }) => {
+    const given = history.findLast(
+      (event) => event.week === week && event.edits.some(({ field }) => field.startsWith('reason')),
+    );
+    if (!reason || !given) return [];
+    return {
+      id: `${activity.id}:${week}`,
+      activityId: activity.id,
+      week,
+      ...reason,
+      createdAt: toIso(given.at),
+      createdBy: given.by,
+    };
+  });
+
+function plainSetup(setup: Setup, withDeleted: boolean): object {
+  const { project } = setup;
+  const rows = <Row extends { deleted: boolean }>(list: readonly Row[]): readonly Row[] =>
+    withDeleted ? list : live(list);
+  const row = ({ id, deleted, rev }: { id: string; deleted: boolean; rev: string | null }) => ({
+    id,
+    projectId: project.id,
+    deleted,
+    rev,
+  });
+  return {
+    project,
+    members: rows(setup.members),
+    companies: rows(setup.companies).map((each) => ({
+      ...row(each),
+      name: each.name,
+      colour: each.colour,
+      reassignTo: each.reassignment?.to ?? null,
+    })),
+    locations: rows(setup.locations).map((each) => ({
+      ...row(each),
+      name: each.name,
+      parentId: each.parentId,
+      depth: each.depth,
+    })),
+    workBreakdowns: rows(setup.workBreakdowns).map((each) => ({ ...row(each), code: each.code, title: each.title })),
+  };
+}
+
+export interface PlainSnapshot {
+  head: { cursor: string; reset: boolean; now: string };
+  /** The whole setup, and the part of it to send. */
+  setup: Setup;
+  changedSetup: Setup;
+  /** A difference marks removed rows; a whole plan leaves them out. */
+  isDifference: boolean;
+  pages(): AsyncIterable<Replayed[]>;
+}
+
+/** One JSON object, made a page at a time: a large plan's history is tens of megabytes. */
+export async function* plainSnapshotText({
+  head,
+  setup,
+  changedSetup,
+  isDifference,
+  pages,
+}: PlainSnapshot): AsyncGenerator<string> {
+  const items = (rows: object[]): string => JSON.stringify(rows).slice(1, -1);
+  // History goes first and is sent at once; the two smaller lists wait as text.
+  const [activities, missReasons]: string[][] = [[], []];
+  let comma = '';
+  yield `${JSON.stringify({ ...head, ...plainSetup(changedSetup, isDifference) }).slice(0, -1)},"history":[`;
+  for await (const all of pages()) {
+    const page = all.filter(({ activity }) => isDifference || !activity.deleted);
+    if (page.length === 0) continue;
+    activities.push(items(page.map(({ activity }) => plainActivity(setup, activity))));
+    missReasons.push(items(page.flatMap(plainReasons)));
+    yield comma + items(page.flatMap(plainHistory));
+    comma = ',';
+  }
+  yield `],"missReasons":[${missReasons.filter(Boolean).join(',')}],"activities":[`;
+  for (const [index, text] of activities.entries()) yield (index > 0 ? ',' : '') + text;
+  yield ']}';
+}

@@ -1,0 +1,151 @@
+import { Readable } from 'node:stream';
+import type { FastifyReply } from 'fastify';
+import { summarise } from '@/models/insights';
+import { ROWS_PER_CHUNK } from '@/models/packed/activities';
+import type { SnapshotHeader } from '@/models/packed/messages';
+import { id } from '@/models/schemas/change';
+import { isWeek, weekAt } from '@/models/weeks';
+import { toIso } from '../clock';
+import type { Routes } from '../context';
+import { HttpError, invalidField } from '../http/errors';
+import { object, projectParams, text } from '../http/schemas';
+import { requireMember } from '../projects/access';
+import { activityIdsByWeek, readActivityRows } from './activity-rows';
+import { cursorAt } from './log';
+import { chunkLines, historyLines, line, readDifference } from './packed-form';
+import { plainHistory, plainSnapshotText } from './plain-form';
+import { readCounts } from './promise-counts';
+import { inOneView, replayInPages, seqOfKnown } from './reading';
+import * as schemas from './schemas';
+import { readSetup } from './setup-rows';
+
+type Params = { id: string };
+type Text = AsyncIterable<string> | string;
+
+const send = (reply: FastifyReply, type: string, body: Text): FastifyReply =>
+  reply
+    .type(`${type}; charset=utf-8`)
+    .send(typeof body === 'string' ? body : Readable.from(body, { objectMode: false }));
+
+/** A JSON value on each line. */
+const LINES = 'text/plain';
+const JSON_TYPE = 'application/json';
+
+async function* startingWith(first: string, rest: AsyncIterable<string>): AsyncGenerator<string> {
+  yield first;
+  yield* rest;
+}
+
+export const readRoutes: Routes = (app, { db, clock }) => {
+  app.get<{ Params: Params; Querystring: { since?: string; form?: string; whole?: string } }>(
+    '/projects/:id/snapshot',
+    {
+      schema: {
+        summary: 'The whole plan, or what changed after a cursor',
+        params: projectParams,
+        querystring: object(
+          {},
+          { since: schemas.since, form: schemas.form, whole: { type: 'string', enum: ['true'] } },
+        ),
+        response: { 200: schemas.snapshotAnswer },
+      },
+    },
+    async ({ userId, params, query }, reply) => {
+      const body = await inOneView(db, async (trx): Promise<Text> => {
+        const now = clock.now();
+        const access = await requireMember(trx, params.id, userId, now);
+        const sinceSeq = query.since ? await seqOfKnown(trx, access, query.since) : undefined;
+        const head = { now: toIso(now), reset: Boolean(query.since) && sinceSeq === undefined };
+        const afterSeq = query.whole ? undefined : sinceSeq;
+
+        const difference = query.form && afterSeq !== undefined && (await readDifference(trx, access, afterSeq));
+        if (difference) return line({ ...head, difference } satisfies SnapshotHeader);
+        const cursor = cursorAt(access);
+        const setup = await readSetup(trx, access.project);
+        const ids = await activityIdsByWeek(trx, params.id, query.form ? 0 : (afterSeq ?? 0));
+        if (query.form) {
+          const header: SnapshotHeader = {
+            ...head,
+            whole: { cursor, setup, chunks: Math.ceil(ids.length / ROWS_PER_CHUNK) },
+          };
+          return startingWith(line(header), chunkLines(db, setup, ids, access.seq));
+        }
+        return plainSnapshotText({
+          head: { cursor, ...head },
+          setup,
+          changedSetup: afterSeq ? await readSetup(trx, access.project, afterSeq) : setup,
+          isDifference: afterSeq !== undefined,
+          pages: () => replayInPages(db, setup, ids, access.seq),
+        });
+      });
+      return send(reply, query.form ? LINES : JSON_TYPE, body);
+    },
+  );
+
+  /** Of one activity, or without one of all. */
+  const readForHistory = (projectId: string, userId: string, activityId?: string) =>
+    inOneView(db, async (trx) => {
+      const { project, seq } = await requireMember(trx, projectId, userId, clock.now());
+      if (activityId && (await readActivityRows(trx, projectId, [activityId])).length === 0) {
+        throw new HttpError('not_found', 'This project has no such activity.');
+      }
+      return {
+        seq,
+        setup: await readSetup(trx, project),
+        ids: activityId ? [activityId] : await activityIdsByWeek(trx, projectId, 0),
+      };
+    });
+
+  app.get<{ Params: Params }>(
+    '/projects/:id/history',
+    {
+      schema: {
+        summary: "Every activity's history, in the app's compact form",
+        params: projectParams,
+        querystring: object({}, { form: schemas.form }),
+      },
+    },
+    async ({ userId, params }, reply) => {
+      const { setup, ids, seq } = await readForHistory(params.id, userId);
+      return send(reply, LINES, historyLines(db, setup, ids, seq));
+    },
+  );
+
+  app.get<{ Params: Params & { activityId: string }; Querystring: { form?: string } }>(
+    '/projects/:id/activities/:activityId/history',
+    {
+      schema: {
+        summary: "One activity's history",
+        params: object({ id: text, activityId: id }),
+        querystring: object({}, { form: schemas.form }),
+        response: { 200: object({ history: schemas.history }) },
+      },
+    },
+    async ({ userId, params, query }, reply) => {
+      const { setup, ids, seq } = await readForHistory(params.id, userId, params.activityId);
+      if (query.form) return send(reply, LINES, historyLines(db, setup, ids, seq));
+      const { value: page } = await replayInPages(db, setup, ids, seq).next();
+      return { history: plainHistory(page[0]) };
+    },
+  );
+
+  app.get<{ Params: Params; Querystring: { week?: string; companyId?: string } }>(
+    '/projects/:id/insights',
+    {
+      schema: {
+        summary: 'PPC for 12 weeks, and the reasons for misses',
+        params: projectParams,
+        querystring: schemas.insightsQuery,
+        response: { 200: schemas.insightsAnswer },
+      },
+    },
+    async ({ userId, params, query }) => {
+      const now = clock.now();
+      const { project } = await requireMember(db, params.id, userId, now);
+      const thisWeek = weekAt(now, project);
+      const { week: lastWeek = thisWeek, companyId } = query;
+      if (!isWeek(lastWeek)) throw invalidField('week', 'must be a week that its year has, such as 2027-W01.');
+      return summarise(await readCounts(db, project.id, lastWeek), { lastWeek, thisWeek, companyId });
+    },
+  );
+};

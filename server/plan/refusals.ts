@@ -1,0 +1,33 @@
+import { LIMITS } from '@/constants/limits';
+import type { ChangeResult } from '@/models/packed/messages';
+import type { Problem, ProblemCode } from '@/models/problems';
+
+const MESSAGES: Partial<Record<ProblemCode, string>> = {
+  required: 'is required.',
+  too_long: 'is too long.',
+  out_of_range: 'is out of range.',
+  invalid_text: 'has a character that cannot be saved.',
+  owner_required: 'is required to commit: Owner required.',
+  reason_required: 'is required for an incomplete activity.',
+  dates_required: 'is required to commit.',
+  finish_before_start: 'must be on or after plannedStart.',
+  dates_outside_week: 'must lie inside the committed week.',
+  no_promise: 'must be a week to which this activity has been committed.',
+  unknown_id: 'names nothing in this project.',
+  too_deep: `would make the tree deeper than ${LIMITS.locationDepth} levels.`,
+  too_many_activities: `would pass the limit of ${LIMITS.activitiesPerProject} activities a project.`,
+  too_many_rows: `would pass the limit of ${LIMITS.rowsPerList} rows a list.`,
+  forbidden: 'is not yours to make or use, in your role.',
+};
+
+export function refusal(given: unknown, { code, field }: Problem): ChangeResult {
+  const id = (given as { id?: unknown } | null)?.id;
+  return {
+    id: typeof id === 'string' ? id.slice(0, 128) : null,
+    outcome: 'refused',
+    rev: null,
+    error: code,
+    field: field || undefined,
+    message: `${field || 'The change'} ${MESSAGES[code] ?? 'is not allowed, or not in the right form.'}`,
+  };
+}

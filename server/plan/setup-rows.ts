@@ -1,0 +1,86 @@
+import { mergeRows } from '@/models/applySetupChange';
+import type { Company, Location, Project, Setup, WorkBreakdown } from '@/models/types';
+import type { Db } from '../db/tables';
+import { listMembers } from '../projects/access';
+import { ROWS_PER_INSERT, slicesOf } from './slices';
+import type { RowKind } from './tables';
+
+const LISTS = { company: 'companies', location: 'locations', workBreakdown: 'workBreakdowns' } as const;
+
+/** With `afterSeq`, the three lists hold only the rows that changed after it. */
+export async function readSetup(db: Db, project: Project, afterSeq = 0): Promise<Setup> {
+  const rows = await db
+    .selectFrom('setup_rows')
+    .select(['kind', 'state'])
+    .where('project_id', '=', project.id)
+    .where('seq', '>', afterSeq)
+    .execute();
+  const list = <Row extends Company | Location | WorkBreakdown>(kind: RowKind): readonly Row[] =>
+    mergeRows(
+      [],
+      rows.filter((row) => row.kind === kind).map((row): Row => JSON.parse(row.state)),
+    );
+  return {
+    project,
+    members: await listMembers(db, project.id),
+    companies: list('company'),
+    locations: list('location'),
+    workBreakdowns: list('workBreakdown'),
+  };
+}
+
+export async function readDeletedCompanies(db: Db, projectId: string): Promise<Company[]> {
+  const rows = await db
+    .selectFrom('setup_rows')
+    .select('state')
+    .where('project_id', '=', projectId)
+    .where('kind', '=', 'company')
+    .where('deleted', '=', 1)
+    .execute();
+  return rows.map((row) => JSON.parse(row.state));
+}
+
+/** Writes what differs between the two, and moves the project's cursor on. */
+export async function writeSetup(db: Db, before: Setup, after: Setup, seq: number, tag: string): Promise<void> {
+  const { project } = after;
+  const rows = (Object.keys(LISTS) as RowKind[]).flatMap((kind) => {
+    if (before[LISTS[kind]] === after[LISTS[kind]]) return [];
+    const unchanged = new Set<object>(before[LISTS[kind]]);
+    return after[LISTS[kind]]
+      .filter((row) => !unchanged.has(row))
+      .map((row) => ({
+        project_id: project.id,
+        id: row.id,
+        kind,
+        seq,
+        deleted: row.deleted ? (1 as const) : (0 as const),
+        state: JSON.stringify(row),
+      }));
+  });
+  for (const slice of slicesOf(rows, ROWS_PER_INSERT)) {
+    await db
+      .insertInto('setup_rows')
+      .values(slice)
+      .onConflict((conflict) =>
+        conflict.columns(['project_id', 'id']).doUpdateSet(({ ref }) => ({
+          seq: ref('excluded.seq'),
+          deleted: ref('excluded.deleted'),
+          state: ref('excluded.state'),
+        })),
+      )
+      .execute();
+  }
+  const settings = project !== before.project && {
+    name: project.name,
+    week_start_day: project.weekStartDay,
+    week_start_days: JSON.stringify(project.weekStartDays),
+    time_zone: project.timeZone,
+    updated_at: Date.parse(project.updatedAt),
+    rev: project.rev,
+  };
+  await db
+    .updateTable('projects')
+    .set({ seq, tag, ...settings })
+    .where('id', '=', project.id)
+    .execute();
+}

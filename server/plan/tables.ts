@@ -1,0 +1,52 @@
+import type { Standing } from '@/models/promises';
+import type { ReasonCategory, Week } from '@/models/types';
+import type { Flag } from '../db/tables';
+
+export type RowKind = 'company' | 'location' | 'workBreakdown';
+
+/** `changes` is the plan, and is only ever added to. The other tables hold what its replay gives, ready to be read. */
+export interface PlanTables {
+  changes: {
+    project_id: string;
+    seq: number;
+    id: string;
+    /** Random, and shared by the changes of one batch. */
+    tag: string;
+    target_id: string;
+    /** The company that the change gives an activity: finds those to replay when that company is deleted. */
+    company_id: string | null;
+    /** The first answer, which a retry gets again. */
+    lost: Flag;
+    /** JSON: a `LoggedChange`. */
+    body: string;
+  };
+  activities: {
+    project_id: string;
+    id: string;
+    /** The project's change number when this row last changed. */
+    seq: number;
+    last_week: string;
+    company_id: string;
+    location_id: string;
+    deleted: Flag;
+    /** JSON: an `Activity`. */
+    state: string;
+  };
+  setup_rows: {
+    project_id: string;
+    id: string;
+    kind: RowKind;
+    seq: number;
+    deleted: Flag;
+    /** JSON: a `Company`, `Location` or `WorkBreakdown`. */
+    state: string;
+  };
+  promise_counts: {
+    project_id: string;
+    week: Week;
+    company_id: string;
+    standing: Standing;
+    category: ReasonCategory | '';
+    count: number;
+  };
+}
