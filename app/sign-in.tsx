@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LanguageSwitch } from '@/components/account/LanguageSwitch';
-import { Banner, Button, Card, hideToast, Icon, Page, showToast, Text, TextField } from '@/components/ui';
+import { Banner, Button, Card, hideToast, Page, showToast, Text, TextField } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/server';
 import { colors, radius, space } from '@/constants/theme';
 import { askedInviteCode, signIn, useDevice } from '@/hooks/useDevice';
@@ -50,9 +50,7 @@ export default function SignInScreen({ device }: { device: Device }): ReactEleme
     <Page centred maxWidth={440}>
       <Card style={styles.card}>
         <View style={styles.brand}>
-          <View style={styles.mark}>
-            <Icon name="grid-outline" size={36} color={colors.onPrimary} />
-          </View>
+          <Image aria-hidden source={require('../assets/icon.png')} style={styles.mark} />
           <Text variant="title" color={colors.primary}>
             {t('common.appName')}
           </Text>
@@ -90,6 +88,6 @@ export default function SignInScreen({ device }: { device: Device }): ReactEleme
 const styles = StyleSheet.create({
   card: { padding: space.xl, gap: space.lg },
   brand: { alignItems: 'center', gap: space.sm },
-  mark: { padding: space.lg, borderRadius: radius.md, backgroundColor: colors.primary },
+  mark: { width: 72, height: 72, borderRadius: radius.md },
   centred: { textAlign: 'center' },
 });

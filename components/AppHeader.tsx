@@ -42,7 +42,9 @@ export function AppHeader({ title, back, inProject, children }: Props): ReactEle
         <Text role="heading" aria-level={1} bold numberOfLines={2} style={styles.title}>
           {title}
         </Text>
-        <View style={[styles.side, styles.end, { minWidth: sideWidth }]}>{children}</View>
+        <View style={styles.side}>
+          <View style={[styles.side, styles.end, { minWidth: sideWidth }]}>{children}</View>
+        </View>
       </View>
       {menuOpen && <Menu inProject={inProject} onClose={() => setMenuOpen(false)} />}
     </View>

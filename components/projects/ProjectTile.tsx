@@ -41,7 +41,7 @@ export function ProjectTile({ project, offline, width, onOpen }: Props): ReactEl
           <Icon name="chevron-forward-outline" color={colors.textMuted} />
         </View>
         <View style={styles.badges}>
-          <Badge label={label} tone={tone} icon={icon} />
+          {(syncedAt !== null || tone !== 'success') && <Badge label={label} tone={tone} icon={icon} />}
           <Badge
             icon="time-outline"
             tone={isStale(syncedAt, now) ? 'warning' : 'neutral'}
