@@ -3,7 +3,9 @@ import { getCalendars } from 'expo-localization';
 import { cleanText } from '@/models/text';
 import type { Project } from '@/models/types';
 import { isTimeZone } from '@/models/weeks';
-import { createProject } from '@/services/api/calls';
+import { createProject, deleteProject } from '@/services/api/calls';
+import { newId } from '@/services/platform/ids';
+import { fillSampleProject } from '@/services/sample';
 
 import { useAccount } from './useAccount';
 
@@ -12,6 +14,7 @@ export type NewProject = Pick<Project, 'name' | 'weekStartDay'>;
 /** Each resolves to the new project's id, and rejects with an `ApiError`. */
 interface ProjectMakers {
   createEmpty(values: NewProject): Promise<string>;
+  createSample(name: string): Promise<string>;
 }
 
 function deviceTimeZone(): string {
@@ -20,7 +23,7 @@ function deviceTimeZone(): string {
 }
 
 export function useCreateProject(): ProjectMakers {
-  const { api, workspace } = useAccount();
+  const { api, workspace, userId, deviceId } = useAccount();
   const create = ({ name, weekStartDay }: NewProject): Promise<Project> =>
     createProject(api, { name: cleanText(name), weekStartDay, timeZone: deviceTimeZone() });
 
@@ -29,6 +32,18 @@ export function useCreateProject(): ProjectMakers {
       const { id } = await create(values);
       await workspace.refreshList();
       return id;
+    },
+    async createSample(name) {
+      const project = await create({ name, weekStartDay: 1 });
+      try {
+        // The server's time, so that "today" is right even where the device's clock is not.
+        await fillSampleProject({ api, project, userId, deviceId, newId, now: Date.parse(project.createdAt) });
+      } catch (error) {
+        await deleteProject(api, project.id);
+        throw error;
+      }
+      await workspace.refreshList();
+      return project.id;
     },
   };
 }

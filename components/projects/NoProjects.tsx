@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Button, EmptyState, Loading, Page } from '@/components/ui';
+import { Banner, Button, Card, EmptyState, Loading, Page, Text } from '@/components/ui';
 import { useAccount, useWorkspaceState } from '@/hooks/useAccount';
+import { useCreateProject } from '@/hooks/useCreateProject';
+import { useServerCall } from '@/hooks/useServerCall';
 
 interface Props {
   onNew: () => void;
@@ -11,12 +13,14 @@ interface Props {
   onOpen: (projectId: string) => void;
 }
 
-export function NoProjects({ onNew, onJoin }: Props): ReactElement {
+export function NoProjects({ onNew, onJoin, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { workspace, subscription } = useAccount();
   const listed = useWorkspaceState((state) => state.listed);
   const offline = useWorkspaceState((state) => state.offline);
   const gateUndecided = useStore(subscription) === 'asking';
+  const { createSample } = useCreateProject();
+  const { run, busy, failure } = useServerCall();
 
   // A list that never arrived is not an empty list.
   if (!listed && offline) {
@@ -34,6 +38,16 @@ export function NoProjects({ onNew, onJoin }: Props): ReactElement {
       <EmptyState icon="albums-outline" message={t('account.projects.empty')} />
       <Button icon="add" label={t('account.projects.new')} onPress={onNew} />
       <Button variant="secondary" icon="key-outline" label={t('account.join.enterCode')} onPress={onJoin} />
+      <Card title={t('account.sample.title')}>
+        <Text secondary>{t('account.sample.detail')}</Text>
+        {failure && <Banner tone="danger" message={failure} />}
+        <Button
+          variant="secondary"
+          label={t('account.sample.action')}
+          busy={busy}
+          onPress={() => run(async () => onOpen(await createSample(t('account.sample.name'))))}
+        />
+      </Card>
     </Page>
   );
 }
