@@ -16,6 +16,7 @@ const PARTS = [
       ...SHARED,
       'index.ts',
       'app.config.ts',
+      'metro.config.js',
       'app',
       'components',
       'config',
