@@ -30,7 +30,8 @@ export const tones = {
   neutral: { fill: colors.border, mark: colors.textSecondary },
   info: { fill: colors.badge, mark: colors.badgeText },
   warning: { fill: '#fff9c4', mark: '#92400e' },
-  success: { fill: '#d4edda', mark: '#047857' },
+  // A shade darker than a card's tick, which as small text on this fill falls short of 4.5:1.
+  success: { fill: '#d4edda', mark: '#046f51' },
   danger: { fill: '#ffd7d7', mark: colors.danger },
 } as const;
 export type Tone = keyof typeof tones;
@@ -38,7 +39,7 @@ export type Tone = keyof typeof tones;
 export const statusLook = {
   backlog: { fill: colors.surface, mark: colors.textSecondary, tone: 'neutral', icon: 'file-tray-outline' },
   committed: { ...tones.warning, tone: 'warning', icon: 'time-outline' },
-  complete: { ...tones.success, tone: 'success', icon: 'checkmark-circle' },
+  complete: { ...tones.success, mark: '#047857', tone: 'success', icon: 'checkmark-circle' },
   incomplete: { ...tones.danger, tone: 'danger', icon: 'close-circle' },
 } as const;
 
