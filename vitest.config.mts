@@ -2,5 +2,5 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
-  test: { include: ['{models,services,server,scripts,locales}/**/*.test.ts'], testTimeout: 60_000 },
+  test: { include: ['{simulation,models,services,server,scripts,locales}/**/*.test.ts'], testTimeout: 60_000 },
 });

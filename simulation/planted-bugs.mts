@@ -1,0 +1,39 @@
+/** Bugs that an offline app could well have. `npm run simulation:planted` shows that the simulation catches each. */
+export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: string }> = {
+  'a retry is applied again': {
+    file: 'server/plan/batch.ts',
+    right: 'const earlier = answered.get(change.id);',
+    wrong:
+      'const earlier = undefined; if (answered.has(change.id)) change = { ...change, id: change.id + this.plan.seq };',
+  },
+  'an entry leaves the queue before it is kept and stored': {
+    file: 'services/sync/exchange.ts',
+    right: 'const record = async (): Promise<void> => {',
+    wrong: 'await queue.remove(accepted); const record = async (): Promise<void> => {',
+  },
+  'changes are replayed in order of arrival': {
+    file: 'models/replay.ts',
+    right: 'a.at - b.at || (a.id < b.id ? -1 : 1)',
+    wrong: '(a.seq ?? a.event.seq) - (b.seq ?? b.event.seq)',
+  },
+  "the device's clock is trusted": {
+    file: 'services/sync/serverClock.ts',
+    right: 'this.device.now() + this.offset',
+    wrong: 'this.device.now()',
+  },
+  'a cursor is known by its number alone': {
+    file: 'server/plan/apply-batch.ts',
+    right: "randomBytes(4).toString('base64url')",
+    wrong: "'same'",
+  },
+  'a re-plan forgets an unmarked miss': {
+    file: 'models/applyChange.ts',
+    right: 'promise.heldAtEnd = true',
+    wrong: 'promise.heldAtEnd = false',
+  },
+  'a failed sync is not tried again': {
+    file: 'services/sync/scheduler.ts',
+    right: 'againInMs !== null && !this.stopped',
+    wrong: 'againInMs !== null && succeeded && !this.stopped',
+  },
+};

@@ -1,0 +1,33 @@
+// Runs the simulation once for each planted bug, swapped in as the code is loaded. No file is changed.
+import { createVitest } from 'vitest/node';
+import { PLANTED_BUGS } from './planted-bugs.mjs';
+
+async function firstFailingSeed({ file, right, wrong }: (typeof PLANTED_BUGS)[string]): Promise<string | undefined> {
+  let planted = false;
+  const transform = (code: string, id: string): string | undefined => {
+    if (!id.endsWith(`/${file}`) || !code.includes(right)) return;
+    planted = true;
+    return code.replace(right, wrong);
+  };
+  const vitest = await createVitest(
+    'test',
+    { watch: false, bail: 1, reporters: [{}] },
+    { plugins: [{ name: 'plant', enforce: 'pre', transform }] },
+  );
+  const { testModules } = await vitest.start(['simulation/seeds']);
+  await vitest.close();
+  if (!planted) throw new Error(`${file} no longer holds: ${right}`);
+  return [...testModules[0].children.allTests('failed')][0]?.name;
+}
+
+async function main(): Promise<void> {
+  let missed = 0;
+  for (const [name, bug] of Object.entries(PLANTED_BUGS)) {
+    const failed = await firstFailingSeed(bug);
+    console.log(failed ? `Caught: ${name} (${failed.replace(' loses nothing', '')})` : `MISSED: ${name}`);
+    if (!failed) missed++;
+  }
+  process.exit(missed);
+}
+
+void main();

@@ -1,0 +1,171 @@
+import type { Draft } from '@/models/types';
+import { batchOf, ok, PASSWORD, type TestUser } from '@/server/testing/client';
+import type { Device } from './device';
+import { NETWORK_FAULTS } from './network';
+import { someEdit } from './people';
+import type { Tab } from './tab';
+import { DAY, HOUR, MINUTE, SECOND } from './timeline';
+import type { Site, World } from './world';
+
+const STEPS = 70;
+const ZONES = ['UTC', 'America/Los_Angeles', 'Pacific/Auckland', 'Asia/Kolkata'];
+
+export interface SavedEdit {
+  id: string;
+  device: Device;
+  userId: string;
+  /** By the true clock. */
+  madeAt: number;
+}
+
+/** One seed: people edit while faults are drawn at random, then the faults stop. */
+export class Run {
+  readonly saved: SavedEdit[] = [];
+  /** Edits that a restored or a changed project refused for a while, and which therefore lost their place in line. */
+  readonly everSetAside = new Set<string>();
+  readonly faults = new Set<string>();
+  readonly usersOf = new Map<Device, TestUser[]>();
+  private restore: (() => Promise<void>) | undefined;
+
+  constructor(readonly world: World) {}
+
+  static async start(site: Site, seed: number) {
+    const run = new Run(await site.newWorld(seed, { weekStartDay: seed % 7, timeZone: ZONES[seed % ZONES.length] }));
+    await run.setUp();
+    return run;
+  }
+
+  async play() {
+    const { random, timeline, devices } = this.world;
+    for (let step = 0; step < STEPS; step++) {
+      const device = random.pick(devices);
+      if (random.chance(0.35)) await this.fault(device);
+      else this.use(device);
+      await timeline.runFor(random.pick([0, 5, 40, 300, SECOND, 3 * SECOND]));
+    }
+  }
+
+  /** Ends every fault, and makes no further edit. */
+  async calm() {
+    const { world } = this;
+    await world.setSubscribed(true);
+    const { members } = await world.snapshot();
+    for (const user of world.site.users)
+      if (!members.some(({ userId }) => userId === user.id)) await world.invite(user, 'planner');
+    for (const device of world.devices) {
+      Object.assign(device, { online: true, faultFor: () => undefined, stepsUntilKill: Infinity });
+      device.disk.capacity = Infinity;
+    }
+  }
+
+  private async setUp() {
+    const { world } = this;
+    const { random, site } = world;
+    const companyIds = [random.id(), random.id(), random.id()];
+    const drafts: Draft[] = [
+      ...companyIds.map((targetId): Draft => ({ kind: 'company', targetId, set: { name: 'Company' } })),
+      ...[1, 2, 3].map((): Draft => ({ kind: 'location', targetId: random.id(), set: { name: 'Location' } })),
+    ];
+    await ok((await world.owner()).call('POST', `${world.path}/changes`, batchOf(drafts, world.timeline.time)));
+    await world.invite(site.users[1], 'planner');
+    for (const user of site.users.slice(2)) await world.invite(user, 'lastPlanner', companyIds[0]);
+    for (let count = random.between(3, 5), index = 0; index < count; index++) {
+      const device = world.addDevice();
+      device.clockError = random.pick([0, 0, 365 * DAY, -HOUR, 7 * MINUTE]);
+      this.usersOf.set(device, [site.users[index % site.users.length]]);
+      await device.signIn(this.usersOf.get(device)![0]);
+    }
+    this.restore = await site.database.backUp();
+  }
+
+  private use(device: Device) {
+    const { random, timeline } = this.world;
+    const tab = random.pick(device.tabs);
+    if (!tab) return void device.launch();
+    if (!tab.userId) {
+      const { email } = this.usersOf.get(device)!.at(-1)!;
+      return void tab.started.then(() => tab.session.signIn({ email, password: PASSWORD })).catch(() => {});
+    }
+    if (!tab.state?.plan) return;
+    const { userId, project } = tab;
+    const save = async (drafts: Draft[]) => {
+      const madeAt = timeline.time;
+      const result = await project!.edit(drafts);
+      const isNew = (id: string) => tab.madeIds.has(id) && !this.saved.some((edit) => edit.id === id);
+      const ids = project!.state
+        .getState()
+        .queue.map(({ change }) => change.id)
+        .filter(isNew);
+      if (result.saved && ids.length !== drafts.length) throw new Error('An edit was shown as saved but is not queued');
+      if (result.saved) this.saved.push(...ids.map((id) => ({ id, device, userId, madeAt })));
+      return result;
+    };
+    this.watchRefusals(tab);
+    const undoes = random.chance(0.1);
+    void save(someEdit(tab).filter(Boolean) as Draft[]).then((result) => undoes && result.saved && save(result.undo));
+  }
+
+  private readonly watched = new WeakSet<object>();
+
+  watchRefusals({ project }: Tab) {
+    if (!project || this.watched.has(project)) return;
+    this.watched.add(project);
+    project.state.subscribe(({ queue }) =>
+      queue.forEach(({ change, state }) => state !== 'pending' && this.everSetAside.add(change.id)),
+    );
+  }
+
+  private async fault(device: Device) {
+    const { world } = this;
+    const { random, site, timeline } = world;
+    const tab = random.pick(device.tabs) as Tab | undefined;
+    const member = random.pick(site.users.slice(1));
+    const faults: Record<string, [weight: number, () => unknown]> = {
+      'no signal': [6, () => (device.online = false)],
+      'good signal': [8, () => Object.assign(device, { online: true, faultFor: () => undefined })],
+      'weak signal': [
+        8,
+        () =>
+          Object.assign(device, {
+            online: true,
+            faultFor: () => (random.chance(0.5) ? random.pick(NETWORK_FAULTS) : undefined),
+          }),
+      ],
+      'no socket': [1, () => tab && (tab.hasSocket = false)],
+      'kill at a write': [8, () => (device.stepsUntilKill = random.between(0, 16))],
+      kill: [2, () => tab?.kill()],
+      'second tab': [4, () => device.tabs.length < 2 && (device.launch().opensProject = random.chance(0.8))],
+      'full storage': [2, () => (device.disk.capacity = device.disk.used + random.between(0, 3_000))],
+      'room again': [3, () => (device.disk.capacity = Infinity)],
+      'damaged snapshot': [
+        1,
+        () =>
+          device.disk
+            .keys('/snapshot/')
+            .slice(-2, -1)
+            .forEach((key) => device.disk.set(key, '{"form')),
+      ],
+      'download afresh': [2, () => void tab?.project?.download()],
+      'days pass': [
+        3,
+        () =>
+          timeline
+            .runFor(SECOND)
+            .then(
+              () => timeline.time < this.saved[0]?.madeAt + 20 * DAY && timeline.skip(random.between(1, 96) * HOUR),
+            ),
+      ],
+      lapse: [1, () => world.setSubscribed(false)],
+      renewal: [3, () => world.setSubscribed(true)],
+      removal: [1, async () => (await world.owner()).call('DELETE', `${world.path}/members/${member.id}`)],
+      'another user': [2, () => tab && this.usersOf.get(device)!.push(member) && void tab.signOut().catch(() => {})],
+      backup: [2, async () => (this.restore = await site.database.backUp())],
+      restore: [2, () => this.restore!()],
+      'server restart': [0.2, () => site.restart()],
+    };
+    let ticket = random.next() * Object.values(faults).reduce((sum, [weight]) => sum + weight, 0);
+    const [name, [, cause]] = Object.entries(faults).find(([, [weight]]) => (ticket -= weight) <= 0)!;
+    this.faults.add(name);
+    await cause();
+  }
+}

@@ -1,0 +1,145 @@
+import { expect } from 'vitest';
+import { insightsOf } from '@/models/insights';
+import { codeOf, live } from '@/models/setup';
+import { naiveCount, naiveTitle, naiveWeekAt } from '@/models/testing/naive';
+import { addWeeks } from '@/models/weeks';
+import { ok } from '@/server/testing/client';
+import type { Device } from './device';
+import type { Run } from './run';
+import type { Tab } from './tab';
+import { MINUTE, SECOND } from './timeline';
+import type { World } from './world';
+
+const byId = (rows) => [...rows].sort((a, b) => a.id.localeCompare(b.id));
+const pick = (rows, fields: string[]) =>
+  byId(rows).map((row) => Object.fromEntries(['id', ...fields].map((field) => [field, row[field]])));
+
+const ACTIVITY_FIELDS = [
+  'title',
+  'companyId',
+  'locationId',
+  'wbsId',
+  'crewSize',
+  'status',
+  'committedWeek',
+  'plannedStart',
+  'plannedFinish',
+  'ownerId',
+  'promises',
+  'rev',
+];
+
+const comparable = (setup, activities) => ({
+  name: setup.project.name,
+  companies: pick(live(setup.companies), ['name']),
+  locations: pick(live(setup.locations), ['name', 'parentId']),
+  codes: pick(live(setup.workBreakdowns), ['code']),
+  activities: pick(activities, ACTIVITY_FIELDS),
+});
+
+export function expectEqualToServer({ plan }: Tab, snapshot) {
+  const activities = [...plan.all()].map((activity) => ({
+    ...activity,
+    wbsId: codeOf(plan.setup, activity.wbsId)?.id ?? null,
+  }));
+  expect(plan.isWhole).toBe(true);
+  expect(comparable(plan.setup, activities)).toEqual(comparable(snapshot, snapshot.activities));
+}
+
+const pendingIn = (tab: Tab) => tab.state?.queue.filter(({ state }) => state === 'pending') ?? [];
+
+/** Each user who ever worked on the device comes back to it. Returns what then still needs their attention. */
+async function bringEveryoneBack(run: Run, device: Device) {
+  const { timeline } = run.world;
+  const attention: string[] = [];
+  for (const user of new Set(run.usersOf.get(device))) {
+    let tab = device.tab?.userId === user.id && device.tab.opensProject ? device.tab : undefined;
+    if (!tab) {
+      for (const other of device.tabs) other.kill();
+      await timeline.finish(device.launch().started);
+      if (device.tab.userId !== user.id) await timeline.finish(device.tab.signOut());
+      tab = device.tab;
+      await timeline.runFor(SECOND);
+    }
+    // A restore forgets the sessions that began after its backup.
+    if (tab.userId) await tab.sync();
+    if (tab.userId !== user.id) await device.signIn(user);
+    run.watchRefusals(tab);
+    await tab.sync();
+    expect(pendingIn(tab)).toEqual([]);
+    attention.push(...tab.state!.queue.map(({ change }) => change.id));
+  }
+  return attention;
+}
+
+async function expectRightPpc(world: World, log) {
+  const changes = log.filter(({ kind }) => kind === 'activity');
+  const thisWeek = naiveWeekAt(world.timeline.time, world.project);
+  const lastWeek = addWeeks(thisWeek, 1);
+  const { weeks, reasons } = await ok((await world.owner()).call('GET', `${world.path}/insights?week=${lastWeek}`));
+  expect(weeks).toMatchObject(weeks.map(({ week }) => naiveCount(changes, week, thisWeek)));
+  for (const { tab } of world.devices) {
+    expect(insightsOf(tab.plan.week, { lastWeek, thisWeek })).toMatchObject({ weeks, reasons });
+  }
+}
+
+function expectOrderOfActing({ saved, everSetAside, world }: Run, log) {
+  const logged = new Map<string, any>(log.map((change) => [change.id, change]));
+  const inLine = saved.filter(({ id }) => logged.has(id) && !everSetAside.has(id));
+  for (const [index, edit] of inLine.entries()) {
+    const change = logged.get(edit.id);
+    expect(change.by).toBe(edit.userId);
+    expect(change.atWeek).toBe(naiveWeekAt(change.at, world.project));
+    // However wrong its device's clock is.
+    if (everSetAside.size === 0) expect(Math.abs(change.at - edit.madeAt)).toBeLessThan(SECOND);
+    const earlier = inLine
+      .slice(0, index)
+      .findLast(
+        (other) =>
+          other.device === edit.device &&
+          other.userId === edit.userId &&
+          other.madeAt < edit.madeAt - SECOND &&
+          logged.get(other.id).targetId === change.targetId,
+      );
+    if (earlier) expect(logged.get(earlier.id).at).toBeLessThan(change.at);
+  }
+}
+
+/** What must hold once the faults have stopped. */
+export async function expectNothingLost(run: Run) {
+  const { world } = run;
+  const { timeline, devices } = world;
+  const running = () => devices.flatMap((device) => device.tabs).filter((tab) => tab.userId);
+  running().forEach((tab) => run.watchRefusals(tab));
+  await timeline.runFor(20 * SECOND);
+  // With no edit, no tap and no restart.
+  const drained = await timeline.runUntil(() => running().every((tab) => pendingIn(tab).length === 0), 3 * MINUTE);
+  expect(drained ? [] : running().map((tab) => [tab.device.id, tab.state!.pause, pendingIn(tab).length])).toEqual([]);
+
+  // After a restore, what one user sends again can free what another's device had set aside.
+  let attention: string[] = [];
+  let log = await world.log();
+  for (let before = -1; before < log.length; log = await world.log()) {
+    before = log.length;
+    attention = [];
+    for (const device of devices) attention.push(...(await bringEveryoneBack(run, device)));
+  }
+
+  const places = [...log.map(({ id }) => id), ...attention];
+  expect(
+    run.saved.map(({ id }) => [id, places.filter((other) => other === id).length]).filter(([, count]) => count !== 1),
+  ).toEqual([]);
+  expectOrderOfActing(run, log);
+
+  const snapshot = await world.snapshot();
+  for (const { id, title } of snapshot.activities) expect(title).toBe(naiveTitle(log, id));
+  for (const device of devices) {
+    expectEqualToServer(device.tab, snapshot);
+    device.online = false;
+    // And what is stored opens to the same plan, with no network.
+    const tab = await device.restart();
+    await timeline.runUntil(() => tab.state?.plan?.isWhole, SECOND);
+    expectEqualToServer(tab, snapshot);
+  }
+  await expectRightPpc(world, log);
+}
