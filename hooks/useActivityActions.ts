@@ -152,7 +152,7 @@ function createActions({ sync, userId }: OpenProject, t: TFunction, format: Form
       save([moves.complete(activity, week)], { message: t('activity.done.complete', { title: activity.title }) }),
     markIncomplete: (activity, week) =>
       askReason({
-        title: activity.title,
+        title: latest(activity).title,
         given: promiseFor(latest(activity), week)?.reason ?? null,
         accept: (reason) =>
           save([moves.incomplete(activity, week, reason)], {

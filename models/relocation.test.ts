@@ -92,6 +92,11 @@ describe('the week to offer', () => {
     expect(weekFor({ ...promised('Taken out', 2), committedWeek: null })).toBe(shown);
   });
 
+  it('for Commit is never one in which the work was already missed', () => {
+    const missed = promised('Missed', 2, 2, { committedWeek: null }, { outcome: 'incomplete' });
+    expect(commitWeek(missed, WEEK, WEEK, 1)).toBe(NEXT);
+  });
+
   it('for a re-plan is never one that has ended', () => {
     expect([WEEK, LAST, addWeeks(WEEK, -9)].map((week) => replanWeek(week, WEEK))).toEqual([NEXT, WEEK, WEEK]);
   });

@@ -70,5 +70,9 @@ export function replanWeek(missedWeek: Week, thisWeek: Week): Week {
  */
 export function commitWeek(activity: Activity, shownWeek: Week, thisWeek: Week, weekStartDay: number): Week {
   const own = activity.plannedStart && weekOf(activity.plannedStart, weekStartDay);
-  return own && own >= thisWeek && !promiseFor(activity, own) ? own : shownWeek;
+  if (own && own >= thisWeek && !promiseFor(activity, own)) return own;
+  // A week keeps its outcome, so work that went back to it would not be open again.
+  let week = shownWeek;
+  while (promiseFor(activity, week)?.outcome) week = replanWeek(week, thisWeek);
+  return week;
 }

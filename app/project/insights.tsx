@@ -65,7 +65,7 @@ export default function InsightsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
-  company: { flexBasis: 200, flexGrow: 1, maxWidth: 400 },
+  company: { flexBasis: 140, flexGrow: 1, maxWidth: 400 },
   charts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   line: { flexBasis: 600, flexGrow: 2, flexShrink: 1 },
   bars: { flexBasis: 320, flexGrow: 1, flexShrink: 1 },

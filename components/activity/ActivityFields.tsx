@@ -32,7 +32,6 @@ export function ActivityFields({ control, onSubmit }: Props): ReactElement {
           onChangeText={field.onChange}
           onSubmitEditing={props.multiline ? undefined : onSubmit}
           error={fieldState.error?.message}
-          style={styles.whole}
           {...props}
         />
       )}
@@ -68,7 +67,7 @@ export function ActivityFields({ control, onSubmit }: Props): ReactElement {
           value={field.value || null}
           onChange={(day) => field.onChange(day ?? '')}
           error={fieldState.error?.message}
-          style={styles.date}
+          style={styles.short}
         />
       )}
     />
@@ -80,6 +79,7 @@ export function ActivityFields({ control, onSubmit }: Props): ReactElement {
       <View style={styles.row}>
         {dated('plannedStart')}
         {dated('plannedFinish')}
+        {typed('crewSize', { inputMode: 'numeric', keepFocus: true, style: styles.short })}
       </View>
       <View style={styles.row}>
         {chosen('ownerId')}
@@ -87,7 +87,6 @@ export function ActivityFields({ control, onSubmit }: Props): ReactElement {
         {chosen('locationId')}
         {chosen('wbsId')}
       </View>
-      {typed('crewSize', { inputMode: 'numeric', keepFocus: true })}
       {typed('description', { multiline: true })}
     </View>
   );
@@ -96,7 +95,6 @@ export function ActivityFields({ control, onSubmit }: Props): ReactElement {
 const styles = StyleSheet.create({
   fields: { gap: space.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  whole: { width: '100%' },
   half: { flexBasis: 280, flexGrow: 1, flexShrink: 1 },
-  date: { flexBasis: 160, flexGrow: 1, flexShrink: 1 },
+  short: { flexBasis: 160, flexGrow: 1, flexShrink: 1 },
 });

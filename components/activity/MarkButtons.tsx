@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Button, type ButtonVariant, type IconName } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { colors, shadow, space } from '@/constants/theme';
 import { useActivityActions } from '@/hooks/useActivityActions';
 import type { Commitment } from '@/models/promises';
@@ -28,37 +28,44 @@ export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactE
   const { activity, promise, movedOn } = commitment;
   const { week, outcome } = promise;
 
-  const button = (label: string, icon: IconName, variant: ButtonVariant, action: () => unknown): ReactElement => (
+  const button = (label: string, action: () => unknown, look: Look): ReactElement => (
     <Button
-      {...{ label, icon, variant }}
+      {...look}
+      label={label}
       aria-label={nameEach ? `${label}: ${activity.title}` : undefined}
       onPress={() => run(action)}
-      style={styles.button}
+      style={[styles.button, look.style]}
     />
   );
 
+  if (!outcome) {
+    return (
+      <View style={[styles.buttons, style]}>
+        {button(t('activity.action.complete'), () => actions.markComplete(activity, week), LOOKS.complete)}
+        {button(t('activity.action.incomplete'), () => actions.markIncomplete(activity, week), LOOKS.incomplete)}
+      </View>
+    );
+  }
   const replan = outcome === 'incomplete' && !movedOn && actions.replanAction(activity, week);
-  const complete = (): unknown => actions.markComplete(activity, week);
   return (
     <View style={[styles.buttons, style]}>
-      {replan ? (
-        button(replan.label, 'arrow-redo-outline', 'secondary', replan.onPress)
-      ) : outcome ? (
-        <View style={styles.place} />
-      ) : (
-        button(t('activity.action.complete'), 'checkmark-circle', 'success', complete)
-      )}
-      {outcome
-        ? button(t('common.undo'), 'arrow-undo-outline', 'secondary', () => actions.reopen(activity, week))
-        : button(t('activity.action.incomplete'), 'close-circle', 'danger', () =>
-            actions.markIncomplete(activity, week),
-          )}
+      {replan && button(replan.label, replan.onPress, LOOKS.replan)}
+      {button(t('common.undo'), () => actions.reopen(activity, week), LOOKS.undo)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: space.sm },
-  place: { flex: 1, paddingHorizontal: space.sm },
-  button: { flex: 1, minHeight: 52, paddingHorizontal: space.sm, backgroundColor: colors.surface, ...shadow },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm },
+  button: { minHeight: 52, paddingHorizontal: space.sm, backgroundColor: colors.surface, ...shadow },
+  fill: { flex: 1 },
+  undo: { minWidth: 120 },
 });
+
+const LOOKS = {
+  complete: { icon: 'checkmark-circle', variant: 'success', style: styles.fill },
+  incomplete: { icon: 'close-circle', variant: 'danger', style: styles.fill },
+  replan: { icon: 'arrow-redo-outline', variant: 'secondary', style: styles.fill },
+  undo: { icon: 'arrow-undo-outline', variant: 'secondary', style: styles.undo },
+} as const;
+type Look = (typeof LOOKS)[keyof typeof LOOKS];

@@ -35,11 +35,7 @@ export function ReasonBars({ reasons }: { reasons: RankedReason[] }): ReactEleme
             onPress={() => setOpenCategory(reason.category)}
             style={styles.row}
           >
-            <Icon
-              name={reason.category ? REASON_ICONS[reason.category] : 'help-circle-outline'}
-              size={24}
-              color={color}
-            />
+            <Icon name={reason.category ? REASON_ICONS[reason.category] : 'help-circle-outline'} size={24} />
             <View style={styles.figure}>
               <View style={styles.words}>
                 <Text variant="small" style={styles.name}>

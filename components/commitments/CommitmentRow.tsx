@@ -56,14 +56,18 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
                 label={t('board.card.pending')}
               />
             )}
-            {look.warning ? <Badge tone="danger" icon="alert-circle" label={look.warning} /> : null}
           </View>
-          <Text variant="small" secondary>
-            {joinParts([
-              format.range(promise.plannedStart, promise.plannedFinish),
-              locationPath(setup, activity.locationId),
-            ])}
-          </Text>
+          <View style={styles.when}>
+            <Text variant="small" secondary style={styles.title}>
+              {joinParts([
+                format.range(promise.plannedStart, promise.plannedFinish),
+                locationPath(setup, activity.locationId),
+              ])}
+            </Text>
+            {look.warning ? (
+              <Badge tone="danger" icon="alert-circle" label={look.warning} style={styles.warning} />
+            ) : null}
+          </View>
           <Text variant="small" secondary>
             {joinParts([
               company?.name,
@@ -105,6 +109,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   words: { gap: 2 },
   head: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  when: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  warning: { paddingVertical: 1 },
   title: { flexShrink: 1 },
   buttons: { width: 360 },
 });

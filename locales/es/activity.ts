@@ -66,10 +66,10 @@ export default {
     complete: 'Completada',
     incomplete: 'No completada',
     editReason: 'Editar nota',
-    replanNext: 'Pasar a la semana siguiente',
+    replanNext: 'Pasar a la próxima semana',
     replanThis: 'Pasar a esta semana',
     move: 'Mover',
-    toBacklog: 'A por planificar',
+    toBacklog: 'Dejar por planificar',
     duplicate: 'Duplicar',
   },
   done: {
