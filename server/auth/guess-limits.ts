@@ -40,9 +40,10 @@ function createGuessLimit(app: FastifyInstance): GuessLimit {
     app.createRateLimit({ ...shared, max: WRONG_GUESSES.address }),
   ];
 
-  async function refuseIfSpent(request: FastifyRequest): Promise<void> {
+  /** Narrowest first: a guess that one limit refuses does not count against the wider ones. */
+  async function refuseIfSpent(request: FastifyRequest, { increment }: { increment: boolean }): Promise<void> {
     for (const counter of counters) {
-      const state = await counter(request, { increment: false });
+      const state = await counter(request, { increment });
       if (state.isAllowed || !state.isExceeded) continue;
       const advice = `Too many wrong attempts. Try again in ${Math.ceil(state.ttl / MINUTE)} min.`;
       throw new HttpError('rate_limited', advice, { 'retry-after': String(state.ttlInSeconds) });
@@ -51,12 +52,11 @@ function createGuessLimit(app: FastifyInstance): GuessLimit {
 
   return async (request, account, guess) => {
     accounts.set(request, digest(account));
-    await refuseIfSpent(request);
+    await refuseIfSpent(request, { increment: false });
     const found = await guess();
     // A burst passes the first check all at once. This one keeps its results from the guesser, right or wrong,
     // where reserving a slot beforehand would also refuse a burst of honest sign-ins.
-    await refuseIfSpent(request);
-    if (found === undefined) await Promise.all(counters.map((counter) => counter(request)));
+    await refuseIfSpent(request, { increment: found === undefined });
     return found;
   };
 }

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { isStorableText } from '@/models/text';
 import type { Member } from '@/models/types';
 import type { Db } from '../db/tables';
@@ -16,9 +15,13 @@ export async function checkSeat(db: Db, projectId: string, { role, companyId }: 
 }
 
 async function hasCompany(db: Db, projectId: string, companyId: string): Promise<boolean> {
-  const { rows } =
-    await sql`select 1 from setup_rows where project_id = ${projectId} and id = ${companyId} and kind = 'company' and deleted = 0`.execute(
-      db,
-    );
-  return rows.length > 0;
+  const row = await db
+    .selectFrom('setup_rows')
+    .select('id')
+    .where('project_id', '=', projectId)
+    .where('id', '=', companyId)
+    .where('kind', '=', 'company')
+    .where('deleted', '=', 0)
+    .executeTakeFirst();
+  return row !== undefined;
 }
