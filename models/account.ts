@@ -1,5 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import { cleanText, isStorableText } from './text';
+import { cleanText, composeAccents, isStorableText } from './text';
 
 export const PASSWORD_MIN_LENGTH = 8;
 /** bcrypt ignores everything past this, so a longer password would be weaker than it looks. */
@@ -7,6 +7,8 @@ export const PASSWORD_MAX_BYTES = 72;
 const EMAIL_MAX_LENGTH = 254;
 
 export const INVITE_CODE_LENGTH = 8;
+/** With any spaces and hyphens. */
+const TYPED_CODE_MAX_LENGTH = 200;
 /** Without 0, O, 1, I and L: codes are read aloud and copied from other people's screens. */
 export const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
@@ -15,16 +17,17 @@ export type PasswordProblem = 'passwordTooShort' | 'passwordTooLong' | 'password
 export type NameProblem = 'nameRequired' | 'nameTooLong' | 'nameInvalid';
 
 export function normaliseEmail(typed: string): string {
-  return typed.trim().toLowerCase().normalize('NFC');
+  return cleanText(typed.toLowerCase());
 }
 
 /** Keyboards disagree on whether "ñ" is one code point or two. Spaces are part of a password. */
 export function normalisePassword(typed: string): string {
-  return typed.normalize('NFC');
+  return composeAccents(typed);
 }
 
 export function normaliseInviteCode(typed: string): string {
   return typed
+    .slice(0, TYPED_CODE_MAX_LENGTH)
     .normalize('NFKC')
     .replace(/[\s\u200b\u2010-\u2015\u2212-]/g, '')
     .toUpperCase();

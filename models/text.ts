@@ -1,5 +1,11 @@
+/**
+ * Leaves a run of over 30 accents as it is. No language has one, and ordering it takes quadratic time: a megabyte of
+ * them would stall the server for minutes.
+ */
+export const composeAccents = (text: string): string => (/\p{M}{31}/u.test(text) ? text : text.normalize('NFC'));
+
 /** The same words give the same text, however the keyboard composed their accents or padded them. */
-export const cleanText = (text: string): string => text.normalize('NFC').trim();
+export const cleanText = (text: string): string => composeAccents(text).trim();
 
 /** False for a NUL or half an emoji, which PostgreSQL cannot store. */
 export const isStorableText = (text: string): boolean =>

@@ -35,6 +35,8 @@ export const invalidField = (field: string, advice: string): HttpError =>
 
 /** Error codes of SQLite, of the network and of PostgreSQL (classes 08, 53 and 57) that pass with time. */
 const DATABASE_OUTAGE = /^(SQLITE_(FULL|IOERR|BUSY)|ECONN|EPIPE|(08|53|57)\w{3}$)/;
+/** pg gives a broken connection no code. */
+const CONNECTION_LOST = /^Connection terminated|is not queryable$|when trying to connect$/;
 
 export function sendError(error: FastifyError | HttpError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, headers, code, message } = error instanceof HttpError ? error : translate(error, request);
@@ -50,7 +52,7 @@ function translate(error: FastifyError, request: FastifyRequest): HttpError {
     return new HttpError('too_large', `Send at most ${request.routeOptions.bodyLimit} bytes in one request.`);
   }
   if (status < 500) return new HttpError('invalid_request', error.message);
-  if (DATABASE_OUTAGE.test(error.code)) {
+  if (DATABASE_OUTAGE.test(error.code) || CONNECTION_LOST.test(error.message)) {
     return new HttpError('unavailable', 'The database is out of reach or out of space. Try again later.');
   }
   return new HttpError('server_error', 'Something went wrong on the server. Try again later.');
