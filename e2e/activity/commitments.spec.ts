@@ -1,0 +1,95 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays, addWeeks } from '../../models/weeks';
+import { expect, expectAccessible, openTab, signIn, test, toast } from '../support';
+import { button, onServer, reasonPicker, row } from './steps';
+
+const tab = (page) => page.getByRole('tab', { name: 'Commitments' });
+
+test('a past week is closed out from Commitments', async ({ page, project }) => {
+  const week = addWeeks(project.thisWeek, -1);
+  const owner = await project.addMember('Ana Kim', 'lastPlanner', 'Electrical');
+  await project.addActivities([
+    { title: 'Pour deck', status: 'committed' },
+    { title: 'Strip forms', week },
+    { title: 'Set panels', week, company: 'Electrical', owner },
+  ]);
+  await signIn(page, project.owner, project.path('commitments'));
+  await expect(page.getByTestId('commitment')).toContainText(['Strip forms', 'Pour deck']);
+  await expect(tab(page)).toContainText('1');
+
+  await page.getByRole('radio', { name: 'Everyone' }).click();
+  await expect(tab(page)).toContainText('2');
+  await expect(row(page, 'Set panels')).toContainText('Needs reason');
+  await expectAccessible(page);
+  await button(page, 'Incomplete: Set panels').click();
+  await button(reasonPicker(page), 'Materials').click();
+  await button(page, 'Complete: Strip forms').dblclick();
+  await expect(tab(page)).not.toContainText(/\d/);
+  await expect(page.getByTestId('commitment')).toContainText(['Set panels', 'Strip forms', 'Pour deck']);
+
+  const lastWeek = async () => (await project.owner.api('GET', `/projects/${project.id}/insights`)).weeks.at(-2);
+  await expect.poll(lastWeek).toMatchObject({ week, committed: 2, completed: 1 });
+  await openTab(page, 'Insights');
+  await openTab(page, 'Commitments');
+  await expect(page.getByTestId('commitment')).toHaveCount(1);
+  await expect(button(page, 'Complete: Pour deck')).toBeVisible();
+});
+
+test('a foreman marks their own work with one tap and no signal, and can undo it', async ({ page, project }) => {
+  const owner = await project.addMember('Juan Ortiz', 'lastPlanner', 'Concrete');
+  await project.addActivities([
+    { title: 'Pour deck', status: 'committed', owner },
+    { title: 'Strip forms', status: 'committed' },
+    { title: 'Set panels', status: 'committed', company: 'Electrical' },
+  ]);
+  await signIn(page, owner, project.path('commitments'));
+  await expect(page.getByTestId('commitment')).toContainText(['Pour deck']);
+  await expect(page.getByRole('radio')).toHaveText(['Mine', 'My company']);
+  await page.getByRole('radio', { name: 'My company' }).click();
+  await expect(page.getByTestId('commitment')).toHaveCount(2);
+
+  await page.context().setOffline(true);
+  await button(page, 'Complete: Strip forms').click();
+  await button(page, 'Undo: Strip forms').click();
+  await expect(toast(page)).toContainText('Open again');
+  await button(page, 'Complete: Pour deck').click();
+  await expect(page.getByTestId('commitments-ppc')).toContainText('1 of 1 · 1 open');
+  await expect(row(page, 'Pour deck').getByRole('img', { name: 'Not yet synced' })).toBeVisible();
+  await page.context().setOffline(false);
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ status: 'complete' });
+});
+
+test('overdue is read in the project’s zone, wherever the device is', async ({ newDevice, project }) => {
+  await project.addActivities([
+    { title: 'Due yesterday', day: addDays(project.today, -1) },
+    { title: 'Due today', day: project.today },
+  ]);
+  // It is midday on site. At either end of the world's zones, at least one device is on another date.
+  const zones = ['Pacific/Kiritimati', 'Etc/GMT+12'];
+  expect(zones.map((zone) => TZDate.tz(zone).getDate())).not.toEqual(zones.map(() => Number(project.today.slice(-2))));
+  for (const timezoneId of zones) {
+    const page = await newDevice({ timezoneId });
+    await signIn(page, project.owner, project.path('commitments'));
+    await expect(row(page, 'Due yesterday')).toContainText('Overdue');
+    await expect(row(page, 'Due today')).not.toContainText('Overdue');
+    await expect(page.getByRole('heading', { name: 'Due today' })).toBeVisible();
+  }
+});
+
+test('thousands of commitments draw only the rows near the screen @phone', async ({ page, project }) => {
+  const titles = Array.from({ length: 2000 }, (_, index) => `Task ${String(index).padStart(4, '0')}`);
+  await project.addActivities(titles.map((title) => ({ title, week: addWeeks(project.thisWeek, -1) })));
+  await signIn(page, project.owner, project.path('commitments'));
+  await expect(tab(page)).toContainText('2000');
+  await button(page, 'Complete: Task 0001').click();
+  await expect(tab(page)).toContainText('1999');
+  expect(await page.getByTestId('commitment').count()).toBeLessThan(150);
+});
+
+test('with nothing promised, Commitments leads to the board', async ({ page, project }) => {
+  await signIn(page, project.owner, project.path('commitments'));
+  await expect(page.getByText('You have no commitments this week')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Open the board').click();
+  await expect(page).toHaveURL(/\/board/);
+});

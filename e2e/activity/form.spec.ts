@@ -1,0 +1,135 @@
+import { addDays } from '../../models/weeks';
+import { expect, expectAccessible, signIn, test, toast } from '../support';
+import { button, field, onServer, openSeeded, sheet } from './steps';
+
+test('bad input is named beside its field, and the form keeps what was typed', async ({ page, project }) => {
+  const { detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'committed' });
+  await field(detail, 'Title').fill('   ');
+  await field(detail, 'Crew size').fill('-1');
+  await field(detail, 'Planned finish').fill(addDays(project.today, -1));
+  await field(detail, 'Description').fill('Pump at six');
+  await button(detail, 'Save').click();
+  await expect(field(detail, 'Title')).toHaveAccessibleDescription('Title is required');
+  await expect(field(detail, 'Crew size')).toHaveAccessibleDescription(
+    'Crew size must be a whole number from 0 to 999',
+  );
+  await expect(field(detail, 'Planned finish')).toHaveAccessibleDescription('Finish must be on or after the start');
+  await expectAccessible(page);
+
+  await field(detail, 'Title').fill('x'.repeat(121));
+  await expect(field(detail, 'Title')).toHaveAccessibleDescription('Title can have at most 120 characters');
+  await button(detail, 'Complete').click();
+  await expect(detail.getByTestId('status')).toHaveText('Committed');
+
+  await field(detail, 'Title').fill('Pour deck');
+  await field(detail, 'Crew size').fill(' 6 ');
+  await field(detail, 'Planned finish').fill(addDays(project.today, 9));
+  await expect(field(detail, 'Planned finish')).toHaveAccessibleDescription(/inside the committed week/);
+  await field(detail, 'Planned finish').fill(addDays(project.today, 1));
+  await button(detail, 'Save').click();
+  await expect
+    .poll(onServer(project, 'Pour deck'))
+    .toMatchObject({ crewSize: 6, description: 'Pump at six', plannedFinish: addDays(project.today, 1) });
+});
+
+test('a remote edit leaves an open form alone, and a save writes only what was changed', async ({ page, project }) => {
+  const { id, detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'committed' });
+  const colleague = await project.addMember('Juan Ortiz', 'planner');
+  const editRemotely = (set: object) =>
+    project.send([{ kind: 'activity', targetId: id, week: project.thisWeek, set }], colleague);
+
+  await editRemotely({ crewSize: 4 });
+  await expect(field(detail, 'Crew size')).toHaveValue('4');
+
+  await field(detail, 'Description').fill('Pump at');
+  await editRemotely({ crewSize: 9, status: 'complete' });
+  await expect(detail.getByTestId('status')).toHaveText('Complete');
+  await page.keyboard.type(' six');
+  await button(detail, 'Save').click();
+  await expect
+    .poll(onServer(project, 'Pour deck'))
+    .toMatchObject({ description: 'Pump at six', crewSize: 9, status: 'complete' });
+  await expect(field(detail, 'Crew size')).toHaveValue('9');
+  await expect(detail.getByTestId('history')).toContainText(/Juan Ortiz.*Crew size: 4 → 9/);
+});
+
+test('typed text is not lost without a question', async ({ page, project }) => {
+  await project.addActivities([{ title: 'Pour deck', status: 'committed' }]);
+  await signIn(page, project.owner, project.path());
+  await page.getByRole('button', { name: /^Pour deck/ }).click();
+  const detail = sheet(page, 'Pour deck');
+  await field(detail, 'Description').fill('Pump at six');
+
+  for (const leave of [() => page.keyboard.press('Escape'), () => page.evaluate(() => history.back())]) {
+    await leave();
+    await button(page, 'Keep editing').click();
+    await expect(field(detail, 'Description')).toHaveValue('Pump at six');
+  }
+  await button(detail, 'Close').click();
+  await button(page, 'Discard').click();
+  await expect(detail).toBeHidden();
+  await expect(page).toHaveURL(/\/board/);
+  expect(await project.activity('Pour deck')).toMatchObject({ description: null });
+});
+
+test('a lapse keeps what was being typed, and says why it is not saved @phone', async ({ page, project }) => {
+  const { detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'committed' });
+  await field(detail, 'Description').fill('Pump at six');
+  await project.owner.api('DELETE', '/subscription');
+  await expect(detail).toContainText('Read-only');
+  await expect(button(detail, 'Complete')).toBeHidden();
+  await button(detail, 'Save').click();
+  await expect(toast(page)).toContainText('Not saved');
+  await expect(field(detail, 'Description')).toHaveValue('Pump at six');
+});
+
+test('the full form makes a new activity', async ({ page, project }) => {
+  await signIn(page, project.owner, project.path('activities/new'));
+  const form = sheet(page, 'New activity');
+  await button(form, 'Save').click();
+  await expect(form.getByRole('alert')).toHaveText([
+    'Title is required',
+    'Company is required',
+    'Location is required',
+  ]);
+
+  await field(form, 'Title').fill('Set panels');
+  await field(form, 'Company').selectOption({ label: 'Electrical' });
+  await field(form, 'Location').selectOption({ label: 'Level 2' });
+  await field(form, 'Work breakdown').selectOption({ index: 1 });
+  await form.getByRole('radio', { name: 'Committed' }).click();
+  await expectAccessible(page);
+  await button(form, 'Save').click();
+  await expect(form).toBeHidden();
+  await expect.poll(onServer(project, 'Set panels')).toMatchObject({
+    status: 'committed',
+    plannedStart: project.today,
+    companyId: project.companies.Electrical,
+    wbsId: project.codes['03-100'],
+  });
+});
+
+test('markup in names and notes stays text', async ({ page, project }) => {
+  const title = '<img src=x onerror=alert(1)> {{title}} $t(common.save)';
+  const note = '<script>alert(2)</script> &amp; {{to}}';
+  const owner = await project.addMember('<b>Juan</b>', 'lastPlanner', 'Concrete');
+  const reason = { category: 'other' as const, note };
+  const { detail } = await openSeeded(page, project, { title, owner, status: 'incomplete', reason });
+  const history = detail.getByTestId('history');
+  await expect(history).toContainText(`Created “${title}”`);
+  await expect(history).toContainText(`Note: ${note}`);
+  await expect(history).toContainText('Owner: <b>Juan</b>');
+  await expect(detail.locator('img, script, b')).toHaveCount(0);
+
+  await page.goto(project.path('insights'));
+  await button(page, 'Other (1)').click();
+  await expect(page.getByTestId('commitment')).toContainText(title);
+  await expect(page.getByTestId('commitment')).toContainText(note);
+});
+
+test('an address that names no activity says so @phone', async ({ page, project }) => {
+  await signIn(page, project.owner, project.path('activities/nothing?week=2027-W99'));
+  await expect(page.getByText('This activity is not in the plan')).toBeVisible();
+  await button(sheet(page, 'Activity'), 'Close').click();
+  await expect(page).toHaveURL(/\/board/);
+});

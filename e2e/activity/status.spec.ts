@@ -1,0 +1,161 @@
+import { addWeeks } from '../../models/weeks';
+import { expect, expectAccessible, signIn, test, toast } from '../support';
+import { button, field, onServer, openSeeded, reasonPicker, sheet } from './steps';
+
+test('Acceptance check 3: a commit is blocked with "Owner required" until an owner is set', async ({
+  page,
+  project,
+}) => {
+  const { detail } = await openSeeded(page, project, { title: 'Pour deck' });
+  await button(detail, 'Commit').click();
+  await expectAccessible(page);
+  await button(sheet(page, 'Owner required'), 'Cancel').click();
+  await expect(detail.getByTestId('backlog-status')).toHaveText('Backlog');
+
+  await field(detail, 'Owner').selectOption({ label: 'Maria Reyes' });
+  await button(detail, 'Commit').click();
+  await expect(detail.getByTestId('status')).toHaveText('Committed');
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({
+    status: 'committed',
+    ownerId: project.owner.id,
+    committedWeek: project.thisWeek,
+    plannedStart: project.today,
+  });
+});
+
+test('Commit takes its week from the board, and its owner from the list it offers @phone', async ({
+  page,
+  project,
+}) => {
+  const foreman = await project.addMember('Juan Ortiz', 'lastPlanner', 'Concrete');
+  const [id] = await project.addActivities([{ title: 'Pour deck' }]);
+  const committedWeek = addWeeks(project.thisWeek, 2);
+  await signIn(page, project.owner, project.path(`activities/${id}?week=${committedWeek}`));
+  await button(page, 'Commit').click();
+  await sheet(page, 'Owner required').getByRole('button', { name: 'Juan Ortiz' }).click();
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ committedWeek, ownerId: foreman.id });
+});
+
+test('Acceptance check 4: Incomplete opens the reason picker, and cancelling leaves it committed', async ({
+  page,
+  project,
+}) => {
+  const { detail } = await openSeeded(page, project, { title: 'Set panels', status: 'committed' });
+  await button(detail, 'Incomplete').click();
+  await expect(reasonPicker(page)).toBeVisible();
+  await expectAccessible(page);
+  await button(reasonPicker(page), 'Cancel').click();
+  await expect(detail.getByTestId('status')).toHaveText('Committed');
+
+  await button(detail, 'Incomplete').click();
+  await field(reasonPicker(page), 'Note (optional)').fill('  Panels not delivered ');
+  await button(reasonPicker(page), 'Cancel').click();
+  await button(page, 'Keep editing').click();
+  await button(reasonPicker(page), 'Materials').click();
+  await expect(detail.getByTestId('status')).toHaveText('Incomplete');
+  await expect(detail.getByTestId('history')).toContainText('Marked it incomplete');
+  await expectAccessible(page);
+
+  await field(detail, 'Reason').selectOption({ label: 'Weather' });
+  await expect.poll(onServer(project, 'Set panels')).toMatchObject({
+    promises: [{ outcome: 'incomplete', reason: { category: 'weather', note: 'Panels not delivered' } }],
+  });
+});
+
+test('Acceptance check 5: three of four complete is 75%, and stays 75% after the miss is re-planned', async ({
+  page,
+  project,
+}) => {
+  const titles = ['Strip forms', 'Place rebar', 'Patch columns', 'Pour deck'];
+  await project.addActivities(titles.map((title) => ({ title, status: 'committed' })));
+  await signIn(page, project.owner, project.path());
+  const card = (title: string) => page.getByRole('button', { name: new RegExp(`^${title}`) });
+  const close = (title: string) => button(sheet(page, title), 'Close').click();
+
+  for (const title of titles.slice(0, 3)) {
+    await card(title).click();
+    await button(sheet(page, title), 'Complete').click();
+    await expect(page.getByTestId('status')).toHaveText('Complete');
+    await close(title);
+    await button(toast(page), 'Dismiss').click();
+  }
+  await card('Pour deck').click();
+  await button(sheet(page, 'Pour deck'), 'Incomplete').click();
+  await button(reasonPicker(page), 'Weather').click();
+  await close('Pour deck');
+  await expect(page.getByTestId('ppc')).toContainText(/75%.*3 of 4/);
+
+  await button(toast(page), 'Re-plan next week').click();
+  await expect
+    .poll(onServer(project, 'Pour deck'))
+    .toMatchObject({ status: 'committed', committedWeek: addWeeks(project.thisWeek, 1) });
+  await page.reload();
+  await expect(page.getByTestId('ppc')).toContainText(/75%.*3 of 4/);
+  const { weeks } = await project.owner.api('GET', `/projects/${project.id}/insights`);
+  expect(weeks.at(-1)).toMatchObject({ ppc: 0.75, committed: 4 });
+});
+
+test('Acceptance check 9: a viewer opens an activity and finds no edit controls', async ({ page, project }) => {
+  const viewer = await project.addMember('Olga Lind', 'viewer');
+  await project.addActivities([{ title: 'Pour deck', status: 'committed', set: { crewSize: 6 } }]);
+  await signIn(page, viewer, project.path());
+  await page.getByRole('button', { name: /^Pour deck/ }).click();
+  const detail = sheet(page, 'Pour deck');
+  await expect(detail).toContainText('Level 1');
+  await expect(detail.getByTestId('history')).toContainText('Maria Reyes');
+  await expect(detail.getByRole('button')).toHaveAccessibleName('Close');
+  await expect(detail.locator('input, select, textarea')).toHaveCount(0);
+  await expectAccessible(page);
+
+  await page.goto(project.path('commitments'));
+  await expect(page.getByTestId('commitment').getByRole('button')).toHaveCount(1);
+});
+
+test('a last-planner edits only their own company’s work @phone', async ({ page, project }) => {
+  const foreman = await project.addMember('Juan Ortiz', 'lastPlanner', 'Concrete');
+  const [own, other] = await project.addActivities([
+    { title: 'Pour deck', status: 'committed' },
+    { title: 'Set panels', status: 'committed', company: 'Electrical' },
+  ]);
+  await signIn(page, foreman, project.path(`activities/${own}`));
+  await expect(field(sheet(page, 'Pour deck'), 'Company').getByRole('option')).toHaveText(['Concrete']);
+  await page.goto(project.path(`activities/${other}`));
+  await expect(sheet(page, 'Set panels')).toContainText('Only Electrical and the planners can change this activity.');
+  await expect(sheet(page, 'Set panels').getByRole('button')).toHaveAccessibleName('Close');
+});
+
+test('Undo takes back a wrong tap, from the toast and from the activity', async ({ page, project }) => {
+  const { detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'committed' });
+  const status = detail.getByTestId('status');
+  await button(detail, 'Complete').click();
+  await expect(status).toHaveText('Complete');
+  await button(toast(page), 'Undo').click();
+  await expect(status).toHaveText('Committed');
+
+  await button(detail, 'Incomplete').click();
+  await button(reasonPicker(page), 'Labour').click();
+  await button(toast(page), 'Dismiss').click();
+  await button(detail, 'Undo').click();
+  await expect(status).toHaveText('Committed');
+  await expect(detail.getByTestId('history').getByText(/^Reopened it/)).toHaveCount(2);
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ promises: [{ outcome: null, reason: null }] });
+});
+
+test('on a faded card the status buttons act on that card’s week', async ({ page, project }) => {
+  const lastWeek = addWeeks(project.thisWeek, -1);
+  const { id, detail } = await openSeeded(page, project, { title: 'Pour deck', week: lastWeek, status: 'incomplete' });
+  await button(detail, 'Re-plan this week').click();
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ committedWeek: project.thisWeek });
+
+  await page.goto(project.path(`activities/${id}?week=${lastWeek}`));
+  await field(detail, 'Reason').selectOption({ label: 'Inspection' });
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({
+    status: 'committed',
+    promises: [
+      { week: lastWeek, reason: { category: 'inspection' } },
+      { week: project.thisWeek, outcome: null },
+    ],
+  });
+  await button(detail, 'Show that week').click();
+  await expect(detail.getByTestId('status')).toHaveText('Committed');
+});
