@@ -4,7 +4,6 @@ import { cleanText } from '@/models/text';
 import type { Project } from '@/models/types';
 import { isTimeZone } from '@/models/weeks';
 import { createProject, deleteProject } from '@/services/api/calls';
-import { newId } from '@/services/platform/ids';
 import { fillSampleProject } from '@/services/sample';
 
 import { useAccount } from './useAccount';
@@ -37,7 +36,7 @@ export function useCreateProject(): ProjectMakers {
       const project = await create({ name, weekStartDay: 1 });
       try {
         // The server's time, so that "today" is right even where the device's clock is not.
-        await fillSampleProject({ api, project, userId, deviceId, newId, now: Date.parse(project.createdAt) });
+        await fillSampleProject({ api, project, userId, deviceId, now: Date.parse(project.createdAt) });
       } catch (error) {
         await deleteProject(api, project.id);
         throw error;
