@@ -1,5 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
+import { currentLanguage } from '@/config/i18n';
 import { cleanText } from '@/models/text';
 import type { Project } from '@/models/types';
 import { isTimeZone } from '@/models/weeks';
@@ -35,8 +36,7 @@ export function useCreateProject(): ProjectMakers {
     async createSample(name) {
       const project = await create({ name, weekStartDay: 1 });
       try {
-        // The server's time, so that "today" is right even where the device's clock is not.
-        await fillSampleProject({ api, project, userId, deviceId, now: Date.parse(project.createdAt) });
+        await fillSampleProject({ api, project, userId, deviceId, language: currentLanguage() });
       } catch (error) {
         await deleteProject(api, project.id);
         throw error;

@@ -1,4 +1,4 @@
-import { isMove } from './applyChange';
+import { isMove, writesOutcome } from './applyChange';
 import { promiseFor } from './promises';
 import type { Activity, ActivitySet, Conflict, Reason } from './types';
 
@@ -26,7 +26,7 @@ export function differences(activity: Activity, { week, set, reason }: Conflict)
   const written: Record<string, Value> = {
     ...(activity.deleted && { deleted: false }),
     ...set,
-    ...(reason && reasonFields(reason)),
+    ...(writesOutcome(set) && reasonFields(reason)),
   };
   return Object.entries(written)
     .map(([field, mine]) => ({ field, mine, current: standing[field] as Value }))

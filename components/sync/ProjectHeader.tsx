@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppHeader } from '@/components/AppHeader';
 import { Badge, IconButton, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useIsDragging } from '@/hooks/useIsDragging';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePlan, useProjectState } from '@/hooks/useProject';
 
@@ -21,9 +22,23 @@ export function ProjectHeader(): ReactElement {
       <AppHeader inProject title={usePlan((plan) => plan.setup.project.name)}>
         <SyncIndicator />
       </AppHeader>
+      <Notices />
+    </>
+  );
+}
+
+/** A notice that arrives during a drag waits for the drop, since it would push the board down. */
+function Notices(): ReactElement {
+  const dragging = useIsDragging();
+  const [height, setHeight] = useState(0);
+  return (
+    <View
+      style={dragging && { height, overflow: 'hidden' }}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
       <ProjectBanners />
       <ConflictNotice />
-    </>
+    </View>
   );
 }
 

@@ -8,6 +8,7 @@ import { useWorkspaceState } from '@/hooks/useAccount';
 import { useProjectState, useProjectSync } from '@/hooks/useProject';
 
 import { StorageUnreadable } from './StorageUnreadable';
+import { StrandedChanges } from './StrandedChanges';
 
 /** Stands in for a project's screens while there is no plan to show. */
 export function ProjectNotReady(): ReactElement {
@@ -51,6 +52,7 @@ function Cause(): ReactElement {
           onPress={() => navigation.dispatch(StackActions.popTo('Projects'))}
         />
       </EmptyState>
+      <StrandedChanges />
     </Page>
   );
 }

@@ -24,7 +24,7 @@ export function QueueRow({ item: { change, state, problem } }: { item: QueueItem
   async function discard(): Promise<void> {
     const agreed = await confirm({
       title: t('sync.queue.discardTitle'),
-      message: t('sync.queue.discardMessage', { change: `${subject}\n${action}` }),
+      message: `${subject}\n${action}\n\n${t('sync.queue.discardWarning')}`,
       confirmLabel: t('sync.queue.discard'),
       destructive: true,
     });

@@ -112,7 +112,7 @@ export default {
     forbidden: 'Your role does not allow this.',
     not_found: 'This no longer exists, or you no longer have access to it.',
     subscription_lapsed: 'This needs an active subscription.',
-    invite_invalid: 'Invite invalid',
+    invite_invalid: 'Invite invalid. It may be mistyped, expired or already used.',
     wrong_password: 'The current password is wrong.',
     invalid_request: 'The server did not accept that. Check what you entered.',
     rate_limited: 'Too many attempts. Wait a few minutes, then try again.',

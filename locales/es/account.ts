@@ -117,7 +117,7 @@ export default {
     forbidden: 'Tu rol no permite hacer esto.',
     not_found: 'Esto ya no existe o ya no tienes acceso.',
     subscription_lapsed: 'Para esto hace falta una suscripción activa.',
-    invite_invalid: 'Invitación no válida',
+    invite_invalid: 'Invitación no válida. Puede estar mal escrita, vencida o ya usada.',
     wrong_password: 'La contraseña actual no es correcta.',
     invalid_request: 'El servidor no lo aceptó. Revisa lo que escribiste.',
     rate_limited: 'Demasiados intentos. Espera unos minutos y vuelve a probar.',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui';
 import { buzz, useActivityActions } from '@/hooks/useActivityActions';
+import { useIsDragging } from '@/hooks/useIsDragging';
 import { type DropContext, dropOn } from '@/models/board/drop';
 
 import { createDrag, type Drag } from './createDrag';
@@ -14,6 +15,7 @@ export function useDrag(context: DropContext): Drag {
   const { moveTo } = useActivityActions();
   const [drag] = useState(createDrag);
   useEffect(() => drag.release, [drag]);
+  useEffect(() => drag.state.subscribe(({ lifted }) => useIsDragging.setState(lifted !== null)), [drag]);
   useEffect(() => {
     drag.listen({
       onLift: () => void impactAsync().catch(() => {}),

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, confirm, Text } from '@/components/ui';
+import { useProjectState, useProjectSync } from '@/hooks/useProject';
+
+import { SaveQueueButton } from './SaveQueueButton';
+
+/** Unsent changes of a project whose plan is not on this device, so that they cannot be listed by name. */
+export function StrandedChanges(): ReactElement | null {
+  const { t } = useTranslation();
+  const project = useProjectSync();
+  const { queue, damagedEntries, pause } = useProjectState((state) => state);
+  const count = queue.length + damagedEntries;
+  if (count === 0) return null;
+
+  async function discardAll(): Promise<void> {
+    const agreed = await confirm({
+      title: t('sync.queue.discardAllTitle', { count: queue.length }),
+      message: t('sync.queue.discardWarning'),
+      confirmLabel: t('sync.queue.discard'),
+      destructive: true,
+    });
+    if (agreed) for (const { change } of queue) await project.discardChange(change.id);
+  }
+
+  return (
+    <Card title={t('sync.queue.title', { count })}>
+      <Text secondary>{t(pause === 'removed' ? 'sync.queue.keptForReturn' : 'sync.queue.kept')}</Text>
+      <SaveQueueButton />
+      {pause === 'removed' && queue.length > 0 && (
+        <Button variant="danger" label={t('sync.queue.discardAll')} onPress={discardAll} />
+      )}
+    </Card>
+  );
+}
