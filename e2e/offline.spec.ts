@@ -271,6 +271,8 @@ test('sign-out keeps unsent changes for their author, and the next user neither 
   await chooseFromMenu(page, 'Sign out');
   await signInHere(page, foreman);
   await expect.poll(() => project.activity('Pour deck')).toMatchObject({ status: 'complete', updatedBy: foreman.id });
+  // Signing out removed the snapshot, and the queue went without it.
+  await expect(card(page, /Riverside Clinic.*Not downloaded/)).toBeVisible();
 });
 
 test('a refused change needs attention: it gives its cause, and can be saved, retried or discarded', async ({

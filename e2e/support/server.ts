@@ -50,6 +50,12 @@ export class Server {
     if (child?.kill('SIGKILL')) await once(child, 'exit');
   }
 
+  async restartWith(settings: Record<string, string>): Promise<void> {
+    await this.stop();
+    Object.assign(this.settings, settings);
+    await this.start();
+  }
+
   async dispose(): Promise<void> {
     await this.stop();
     rmSync(this.dataDir, { recursive: true, force: true });

@@ -4,6 +4,9 @@ import type { Transport } from './transport';
 /** Long enough for a busy server to apply a full batch, short enough that "Sync now" gives an answer. */
 const SILENCE_MS = 20_000;
 
+/** Bytes count as sent once the system has buffered them. Allow for 256 kB of those leaving at 5 kB a second. */
+const timeToLeave = (bytes: number): number => Math.min(bytes, 256_000) / 5;
+
 /** Gives up after a silence, not after a total time: a large plan on one bar of signal may take minutes. */
 export function createAxiosTransport(server: string, silenceMs: number = SILENCE_MS): Transport {
   const client = axios.create({ baseURL: server, responseType: 'text', validateStatus: null });
@@ -11,9 +14,9 @@ export function createAxiosTransport(server: string, silenceMs: number = SILENCE
   return async ({ method, path, query, body, onProgress }, accessToken) => {
     const abort = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const waitAgain = (): void => {
+    const waitAgain = (extraMs: number = 0): void => {
       clearTimeout(timer);
-      timer = setTimeout(() => abort.abort(), silenceMs);
+      timer = setTimeout(() => abort.abort(), silenceMs + extraMs);
     };
     let settled = false;
 
@@ -30,7 +33,7 @@ export function createAxiosTransport(server: string, silenceMs: number = SILENCE
         },
         signal: abort.signal,
         // axios throttles progress, so a last report can come after the answer.
-        onUploadProgress: () => settled || waitAgain(),
+        onUploadProgress: ({ loaded }) => settled || waitAgain(timeToLeave(loaded)),
         onDownloadProgress: ({ loaded }) => {
           if (settled) return;
           waitAgain();
