@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 
 import { Button, IconButton, TextField } from '@/components/ui';
+import { NEW_ACTIVITY } from '@/config/routes';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import type { QuickAdd } from '@/hooks/board/useQuickAdd';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useProblemText } from '@/hooks/useProblemText';
 import type { Slot } from '@/models/board/quickAdd';
 import { fieldProblems } from '@/models/checkFields';
 import type { Day } from '@/models/types';
 
+import { useBoardTools } from './BoardContext';
 import { SlotFields } from './SlotFields';
 
 interface Props {
@@ -22,6 +25,8 @@ export function QuickAddBar({ quickAdd, days }: Props): ReactElement | null {
   const { slot, opening, change, close, add } = quickAdd;
   const { t } = useTranslation();
   const problemText = useProblemText();
+  const { openActivity } = useBoardTools();
+  const wide = useIsWide();
   const input = useRef<TextInput>(null);
   const [title, setTitle] = useState('');
   const [error, setError] = useState<string>();
@@ -71,6 +76,9 @@ export function QuickAddBar({ quickAdd, days }: Props): ReactElement | null {
           style={styles.title}
         />
         <Button label={t('common.add')} onPress={submit} />
+        {wide && (
+          <IconButton icon="expand-outline" label={t('activity.fullForm')} onPress={() => openActivity(NEW_ACTIVITY)} />
+        )}
         <IconButton icon="close" label={t('board.add.close')} color={colors.textSecondary} onPress={close} />
       </View>
       <SlotFields slot={slot} days={days} onChange={choose} />

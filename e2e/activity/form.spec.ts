@@ -109,6 +109,13 @@ test('the full form makes a new activity', async ({ page, project }) => {
   });
 });
 
+test('quick add leads to the full form @desktop', async ({ page, project }) => {
+  await signIn(page, project.owner, project.path());
+  await button(page, 'New activity').click();
+  await button(page, 'Open the full form').click();
+  await expect(field(sheet(page, 'New activity'), 'Crew size')).toBeVisible();
+});
+
 test('markup in names and notes stays text', async ({ page, project }) => {
   const title = '<img src=x onerror=alert(1)> {{title}} $t(common.save)';
   const note = '<script>alert(2)</script> &amp; {{to}}';

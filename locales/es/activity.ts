@@ -3,6 +3,7 @@ import type en from '../en/activity';
 export default {
   title: 'Actividad',
   newTitle: 'Nueva actividad',
+  fullForm: 'Abrir el formulario completo',
   weekLabel: '{{dates}} · S{{number}}',
   formerMember: '{{name}} (ya no es miembro)',
   unknown: 'Desconocido',
