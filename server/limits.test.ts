@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -32,6 +34,15 @@ test('a batch holds 4 MB, and other requests far less', async () => {
   expect(await send(padded(LIMITS.bytesPerBatch + 1))).toMatchObject(TOO_LARGE);
   expect(outcomes(await send(padded(LIMITS.bytesPerBatch)))).toEqual(['applied']);
   expect(await call('POST', '/auth/sign-in', { email: 'a'.repeat(100_000), password: '' })).toMatchObject(TOO_LARGE);
+});
+
+test('a sender that is refused in mid-upload can finish it and read the answer', async () => {
+  const { listen, changesUrl, owner } = await planned();
+  const url = (await listen()) + changesUrl;
+  const headers = { authorization: `Bearer ${owner.accessToken}`, 'content-type': 'application/json' };
+  const upload = request(url, { method: 'POST', headers }).end(Buffer.alloc(5 * LIMITS.bytesPerBatch));
+  const [[response]] = await Promise.all([once(upload, 'response'), once(upload, 'finish')]);
+  expect(response.resume().statusCode).toBe(413);
 });
 
 test('a description holds 4,000 characters, and a longer one is refused alone', async () => {
@@ -78,10 +89,6 @@ test('the costliest bodies are answered within a 256 MB heap', async () => {
     'content-type': 'application/json',
     'content-encoding': 'gzip',
   };
-  // The server may hang up on the rest of the upload before the refusal has been read.
-  const refusal = await fetch(server.origin + changesUrl, { method: 'POST', headers, body: inflatesTo1GB }).catch(
-    () => undefined,
-  );
-  expect([413, undefined]).toContain(refusal?.status);
+  expect((await fetch(server.origin + changesUrl, { method: 'POST', headers, body: inflatesTo1GB })).status).toBe(413);
   await ok(server.call('GET', '/health'));
 }, 120_000);

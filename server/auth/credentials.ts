@@ -18,7 +18,9 @@ export function checkCredentials(
 ): Promise<string | undefined> {
   return guesses.password(request, normaliseEmail(email), async () => {
     const user = await findByEmail(db, email);
-    return (await passwords.matches(password, user?.password_hash)) ? user?.id : undefined;
+    if (!(await passwords.matches(password, user?.password_hash))) return undefined;
+    // Hashing is slow, and a password changed meanwhile is meant to shut out exactly this caller.
+    return (await findByEmail(db, email))?.password_hash === user?.password_hash ? user?.id : undefined;
   });
 }
 

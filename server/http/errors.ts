@@ -1,3 +1,4 @@
+import { finished } from 'node:stream/promises';
 import type { FastifyError, FastifyReply, FastifyRequest, FastifySchemaValidationError } from 'fastify';
 
 const STATUS_BY_CODE = {
@@ -38,11 +39,24 @@ const DATABASE_OUTAGE = /^(SQLITE_(FULL|IOERR|BUSY)|ECONN|EPIPE|(08|53|57)\w{3}$
 /** pg gives a broken connection no code. */
 const CONNECTION_LOST = /^Connection terminated|is not queryable$|when trying to connect$/;
 
-export function sendError(error: FastifyError | HttpError, request: FastifyRequest, reply: FastifyReply): void {
+const UPLOAD_GRACE = 1_000;
+
+export async function sendError(
+  error: FastifyError | HttpError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): Promise<void> {
   const { status, headers, code, message } = error instanceof HttpError ? error : translate(error, request);
   // The route's pattern, not its address: an address can hold a code.
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  reply.code(status).headers(headers).type('application/json').send({ error: code, message });
+  if (request.raw.complete === false) await discardUpload(request, reply);
+  await reply.code(status).headers(headers).type('application/json').send({ error: code, message });
+}
+
+/** Hanging up on a sender in mid-upload gives it a broken pipe, or a proxy's 502, in place of our answer. */
+async function discardUpload({ raw }: FastifyRequest, reply: FastifyReply): Promise<void> {
+  reply.removeHeader('connection');
+  await finished(raw.unpipe().resume(), { signal: AbortSignal.timeout(UPLOAD_GRACE) }).catch(() => {});
 }
 
 function translate(error: FastifyError, request: FastifyRequest): HttpError {
