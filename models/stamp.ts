@@ -5,7 +5,7 @@ import type { Draft, Instant, LoggedChange } from './types';
 /** No plan is older, and week labels need a four-digit year that starts with 2. */
 const EARLIEST = Date.UTC(2001, 0, 1);
 
-type Arriving = Draft & Pick<LoggedChange, 'seenSeq' | 'deviceId' | 'by'>;
+type Arriving = Draft & Pick<LoggedChange, 'seenSeq' | 'deviceId' | 'by' | 'order'>;
 
 /**
  * A change's place in time: never after the server's now, and after everything that it follows from. That is what its
@@ -17,7 +17,8 @@ export function stampOf(change: Arriving, claimedAt: Instant, now: Instant, log:
   let at = Math.max(EARLIEST, Math.min(claimedAt, now));
   let promisedAt = Infinity;
   for (const earlier of log) {
-    if (earlier === log[0] || hasSeen(change, earlier)) at = Math.max(at, earlier.at + 1);
+    const madeLater = earlier.seq > change.seenSeq && (earlier.order ?? 0) > (change.order ?? Infinity);
+    if (earlier === log[0] || (hasSeen(change, earlier) && !madeLater)) at = Math.max(at, earlier.at + 1);
     if (week && earlier.kind === 'activity' && earlier.set.committedWeek === week) {
       promisedAt = Math.min(promisedAt, earlier.at);
     }

@@ -196,7 +196,15 @@ export type Draft<K extends Kind = Kind> = {
 }[K];
 
 /** A draft as it is queued and sent. */
-export type Change<K extends Kind = Kind> = Draft<K> & { id: string; rev?: string | null; at: string };
+export type Change<K extends Kind = Kind> = Draft<K> & {
+  id: string;
+  rev?: string | null;
+  at: string;
+  /** Rises with each edit on its device, so that one which is refused at first and sent again keeps its place. */
+  order?: number;
+  /** False when its target must exist: an edit never makes what a restored server has yet to get back. */
+  creates?: boolean;
+};
 
 /** A change with its place in time and what its device had seen: the replay's input. */
 export type LoggedChange<K extends Kind = Kind> = Draft<K> & {
@@ -210,6 +218,7 @@ export type LoggedChange<K extends Kind = Kind> = Draft<K> & {
   receivedAt: Instant;
   by: string;
   deviceId: string;
+  order?: number;
 };
 
 /** The part of a change that lost to somebody else's. */

@@ -66,6 +66,8 @@ export const changeSchema = record(
     targetId: id,
     rev: orNull(rev),
     at: { type: 'string', pattern: '^\\d{4}-\\d\\d-\\d\\dT[\\d:.]{5,18}(Z|[+-]\\d\\d:\\d\\d)$' },
+    order: { type: 'integer', minimum: 0, maximum: 1e15 - 1 },
+    creates: { type: 'boolean' },
     week: orNull(week),
     set: { type: 'object', minProperties: 1, maxProperties: 20 },
     reason: { type: 'object', nullable: true, maxProperties: 5 },

@@ -1,7 +1,7 @@
 import { record, rev } from './change';
-import { count, flag, listOf, ref, text } from './packed';
+import { count, listOf, ref, text } from './packed';
 
-const entry = record({ order: count, change: ref('change'), creates: flag, resent: count }, ['order', 'change']);
+const entry = record({ change: { allOf: [ref('change'), record({ order: count })] }, resent: count }, ['change']);
 
 /** What a device stores. `services/storage` has the matching types. */
 export const storedSchemas = {

@@ -50,6 +50,8 @@ export class Batch {
     const log = logs.get(change.targetId) ?? [];
     const kindOfTarget = change.targetId === setup.project.id ? 'project' : (log[0]?.kind ?? change.kind);
     if (kindOfTarget !== change.kind) return { code: 'invalid', field: 'kind' };
+    if (change.creates === false && change.kind !== 'project' && log.length === 0)
+      return { code: 'unknown_id', field: 'targetId' };
     const checked = checkChange(change, { setup, member, activity: activities.get(change.targetId) });
     if (checked.problem) return checked.problem;
     if (change.kind === 'activity' && log.length === 0 && this.plan.roomForActivities-- <= 0) {
@@ -72,14 +74,14 @@ export class Batch {
   }
 
   private stamp(
-    { id, kind, targetId, week, set, reason, rev, at: claimed }: Change,
+    { id, kind, targetId, week, set, reason, rev, order, at: claimed }: Change,
     log: StoredChange[],
   ): StoredChange {
     const { member, deviceId, now, tag, setup, knownRevs } = this.plan;
     const seq = ++this.plan.seq;
     const seenSeq = rev && knownRevs.has(rev) ? seqOf(rev) : 0;
     const change = {
-      ...{ id, kind, targetId, week, set, reason, seq, seenSeq, by: member.userId, deviceId, receivedAt: now },
+      ...{ id, kind, targetId, week, set, reason, seq, seenSeq, by: member.userId, deviceId, order, receivedAt: now },
       ...{ at: 0, atWeek: '', rev: cursorOf(seq, tag), lost: false },
     } as StoredChange;
     change.at = stampOf(change, Date.parse(claimed), now, log);

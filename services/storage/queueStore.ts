@@ -6,11 +6,7 @@ import { keysUnder, padded, type ProjectKeys } from './keys';
 import type { Shelf } from './shelf';
 
 export interface Entry {
-  /** Rises with each edit on this device, whatever its clock does. */
-  order: number;
-  change: Change;
-  /** The change makes its target, so later ones that name the target depend on it. */
-  creates?: boolean;
+  change: Change & { order: number };
   /** How often a restored server has made the device queue it again. */
   resent?: number;
 }
@@ -114,12 +110,12 @@ export class QueueStore {
   }
 
   private keyOf(entry: Entry): string {
-    return `${this.keys.queue}${padded(entry.order)}-${nameOf(entry)}`;
+    return `${this.keys.queue}${padded(entry.change.order)}-${nameOf(entry)}`;
   }
 
   private remember(entry: Entry): void {
     this.byKey.set(this.keyOf(entry), entry);
-    this.lastOrder = Math.max(this.lastOrder, entry.order);
+    this.lastOrder = Math.max(this.lastOrder, entry.change.order);
     this.sorted = null;
   }
 

@@ -193,7 +193,7 @@ export class DeviceProject implements ProjectSync {
       const edit = prepareEdit(drafts, plan, { userId: this.env.userId, at, newId: this.env.newId });
       if (edit.problem) return { saved: false, problem: edit.problem };
       const { queue } = this.data;
-      await queue.add(edit.changes.map((change) => ({ ...change, order: queue.nextOrder(at) })));
+      await queue.add(edit.changes.map((change) => ({ change: { ...change, order: queue.nextOrder(at) } })));
       this.changed();
       this.loop.nudge();
       return { saved: true, undo: edit.undo };

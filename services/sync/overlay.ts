@@ -1,5 +1,5 @@
 import { applyChange, applyReassignment, blankActivity } from '@/models/applyChange';
-import { applySetupChange, reassignmentsOf } from '@/models/applySetupChange';
+import { applySetupChange, reassignmentsOf, setupRowOf } from '@/models/applySetupChange';
 import { describeStep } from '@/models/history';
 import type { Activity, Change, HistoryEvent, Instant, Reassignment, Setup, Week } from '@/models/types';
 import { weekAt } from '@/models/weeks';
@@ -14,7 +14,7 @@ export function stepOf<Queued extends Change>(change: Queued, setup: Setup, by: 
 
 export function overlaySetup(stored: Setup, changes: readonly Change[], userId: string): Setup {
   return changes.reduce((setup, change) => {
-    if (change.kind === 'activity') return setup;
+    if (change.kind === 'activity' || !(change.creates || setupRowOf(setup, change))) return setup;
     return applySetupChange(setup, stepOf(change, setup, userId), change.rev ?? null);
   }, stored);
 }
@@ -45,7 +45,7 @@ export function overlayActivity(
   };
   for (const change of changes) {
     // After a restore the server may lack an activity until its maker's device has sent it again.
-    if (!activity && !(change.set.title && change.set.companyId && change.set.locationId)) continue;
+    if (!activity && !change.creates) continue;
     const step = stepOf(change, setup, userId);
     reassignUntil(step.at);
     const before: Activity = activity ?? blankActivity(change.targetId);

@@ -5,7 +5,6 @@ import type { Problem } from '@/models/problems';
 import { memberOf } from '@/models/setup';
 import type { Activity, Change, Draft, Instant, Setup } from '@/models/types';
 import { undoDrafts } from '@/models/undo';
-import type { Entry } from '../storage/queueStore';
 import { stepOf } from './overlay';
 import type { Plan } from './types';
 
@@ -15,8 +14,7 @@ export interface Author {
   newId(): string;
 }
 
-export type PreparedEdit =
-  { changes: Omit<Entry, 'order'>[]; undo: Draft[]; problem?: undefined } | { problem: Problem };
+export type PreparedEdit = { changes: Change[]; undo: Draft[]; problem?: undefined } | { problem: Problem };
 
 function usageProblem(draft: Draft, setup: Setup, plan: Plan): Problem | undefined {
   if (!needsUsage(draft)) return;
@@ -33,7 +31,7 @@ function usageProblem(draft: Draft, setup: Setup, plan: Plan): Problem | undefin
 export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, newId }: Author): PreparedEdit {
   let { setup } = plan;
   const edited = new Map<string, Activity>();
-  const changes: Omit<Entry, 'order'>[] = [];
+  const changes: Change[] = [];
   for (const given of drafts) {
     const activity = edited.get(given.targetId) ?? plan.activity(given.targetId);
     const checked = checkChange(given, { setup, member: memberOf(setup, userId), activity });
@@ -43,8 +41,14 @@ export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, 
     if (problem) return { problem };
 
     const target = draft.kind === 'activity' ? activity : setupRowOf(setup, draft);
-    const change: Change = { ...draft, id: newId(), rev: target?.rev ?? null, at: new Date(at).toISOString() };
-    changes.push(target ? { change } : { change, creates: true });
+    const change: Change = {
+      ...draft,
+      id: newId(),
+      rev: target?.rev ?? null,
+      at: new Date(at).toISOString(),
+      creates: !target,
+    };
+    changes.push(change);
     if (change.kind === 'activity') {
       const before = activity ?? blankActivity(change.targetId);
       const after = applyChange(before, stepOf(change, setup, userId), reassignmentsOf(setup));

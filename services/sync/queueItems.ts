@@ -5,9 +5,9 @@ import type { QueueItem } from './types';
 export type QueuedEntry = QueueItem & { entry: Entry };
 
 /** What would not exist without this change: its target, or its activity's promise for a week. */
-function provides({ change, creates }: Entry): string[] {
+function provides({ change }: Entry): string[] {
   const week = change.kind === 'activity' && change.set.committedWeek;
-  return [...(creates ? [change.targetId] : []), ...(week ? [`${change.targetId}/${week}`] : [])];
+  return [...(change.creates ? [change.targetId] : []), ...(week ? [`${change.targetId}/${week}`] : [])];
 }
 
 function needs({ change }: Entry): unknown[] {

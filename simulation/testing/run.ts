@@ -21,8 +21,6 @@ export interface SavedEdit {
 /** One seed: people edit while faults are drawn at random, then the faults stop. */
 export class Run {
   readonly saved: SavedEdit[] = [];
-  /** Edits that a restored or a changed project refused for a while, and which therefore lost their place in line. */
-  readonly everSetAside = new Set<string>();
   readonly faults = new Set<string>();
   readonly usersOf = new Map<Device, TestUser[]>();
   private restore: (() => Promise<void>) | undefined;
@@ -100,19 +98,8 @@ export class Run {
       if (result.saved) this.saved.push(...ids.map((id) => ({ id, device, userId, madeAt })));
       return result;
     };
-    this.watchRefusals(tab);
     const undoes = random.chance(0.1);
     void save(someEdit(tab).filter(Boolean) as Draft[]).then((result) => undoes && result.saved && save(result.undo));
-  }
-
-  private readonly watched = new WeakSet<object>();
-
-  watchRefusals({ project }: Tab) {
-    if (!project || this.watched.has(project)) return;
-    this.watched.add(project);
-    project.state.subscribe(({ queue }) =>
-      queue.forEach(({ change, state }) => state !== 'pending' && this.everSetAside.add(change.id)),
-    );
   }
 
   private async fault(device: Device) {
