@@ -6,6 +6,8 @@ const serverPrefix = (server: string): string => `plan/${encodeURIComponent(serv
 export const userPrefix = (server: string, userId: string): string =>
   `${serverPrefix(server)}${encodeURIComponent(userId)}/`;
 
+export const clockKey = (server: string): string => `${serverPrefix(server)}clock`;
+
 /** The folders of one project. */
 export interface ProjectKeys {
   root: string;

@@ -1,15 +1,17 @@
 import { applyChange, applyReassignment, blankActivity } from '@/models/applyChange';
 import { applySetupChange, reassignmentsOf, setupRowOf } from '@/models/applySetupChange';
 import { describeStep } from '@/models/history';
-import type { Activity, Change, HistoryEvent, Instant, Reassignment, Setup, Week } from '@/models/types';
+import type { Activity, Change, Draft, HistoryEvent, Instant, LoggedChange, Reassignment, Setup } from '@/models/types';
 import { weekAt } from '@/models/weeks';
 
-type StepOf<Queued> = Queued extends Change ? Omit<Queued, 'at'> & { at: Instant; atWeek: Week; by: string } : never;
-
 /** A queued change as a step of the replay. The server may yet move `at`, and then its download corrects this. */
-export function stepOf<Queued extends Change>(change: Queued, setup: Setup, by: string): StepOf<Queued> {
+export function stepOf<Queued extends Draft>(
+  change: Queued & Pick<Change, 'id' | 'at'>,
+  setup: Setup,
+  by: string,
+): Queued & Pick<LoggedChange, 'id' | 'at' | 'atWeek' | 'by'> {
   const at = Date.parse(change.at);
-  return { ...change, at, atWeek: weekAt(at, setup.project), by } as StepOf<Queued>;
+  return { ...change, at, atWeek: weekAt(at, setup.project), by };
 }
 
 export function overlaySetup(stored: Setup, changes: readonly Change[], userId: string): Setup {

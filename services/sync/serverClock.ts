@@ -34,7 +34,10 @@ export class ServerClock {
     const answer = await call();
     const serverNow = Date.parse(answer.now);
     if (Number.isNaN(serverNow)) return answer;
-    this.offset = Math.min(Math.max(this.offset, serverNow - this.device.now()), serverNow - sentAt);
+    const [least, most] = [serverNow - this.device.now(), serverNow - sentAt];
+    const nearest = Math.min(Math.max(this.offset, least), most);
+    // When the old offset is far out it tells nothing. Requests are short and downloads long, so the start is the better guess.
+    this.offset = Math.abs(nearest - this.offset) > most - least ? most : nearest;
     const { offset } = this;
     if (
       Math.abs(offset - this.storedOffset) > STORE_AFTER_MS &&

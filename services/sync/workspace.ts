@@ -4,7 +4,7 @@ import * as validators from '@/models/generated/validators';
 import type { ProjectListing } from '@/models/types';
 import { NewerFormat, parse, parseStored, serialise, unlessMalformed } from '../storage/format';
 import { isExpiredKeptKey } from '../storage/keptStore';
-import { splitKey, userPrefix } from '../storage/keys';
+import { clockKey, splitKey, userPrefix } from '../storage/keys';
 import { Shelf } from '../storage/shelf';
 import type { Workspace } from './contracts';
 import { DeviceProject } from './deviceProject';
@@ -38,7 +38,7 @@ class DeviceWorkspace implements Workspace {
   constructor(private readonly env: SyncEnvironment) {
     this.prefix = userPrefix(env.server, env.userId);
     this.shelf = new Shelf(env.storage, this.prefix);
-    this.clock = new ServerClock(env.clock, this.shelf, `${this.prefix}clock`);
+    this.clock = new ServerClock(env.clock, this.shelf, clockKey(env.server));
     this.lister = new Scheduler(env.clock, () => this.fetchList());
   }
 

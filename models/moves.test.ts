@@ -1,0 +1,67 @@
+import { expect, test } from 'vitest';
+import { fieldProblems } from './checkFields';
+import * as moves from './moves';
+import { during, placed, Story, W01, W02, W53 } from './testing/story';
+import { foldText, initialsOf } from './text';
+
+const { activity } = new Story().add(
+  moves.create(
+    'a',
+    { title: 'Pour deck', companyId: 'c', locationId: 'l' },
+    { ...placed(W01), plannedFinish: '2027-01-07' },
+  ),
+  during(W53),
+);
+
+test('a form writes only what changed, and both dates together', () => {
+  expect(moves.edit(activity, { title: 'Pour deck', crewSize: null })).toBeNull();
+  expect(moves.edit(activity, { title: 'Pour deck', plannedFinish: '2027-01-08' })?.set).toEqual({
+    plannedStart: '2027-01-05',
+    plannedFinish: '2027-01-08',
+  });
+});
+
+test("a card keeps its length, cut at the week's end", () => {
+  expect(moves.spanFrom('2027-01-09', moves.lengthInDays(activity), W01, 1)).toEqual({
+    plannedStart: '2027-01-09',
+    plannedFinish: '2027-01-10',
+  });
+  expect(moves.suggestSpan(activity, W02, 1, '2027-01-08')).toEqual({
+    plannedStart: '2027-01-12',
+    plannedFinish: '2027-01-14',
+  });
+  expect(moves.suggestSpan(activity, W02, 1, '2027-01-15').plannedStart).toBe('2027-01-15');
+});
+
+test.each([
+  ['lastPlanner', '2027-01-01', W53, []],
+  ['lastPlanner', '2027-01-07', W01, ['continue', 'missed', 'withdrawn']],
+  ['lastPlanner', '2027-01-08', W01, ['continue', 'missed']],
+  ['planner', '2027-01-08', W01, ['continue', 'missed', 'withdrawn']],
+  ['planner', '2027-01-11', W02, ['continue', 'missed']],
+])('a %s who takes it out of its week on %s', (role, today, thisWeek, choices) => {
+  expect(moves.leaveChoices(activity, { role, deleted: false } as never, today, thisWeek)).toEqual(choices);
+});
+
+test('every bad field is named', () => {
+  const values = {
+    title: '  ',
+    crewSize: -1,
+    description: 'x'.repeat(4_001),
+    plannedStart: '2027-02-30',
+    plannedFinish: '2027-02-01',
+  };
+  expect(fieldProblems('activity', values)).toEqual([
+    { field: 'title', code: 'required' },
+    { field: 'description', code: 'too_long' },
+    { field: 'crewSize', code: 'out_of_range' },
+    { field: 'plannedStart', code: 'invalid' },
+    { field: 'plannedFinish', code: 'finish_before_start' },
+  ]);
+  expect(fieldProblems('activity', { title: ` ${'🧱'.repeat(120)} ` })).toEqual([]);
+});
+
+test('names as people type them', () => {
+  expect(foldText('  HORMIGÓN   armado ')).toBe(foldText('hormigo\u0301n Armado'));
+  expect(['maría del Río', '李 明', ' Cher '].map(initialsOf)).toEqual(['MR', '李明', 'C']);
+});

@@ -1,0 +1,220 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import * as moves from './moves';
+import { unpackActivities, packActivities } from './packed/activities';
+import { indexHistories, packHistories } from './packed/histories';
+import { formatPpc, tally } from './ppc';
+import { commitmentsIn, standingOf } from './promises';
+import { replay } from './replay';
+import { naiveCount } from './testing/naive';
+import { during, placed, Story, W01, W02, W52, W53 } from './testing/story';
+import { putBack, undoDrafts } from './undo';
+
+const WEEKS = [W52, W53, W01, W02];
+const details = { title: 'Pour deck', companyId: 'concrete', locationId: 'level-1' };
+const rain = { category: 'weather' } as const;
+const committedTo = (week: string, time = during(W52)) =>
+  new Story().add(moves.create('a', details, placed(week)), time);
+const standings = ({ activity }: Story, thisWeek: string) =>
+  Object.fromEntries(activity.promises.map((promise) => [promise.week, standingOf(activity, promise, thisWeek)]));
+
+describe('how a promise counts', () => {
+  test.each([
+    ['before it begins', during(W52), null],
+    ['while it runs', during(W53), 'withdrawn'],
+    ['after it has ended', during(W01), 'unmarked'],
+  ])('leaving a week %s', (_, time, standing) => {
+    const story = committedTo(W53);
+    story.add(moves.toBacklog(story.activity), time);
+    expect(standings(story, W02)).toEqual({ [W53]: standing });
+  });
+
+  test('dropped on a past week it is missed, and taken out again it is nothing', () => {
+    const story = committedTo(W52, during(W01));
+    expect(standings(story, W01)).toEqual({ [W52]: 'unmarked' });
+    expect(standings(story.add(moves.toBacklog(story.activity), during(W01)), W01)).toEqual({ [W52]: null });
+  });
+
+  test('a re-plan leaves the miss, its dates and its reason in the old week', () => {
+    const story = committedTo(W53);
+    story.add(moves.incomplete(story.activity, W53, rain), during(W53));
+    const [missed] = story.activity.promises;
+    story.add(moves.place(story.activity, placed(W01, 3, 'finn')), during(W01));
+    expect(story.activity).toMatchObject({ status: 'committed', committedWeek: W01, ownerId: 'finn' });
+    expect(story.activity.promises[0]).toEqual({ ...missed, heldAtEnd: true });
+    expect(standings(story, W01)).toEqual({ [W53]: 'incomplete', [W01]: 'open' });
+  });
+
+  test('it counts for the company that held it when it was last open', () => {
+    const story = committedTo(W53);
+    story.add(moves.edit(story.activity, { companyId: 'masonry' }), during(W53));
+    story.add(moves.edit(story.activity, { companyId: 'drywall' }), during(W01));
+    expect(story.activity).toMatchObject({ companyId: 'drywall', promises: [{ companyId: 'masonry' }] });
+  });
+
+  test.each([
+    [3, 4, '75%'],
+    [2, 3, '67%'],
+    [0, 0, '—'],
+    [0, 5, '0%'],
+    [299, 300, '99%'],
+    [1, 300, '1%'],
+  ])('%i of %i is %s', (completed, committed, text) => expect(formatPpc({ completed, committed })).toBe(text));
+});
+
+describe('two people who have not seen each other', () => {
+  function meet(first: (activity) => any, second: (activity) => any, story = committedTo(W53)) {
+    const { activity } = story;
+    const seenSeq = story.log.length;
+    story
+      .add(first(activity), during(W53, 1), { seenSeq, by: 'first' })
+      .add(second(activity), during(W53, 2), { seenSeq, by: 'second' });
+    return { story, ...replay(story.log, []) };
+  }
+
+  test('the later title wins, and the history holds both', () => {
+    const { activity, history } = meet(
+      (a) => moves.edit(a, { title: 'One' }),
+      (a) => moves.edit(a, { title: 'Two' }),
+    );
+    expect(activity).toMatchObject({
+      title: 'Two',
+      conflicts: [{ by: 'first', lostTo: 'second', set: { title: 'One' } }],
+    });
+    expect(history.slice(1).map(({ edits }) => edits)).toEqual([
+      [{ field: 'title', from: 'Pour deck', to: 'One', lost: true }],
+      [{ field: 'title', from: 'One', to: 'Two', lost: false }],
+    ]);
+  });
+
+  test('a title does not undo "complete", and the same value twice is no conflict', () => {
+    expect(
+      meet(
+        (a) => moves.complete(a, W53),
+        (a) => moves.edit(a, { title: 'Two' }),
+      ).activity,
+    ).toMatchObject({ title: 'Two', status: 'complete', conflicts: [] });
+    expect(
+      meet(
+        (a) => moves.complete(a, W53),
+        (a) => moves.complete(a, W53),
+      ).activity.conflicts,
+    ).toEqual([]);
+  });
+
+  test('done work goes back to the week in which it was done', () => {
+    const { activity, story } = meet(
+      (a) => moves.place(a, placed(W01)),
+      (a) => moves.complete(a, W53),
+    );
+    expect(activity).toMatchObject({ committedWeek: W53, status: 'complete', conflicts: [{ by: 'first' }] });
+    expect(standings(story, W02)).toEqual({ [W53]: 'complete', [W01]: null });
+  });
+
+  test('dates for a week since left lose, and can be put back', () => {
+    const { activity, story } = meet(
+      (a) => moves.place(a, placed(W01)),
+      (a) => moves.place(a, placed(W53, 4)),
+    );
+    expect(activity).toMatchObject({ plannedStart: '2027-01-05', conflicts: [{ by: 'second', lostTo: 'first' }] });
+    story.add(putBack(activity, activity.conflicts[0]), during(W53, 3));
+    expect(story.activity).toMatchObject({ committedWeek: W53, plannedStart: '2027-01-01', ownerId: 'fran' });
+  });
+
+  test.each([
+    ['an edit after a delete restores it', moves.remove, (a) => moves.edit(a, { crewSize: 2 }), false, 'first'],
+    ['a delete replaces an earlier edit', (a) => moves.edit(a, { crewSize: 2 }), moves.remove, true, 'first'],
+    ['a delete of what was since committed loses', (a) => moves.place(a, placed(W01)), moves.remove, false, 'second'],
+  ])('%s', (_, first, second, deleted, loser) => {
+    const { activity } = meet(first, second, new Story().add(moves.create('a', details), during(W52)));
+    expect(activity).toMatchObject({ deleted, conflicts: [{ by: loser }] });
+  });
+});
+
+describe('any story', () => {
+  const anyAction = fc.record({
+    move: fc.nat(6),
+    week: fc.constantFrom(...WEEKS),
+    column: fc.nat(6),
+    pause: fc.nat(5),
+    unseen: fc.nat(2),
+  });
+  const anyActions = fc.array(anyAction, { maxLength: 14, size: 'max' });
+  const seeded = { seed: 53, numRuns: 500 };
+
+  function draftFor(activity, { move, week, column }) {
+    const promised = activity.promises[column % activity.promises.length]?.week;
+    return [
+      moves.place(activity, placed(week, column)),
+      moves.toBacklog(activity),
+      promised && moves.complete(activity, promised),
+      promised && moves.incomplete(activity, promised, { ...rain, note: `Note ${column}` }),
+      promised && moves.reopen(activity, promised),
+      moves.remove(activity),
+      moves.edit(activity, { title: `Title ${column}` }),
+    ][move];
+  }
+
+  function tell(actions) {
+    let time = during(W52, 0);
+    const story = new Story().add(moves.create('a', details), time);
+    for (const action of actions) {
+      time += action.pause * 86_400_000;
+      story.add(draftFor(story.activity, action), time, { seenSeq: story.log.length - action.unseen });
+    }
+    return { story, time };
+  }
+
+  test('PPC equals a naive count', () => {
+    const property = fc.property(anyActions, fc.constantFrom(...WEEKS), (actions, thisWeek) => {
+      const { story } = tell(actions);
+      for (const week of WEEKS) {
+        expect(tally(commitmentsIn([story.activity], week, thisWeek))).toMatchObject(
+          naiveCount(story.log, week, thisWeek),
+        );
+      }
+    });
+    fc.assert(property, seeded);
+  });
+
+  test('the order of arrival makes no difference', () => {
+    const property = fc.property(anyActions, (actions) => {
+      const { log } = tell(actions).story;
+      expect(replay([...log].reverse(), [])).toEqual(replay(log, []));
+    });
+    fc.assert(property, seeded);
+  });
+
+  test('Undo brings back what the card showed and every outcome', () => {
+    const shown = (activity) => ({
+      ...Object.fromEntries(
+        ['title', 'status', 'committedWeek', 'plannedStart', 'ownerId', 'deleted'].map((field) => [
+          field,
+          activity[field],
+        ]),
+      ),
+      outcomes: activity.promises
+        .filter(({ outcome }) => outcome)
+        .map(({ week, outcome, reason }) => [week, outcome, reason]),
+    });
+    const property = fc.property(anyActions, anyAction, (actions, last) => {
+      const { story, time } = tell(actions);
+      const before = story.activity;
+      fc.pre(!before.deleted);
+      story.add(draftFor(before, last), time);
+      for (const draft of undoDrafts(before, story.activity)) story.add(draft, time);
+      expect(shown(story.activity)).toEqual(shown(before));
+    });
+    fc.assert(property, seeded);
+  });
+
+  test('packing loses nothing', () => {
+    const property = fc.property(anyActions, (actions) => {
+      const { activity, history } = replay(tell(actions).story.log, []);
+      const overTheWire = (value) => JSON.parse(JSON.stringify(value));
+      expect(unpackActivities(overTheWire(packActivities([activity])))).toEqual([activity]);
+      expect(indexHistories(overTheWire(packHistories([['a', history]])))[0][1]()).toEqual(history);
+    });
+    fc.assert(property, seeded);
+  });
+});

@@ -1,0 +1,32 @@
+import { replay } from '../replay';
+import type { ActivityDraft, Placement } from '../moves';
+import type { LoggedChange } from '../types';
+import { daysOf, weekAt } from '../weeks';
+
+export const CALENDAR = { weekStartDay: 1, timeZone: 'UTC' };
+export const [W52, W53, W01, W02] = ['2026-W52', '2026-W53', '2027-W01', '2027-W02'];
+
+export const placed = (week: string, column = 1, ownerId = 'fran'): Placement => {
+  const day = daysOf(week, 1)[column];
+  return { week, plannedStart: day, plannedFinish: day, ownerId };
+};
+
+export const during = (week: string, column = 2) => Date.parse(`${daysOf(week, 1)[column]}T12:00:00Z`);
+
+/** One activity's log, written a change at a time. A change has seen all before it unless `seenSeq` says otherwise. */
+export class Story {
+  readonly log: LoggedChange<'activity'>[] = [];
+
+  get activity() {
+    return replay(this.log, []).activity;
+  }
+
+  add(draft: ActivityDraft | null, time: number, rest: Partial<LoggedChange> = {}) {
+    const seq = this.log.length + 1;
+    const at = time + seq;
+    const stamp = { id: `c${1000 + seq}`, seq, seenSeq: seq - 1, at, atWeek: weekAt(at, CALENDAR), receivedAt: at };
+    if (draft)
+      this.log.push({ ...draft, ...stamp, by: 'fran', deviceId: `d${seq}`, ...rest } as LoggedChange<'activity'>);
+    return this;
+  }
+}
