@@ -313,6 +313,33 @@ test('a refused change needs attention: it gives its cause, and can be saved, re
   ]);
 });
 
+test('pending changes are listed in plain words @desktop', async ({ page, planner, project }) => {
+  await openSynced(page, planner, project);
+  await page.context().setOffline(true);
+  await button(page, 'Add an activity…').click();
+  await page.locator('input:focus').fill('Set door frames');
+  await page.keyboard.press('Enter');
+  await rename(page, 'Set door frames', 'Hang doors');
+  await card(page, 'Pour deck').click();
+  await button(page, 'Incomplete').click();
+  await page.getByText('Weather').click();
+  await button(page, 'To backlog').click();
+  await expect(toast(page)).toContainText('Moved to the backlog');
+  await page.keyboard.press('Escape');
+  await openTab(page, 'Setup');
+  await page.getByRole('textbox', { name: 'New company' }).fill('Drywall');
+  await page.keyboard.press('Enter');
+
+  await openTab(page, 'Offline');
+  await expect(page.getByTestId('queued-change')).toHaveText([
+    /Hang doorsAdded\d/,
+    /Hang doorsTitle: Hang doors/,
+    /Pour deckMarked incomplete: Weather/,
+    /Pour deckMoved to the backlog/,
+    /Company: DrywallAdded/,
+  ]);
+});
+
 test('a removed member keeps their unsent changes @phone', async ({ page, planner, project }) => {
   const foreman = await project.addMember('Tom Novak', 'lastPlanner', 'Concrete');
   await openSynced(page, foreman, project);
