@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { hideToast } from '@/components/ui';
 import { ProjectContext } from '@/hooks/useProject';
 import { DAYS, planner, promised, setup, WEEK } from '@/models/board/testing/plan';
 import { commitmentsIn } from '@/models/promises';
@@ -24,19 +25,23 @@ function renderInProject(element, answers) {
   );
 }
 
+const press = (label) => act(async () => fireEvent.press(screen.getByText(label)));
+
+afterEach(() => act(hideToast));
+
 test('the reason picker stays open with its note when the save fails', async () => {
   const edit = jest
     .fn()
     .mockResolvedValueOnce({ saved: false, problem: { code: 'not_saved' } })
     .mockResolvedValueOnce({ saved: true, undo: [] });
   await renderInProject(<MarkButtons commitment={commitment} run={(action) => action()} />, { edit });
-  fireEvent.press(screen.getByText('Incomplete'));
+  await press('Incomplete');
   fireEvent.changeText(await screen.findByLabelText('Note (optional)'), 'No pump');
-  fireEvent.press(screen.getByText('Equipment'));
+  await press('Equipment');
   await screen.findByText(/^Not saved/);
 
-  fireEvent.press(screen.getByText('Equipment'));
-  await waitFor(() => expect(screen.queryByText('Why was it missed?')).toBeNull());
+  await press('Equipment');
+  expect(screen.queryByText('Why was it missed?')).toBeNull();
   expect(edit.mock.lastCall[0]).toMatchObject([{ week: WEEK, reason: { category: 'equipment', note: 'No pump' } }]);
   expect(screen.getByText('Re-plan next week')).toBeTruthy();
 });
