@@ -3,9 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { colors } from '@/constants/theme';
+
 import { Button } from './Button';
 import { controlStyles, Field, type FieldProps } from './Field';
 import { FieldButton } from './FieldButton';
+import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 
 export interface Option<T> {
@@ -21,6 +24,9 @@ interface Props<T> extends FieldProps {
   placeholder?: string;
   disabled?: boolean;
 }
+
+/** Safari ignores a menu's height and padding while it draws its own arrow. */
+const NO_BROWSER_ARROW = { appearance: 'none', textOverflow: 'ellipsis' };
 
 export function Select<T extends string | number | null>({
   value,
@@ -57,7 +63,16 @@ export function Select<T extends string | number | null>({
   return (
     <Field {...field}>
       {(control) => {
-        if (Platform.OS === 'web') return picker({ ...control, style: [box, controlStyles.text, styles.web] });
+        if (Platform.OS === 'web') {
+          return (
+            <View style={styles.centre}>
+              {picker({ ...control, style: [box, controlStyles.text, styles.web, NO_BROWSER_ARROW] })}
+              <View style={styles.arrow}>
+                <Icon name="chevron-down" color={colors.textSecondary} />
+              </View>
+            </View>
+          );
+        }
         if (Platform.OS === 'android') {
           return (
             <View style={[box, styles.android]}>
@@ -91,6 +106,8 @@ export function Select<T extends string | number | null>({
 }
 
 const styles = StyleSheet.create({
-  web: { width: '100%', paddingHorizontal: 8 },
+  web: { width: '100%', paddingRight: 36 },
+  centre: { justifyContent: 'center' },
+  arrow: { position: 'absolute', right: 10, pointerEvents: 'none' },
   android: { paddingHorizontal: 0 },
 });
