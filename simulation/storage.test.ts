@@ -15,7 +15,7 @@ afterAll(() => site.close());
 
 const MB = 1024 * 1024;
 
-async function worldWith(weeks: number, perWeek: number) {
+async function worldWith(weeks: number, perWeek: number, description?: string) {
   const world = await site.newWorld(1);
   const { call, id } = await world.owner();
   const changes = madeUpChanges({
@@ -26,6 +26,7 @@ async function worldWith(weeks: number, perWeek: number) {
     weeks,
     perWeek,
   });
+  for (const { kind, set } of changes) if (kind === 'activity' && set.title) set.description = description;
   while (changes.length > 0)
     await ok(call('POST', `${world.path}/changes`, { deviceId: 'desk', changes: changes.splice(0, 2_000) }));
   return world;
@@ -40,10 +41,10 @@ async function signedIn(world: World, capacity = Infinity) {
 }
 
 test(
-  "over 10,000 activities work offline: with all history, and within Android's 6 MB with 1 MB to spare",
+  "10,000 activities work offline: with all history, and within Android's 6 MB with 1 MB to spare",
   { timeout: 240_000 },
   async () => {
-    const world = await worldWith(50, 250);
+    const world = await worldWith(50, 200, 'Check the drawings, then agree access with the crew above. '.repeat(3));
     const [roomy, android] = [await signedIn(world), await signedIn(world, 6 * MB)];
     const snapshot = await world.snapshot();
     expect(snapshot.activities.length).toBeGreaterThan(10_000);
