@@ -34,23 +34,42 @@ export interface AgendaQuery {
   thisWeek: Week;
 }
 
-const unmarkedByList = new WeakMap<readonly Activity[], { week: Week; unmarked: Commitment[] }>();
+const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
-/** The tab's count is read after every edit. A week's list keeps its identity, so only a changed week is read again. */
-function unmarkedIn(activities: readonly Activity[], week: Week, thisWeek: Week): Commitment[] {
-  const known = unmarkedByList.get(activities);
-  if (known?.week === week) return known.unmarked;
-  const unmarked = commitmentsIn(activities, week, thisWeek).filter(({ standing }) => standing === 'unmarked');
-  unmarkedByList.set(activities, { week, unmarked });
-  return unmarked;
+/** By finish date. Ties go by title and id, so that rows never change places between edits. */
+export const byDueDate = (a: Commitment, b: Commitment): number =>
+  compareText(a.promise.plannedFinish, b.promise.plannedFinish) ||
+  compareText(a.activity.title, b.activity.title) ||
+  compareText(a.activity.id, b.activity.id);
+
+type WeekRows = (plan: WeekLists, week: Week, thisWeek: Week) => Commitment[];
+
+/** A week's list keeps its identity until something in it changes, so an edit sorts only its own week again. */
+function sortedOnce(keep: (commitment: Commitment) => boolean): WeekRows {
+  const known = new WeakMap<readonly Activity[], { weeks: string; rows: Commitment[] }>();
+  return (plan, week, thisWeek) => {
+    const activities = plan.week(week);
+    const weeks = `${week}/${thisWeek}`;
+    let entry = known.get(activities);
+    if (entry?.weeks !== weeks) {
+      entry = { weeks, rows: commitmentsIn(activities, week, thisWeek).filter(keep).sort(byDueDate) };
+      known.set(activities, entry);
+    }
+    return entry.rows;
+  };
 }
+
+const unmarkedIn = sortedOnce(({ standing }) => standing === 'unmarked');
+const promisedIn = sortedOnce(({ standing }) => standing !== 'withdrawn');
 
 const pastWeeks = (plan: WeekLists, thisWeek: Week): Week[] => plan.weeks().filter((week) => week < thisWeek);
 
 export function countNeedingReason(plan: WeekLists, { member, scope, thisWeek }: Omit<AgendaQuery, 'today'>): number {
-  return pastWeeks(plan, thisWeek)
-    .flatMap((week) => unmarkedIn(plan.week(week), week, thisWeek))
-    .filter((commitment) => isInScope(commitment, scope, member)).length;
+  let count = 0;
+  for (const week of pastWeeks(plan, thisWeek)) {
+    count += unmarkedIn(plan, week, thisWeek).filter((each) => isInScope(each, scope, member)).length;
+  }
+  return count;
 }
 
 export type AgendaHeading =
@@ -61,14 +80,6 @@ export type AgendaHeading =
 
 export type AgendaSection = AgendaHeading & { key: string; data: Commitment[] };
 
-const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
-
-/** By finish date. Ties go by title and id, so that rows never change places between edits. */
-export const byDueDate = (a: Commitment, b: Commitment): number =>
-  compareText(a.promise.plannedFinish, b.promise.plannedFinish) ||
-  compareText(a.activity.title, b.activity.title) ||
-  compareText(a.activity.id, b.activity.id);
-
 /**
  * What needs a reason (latest week first), this week's open work by finish date, then what is marked already.
  * Rows whose key is in `held` stay where they were though marked, so that a second tap cannot land on the next row.
@@ -76,7 +87,7 @@ export const byDueDate = (a: Commitment, b: Commitment): number =>
 export function agendaOf(plan: WeekLists, query: AgendaQuery, held: ReadonlySet<string>): AgendaSection[] {
   const { member, scope, today, thisWeek } = query;
   const rowsOf = (commitments: Commitment[]): Commitment[] =>
-    commitments.filter((each) => each.standing !== 'withdrawn' && isInScope(each, scope, member)).sort(byDueDate);
+    commitments.filter((each) => isInScope(each, scope, member));
   const awaitsMark = (commitment: Commitment): boolean =>
     !commitment.promise.outcome || held.has(commitmentKey(commitment));
   const heldWeeks = new Set([...held].map((key) => key.split('/')[0]));
@@ -85,12 +96,12 @@ export function agendaOf(plan: WeekLists, query: AgendaQuery, held: ReadonlySet<
     .reverse()
     .map((week) => {
       const commitments = heldWeeks.has(week)
-        ? commitmentsIn(plan.week(week), week, thisWeek).filter(awaitsMark)
-        : unmarkedIn(plan.week(week), week, thisWeek);
+        ? promisedIn(plan, week, thisWeek).filter(awaitsMark)
+        : unmarkedIn(plan, week, thisWeek);
       return { kind: 'needsReason', key: week, week, data: rowsOf(commitments) };
     });
 
-  const running = rowsOf(commitmentsIn(plan.week(thisWeek), thisWeek, thisWeek));
+  const running = rowsOf(promisedIn(plan, thisWeek, thisWeek));
   const open = running.filter(awaitsMark);
   for (const day of new Set(open.map(({ promise }) => promise.plannedFinish))) {
     const data = open.filter(({ promise }) => promise.plannedFinish === day);

@@ -25,7 +25,7 @@ function renderInProject(element, answers) {
   );
 }
 
-const press = (label) => act(async () => fireEvent.press(screen.getByText(label)));
+const press = (label) => act(async () => void fireEvent.press(screen.getByText(label)));
 
 afterEach(() => act(hideToast));
 

@@ -1,7 +1,7 @@
 import type en from '../en/insights';
 
 export default {
-  allCompanies: 'Todas las empresas',
+  allCompanies: 'Toda la obra',
   total: 'PPC, últimas 12 semanas',
   byWeek: 'PPC por semana',
   chart: 'Gráfico de líneas del PPC de las últimas 12 semanas. La lista «Semana a semana» tiene las mismas cifras.',
