@@ -14,6 +14,7 @@ export function joinCluster(io: LiveServer, databaseUrl: string, onError: (error
   // One connection listens. One sends, which keeps messages in order.
   const pool = openPool(databaseUrl, 2);
   let listener: PoolClient | undefined;
+  let lastSent: Promise<unknown> | undefined;
 
   /** The adapter replaces a broken listener but never gives it back, and keeps trying after it has been closed. */
   async function connect(): Promise<PoolClient> {
@@ -38,10 +39,13 @@ export function joinCluster(io: LiveServer, databaseUrl: string, onError: (error
     return client.once('end', client.release);
   }
 
-  const connections = { connect, query: pool.query.bind(pool) } as Pool;
+  const query = (text: string, values: unknown[]): Promise<unknown> => (lastSent = pool.query(text, values));
+  const connections = { connect, query } as Pool;
   io.adapter(createAdapter(connections, { cleanupInterval: NEVER, errorHandler: onError }));
 
-  return () => {
+  return async () => {
+    // Ending the pool would drop the messages that still wait for their turn.
+    await Promise.allSettled([lastSent]);
     listener?.release();
     return pool.end();
   };
