@@ -31,7 +31,13 @@ export class Server {
   async start(): Promise<void> {
     if (this.process) return;
     // Not the caller's environment: a developer's own DATABASE_URL must never receive test data.
-    const env = { HOST: '127.0.0.1', PORT: String(this.port), DATA_DIR: this.dataDir, ...this.settings };
+    const env = {
+      NODE_ENV: 'production' as const,
+      HOST: '127.0.0.1',
+      PORT: String(this.port),
+      DATA_DIR: this.dataDir,
+      ...this.settings,
+    };
     const child = (this.process = spawn(process.execPath, [COMMAND], { env, stdio: ['ignore', 'ignore', 'inherit'] }));
     const isUp = () =>
       fetch(`${this.url}/health`).then(
