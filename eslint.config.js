@@ -46,7 +46,11 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: '@expo/vector-icons', message: 'The package root brings 19 fonts. Use Icon from components/ui.' },
-        { name: 'date-fns', allowTypeImports: true, message: 'Metro would bundle all of it. Import date-fns/<function>.' },
+        {
+          name: 'date-fns',
+          allowTypeImports: true,
+          message: 'Metro would bundle all of it. Import date-fns/<function>.',
+        },
       ],
     },
   },

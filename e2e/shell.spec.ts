@@ -59,6 +59,14 @@ test('the web bundle is under 800 kB gzipped @desktop', () => {
   expect(sizes.reduce((a, b) => a + b)).toBeLessThan(800_000);
 });
 
+test('the bundle is served compressed, and to be kept for good @desktop', async ({ page }) => {
+  const [bundle] = await Promise.all([page.waitForResponse(/\/_expo\/.*\.js$/), page.goto('/app/')]);
+  expect(bundle.headers()).toMatchObject({
+    'content-encoding': 'br',
+    'cache-control': expect.stringContaining('immutable'),
+  });
+});
+
 test('a new version waits until the app is closed, and leaves what is being typed alone @desktop', async ({
   page,
   context,

@@ -7,7 +7,8 @@ import { schemas } from '../models/schemas';
 
 const ajv = new Ajv({
   code: { source: true },
-  allErrors: true, inlineRefs: false,
+  allErrors: true,
+  inlineRefs: false,
   messages: false,
   strictTuples: false,
   allowUnionTypes: true,

@@ -59,14 +59,12 @@ export async function seedProject(owner: TestUser, seed: ProjectSeed = {}) {
   async function send(drafts: Draft[], author = owner): Promise<void> {
     const first = Date.now() - drafts.length;
     for (let start = 0; start < drafts.length; start += 2000) {
-      const changes = drafts
-        .slice(start, start + 2000)
-        .map((draft, index) => ({
-          ...draft,
-          id: randomUUID(),
-          rev: null,
-          at: new Date(first + start + index).toISOString(),
-        }));
+      const changes = drafts.slice(start, start + 2000).map((draft, index) => ({
+        ...draft,
+        id: randomUUID(),
+        rev: null,
+        at: new Date(first + start + index).toISOString(),
+      }));
       const { results } = await author.api('POST', `/projects/${id}/changes`, { deviceId, changes });
       const failed = results.find(({ outcome }) => outcome !== 'applied');
       if (failed) throw new Error(`A seeded change was not applied: ${JSON.stringify(failed)}`);
