@@ -18,7 +18,7 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 const refuse = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'data', '.expo', 'android', 'ios', 'bench', 'models/generated', 'test-results']),
+  globalIgnores(['dist', 'data', '.expo', 'android', 'ios', 'models/generated', 'test-results']),
   expo,
   {
     // The compiler checks these already, and they take most of the linter's time.

@@ -27,6 +27,10 @@ export class Server {
     return server;
   }
 
+  get pid(): number {
+    return this.process?.pid ?? NaN;
+  }
+
   /** Does nothing while it runs. After `stop`, it comes back on the same port with the same data. */
   async start(): Promise<void> {
     if (this.process) return;
