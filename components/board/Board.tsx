@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -54,6 +54,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const { slot, available } = quickAdd;
   const [trayOpen, setTrayOpen] = useState(false);
   const [homings, setHomings] = useState(0);
+  const addButton = useRef<View>(null);
   useToastClearance(wide ? 0 : TRAY.bar + space.lg);
 
   const laneField = grouping === 'company' ? 'companyId' : 'locationId';
@@ -92,10 +93,11 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
           </View>
           {!wide && !slot && chips}
         </View>
-        <QuickAddBar quickAdd={quickAdd} days={days} />
+        <QuickAddBar quickAdd={quickAdd} days={days} onClosed={() => addButton.current?.focus()} />
         {/* Before the lanes, so that the keyboard reaches it without passing every card. */}
-        {available && !slot && (wide || !trayOpen) && (
+        {available && (wide || !trayOpen) && (
           <RoundButton
+            ref={addButton}
             icon="add"
             label={t('board.add.open')}
             onPress={() => quickAdd.open({ column: firstFreeDay })}

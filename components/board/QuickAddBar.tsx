@@ -18,11 +18,13 @@ import { SlotFields } from './SlotFields';
 interface Props {
   quickAdd: QuickAdd;
   days: readonly Day[];
+  /** Gives the keyboard's focus a new place. */
+  onClosed(): void;
 }
 
 /** Stays mounted while closed, so that a half-typed title is still there when it opens again. */
-export function QuickAddBar({ quickAdd, days }: Props): ReactElement | null {
-  const { slot, opening, change, close, add } = quickAdd;
+export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement | null {
+  const { slot, opening, change, add } = quickAdd;
   const { t } = useTranslation();
   const problemText = useProblemText();
   const { openActivity } = useBoardTools();
@@ -42,6 +44,10 @@ export function QuickAddBar({ quickAdd, days }: Props): ReactElement | null {
     // The field is free for the next title at once, and gets this one back if it cannot be saved.
     setTitle('');
     if (!(await add(title))) setTitle((next) => (next ? `${title} ${next}` : title));
+  };
+  const close = (): void => {
+    quickAdd.close();
+    onClosed();
   };
   const choose = (values: Partial<Slot>): void => {
     change(values);

@@ -1,0 +1,76 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+const startingWith = (title: string) => new RegExp(`^${title.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')},`);
+const titled = (page: Page, testId: string, title: string) =>
+  page.getByTestId(testId).and(page.getByLabel(startingWith(title)));
+
+export const card = (page: Page, title: string) => titled(page, 'card', title);
+export const backlogCard = (page: Page, title: string) => titled(page, 'backlog-card', title);
+export const lane = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+export const tray = (page: Page) => page.getByRole('region', { name: 'Backlog' });
+export const scroller = (page: Page) => page.getByTestId('board-scroller');
+export const ppc = (page: Page) => page.getByTestId('ppc');
+
+export const isPhone = (page: Page) => page.viewportSize().width < 768;
+
+/** On a phone the tray starts as a bar. */
+export async function openTray(page: Page): Promise<void> {
+  if (isPhone(page)) await tray(page).getByRole('button', { expanded: false }).click();
+}
+
+export async function middleOf(locator: Locator): Promise<Point> {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** A point on a card's first day. */
+export async function gripOf(locator: Locator): Promise<Point> {
+  const { x, y, height } = await locator.boundingBox();
+  return { x: x + 60, y: y + height / 2 };
+}
+
+/** A point in a lane, on a day from 0 to 6. A phone opens with days 1, 2 and a part of 3 in view. */
+export async function pointIn(page: Page, laneName: string, column: number): Promise<Point> {
+  const day = await page.getByTestId(`day-${column}`).boundingBox();
+  const { y } = await lane(page, laneName).boundingBox();
+  return { x: day.x + (column === 1 ? 80 : 30), y: y + 50 };
+}
+
+/** A finger on a phone, through the browser's own input pipeline, and the mouse elsewhere. */
+export async function handOn(page: Page) {
+  const cdp = isPhone(page) && (await page.context().newCDPSession(page));
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', point?: Point) =>
+    cdp.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] });
+  let at: Point;
+  const hand = {
+    async down(point: Point) {
+      at = point;
+      if (cdp) await touch('touchStart', point);
+      else await page.mouse.move(point.x, point.y).then(() => page.mouse.down());
+    },
+    async moveTo(to: Point, steps = 8) {
+      const from = at;
+      for (let step = 1; step <= steps; step++) {
+        at = { x: from.x + ((to.x - from.x) * step) / steps, y: from.y + ((to.y - from.y) * step) / steps };
+        await (cdp ? touch('touchMove', at) : page.mouse.move(at.x, at.y));
+      }
+    },
+    up: () => (cdp ? touch('touchEnd') : page.mouse.up()),
+    /** A long press, until the card is in the hand. */
+    async lift(locator: Locator) {
+      await hand.down(await gripOf(locator));
+      await expect(page.getByTestId('card-in-hand')).toBeVisible();
+    },
+    async drag(locator: Locator, to: Point) {
+      await hand.lift(locator);
+      await hand.moveTo(to);
+      await hand.up();
+    },
+  };
+  return hand;
+}
