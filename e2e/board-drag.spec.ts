@@ -140,16 +140,13 @@ test('a swipe that starts on a card scrolls, with day heads and lane names in vi
 }) => {
   const project = await seedProject(planner, { companies: manyLanes });
   await project.addActivities([{ title: 'Frame corridor walls', company: 'Trade 4', day: project.today, days: 5 }]);
-  await open(page, project);
-  const cdp = await page.context().newCDPSession(page);
-  const swipe = async (distance: object) => {
-    const start = { x: 250, y: (await gripOf(card(page, 'Frame corridor walls'))).y };
-    await cdp.send('Input.synthesizeScrollGesture', { ...start, ...distance, gestureSourceType: 'touch', speed: 2000 });
-  };
-  await swipe({ yDistance: -200 });
+  const hand = await open(page, project);
+  const swipe = async (x: number, y: number) =>
+    hand.swipe({ x: 300, y: (await gripOf(card(page, 'Frame corridor walls'))).y }, { x, y });
+  await swipe(0, -200);
   expect((await scrolled(page)).y).toBeGreaterThan(100);
-  await swipe({ xDistance: -230 });
-  await swipe({ xDistance: -230 });
+  await swipe(-280, 0);
+  await swipe(-280, 0);
   await expect(page.getByTestId('day-2')).not.toBeInViewport();
   await expect(page.getByTestId('day-5')).toBeInViewport({ ratio: 1 });
   await expect(lane(page, 'Trade 4').getByText('Trade 4')).toBeInViewport({ ratio: 1 });
@@ -188,7 +185,7 @@ test('an update from another device waits until the card is dropped, and both ed
     { kind: 'activity', targetId: id, set: { title: 'Pour slab' } },
     { kind: 'project', targetId: project.id, set: { name: 'Renamed meanwhile' } },
   ]);
-  await expect(page.getByText('Renamed meanwhile')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Renamed meanwhile' })).toBeVisible();
   expect(await pointIn(page, 'Electrical', 1)).toEqual(target);
   await hand.moveTo(target);
   await hand.up();

@@ -29,7 +29,7 @@ export const ActivityCard = memo(function ActivityCard({ face, fit, when, ...sli
   const inHand = useStore(drag.state, ({ lifted }) => !face.faded && lifted?.face.id === face.id);
   const { title, status, note, place, code, owner } = face;
   const { left = 0, width = 0, slide } = sliding;
-  const textWidth = width - (slide ?? 0) - 2 * CARD.padX - (face.stripe ? CARD.stripe : 0);
+  const textWidth = width - (slide ?? 0) - 2 * CARD.padX - (face.stripe ? CARD.stripe : 0) - (face.faded ? 2 : 0);
   const content = <CardContent face={face} fit={fit} pending={pending} />;
   return (
     <Pressable
@@ -57,7 +57,7 @@ export const ActivityCard = memo(function ActivityCard({ face, fit, when, ...sli
 
 export const cardStyles = StyleSheet.create({
   card: { flex: 1, paddingHorizontal: CARD.padX, borderRadius: radius.sm, boxShadow: '0 1px 1px rgba(0, 0, 0, 0.1)' },
-  tall: { paddingTop: CARD.padY },
+  tall: { paddingVertical: CARD.padY },
 });
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui';
 import { colors, radius } from '@/constants/theme';
 
-import type { CardFace, CardFit } from './cardFace';
+import { type CardFace, type CardFit, joinParts } from './cardFace';
 import { CARD, DETAIL, TITLE } from './metrics';
 
 interface Props {
@@ -30,6 +30,7 @@ export function CardContent({ face, fit, pending }: Props): ReactElement {
   const title = (
     <Text numberOfLines={fit?.title ?? 1} style={face.faded ? styles.fadedTitle : styles.title}>
       {face.title}
+      {!fit && <Text style={styles.aside}>{`  ${joinParts([face.note, face.place])}`}</Text>}
     </Text>
   );
   const mark = pending && <Icon name="cloud-upload-outline" size={16} color={colors.textSecondary} />;
@@ -91,8 +92,9 @@ const styles = StyleSheet.create({
   title,
   fadedTitle: { ...title, fontWeight: '400', color: colors.textSecondary },
   detail,
+  aside: { ...detail, fontWeight: '400' },
   note: { ...DETAIL, fontWeight: '700' },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: CARD.footer },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: CARD.footer, marginTop: 'auto' },
   code: { ...detail, flex: 1 },
   initials: { ...initials, backgroundColor: colors.surface },
   initialsOnWhite: { ...initials, backgroundColor: colors.page },

@@ -10,6 +10,8 @@ import { type Filter, filterSize, NO_FILTER } from '@/models/filters';
 import { live, locationChain, locationTree } from '@/models/setup';
 import type { Setup } from '@/models/types';
 
+import { joinParts } from './cardFace';
+
 interface Props {
   filter: Filter;
   /** Each choice applies at once. */
@@ -36,7 +38,7 @@ const entriesOf = (setup: Setup): Entry[] => [
   ...live(setup.workBreakdowns).map(({ id, code, title }): Entry => ({
     list: 'wbsIds',
     id,
-    label: `${code} ${title}`,
+    label: joinParts([code, title]),
   })),
 ];
 

@@ -61,6 +61,9 @@ export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement |
       if (key === 'Escape') close();
     },
   };
+  const closeButton = (
+    <IconButton icon="close" label={t('board.add.close')} color={colors.textSecondary} onPress={close} />
+  );
 
   return (
     <View role="form" aria-label={t('board.add.region')} {...(keys as object)} style={styles.bar}>
@@ -85,9 +88,10 @@ export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement |
         {wide && (
           <IconButton icon="expand-outline" label={t('activity.fullForm')} onPress={() => openActivity(NEW_ACTIVITY)} />
         )}
-        <IconButton icon="close" label={t('board.add.close')} color={colors.textSecondary} onPress={close} />
+        {!wide && closeButton}
       </View>
       <SlotFields slot={slot} days={days} onChange={choose} />
+      {wide && closeButton}
     </View>
   );
 }

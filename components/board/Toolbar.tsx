@@ -73,12 +73,12 @@ export const ViewChips = memo(function ViewChips({ choices, onToday }: ChipsProp
       />
       {!wide && today}
       {wide ? (
-        <Chip {...oneLineSwitch} icon="reorder-four-outline" label={t('board.oneLine')} selected={oneLine} />
+        <Chip {...oneLineSwitch} icon="chevron-collapse-outline" label={t('board.oneLine')} selected={oneLine} />
       ) : (
         <IconButton
           {...oneLineSwitch}
           aria-checked={oneLine}
-          icon="reorder-four-outline"
+          icon="chevron-collapse-outline"
           label={t('board.oneLine')}
           color={oneLine ? colors.onPrimary : undefined}
           style={oneLine ? styles.switchOn : styles.pill}

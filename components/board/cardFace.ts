@@ -3,13 +3,13 @@ import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui';
 import { colors, statusLook, tones } from '@/constants/theme';
 import type { Grouping } from '@/models/board/lanes';
-import { lineCount, textWidth } from '@/models/board/textFit';
+import { lineCount } from '@/models/board/textFit';
 import type { Commitment, Standing } from '@/models/promises';
 import { codeOf, companyOf, locationPath, memberOf } from '@/models/setup';
 import { initialsOf } from '@/models/text';
 import type { Activity, Setup, Week } from '@/models/types';
 
-import { CARD, DETAIL, TITLE } from './metrics';
+import { CARD, DETAIL, TITLE, widthOf } from './metrics';
 
 interface Look {
   fill: string;
@@ -153,15 +153,16 @@ const fits = new WeakMap<CardFace, { width: number; fontScale: number; fit: Card
 export function fitOf(face: CardFace, width: number, fontScale: number): CardFit {
   const known = fits.get(face);
   if (known?.width === width && known.fontScale === fontScale) return known.fit;
-  const inner = (width - 2 * CARD.padX - (face.stripe ? CARD.stripe : 0)) / fontScale;
+  const border = face.faded || !face.icon ? 1 : 0;
+  const inner = (width - 2 * CARD.padX - (face.stripe ? CARD.stripe : 0) - 2 * border) / fontScale;
   const footer = inner - CARD.pending - (face.initials ? CARD.initials : 0);
-  const shares = !face.note || textWidth(`${face.code}  ${face.note}`, DETAIL.fontSize) <= footer;
-  const title = lineCount(face.title, TITLE.fontSize, inner - (face.icon ? CARD.icon : 0));
-  const place = lineCount(face.place, DETAIL.fontSize, inner);
-  const note = shares ? 0 : lineCount(face.note, DETAIL.fontSize, inner);
-  const code = lineCount(face.code, DETAIL.fontSize, footer);
+  const shares = !face.note || widthOf.note(`${face.code}  ${face.note}`) <= footer;
+  const title = lineCount(face.title, widthOf.title, inner - (face.icon ? CARD.icon : 0));
+  const place = lineCount(face.place, widthOf.detail, inner);
+  const note = shares ? 0 : lineCount(face.note, widthOf.note, inner);
+  const code = lineCount(face.code, widthOf.detail, footer);
   const text = title * TITLE.lineHeight + (place + note + code - 1) * DETAIL.lineHeight + CARD.footer;
-  const fit = { title, place, note, code, height: Math.ceil(text * fontScale) + 2 * CARD.padY };
+  const fit = { title, place, note, code, height: Math.ceil(text * fontScale) + 2 * (CARD.padY + border) };
   fits.set(face, { width, fontScale, fit });
   return fit;
 }

@@ -2,10 +2,17 @@ import { fontSize, size, space } from '@/constants/theme';
 import type { Lane } from '@/models/board/lanes';
 import { columnEdges, type Edges } from '@/models/board/layout';
 
+import { measureText } from './measureText';
+
 /** The sizes that both the layout's sums and the drawn parts use. Text heights grow with the user's font scale. */
 export const TITLE = { fontSize: fontSize.small, lineHeight: 18 } as const;
 export const DETAIL = { fontSize: fontSize.caption, lineHeight: 16 } as const;
-export const CARD = { padX: space.sm, padY: 6, icon: 20, initials: 28, pending: 20, footer: 20, stripe: 4 } as const;
+export const widthOf = {
+  title: measureText(TITLE.fontSize, 'bold'),
+  detail: measureText(DETAIL.fontSize, 'normal'),
+  note: measureText(DETAIL.fontSize, 'bold'),
+};
+export const CARD = { padX: space.sm, padY: 6, icon: 20, initials: 30, pending: 20, footer: 20, stripe: 4 } as const;
 export const LANE = { stripe: 6, padX: 10, padY: 9 } as const;
 export const TRAY = { width: 232, bar: 48, pad: 10, gap: space.sm } as const;
 /** Room for a scroll bar beside the last day. */

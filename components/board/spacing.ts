@@ -6,7 +6,7 @@ import type { Spacing } from '@/models/board/layout';
 import { lineCount } from '@/models/board/textFit';
 
 import { type CardFace, type CardFit, type FaceOf, fitOf } from './cardFace';
-import { DETAIL, type Geometry, LANE, TITLE } from './metrics';
+import { DETAIL, type Geometry, LANE, TITLE, widthOf } from './metrics';
 import { laneFigures } from './ppcWording';
 
 /** Where the days scroll sideways, a long card's text must still fit when only its last day is in view. */
@@ -33,8 +33,8 @@ export const labelPadding = ({ oneLine }: Geometry): number => (oneLine ? 4 : LA
 export function labelHeight({ name, figures }: LaneWords, geometry: Geometry): number {
   const { edges, fontScale } = geometry;
   const width = (edges[0] - LANE.stripe - LANE.padX) / fontScale;
-  const figureLines = figures.split('\n').reduce((sum, line) => sum + lineCount(line, DETAIL.fontSize, width), 0);
-  const text = lineCount(name, TITLE.fontSize, width) * TITLE.lineHeight + figureLines * DETAIL.lineHeight;
+  const figureLines = figures.split('\n').reduce((sum, line) => sum + lineCount(line, widthOf.detail, width), 0);
+  const text = lineCount(name, widthOf.title, width) * TITLE.lineHeight + figureLines * DETAIL.lineHeight;
   return Math.ceil(text * fontScale) + 2 * labelPadding(geometry);
 }
 

@@ -61,6 +61,15 @@ export async function handOn(page: Page) {
       }
     },
     up: () => (cdp ? touch('touchEnd') : page.mouse.up()),
+    /** The first move does not wait for the page, so that a busy machine cannot turn the swipe into a long press. */
+    async swipe(from: Point, by: Point) {
+      const along = (share: number) => ({ x: from.x + by.x * share, y: from.y + by.y * share });
+      await Promise.all([hand.down(from), hand.moveTo(along(0.2), 1)]);
+      await hand.moveTo(along(1));
+      // A finger that rests before it lifts does not fling.
+      await page.waitForTimeout(150);
+      await hand.up();
+    },
     /** A long press, until the card is in the hand. */
     async lift(locator: Locator) {
       await hand.down(await gripOf(locator));

@@ -26,6 +26,11 @@ export function DragSurface(props: ViewProps): ReactElement {
     for (const type of ['touchmove', 'touchend', 'contextmenu']) {
       element.addEventListener(type, (event) => !drag.isTap() && event.cancelable && event.preventDefault(), options);
     }
+    // The gesture does not report the move on which the pointer leaves this element, and that may be the last one.
+    element.addEventListener('pointerup', ({ clientX: x, clientY: y }) => drag.move({ x, y }), {
+      ...options,
+      capture: true,
+    });
     window.addEventListener('keydown', ({ key }) => key === 'Escape' && drag.cancel(), options);
     return () => listening.abort();
   }, [drag]);
