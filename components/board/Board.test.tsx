@@ -1,0 +1,115 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { createStore } from 'zustand/vanilla';
+
+import { useShownWeek } from '@/hooks/board/useShownWeek';
+import { ProjectContext } from '@/hooks/useProject';
+import { applyChange, blankActivity } from '@/models/applyChange';
+import { DAYS, promised, setup, waiting, WEEK } from '@/models/board/testing/plan';
+import * as moves from '@/models/moves';
+import { ActivityIndex } from '@/services/sync/activityIndex';
+import { renderOnPhone } from '@/testing/render';
+
+import { Board } from './Board';
+
+const mockDrawn: string[] = [];
+jest.mock('./CardContent', () => {
+  const real = jest.requireActual('./CardContent');
+  const CardContent = (props) => {
+    mockDrawn.push(props.face.title);
+    return real.CardContent(props);
+  };
+  return { ...real, CardContent };
+});
+
+/** The board over the device's own index of activities, with edits applied at once and left pending. */
+async function showBoard(activities, { loaded = true } = {}) {
+  const index = new ActivityIndex();
+  for (const activity of activities) index.set(activity.id, activity);
+  const plan = (isWhole: boolean) => ({
+    ...{ setup, isWhole, hasWeek: () => isWhole, activity: (id) => index.byId.get(id) },
+    ...{ week: (week) => index.week(week), backlog: () => index.backlog() },
+  });
+  const state = createStore(() => ({
+    ...{ plan: plan(loaded), today: DAYS[2], thisWeek: WEEK, pendingIds: new Set(), preferences: {} },
+  }));
+  const sync = {
+    state,
+    newId: () => `new-${index.byId.size}`,
+    setPreference: (name, value) =>
+      state.setState(({ preferences }) => ({ preferences: { ...preferences, [name]: value } })),
+    async edit([draft]) {
+      const before = index.byId.get(draft.targetId) ?? blankActivity(draft.targetId);
+      index.set(draft.targetId, applyChange(before, { ...draft, at: 1, atWeek: WEEK, by: 'Maria' }, []));
+      state.setState(({ pendingIds }) => ({ plan: plan(true), pendingIds: new Set([...pendingIds, draft.targetId]) }));
+      return { saved: true, undo: [] };
+    },
+  };
+  const onOpen = jest.fn();
+  const Screen = () => <Board shown={useShownWeek(undefined)} onWeek={() => {}} onOpen={onOpen} />;
+  await renderOnPhone(
+    <GestureHandlerRootView>
+      <NavigationContainer>
+        <ProjectContext value={{ sync, userId: 'Maria' } as never}>
+          <Screen />
+        </ProjectContext>
+      </NavigationContainer>
+    </GestureHandlerRootView>,
+  );
+  return { sync, onOpen, finishLoading: () => state.setState({ plan: plan(true) }) };
+}
+
+const busyWeek = Array.from({ length: 300 }, (_, number) => promised(`Job ${1000 + number}`, number % 5));
+const press = (name: string | RegExp) => fireEvent.press(screen.getByRole('button', { name }));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+it.each([
+  ['Complete', moves.complete(busyWeek[0], WEEK)],
+  // The reason takes a line of its own, which pushes down every card below.
+  ['Incomplete', moves.incomplete(busyWeek[0], WEEK, { category: 'prerequisiteWork' })],
+])('marking a card %s redraws that card and no other', async (status, draft) => {
+  const { sync } = await showBoard([...busyWeek, waiting('Later')]);
+  press(/^Backlog/);
+  mockDrawn.length = 0;
+  await act(() => sync.edit([draft]));
+  expect(screen.getByLabelText(new RegExp(`^Job 1000, ${status}, .*Not yet synced$`))).toBeTruthy();
+  expect(mockDrawn).toEqual(['Job 1000']);
+});
+
+it('draws only the cards near the viewport, and counts them all', async () => {
+  await showBoard(busyWeek);
+  expect(screen.getByTestId('ppc')).toHaveTextContent('—PPC so far300 open');
+  expect(screen.getAllByTestId('card').length).toBeLessThan(150);
+  expect(screen.queryByText('Job 1299')).toBeNull();
+  fireEvent.scroll(screen.getByTestId('board-scroller'), { nativeEvent: { contentOffset: { y: 4000 } } });
+  expect(screen.getByText('Job 1299')).toBeTruthy();
+  expect(screen.queryByText('Job 1000')).toBeNull();
+});
+
+it('shows no figure for a week that is only partly read', async () => {
+  const { finishLoading } = await showBoard([promised('Done', 0, 0, {}, { outcome: 'complete' })], { loaded: false });
+  expect(screen.getByTestId('ppc')).toHaveTextContent('PPC so farLoading…');
+  expect(screen.queryByText(/%|—/)).toBeNull();
+  act(finishLoading);
+  expect(screen.getByTestId('ppc')).toHaveTextContent('100%PPC so far1 of 1');
+});
+
+it('adds a promise to a tapped day, and opens it', async () => {
+  const { onOpen } = await showBoard([]);
+  press('Add to Electrical on Thu 7');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Set panels');
+  await act(async () => fireEvent(screen.getByLabelText('Title'), 'submitEditing'));
+  press(/^Set panels, Committed, Thu 7, .*Amir/);
+  expect(onOpen).toHaveBeenCalledWith('new-0');
+});
+
+it('filters from the sheet', async () => {
+  await showBoard([promised('Pour', 2), promised('Wire', 2, 2, { companyId: 'Electrical' })]);
+  press('Filter');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Electrical' }));
+  press('Done');
+  expect(screen.getByTestId('card')).toHaveTextContent(/Wire/);
+});
