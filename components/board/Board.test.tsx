@@ -1,6 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createStore } from 'zustand/vanilla';
 
 import { useShownWeek } from '@/hooks/board/useShownWeek';
@@ -84,7 +86,7 @@ it('draws only the cards near the viewport, and counts them all', async () => {
   expect(screen.getByTestId('ppc')).toHaveTextContent('—PPC so far300 open');
   expect(screen.getAllByTestId('card').length).toBeLessThan(150);
   expect(screen.queryByText('Job 1299')).toBeNull();
-  fireEvent.scroll(screen.getByTestId('board-scroller'), { nativeEvent: { contentOffset: { y: 4000 } } });
+  fireEvent.scroll(screen.getByTestId('board-scroller'), { nativeEvent: { contentOffset: { y: 100_000 } } });
   expect(screen.getByText('Job 1299')).toBeTruthy();
   expect(screen.queryByText('Job 1000')).toBeNull();
 });
@@ -104,6 +106,18 @@ it('adds a promise to a tapped day, and opens it', async () => {
   await act(async () => fireEvent(screen.getByLabelText('Title'), 'submitEditing'));
   press(/^Set panels, Committed, Thu 7, .*Amir/);
   expect(onOpen).toHaveBeenCalledWith('new-0');
+});
+
+it('moves a card to the day on which the long press ends', async () => {
+  // Jest lays nothing out, so the lanes are said to fill the window.
+  View.prototype.getBoundingClientRect = () => ({ left: 0, top: 0, width: 2000, height: 2000 });
+  await showBoard([promised('Pour', 0)]);
+  const over = (column: number) => ({
+    absoluteX: StyleSheet.flatten(screen.getByTestId(`day-${column}`).props.style).left + 20,
+    absoluteY: 150,
+  });
+  await act(async () => fireGestureHandler(getByGestureTestId('drag'), [over(0), over(0), over(1), over(3)]));
+  expect(screen.getByLabelText(/^Pour, Committed, Thu 7/)).toBeTruthy();
 });
 
 it('filters from the sheet', async () => {

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { type CDPSession, expect, type Locator, type Page } from '@playwright/test';
 
 export interface Point {
   x: number;
@@ -42,8 +42,8 @@ export async function pointIn(page: Page, laneName: string, column: number): Pro
 }
 
 /** A finger on a phone, through the browser's own input pipeline, and the mouse elsewhere. */
-export async function handOn(page: Page) {
-  const cdp = isPhone(page) && (await page.context().newCDPSession(page));
+export async function handOn(page: Page, session?: CDPSession) {
+  const cdp = isPhone(page) && (session ?? (await page.context().newCDPSession(page)));
   const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', point?: Point) =>
     cdp.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] });
   let at: Point;

@@ -12,7 +12,7 @@ function slide(pin: Pin | undefined, scrolled = 0): number {
 export function Pinned({ x, y, style, children }: PinnedProps): ReactElement {
   const offset = useContext(ScrollOffset);
   const pinned = useAnimatedStyle(() => ({
-    transform: [{ translateX: slide(x, offset?.x.get()) }, { translateY: slide(y, offset?.y.get()) }],
+    transform: [{ translateX: slide(x, offset?.x.value) }, { translateY: slide(y, offset?.y.value) }],
   }));
   return <Animated.View style={[style, pinned]}>{children}</Animated.View>;
 }
