@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { openTab } from './pages';
+import { openTab, signIn } from './pages';
+import type { ActivitySeed, TestProject } from './project';
 import type { TestUser } from './user';
 
 export const button = (page: Page, name: string | RegExp) =>
@@ -41,3 +42,17 @@ export const rename = (page: Page, title: string, newTitle: string) =>
     await page.getByRole('textbox', { name: 'Title' }).fill(newTitle);
     await button(page, 'Save').click();
   });
+
+export const WORK: ActivitySeed[] = [
+  { title: 'Pour deck', status: 'committed' },
+  { title: 'Strip forms', status: 'committed' },
+];
+
+export async function openSynced(page: Page, user: TestUser, project: TestProject): Promise<void> {
+  await signIn(page, user, project.path());
+  await expectIndicator(page, 'Synced');
+}
+
+export const card = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).filter({ visible: true });
+
+export const statusOf = async (project: TestProject, title: string) => (await project.activity(title)).status;

@@ -1,0 +1,159 @@
+import { expect, expectAccessible, openTab, test, toast } from './support';
+import {
+  button,
+  card,
+  chooseFromMenu,
+  complete,
+  expectIndicator,
+  openSynced,
+  rename,
+  shown,
+  signInHere,
+  statusOf,
+  WORK,
+} from './support/account';
+
+test.beforeEach(({ project }) => project.addActivities(WORK));
+
+test('Acceptance check 10: after a lapse the plan is visible and read-only, and edits land on renewal', async ({
+  page,
+  planner,
+  project,
+}) => {
+  await openSynced(page, planner, project);
+  await page.context().setOffline(true);
+  await planner.api('DELETE', '/subscription');
+  await complete(page, 'Pour deck');
+  await page.context().setOffline(false);
+
+  await expect(shown(page, 'Read-only: your subscription has lapsed')).toBeVisible();
+  await page.reload();
+  await expectIndicator(page, '1 pending');
+  await card(page, 'Strip forms').click();
+  await expect(page.getByRole('dialog').getByText('Read-only')).toBeVisible();
+  await expect(button(page, 'Complete')).toHaveCount(0);
+  await page.keyboard.press('Escape');
+  expect(await statusOf(project, 'Pour deck')).toBe('committed');
+
+  await button(page, 'Renew').click();
+  await button(page, 'Choose yearly').click();
+  await expectIndicator(page, 'Synced');
+  await expect(shown(page, 'Read-only')).toHaveCount(0);
+  expect(await statusOf(project, 'Pour deck')).toBe('complete');
+});
+
+test('sign-out keeps unsent changes for their author, and the next user neither sees nor sends them', async ({
+  page,
+  planner,
+  project,
+}) => {
+  const foreman = await project.addMember('Tom Novak', 'lastPlanner', 'Concrete');
+  await openSynced(page, foreman, project);
+  await page.context().setOffline(true);
+  await complete(page, 'Pour deck');
+  await chooseFromMenu(page, 'Sign out');
+  await expect(shown(page, '1 change has not been synced')).toBeVisible();
+  await button(page, 'Sign out anyway').click();
+  await expect(shown(page, '1 unsent change is waiting on this device')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await page.reload();
+  await signInHere(page, planner);
+  await card(page, /Riverside Clinic.*Not downloaded/).click();
+  await expectIndicator(page, 'Synced');
+  await expect(card(page, 'Pour deck')).toHaveAccessibleName(/Committed/);
+  expect(await statusOf(project, 'Pour deck')).toBe('committed');
+
+  await chooseFromMenu(page, 'Sign out');
+  await signInHere(page, foreman);
+  await expect.poll(() => project.activity('Pour deck')).toMatchObject({ status: 'complete', updatedBy: foreman.id });
+  // Signing out removed the snapshot, and the queue went without it.
+  await expect(card(page, /Riverside Clinic.*Not downloaded/)).toBeVisible();
+});
+
+test('a refused change needs attention: it gives its cause, and can be saved, retried or discarded', async ({
+  page,
+  planner,
+  project,
+}) => {
+  const foreman = await project.addMember('Tom Novak', 'lastPlanner', 'Concrete');
+  const assign = (company: string) =>
+    planner.api('PATCH', `/projects/${project.id}/members/${foreman.id}`, {
+      role: 'lastPlanner',
+      companyId: project.companies[company],
+    });
+  await openSynced(page, foreman, project);
+  await page.context().setOffline(true);
+  await complete(page, 'Pour deck');
+  await complete(page, 'Strip forms');
+  await assign('Electrical');
+  await page.context().setOffline(false);
+
+  await expectIndicator(page, '2 need attention');
+  await page.getByTestId('sync-indicator').click();
+  await expect(page.getByTestId('queued-change').first()).toContainText('Your role in this project does not allow');
+  await expectAccessible(page);
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save to file').click()]);
+  const saved = Buffer.concat(await (await download.createReadStream()).toArray()).toString();
+  expect(saved).toContain((await project.activity('Strip forms')).id);
+
+  await button(page, 'Discard: Strip forms').click();
+  await button(page, 'Discard').click();
+  await expectIndicator(page, '1 needs attention');
+  await assign('Concrete');
+  await button(page, 'Retry: Pour deck').click();
+  await expectIndicator(page, 'Synced');
+  expect([await statusOf(project, 'Pour deck'), await statusOf(project, 'Strip forms')]).toEqual([
+    'complete',
+    'committed',
+  ]);
+});
+
+test('pending changes are listed in plain words @desktop', async ({ page, planner, project }) => {
+  await openSynced(page, planner, project);
+  await page.context().setOffline(true);
+  await button(page, 'Add an activity…').click();
+  await page.locator('input:focus').fill('Set door frames');
+  await page.keyboard.press('Enter');
+  await rename(page, 'Set door frames', 'Hang doors');
+  await card(page, 'Pour deck').click();
+  await button(page, 'Incomplete').click();
+  await page.getByText('Weather').click();
+  await button(page, 'To backlog').click();
+  await expect(toast(page)).toContainText('Moved to the backlog');
+  await page.keyboard.press('Escape');
+  await openTab(page, 'Setup');
+  await page.getByRole('textbox', { name: 'New company' }).fill('Drywall');
+  await page.keyboard.press('Enter');
+
+  await openTab(page, 'Offline');
+  await expect(page.getByTestId('queued-change')).toHaveText([
+    /Hang doorsAdded\d/,
+    /Hang doorsTitle: Hang doors/,
+    /Pour deckMarked incomplete: Weather/,
+    /Pour deckMoved to the backlog/,
+    /Company: DrywallAdded/,
+  ]);
+});
+
+test('a removed member keeps their unsent changes @phone', async ({ page, planner, project }) => {
+  const foreman = await project.addMember('Tom Novak', 'lastPlanner', 'Concrete');
+  await openSynced(page, foreman, project);
+  await page.context().setOffline(true);
+  await complete(page, 'Pour deck');
+  await planner.api('DELETE', `/projects/${project.id}/members/${foreman.id}`);
+  await page.context().setOffline(false);
+  await expect(shown(page, 'you are no longer a member of this project')).toBeVisible();
+
+  await openTab(page, 'Offline');
+  await expect(page.getByTestId('queued-change')).toContainText('Marked complete');
+
+  // The plan goes once it is no longer on screen. The changes stay.
+  await page.goto('/app/projects');
+  await card(page, /Riverside Clinic.*No longer a member.*1 pending.*Not downloaded/).click();
+  await expect(shown(page, 'Pending changes: 1')).toBeVisible();
+  await expect(button(page, 'Save to file')).toBeVisible();
+  await button(page, 'Discard all').click();
+  await button(page, 'Discard').click();
+  await expect(shown(page, 'Pending changes')).toHaveCount(0);
+});
