@@ -106,7 +106,7 @@ export function Select<T extends string | number | null>({
 }
 
 const styles = StyleSheet.create({
-  web: { width: '100%', paddingRight: 36 },
+  web: { width: '100%', paddingRight: 36, fontFamily: 'System' },
   centre: { justifyContent: 'center' },
   arrow: { position: 'absolute', right: 10, pointerEvents: 'none' },
   android: { paddingHorizontal: 0 },

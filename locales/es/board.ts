@@ -63,7 +63,7 @@ export default {
     on: 'Filtro · {{count}}',
     companies: 'Empresas',
     locations: 'Ubicaciones',
-    codes: 'Desglose del trabajo',
+    codes: 'Partidas',
     clear: 'Quitar todo',
     nothing: 'No hay nada por lo que filtrar hasta que el proyecto tenga empresas, ubicaciones o códigos.',
   },
