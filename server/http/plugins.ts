@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
@@ -27,7 +28,15 @@ export async function registerPlugins(app: FastifyInstance): Promise<void> {
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
-  await app.register(compress, { encodings: ['br', 'gzip'] });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    // One edit's difference stays under the first; compressing it would cost more than all else in its request.
+    threshold: 2_048,
+    // A stream for each of many small answers at once would take hundreds of megabytes.
+    syncThreshold: 32_768,
+    // The default window of 4 MB packs a plan no smaller, and takes several times its size for each answer.
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 18 } },
+  });
   await app.register(cookie);
   await app.register(rateLimit, { global: false });
 
