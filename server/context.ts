@@ -4,6 +4,7 @@ import type { Passwords } from './auth/passwords';
 import type { Clock } from './clock';
 import type { Db } from './db/tables';
 import type { Live } from './live/live';
+import type { RecentDifferences } from './plan/recent-differences';
 import type { Settings } from './settings';
 
 /** What every route works with. */
@@ -14,6 +15,7 @@ export interface Context {
   live: Live;
   passwords: Passwords;
   guesses: GuessLimits;
+  differences: RecentDifferences;
 }
 
 export type Routes = (app: FastifyInstance, context: Context) => void;

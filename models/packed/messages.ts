@@ -6,7 +6,7 @@ import type { PackedHistories } from './histories';
 /** The value of `form` that asks for these messages. Another layout gets another name. */
 export const PACKED_FORM = 'packed1';
 
-/** What changed after a cursor. The project and its members come whole; the other lists hold changed rows only. */
+/** What changed after a cursor. The project comes whole, the members all or none, the other lists' changed rows only. */
 export interface Difference extends Setup {
   cursor: string;
   activities: PackedActivities;

@@ -4,7 +4,7 @@ import type { Routes } from '../context';
 import { HttpError } from '../http/errors';
 import { checkName, checkPassword } from '../http/fields';
 import { noContent, object, text, userSchema } from '../http/schemas';
-import { listProjects } from '../projects/access';
+import { listProjects, noteTeamChange } from '../projects/access';
 import { getUser, replacePassword } from './users';
 
 const response = { 200: object({ user: userSchema }) };
@@ -21,12 +21,17 @@ export const accountRoutes: Routes = (app, context) => {
     { schema: { summary: "Change one's name", body: object({ displayName: text }), response } },
     async ({ userId, body }) => {
       checkName('displayName', body.displayName);
-      await db
-        .updateTable('users')
-        .set({ display_name: cleanText(body.displayName) })
-        .where('id', '=', userId)
-        .execute();
-      for (const { id } of await listProjects(db, userId, clock.now())) live.announce(id);
+      const projects = await db.transaction().execute(async (trx) => {
+        await trx
+          .updateTable('users')
+          .set({ display_name: cleanText(body.displayName) })
+          .where('id', '=', userId)
+          .execute();
+        const projects = await listProjects(trx, userId, clock.now());
+        for (const { id } of projects) await noteTeamChange(trx, id);
+        return projects;
+      });
+      for (const { id } of projects) live.announce(id);
       return { user: await getUser(db, userId) };
     },
   );

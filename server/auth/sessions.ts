@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Instant } from '@/models/types';
 import { DAY, HOUR } from '../clock';
+import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { digest, newSecret } from './secrets';
 
@@ -19,14 +20,17 @@ export interface Tokens {
   refreshToken: string;
 }
 
-export function findCaller(db: Db, accessToken: string, now: Instant): Promise<Caller | undefined> {
-  return db
+export async function findCaller(db: Db, accessToken: string, now: Instant): Promise<Caller | undefined> {
+  return (await readCallers(db, digest(accessToken), now))[0];
+}
+
+const readCallers = compiledOnce((db, hash: string, now: Instant) =>
+  db
     .selectFrom('access_tokens')
     .select(['user_id as userId', 'session_id as sessionId'])
-    .where('hash', '=', digest(accessToken))
-    .where('expires_at', '>', now)
-    .executeTakeFirst();
-}
+    .where('hash', '=', hash)
+    .where('expires_at', '>', now),
+);
 
 export function startSession(db: Db, userId: string, now: Instant): Promise<Tokens> {
   return db.transaction().execute(async (trx) => {

@@ -54,6 +54,8 @@ export interface ProjectsTable {
   /** The number and tag of the project's last change. */
   seq: Generated<number>;
   tag: Generated<string>;
+  /** What `seq` was when a member last joined, left, or got another seat or name. */
+  team_seq: Generated<number>;
   rev: string | null;
   created_at: Instant;
   updated_at: Instant;

@@ -19,7 +19,7 @@ interface Body {
   form?: string;
 }
 
-export const changeRoutes: Routes = (app, { db, clock, live }) => {
+export const changeRoutes: Routes = (app, { db, clock, live, differences }) => {
   app.post<{ Params: { id: string }; Body: Body }>(
     '/projects/:id/changes',
     {
@@ -58,6 +58,7 @@ export const changeRoutes: Routes = (app, { db, clock, live }) => {
           changed = batch.access !== access;
           const difference =
             afterSeq === undefined ? undefined : await readDifference(trx, batch.access, afterSeq, batch.replayed);
+          if (since && difference) differences.keep(batch.access, since, difference);
           return { now: toIso(now), cursor: cursorAt(batch.access), results: batch.results, difference };
         },
       );

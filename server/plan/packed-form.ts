@@ -6,11 +6,11 @@ import type { Difference } from '@/models/packed/messages';
 import type { Replayed } from '@/models/replay';
 import type { Activity, Reassignment, Setup } from '@/models/types';
 import type { Db } from '../db/tables';
-import type { Access } from '../projects/access';
+import { knowsTeam, listMembers, type Access } from '../projects/access';
 import { changedActivityIds, readActivityRows } from './activity-rows';
 import { cursorAt, readLogs, replayStored } from './log';
 import { replayInPages } from './reading';
-import { readDeletedCompanies, readSetup } from './setup-rows';
+import { readDeletedCompanies, readLists } from './setup-rows';
 import { slicesOf } from './slices';
 
 /** A device that is further behind gets the whole plan, which is cheaper to make and to store. It fits any batch. */
@@ -41,7 +41,9 @@ export async function readDifference(
     logs.size > 0 ? reassignmentsOf({ companies: await readDeletedCompanies(trx, projectId) }) : [];
   const changed = ids.map((id) => ready.get(id) ?? replayStored(logs.get(id) ?? [], reassignments));
   return {
-    ...(await readSetup(trx, access.project, afterSeq)),
+    project: access.project,
+    members: knowsTeam(access, afterSeq) ? [] : await listMembers(trx, projectId),
+    ...(await readLists(trx, projectId, afterSeq)),
     cursor: cursorAt(access),
     activities: packActivities(changed.map(({ activity }) => activity)),
     histories: historiesOf(changed),

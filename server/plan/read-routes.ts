@@ -36,7 +36,7 @@ async function* startingWith(first: string, rest: AsyncIterable<string>): AsyncG
   yield* rest;
 }
 
-export const readRoutes: Routes = (app, { db, clock }) => {
+export const readRoutes: Routes = (app, { db, clock, differences }) => {
   app.get<{ Params: Params; Querystring: { since?: string; form?: string; whole?: string } }>(
     '/projects/:id/snapshot',
     {
@@ -51,6 +51,15 @@ export const readRoutes: Routes = (app, { db, clock }) => {
       },
     },
     async ({ userId, params, query }, reply) => {
+      const since = query.form && !query.whole && query.since;
+      const recent = since && differences.find(await requireMember(db, params.id, userId, clock.now()), since);
+      if (recent) {
+        return send(
+          reply,
+          LINES,
+          line({ now: toIso(clock.now()), reset: false, difference: recent } satisfies SnapshotHeader),
+        );
+      }
       const body = await inOneView(db, async (trx): Promise<Text> => {
         const now = clock.now();
         const access = await requireMember(trx, params.id, userId, now);
@@ -58,8 +67,11 @@ export const readRoutes: Routes = (app, { db, clock }) => {
         const head = { now: toIso(now), reset: Boolean(query.since) && sinceSeq === undefined };
         const afterSeq = query.whole ? undefined : sinceSeq;
 
-        const difference = query.form && afterSeq !== undefined && (await readDifference(trx, access, afterSeq));
-        if (difference) return line({ ...head, difference } satisfies SnapshotHeader);
+        const difference = since && afterSeq !== undefined && (await readDifference(trx, access, afterSeq));
+        if (difference) {
+          differences.keep(access, since, difference);
+          return line({ ...head, difference } satisfies SnapshotHeader);
+        }
         const cursor = cursorAt(access);
         const setup = await readSetup(trx, access.project);
         const ids = await activityIdsByWeek(trx, params.id, query.form ? 0 : (afterSeq ?? 0));

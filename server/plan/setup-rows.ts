@@ -9,10 +9,18 @@ const LISTS = { company: 'companies', location: 'locations', workBreakdown: 'wor
 
 /** With `afterSeq`, the three lists hold only the rows that changed after it. */
 export async function readSetup(db: Db, project: Project, afterSeq = 0): Promise<Setup> {
+  return { project, members: await listMembers(db, project.id), ...(await readLists(db, project.id, afterSeq)) };
+}
+
+export async function readLists(
+  db: Db,
+  projectId: string,
+  afterSeq: number,
+): Promise<Omit<Setup, 'project' | 'members'>> {
   const rows = await db
     .selectFrom('setup_rows')
     .select(['kind', 'state'])
-    .where('project_id', '=', project.id)
+    .where('project_id', '=', projectId)
     .where('seq', '>', afterSeq)
     .execute();
   const list = <Row extends Company | Location | WorkBreakdown>(kind: RowKind): readonly Row[] =>
@@ -21,8 +29,6 @@ export async function readSetup(db: Db, project: Project, afterSeq = 0): Promise
       rows.filter((row) => row.kind === kind).map((row): Row => JSON.parse(row.state)),
     );
   return {
-    project,
-    members: await listMembers(db, project.id),
     companies: list('company'),
     locations: list('location'),
     workBreakdowns: list('workBreakdown'),

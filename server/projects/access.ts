@@ -1,8 +1,9 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import { isStorableText } from '@/models/text';
 import type { Instant, Member, Project, ProjectListing } from '@/models/types';
 import { isActive } from '../accounts/subscriptions';
 import { toIso } from '../clock';
+import { compiledOnce } from '../db/compiled';
 import type { Db, MembershipsTable, ProjectsTable } from '../db/tables';
 import { HttpError } from '../http/errors';
 
@@ -12,6 +13,7 @@ export interface Access {
   /** The number and tag of the project's last change. */
   seq: number;
   tag: string;
+  teamSeq: number;
 }
 
 type MemberRow = MembershipsTable & { display_name: string };
@@ -21,10 +23,16 @@ type AccessRow = Selectable<ProjectsTable> & MemberRow & { subscribed_until: Ins
 const noSuchProject = (): HttpError =>
   new HttpError('not_found', 'This project does not exist, or you are not a member of it.');
 
+const readAccess = compiledOnce((db, userId: string, projectId: string) =>
+  selectAccess(db, userId).where('memberships.project_id', '=', projectId),
+);
+
 export async function findAccess(db: Db, projectId: string, userId: string, now: Instant): Promise<Access | undefined> {
   if (!isStorableText(projectId) || !isStorableText(userId)) return undefined;
-  const row = await selectAccess(db, userId).where('memberships.project_id', '=', projectId).executeTakeFirst();
-  return row && { project: toProject(row, now), member: toMember(row), seq: row.seq, tag: row.tag };
+  const [row] = await readAccess(db, userId, projectId);
+  return (
+    row && { project: toProject(row, now), member: toMember(row), seq: row.seq, tag: row.tag, teamSeq: row.team_seq }
+  );
 }
 
 /** One query. Throws 404 unless the user is a current member. */
@@ -50,6 +58,18 @@ export async function lockProject(trx: Db, projectId: string): Promise<void> {
     .where('id', '=', projectId)
     .execute();
 }
+
+/** Call it in the transaction that changes a member, so that each device's next difference carries the members. */
+export async function noteTeamChange(trx: Db, projectId: string): Promise<void> {
+  await trx
+    .updateTable('projects')
+    .set((row) => ({ team_seq: row.ref('seq') }))
+    .where('id', '=', projectId)
+    .execute();
+}
+
+/** A cursor from after the team's last change came with the members as they still are. */
+export const knowsTeam = ({ teamSeq }: Access, cursorSeq: number): boolean => cursorSeq > teamSeq;
 
 /** Runs `work` in a transaction under the project's lock, with the caller's rights as they stand under it. */
 export function withLockedProject<Result>(
@@ -93,7 +113,7 @@ function selectAccess(db: Db, userId: string) {
     .selectAll(['memberships', 'projects'])
     .select(['users.display_name', 'owners.subscribed_until'])
     .where('memberships.user_id', '=', userId)
-    .where('memberships.deleted', '=', 0);
+    .where('memberships.deleted', '=', sql.lit(0));
 }
 
 function toProject(row: AccessRow, now: Instant): Project {

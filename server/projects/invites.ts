@@ -5,7 +5,7 @@ import type { Instant, Invite, Member } from '@/models/types';
 import { DAY, toIso } from '../clock';
 import type { Db, InvitesTable } from '../db/tables';
 import { HttpError } from '../http/errors';
-import { findAccess, lockProject } from './access';
+import { findAccess, lockProject, noteTeamChange } from './access';
 import type { Seat } from './seats';
 
 export const INVITE_LIFE = 7 * DAY;
@@ -70,6 +70,7 @@ export async function acceptInvite(
     .values({ project_id: invite.project_id, user_id: userId, ...seat })
     .onConflict((conflict) => conflict.columns(['project_id', 'user_id']).doUpdateSet(seat))
     .execute();
+  await noteTeamChange(trx, invite.project_id);
 }
 
 /** Somebody who is no longer a planner must not keep a way back in. */

@@ -4,7 +4,7 @@ import type { Routes } from '../context';
 import type { Db, MembershipsTable } from '../db/tables';
 import { HttpError } from '../http/errors';
 import { memberSchema, noContent, object, optionalText, role, text } from '../http/schemas';
-import { findAccess, requirePlanner, withLockedProject } from './access';
+import { findAccess, noteTeamChange, requirePlanner, withLockedProject } from './access';
 import { revokeInvitesOf } from './invites';
 import { checkSeat, type Seat } from './seats';
 
@@ -83,4 +83,5 @@ async function updateMember(
     .where('project_id', '=', projectId)
     .where('user_id', '=', userId)
     .execute();
+  await noteTeamChange(trx, projectId);
 }

@@ -24,8 +24,9 @@ export type Download = { now: string; reset: boolean } & (
 type OnProgress = ApiRequest['onProgress'];
 
 /** Catches what would pass the schema and then break every screen. */
-function checkSetup({ project, members }: Setup, userId: string): void {
-  if (!isTimeZone(project.timeZone) || !members.some((member) => member.userId === userId)) {
+function checkSetup({ project, members }: Setup, userId: string, isDifference = false): void {
+  const hasUser = (isDifference && members.length === 0) || members.some((member) => member.userId === userId);
+  if (!isTimeZone(project.timeZone) || !hasUser) {
     throw new MalformedData('The setup is not usable');
   }
 }
@@ -59,7 +60,7 @@ export class PlanApi {
       if (!answer.reset && !changes.every(({ id }, index) => answer.results[index]?.id === id)) {
         throw new MalformedData('The answer is for other changes');
       }
-      if (answer.difference) checkSetup(answer.difference, userId);
+      if (answer.difference) checkSetup(answer.difference, userId, true);
       return answer;
     });
   }
@@ -75,7 +76,7 @@ export class PlanApi {
       const header = parse<SnapshotHeader>(first, validators.snapshotHeader);
       const { now, reset, difference } = header;
       if (difference) {
-        checkSetup(difference, this.env.userId);
+        checkSetup(difference, this.env.userId, true);
         return { now, reset, difference };
       }
       if (header.whole?.chunks !== lines.length) throw new MalformedData('The download was cut off');

@@ -22,7 +22,7 @@ function changedSetup(setup: Setup, difference: Difference): Setup | undefined {
     JSON.stringify(old) === JSON.stringify(next) ? old : next;
   const next: Setup = {
     project: keepIfEqual(setup.project, difference.project),
-    members: keepIfEqual(setup.members, difference.members),
+    members: difference.members.length > 0 ? keepIfEqual(setup.members, difference.members) : setup.members,
     companies: mergeRows(setup.companies, difference.companies),
     locations: mergeRows(setup.locations, difference.locations),
     workBreakdowns: mergeRows(setup.workBreakdowns, difference.workBreakdowns),

@@ -1,0 +1,32 @@
+import { Fifo } from 'toad-cache';
+import { seqOf } from '@/models/cursor';
+import type { Difference } from '@/models/packed/messages';
+import { knowsTeam, type Access } from '../projects/access';
+import { cursorAt } from './log';
+
+/** Together these hold a few megabytes at most. */
+const ENTRIES = 500;
+const MOST_ACTIVITIES = 10;
+const LONGEST_TEXT = 8_000;
+
+/**
+ * After an edit, every device of the project asks for the same difference. What lies between two cursors never
+ * changes, so an entry cannot go stale, whichever process took the edit.
+ */
+export class RecentDifferences {
+  private readonly differences = new Fifo<Difference>(ENTRIES);
+
+  /** The project itself can change with no new cursor, so it comes from `access`, which the caller has just read. */
+  find(access: Access, since: string): Difference | undefined {
+    const found = knowsTeam(access, seqOf(since)) ? this.differences.get(keyOf(access, since)) : undefined;
+    return found && { ...found, project: access.project };
+  }
+
+  keep(access: Access, since: string, difference: Difference): void {
+    const isSmall =
+      difference.activities.id.length <= MOST_ACTIVITIES && JSON.stringify(difference).length <= LONGEST_TEXT;
+    if (isSmall && knowsTeam(access, seqOf(since))) this.differences.set(keyOf(access, since), difference);
+  }
+}
+
+const keyOf = (access: Access, since: string): string => `${access.project.id} ${cursorAt(access)} ${since}`;
