@@ -61,10 +61,13 @@ export const isWeek = (text: string): boolean =>
 export const fitsWeek = (start: Day, finish: Day, week: Week, weekStartDay: number): boolean =>
   start >= firstDayOf(week, weekStartDay) && finish <= lastDayOf(week, weekStartDay);
 
+const columns = remembered<number>();
 /** The column, 0 to 6, of a day. One outside the week (its start day was changed) gets the nearest. */
 export function columnOf(day: Day, week: Week, weekStartDay: number): number {
-  const column = daysOf(week, weekStartDay).findIndex((each) => each >= day);
-  return column === -1 ? 6 : column;
+  return columns(`${day}/${week}/${weekStartDay}`, () => {
+    const column = daysOf(week, weekStartDay).findIndex((each) => each >= day);
+    return column === -1 ? 6 : column;
+  });
 }
 
 // Intl is used directly because @date-fns/tz needs a `longOffset` zone name, which Hermes lacks without polyfills.

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { radius } from '@/constants/theme';
@@ -9,6 +9,7 @@ import { useBoardTools } from './BoardContext';
 import { CardContent, cardSurface } from './CardContent';
 import { type CardFace, type CardFit, joinParts } from './cardFace';
 import { CARD } from './metrics';
+import { Pressable } from './plain';
 import { Pinned } from './scroll/Pinned';
 
 interface Props {

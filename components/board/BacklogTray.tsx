@@ -24,7 +24,8 @@ interface Props {
   onAdd?: () => void;
 }
 
-export const BacklogTray = memo(function BacklogTray({ filter, width, open, onToggle, onAdd }: Props): ReactElement {
+export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement {
+  const { width, open, onToggle, onAdd } = props;
   const { t, drag } = useBoardTools();
   const setup = useSetup();
   const dragging = useStore(drag.state, ({ lifted }) => lifted !== null);
@@ -36,6 +37,8 @@ export const BacklogTray = memo(function BacklogTray({ filter, width, open, onTo
   const isWhole = usePlan((plan) => plan.isWhole);
   const [search, setSearch] = useState('');
   const searched = useDeferredValue(open ? search : '');
+  // The lanes answer a change of filter first.
+  const filter = useDeferredValue(props.filter);
   const sorted = useMemo(() => sortBacklog(backlog), [backlog]);
   const shown = useMemo(() => searchBacklog(sorted, setup, filter, searched), [sorted, setup, filter, searched]);
   const frame = usePane({ cardAt: () => null, targetAt: () => 'backlog' });

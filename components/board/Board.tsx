@@ -27,6 +27,7 @@ import { Grid } from './Grid';
 import { TRAY } from './metrics';
 import { PpcSummary } from './PpcSummary';
 import { QuickAddBar } from './QuickAddBar';
+import { rememberTexts } from './rememberTexts';
 import { ViewChips, WeekSelector } from './Toolbar';
 
 interface Props {
@@ -70,7 +71,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
     setHomings(homings + 1);
   });
   const openActivity = useLatestCallback(onOpen);
-  const tools = useMemo((): BoardTools => ({ t, drag, openActivity }), [t, drag, openActivity]);
+  const tools = useMemo((): BoardTools => ({ t: rememberTexts(t), drag, openActivity }), [t, drag, openActivity]);
 
   const filtered = filterSize(filter) > 0;
   const hasCards = weekLanes?.lanes.some(({ rows }) => rows.length > 0);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-// The plain Text: hundreds of these are drawn, and each needs one fixed style.
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
-import { Icon } from '@/components/ui';
 import { colors, radius } from '@/constants/theme';
 
 import { type CardFace, type CardFit, joinParts } from './cardFace';
+import { Glyph } from './Glyph';
 import { CARD, DETAIL, TITLE } from './metrics';
+import { Text, View } from './plain';
 
 interface Props {
   face: CardFace;
@@ -26,14 +26,14 @@ export function cardSurface({ fill, mark, stripe, faded, icon }: CardFace): View
 }
 
 export function CardContent({ face, fit, pending }: Props): ReactElement {
-  const icon = face.icon && <Icon name={face.icon} size={16} color={face.mark} />;
+  const icon = face.icon && <Glyph name={face.icon} color={face.mark} />;
   const title = (
     <Text numberOfLines={fit?.title ?? 1} style={face.faded ? styles.fadedTitle : styles.title}>
       {face.title}
       {!fit && <Text style={styles.aside}>{`  ${joinParts([face.note, face.place])}`}</Text>}
     </Text>
   );
-  const mark = pending && <Icon name="cloud-upload-outline" size={16} color={colors.textSecondary} />;
+  const mark = pending && <Glyph name="cloud-upload-outline" color={colors.textSecondary} />;
   if (!fit) {
     return (
       <View style={styles.oneLine}>

@@ -1,11 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui';
 import { colors, radius } from '@/constants/theme';
 import type { Box } from '@/models/board/layout';
 
 import { useBoardTools } from './BoardContext';
+import { Pressable } from './plain';
 
 interface Props extends Box {
   laneId: string;

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors } from '@/constants/theme';
 import { overlaps, type PlacedCard, type PlacedLane, spanBox } from '@/models/board/layout';
@@ -10,6 +10,7 @@ import type { FaceOf } from './cardFace';
 import { EmptyDay } from './EmptyDay';
 import { LaneLabel } from './LaneLabel';
 import type { Geometry } from './metrics';
+import { View } from './plain';
 import { fitOnBoard, laneWords } from './spacing';
 
 interface Props {

@@ -7,12 +7,13 @@ import type { FollowerProps } from './Follower';
 export function Follower({ point, children }: FollowerProps): ReactElement {
   const element = useRef<HTMLDivElement>(null);
   useLayoutEffect(() => {
-    const place = ({ x, y }: Point): void => element.current?.style.setProperty('translate', `${x}px ${y}px`);
+    const place = ({ x, y }: Point): void =>
+      element.current?.style.setProperty('transform', `translate(${x}px, ${y}px)`);
     place(point.getState());
     return point.subscribe(place);
   }, [point]);
   return (
-    <div ref={element} style={{ position: 'absolute', top: 0, left: 0, willChange: 'translate' }}>
+    <div ref={element} style={{ position: 'absolute', top: 0, left: 0, willChange: 'transform' }}>
       {children}
     </div>
   );

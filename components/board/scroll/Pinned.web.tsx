@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
+import { View } from '../plain';
 import type { PinnedProps } from './types';
 
 export function Pinned({ x, y, style, children }: PinnedProps): ReactElement {
