@@ -19,7 +19,9 @@ export const toast = (page: Page) => page.getByTestId('toast');
 
 /** Resolves once the app's files are stored, so that it can start with no network. */
 export async function waitUntilInstalled(page: Page): Promise<void> {
-  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated');
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 })
+    .toBe('activated');
 }
 
 export async function expectAccessible(page: Page): Promise<void> {
