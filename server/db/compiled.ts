@@ -13,6 +13,6 @@ export function compiledOnce<Values extends unknown[], Row>(
     const { adapter } = db.getExecutor();
     const query = queries.get(adapter) ?? build(db, ...parameters).compile();
     queries.set(adapter, query);
-    return (await db.executeQuery({ ...query, parameters })).rows;
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
