@@ -1,7 +1,8 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type Theme, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -26,8 +27,11 @@ const theme: Theme = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
 };
 
-function ProjectsOrGate(): ReactElement {
-  return useIsStoppedAtGate() ? <GateScreen /> : <ProjectsScreen />;
+function ProjectsOrGate(): ReactElement | null {
+  const stoppedAtGate = useIsStoppedAtGate();
+  // Behind an open project it would be redrawn on every edit. A phone keeps it, since a swipe back shows it.
+  if (!useIsFocused() && Platform.OS === 'web') return null;
+  return stoppedAtGate ? <GateScreen /> : <ProjectsScreen />;
 }
 
 function Screens(): ReactElement {

@@ -44,7 +44,7 @@ export function useActivityForm(target: FormTarget, values: FormValues): Activit
 
   async function submit(message?: string): Promise<boolean> {
     if (!formDraft(target, form.getValues())) {
-      form.reset();
+      if (form.formState.isDirty) form.reset();
       return true;
     }
     let saved = false;

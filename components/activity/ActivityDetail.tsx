@@ -5,6 +5,7 @@ import { Banner, Button, Sheet } from '@/components/ui';
 import { useActivityActions } from '@/hooks/useActivityActions';
 import { useActivityForm } from '@/hooks/useActivityForm';
 import { useFieldText } from '@/hooks/useFieldText';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useCanEditWorkOf, useProjectState } from '@/hooks/useProject';
 import { formValuesOf } from '@/models/activityForm';
@@ -51,7 +52,7 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
 
   // Whatever was typed is saved first, so that an owner just chosen counts for Commit.
   const run: RunAction = async (action) => (await submit()) && action();
-  const save = (): void => void submit(t('activity.done.saved'));
+  const save = useLatestCallback(() => void submit(t('activity.done.saved')));
   const commit = (destination: NonNullable<Destination>): void =>
     run(async () => (await actions.moveTo(activity, destination)) && onShowWeek(destination.week));
   // Typed text stays in view even if the right to save it is lost meanwhile.

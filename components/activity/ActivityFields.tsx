@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type Control, Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** One column on a phone, two on a wide screen. */
-export function ActivityFields({ control, onSubmit }: Props): ReactElement {
+export const ActivityFields = memo(function ActivityFields({ control, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
   const [companyId, ownerId] = useWatch({ control, name: ['companyId', 'ownerId'] });
   const options = useOptions(companyId, ownerId);
@@ -90,7 +90,7 @@ export function ActivityFields({ control, onSubmit }: Props): ReactElement {
       {typed('description', { multiline: true })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fields: { gap: space.md },

@@ -8,7 +8,7 @@ import { Loading, RoundButton, useToastClearance } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useBoardChoices } from '@/hooks/board/useBoardChoices';
 import { useHeldStill } from '@/hooks/board/useHeldStill';
-import { useLatestCallback } from '@/hooks/board/useLatestCallback';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useQuickAdd } from '@/hooks/board/useQuickAdd';
 import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useWeekLanes } from '@/hooks/board/useWeekLanes';
@@ -116,6 +116,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
                 <Grid
                   key={grouping}
                   {...{ shown, context, oneLine, homings }}
+                  filterSize={filterSize(filter)}
                   lanes={weekLanes.lanes}
                   width={width - (wide ? TRAY.width + 3 * space.md : space.md)}
                   addingTo={slot && slot.column !== null ? slot[laneField] : null}

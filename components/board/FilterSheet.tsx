@@ -1,10 +1,10 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { createContext, memo, type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button, CheckRow, Sheet, Text } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
-import { useLatestCallback } from '@/hooks/board/useLatestCallback';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useSetup } from '@/hooks/useProject';
 import { type Filter, filterSize, NO_FILTER } from '@/models/filters';
 import { live, locationChain, locationTree } from '@/models/setup';
@@ -44,9 +44,6 @@ const entriesOf = (setup: Setup): Entry[] => [
 
 export function FilterSheet({ filter, onChange, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const setup = useSetup();
-  const entries = useMemo(() => entriesOf(setup), [setup]);
-  // The rows stay as they are when the filter changes, so they get a handler that does too.
   const toggle = useLatestCallback(({ list, id }: Entry, checked: boolean) =>
     onChange({ ...filter, [list]: checked ? [...filter[list], id] : filter[list].filter((each) => each !== id) }),
   );
@@ -63,25 +60,44 @@ export function FilterSheet({ filter, onChange, onClose }: Props): ReactElement 
   );
   return (
     <Sheet title={t('board.filter.title')} onClose={onClose} footer={footer} scroll={false}>
-      <FlatList
-        data={entries}
-        extraData={filter}
-        keyExtractor={({ id }) => id}
-        initialNumToRender={20}
-        ListEmptyComponent={<Text secondary>{t('board.filter.nothing')}</Text>}
-        renderItem={({ item, index }) => (
-          <EntryRow
-            entry={item}
-            heading={entries[index - 1]?.list === item.list ? null : t(`board.filter.${HEADINGS[item.list]}`)}
-            checked={filter[item.list].includes(item.id)}
-            included={item.parentIds?.some((id) => filter.locationIds.includes(id)) ?? false}
-            onToggle={toggle}
-          />
-        )}
-      />
+      <ChosenFilter value={filter}>
+        <EntryList onToggle={toggle} />
+      </ChosenFilter>
     </Sheet>
   );
 }
+
+type Toggle = (entry: Entry, checked: boolean) => void;
+
+/** The rows read the filter from here, so that a tap redraws those that change and not the whole list. */
+const ChosenFilter = createContext(NO_FILTER);
+
+const EntryList = memo(function EntryList({ onToggle }: { onToggle: Toggle }): ReactElement {
+  const { t } = useTranslation();
+  const setup = useSetup();
+  const entries = useMemo(() => entriesOf(setup), [setup]);
+  return (
+    <FlatList
+      data={entries}
+      keyExtractor={({ id }) => id}
+      initialNumToRender={16}
+      ListEmptyComponent={<Text secondary>{t('board.filter.nothing')}</Text>}
+      renderItem={({ item, index }) => (
+        <ChosenFilter.Consumer>
+          {(filter) => (
+            <EntryRow
+              entry={item}
+              heading={entries[index - 1]?.list === item.list ? null : t(`board.filter.${HEADINGS[item.list]}`)}
+              checked={filter[item.list].includes(item.id)}
+              included={item.parentIds?.some((id) => filter.locationIds.includes(id)) ?? false}
+              onToggle={onToggle}
+            />
+          )}
+        </ChosenFilter.Consumer>
+      )}
+    />
+  );
+});
 
 interface RowProps {
   entry: Entry;
@@ -89,7 +105,7 @@ interface RowProps {
   checked: boolean;
   /** One of its parents is chosen, which takes it in. */
   included: boolean;
-  onToggle(entry: Entry, checked: boolean): void;
+  onToggle: Toggle;
 }
 
 const EntryRow = memo(function EntryRow({ entry, heading, checked, included, onToggle }: RowProps): ReactElement {

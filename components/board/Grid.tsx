@@ -30,6 +30,7 @@ interface Props {
   context: DropContext;
   width: number;
   oneLine: boolean;
+  filterSize: number;
   /** Counts the taps on "Today". */
   homings: number;
   /** The lane and day that quick add is on. */
@@ -44,7 +45,7 @@ const END_ROOM = 40;
 
 /** The days and lanes. Only what is near the viewport is drawn. */
 export const Grid = memo(function Grid(props: Props): ReactElement {
-  const { lanes, shown, context, width, oneLine, homings, addingTo, addingOn, onAdd } = props;
+  const { lanes, shown, context, width, oneLine, filterSize, homings, addingTo, addingOn, onAdd } = props;
   const { setup, me, grouping } = context;
   const { week, thisWeek, days, todayColumn } = shown;
   const { t, drag } = useBoardTools();
@@ -54,9 +55,13 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
   const inHand = useStore(drag.state, ({ lifted }) => lifted?.held ?? null);
 
   const dayNames = useMemo(() => days.map((day) => format.day(day, 'EEE d')), [days, format]);
-  const idleWeekend = days.reduce(
-    (bits, day, column) => (weekdayOf(day) % 6 === 0 && !startsOn(lanes, column) ? bits | (1 << column) : bits),
-    0,
+  const idleWeekend = useMemo(
+    () =>
+      days.reduce(
+        (bits, day, column) => (weekdayOf(day) % 6 === 0 && !startsOn(lanes, column) ? bits | (1 << column) : bits),
+        0,
+      ),
+    [days, lanes],
   );
   const geometry = useMemo(
     () => geometryFor({ viewWidth: width, fontScale, oneLine, idleWeekend }),
@@ -68,7 +73,7 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
     [lanes, geometry, faceOf, t, addingTo],
   );
 
-  const viewport = useViewport(geometry.edges, layout.height);
+  const viewport = useViewport(geometry.edges, layout.height, `${week} ${oneLine} ${filterSize}`);
   const { from, to, hiddenDays, scroller, onScroll } = viewport;
   const frame = usePane(
     gridPane({

@@ -79,4 +79,4 @@ const styles = StyleSheet.create({
   text: { fontFamily: SYSTEM_FONT, boxSizing: 'border-box', whiteSpace: 'pre-wrap', overflowWrap: 'break-word' },
   oneLine: { overflow: 'hidden', whiteSpace: 'pre', textOverflow: 'ellipsis' },
   clamped: { overflow: 'hidden', display: '-webkit-box', WebkitBoxOrient: 'vertical' },
-} as Record<string, TextStyle>);
+} as unknown as Record<string, TextStyle>);

@@ -1,4 +1,4 @@
-import { type RefObject, startTransition, useCallback, useRef, useState } from 'react';
+import { type RefObject, startTransition, useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { columnAt, type Edges, type Point } from '@/models/board/layout';
@@ -8,9 +8,9 @@ import type { ScrollerHandle } from './types';
 
 /** Small steps add a row of cards at a time, which fits in a frame. */
 const STEP = 64;
-const DRAWN_ABOVE = 256;
-/** The window is taller than the board by its header, tool bar and tabs, so about this much more is drawn below too. */
-const DRAWN_BELOW = 64;
+const DRAWN_AHEAD = 256;
+/** The least of the window's height that the header, tool bar, day heads and tabs take. */
+const AROUND_LANES = 200;
 
 export interface Viewport {
   scroller: RefObject<ScrollerHandle | null>;
@@ -23,7 +23,8 @@ export interface Viewport {
   hiddenDays: number;
 }
 
-export function useViewport(edges: Edges, contentHeight: number): Viewport {
+/** When `subject` changes, what is in view is drawn first, and the cards just outside it a moment later. */
+export function useViewport(edges: Edges, contentHeight: number, subject: string): Viewport {
   const scroller = useRef<ScrollerHandle>(null);
   const offset = useRef<Point>({ x: 0, y: 0 });
   const [step, setStep] = useState(0);
@@ -39,5 +40,7 @@ export function useViewport(edges: Edges, contentHeight: number): Viewport {
   const { height } = useWindowDimensions();
   // A shorter week pulls the scroll position back, and is drawn before the scroller has said so.
   const top = Math.min(step * STEP, Math.max(contentHeight - height / 2, 0));
-  return { scroller, offset, onScroll, hiddenDays, from: top - DRAWN_ABOVE, to: top + height + DRAWN_BELOW };
+  const ahead = useDeferredValue(subject, '') === subject ? DRAWN_AHEAD : 0;
+  const bottom = top + STEP + height - AROUND_LANES;
+  return { scroller, offset, onScroll, hiddenDays, from: top - ahead, to: bottom + ahead };
 }
