@@ -26,9 +26,8 @@ export const keepServer = (server: string): Promise<void> => storage.setItem(SER
 export async function openDevice(): Promise<Device> {
   const chosen = CAN_CHANGE_SERVER ? (await storage.getMany([SERVER_KEY]))[SERVER_KEY] : null;
   const server = chosen ?? DEFAULT_SERVER;
-  const id = await readDeviceId(storage, tabs);
   const transport = createAxiosTransport(server);
   const session = createSession({ server, transport, tokens: createTokenStore(server), storage, tabs, clock });
-  await session.start();
+  const [id] = await Promise.all([readDeviceId(storage, tabs), session.start()]);
   return { id, server, transport, session };
 }
