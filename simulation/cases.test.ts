@@ -218,6 +218,18 @@ describe('the queue', () => {
     expect(phone.tab.workspace!.state.getState().projects).toMatchObject([{ pending: 0 }]);
   });
 
+  test('after a spell offline, the queue goes in one batch when the signal returns', async () => {
+    const { world, phone } = await startJob(site);
+    phone.online = false;
+    await phone.tab.edit(...Array.from({ length: 300 }, (_, index) => moves.create(`new-${index}`, details)));
+    await world.timeline.runFor(10 * MINUTE);
+    const batches: number[] = [];
+    phone.faultFor = ({ path, body }) => void (path.endsWith('/changes') && batches.push((body as any).changes.length));
+    phone.online = true;
+    await world.timeline.finish(phone.tab.workspace!.syncAll());
+    expect(batches).toEqual([300]);
+  });
+
   test('devices refill a restored server with the edits made since its backup', async () => {
     const { world, phone, office } = await startJob(site);
     const restore = await site.database.backUp();

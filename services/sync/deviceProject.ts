@@ -111,6 +111,12 @@ export class DeviceProject implements ProjectSync {
     return this.loop.run();
   }
 
+  /** After a spell offline the whole queue goes in one batch, not in the small ones that its failures left. */
+  syncOnNewConnection(): Promise<boolean> {
+    this.loop.forgetFailures();
+    return this.sync();
+  }
+
   async download(): Promise<boolean> {
     await this.loop.run(true);
     const { pause } = this.state.getState();

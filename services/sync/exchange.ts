@@ -40,6 +40,11 @@ export class Exchange {
     private readonly events: ExchangeEvents,
   ) {}
 
+  /** Calls that failed for want of any signal say nothing about the connection that has come. */
+  forgetFailures(): void {
+    this.batchSize = MAX_BATCH;
+  }
+
   /** Resolves to why the queue still waits, if it does. Rejects when the server or storage failed. */
   async run({ needsPlan, afresh }: Round): Promise<Pause | null> {
     const { snapshot } = this.data;

@@ -59,6 +59,10 @@ export class SyncLoop implements LiveListener {
     if (this.parts.timers.now() >= this.quietUntil) void this.run();
   }
 
+  forgetFailures(): void {
+    this.exchange.forgetFailures();
+  }
+
   stop(): void {
     this.scheduler.stop();
   }

@@ -68,17 +68,23 @@ class DeviceWorkspace implements Workspace {
   }
 
   async syncAll(): Promise<boolean> {
+    const sync = async (project: DeviceProject): Promise<boolean> =>
+      (await project.syncOnNewConnection()) || project.state.getState().pause === 'removed';
+    // An open project goes first. It has read its own data, the shown week before the rest.
+    const open = [...this.projects.values()].filter((project) => project.isOpen);
+    const syncingOpen = open.map(sync);
     const keys = await this.shelf.list().catch(() => undefined);
     if (!keys) return false;
-    const storedIds = keys.flatMap((key) => splitKey(key) ?? []).filter(({ folder }) => folder !== 'preference');
-    const open = [...this.projects.values()].filter((project) => project.isOpen);
-    const projects = new Set([...open, ...storedIds.map(({ projectId }) => this.project(projectId))]);
+    const stored = keys.flatMap((key) => splitKey(key) ?? []).filter(({ folder }) => folder !== 'preference');
+    const others = [...new Set(stored.map(({ projectId }) => this.project(projectId)))].filter(
+      (project) => !open.includes(project),
+    );
     const synced = await Promise.all([
       this.refreshList(),
-      ...[...projects].map(async (project) => {
-        // An open project has read its own data, the shown week first.
+      ...syncingOpen,
+      ...others.map(async (project) => {
         if (!project.isOpen) await project.read();
-        return (await project.sync()) || project.state.getState().pause === 'removed';
+        return sync(project);
       }),
     ]);
     await this.shelf.remove(keys.filter((key) => isExpiredKeptKey(key, this.clock.now()))).catch(() => undefined);
