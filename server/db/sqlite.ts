@@ -23,6 +23,10 @@ export function openSqlite(file: string): Database.Database {
   sqlite.pragma('journal_mode = WAL');
   // An acknowledged edit must outlive a power cut.
   sqlite.pragma('synchronous = FULL');
+  // A long queue changes some thousand pages. By default its answer would wait while they are all written twice.
+  sqlite.pragma('wal_autocheckpoint = 8000');
+  // A many-row statement copies each page that it changes, so that it can be undone alone. That needs no file.
+  sqlite.pragma('temp_store = MEMORY');
   sqlite.pragma('foreign_keys = ON');
   return sqlite;
 }

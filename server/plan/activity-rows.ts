@@ -1,19 +1,23 @@
 import type { Usage } from '@/models/applySetupChange';
 import { lastWeekOf } from '@/models/packed/activities';
 import type { Activity, Reassignment } from '@/models/types';
+import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { ROWS_PER_INSERT, selectInSlices, slicesOf } from './slices';
+import type { PlanTables } from './tables';
 
 const activitiesOf = (db: Db, projectId: string) => db.selectFrom('activities').where('project_id', '=', projectId);
+
+const selectRows = compiledOnce((db, projectId: string, ids: string[]) =>
+  activitiesOf(db, projectId).select(['id', 'seq', 'state']).where('id', 'in', ids),
+);
 
 export function readActivityRows(
   db: Db,
   projectId: string,
   ids: Iterable<string>,
 ): Promise<{ id: string; seq: number; state: string }[]> {
-  return selectInSlices(ids, (slice) =>
-    activitiesOf(db, projectId).select(['id', 'seq', 'state']).where('id', 'in', slice).execute(),
-  );
+  return selectInSlices(ids, (slice) => selectRows(db, projectId, slice));
 }
 
 export async function readActivities(db: Db, projectId: string, ids: Iterable<string>): Promise<Map<string, Activity>> {
@@ -23,13 +27,17 @@ export async function readActivities(db: Db, projectId: string, ids: Iterable<st
 const selectChanged = (db: Db, projectId: string, afterSeq: number) =>
   activitiesOf(db, projectId).select('id').where('seq', '>', afterSeq);
 
+const selectSomeChanged = compiledOnce((db, projectId: string, afterSeq: number, limit: number) =>
+  selectChanged(db, projectId, afterSeq).limit(limit),
+);
+
 export async function changedActivityIds(
   db: Db,
   projectId: string,
   afterSeq: number,
   limit: number,
 ): Promise<string[]> {
-  return (await selectChanged(db, projectId, afterSeq).limit(limit).execute()).map((row) => row.id);
+  return (await selectSomeChanged(db, projectId, afterSeq, limit)).map((row) => row.id);
 }
 
 /** In the order of their last weeks, so that one week lies in few of a device's chunks. */
@@ -90,6 +98,22 @@ export class UsageCounts {
   }
 }
 
+const upsertRows = compiledOnce((db, rows: PlanTables['activities'][]) =>
+  db
+    .insertInto('activities')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['project_id', 'id']).doUpdateSet(({ ref }) => ({
+        seq: ref('excluded.seq'),
+        last_week: ref('excluded.last_week'),
+        company_id: ref('excluded.company_id'),
+        location_id: ref('excluded.location_id'),
+        deleted: ref('excluded.deleted'),
+        state: ref('excluded.state'),
+      })),
+    ),
+);
+
 export async function writeActivities(
   db: Db,
   projectId: string,
@@ -107,19 +131,6 @@ export async function writeActivities(
       deleted: activity.deleted ? (1 as const) : (0 as const),
       state: JSON.stringify(activity),
     }));
-    await db
-      .insertInto('activities')
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict.columns(['project_id', 'id']).doUpdateSet(({ ref }) => ({
-          seq: ref('excluded.seq'),
-          last_week: ref('excluded.last_week'),
-          company_id: ref('excluded.company_id'),
-          location_id: ref('excluded.location_id'),
-          deleted: ref('excluded.deleted'),
-          state: ref('excluded.state'),
-        })),
-      )
-      .execute();
+    await upsertRows(db, rows);
   }
 }

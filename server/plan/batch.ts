@@ -81,8 +81,22 @@ export class Batch {
     const seq = ++this.plan.seq;
     const seenSeq = rev && knownRevs.has(rev) ? seqOf(rev) : 0;
     const change = {
-      ...{ id, kind, targetId, week, set, reason, seq, seenSeq, by: member.userId, deviceId, order, receivedAt: now },
-      ...{ at: 0, atWeek: '', rev: cursorOf(seq, tag), lost: false },
+      id,
+      kind,
+      targetId,
+      week,
+      set,
+      reason,
+      seq,
+      seenSeq,
+      by: member.userId,
+      deviceId,
+      order,
+      receivedAt: now,
+      at: 0,
+      atWeek: '',
+      rev: cursorOf(seq, tag),
+      lost: false,
     } as StoredChange;
     change.at = stampOf(change, Date.parse(claimed), now, log);
     change.atWeek = weekAt(change.at, setup.project);

@@ -1,9 +1,11 @@
 import { cursorOf, seqOf } from '@/models/cursor';
 import { replay, type Replayed } from '@/models/replay';
 import type { LoggedChange, Reassignment } from '@/models/types';
+import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
 import { ROWS_PER_INSERT, selectInSlices, slicesOf } from './slices';
+import type { PlanTables } from './tables';
 
 export type StoredChange = LoggedChange & { rev: string; lost: boolean };
 export type Logs = Map<string, StoredChange[]>;
@@ -19,6 +21,14 @@ export function replayStored(log: readonly StoredChange[], reassignments: readon
 const selectChanges = (db: Db, projectId: string) =>
   db.selectFrom('changes').select(['tag', 'lost', 'body']).where('project_id', '=', projectId);
 
+const selectByTarget = compiledOnce((db, projectId: string, ids: string[]) =>
+  selectChanges(db, projectId).where('target_id', 'in', ids),
+);
+const selectById = compiledOnce((db, projectId: string, ids: string[]) =>
+  selectChanges(db, projectId).where('id', 'in', ids),
+);
+const insertRows = compiledOnce((db, rows: PlanTables['changes'][]) => db.insertInto('changes').values(rows));
+
 function toChange({ tag, lost, body }: { tag: string; lost: number; body: string }): StoredChange {
   const change: StoredChange = JSON.parse(body);
   change.rev = cursorOf(change.seq, tag);
@@ -33,9 +43,7 @@ export async function readLogs(
   targetIds: Iterable<string>,
   upToSeq = Infinity,
 ): Promise<Logs> {
-  const rows = await selectInSlices(targetIds, (ids) =>
-    selectChanges(db, projectId).where('target_id', 'in', ids).execute(),
-  );
+  const rows = await selectInSlices(targetIds, (ids) => selectByTarget(db, projectId, ids));
   const logs: Logs = new Map();
   for (const change of rows.map(toChange).sort((a, b) => a.seq - b.seq)) {
     if (change.seq > upToSeq) break;
@@ -51,7 +59,7 @@ export async function readChangesById(
   projectId: string,
   ids: Iterable<string>,
 ): Promise<Map<string, StoredChange>> {
-  const rows = await selectInSlices(ids, (slice) => selectChanges(db, projectId).where('id', 'in', slice).execute());
+  const rows = await selectInSlices(ids, (slice) => selectById(db, projectId, slice));
   return new Map(rows.map(toChange).map((change) => [change.id, change]));
 }
 
@@ -101,8 +109,8 @@ export async function appendChanges(
       target_id: change.targetId,
       company_id: (change.kind === 'activity' && change.set.companyId) || null,
       lost: change.lost ? (1 as const) : (0 as const),
-      body: JSON.stringify({ ...change, rev: undefined, lost: undefined }),
+      body: JSON.stringify(change),
     }));
-    await db.insertInto('changes').values(rows).execute();
+    await insertRows(db, rows);
   }
 }

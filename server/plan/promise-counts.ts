@@ -1,10 +1,22 @@
 import { countsOf, insightWeeks, type PromiseCount } from '@/models/insights';
 import type { Activity, Week } from '@/models/types';
+import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { ROWS_PER_INSERT, slicesOf } from './slices';
 import type { PlanTables } from './tables';
 
 export type Revision = { before: Activity | undefined; after: Activity };
+
+const addToCounts = compiledOnce((db, rows: PlanTables['promise_counts'][]) =>
+  db
+    .insertInto('promise_counts')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['project_id', 'week', 'company_id', 'standing', 'category'])
+        .doUpdateSet((row) => ({ count: row('promise_counts.count', '+', row.ref('excluded.count')) })),
+    ),
+);
 
 /** Insights reads these counts, so its cost does not grow with the plan. They change in the batch's transaction. */
 export async function updateCounts(db: Db, projectId: string, revisions: readonly Revision[]): Promise<void> {
@@ -33,15 +45,7 @@ export async function updateCounts(db: Db, projectId: string, revisions: readonl
     [...rows.values()].filter(({ count }) => count !== 0),
     ROWS_PER_INSERT,
   )) {
-    await db
-      .insertInto('promise_counts')
-      .values(slice)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['project_id', 'week', 'company_id', 'standing', 'category'])
-          .doUpdateSet((row) => ({ count: row('promise_counts.count', '+', row.ref('excluded.count')) })),
-      )
-      .execute();
+    await addToCounts(db, slice);
   }
 }
 

@@ -1,11 +1,16 @@
 import { mergeRows } from '@/models/applySetupChange';
 import type { Company, Location, Project, Setup, WorkBreakdown } from '@/models/types';
+import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { listMembers } from '../projects/access';
 import { ROWS_PER_INSERT, slicesOf } from './slices';
 import type { RowKind } from './tables';
 
 const LISTS = { company: 'companies', location: 'locations', workBreakdown: 'workBreakdowns' } as const;
+
+const selectRows = compiledOnce((db, projectId: string, afterSeq: number) =>
+  db.selectFrom('setup_rows').select(['kind', 'state']).where('project_id', '=', projectId).where('seq', '>', afterSeq),
+);
 
 /** With `afterSeq`, the three lists hold only the rows that changed after it. */
 export async function readSetup(db: Db, project: Project, afterSeq = 0): Promise<Setup> {
@@ -17,12 +22,7 @@ export async function readLists(
   projectId: string,
   afterSeq: number,
 ): Promise<Omit<Setup, 'project' | 'members'>> {
-  const rows = await db
-    .selectFrom('setup_rows')
-    .select(['kind', 'state'])
-    .where('project_id', '=', projectId)
-    .where('seq', '>', afterSeq)
-    .execute();
+  const rows = await selectRows(db, projectId, afterSeq);
   const list = <Row extends Company | Location | WorkBreakdown>(kind: RowKind): readonly Row[] =>
     mergeRows(
       [],

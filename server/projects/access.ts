@@ -46,17 +46,20 @@ export function requirePlanner({ member }: Access): void {
   if (member.role !== 'planner') throw new HttpError('forbidden', 'Only a planner can do this. Ask one.');
 }
 
+const touchProject = compiledOnce((trx, projectId: string) =>
+  trx
+    .updateTable('projects')
+    .set((row) => ({ seq: row.ref('seq') }))
+    .where('id', '=', projectId),
+);
+
 /**
  * Makes the project's writers take turns until the transaction ends. Call it first: as a write, it takes the row lock
  * in PostgreSQL and the write lock in SQLite, which refuses to upgrade a read that another process has overtaken.
  */
 export async function lockProject(trx: Db, projectId: string): Promise<void> {
   if (!isStorableText(projectId)) throw noSuchProject();
-  await trx
-    .updateTable('projects')
-    .set((row) => ({ seq: row.ref('seq') }))
-    .where('id', '=', projectId)
-    .execute();
+  await touchProject(trx, projectId);
 }
 
 /** Call it in the transaction that changes a member, so that each device's next difference carries the members. */
@@ -90,17 +93,20 @@ export async function listProjects(db: Db, userId: string, now: Instant): Promis
   return rows.map((row) => ({ ...toProject(row, now), role: row.role }));
 }
 
-/** Former members too, marked `deleted`. */
-export async function listMembers(db: Db, projectId: string): Promise<Member[]> {
-  const rows = await db
+const selectMembers = compiledOnce((db, projectId: string) =>
+  db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.user_id')
     .selectAll('memberships')
     .select('users.display_name')
     .where('project_id', '=', projectId)
     .orderBy('joined_at')
-    .orderBy('user_id')
-    .execute();
+    .orderBy('user_id'),
+);
+
+/** Former members too, marked `deleted`. */
+export async function listMembers(db: Db, projectId: string): Promise<Member[]> {
+  const rows = await selectMembers(db, projectId);
   return rows.map(toMember);
 }
 
