@@ -7,8 +7,11 @@ export type Step = Pick<LoggedChange<'activity'>, 'targetId' | 'week' | 'set' | 
 
 export const isMove = (set: ActivitySet): boolean => set.committedWeek !== undefined;
 export const writesOutcome = (set: ActivitySet): boolean => set.status !== undefined && !isMove(set);
-export const writesDatesOrOwner = (set: ActivitySet): boolean =>
-  set.plannedStart !== undefined || set.ownerId !== undefined;
+
+/** Whether a change needs a promise to be there already: it gives an outcome, or edits dates or owner in a week. */
+export const writesToPromise = ({ set, week }: Pick<Step, 'set' | 'week'>): boolean =>
+  writesOutcome(set) ||
+  (!isMove(set) && Boolean(week) && (set.plannedStart !== undefined || set.ownerId !== undefined));
 
 /** The week whose promise a change writes to; null is the backlog. */
 export const weekWritten = ({ set, week }: Pick<Step, 'set' | 'week'>): Week | null =>

@@ -1,5 +1,5 @@
 import { LIMITS } from '../constants/limits';
-import { isMove, weekWritten, writesDatesOrOwner, writesOutcome } from './applyChange';
+import { isMove, weekWritten, writesOutcome, writesToPromise } from './applyChange';
 import { cleanDraft, draftProblems } from './checkFields';
 import type { Problem } from './problems';
 import { promiseFor } from './promises';
@@ -78,8 +78,7 @@ function activityProblem(draft: Draft<'activity'>, { setup, member, activity }: 
   if (set.status === 'committed' && !week && !(set.ownerId ?? activity?.ownerId)) {
     return { code: 'owner_required', field: 'ownerId' };
   }
-  const needsPromise = !isMove(set) && (writesOutcome(set) || (week !== null && writesDatesOrOwner(set)));
-  if (needsPromise && !(activity && promiseFor(activity, week))) return { code: 'no_promise', field: 'week' };
+  if (writesToPromise(draft) && !(activity && promiseFor(activity, week))) return { code: 'no_promise', field: 'week' };
   return (
     (!activity && missing(set, ['companyId', 'locationId'])) ||
     (('plannedStart' in set || 'plannedFinish' in set) && missing(set, ['plannedStart', 'plannedFinish'])) ||

@@ -62,6 +62,8 @@ export class Batch {
     if (inUse && change.kind === 'company') return inUse;
 
     const stored = this.stamp(checked.draft, log);
+    if (!stored) return { code: 'no_promise', field: 'week' };
+    this.plan.seq = stored.seq;
     if (stored.kind === 'activity') this.applyToActivity(stored);
     // A location that came into use before this delete arrived stays.
     else if (inUse) stored.lost = true;
@@ -76,9 +78,9 @@ export class Batch {
   private stamp(
     { id, kind, targetId, week, set, reason, rev, order, at: claimed }: Change,
     log: StoredChange[],
-  ): StoredChange {
+  ): StoredChange | null {
     const { member, deviceId, now, tag, setup, knownRevs } = this.plan;
-    const seq = ++this.plan.seq;
+    const seq = this.plan.seq + 1;
     const seenSeq = rev && knownRevs.has(rev) ? seqOf(rev) : 0;
     const change = {
       id,
@@ -98,9 +100,8 @@ export class Batch {
       rev: cursorOf(seq, tag),
       lost: false,
     } as StoredChange;
-    change.at = stampOf(change, Date.parse(claimed), now, log);
-    change.atWeek = weekAt(change.at, setup.project);
-    return change;
+    const at = stampOf(change, Date.parse(claimed), now, log);
+    return at === null ? null : Object.assign(change, { at, atWeek: weekAt(at, setup.project) });
   }
 
   /** On top, which is enough to check the changes after it. The true order is replayed once, at the end. */

@@ -140,6 +140,13 @@ describe('order and retries', () => {
     expect((await snapshot()).companies[1]).toMatchObject({ name: 'Late', colour: '#000000' });
   });
 
+  test('the later name of the project wins, though it arrived first', async () => {
+    const { send, change, snapshot, project } = await newJob();
+    await send([change(project.id, { name: 'Late' }, { kind: 'project', at: minutesAgo(0) })], { deviceId: 'one' });
+    await send([change(project.id, { name: 'Early' }, { kind: 'project' })], { deviceId: 'two' });
+    expect((await snapshot()).project.name).toBe('Late');
+  });
+
   test("another user's queue is not taken", async () => {
     const { owner, path, create } = await newJob();
     const answer = await owner.call('POST', `${path}/changes`, {

@@ -71,8 +71,12 @@ export async function noteTeamChange(trx: Db, projectId: string): Promise<void> 
     .execute();
 }
 
-/** A cursor from after the team's last change came with the members as they still are. */
-export const knowsTeam = ({ teamSeq }: Access, cursorSeq: number): boolean => cursorSeq > teamSeq;
+/**
+ * A cursor from after the team's last change came with the members as they still are. A restore can undo a change of
+ * the team and leave that cursor valid, so a device that has missed nothing else, as at a poll, gets them anyway.
+ */
+export const knowsTeam = ({ teamSeq, seq }: Access, cursorSeq: number): boolean =>
+  cursorSeq > teamSeq && cursorSeq < seq;
 
 /** Runs `work` in a transaction under the project's lock, with the caller's rights as they stand under it. */
 export function withLockedProject<Result>(

@@ -174,7 +174,8 @@ export class DeviceProject implements ProjectSync {
     const before = this.state.getState().queue;
     await this.read();
     const known = new Set(before.map(({ change }) => change));
-    if (this.state.getState().queue.some(({ change }) => !known.has(change))) this.loop.nudge();
+    const pending = this.state.getState().queue.filter(({ state }) => state === 'pending');
+    if (pending.some(({ change }) => this.loop.isIdle || !known.has(change))) this.loop.nudge();
   }
 
   async removeSnapshot(): Promise<void> {

@@ -1,4 +1,4 @@
-import { isMove, writesDatesOrOwner, writesOutcome } from '@/models/applyChange';
+import { writesToPromise } from '@/models/applyChange';
 import type { Entry, Refusal } from '../storage/queueStore';
 import type { QueueItem } from './types';
 
@@ -12,8 +12,7 @@ function provides({ change }: Entry): string[] {
 
 function needs({ change }: Entry): unknown[] {
   const { companyId, locationId, wbsId, parentId, reassignTo } = change.set as Record<string, unknown>;
-  const writesPromise =
-    change.kind === 'activity' && !isMove(change.set) && (writesOutcome(change.set) || writesDatesOrOwner(change.set));
+  const writesPromise = change.kind === 'activity' && writesToPromise(change);
   return [
     change.targetId,
     companyId,

@@ -26,6 +26,11 @@ export class Scheduler {
     return this.running !== undefined;
   }
 
+  /** No attempt is running or planned. */
+  get isIdle(): boolean {
+    return !this.running && !this.cancelTimer;
+  }
+
   /** Resolves with an attempt that began after this call. Calls made during one attempt share the next. */
   run(): Promise<boolean> {
     if (this.stopped) return Promise.resolve(false);
@@ -36,6 +41,7 @@ export class Scheduler {
       }));
     }
     this.cancelTimer?.();
+    this.cancelTimer = undefined;
     return (this.running = this.attempt().then((attempt) => this.finish(attempt)));
   }
 

@@ -49,6 +49,10 @@ export class SyncLoop implements LiveListener {
     this.scheduler = new Scheduler(timers, () => this.attempt());
   }
 
+  get isIdle(): boolean {
+    return this.scheduler.isIdle;
+  }
+
   run(afresh = false): Promise<boolean> {
     this.afresh ||= afresh;
     return this.scheduler.run();

@@ -31,6 +31,7 @@ const ACTIVITY_FIELDS = [
 
 const comparable = (setup, activities) => ({
   name: setup.project.name,
+  members: live<any>(setup.members).map(({ userId, role, companyId }) => [userId, role, companyId]),
   companies: pick(live(setup.companies), ['name']),
   locations: pick(live(setup.locations), ['name', 'parentId']),
   codes: pick(live(setup.workBreakdowns), ['code']),
@@ -53,14 +54,11 @@ async function bringEveryoneBack(run: Run, device: Device) {
   const { timeline } = run.world;
   const attention: string[] = [];
   for (const user of new Set(run.usersOf.get(device))) {
-    let tab = device.tab?.userId === user.id && device.tab.opensProject ? device.tab : undefined;
-    if (!tab) {
-      for (const other of device.tabs) other.kill();
-      await timeline.finish(device.launch().started);
-      if (device.tab.userId !== user.id) await timeline.finish(device.tab.signOut());
-      tab = device.tab;
-      await timeline.runFor(SECOND);
-    }
+    for (const other of device.tabs) other.kill();
+    const tab = device.launch();
+    await timeline.finish(tab.started);
+    if (tab.userId !== user.id) await timeline.finish(tab.signOut());
+    await timeline.runFor(SECOND);
     // A restore forgets the sessions that began after its backup.
     if (tab.userId) await tab.sync();
     if (tab.userId !== user.id) await device.signIn(user);
