@@ -155,7 +155,10 @@ test('a swipe that starts on a card scrolls, with day heads and lane names in vi
   expect(await project.activity('Frame corridor walls')).toMatchObject({ plannedStart: project.today });
 });
 
-test('a mouse drags without waiting, and Escape puts the card back @desktop', async ({ page, project }) => {
+test('a mouse drags without waiting, also after the keyboard, and Escape puts the card back @desktop', async ({
+  page,
+  project,
+}) => {
   await project.addActivities([{ title: 'Pour deck', status: 'committed' }]);
   const hand = await open(page, project);
   const dragTo = async (column: number) => {
@@ -163,6 +166,10 @@ test('a mouse drags without waiting, and Escape puts the card back @desktop', as
     await hand.moveTo(await pointIn(page, 'Concrete', column));
     await expect(page.getByTestId('drop-preview')).toBeVisible();
   };
+  await card(page, 'Pour deck').press('Enter');
+  await expect(page.getByRole('dialog', { name: 'Pour deck' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(card(page, 'Pour deck')).toBeFocused();
   await dragTo(0);
   await page.keyboard.press('Escape');
   await hand.up();

@@ -8,16 +8,18 @@ import { Board } from '@/components/board/Board';
 import type { TabParams } from '@/config/routes';
 import { size } from '@/constants/theme';
 import { useShownWeek } from '@/hooks/board/useShownWeek';
+import { useWeekParam } from '@/hooks/board/useWeekParam';
 
 export default function BoardScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Board'>): ReactElement {
   const { navigate } = useNavigation();
-  const shown = useShownWeek(route.params?.week);
+  const [week, setWeek] = useWeekParam(route.params?.week, (next) => navigation.setParams({ week: next }));
+  const shown = useShownWeek(week);
   const aboveBoard = useSafeAreaInsets().top + size.header;
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={aboveBoard} style={styles.screen}>
       <Board
         shown={shown}
-        onWeek={(week) => navigation.setParams({ week })}
+        onWeek={setWeek}
         onOpen={(activityId) => navigate('Activity', { activityId, week: shown.week })}
       />
     </KeyboardAvoidingView>

@@ -1,13 +1,13 @@
-import { memo, type ReactElement, useLayoutEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
 import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useFormat } from '@/hooks/useFormat';
 import { useReadOnly } from '@/hooks/useProject';
 import type { DropContext } from '@/models/board/drop';
 import type { Lane } from '@/models/board/lanes';
-import { layOut, overlaps } from '@/models/board/layout';
+import { layOut, type Point } from '@/models/board/layout';
 import { canEditWorkOf } from '@/models/rights';
 import { weekdayOf } from '@/models/weeks';
 
@@ -18,10 +18,10 @@ import { DragSurface } from './drag/DragSurface';
 import { DropPreview } from './drag/DropPreview';
 import { gridPane } from './drag/gridPane';
 import { usePane } from './drag/usePane';
-import { LaneView } from './LaneView';
+import { DrawnLanes } from './DrawnLanes';
 import { geometryFor, startsOn } from './metrics';
 import { Scroller } from './scroll/Scroller';
-import { useViewport } from './scroll/useViewport';
+import type { ScrollerHandle } from './scroll/types';
 import { spacingFor } from './spacing';
 
 interface Props {
@@ -43,16 +43,15 @@ interface Props {
 /** The last lane can be scrolled clear of the round button. */
 const END_ROOM = 40;
 
-/** The days and lanes. Only what is near the viewport is drawn. */
+/** The days and lanes. */
 export const Grid = memo(function Grid(props: Props): ReactElement {
   const { lanes, shown, context, width, oneLine, filterSize, homings, addingTo, addingOn, onAdd } = props;
   const { setup, me, grouping } = context;
   const { week, thisWeek, days, todayColumn } = shown;
-  const { t, drag } = useBoardTools();
+  const { t } = useBoardTools();
   const format = useFormat();
   const readOnly = useReadOnly();
   const { fontScale } = useWindowDimensions();
-  const inHand = useStore(drag.state, ({ lifted }) => lifted?.held ?? null);
 
   const dayNames = useMemo(() => days.map((day) => format.day(day, 'EEE d')), [days, format]);
   const idleWeekend = useMemo(
@@ -73,11 +72,12 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
     [lanes, geometry, faceOf, t, addingTo],
   );
 
-  const viewport = useViewport(geometry.edges, layout.height, `${week} ${oneLine} ${filterSize}`);
-  const { from, to, hiddenDays, scroller, onScroll } = viewport;
+  const scroller = useRef<ScrollerHandle>(null);
+  const [offset] = useState(() => createStore<Point>(() => ({ x: 0, y: 0 })));
   const frame = usePane(
     gridPane({
-      ...{ layout, geometry, viewport, faceOf },
+      ...{ layout, geometry, offset, faceOf },
+      scrollTo: (to) => scroller.current?.scrollTo(to),
       mayMove: ({ companyId }) => !readOnly && canEditWorkOf(setup, me, companyId),
     }),
   );
@@ -90,7 +90,7 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
     const visit = `${week} ${homings} ${home}`;
     if (homed.current !== visit) scroller.current?.scrollTo({ x: home });
     homed.current = visit;
-  }, [week, homings, home, scroller]);
+  }, [week, homings, home]);
 
   const mayAddTo = ({ id, deleted }: Lane): boolean =>
     !deleted && (grouping === 'location' || canEditWorkOf(setup, me, id));
@@ -102,24 +102,13 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
           width={geometry.contentWidth}
           height={layout.height + (geometry.fitted ? 0 : END_ROOM)}
           sideways={!geometry.fitted}
-          onScroll={onScroll}
+          onScroll={(to) => offset.setState(to)}
           head={<DayHeads geometry={geometry} dayNames={dayNames} todayColumn={todayColumn} />}
         >
-          {layout.lanes.map((placed) => {
-            const { lane, top, height } = placed;
-            const keepId = inHand?.from?.laneId === lane.id ? inHand.activity.id : null;
-            if (!keepId && !overlaps(placed, from, to)) return null;
-            return (
-              <LaneView
-                key={lane.id}
-                {...{ placed, geometry, faceOf, dayNames, hiddenDays, keepId }}
-                from={Math.max(from - top, 0)}
-                to={Math.min(to - top, height)}
-                chosenColumn={lane.id === addingTo ? addingOn : null}
-                onAdd={mayAddTo(lane) ? onAdd : undefined}
-              />
-            );
-          })}
+          <DrawnLanes
+            {...{ layout, offset, geometry, faceOf, dayNames, addingTo, addingOn, mayAddTo, onAdd }}
+            subject={`${week} ${oneLine} ${filterSize}`}
+          />
           <DropPreview layout={layout} laneHead={geometry.laneHead} context={context} />
         </Scroller>
       </DragSurface>

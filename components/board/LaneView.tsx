@@ -11,9 +11,10 @@ import { EmptyDay } from './EmptyDay';
 import { LaneLabel } from './LaneLabel';
 import type { Geometry } from './metrics';
 import { View } from './plain';
+import type { DrawnPart } from './scroll/useDrawnPart';
 import { fitOnBoard, laneWords } from './spacing';
 
-interface Props {
+export interface LaneViewProps extends Pick<DrawnPart, 'hiddenDays' | 'settled'> {
   placed: PlacedLane;
   geometry: Geometry;
   faceOf: FaceOf;
@@ -21,16 +22,14 @@ interface Props {
   /** The part of the lane to draw, from its top. */
   from: number;
   to: number;
-  /** How many days have scrolled out of view on the left, wholly or partly. */
-  hiddenDays: number;
   /** A card to draw even out of view: a browser ends a touch whose element has gone. */
   keepId: string | null;
   chosenColumn: number | null;
   onAdd?: (laneId: string, column?: number) => void;
 }
 
-export const LaneView = memo(function LaneView(props: Props): ReactElement {
-  const { placed, geometry, faceOf, dayNames, from, to, hiddenDays, keepId, chosenColumn, onAdd } = props;
+export const LaneView = memo(function LaneView(props: LaneViewProps): ReactElement {
+  const { placed, geometry, faceOf, dayNames, from, to, hiddenDays, settled, keepId, chosenColumn, onAdd } = props;
   const { lane, top, height, cards, freeCells } = placed;
   const { edges, fitted, gap } = geometry;
   const { t } = useBoardTools();
@@ -56,6 +55,7 @@ export const LaneView = memo(function LaneView(props: Props): ReactElement {
     <View role="group" aria-label={words.name} testID="lane" style={[styles.lane, { top, height }]}>
       <LaneLabel {...words} id={lane.id} colour={lane.colour} {...{ top, height, geometry, onAdd }} />
       {onAdd &&
+        settled &&
         freeCells
           .filter((cell) => overlaps(cell, from, to))
           .map(({ column, ...cell }) => (

@@ -8,11 +8,19 @@ const SPARE = 1.01;
 export function measureText(fontSize: number, weight: 'normal' | 'bold'): Measure {
   const canvas = document.createElement('canvas').getContext('2d') as CanvasRenderingContext2D;
   canvas.font = `${weight} ${fontSize}px ${SYSTEM_FONT}`;
-  // A plan uses the same few hundred words again and again.
+  // A plan uses the same places, codes and words again and again.
   const known = new Map<string, number>();
-  const widthOf = (word: string): number => {
-    if (!known.has(word)) known.set(word, canvas.measureText(word).width * SPARE);
-    return known.get(word) as number;
+  const widthOf: Measure = (text) => {
+    let width = known.get(text);
+    if (width === undefined) {
+      const words = text.trim() ? text.split(' ') : [];
+      width =
+        words.length > 1
+          ? words.reduce((sum, word) => sum + widthOf(word), (words.length - 1) * widthOf(' '))
+          : canvas.measureText(text).width * SPARE;
+      known.set(text, width);
+    }
+    return width;
   };
-  return (text) => text.split(' ').reduce((width, word) => width + widthOf(' ') + widthOf(word), -widthOf(' '));
+  return widthOf;
 }

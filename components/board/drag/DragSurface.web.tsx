@@ -22,15 +22,19 @@ export function DragSurface(props: ViewProps): ReactElement {
     const element = view.current as unknown as HTMLElement;
     const listening = new AbortController();
     const options = { passive: false, signal: listening.signal };
+    const capturing = { ...options, capture: true };
     // The browser decides at the touch's start whether anything may stop its scrolling, so these are always there.
     for (const type of ['touchmove', 'touchend', 'contextmenu']) {
       element.addEventListener(type, (event) => !drag.isTap() && event.cancelable && event.preventDefault(), options);
     }
     // The gesture does not report the move on which the pointer leaves this element, and that may be the last one.
-    element.addEventListener('pointerup', ({ clientX: x, clientY: y }) => drag.move({ x, y }), {
-      ...options,
-      capture: true,
-    });
+    element.addEventListener('pointerup', ({ clientX: x, clientY: y }) => drag.move({ x, y }), capturing);
+    // The gesture takes Enter and Space for a finger, and would wait for ever for one that opened a sheet to lift.
+    element.addEventListener(
+      'keydown',
+      (event) => ['Enter', ' '].includes(event.key) && event.stopPropagation(),
+      capturing,
+    );
     window.addEventListener('keydown', ({ key }) => key === 'Escape' && drag.cancel(), options);
     return () => listening.abort();
   }, [drag]);

@@ -1,4 +1,4 @@
-import { Gesture, type PanGesture, PointerType } from 'react-native-gesture-handler';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
 import type { Drag } from './createDrag';
 
@@ -10,9 +10,7 @@ export function panFor(drag: Drag): PanGesture {
     .runOnJS(true)
     .maxPointers(1)
     .onBegin(({ absoluteX, absoluteY }) => drag.press({ x: absoluteX, y: absoluteY }))
-    .onStart(({ pointerType, absoluteX, absoluteY }) => {
-      // On the web a held Enter counts as a pointer too.
-      if (pointerType === PointerType.KEY) return;
+    .onStart(({ absoluteX, absoluteY }) => {
       drag.lift();
       drag.move({ x: absoluteX, y: absoluteY });
     })

@@ -1,28 +1,30 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import { dayTargetAt, edgeSpeed } from '@/models/board/drop';
 import { type BoardLayout, cardAt, columnAt, laneAt, type Point } from '@/models/board/layout';
 import type { Activity } from '@/models/types';
 
 import type { FaceOf } from '../cardFace';
 import type { Geometry } from '../metrics';
-import type { Viewport } from '../scroll/useViewport';
 import { fitOnBoard } from '../spacing';
 import type { Pane } from './createDrag';
 
 interface Parts {
   layout: BoardLayout;
   geometry: Geometry;
-  viewport: Pick<Viewport, 'offset' | 'scroller'>;
+  offset: StoreApi<Point>;
+  scrollTo(offset: Point): void;
   faceOf: FaceOf;
   mayMove(activity: Activity): boolean;
 }
 
 /** The lanes as a pane of the drag. */
-export function gridPane({ layout, geometry, viewport: { offset, scroller }, faceOf, mayMove }: Parts): Pane {
+export function gridPane({ layout, geometry, offset, scrollTo, faceOf, mayMove }: Parts): Pane {
   const { dayHead, fitted } = geometry;
   // Over the day heads, the lane just below them is meant.
   const inLayout = ({ x, y }: Point): Point => ({
-    x: x + offset.current.x,
-    y: Math.max(y - dayHead, 0) + offset.current.y,
+    x: x + offset.getState().x,
+    y: Math.max(y - dayHead, 0) + offset.getState().y,
   });
   return {
     cardAt(local) {
@@ -35,7 +37,7 @@ export function gridPane({ layout, geometry, viewport: { offset, scroller }, fac
       return {
         face,
         fit: fitOnBoard(face, width, geometry),
-        box: { left: left - offset.current.x, top: dayHead + placed.top + top - offset.current.y, width, height },
+        box: { left: left - offset.getState().x, top: dayHead + placed.top + top - offset.getState().y, width, height },
         held: {
           activity: commitment.activity,
           days: last - first + 1,
@@ -51,7 +53,7 @@ export function gridPane({ layout, geometry, viewport: { offset, scroller }, fac
       if (ms > 0 && (across || down)) {
         const onward = (from: number, speed: number): number =>
           Math.max(from + Math.sign(speed) * Math.ceil(Math.abs(speed) * ms), 0);
-        scroller.current?.scrollTo({ x: onward(offset.current.x, across), y: onward(offset.current.y, down) });
+        scrollTo({ x: onward(offset.getState().x, across), y: onward(offset.getState().y, down) });
       }
       return across !== 0 || down !== 0;
     },

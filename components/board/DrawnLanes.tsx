@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { type StoreApi, useStore } from 'zustand';
+
+import type { Lane } from '@/models/board/lanes';
+import { type BoardLayout, overlaps, type Point } from '@/models/board/layout';
+
+import { useBoardTools } from './BoardContext';
+import { LaneView, type LaneViewProps } from './LaneView';
+import { useDrawnPart } from './scroll/useDrawnPart';
+
+interface Props extends Pick<LaneViewProps, 'geometry' | 'faceOf' | 'dayNames' | 'onAdd'> {
+  layout: BoardLayout;
+  offset: StoreApi<Point>;
+  /** Changes when other cards take the place of these. */
+  subject: string;
+  addingTo: string | null;
+  addingOn: number | null;
+  mayAddTo(lane: Lane): boolean;
+}
+
+/** The lanes that are near the viewport. Scrolling redraws nothing above this. */
+export function DrawnLanes(props: Props): ReactElement[] {
+  const { layout, offset, subject, addingTo, addingOn, mayAddTo, onAdd, ...shared } = props;
+  const inHand = useStore(useBoardTools().drag.state, ({ lifted }) => lifted?.held ?? null);
+  const { from, to, hiddenDays, settled } = useDrawnPart(offset, layout.edges, layout.height, subject);
+  const heldFrom = inHand?.from?.laneId;
+  return layout.lanes
+    .filter((placed) => overlaps(placed, from, to) || placed.lane.id === heldFrom)
+    .map((placed) => {
+      const { lane, top, height } = placed;
+      return (
+        <LaneView
+          key={lane.id}
+          {...{ ...shared, placed, hiddenDays, settled }}
+          from={Math.max(from - top, 0)}
+          to={Math.min(to - top, height)}
+          keepId={inHand && lane.id === heldFrom ? inHand.activity.id : null}
+          chosenColumn={lane.id === addingTo ? addingOn : null}
+          onAdd={mayAddTo(lane) ? onAdd : undefined}
+        />
+      );
+    });
+}
