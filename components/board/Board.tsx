@@ -89,7 +89,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
               tally={weekLanes?.tally ?? null}
               running={week === thisWeek}
               filtered={filtered}
-              style={styles.ppc}
+              style={[styles.ppc, wide && styles.ppcWide]}
             />
           </View>
           {!wide && !slot && chips}
@@ -146,6 +146,7 @@ const styles = StyleSheet.create({
   toolbar: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: 10 },
   toolRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   ppc: { marginLeft: 'auto' },
+  ppcWide: { flexShrink: 0, maxWidth: '32%' },
   besideTray: { flex: 1, flexDirection: 'row', gap: space.md, paddingHorizontal: space.md, paddingBottom: space.md },
   lanes: { flex: 1.25, overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.surface, ...shadow },
   lanesOnPhone: { marginLeft: space.md, borderRadius: 0, borderTopLeftRadius: radius.md },

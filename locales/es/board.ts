@@ -5,7 +5,7 @@ export default {
   ppc: {
     name: 'PPC',
     soFar: 'PPC hasta ahora',
-    filtered: '{{name}} · con filtro',
+    filtered: '{{name}} · filtrado',
     counted: '{{completed}} de {{committed}}',
     open_one: '{{count}} abierta',
     open_other: '{{count}} abiertas',
@@ -46,7 +46,7 @@ export default {
     toLane: 'Añadir a {{lane}}',
     toDay: 'Añadir a {{lane}} el {{day}}',
     title: 'Título',
-    placeholder: 'Escribe un título y pulsa Intro',
+    placeholder: 'Título, y luego Intro',
     company: 'Empresa',
     location: 'Ubicación',
     day: 'Día',

@@ -14,6 +14,11 @@ export function Scroller({ ref, width, height, sideways, head, children, onScrol
   const offset = useMemo(() => ({ x, y }), [x, y]);
   // A jump asked for before the content has its width goes nowhere, so it is made again then.
   const askedX = useRef(0);
+  const laidOutWidth = useRef(0);
+  const jumpAgain = (contentWidth: number): void => {
+    if (contentWidth !== laidOutWidth.current) across.current?.scrollTo({ x: askedX.current, animated: false });
+    laidOutWidth.current = contentWidth;
+  };
   useImperativeHandle(
     ref,
     () => ({
@@ -31,7 +36,7 @@ export function Scroller({ ref, width, height, sideways, head, children, onScrol
       ref={across}
       horizontal
       scrollEnabled={sideways}
-      onContentSizeChange={() => across.current?.scrollTo({ x: askedX.current, animated: false })}
+      onContentSizeChange={jumpAgain}
       onScroll={({ nativeEvent }) => onScroll({ x: nativeEvent.contentOffset.x })}
     >
       <View style={{ width }}>
