@@ -9,18 +9,9 @@ import {
   toast,
   waitUntilInstalled,
 } from './support';
-import { button, chooseFromMenu, expectIndicator, shown, signInHere } from './support/account';
+import { button, chooseFromMenu, createAccount, expectIndicator, shown, signInHere } from './support/account';
 
 const EMPTY = 'No projects yet – create one or enter an invite code.';
-
-async function createAccount(page, name: string) {
-  await button(page, 'Sign in').click();
-  await page.getByRole('link', { name: 'Create account' }).click();
-  await page.getByLabel('Name').fill(name);
-  await page.getByLabel('Email').fill(`${crypto.randomUUID()}@example.test`);
-  await page.getByLabel('Password').fill('a long enough password');
-  await button(page, 'Create account').click();
-}
 
 test('Acceptance check 1: a new subscriber with no projects sees the empty state', async ({ page, planner }) => {
   await signIn(page, planner);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, openTab, seedProject, signIn, test, toast } from './support';
+import { button } from './support/account';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const dialog = (page: Page) => page.getByRole('dialog');
 const live = (rows) => rows.filter((row) => !row.deleted);
@@ -17,7 +17,7 @@ async function askToDelete(page: Page, name: string) {
   await button(page, 'Delete').click();
 }
 
-test('acceptance check 2: a new project with 2 companies, 2 locations and 1 code shows 2 empty lanes', async ({
+test('Acceptance check 2: a new project with 2 companies, 2 locations and 1 code shows 2 empty lanes', async ({
   page,
   planner,
 }) => {

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { addWeeks } from '../models/weeks';
 import { expect, signIn, signUp, test, toast } from './support';
+import { button } from './support/account';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const inDialog = (page: Page, title: string | RegExp, name: string | RegExp) =>
   page.getByRole('dialog', { name: title }).getByRole('button', { name });
 

@@ -25,6 +25,15 @@ export async function signInHere(page: Page, { email, password }: Pick<TestUser,
   await page.waitForURL((url) => !/\/auth\/|\/callback/.test(url.pathname));
 }
 
+export async function createAccount(page: Page, name: string): Promise<void> {
+  await button(page, 'Sign in').click();
+  await page.getByRole('link', { name: 'Create account' }).click();
+  await page.getByLabel('Name').fill(name);
+  await page.getByLabel('Email').fill(`${crypto.randomUUID()}@example.test`);
+  await page.getByLabel('Password').fill('a long enough password');
+  await button(page, 'Create account').click();
+}
+
 async function inDetail(page: Page, title: string, act: () => Promise<void>): Promise<void> {
   await openTab(page, 'Board');
   await page.getByRole('button', { name: title }).first().click();
