@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Sheet } from '@/components/ui';
@@ -44,6 +44,8 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
   if (!isDirty && seen !== activity) setSeen(activity);
   const leave = useLeaveGuard(isDirty);
 
+  // The status answers a tap first; the history, further down, follows.
+  const forHistory = useDeferredValue(activity);
   const shownWeek = week ?? activity.committedWeek ?? thisWeek;
   const [commitment] = [shownWeek, activity.committedWeek].flatMap((each) =>
     each ? commitmentsIn([activity], each, thisWeek) : [],
@@ -81,7 +83,7 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
       )}
       {canEdit && <MoreActions {...{ activity, shownWeek, run, onShowWeek }} onDeleted={leave} />}
       {showsForm ? <ActivityFields control={form.control} onSubmit={save} /> : <ActivityFacts activity={activity} />}
-      <HistoryLog activity={activity} />
+      <HistoryLog activity={forHistory} />
     </Sheet>
   );
 }

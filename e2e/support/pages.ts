@@ -19,9 +19,9 @@ export const toast = (page: Page) => page.getByTestId('toast');
 
 /** Resolves once the app's files are stored, so that it can start with no network. */
 export async function waitUntilInstalled(page: Page): Promise<void> {
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 60_000 })
-    .toBe('activated');
+  // Not `controller`: a page that was loading while the worker took over stays without one until its next load.
+  const state = () => page.evaluate(async () => (await navigator.serviceWorker.getRegistration())?.active?.state);
+  await expect.poll(state, { timeout: 60_000 }).toBe('activated');
 }
 
 export async function expectAccessible(page: Page): Promise<void> {

@@ -5,6 +5,7 @@ import { View } from '../plain';
 import type { PinnedProps } from './types';
 
 export function Pinned({ x, y, style, children }: PinnedProps): ReactElement {
-  const sticky = { position: 'sticky', left: x?.inset, top: y?.inset };
+  // Each sticky element is a layer of its own, so one with nowhere to slide stays an ordinary one.
+  const sticky = x?.room || y?.room ? { position: 'sticky', left: x?.inset, top: y?.inset } : null;
   return <View style={[style, sticky as unknown as ViewStyle]}>{children}</View>;
 }
