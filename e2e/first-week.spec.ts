@@ -13,7 +13,9 @@ async function enter(page: Page, ...lines: string[]) {
 async function miss(phone: Page, title: string, reason: string) {
   await button(phone, `Incomplete: ${title}`).click();
   await button(reasonPicker(phone), reason).click();
-  await button(phone, 'Re-plan next week').click();
+  await button(phone, /^Re-plan next week/)
+    .first()
+    .click();
   await expect(toast(phone)).toContainText('Moved');
 }
 

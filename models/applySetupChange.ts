@@ -1,9 +1,10 @@
 import type { Problem } from './problems';
 import { inOrderMade } from './replay';
-import { companyOf, isLocationInUse, locationOf, rowOf, type IdSet } from './setup';
-import type { Company, Draft, Kind, Location, LoggedChange, Reassignment, Setup } from './types';
+import { companyOf, isLocationInUse, locationOf, rowOf, withRow, type IdSet } from './setup';
+import type { Company, Draft, Kind, Location, LoggedChange, Reassignment, Setup, WorkBreakdown } from './types';
 
 export type SetupKind = Exclude<Kind, 'activity'>;
+export type RowKind = Exclude<SetupKind, 'project'>;
 export type SetupStep = Draft<SetupKind> & Pick<LoggedChange, 'id' | 'at' | 'atWeek' | 'by'> & { seq?: number };
 
 /** For a company made without a colour. */
@@ -12,18 +13,15 @@ const DEFAULT_COLOUR = '#64748b';
 export const reassignmentsOf = (setup: Pick<Setup, 'companies'>): Reassignment[] =>
   setup.companies.flatMap((company) => company.reassignment ?? []);
 
+export const listOf = (setup: Setup, kind: RowKind): readonly (Company | Location | WorkBreakdown)[] =>
+  ({ company: setup.companies, location: setup.locations, workBreakdown: setup.workBreakdowns })[kind];
+
 /** The row that a change is for; undefined when the change makes it. */
 export function setupRowOf(
   setup: Setup,
   { kind, targetId }: Pick<Draft<SetupKind>, 'kind' | 'targetId'>,
 ): { rev: string | null } | undefined {
-  if (kind === 'project') return setup.project;
-  const rows: readonly { id: string; rev: string | null }[] = {
-    company: setup.companies,
-    location: setup.locations,
-    workBreakdown: setup.workBreakdowns,
-  }[kind];
-  return rowOf(rows, targetId);
+  return kind === 'project' ? setup.project : rowOf(listOf(setup, kind), targetId);
 }
 
 /** Replaces rows by id and adds new ones, keeping the order in which they were made. */
@@ -72,13 +70,13 @@ function changedLocation(setup: Setup, step: SetupStep & { kind: 'location' }, r
 export function applySetupChange(setup: Setup, step: SetupStep, rev: string | null): Setup {
   switch (step.kind) {
     case 'company':
-      return { ...setup, companies: mergeRows(setup.companies, [changedCompany(setup, step, rev)]) };
+      return { ...setup, companies: withRow(setup.companies, changedCompany(setup, step, rev)) };
     case 'location':
-      return { ...setup, locations: mergeRows(setup.locations, [changedLocation(setup, step, rev)]) };
+      return { ...setup, locations: withRow(setup.locations, changedLocation(setup, step, rev)) };
     case 'workBreakdown': {
       const codes = setup.workBreakdowns;
       const code = rowOf(codes, step.targetId) ?? { ...newRow(codes, step), code: '', title: '' };
-      return { ...setup, workBreakdowns: mergeRows(codes, [{ ...code, ...step.set, rev }]) };
+      return { ...setup, workBreakdowns: withRow(codes, { ...code, ...step.set, rev }) };
     }
     case 'project': {
       const project = { ...setup.project, ...step.set, updatedAt: new Date(step.at).toISOString(), rev };

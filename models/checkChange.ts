@@ -1,5 +1,6 @@
 import { LIMITS } from '../constants/limits';
 import { isMove, weekWritten, writesOutcome, writesToPromise } from './applyChange';
+import { listOf, setupRowOf } from './applySetupChange';
 import { cleanDraft, draftProblems } from './checkFields';
 import type { Problem } from './problems';
 import { promiseFor } from './promises';
@@ -90,9 +91,9 @@ function activityProblem(draft: Draft<'activity'>, { setup, member, activity }: 
 const unknownTarget: Problem = { code: 'unknown_id', field: 'targetId' };
 
 function setupProblem(draft: Exclude<Draft, Draft<'activity'>>, setup: Setup): Found {
-  const { companies: company, locations: location, workBreakdowns: workBreakdown } = setup;
-  const rows: readonly { id: string }[] = { company, location, workBreakdown, project: [] }[draft.kind];
-  if (rows.length >= LIMITS.rowsPerList && !rowOf(rows, draft.targetId)) return { code: 'too_many_rows' };
+  if (draft.kind !== 'project' && listOf(setup, draft.kind).length >= LIMITS.rowsPerList && !setupRowOf(setup, draft)) {
+    return { code: 'too_many_rows' };
+  }
   switch (draft.kind) {
     case 'project':
       return draft.targetId !== setup.project.id && unknownTarget;

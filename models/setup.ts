@@ -3,13 +3,29 @@ import type { Company, Location, Member, Setup, WorkBreakdown } from './types';
 export const live = <Row extends { deleted: boolean }>(rows: readonly Row[]): Row[] =>
   rows.filter((row) => !row.deleted);
 
-const indexes = new WeakMap<object, Map<string, unknown>>();
+const indexes = new WeakMap<object, Map<string, number>>();
 
 /** Setup lists are never changed in place, so each is indexed once. */
+function placesIn<Row>(rows: readonly Row[], idOf: (row: Row) => string): Map<string, number> {
+  let places = indexes.get(rows);
+  if (!places) indexes.set(rows, (places = new Map(rows.map((row, place) => [idOf(row), place]))));
+  return places;
+}
+
 function lookUp<Row>(rows: readonly Row[], idOf: (row: Row) => string, id: string | null | undefined): Row | undefined {
-  let index = indexes.get(rows);
-  if (!index) indexes.set(rows, (index = new Map(rows.map((row) => [idOf(row), row]))));
-  return id ? (index.get(id) as Row | undefined) : undefined;
+  const place = id ? placesIn(rows, idOf).get(id) : undefined;
+  return place === undefined ? undefined : rows[place];
+}
+
+/** The list with that row replaced, or added last. It takes over the index, or a long batch would rebuild it each time. */
+export function withRow<Row extends { id: string }>(rows: readonly Row[], row: Row): Row[] {
+  const places = placesIn(rows, ({ id }) => id);
+  const place = places.get(row.id) ?? rows.length;
+  const next = rows.slice();
+  next[place] = row;
+  indexes.delete(rows);
+  indexes.set(next, places.set(row.id, place));
+  return next;
 }
 
 export type IdSet = Pick<ReadonlySet<string>, 'has'>;

@@ -207,6 +207,15 @@ describe('bad input', () => {
     expect(new Set(outcomes((await post(many(LIMITS.changesPerBatch))).body.results))).toEqual(new Set(['applied']));
   });
 
+  test('a list takes rows up to its limit, and then only edits', async () => {
+    const { send, change } = await newJob();
+    const room = (number) => change(`room${number}`, { name: `Room ${number}` }, { kind: 'location' });
+    const rooms = Array.from({ length: LIMITS.rowsPerList - 1 }, (_, number) => room(number));
+    while (rooms.length > 0)
+      expect(new Set(outcomes(await send(rooms.splice(0, 2_000))))).toEqual(new Set(['applied']));
+    expect(outcomes(await send([room(-1), room(0)]))).toEqual(['too_many_rows', 'applied']);
+  });
+
   test('malformed changes never fail the batch or spoil the plan', async () => {
     const { send, create, change, commit, snapshot, insights, project } = await newJob();
     await send([create('a', commit())]);

@@ -1,12 +1,9 @@
-import { mergeRows } from '@/models/applySetupChange';
+import { listOf, mergeRows, type RowKind } from '@/models/applySetupChange';
 import type { Company, Location, Project, Setup, WorkBreakdown } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { listMembers } from '../projects/access';
 import { ROWS_PER_INSERT, slicesOf } from './slices';
-import type { RowKind } from './tables';
-
-const LISTS = { company: 'companies', location: 'locations', workBreakdown: 'workBreakdowns' } as const;
 
 const selectRows = compiledOnce((db, projectId: string, afterSeq: number) =>
   db.selectFrom('setup_rows').select(['kind', 'state']).where('project_id', '=', projectId).where('seq', '>', afterSeq),
@@ -49,10 +46,10 @@ export async function readDeletedCompanies(db: Db, projectId: string): Promise<C
 /** Writes what differs between the two, and moves the project's cursor on. */
 export async function writeSetup(db: Db, before: Setup, after: Setup, seq: number, tag: string): Promise<void> {
   const { project } = after;
-  const rows = (Object.keys(LISTS) as RowKind[]).flatMap((kind) => {
-    if (before[LISTS[kind]] === after[LISTS[kind]]) return [];
-    const unchanged = new Set<object>(before[LISTS[kind]]);
-    return after[LISTS[kind]]
+  const rows = (['company', 'location', 'workBreakdown'] as const).flatMap((kind) => {
+    if (listOf(before, kind) === listOf(after, kind)) return [];
+    const unchanged = new Set<object>(listOf(before, kind));
+    return listOf(after, kind)
       .filter((row) => !unchanged.has(row))
       .map((row) => ({
         project_id: project.id,

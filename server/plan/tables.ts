@@ -1,8 +1,7 @@
+import type { RowKind } from '@/models/applySetupChange';
 import type { Standing } from '@/models/promises';
 import type { ReasonCategory, Week } from '@/models/types';
 import type { Flag } from '../db/tables';
-
-export type RowKind = 'company' | 'location' | 'workBreakdown';
 
 /** `changes` is the plan, and is only ever added to. The other tables hold what its replay gives, ready to be read. */
 export interface PlanTables {
