@@ -106,7 +106,7 @@ export function mirrorPromise(activity: Activity): Activity {
 }
 
 /** Follows a deleted company to the one that took over its work. */
-export function successorOf(companyId: string, reassignments: readonly Reassignment[]): string {
+function successorOf(companyId: string, reassignments: readonly Reassignment[]): string {
   const next = reassignments.find(({ from }) => from === companyId);
   return next ? successorOf(next.to, reassignments) : companyId;
 }

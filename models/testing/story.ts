@@ -3,7 +3,7 @@ import type { ActivityDraft, Placement } from '../moves';
 import type { LoggedChange } from '../types';
 import { daysOf, weekAt } from '../weeks';
 
-export const CALENDAR = { weekStartDay: 1, timeZone: 'UTC' };
+const CALENDAR = { weekStartDay: 1, timeZone: 'UTC' };
 export const [W52, W53, W01, W02] = ['2026-W52', '2026-W53', '2027-W01', '2027-W02'];
 
 export const placed = (week: string, column = 1, ownerId = 'fran'): Placement => {

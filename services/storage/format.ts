@@ -2,7 +2,7 @@ import type { Validator } from '@/models/generated/validators';
 import { MalformedData } from '@/models/packed/dictionary';
 
 /** Raise it when a stored value changes shape, and migrate the older one where it is read. */
-export const FORMAT = 1;
+const FORMAT = 1;
 
 /** A newer app wrote this. It is kept as it is. */
 export class NewerFormat extends Error {}

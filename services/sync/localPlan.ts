@@ -6,7 +6,7 @@ import { overlayActivity, overlaySetup, type OverlayContext } from './overlay';
 import type { Replica } from './replica';
 import type { Plan } from './types';
 
-export const sameItems = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
+const sameItems = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
   a.length === b.length && a.every((item, index) => item === b[index]);
 
 type ByTarget = Map<string, Change<'activity'>[]>;

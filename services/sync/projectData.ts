@@ -8,7 +8,7 @@ import { Snapshot } from './snapshot';
 import type { SyncEnvironment } from './types';
 
 /** The workspace has stopped, as at sign-out. Work that was under way must write nothing more. */
-export class Stopped extends Error {}
+class Stopped extends Error {}
 
 /** All that the device stores for one project, and the two locks under which tabs share it. */
 export class ProjectData {

@@ -8,7 +8,7 @@ import { createWorkspace } from '@/services/sync/workspace';
 import type { Device } from './device';
 import { carry } from './network';
 
-export const SERVER = 'https://site.example';
+const SERVER = 'https://site.example';
 
 /** One process of the app, with the real session and sync. Once killed, nothing that it waits for ever answers. */
 export class Tab {

@@ -6,7 +6,7 @@ import { Device } from './device';
 import { DAY, Timeline } from './timeline';
 
 /** A Wednesday in 2026-W53, so that a run crosses the longest year's end. */
-export const START = Date.parse('2026-12-30T09:00:00Z');
+const START = Date.parse('2026-12-30T09:00:00Z');
 
 /** One server and database for many runs, since starting them takes longer than a run. */
 export async function startSite() {

@@ -48,6 +48,7 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('time_zone', 'text', required)
     .addColumn('seq', 'integer', startsAs(0))
     .addColumn('tag', 'text', startsAs(''))
+    .addColumn('team_seq', 'integer', startsAs(0))
     .addColumn('rev', 'text')
     .addColumn('created_at', 'bigint', required)
     .addColumn('updated_at', 'bigint', required)

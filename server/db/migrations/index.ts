@@ -1,11 +1,9 @@
 import type { Migration } from 'kysely';
 import * as accounts from './001-accounts';
 import * as plan from './002-plan';
-import * as teamSeq from './003-team-seq';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-plan': plan,
-  '003-team-seq': teamSeq,
 };
