@@ -7,7 +7,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
       'const earlier = undefined; if (answered.has(change.id)) change = { ...change, id: change.id + this.plan.seq };',
   },
   'an entry leaves the queue before it is kept and stored': {
-    file: 'services/sync/exchange.ts',
+    file: 'services/sync/intake.ts',
     right: 'const record = async (): Promise<void> => {',
     wrong: 'await queue.remove(accepted); const record = async (): Promise<void> => {',
   },

@@ -1,9 +1,9 @@
 import type { BatchAnswer } from '@/models/packed/messages';
 import type { ProblemCode } from '@/models/problems';
 import { ApiError } from '../api/types';
-import { StorageFull } from '../storage/format';
-import { nameOf, type Entry } from '../storage/queueStore';
-import type { PlanApi, WholePlan } from './planApi';
+import type { Entry } from '../storage/queueStore';
+import { requeueKept, settle, takeWhole } from './intake';
+import type { PlanApi } from './planApi';
 import type { ProjectData } from './projectData';
 import type { ServerClock } from './serverClock';
 import type { Pause } from './types';
@@ -53,25 +53,31 @@ export class Exchange {
     // Without a stored snapshot another tab may have settled changes that this one never saw.
     if (!snapshot.stored) replica.cursor = undefined;
 
+    // Whether this round has heard what the server now holds, and whether it was told that the subscription has lapsed.
     let current = false;
     let lapsed = false;
+    const isReadOnly = (): boolean => lapsed || Boolean(replica.cursor && !replica.setup?.project.subscribed);
     const pull = async (whole: boolean): Promise<void> => {
       await this.pull(whole || !replica.cursor);
       current = true;
     };
-    if ((needsPlan && !replica.cursor) || (replica.cursor && !replica.setup?.project.subscribed)) await pull(false);
+    // Otherwise the queue goes first, since the signal may not last, and its answer brings the difference.
+    if ((needsPlan && !replica.cursor) || isReadOnly()) await pull(false);
 
     for (;;) {
-      const batch = lapsed || (replica.cursor && !replica.setup?.project.subscribed) ? [] : this.nextBatch();
+      const batch = isReadOnly() ? [] : this.nextBatch();
       if (batch.length > 0) {
         const answer = await this.send(batch);
         if (answer === 'lapsed') {
           lapsed = true;
           current = false;
-        } else if (answer.reset && !replica.cursor) await this.store(() => this.requeueKept());
-        else if (replica.cursor && !answer.difference) await pull(false);
-        else {
-          await this.store(() => this.settle(batch, answer));
+        } else if (answer.reset && !replica.cursor) {
+          await this.store(() => requeueKept(this.data));
+        } else if (replica.cursor && !answer.difference) {
+          // A restored server, or too far behind: the whole plan comes first, and the batch goes again.
+          await pull(false);
+        } else {
+          await this.store(() => settle(this.data, batch, answer, this.clock.now()));
           current = true;
         }
       } else if (afresh || (!current && (replica.cursor || needsPlan))) {
@@ -80,13 +86,13 @@ export class Exchange {
       } else if (!current && !lapsed && (await this.data.kept.lastCursor())) {
         // With no snapshot and nothing to send, an empty batch asks whether the server still has what it accepted.
         const answer = await this.send([]);
-        if (answer !== 'lapsed' && answer.reset) await this.store(() => this.requeueKept());
+        if (answer !== 'lapsed' && answer.reset) await this.store(() => requeueKept(this.data));
         current = true;
       } else if (!(await this.retryWhatMayPass())) {
         break;
       }
     }
-    if (lapsed || (replica.cursor && !replica.setup?.project.subscribed)) return 'lapsed';
+    if (isReadOnly()) return 'lapsed';
     return needsPlan && !snapshot.stored ? 'storageFull' : null;
   }
 
@@ -121,66 +127,13 @@ export class Exchange {
     }
   }
 
-  /** An entry leaves the queue last: once it is kept, and a download that includes it is stored. */
-  private async settle(batch: readonly Entry[], { results, cursor, difference }: BatchAnswer): Promise<void> {
-    const { queue, kept, snapshot } = this.data;
-    const accepted: Entry[] = [];
-    for (const [index, entry] of batch.entries()) {
-      const { outcome, at = entry.change.at } = results[index];
-      // It is kept with the time that the server gave it, to take the same place if it must be sent again.
-      if (outcome !== 'refused') accepted.push({ ...entry, change: { ...entry.change, at } });
-    }
-    const record = async (): Promise<void> => {
-      if (accepted.length > 0) await kept.add(accepted, cursor, this.clock.now());
-      for (const [index, { change }] of batch.entries()) {
-        const { outcome, error = 'invalid', field } = results[index];
-        if (outcome === 'refused') await queue.refuse(change.id, { problem: { code: error, field }, cursor });
-      }
-      if (difference) await snapshot.append(difference, accepted.map(nameOf));
-    };
-    try {
-      await record();
-    } catch (error) {
-      if (!(error instanceof StorageFull) || !snapshot.stored) throw error;
-      // The queue itself has filled the device. The snapshot can be downloaded again, so it gives way.
-      const { cursor: shown } = snapshot.replica;
-      await snapshot.remove();
-      snapshot.replica.cursor = shown;
-      await record();
-    }
-    await queue.remove(accepted);
-  }
-
   private async pull(whole: boolean): Promise<void> {
     const download = await this.api.download(await this.since(), whole, (bytes) => {
       if (whole) this.events.onProgress(bytes);
     });
     await this.store(async () => {
-      if (download.whole) await this.takeWhole(download.whole, download.reset);
+      if (download.whole) await takeWhole(this.data, download.whole, download.reset);
       else await this.data.snapshot.append(download.difference, []);
-    });
-  }
-
-  private async takeWhole(whole: WholePlan, reset: boolean): Promise<void> {
-    const { snapshot } = this.data;
-    // Before the new snapshot is stored: until then, the old cursor tells of the restore again after a kill.
-    if (reset) await this.requeueKept();
-    try {
-      await snapshot.replace(whole);
-    } catch (error) {
-      if (!(error instanceof StorageFull)) throw error;
-      // There is no room for the old and the new side by side, and the old one can no longer be brought up to date.
-      await snapshot.remove();
-      await snapshot.replace(whole).catch(() => snapshot.holdInMemory(whole));
-    }
-  }
-
-  private async requeueKept(): Promise<void> {
-    const { queue, kept } = this.data;
-    const queued = new Set(this.data.items().map(({ change }) => change.id));
-    await kept.handOver(async (entry) => {
-      if (!queued.has(entry.change.id)) await queue.put({ ...entry, resent: (entry.resent ?? 0) + 1 });
-      queued.add(entry.change.id);
     });
   }
 

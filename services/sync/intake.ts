@@ -1,0 +1,66 @@
+// Stores what the server has answered, in an order that a kill at any write leaves safe. The caller holds both locks.
+import type { BatchAnswer } from '@/models/packed/messages';
+import type { Instant } from '@/models/types';
+import { StorageFull } from '../storage/format';
+import { nameOf, type Entry } from '../storage/queueStore';
+import type { WholePlan } from './planApi';
+import type { ProjectData } from './projectData';
+
+/** An entry leaves the queue last: once it is kept, and a download that includes it is stored. */
+export async function settle(
+  data: ProjectData,
+  batch: readonly Entry[],
+  { results, cursor, difference }: BatchAnswer,
+  now: Instant,
+): Promise<void> {
+  const { queue, kept, snapshot } = data;
+  const accepted: Entry[] = [];
+  for (const [index, entry] of batch.entries()) {
+    const { outcome, at = entry.change.at } = results[index];
+    // It is kept with the time that the server gave it, to take the same place if it must be sent again.
+    if (outcome !== 'refused') accepted.push({ ...entry, change: { ...entry.change, at } });
+  }
+  const record = async (): Promise<void> => {
+    if (accepted.length > 0) await kept.add(accepted, cursor, now);
+    for (const [index, { change }] of batch.entries()) {
+      const { outcome, error = 'invalid', field } = results[index];
+      if (outcome === 'refused') await queue.refuse(change.id, { problem: { code: error, field }, cursor });
+    }
+    if (difference) await snapshot.append(difference, accepted.map(nameOf));
+  };
+  try {
+    await record();
+  } catch (error) {
+    if (!(error instanceof StorageFull) || !snapshot.stored) throw error;
+    // The queue itself has filled the device. The snapshot can be downloaded again, so it gives way.
+    const { cursor: shown } = snapshot.replica;
+    await snapshot.remove();
+    snapshot.replica.cursor = shown;
+    await record();
+  }
+  await queue.remove(accepted);
+}
+
+export async function takeWhole(data: ProjectData, whole: WholePlan, reset: boolean): Promise<void> {
+  const { snapshot } = data;
+  // Before the new snapshot is stored: until then, the old cursor tells of the restore again after a kill.
+  if (reset) await requeueKept(data);
+  try {
+    await snapshot.replace(whole);
+  } catch (error) {
+    if (!(error instanceof StorageFull)) throw error;
+    // There is no room for the old and the new side by side, and the old one can no longer be brought up to date.
+    await snapshot.remove();
+    await snapshot.replace(whole).catch(() => snapshot.holdInMemory(whole));
+  }
+}
+
+/** For a server that has been restored from a backup. */
+export async function requeueKept(data: ProjectData): Promise<void> {
+  const { queue, kept } = data;
+  const queued = new Set(data.items().map(({ change }) => change.id));
+  await kept.handOver(async (entry) => {
+    if (!queued.has(entry.change.id)) await queue.put({ ...entry, resent: (entry.resent ?? 0) + 1 });
+    queued.add(entry.change.id);
+  });
+}
