@@ -30,8 +30,8 @@ export async function registerPlugins(app: FastifyInstance): Promise<void> {
   });
   await app.register(compress, {
     encodings: ['br', 'gzip'],
-    // One edit's difference stays under the first; compressing it would cost more than all else in its request.
-    threshold: 2_048,
+    // The difference of a few edits stays under this; compressing it would cost more than all else in its request.
+    threshold: 4_096,
     // A stream for each of many small answers at once would take hundreds of megabytes.
     syncThreshold: 32_768,
     // The default window of 4 MB packs a plan no smaller, and takes several times its size for each answer.

@@ -27,6 +27,9 @@ const selectByTarget = compiledOnce((db, projectId: string, ids: string[]) =>
 const selectById = compiledOnce((db, projectId: string, ids: string[]) =>
   selectChanges(db, projectId).where('id', 'in', ids),
 );
+const selectTags = compiledOnce((db, projectId: string, numbers: number[]) =>
+  db.selectFrom('changes').select(['seq', 'tag']).where('project_id', '=', projectId).where('seq', 'in', numbers),
+);
 const insertRows = compiledOnce((db, rows: PlanTables['changes'][]) => db.insertInto('changes').values(rows));
 
 function toChange({ tag, lost, body }: { tag: string; lost: number; body: string }): StoredChange {
@@ -71,12 +74,7 @@ export async function knownCursors(
 ): Promise<Set<string>> {
   const known = new Set([cursorOf(0, ''), cursorOf(seq, tag)]);
   const rows = await selectInSlices(cursors.filter((cursor) => !known.has(cursor)).map(seqOf), (numbers) =>
-    db
-      .selectFrom('changes')
-      .select(['seq', 'tag'])
-      .where('project_id', '=', project.id)
-      .where('seq', 'in', numbers)
-      .execute(),
+    selectTags(db, project.id, numbers),
   );
   for (const row of rows) known.add(cursorOf(row.seq, row.tag));
   return known;

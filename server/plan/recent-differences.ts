@@ -4,10 +4,10 @@ import type { Difference } from '@/models/packed/messages';
 import { knowsTeam, type Access } from '../projects/access';
 import { cursorAt } from './log';
 
-/** Together these hold a few megabytes at most. */
+/** Together these hold some megabytes at most. */
 const ENTRIES = 500;
-const MOST_ACTIVITIES = 10;
-const LONGEST_TEXT = 8_000;
+const MOST_ACTIVITIES = 20;
+const LONGEST_TEXT = 16_000;
 
 /**
  * After an edit, every device of the project asks for the same difference. What lies between two cursors never

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { listOf, mergeRows, type RowKind } from '@/models/applySetupChange';
 import type { Company, Location, Project, Setup, WorkBreakdown } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
@@ -32,14 +33,17 @@ export async function readLists(
   };
 }
 
-export async function readDeletedCompanies(db: Db, projectId: string): Promise<Company[]> {
-  const rows = await db
+const selectDeletedCompanies = compiledOnce((db, projectId: string) =>
+  db
     .selectFrom('setup_rows')
     .select('state')
     .where('project_id', '=', projectId)
-    .where('kind', '=', 'company')
-    .where('deleted', '=', 1)
-    .execute();
+    .where('kind', '=', sql.lit('company'))
+    .where('deleted', '=', sql.lit(1)),
+);
+
+export async function readDeletedCompanies(db: Db, projectId: string): Promise<Company[]> {
+  const rows = await selectDeletedCompanies(db, projectId);
   return rows.map((row) => JSON.parse(row.state));
 }
 
