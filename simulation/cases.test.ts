@@ -230,6 +230,19 @@ describe('the queue', () => {
     expect(batches).toEqual([300]);
   });
 
+  test('a change heard of while the server asks for a pause is sent when that ends', async () => {
+    const { world, phone } = await startJob(site);
+    const onList = Object.assign(phone.launch(), { opensProject: false });
+    await world.timeline.runFor(SECOND);
+    phone.faultFor = () => 'busy';
+    await onList.sync();
+    await rename(phone, 'Mine');
+    phone.tab.kill();
+    phone.faultFor = () => undefined;
+    await world.timeline.runFor(MINUTE);
+    expect((await world.snapshot()).activities[0].title).toBe('Mine');
+  });
+
   test('devices refill a restored server with the edits made since its backup', async () => {
     const { world, phone, office } = await startJob(site);
     const restore = await site.database.backUp();

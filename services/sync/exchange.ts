@@ -3,7 +3,7 @@ import type { ProblemCode } from '@/models/problems';
 import { ApiError } from '../api/types';
 import type { Entry } from '../storage/queueStore';
 import { requeueKept, settle, takeWhole } from './intake';
-import type { PlanApi } from './planApi';
+import type { Download, PlanApi } from './planApi';
 import type { ProjectData } from './projectData';
 import type { ServerClock } from './serverClock';
 import type { Pause } from './types';
@@ -15,11 +15,18 @@ const MAX_BATCH_LENGTH = 330_000;
 /** What a refused change lacked may come from another device, when all of them refill a restored server. */
 const MAY_PASS_LATER: ProblemCode[] = ['unknown_id', 'no_promise'];
 
+/** A call for the difference that was made before the locks were taken. */
+interface EarlyCall {
+  since: string;
+  download: Promise<Download>;
+}
+
 export interface Round {
   /** Whether to download the plan if none is stored. */
   needsPlan: boolean;
   /** Whether to download the whole plan in any case. */
   afresh: boolean;
+  early?: EarlyCall;
 }
 
 export interface ExchangeEvents {
@@ -45,8 +52,18 @@ export class Exchange {
     this.batchSize = MAX_BATCH;
   }
 
+  /** With nothing to send, the network can work while the locks are taken and storage is listed. */
+  askEarly(): EarlyCall | undefined {
+    const { stored, replica } = this.data.snapshot;
+    if (!stored || !replica.cursor || this.data.queue.entries.length > 0) return undefined;
+    const download = this.api.download(replica.cursor, false, undefined);
+    // If it is not used, its failure is of no interest.
+    download.catch(() => {});
+    return { since: replica.cursor, download };
+  }
+
   /** Resolves to why the queue still waits, if it does. Rejects when the server or storage failed. */
-  async run({ needsPlan, afresh }: Round): Promise<Pause | null> {
+  async run({ needsPlan, afresh, early }: Round): Promise<Pause | null> {
     const { snapshot } = this.data;
     const { replica } = snapshot;
     await this.data.locked(() => this.data.refresh());
@@ -61,9 +78,14 @@ export class Exchange {
       await this.pull(whole || !replica.cursor);
       current = true;
     };
-    // Otherwise the queue goes first, since the signal may not last, and its answer brings the difference.
-    if ((needsPlan && !replica.cursor) || isReadOnly()) await pull(false);
+    if (early && early.since === replica.cursor && this.data.queue.entries.length === 0) {
+      await this.take(await early.download);
+      current = true;
+    } else if ((needsPlan && !replica.cursor) || isReadOnly()) {
+      await pull(false);
+    }
 
+    // Otherwise the queue goes first, since the signal may not last, and its answer brings the difference.
     for (;;) {
       const batch = isReadOnly() ? [] : this.nextBatch();
       if (batch.length > 0) {
@@ -131,7 +153,11 @@ export class Exchange {
     const download = await this.api.download(await this.since(), whole, (bytes) => {
       if (whole) this.events.onProgress(bytes);
     });
-    await this.store(async () => {
+    await this.take(download);
+  }
+
+  private take(download: Download): Promise<void> {
+    return this.store(async () => {
       if (download.whole) await takeWhole(this.data, download.whole, download.reset);
       else await this.data.snapshot.append(download.difference, []);
     });

@@ -45,6 +45,12 @@ export class Scheduler {
     return (this.running = this.attempt().then((attempt) => this.finish(attempt)));
   }
 
+  /** Plans an attempt, in place of any that was planned. */
+  runIn(ms: number): void {
+    this.cancelTimer?.();
+    if (!this.stopped) this.cancelTimer = this.clock.after(ms, () => void this.run());
+  }
+
   stop(): void {
     this.stopped = true;
     this.cancelTimer?.();
@@ -57,7 +63,7 @@ export class Scheduler {
       // The spread keeps a crew's phones from all calling at once when the signal returns.
       const spread = 0.75 + (this.clock.now() % 250) / 1_000;
       const backOff = succeeded ? 0 : Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** (this.failures - 1)) * spread;
-      this.cancelTimer = this.clock.after(Math.max(againInMs, backOff), () => void this.run());
+      this.runIn(Math.max(againInMs, backOff));
     }
     return succeeded;
   }

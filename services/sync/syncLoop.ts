@@ -60,7 +60,9 @@ export class SyncLoop implements LiveListener {
 
   /** A sync that nobody asked for in person, which therefore respects the server's Retry-After. */
   nudge(): void {
-    if (this.parts.timers.now() >= this.quietUntil) void this.run();
+    const wait = this.quietUntil - this.parts.timers.now();
+    if (wait > 0) this.scheduler.runIn(wait);
+    else void this.run();
   }
 
   forgetFailures(): void {
@@ -85,7 +87,9 @@ export class SyncLoop implements LiveListener {
 
   private async attempt(): Promise<Attempt> {
     const { data, view, timers, onDone } = this.parts;
-    const round = { needsPlan: view.openCount > 0 || this.afresh, afresh: this.afresh };
+    const { afresh } = this;
+    const early = afresh ? undefined : this.exchange.askEarly();
+    const round = { needsPlan: view.openCount > 0 || afresh, afresh, early };
     this.afresh = false;
     this.announcedSeq = 0;
     view.state.setState({ syncing: true });
