@@ -63,6 +63,11 @@ async function bringEveryoneBack(run: Run, device: Device) {
     if (tab.userId) await tab.sync();
     if (tab.userId !== user.id) await device.signIn(user);
     await tab.sync();
+    // Refusals are not remembered, so a late duplicate of a refused request can be accepted. Retry then finds that out.
+    const logged = new Set(tab.state!.queue.length > 0 ? (await run.world.log()).map(({ id }) => id) : []);
+    for (const { change } of tab.state!.queue) {
+      if (logged.has(change.id)) await timeline.finish(tab.project!.retryChange(change.id));
+    }
     expect(pendingIn(tab)).toEqual([]);
     attention.push(...tab.state!.queue.map(({ change }) => change.id));
   }
