@@ -27,17 +27,21 @@ export function AddEntry({ kind, fields, more, buttonLabel, autoFocus }: Props):
   const [typed, setTyped] = useState(blank);
   const [errors, setErrors] = useState<FieldErrors>({});
   const inputs = useRef<(TextInput | null)[]>([]);
+  const lastSave = useRef(Promise.resolve(true));
   if (useReadOnly()) return null;
 
   async function add(): Promise<void> {
-    const draft = { kind, targetId: sync.newId(), set: { ...typed, ...more?.() } } as SetupDraft;
-    const found = edits.check(draft);
+    const targetId = sync.newId();
+    const draft = (): SetupDraft => ({ kind, targetId, set: { ...typed, ...more?.() } }) as SetupDraft;
+    const found = edits.check(draft());
     const wrong = fields.findIndex(({ name }) => found[name]);
     setErrors(found);
     inputs.current[Math.max(wrong, 0)]?.focus();
     if (wrong >= 0) return;
     setTyped(blank);
-    if (!(await edits.save(draft))) setTyped((now) => (Object.values(now).some(Boolean) ? now : typed));
+    // The rest of a row, such as its colour, depends on the rows before it, which may still be being stored.
+    lastSave.current = lastSave.current.then(() => edits.save(draft()));
+    if (!(await lastSave.current)) setTyped((now) => (Object.values(now).some(Boolean) ? now : typed));
   }
 
   const message = Object.values(errors).find(Boolean);

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Field, Icon, Touchable } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import { useSetup } from '@/hooks/useProject';
+import { useProjectSync, useSetup } from '@/hooks/useProject';
 import { useSetupEdits } from '@/hooks/useSetupEdits';
 import { useSetupForm } from '@/hooks/useSetupForm';
 import { companyOf, live } from '@/models/setup';
@@ -21,6 +21,7 @@ import { ListCard } from './ListCard';
 export function Companies(): ReactElement {
   const { t } = useTranslation();
   const setup = useSetup();
+  const sync = useProjectSync();
   const [openId, setOpenId] = useState<string | null>(null);
   const open = companyOf(setup, openId);
   const rows = live(setup.companies).map(({ id, name, colour }) => (
@@ -36,7 +37,7 @@ export function Companies(): ReactElement {
       <AddEntry
         kind="company"
         fields={[{ name: 'name', label: t('setup.companies.new') }]}
-        more={() => ({ colour: nextCompanyColour(setup) })}
+        more={() => ({ colour: nextCompanyColour(sync.state.getState().plan?.setup ?? setup) })}
         buttonLabel={t('setup.companies.add')}
       />
       {open?.deleted === false && <CompanySheet company={open} onClose={() => setOpenId(null)} />}
