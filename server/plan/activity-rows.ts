@@ -1,9 +1,10 @@
+import { slicesOf } from '@/models/lists';
 import type { Usage } from '@/models/applySetupChange';
 import { lastWeekOf } from '@/models/packed/activities';
 import type { Activity, Reassignment } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
-import { ROWS_PER_INSERT, selectInSlices, slicesOf } from './slices';
+import { ROWS_PER_INSERT, selectInSlices } from './slices';
 import type { PlanTables } from './tables';
 
 const activitiesOf = (db: Db, projectId: string) => db.selectFrom('activities').where('project_id', '=', projectId);

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { LIMITS } from '@/constants/limits';
+import { slicesOf } from '@/models/lists';
 import { needsUsage, reassignmentsOf } from '@/models/applySetupChange';
 import { schemaProblems } from '@/models/checkFields';
 import * as validators from '@/models/generated/validators';
@@ -25,7 +26,7 @@ import {
 import { updateCounts, type Revision } from './promise-counts';
 import { refusal } from './refusals';
 import { readSetup, writeSetup } from './setup-rows';
-import { IDS_PER_QUERY, slicesOf } from './slices';
+import { IDS_PER_QUERY } from './slices';
 
 export interface AppliedBatch {
   results: ChangeResult[];

@@ -1,10 +1,11 @@
+import { slicesOf } from '@/models/lists';
 import { cursorOf, seqOf } from '@/models/cursor';
 import { replay, type Replayed } from '@/models/replay';
 import type { LoggedChange, Reassignment } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
-import { ROWS_PER_INSERT, selectInSlices, slicesOf } from './slices';
+import { ROWS_PER_INSERT, selectInSlices } from './slices';
 import type { PlanTables } from './tables';
 
 export type StoredChange = LoggedChange & { rev: string; lost: boolean };

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { slicesOf } from '@/models/lists';
 import { reassignmentsOf } from '@/models/applySetupChange';
 import { packActivities, ROWS_PER_CHUNK } from '@/models/packed/activities';
 import { packHistories } from '@/models/packed/histories';
@@ -11,7 +12,6 @@ import { changedActivityIds, readActivityRows } from './activity-rows';
 import { cursorAt, readLogs, replayStored } from './log';
 import { replayInPages } from './reading';
 import { readDeletedCompanies, readLists } from './setup-rows';
-import { slicesOf } from './slices';
 
 /** A device that is further behind gets the whole plan, which is cheaper to make and to store. It fits any batch. */
 const MOST_IN_A_DIFFERENCE = 2_500;

@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { slicesOf } from '@/models/lists';
 import { reassignmentsOf } from '@/models/applySetupChange';
 import { seqOf } from '@/models/cursor';
 import type { Replayed } from '@/models/replay';
@@ -6,7 +7,6 @@ import type { Setup } from '@/models/types';
 import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
 import { knownCursors, readLogs, replayStored } from './log';
-import { slicesOf } from './slices';
 
 /** A page takes some milliseconds, after which other people's edits get their turn. */
 const ACTIVITIES_PER_PAGE = 250;

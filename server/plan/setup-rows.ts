@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
+import { slicesOf } from '@/models/lists';
 import { listOf, mergeRows, type RowKind } from '@/models/applySetupChange';
 import type { Company, Location, Project, Setup, WorkBreakdown } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { listMembers } from '../projects/access';
-import { ROWS_PER_INSERT, slicesOf } from './slices';
+import { ROWS_PER_INSERT } from './slices';
 
 const selectRows = compiledOnce((db, projectId: string, afterSeq: number) =>
   db.selectFrom('setup_rows').select(['kind', 'state']).where('project_id', '=', projectId).where('seq', '>', afterSeq),

@@ -1,10 +1,8 @@
+import { slicesOf } from '@/models/lists';
+
 /** Short enough for the statement cache, long enough that a batch is a few round trips to PostgreSQL. */
 export const ROWS_PER_INSERT = 100;
 export const IDS_PER_QUERY = 500;
-
-export function* slicesOf<Item>(items: readonly Item[], size: number): Generator<Item[]> {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
 
 export async function selectInSlices<Key, Row>(
   keys: Iterable<Key>,

@@ -1,4 +1,5 @@
 import { LIMITS } from '@/constants/limits';
+import { slicesOf } from '@/models/lists';
 import type { Instant, Project } from '@/models/types';
 import type { Api } from '../api/types';
 import { madeUpChanges } from './madeUpChanges';
@@ -18,8 +19,8 @@ export interface SampleOrder {
 export async function fillSampleProject({ api, project, userId, deviceId, language }: SampleOrder): Promise<void> {
   const now: Instant = Date.parse(project.createdAt);
   const changes = madeUpChanges({ seed: 7, project, ownerIds: [userId], now, language });
-  for (let start = 0; start < changes.length; start += LIMITS.changesPerBatch) {
-    const body = { deviceId, userId, changes: changes.slice(start, start + LIMITS.changesPerBatch) };
+  for (const batch of slicesOf(changes, LIMITS.changesPerBatch)) {
+    const body = { deviceId, userId, changes: batch };
     await api({ method: 'POST', path: `/projects/${project.id}/changes`, body });
   }
 }

@@ -1,3 +1,4 @@
+import { slicesOf } from '@/models/lists';
 import { lastWeekOf, packActivities, ROWS_PER_CHUNK } from '@/models/packed/activities';
 import { packHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
 import type { Activity } from '@/models/types';
@@ -45,8 +46,7 @@ export async function compact(replica: Replica, head: Head, newName: string, sto
 
   const chunkIds = new Map(untouched.map((chunk) => [chunk.name, idsOf(chunk)]));
   const written: ChunkRef[] = [];
-  for (let start = 0; start < rows.length; start += ROWS_PER_CHUNK) {
-    const slice = rows.slice(start, start + ROWS_PER_CHUNK);
+  for (const slice of slicesOf(rows, ROWS_PER_CHUNK)) {
     const packed = packActivities(slice);
     const chunk = { name: chunkName(slice, newName, written.length), weeks: packed.weeks };
     await store.writeChunk(chunk, JSON.stringify(packed));

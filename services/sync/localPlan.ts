@@ -1,3 +1,4 @@
+import { sameItems } from '@/models/lists';
 import { reassignmentsOf } from '@/models/applySetupChange';
 import { settleLocations } from '@/models/setup';
 import type { Change, HistoryEvent, Setup } from '@/models/types';
@@ -5,9 +6,6 @@ import { ActivityIndex } from './activityIndex';
 import { overlayActivity, overlaySetup, type OverlayContext } from './overlay';
 import type { Replica } from './replica';
 import type { Plan } from './types';
-
-const sameItems = <Item>(a: readonly Item[], b: readonly Item[]): boolean =>
-  a.length === b.length && a.every((item, index) => item === b[index]);
 
 type ByTarget = Map<string, Change<'activity'>[]>;
 

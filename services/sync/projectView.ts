@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { sameItems } from '@/models/lists';
 import type { Instant } from '@/models/types';
 import { dayAt, weekAt } from '@/models/weeks';
 import { KEEP_MS } from '../storage/keptStore';
@@ -29,7 +30,7 @@ const INITIAL: ProjectState = {
 
 /** The old list if the new one says the same, so that screens which select it do not redraw. */
 function keepIfSame<Item>(old: readonly Item[], next: Item[], same: (a: Item, b: Item) => boolean): readonly Item[] {
-  return old.length === next.length && next.every((item, index) => same(item, old[index])) ? old : next;
+  return sameItems(old, next, same) ? old : next;
 }
 
 /** Turns a project's data into the state that screens read. */

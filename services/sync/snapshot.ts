@@ -1,3 +1,4 @@
+import { slicesOf } from '@/models/lists';
 import { mergeRows } from '@/models/applySetupChange';
 import { MalformedData } from '@/models/packed/dictionary';
 import type { LazyHistory } from '@/models/packed/histories';
@@ -84,8 +85,7 @@ export class Snapshot {
       if (!stored || replica.isWhole) return;
       const unread = stored.head.chunks.filter((chunk) => !replica.chunkIds.has(chunk.name));
       const wanted = unread.filter((chunk) => !week || chunk.weeks.includes(week));
-      for (let start = 0; start < wanted.length; start += CHUNKS_PER_READ) {
-        const group = wanted.slice(start, start + CHUNKS_PER_READ);
+      for (const group of slicesOf(wanted, CHUNKS_PER_READ)) {
         (await this.store.readChunks(group)).forEach((rows, index) => replica.addChunk(group[index], rows));
       }
       if (week) replica.loadedWeeks.add(week);

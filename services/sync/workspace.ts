@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { sameItems } from '@/models/lists';
 import * as validators from '@/models/generated/validators';
 import type { ProjectListing } from '@/models/types';
 import { NewerFormat, parse, parseStored, serialise, unlessMalformed } from '../storage/format';
@@ -169,7 +170,7 @@ class DeviceWorkspace implements Workspace {
       .filter(({ pending, needsAttention }) => pending + needsAttention > 0);
     const old = this.state.getState().projects;
     const projects = [...listed, ...left];
-    const same = projects.length === old.length && projects.every((summary, index) => shallow(summary, old[index]));
+    const same = sameItems(projects, old, shallow);
     if (extra || !same) this.state.setState({ projects: same ? old : projects, ...extra });
   }
 }
