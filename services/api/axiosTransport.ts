@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
 import type { Transport } from './transport';
 
 /** Long enough for a busy server to apply a full batch, short enough that "Sync now" gives an answer. */
@@ -7,11 +8,24 @@ const SILENCE_MS = 20_000;
 /** Bytes count as sent once the system has buffered them. Allow for 256 kB of those leaving at 5 kB a second. */
 const timeToLeave = (bytes: number): number => Math.min(bytes, 256_000) / 5;
 
+/** Above the smallest batch to which failures cut a queue, so that a proxy which refuses gzip only slows it down. */
+const COMPRESS_FROM = 16_000;
+
+/** A site's uplink is the slowest part of sending a long queue, which compresses to about a fifth. */
+function encode(body: unknown): { data?: string | Uint8Array; headers: Record<string, string | false> } {
+  if (body === undefined) return { headers: { 'Content-Type': false } };
+  const text = JSON.stringify(body);
+  const headers = { 'Content-Type': 'application/json' };
+  if (text.length < COMPRESS_FROM) return { data: text, headers };
+  return { data: gzipSync(strToU8(text), { level: 1 }), headers: { ...headers, 'Content-Encoding': 'gzip' } };
+}
+
 /** Gives up after a silence, not after a total time: a large plan on one bar of signal may take minutes. */
 export function createAxiosTransport(server: string, silenceMs: number = SILENCE_MS): Transport {
   const client = axios.create({ baseURL: server, responseType: 'text', validateStatus: null });
 
   return async ({ method, path, query, body, onProgress }, accessToken) => {
+    const encoded = encode(body);
     const abort = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
     const waitAgain = (extraMs: number = 0): void => {
@@ -26,11 +40,8 @@ export function createAxiosTransport(server: string, silenceMs: number = SILENCE
         method,
         url: path,
         params: query,
-        data: body,
-        headers: {
-          ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
-          ...(body === undefined && { 'Content-Type': false }),
-        },
+        data: encoded.data,
+        headers: { ...encoded.headers, ...(accessToken && { Authorization: `Bearer ${accessToken}` }) },
         signal: abort.signal,
         // axios throttles progress, so a last report can come after the answer.
         onUploadProgress: ({ loaded }) => settled || waitAgain(timeToLeave(loaded)),

@@ -1,7 +1,9 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { gunzipSync } from 'node:zlib';
 import { expect, it, onTestFinished } from 'vitest';
 import { createAxiosTransport } from './axiosTransport';
 import { send } from './transport';
@@ -47,4 +49,18 @@ it("passes on the server's code, and how long it asks to wait", async () => {
 it("reads a proxy's own 413 page as too large", async () => {
   const transport = await transportTo((_request, response) => response.writeHead(413).end('<h1>Too large</h1>'));
   await expect(send(transport, request)).rejects.toMatchObject({ code: 'too_large' });
+});
+
+it.each([
+  [10, undefined],
+  [10_000, 'gzip'],
+])('a body of %i words arrives whole, encoded as %s', async (count, encoding) => {
+  const transport = await transportTo(async (incoming, response) => {
+    const bytes = await buffer(incoming);
+    const { 'content-encoding': encoding, 'content-type': type } = incoming.headers;
+    response.end(JSON.stringify({ encoding, type, body: JSON.parse(String(encoding ? gunzipSync(bytes) : bytes)) }));
+  });
+  const body = { words: Array(count).fill('Hormigón 🧱') };
+  const echo = JSON.parse(await send(transport, { method: 'POST', path: '/echo', body }));
+  expect(echo).toEqual({ encoding, type: 'application/json', body });
 });
