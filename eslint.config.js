@@ -34,6 +34,8 @@ module.exports = defineConfig([
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
+  // Neither the compiler nor a test reads the benchmarks, so nothing else would notice a name that has moved.
+  { files: ['bench/**'], rules: { 'import/named': 'error' } },
   { ignores: TESTS, rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones }] } },
   {
     files: ['{models,services,server}/**'],
