@@ -7,3 +7,5 @@ export const cursorOf = (seq: number, tag: string): string => (seq === 0 ? '0' :
 /** 0 for text that is no cursor. */
 export const seqOf = (cursor: string | null | undefined): number =>
   Number(/^\d{1,9}(?=\.)/.exec(cursor ?? '')?.[0] ?? 0);
+
+export const tagOf = (cursor: string | null): string | null => cursor && cursor.slice(cursor.indexOf('.') + 1);

@@ -7,3 +7,5 @@ export const sameItems = <Item>(
   b: readonly Item[],
   same: (a: Item, b: Item) => boolean = Object.is,
 ): boolean => a.length === b.length && a.every((item, index) => same(item, b[index]));
+
+export const idsOf = (rows: readonly { id: string }[]): string[] => rows.map(({ id }) => id);

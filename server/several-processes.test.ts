@@ -1,6 +1,7 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { PACKED_FORM } from '@/models/packed/messages';
 import { openDatabase } from './db/open';
-import { join, ok, PASSWORD, signUp, withToken } from './testing/client';
+import { batchOf, join, ok, PASSWORD, signUp, withToken } from './testing/client';
 import { startCluster } from './testing/cluster';
 import { processForTest, storageForTest } from './testing/command';
 import { TEST_DATABASE_URL } from './testing/database';
@@ -50,6 +51,22 @@ describe.runIf(TEST_DATABASE_URL)('on one PostgreSQL database', { timeout: 120_0
     await ok(first.call('POST', '/auth/sign-out', { refreshToken }));
     await expect.poll(() => socket.connected, PATIENCE).toBe(false);
     expect(heard.slice(-2)).toEqual([{ projectId, cursor }, { projectId }]);
+  });
+
+  test("the app gets a batch's difference from the process that took it, and its cursor from another", async () => {
+    const { first, second, owner, plan } = await pair(await storageForTest());
+    const { projectId } = plan;
+    const near = await socketForTest(first.origin, owner.accessToken, PACKED_FORM);
+    const far = await socketForTest(second.origin, owner.accessToken, PACKED_FORM);
+    for (const { watch } of [near, far]) await watch(projectId);
+    const { cursor: since } = await plan.snapshot(owner);
+
+    const batch = { ...batchOf([plan.newActivity('Pull cable')]), since, form: PACKED_FORM };
+    const { cursor, difference } = await ok(owner.call('POST', plan.changesUrl, batch));
+    await expect.poll(() => far.heard, PATIENCE).toContainEqual({ projectId, cursor });
+    await expect
+      .poll(() => near.heard, PATIENCE)
+      .toContainEqual({ projectId, cursor, advance: { after: since, difference } });
   });
 
   test('under writers on both processes, a reader that follows the cursor misses nothing', async () => {

@@ -31,6 +31,11 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     right: 'promise.heldAtEnd = true',
     wrong: 'promise.heldAtEnd = false',
   },
+  "the socket's difference is taken whatever it follows": {
+    file: 'services/sync/exchange.ts',
+    right: 'advance.after !== snapshot.replica.cursor',
+    wrong: '!snapshot.replica.cursor',
+  },
   'a failed sync is not tried again': {
     file: 'services/sync/scheduler.ts',
     right: 'againInMs !== null && !this.stopped',

@@ -1,123 +1,130 @@
 import { mirrorPromise } from '../applyChange';
+import { cursorOf, seqOf, tagOf } from '../cursor';
+import { idsOf } from '../lists';
 import { REASON_CATEGORIES, type Activity, type Conflict, type Week, type WeekPromise } from '../types';
+import { ColumnReader, ColumnWriter, mapColumns } from './columns';
 import { Dictionary, MalformedData, wordAt, wordOrNull } from './dictionary';
+import { packIds, unpackIds, type PackedIds } from './ids';
 
-/** Some hundred rows to a stored value read ten times faster than a key each, and one week is still few of them. */
-export const ROWS_PER_CHUNK = 500;
-
-export const TEXT_COLUMNS = ['id', 'title'] as const;
-export const NUMBER_COLUMNS = [
-  'company',
-  'location',
-  'wbs',
-  'week',
-  'start',
-  'finish',
-  'owner',
-  'deleted',
-  'updatedAt',
+/** Columns that look alike stand together, so that a compressor can give them one code. */
+export const COLUMNS = [
+  'rarities',
+  'tag',
   'updatedBy',
   'promiseCount',
-] as const;
-export const PROMISE_COLUMNS = [
   'week',
-  'start',
-  'finish',
-  'owner',
-  'company',
   'enteredIn',
-  'outcome',
   'flags',
+  'owner',
+  'wbs',
+  'company',
+  'seq',
+  'outcome',
+  'text',
+  'crewSize',
+  'dates',
+  'location',
+  'title',
+  'updatedAt',
 ] as const;
+type Columns<Column> = Record<(typeof COLUMNS)[number], Column>;
 
-/** Activities by columns, with dictionaries for what repeats: the form in which they travel and are stored. */
-export type PackedActivities = Record<(typeof TEXT_COLUMNS)[number], string[]> &
-  Record<(typeof NUMBER_COLUMNS)[number], number[]> & {
-    ids: string[];
-    days: string[];
-    weeks: Week[];
-    description: (string | null)[];
-    crewSize: (number | null)[];
-    rev: (string | null)[];
-    promises: Record<(typeof PROMISE_COLUMNS)[number], number[]> & { note: (string | null)[] };
-    /** By row number, for the few rows that have any. */
-    conflicts: [number, readonly Conflict[]][];
-  };
+/** The server's activities by columns, with dictionaries for what repeats: the form in which they travel and are stored. */
+export interface PackedActivities {
+  /** The ids that activities refer to. */
+  names: string[];
+  titles: string[];
+  /** Descriptions, notes and the tags of `rev`s. */
+  texts: string[];
+  /** Every week that has a promise. */
+  weeks: Week[];
+  /** The weeks during which promises were made. */
+  entries: Week[];
+  /** A start and a finish, as `<day>/<day>`. */
+  spans: string[];
+  /** By row number, for the few rows that have any. */
+  conflicts: [number, readonly Conflict[]][];
+  columns: Columns<string>;
+  ids: PackedIds;
+}
 
-const HELD_AT_END = 1;
-const WITHDRAWN = 2;
+/** The bits of `rarities`. */
+const [DELETED, DESCRIBED, BACKLOG_DATES] = [1, 2, 4];
+/** The bits of a promise's `flags`. */
+const [HELD_AT_END, WITHDRAWN, LEFT, OTHER_COMPANY] = [1, 2, 4, 8];
+
+const bit = (isSet: unknown, value: number): number => (isSet ? value : 0);
 
 /** 0: none. 1: complete. From 2: incomplete, for the reason at that place in the list. */
 const outcomeNumber = ({ outcome, reason }: WeekPromise): number =>
   reason ? 2 + REASON_CATEGORIES.indexOf(reason.category) : Number(outcome === 'complete');
 
-/** Sorting by this puts one week's activities in few chunks. Those never committed come last. */
-export const lastWeekOf = (activity: Activity): string =>
-  activity.promises.reduce((last, { week }) => (week > last ? week : last), '') || 'none';
+const spanOf = ({ plannedStart, plannedFinish }: Pick<Activity, 'plannedStart' | 'plannedFinish'>): string =>
+  `${plannedStart ?? ''}/${plannedFinish ?? ''}`;
 
 export function packActivities(activities: readonly Activity[]): PackedActivities {
-  const [ids, days, weeks] = [new Dictionary(), new Dictionary(), new Dictionary()];
-  const promises = activities.flatMap((activity) => activity.promises);
-  const inBacklog = (read: (activity: Activity) => number): number[] =>
-    activities.map((activity) => (activity.committedWeek === null ? read(activity) : 0));
+  const named: (string | null)[] = [];
+  for (const { companyId, locationId, wbsId, ownerId } of activities) named.push(companyId, locationId, wbsId, ownerId);
+  const names = new Dictionary(named);
+  const titles = new Dictionary(activities.map(({ title }) => title));
+  const [texts, weeks, entries, spans] = [new Dictionary(), new Dictionary(), new Dictionary(), new Dictionary()];
+  const columns = mapColumns(COLUMNS, () => new ColumnWriter());
+  const conflicts: PackedActivities['conflicts'] = [];
+
+  activities.forEach((activity, row) => {
+    const { description, committedWeek, crewSize, rev } = activity;
+    const title = titles.numberOf(activity.title);
+    const company = names.numberOf(activity.companyId);
+    const hasBacklogDates = !committedWeek && (activity.plannedStart ?? activity.plannedFinish ?? activity.ownerId);
+    columns.rarities.add(
+      bit(activity.deleted, DELETED) | bit(description !== null, DESCRIBED) | bit(hasBacklogDates, BACKLOG_DATES),
+    );
+    columns.title.add(title);
+    // Work with one title mostly has one company and one code, and a company has one foreman.
+    columns.company.addNear(company, title);
+    columns.wbs.addNear(names.numberOf(activity.wbsId), title);
+    columns.location.add(names.numberOf(activity.locationId));
+    columns.crewSize.add(crewSize === null ? 0 : crewSize + 1);
+    columns.updatedAt.addNear(activity.updatedAt);
+    columns.updatedBy.addNear(names.numberOf(activity.updatedBy), company);
+    columns.seq.addNear(seqOf(rev));
+    columns.tag.addNear(texts.numberOf(tagOf(rev)));
+    if (description !== null) columns.text.add(texts.numberOf(description));
+    if (hasBacklogDates) {
+      columns.dates.add(spans.numberOf(spanOf(activity)));
+      columns.owner.addNear(names.numberOf(activity.ownerId), company);
+    }
+    columns.promiseCount.add(activity.promises.length);
+    for (const promise of activity.promises) {
+      const week = weeks.numberOf(promise.week);
+      const hasOtherCompany = promise.companyId !== activity.companyId;
+      columns.flags.add(
+        bit(promise.heldAtEnd, HELD_AT_END) |
+          bit(promise.withdrawn, WITHDRAWN) |
+          bit(promise.week !== committedWeek, LEFT) |
+          bit(hasOtherCompany, OTHER_COMPANY),
+      );
+      columns.week.addNear(week);
+      columns.enteredIn.addNear(entries.numberOf(promise.enteredIn), week);
+      columns.dates.add(spans.numberOf(spanOf(promise)));
+      columns.owner.addNear(names.numberOf(promise.ownerId), company);
+      columns.outcome.add(outcomeNumber(promise));
+      if (promise.reason) columns.text.add(texts.numberOf(promise.reason.note ?? null));
+      if (hasOtherCompany) columns.company.add(names.numberOf(promise.companyId));
+    }
+    if (activity.conflicts.length > 0) conflicts.push([row, activity.conflicts]);
+  });
+
   return {
-    ids: ids.words,
-    days: days.words,
+    names: names.words,
+    titles: titles.words,
+    texts: texts.words,
     weeks: weeks.words,
-    id: activities.map((activity) => activity.id),
-    title: activities.map((activity) => activity.title),
-    description: activities.map((activity) => activity.description),
-    company: activities.map((activity) => ids.numberOf(activity.companyId)),
-    location: activities.map((activity) => ids.numberOf(activity.locationId)),
-    wbs: activities.map((activity) => ids.numberOf(activity.wbsId)),
-    crewSize: activities.map((activity) => activity.crewSize),
-    week: activities.map((activity) => weeks.numberOf(activity.committedWeek)),
-    start: inBacklog((activity) => days.numberOf(activity.plannedStart)),
-    finish: inBacklog((activity) => days.numberOf(activity.plannedFinish)),
-    owner: inBacklog((activity) => ids.numberOf(activity.ownerId)),
-    deleted: activities.map((activity) => Number(activity.deleted)),
-    updatedAt: activities.map((activity) => activity.updatedAt),
-    updatedBy: activities.map((activity) => ids.numberOf(activity.updatedBy)),
-    rev: activities.map((activity) => activity.rev),
-    promiseCount: activities.map((activity) => activity.promises.length),
-    promises: {
-      week: promises.map((promise) => weeks.numberOf(promise.week)),
-      start: promises.map((promise) => days.numberOf(promise.plannedStart)),
-      finish: promises.map((promise) => days.numberOf(promise.plannedFinish)),
-      owner: promises.map((promise) => ids.numberOf(promise.ownerId)),
-      company: promises.map((promise) => ids.numberOf(promise.companyId)),
-      enteredIn: promises.map((promise) => weeks.numberOf(promise.enteredIn)),
-      outcome: promises.map(outcomeNumber),
-      flags: promises.map((promise) => (promise.heldAtEnd ? HELD_AT_END : 0) | (promise.withdrawn ? WITHDRAWN : 0)),
-      note: promises.map((promise) => promise.reason?.note ?? null),
-    },
-    conflicts: activities.flatMap(({ conflicts }, row) => (conflicts.length > 0 ? [[row, conflicts]] : [])),
-  };
-}
-
-function checkLengths(packed: PackedActivities): void {
-  const rows = packed.id.length;
-  const promises = packed.promiseCount.reduce((sum, count) => sum + count, 0);
-  const even =
-    ([...TEXT_COLUMNS, ...NUMBER_COLUMNS, 'description', 'crewSize', 'rev'] as const).every(
-      (name) => packed[name].length === rows,
-    ) && ([...PROMISE_COLUMNS, 'note'] as const).every((name) => packed.promises[name].length === promises);
-  if (!even) throw new MalformedData('Columns differ in length');
-}
-
-function unpackPromise({ promises, ids, days, weeks }: PackedActivities, row: number): WeekPromise {
-  const outcome = promises.outcome[row];
-  return {
-    week: wordAt(weeks, promises.week[row]),
-    plannedStart: wordAt(days, promises.start[row]),
-    plannedFinish: wordAt(days, promises.finish[row]),
-    ownerId: wordAt(ids, promises.owner[row]),
-    companyId: wordAt(ids, promises.company[row]),
-    outcome: outcome === 0 ? null : outcome === 1 ? 'complete' : 'incomplete',
-    reason: outcome < 2 ? null : { category: wordAt(REASON_CATEGORIES, outcome - 1), note: promises.note[row] },
-    enteredIn: wordAt(weeks, promises.enteredIn[row]),
-    heldAtEnd: (promises.flags[row] & HELD_AT_END) !== 0,
-    withdrawn: (promises.flags[row] & WITHDRAWN) !== 0,
+    entries: entries.words,
+    spans: spans.words,
+    conflicts,
+    columns: mapColumns(COLUMNS, (name) => columns[name].text),
+    ids: packIds(idsOf(activities)),
   };
 }
 
@@ -125,34 +132,70 @@ const NO_CONFLICTS: readonly Conflict[] = [];
 
 /** Takes data that has passed its schema, and throws `MalformedData` for what a schema cannot see. */
 export function unpackActivities(packed: PackedActivities): Activity[] {
-  checkLengths(packed);
-  const { ids, days, weeks } = packed;
+  const { names, titles, texts, weeks, entries } = packed;
+  const columns = mapColumns(COLUMNS, (name) => new ColumnReader(packed.columns[name]));
+  const spans = packed.spans.map((span) => span.split('/'));
   const conflicts = new Map(packed.conflicts);
-  let nextPromise = 0;
-  return packed.id.map((id, row) => {
+
+  function nextPromise(flags: number, company: number): WeekPromise {
+    const week = columns.week.nextNear();
+    const span = wordAt(spans, columns.dates.next());
+    if (!span[0] || !span[1]) throw new MalformedData('A promise has no dates');
+    const outcome = columns.outcome.next();
+    return {
+      week: wordAt(weeks, week),
+      plannedStart: span[0],
+      plannedFinish: span[1],
+      ownerId: wordAt(names, columns.owner.nextNear(company)),
+      companyId: wordAt(names, flags & OTHER_COMPANY ? columns.company.next() : company),
+      outcome: outcome === 0 ? null : outcome === 1 ? 'complete' : 'incomplete',
+      reason:
+        outcome < 2
+          ? null
+          : { category: wordAt(REASON_CATEGORIES, outcome - 1), note: wordOrNull(texts, columns.text.next()) },
+      enteredIn: wordAt(entries, columns.enteredIn.nextNear(week)),
+      heldAtEnd: (flags & HELD_AT_END) !== 0,
+      withdrawn: (flags & WITHDRAWN) !== 0,
+    };
+  }
+
+  const activities = unpackIds(packed.ids).map((id, row) => {
+    const rarities = columns.rarities.next();
+    const title = columns.title.next();
+    const company = columns.company.nextNear(title);
+    const crewSize = columns.crewSize.next();
+    const seq = columns.seq.nextNear();
+    const tag = wordOrNull(texts, columns.tag.nextNear());
+    const span = rarities & BACKLOG_DATES ? wordAt(spans, columns.dates.next()) : undefined;
     const promises: WeekPromise[] = [];
-    while (promises.length < packed.promiseCount[row]) promises.push(unpackPromise(packed, nextPromise++));
-    const activity = mirrorPromise({
+    const activity: Activity = {
       id,
-      title: packed.title[row],
-      description: packed.description[row],
-      companyId: wordAt(ids, packed.company[row]),
-      locationId: wordAt(ids, packed.location[row]),
-      wbsId: wordOrNull(ids, packed.wbs[row]),
-      crewSize: packed.crewSize[row],
-      committedWeek: wordOrNull(weeks, packed.week[row]),
+      title: wordAt(titles, title),
+      description: rarities & DESCRIBED ? wordAt(texts, columns.text.next()) : null,
+      companyId: wordAt(names, company),
+      locationId: wordAt(names, columns.location.next()),
+      wbsId: wordOrNull(names, columns.wbs.nextNear(title)),
+      crewSize: crewSize === 0 ? null : crewSize - 1,
+      committedWeek: null,
       status: 'backlog',
-      plannedStart: wordOrNull(days, packed.start[row]),
-      plannedFinish: wordOrNull(days, packed.finish[row]),
-      ownerId: wordOrNull(ids, packed.owner[row]),
+      plannedStart: span?.[0] || null,
+      plannedFinish: span?.[1] || null,
+      ownerId: span ? wordOrNull(names, columns.owner.nextNear(company)) : null,
       promises,
       conflicts: conflicts.get(row) ?? NO_CONFLICTS,
-      deleted: packed.deleted[row] !== 0,
-      updatedAt: packed.updatedAt[row],
-      updatedBy: wordAt(ids, packed.updatedBy[row]),
-      rev: packed.rev[row],
-    });
-    if (activity.committedWeek && activity.status === 'backlog') throw new MalformedData('A week has no promise');
-    return activity;
+      deleted: (rarities & DELETED) !== 0,
+      updatedAt: columns.updatedAt.nextNear(),
+      updatedBy: wordAt(names, columns.updatedBy.nextNear(company)),
+      rev: tag === null ? null : cursorOf(seq, tag),
+    };
+    for (let left = columns.promiseCount.next(); left > 0; left--) {
+      const flags = columns.flags.next();
+      const promise = nextPromise(flags, company);
+      promises.push(promise);
+      if (!(flags & LEFT)) activity.committedWeek = promise.week;
+    }
+    return mirrorPromise(activity);
   });
+  if (!COLUMNS.every((name) => columns[name].isAtEnd)) throw new MalformedData('Columns differ in length');
+  return activities;
 }

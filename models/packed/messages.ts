@@ -4,7 +4,7 @@ import type { PackedActivities } from './activities';
 import type { PackedHistories } from './histories';
 
 /** The value of `form` that asks for these messages. Another layout gets another name. */
-export const PACKED_FORM = 'packed1';
+export const PACKED_FORM = 'packed2';
 
 /** What changed after a cursor. The project comes whole, the members all or none, the other lists' changed rows only. */
 export interface Difference extends Setup {
@@ -45,4 +45,18 @@ export interface BatchAnswer {
   reset?: boolean;
   /** What changed after `since`, this batch included. Left out when the device is too far behind. */
   difference?: Difference;
+}
+
+/** A batch's difference, which takes a device that stands at the cursor `after` to the batch's own. */
+export interface Advance {
+  after: string;
+  difference: Difference;
+}
+
+/** The socket's message. Without a cursor it means a change of members, names or subscription. */
+export interface Changed {
+  projectId: string;
+  cursor?: string;
+  /** For a small batch, to a socket that named the form when it connected. */
+  advance?: Advance;
 }

@@ -1,4 +1,5 @@
-import { NUMBER_COLUMNS, PROMISE_COLUMNS, TEXT_COLUMNS } from '../packed/activities';
+import { COLUMNS } from '../packed/activities';
+import { mapColumns } from '../packed/columns';
 import { ROLES } from '../types';
 import { day, orNull, reasonSchema, record, rev, week } from './change';
 
@@ -8,8 +9,6 @@ export const flag = { type: 'boolean' };
 export const count = { type: 'integer', minimum: 0, maximum: 8e15 };
 export const listOf = (items: object): object => ({ type: 'array', items });
 export const ref = (name: string): object => ({ $ref: name });
-const columns = (names: readonly string[], items: object): Record<string, object> =>
-  Object.fromEntries(names.map((name) => [name, listOf(items)]));
 
 const weekday = { type: 'integer', minimum: 0, maximum: 6 };
 const projectFields = {
@@ -44,23 +43,20 @@ const conflict = record({
   reason: orNull(reasonSchema),
 });
 
+const ids = record({ kinds: text, random: text, others: listOf(text) });
+const dayOrNone = `(${day.pattern.slice(1, -1)})?`;
+
+/** What a column holds is checked as it is unpacked. */
 const packedActivities = record({
-  ids: listOf(text),
-  days: listOf(day),
-  weeks: listOf(week),
-  ...columns(TEXT_COLUMNS, text),
-  ...columns(NUMBER_COLUMNS, count),
-  ...columns(['description', 'rev'], orNull(text)),
-  crewSize: listOf(orNull(count)),
-  promises: record({ ...columns(PROMISE_COLUMNS, count), note: listOf(orNull(text)) }),
-  conflicts: listOf({ type: 'array', items: [count, listOf(conflict)], minItems: 2, maxItems: 2 }),
+  ...mapColumns(['names', 'titles', 'texts'], () => listOf(text)),
+  ...mapColumns(['weeks', 'entries'], () => listOf(week)),
+  spans: listOf({ ...text, pattern: `^${dayOrNone}/${dayOrNone}$` }),
+  conflicts: listOf({ type: 'array', items: [count, listOf(ref('conflict'))], minItems: 2, maxItems: 2 }),
+  columns: { type: 'object', additionalProperties: text, required: COLUMNS },
+  ids,
 });
 
-const packedHistories = record({
-  words: listOf(text),
-  id: listOf(text),
-  events: listOf(listOf({ ...listOf({ ...count, minimum: -100 }), minItems: 5 })),
-});
+const packedHistories = record({ words: listOf(text), events: listOf({ ...text, pattern: '^[\\w-]*$' }), ids });
 
 const rows = { cursor: rev, activities: ref('packedActivities'), histories: ref('packedHistories') };
 const difference = { allOf: [ref('setup'), record(rows)] };
@@ -73,9 +69,11 @@ const result = record(
 /** What the server sends to the app. */
 export const packedSchemas = {
   setup,
+  conflict,
   packedActivities,
   packedHistories,
   difference,
+  advance: record({ after: rev, difference: ref('difference') }),
   snapshotHeader: record(
     {
       now: text,

@@ -27,6 +27,8 @@ export function openSqlite(file: string): Database.Database {
   sqlite.pragma('wal_autocheckpoint = 8000');
   // A many-row statement copies each page that it changes, so that it can be undone alone. That needs no file.
   sqlite.pragma('temp_store = MEMORY');
+  // In kB. Twice the default holds a large plan, so that a long queue's rows are not read from the file again.
+  sqlite.pragma('cache_size = -32000');
   sqlite.pragma('foreign_keys = ON');
   return sqlite;
 }

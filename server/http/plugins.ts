@@ -33,7 +33,7 @@ export async function registerPlugins(app: FastifyInstance): Promise<void> {
     // The difference of a few edits stays under this; compressing it would cost more than all else in its request.
     threshold: 4_096,
     // A stream for each of many small answers at once would take hundreds of megabytes.
-    syncThreshold: 32_768,
+    syncThreshold: 131_072,
     // The default window of 4 MB packs a plan no smaller, and takes several times its size for each answer.
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 18 } },
   });

@@ -1,19 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
+import { PACKED_FORM, type Advance } from '@/models/packed/messages';
 import { digest } from '../auth/secrets';
 import { findCaller } from '../auth/sessions';
 import type { Context } from '../context';
 import { findAccess } from '../projects/access';
 import { joinCluster } from './cluster';
-import { recheckListeners } from './recheck';
+import { entitledListeners, recheckListeners } from './recheck';
 import { memberRoom, projectRoom, sessionRoom, stopWatching, type LiveServer, type LiveSocket } from './rooms';
 
 const RECHECK_INTERVAL = 5_000;
 
-/** Tells devices that something changed, never what: they then ask by cursor, and that request checks their rights. */
+/** Tells devices that something changed. They then ask by cursor, unless the message brought the difference. */
 export interface Live {
   /** Call it after the commit. Without a cursor it means a change of members, names or subscription. */
-  announce(projectId: string, cursor?: string): void;
+  announce(projectId: string, cursor?: string, advance?: Advance): void;
   /** Announces a member's removal, which is the last that they hear of the project. */
   dismiss(projectId: string, userId: string): void;
   endSessions(sessionIds: string[]): void;
@@ -31,6 +33,20 @@ export function attachLive(
   });
   const report = (error: Error): void => app.log.warn({ err: error }, 'Live updates failed');
   const leaveCluster = settings.databaseUrl ? joinCluster(io, settings.databaseUrl, report) : undefined;
+
+  /** The sockets of this process that read our differences. Those of another process ask, as scripts do. */
+  const readersHere = `readers:${randomUUID()}`;
+
+  /** A difference is the plan's data, so each reader's token and membership are read first, as for a request. */
+  async function deliver(projectId: string, cursor: string | undefined, advance: Advance): Promise<void> {
+    const readers = [...(io.sockets.adapter.rooms.get(projectRoom(projectId)) ?? [])]
+      .flatMap((id) => io.sockets.sockets.get(id) ?? [])
+      .filter((socket) => socket.rooms.has(readersHere));
+    const entitled = (await entitledListeners(db, projectId, readers, clock.now()).catch(report)) ?? [];
+    const ids = new Set(entitled.map(({ id }) => id));
+    if (ids.size > 0) io.local.to([...ids]).emit('changed', { projectId, cursor, advance });
+    for (const socket of readers) if (!ids.has(socket.id)) socket.emit('changed', { projectId, cursor });
+  }
 
   async function admit(socket: LiveSocket): Promise<Error | undefined> {
     const { token } = socket.handshake.auth;
@@ -50,6 +66,7 @@ export function attachLive(
   io.use((socket, next) => admit(socket).then(next, () => next(new Error('unavailable'))));
   io.on('connection', (socket) => {
     socket.join(sessionRoom(socket.data.sessionId));
+    if (socket.handshake.auth.form === PACKED_FORM) socket.join(readersHere);
     socket.on('watch', async (projectId, acknowledge) => {
       const watching = await watch(socket, projectId).catch(report);
       if (typeof acknowledge === 'function') acknowledge(watching === true);
@@ -71,7 +88,12 @@ export function attachLive(
   });
 
   return {
-    announce: (projectId, cursor) => void io.to(projectRoom(projectId)).emit('changed', { projectId, cursor }),
+    announce(projectId, cursor, advance) {
+      io.to(projectRoom(projectId))
+        .except(advance ? readersHere : [])
+        .emit('changed', { projectId, cursor });
+      if (advance) deliver(projectId, cursor, advance).catch(report);
+    },
     dismiss(projectId, userId) {
       const removed = memberRoom(projectId, userId);
       io.in(removed).socketsLeave(projectRoom(projectId));

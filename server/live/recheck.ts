@@ -1,19 +1,43 @@
+import { sql } from 'kysely';
+import { slicesOf } from '@/models/lists';
 import type { Instant } from '@/models/types';
+import { compiledOnce } from '../db/compiled';
+import { IDS_PER_QUERY, selectInSlices } from '../db/slices';
 import type { Db } from '../db/tables';
 import { stopWatching, watchedProjects, type LiveSocket } from './rooms';
 
-const SOCKETS_PER_QUERY = 500;
+const selectEntitled = compiledOnce((db, projectId: string, now: Instant, hashes: string[]) =>
+  db
+    .selectFrom('access_tokens')
+    .innerJoin('memberships', 'memberships.user_id', 'access_tokens.user_id')
+    .select('hash')
+    .where('project_id', '=', projectId)
+    .where('deleted', '=', sql.lit(0))
+    .where('expires_at', '>', now)
+    .where('hash', 'in', hashes),
+);
+
+/** Those whose token still holds, and who are still members. */
+export async function entitledListeners(
+  db: Db,
+  projectId: string,
+  sockets: LiveSocket[],
+  now: Instant,
+): Promise<LiveSocket[]> {
+  const hashes = sockets.map(({ data }) => data.tokenHash);
+  const rows = await selectInSlices(hashes, (slice) => selectEntitled(db, projectId, now, slice));
+  const entitled = new Set(rows.map(({ hash }) => hash));
+  return sockets.filter(({ data }) => entitled.has(data.tokenHash));
+}
 
 /**
  * Drops the listeners whose right to listen ended with no request to this process saying so: the token expired, the
  * operator reset a password, or another server's message was lost.
  */
 export async function recheckListeners(db: Db, sockets: LiveSocket[], now: Instant): Promise<void> {
-  for (let start = 0; start < sockets.length; start += SOCKETS_PER_QUERY) {
+  for (const slice of slicesOf(sockets, IDS_PER_QUERY)) {
     // Read before the query, so that a project joined meanwhile is not judged by an older answer.
-    const listeners = sockets
-      .slice(start, start + SOCKETS_PER_QUERY)
-      .map((socket) => ({ socket, watched: watchedProjects(socket) }));
+    const listeners = slice.map((socket) => ({ socket, watched: watchedProjects(socket) }));
     const rows = await db
       .selectFrom('access_tokens')
       .leftJoin('memberships', (join) =>

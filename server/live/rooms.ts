@@ -1,4 +1,5 @@
 import type { Server, Socket } from 'socket.io';
+import type { Changed } from '@/models/packed/messages';
 import type { Caller } from '../auth/sessions';
 
 interface ClientEvents {
@@ -8,7 +9,7 @@ interface ClientEvents {
 }
 
 interface ServerEvents {
-  changed(event: { projectId: string; cursor?: string }): void;
+  changed(event: Changed): void;
 }
 
 interface Listener extends Caller {

@@ -1,10 +1,10 @@
 import { slicesOf } from '@/models/lists';
 import type { Usage } from '@/models/applySetupChange';
-import { lastWeekOf } from '@/models/packed/activities';
+import { lastWeekOf } from '@/models/packed/chunks';
 import type { Activity, Reassignment } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
-import { ROWS_PER_INSERT, selectInSlices } from './slices';
+import { joinedJson, parseJoined, ROWS_PER_INSERT, selectInSlices } from '../db/slices';
 import type { PlanTables } from './tables';
 
 const activitiesOf = (db: Db, projectId: string) => db.selectFrom('activities').where('project_id', '=', projectId);
@@ -21,8 +21,15 @@ export function readActivityRows(
   return selectInSlices(ids, (slice) => selectRows(db, projectId, slice));
 }
 
+const selectStates = compiledOnce((db, projectId: string, ids: string[]) =>
+  activitiesOf(db, projectId).select(joinedJson('state')).where('id', 'in', ids),
+);
+
 export async function readActivities(db: Db, projectId: string, ids: Iterable<string>): Promise<Map<string, Activity>> {
-  return new Map((await readActivityRows(db, projectId, ids)).map(({ id, state }) => [id, JSON.parse(state)]));
+  const activities = await selectInSlices(ids, (slice) =>
+    selectStates(db, projectId, slice).then(parseJoined<Activity>),
+  );
+  return new Map(activities.map((activity) => [activity.id, activity]));
 }
 
 const selectChanged = (db: Db, projectId: string, afterSeq: number) =>
@@ -42,10 +49,16 @@ export async function changedActivityIds(
 }
 
 /** In the order of their last weeks, so that one week lies in few of a device's chunks. */
-export async function activityIdsByWeek(db: Db, projectId: string, afterSeq: number): Promise<string[]> {
-  return (await selectChanged(db, projectId, afterSeq).orderBy('last_week').orderBy('seq').execute()).map(
-    (row) => row.id,
-  );
+export function activitiesByWeek(
+  db: Db,
+  projectId: string,
+  afterSeq: number,
+): Promise<{ id: string; lastWeek: string }[]> {
+  return selectChanged(db, projectId, afterSeq)
+    .select('last_week as lastWeek')
+    .orderBy('last_week')
+    .orderBy('seq')
+    .execute();
 }
 
 export async function countActivities(db: Db, projectId: string): Promise<number> {

@@ -26,7 +26,7 @@ import {
 import { updateCounts, type Revision } from './promise-counts';
 import { refusal } from './refusals';
 import { readSetup, writeSetup } from './setup-rows';
-import { IDS_PER_QUERY } from './slices';
+import { IDS_PER_QUERY } from '../db/slices';
 
 export interface AppliedBatch {
   results: ChangeResult[];

@@ -9,6 +9,7 @@ import { applyBatch } from './apply-batch';
 import { cursorAt } from './log';
 import { readDifference } from './packed-form';
 import { seqOfKnown } from './reading';
+import { isSmall } from './recent-differences';
 import { batchAnswer, batchBody } from './schemas';
 
 interface Body {
@@ -35,7 +36,7 @@ export const changeRoutes: Routes = (app, { db, clock, live, differences }) => {
       if (body.userId !== undefined && body.userId !== userId) {
         throw new HttpError('unauthorized', 'These changes were queued by another user. Sign in as that user.');
       }
-      let changed = false;
+      let cursorBefore = '';
       const answer = await withLockedProject(
         db,
         params.id,
@@ -49,20 +50,23 @@ export const changeRoutes: Routes = (app, { db, clock, live, differences }) => {
             );
           }
           const now = clock.now();
+          cursorBefore = cursorAt(access);
           const since = body.form && body.since;
           const afterSeq = since ? await seqOfKnown(trx, access, since) : undefined;
           if (since && afterSeq === undefined)
-            return { now: toIso(now), cursor: cursorAt(access), results: [], reset: true };
+            return { now: toIso(now), cursor: cursorBefore, results: [], reset: true };
 
           const batch = await applyBatch(trx, access, body.deviceId, body.changes, now);
-          changed = batch.access !== access;
           const difference =
             afterSeq === undefined ? undefined : await readDifference(trx, batch.access, afterSeq, batch.replayed);
           if (since && difference) differences.keep(batch.access, since, difference);
           return { now: toIso(now), cursor: cursorAt(batch.access), results: batch.results, difference };
         },
       );
-      if (changed) live.announce(params.id, answer.cursor);
+      const { cursor, difference } = answer;
+      // The sender's difference starts at or before the batch, so it serves whoever had everything until then.
+      const advance = difference && isSmall(difference) ? { after: cursorBefore, difference } : undefined;
+      if (cursor !== cursorBefore) live.announce(params.id, cursor, advance);
       return body.form ? reply.type('application/json').send(JSON.stringify(answer)) : answer;
     },
   );

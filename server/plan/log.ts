@@ -5,9 +5,10 @@ import type { LoggedChange, Reassignment } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
-import { ROWS_PER_INSERT, selectInSlices } from './slices';
+import { joinedJson, parseJoined, ROWS_PER_INSERT, selectInSlices } from '../db/slices';
 import type { PlanTables } from './tables';
 
+/** With its first answer, which a retry gets again. */
 export type StoredChange = LoggedChange & { rev: string; lost: boolean };
 export type Logs = Map<string, StoredChange[]>;
 
@@ -20,7 +21,7 @@ export function replayStored(log: readonly StoredChange[], reassignments: readon
 }
 
 const selectChanges = (db: Db, projectId: string) =>
-  db.selectFrom('changes').select(['tag', 'lost', 'body']).where('project_id', '=', projectId);
+  db.selectFrom('changes').select(joinedJson('body')).where('project_id', '=', projectId);
 
 const selectByTarget = compiledOnce((db, projectId: string, ids: string[]) =>
   selectChanges(db, projectId).where('target_id', 'in', ids),
@@ -33,13 +34,6 @@ const selectTags = compiledOnce((db, projectId: string, numbers: number[]) =>
 );
 const insertRows = compiledOnce((db, rows: PlanTables['changes'][]) => db.insertInto('changes').values(rows));
 
-function toChange({ tag, lost, body }: { tag: string; lost: number; body: string }): StoredChange {
-  const change: StoredChange = JSON.parse(body);
-  change.rev = cursorOf(change.seq, tag);
-  change.lost = lost === 1;
-  return change;
-}
-
 /** Each target's changes in order of arrival, up to a change number. Changes never alter, so this needs no lock. */
 export async function readLogs(
   db: Db,
@@ -47,9 +41,11 @@ export async function readLogs(
   targetIds: Iterable<string>,
   upToSeq = Infinity,
 ): Promise<Logs> {
-  const rows = await selectInSlices(targetIds, (ids) => selectByTarget(db, projectId, ids));
+  const changes = await selectInSlices(targetIds, (ids) =>
+    selectByTarget(db, projectId, ids).then(parseJoined<StoredChange>),
+  );
   const logs: Logs = new Map();
-  for (const change of rows.map(toChange).sort((a, b) => a.seq - b.seq)) {
+  for (const change of changes.sort((a, b) => a.seq - b.seq)) {
     if (change.seq > upToSeq) break;
     const log = logs.get(change.targetId);
     if (log) log.push(change);
@@ -63,8 +59,10 @@ export async function readChangesById(
   projectId: string,
   ids: Iterable<string>,
 ): Promise<Map<string, StoredChange>> {
-  const rows = await selectInSlices(ids, (slice) => selectById(db, projectId, slice));
-  return new Map(rows.map(toChange).map((change) => [change.id, change]));
+  const changes = await selectInSlices(ids, (slice) =>
+    selectById(db, projectId, slice).then(parseJoined<StoredChange>),
+  );
+  return new Map(changes.map((change) => [change.id, change]));
 }
 
 /** Those of these cursors and revs that name a change of this database. */
@@ -107,7 +105,6 @@ export async function appendChanges(
       tag,
       target_id: change.targetId,
       company_id: (change.kind === 'activity' && change.set.companyId) || null,
-      lost: change.lost ? (1 as const) : (0 as const),
       body: JSON.stringify(change),
     }));
     await insertRows(db, rows);

@@ -1,7 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { slicesOf } from '@/models/lists';
 import { reassignmentsOf } from '@/models/applySetupChange';
-import { packActivities, ROWS_PER_CHUNK } from '@/models/packed/activities';
+import { packActivities } from '@/models/packed/activities';
 import { packHistories } from '@/models/packed/histories';
 import type { Difference } from '@/models/packed/messages';
 import type { Replayed } from '@/models/replay';
@@ -51,9 +50,14 @@ export async function readDifference(
 }
 
 /** A line for each chunk of the plan as it was at change number `seq`, a page at a time. */
-export async function* chunkLines(db: Db, setup: Setup, ids: readonly string[], seq: number): AsyncGenerator<string> {
+export async function* chunkLines(
+  db: Db,
+  setup: Setup,
+  chunks: readonly string[][],
+  seq: number,
+): AsyncGenerator<string> {
   const projectId = setup.project.id;
-  for (const page of slicesOf(ids, ROWS_PER_CHUNK)) {
+  for (const page of chunks) {
     const rows = await readActivityRows(db, projectId, page);
     // The few that were edited since the download began are replayed as they were then.
     const logs = await readLogs(

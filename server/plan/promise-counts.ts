@@ -3,7 +3,7 @@ import { countsOf, insightWeeks, type PromiseCount } from '@/models/insights';
 import type { Activity, Week } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
-import { ROWS_PER_INSERT } from './slices';
+import { ROWS_PER_INSERT } from '../db/slices';
 import type { PlanTables } from './tables';
 
 export type Revision = { before: Activity | undefined; after: Activity };

@@ -1,7 +1,8 @@
 import { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
 import { summarise } from '@/models/insights';
-import { ROWS_PER_CHUNK } from '@/models/packed/activities';
+import { idsOf } from '@/models/lists';
+import { chunksOf } from '@/models/packed/chunks';
 import type { SnapshotHeader } from '@/models/packed/messages';
 import { id } from '@/models/schemas/change';
 import { isWeek, weekAt } from '@/models/weeks';
@@ -10,7 +11,7 @@ import type { Routes } from '../context';
 import { HttpError, invalidField } from '../http/errors';
 import { object, projectParams, text } from '../http/schemas';
 import { requireMember } from '../projects/access';
-import { activityIdsByWeek, readActivityRows } from './activity-rows';
+import { activitiesByWeek, readActivityRows } from './activity-rows';
 import { cursorAt } from './log';
 import { chunkLines, historyLines, line, readDifference } from './packed-form';
 import { plainHistory, plainSnapshotText } from './plain-form';
@@ -74,14 +75,13 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
         }
         const cursor = cursorAt(access);
         const setup = await readSetup(trx, access.project);
-        const ids = await activityIdsByWeek(trx, params.id, query.form ? 0 : (afterSeq ?? 0));
+        const rows = await activitiesByWeek(trx, params.id, query.form ? 0 : (afterSeq ?? 0));
         if (query.form) {
-          const header: SnapshotHeader = {
-            ...head,
-            whole: { cursor, setup, chunks: Math.ceil(ids.length / ROWS_PER_CHUNK) },
-          };
-          return startingWith(line(header), chunkLines(db, setup, ids, access.seq));
+          const chunks = chunksOf(rows, weekAt(now, setup.project)).map(idsOf);
+          const header: SnapshotHeader = { ...head, whole: { cursor, setup, chunks: chunks.length } };
+          return startingWith(line(header), chunkLines(db, setup, chunks, access.seq));
         }
+        const ids = idsOf(rows);
         return plainSnapshotText({
           head: { cursor, ...head },
           setup,
@@ -104,7 +104,7 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
       return {
         seq,
         setup: await readSetup(trx, project),
-        ids: activityId ? [activityId] : await activityIdsByWeek(trx, projectId, 0),
+        ids: activityId ? [activityId] : idsOf(await activitiesByWeek(trx, projectId, 0)),
       };
     });
 

@@ -73,7 +73,7 @@ test('a download shows one moment, though edits arrive while it runs', async () 
   const { server, send, create, change, project, owner } = await newJob();
   await send([create('a'), create('b')]);
   const access = await requireMember(server.db, project.id, owner.id, NOW);
-  const lines = chunkLines(server.db, await readSetup(server.db, project), ['a', 'b'], access.seq);
+  const lines = chunkLines(server.db, await readSetup(server.db, project), [['a', 'b']], access.seq);
   await send([change('b', { title: 'Too late' })]);
   const activities = unpackActivities(JSON.parse((await lines.next()).value));
   expect(activities).toMatchObject([{ title: 'Pour deck' }, { title: 'Pour deck', rev: cursorAt(access) }]);

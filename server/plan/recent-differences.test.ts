@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { unpackIds } from '@/models/packed/ids';
+import { PACKED_FORM } from '@/models/packed/messages';
 import { join, ok } from '../testing/client';
 import { jobsOnOneServer } from './testing/job';
 
@@ -7,7 +9,8 @@ const newJob = jobsOnOneServer();
 async function jobWithReader() {
   const job = await newJob();
   const viewer = await join(await job.server.signUp(), job.owner, job.project.id, 'viewer');
-  const ask = (since: string, user = job.owner) => user.call('GET', `${job.path}/snapshot?form=packed1&since=${since}`);
+  const ask = (since: string, user = job.owner) =>
+    user.call('GET', `${job.path}/snapshot?form=${PACKED_FORM}&since=${since}`);
   await job.send([job.create('a')]);
   const { cursor } = await job.snapshot();
   await job.send([job.create('b')]);
@@ -18,7 +21,7 @@ async function jobWithReader() {
 test('a difference leaves the members out while they are as its device last saw them', async () => {
   const { difference } = await jobWithReader();
   const first = await difference();
-  expect(first).toMatchObject({ members: [], activities: { id: ['b'] } });
+  expect([first.members, unpackIds(first.activities.ids)]).toEqual([[], ['b']]);
   expect(await difference()).toEqual(first);
 });
 

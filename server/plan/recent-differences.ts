@@ -9,8 +9,12 @@ const ENTRIES = 500;
 const MOST_ACTIVITIES = 20;
 const LONGEST_TEXT = 16_000;
 
+/** Small enough to keep, and to send to devices that have not asked. */
+export const isSmall = (difference: Difference): boolean =>
+  difference.histories.events.length <= MOST_ACTIVITIES && JSON.stringify(difference).length <= LONGEST_TEXT;
+
 /**
- * After an edit, every device of the project asks for the same difference. What lies between two cursors never
+ * After an edit, every device that was not sent the difference asks for the same one. What lies between two cursors never
  * changes, so an entry cannot go stale, whichever process took the edit.
  */
 export class RecentDifferences {
@@ -23,9 +27,7 @@ export class RecentDifferences {
   }
 
   keep(access: Access, since: string, difference: Difference): void {
-    const isSmall =
-      difference.activities.id.length <= MOST_ACTIVITIES && JSON.stringify(difference).length <= LONGEST_TEXT;
-    if (isSmall && knowsTeam(access, seqOf(since))) this.differences.set(keyOf(access, since), difference);
+    if (isSmall(difference) && knowsTeam(access, seqOf(since))) this.differences.set(keyOf(access, since), difference);
   }
 }
 

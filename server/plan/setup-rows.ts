@@ -5,7 +5,7 @@ import type { Company, Location, Project, Setup, WorkBreakdown } from '@/models/
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { listMembers } from '../projects/access';
-import { ROWS_PER_INSERT } from './slices';
+import { ROWS_PER_INSERT } from '../db/slices';
 
 const selectRows = compiledOnce((db, projectId: string, afterSeq: number) =>
   db.selectFrom('setup_rows').select(['kind', 'state']).where('project_id', '=', projectId).where('seq', '>', afterSeq),

@@ -14,9 +14,7 @@ export interface PlanTables {
     target_id: string;
     /** The company that the change gives an activity: finds those to replay when that company is deleted. */
     company_id: string | null;
-    /** The first answer, which a retry gets again. */
-    lost: Flag;
-    /** JSON: a `LoggedChange`. */
+    /** JSON: a `StoredChange`. */
     body: string;
   };
   activities: {

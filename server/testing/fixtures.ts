@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
+import type { Changed } from '@/models/packed/messages';
 import { manualClock, startTestServer, type TestServerOptions } from './server';
 
 // Each of these cleans up after the Vitest test that calls it.
@@ -24,10 +25,10 @@ export function folderForTest(): string {
 export const PATIENCE = { timeout: 30_000 };
 
 /** A connected socket, and every `changed` event that it has heard. Rejects with the server's refusal. */
-export async function socketForTest(origin: string, token: unknown) {
-  const socket = io(origin, { transports: ['websocket'], auth: { token }, reconnection: false, forceNew: true });
+export async function socketForTest(origin: string, token: unknown, form?: string) {
+  const socket = io(origin, { transports: ['websocket'], auth: { token, form }, reconnection: false, forceNew: true });
   onTestFinished(() => void socket.close());
-  const heard: { projectId: string; cursor?: string }[] = [];
+  const heard: Changed[] = [];
   socket.on('changed', (event) => heard.push(event));
   await new Promise<void>((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
   return {

@@ -26,8 +26,10 @@ export const keepServer = (server: string): Promise<void> => storage.setItem(SER
 export async function openDevice(): Promise<Device> {
   const chosen = CAN_CHANGE_SERVER ? (await storage.getMany([SERVER_KEY]))[SERVER_KEY] : null;
   const server = chosen ?? DEFAULT_SERVER;
+  // First, so that storage opens while the rest is built.
+  const deviceId = readDeviceId(storage, tabs);
   const transport = createAxiosTransport(server);
   const session = createSession({ server, transport, tokens: createTokenStore(server), storage, tabs, clock });
-  const [id] = await Promise.all([readDeviceId(storage, tabs), session.start()]);
+  const [id] = await Promise.all([deviceId, session.start()]);
   return { id, server, transport, session };
 }

@@ -1,4 +1,5 @@
 import { io } from 'socket.io-client';
+import { PACKED_FORM, type Changed } from '@/models/packed/messages';
 import type { Access } from '../session/types';
 import type { LiveListener, WatchProject } from '../sync/types';
 
@@ -21,7 +22,7 @@ export function createLiveUpdates(server: string, access: Access): WatchProject 
     transports: ['websocket'],
     auth: (offer) =>
       access.token(refused).then(
-        (token) => offer({ token: (offered = token) }),
+        (token) => offer({ token: (offered = token), form: PACKED_FORM }),
         () => offer({}),
       ),
   });
@@ -45,8 +46,8 @@ export function createLiveUpdates(server: string, access: Access): WatchProject 
     watchers.forEach(({ listener }) => listener.onListening(false));
     rejoinIfTurnedAway();
   });
-  socket.on('changed', ({ projectId, cursor }: { projectId: string; cursor?: string }) =>
-    listenersOf(projectId).forEach((listener) => listener.onChanged(cursor)),
+  socket.on('changed', ({ projectId, cursor, advance }: Changed) =>
+    listenersOf(projectId).forEach((listener) => listener.onChanged(cursor, advance)),
   );
 
   return (projectId, listener) => {

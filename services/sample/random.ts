@@ -30,6 +30,7 @@ export class Random {
         .toString(16)
         .padStart(8, '0');
     const digits = hex() + hex() + hex() + hex();
-    return `${digits.slice(0, 8)}-${digits.slice(8, 12)}-4${digits.slice(13, 16)}-a${digits.slice(17, 20)}-${digits.slice(20)}`;
+    const variant = '89ab'[parseInt(digits[16], 16) % 4];
+    return `${digits.slice(0, 8)}-${digits.slice(8, 12)}-4${digits.slice(13, 16)}-${variant}${digits.slice(17, 20)}-${digits.slice(20)}`;
   }
 }

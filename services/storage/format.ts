@@ -22,7 +22,8 @@ function parseJson(text: string | null): unknown {
   }
 }
 
-function checked<Value>(value: unknown, validate: Validator): Value {
+/** Throws `MalformedData` unless the value fits the schema. */
+export function checked<Value>(value: unknown, validate: Validator): Value {
   if (!validate(value)) throw new MalformedData(`Unexpected data at ${validate.errors?.[0].instancePath}`);
   return value as Value;
 }

@@ -1,7 +1,8 @@
-import { slicesOf } from '@/models/lists';
-import { lastWeekOf, packActivities, ROWS_PER_CHUNK } from '@/models/packed/activities';
+import { idsOf } from '@/models/lists';
+import { packActivities } from '@/models/packed/activities';
+import { chunksOf, lastWeekOf, ROWS_PER_CHUNK } from '@/models/packed/chunks';
 import { packHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
-import type { Activity } from '@/models/types';
+import type { Activity, Week } from '@/models/types';
 import type { ChunkRef, Head, SnapshotStore } from '../storage/snapshotStore';
 import type { Replica } from './replica';
 
@@ -30,34 +31,40 @@ export interface Compacted {
  * Writes new chunks in place of those that the journal has touched; the others stay as they are. Nothing counts until
  * the caller writes a head that names them. The replica must be whole.
  */
-export async function compact(replica: Replica, head: Head, newName: string, store: SnapshotStore): Promise<Compacted> {
-  const idsOf = (chunk: ChunkRef): string[] => replica.chunkIds.get(chunk.name) ?? [];
+export async function compact(
+  replica: Replica,
+  head: Head,
+  newName: string,
+  store: SnapshotStore,
+  thisWeek: Week,
+): Promise<Compacted> {
+  const idsIn = (chunk: ChunkRef): string[] => replica.chunkIds.get(chunk.name) ?? [];
   // Small chunks are merged too, or each compaction would leave one more.
   const isStale = (chunk: ChunkRef): boolean =>
-    idsOf(chunk).length < ROWS_PER_CHUNK / 2 || idsOf(chunk).some((id) => replica.journaled.has(id));
+    idsIn(chunk).length < ROWS_PER_CHUNK / 2 || idsIn(chunk).some((id) => replica.journaled.has(id));
   const stale = head.chunks.filter(isStale);
   const untouched = head.chunks.filter((chunk) => !stale.includes(chunk));
 
-  const rows = [...new Set([...stale.flatMap(idsOf), ...replica.journaled.keys()])]
+  const rows = [...new Set([...stale.flatMap(idsIn), ...replica.journaled.keys()])]
     .map((id) => replica.activities.get(id) as Activity)
-    .map((activity) => ({ activity, week: lastWeekOf(activity) }))
-    .sort((a, b) => Number(a.week > b.week) - Number(a.week < b.week))
-    .map(({ activity }) => activity);
+    .map((activity) => ({ activity, lastWeek: lastWeekOf(activity) }))
+    .sort((a, b) => Number(a.lastWeek > b.lastWeek) - Number(a.lastWeek < b.lastWeek));
 
-  const chunkIds = new Map(untouched.map((chunk) => [chunk.name, idsOf(chunk)]));
+  const chunkIds = new Map(untouched.map((chunk) => [chunk.name, idsIn(chunk)]));
   const written: ChunkRef[] = [];
-  for (const slice of slicesOf(rows, ROWS_PER_CHUNK)) {
+  for (const cut of chunksOf(rows, thisWeek)) {
+    const slice = cut.map(({ activity }) => activity);
     const packed = packActivities(slice);
     const chunk = { name: chunkName(slice, newName, written.length), weeks: packed.weeks };
     await store.writeChunk(chunk, JSON.stringify(packed));
-    chunkIds.set(chunk.name, packed.id);
+    chunkIds.set(chunk.name, idsOf(slice));
     written.push(chunk);
   }
 
   const histories = new Map<string, LazyHistory | undefined>();
   for (const chunk of stale) for (const [id, history] of await store.readHistories(chunk)) histories.set(id, history);
   for (const [id, history] of replica.journaled) histories.set(id, history);
-  const hadAll = rows.every(({ id }) => histories.get(id));
+  const hadAll = rows.every(({ activity }) => histories.get(activity.id));
   // On a full phone the old history must go before the new fits. A kill here costs history, which the server has.
   await store.removeHistories(stale);
   const fits = await store.writeHistories(written, (chunk) => historiesFor(chunkIds.get(chunk.name) ?? [], histories));

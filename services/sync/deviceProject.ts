@@ -52,6 +52,10 @@ export class DeviceProject implements ProjectSync {
     return this.view.openCount > 0;
   }
 
+  get hasPending(): boolean {
+    return this.state.getState().queue.some(({ state }) => state === 'pending');
+  }
+
   open(week?: Week): () => void {
     if (++this.view.openCount === 1) {
       this.stopWatching = this.env.watch(this.id, this.loop);
@@ -71,6 +75,7 @@ export class DeviceProject implements ProjectSync {
     try {
       await data.locked(async () => {
         await data.refresh();
+        await this.clock.load();
         const week = firstWeek ?? (replica.setup && weekAt(this.now(), replica.setup.project));
         const first = view.statusWithoutPlan === 'opening' || view.statusWithoutPlan === 'unreadable';
         const [syncedAt] = await Promise.all([

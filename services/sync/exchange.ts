@@ -1,4 +1,4 @@
-import type { BatchAnswer } from '@/models/packed/messages';
+import type { Advance, BatchAnswer } from '@/models/packed/messages';
 import type { ProblemCode } from '@/models/problems';
 import { ApiError } from '../api/types';
 import type { Entry } from '../storage/queueStore';
@@ -27,6 +27,8 @@ export interface Round {
   /** Whether to download the whole plan in any case. */
   afresh: boolean;
   early?: EarlyCall;
+  /** What the socket brought. It takes the place of a call, if it is just what the device lacks. */
+  advance?: Advance;
 }
 
 export interface ExchangeEvents {
@@ -63,15 +65,11 @@ export class Exchange {
   }
 
   /** Resolves to why the queue still waits, if it does. Rejects when the server or storage failed. */
-  async run({ needsPlan, afresh, early }: Round): Promise<Pause | null> {
+  async run({ needsPlan, afresh, early, advance }: Round): Promise<Pause | null> {
     const { snapshot } = this.data;
     const { replica } = snapshot;
-    await this.data.locked(() => this.data.refresh());
-    // Without a stored snapshot another tab may have settled changes that this one never saw.
-    if (!snapshot.stored) replica.cursor = undefined;
-
     // Whether this round has heard what the server now holds, and whether it was told that the subscription has lapsed.
-    let current = false;
+    let current = await this.data.locked(() => this.refresh(advance));
     let lapsed = false;
     const isReadOnly = (): boolean => lapsed || Boolean(replica.cursor && !replica.setup?.project.subscribed);
     const pull = async (whole: boolean): Promise<void> => {
@@ -116,6 +114,19 @@ export class Exchange {
     }
     if (isReadOnly()) return 'lapsed';
     return needsPlan && !snapshot.stored ? 'storageFull' : null;
+  }
+
+  /** Takes in what is stored, and then the advance if it follows from that. True if it did. */
+  private async refresh(advance: Advance | undefined): Promise<boolean> {
+    const { snapshot } = this.data;
+    await this.data.refresh();
+    // Without a stored snapshot another tab may have settled changes that this one never saw.
+    if (!snapshot.stored) snapshot.replica.cursor = undefined;
+    // It may include a queued change, which only that change's own answer can settle.
+    if (!advance || advance.after !== snapshot.replica.cursor || this.data.queue.entries.length > 0) return false;
+    await snapshot.append(advance.difference, []);
+    this.events.onChange();
+    return true;
   }
 
   private nextBatch(): Entry[] {

@@ -2,11 +2,17 @@ import * as validators from '@/models/generated/validators';
 import { unpackActivities, type PackedActivities } from '@/models/packed/activities';
 import { MalformedData } from '@/models/packed/dictionary';
 import { indexHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
-import { PACKED_FORM, type BatchAnswer, type Difference, type SnapshotHeader } from '@/models/packed/messages';
+import {
+  PACKED_FORM,
+  type Advance,
+  type BatchAnswer,
+  type Difference,
+  type SnapshotHeader,
+} from '@/models/packed/messages';
 import type { Activity, Change, Setup, Week } from '@/models/types';
 import { isTimeZone } from '@/models/weeks';
 import type { ApiRequest } from '../api/types';
-import { parse } from '../storage/format';
+import { checked, parse, unlessMalformed } from '../storage/format';
 import type { ServerClock } from './serverClock';
 import type { SyncEnvironment } from './types';
 
@@ -17,9 +23,7 @@ export interface WholePlan {
   chunks: { text: string; weeks: Week[]; activities: Activity[] }[];
 }
 
-export type Download = { now: string; reset: boolean } & (
-  { difference: Difference; whole?: undefined } | { whole: WholePlan }
-);
+export type Download = { reset: boolean } & ({ difference: Difference; whole?: undefined } | { whole: WholePlan });
 
 type OnProgress = ApiRequest['onProgress'];
 
@@ -33,8 +37,9 @@ function checkSetup({ project, members }: Setup, userId: string, isDifference = 
 
 function readChunk(text: string): WholePlan['chunks'][number] {
   const packed = parse<PackedActivities>(text, validators.packedActivities);
-  if (packed.id.length === 0) throw new MalformedData('A chunk is empty');
-  return { text, weeks: packed.weeks, activities: unpackActivities(packed) };
+  const activities = unpackActivities(packed);
+  if (activities.length === 0) throw new MalformedData('A chunk is empty');
+  return { text, weeks: packed.weeks, activities };
 }
 
 /** One project's calls. An answer that is cut off or is not the server's, such as a portal's page, throws `MalformedData`. */
@@ -67,7 +72,7 @@ export class PlanApi {
 
   /** With `whole`, `since` only asks whether the server still knows that cursor. */
   download(since: string | undefined, whole: boolean, onProgress: OnProgress): Promise<Download> {
-    return this.clock.measure(async () => {
+    return this.clock.measure(async (): Promise<Download & { now: string }> => {
       const [first, ...lines] = await this.getLines(
         '/snapshot',
         { since, whole: whole ? 'true' : undefined },
@@ -85,13 +90,22 @@ export class PlanApi {
     });
   }
 
+  /** What the socket brought, if it is usable. */
+  readAdvance(heard: unknown): Advance | undefined {
+    return unlessMalformed(() => {
+      const advance = checked<Advance>(heard, validators.advance);
+      checkSetup(advance.difference, this.env.userId, true);
+      return advance;
+    });
+  }
+
   /** Of every activity, or of one. The answer's last line is empty of rows, which shows that it is whole. */
   async histories(activityId?: string, onProgress?: OnProgress): Promise<Map<string, LazyHistory>> {
     const path = activityId ? `/activities/${encodeURIComponent(activityId)}/history` : '/history';
     const pages = (await this.getLines(path, {}, onProgress)).map((line) =>
       parse<PackedHistories>(line, validators.packedHistories),
     );
-    if (pages.at(-1)?.id.length !== 0) throw new MalformedData('The download was cut off');
+    if (pages.at(-1)?.events.length !== 0) throw new MalformedData('The download was cut off');
     return new Map(pages.flatMap(indexHistories));
   }
 

@@ -1,3 +1,4 @@
+import { idsOf } from '@/models/lists';
 import { unpackActivities } from '@/models/packed/activities';
 import { indexHistories, type LazyHistory } from '@/models/packed/histories';
 import type { Activity, Setup, Week } from '@/models/types';
@@ -40,10 +41,7 @@ export class Replica {
   }
 
   addChunk(chunk: ChunkRef, activities: readonly Activity[]): void {
-    this.chunkIds.set(
-      chunk.name,
-      activities.map(({ id }) => id),
-    );
+    this.chunkIds.set(chunk.name, idsOf(activities));
     for (const activity of activities) if (!this.journaled.has(activity.id)) this.put(activity);
   }
 

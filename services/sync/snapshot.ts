@@ -3,7 +3,8 @@ import { mergeRows } from '@/models/applySetupChange';
 import { MalformedData } from '@/models/packed/dictionary';
 import type { LazyHistory } from '@/models/packed/histories';
 import type { Difference } from '@/models/packed/messages';
-import type { Activity, Setup, Week } from '@/models/types';
+import type { Activity, Instant, Setup, Week } from '@/models/types';
+import { weekAt } from '@/models/weeks';
 import { SnapshotStore, type ChunkRef, type Head, type JournalEntry } from '../storage/snapshotStore';
 import { chunkName, compact, historiesFor } from './compaction';
 import type { WholePlan } from './planApi';
@@ -142,7 +143,7 @@ export class Snapshot {
   }
 
   /** Folds the journal into the chunks. `downloaded` is the history that follows a whole plan, as its second stage. */
-  async compact(downloaded?: ReadonlyMap<string, LazyHistory>): Promise<void> {
+  async compact(now: Instant, downloaded?: ReadonlyMap<string, LazyHistory>): Promise<void> {
     await this.load();
     const { replica, stored, store } = this;
     if (!stored || !replica.setup || !replica.cursor) return;
@@ -154,7 +155,13 @@ export class Snapshot {
     }
     const name = this.nextName();
     try {
-      const { chunks, chunkIds, historyFits } = await compact(replica, stored.head, name, store);
+      const { chunks, chunkIds, historyFits } = await compact(
+        replica,
+        stored.head,
+        name,
+        store,
+        weekAt(now, replica.setup.project),
+      );
       const lacksHistory = history === 'complete' && !(historyFits && this.hasAllHistory);
       const head: Head = {
         cursor: replica.cursor,

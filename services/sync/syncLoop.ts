@@ -1,4 +1,5 @@
 import { seqOf } from '@/models/cursor';
+import type { Advance } from '@/models/packed/messages';
 import { ApiError } from '../api/types';
 import { NewerFormat, StorageFull, Unreadable } from '../storage/format';
 import { Exchange } from './exchange';
@@ -39,6 +40,10 @@ export class SyncLoop implements LiveListener {
   private afresh = false;
   /** The highest change that the socket has told of during the present attempt. */
   private announcedSeq = 0;
+  /** For the attempt that is about to start. */
+  private advance: Advance | undefined;
+  /** By the device's own clock: when the last attempt began that asked the server and succeeded. */
+  private askedAt = -Infinity;
   private quietUntil = 0;
   private syncedAtStored = 0;
 
@@ -73,10 +78,17 @@ export class SyncLoop implements LiveListener {
     this.scheduler.stop();
   }
 
-  onChanged(cursor?: string): void {
-    // This device's own batch is announced before its answer arrives, and needs no second call.
-    if (cursor && this.scheduler.isRunning) this.announcedSeq = Math.max(this.announcedSeq, seqOf(cursor));
-    else if (!cursor || cursor !== this.parts.data.snapshot.replica.cursor) this.nudge();
+  onChanged(cursor?: string, advance?: unknown): void {
+    if (cursor && this.scheduler.isRunning) {
+      // This device's own batch is announced before its answer arrives, and needs no second call.
+      this.announcedSeq = Math.max(this.announcedSeq, seqOf(cursor));
+    } else if (!cursor || cursor !== this.parts.data.snapshot.replica.cursor) {
+      // Only a call measures the clock's error, so even a steady stream of differences has one now and then.
+      const askedLately = Math.abs(this.parts.timers.now() - this.askedAt) < SLOW_POLL_MS;
+      this.advance = advance && askedLately ? this.parts.api.readAdvance(advance) : undefined;
+      this.nudge();
+      this.advance = undefined;
+    }
   }
 
   onListening(listening: boolean): void {
@@ -87,9 +99,10 @@ export class SyncLoop implements LiveListener {
 
   private async attempt(): Promise<Attempt> {
     const { data, view, timers, onDone } = this.parts;
-    const { afresh } = this;
-    const early = afresh ? undefined : this.exchange.askEarly();
-    const round = { needsPlan: view.openCount > 0 || afresh, afresh, early };
+    const { afresh, advance } = this;
+    const startedAt = timers.now();
+    const early = afresh || advance ? undefined : this.exchange.askEarly();
+    const round = { needsPlan: view.openCount > 0 || afresh, afresh, early, advance };
     this.afresh = false;
     this.announcedSeq = 0;
     view.state.setState({ syncing: true });
@@ -103,6 +116,7 @@ export class SyncLoop implements LiveListener {
       pause = pauseFor(error);
       if (error instanceof ApiError) retryAfterMs = error.retryAfterMs;
     }
+    if (pause || !advance) this.askedAt = pause ? -Infinity : startedAt;
     this.quietUntil = retryAfterMs && timers.now() + retryAfterMs;
     view.publish({ syncing: false, downloadedBytes: null, pause });
     onDone(pause);

@@ -62,7 +62,7 @@ export class Upkeep {
           await data.refresh();
           // Under another head, chunks may hold changes that are newer than this history.
           if (snapshot.stored?.name !== headName) histories = undefined;
-          if (histories || snapshot.wantsCompaction) await snapshot.compact(histories);
+          if (histories || snapshot.wantsCompaction) await snapshot.compact(this.clock.now(), histories);
         }),
       );
       this.failing = false;

@@ -71,18 +71,19 @@ class DeviceWorkspace implements Workspace {
   async syncAll(): Promise<boolean> {
     const sync = async (project: DeviceProject): Promise<boolean> =>
       (await project.syncOnNewConnection()) || project.state.getState().pause === 'removed';
-    // An open project goes first. It has read its own data, the shown week before the rest.
-    const open = [...this.projects.values()].filter((project) => project.isOpen);
-    const syncingOpen = open.map(sync);
+    // An open project goes first, with any queue that is known to wait: the signal may not last.
+    const first = [...this.projects.values()].filter((project) => project.isOpen || project.hasPending);
+    const listing = this.state.getState().listed ? undefined : this.refreshList();
+    const syncedFirst = await Promise.all(first.map(sync));
     const keys = await this.shelf.list().catch(() => undefined);
     if (!keys) return false;
     const stored = keys.flatMap((key) => splitKey(key) ?? []).filter(({ folder }) => folder !== 'preference');
     const others = [...new Set(stored.map(({ projectId }) => this.project(projectId)))].filter(
-      (project) => !open.includes(project),
+      (project) => !first.includes(project),
     );
     const synced = await Promise.all([
-      this.refreshList(),
-      ...syncingOpen,
+      listing ?? this.refreshList(),
+      ...syncedFirst,
       ...others.map(async (project) => {
         if (!project.isOpen) await project.read();
         return sync(project);

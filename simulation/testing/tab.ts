@@ -66,8 +66,11 @@ export class Tab {
     this.device.forget(this);
   }
 
-  hear(projectId: string, cursor?: string) {
-    if (this.hasSocket) this.clock.after(20, () => this.watchers.get(projectId)?.onChanged(cursor));
+  /** Messages overtake each other and the replies to calls, and a few come very late. */
+  hear(projectId: string, cursor?: string, advance?: unknown) {
+    const { random } = this.device.world;
+    const delay = advance ? random.between(5, random.chance(0.1) ? 5_000 : 200) : 20;
+    if (this.hasSocket) this.clock.after(delay, () => this.watchers.get(projectId)?.onChanged(cursor, advance));
   }
 
   private serve(userId: string | undefined) {

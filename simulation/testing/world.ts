@@ -14,7 +14,7 @@ export async function startSite() {
   const database = await createTestDatabase();
   async function start() {
     const server = await startTestServer({ clock, database });
-    server.app.live.announce = (projectId, cursor) => clock.world?.announce(projectId, cursor);
+    server.app.live.announce = (...message) => clock.world?.announce(...message);
     return server;
   }
   const site = {
@@ -99,7 +99,8 @@ export class World {
     return ok((await this.owner()).call('GET', `${this.path}/snapshot`));
   }
 
-  announce(projectId: string, cursor?: string) {
-    for (const device of this.devices) device.hear(projectId, cursor);
+  announce(projectId: string, cursor?: string, advance?: unknown) {
+    const text = JSON.stringify(advance);
+    for (const device of this.devices) device.hear(projectId, cursor, text && JSON.parse(text));
   }
 }

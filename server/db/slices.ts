@@ -1,3 +1,4 @@
+import { sql, type AliasedRawBuilder } from 'kysely';
 import { slicesOf } from '@/models/lists';
 
 /** Short enough for the statement cache, long enough that a batch is a few round trips to PostgreSQL. */
@@ -12,3 +13,9 @@ export async function selectInSlices<Key, Row>(
   for (const slice of slicesOf([...new Set(keys)], IDS_PER_QUERY)) pages.push(await select(slice));
   return pages.flat();
 }
+
+/** Selects a column of JSON from all rows as one text, which is fetched and parsed in far less time than row by row. */
+export const joinedJson = (column: string): AliasedRawBuilder<string | null, 'json'> =>
+  sql<string | null>`string_agg(${sql.ref(column)}, ',')`.as('json');
+
+export const parseJoined = <Value>([{ json }]: { json: string | null }[]): Value[] => JSON.parse(`[${json ?? ''}]`);

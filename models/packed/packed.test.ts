@@ -1,0 +1,83 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { mirrorPromise } from '../applyChange';
+import { REASON_CATEGORIES, type Activity } from '../types';
+import { COLUMNS, packActivities, unpackActivities } from './activities';
+import { chunksOf, ROWS_PER_CHUNK } from './chunks';
+import { MalformedData } from './dictionary';
+import { packIds, unpackIds } from './ids';
+
+const seeded = { seed: 1, numRuns: 200 };
+const orNull = <Value>(value: fc.Arbitrary<Value>) => fc.option(value, { freq: 3 });
+const anyId = fc.oneof(
+  fc.uuid({ version: 4 }),
+  fc.uuid(),
+  fc.uuid({ version: 4 }).map((id) => id.toUpperCase()),
+  fc.stringMatching(/^[\w-]{1,64}$/),
+);
+const name = fc.constantFrom('a', 'b', 'c', 'd');
+const text = fc.oneof(name, fc.string({ unit: 'grapheme' }));
+const day = fc.constantFrom('2027-01-04', '2027-01-05', '2099-12-31');
+const week = fc.constantFrom('2026-W53', '2027-W01', '2027-W02');
+const result = fc.oneof(
+  fc.record({ outcome: fc.constantFrom(null, 'complete'), reason: fc.constant(null) }),
+  fc.record({
+    outcome: fc.constant('incomplete'),
+    reason: fc.record({ category: fc.constantFrom(...REASON_CATEGORIES), note: orNull(text) }),
+  }),
+);
+const promise = fc
+  .tuple(
+    result,
+    fc.record({ week, enteredIn: week, plannedStart: day, plannedFinish: day, ownerId: name, companyId: name }),
+    fc.record({ heldAtEnd: fc.boolean(), withdrawn: fc.boolean() }),
+  )
+  .map((parts) => Object.assign({}, ...parts));
+
+const anyActivity = fc
+  .record({
+    ...{ id: anyId, title: text, description: orNull(text), companyId: name, locationId: name, wbsId: orNull(name) },
+    ...{ plannedStart: orNull(day), plannedFinish: orNull(day), ownerId: orNull(name), committedWeek: orNull(week) },
+    ...{ crewSize: orNull(fc.nat(999)), deleted: fc.boolean(), updatedBy: name, conflicts: fc.constant([]) },
+    updatedAt: fc.integer({ min: 0, max: Date.UTC(2999, 0) }),
+    rev: fc.tuple(fc.integer({ min: 1, max: 999_999_999 }), name).map((parts) => parts.join('.')),
+    promises: fc.uniqueArray(promise, { selector: ({ week }) => week }),
+  })
+  .map((fields) => {
+    const committedWeek = fields.promises.find(({ week }) => week === fields.committedWeek)?.week ?? null;
+    return mirrorPromise({ ...fields, committedWeek } as unknown as Activity);
+  });
+
+test('ids of any shape come back as they were', () => {
+  const property = fc.property(fc.array(anyId), (ids) => void expect(unpackIds(packIds(ids))).toEqual(ids));
+  fc.assert(property, seeded);
+});
+
+test('so does any list of activities', () => {
+  const property = fc.property(fc.array(anyActivity), (activities) => {
+    expect(unpackActivities(JSON.parse(JSON.stringify(packActivities(activities))))).toEqual(activities);
+  });
+  fc.assert(property, seeded);
+});
+
+test.each([
+  ['is cut off', (column: string) => column.slice(0, -1)],
+  ['is too long', (column: string) => `${column}A`],
+  ['holds a stray character', (column: string) => `é${column.slice(1)}`],
+  ['holds an endless number', (column: string) => '_'.repeat(300) + column],
+])('a column that %s is malformed', (_, damage) => {
+  const packed = packActivities(fc.sample(anyActivity, seeded));
+  const damaged = [
+    ...COLUMNS.map((name) => ({ columns: { ...packed.columns, [name]: damage(packed.columns[name]) } })),
+    ...(['kinds', 'random'] as const).map((name) => ({ ids: { ...packed.ids, [name]: damage(packed.ids[name]) } })),
+  ];
+  for (const part of damaged) expect(() => unpackActivities({ ...packed, ...part })).toThrow(MalformedData);
+});
+
+test('this week and the next have chunks of their own', () => {
+  const counts = { '2026-W51': ROWS_PER_CHUNK, '2026-W52': 2, '2026-W53': 3, '2027-W01': 4, '2027-W02': 1, none: 5 };
+  const rows = Object.entries(counts).flatMap(([lastWeek, count]) => Array(count).fill({ lastWeek }));
+  const chunks = chunksOf(rows, '2026-W53');
+  expect(chunks.map(({ length }) => length)).toEqual([ROWS_PER_CHUNK, 2, 3, 4, 6]);
+  expect(chunks.flat()).toEqual(rows);
+});
