@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { gzipSync, strToU8 } from 'fflate';
+import { gzip } from './gzip';
 import type { Transport } from './transport';
 
 /** Long enough for a busy server to apply a full batch, short enough that "Sync now" gives an answer. */
@@ -12,12 +12,12 @@ const timeToLeave = (bytes: number): number => Math.min(bytes, 256_000) / 5;
 const COMPRESS_FROM = 16_000;
 
 /** A site's uplink is the slowest part of sending a long queue, which compresses to about a fifth. */
-function encode(body: unknown): { data?: string | Uint8Array; headers: Record<string, string | false> } {
+async function encode(body: unknown): Promise<{ data?: unknown; headers: Record<string, string | false> }> {
   if (body === undefined) return { headers: { 'Content-Type': false } };
   const text = JSON.stringify(body);
   const headers = { 'Content-Type': 'application/json' };
   if (text.length < COMPRESS_FROM) return { data: text, headers };
-  return { data: gzipSync(strToU8(text), { level: 1 }), headers: { ...headers, 'Content-Encoding': 'gzip' } };
+  return { data: await gzip(text), headers: { ...headers, 'Content-Encoding': 'gzip' } };
 }
 
 /** Gives up after a silence, not after a total time: a large plan on one bar of signal may take minutes. */
@@ -25,7 +25,7 @@ export function createAxiosTransport(server: string, silenceMs: number = SILENCE
   const client = axios.create({ baseURL: server, responseType: 'text', validateStatus: null });
 
   return async ({ method, path, query, body, onProgress }, accessToken) => {
-    const encoded = encode(body);
+    const encoded = await encode(body);
     const abort = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
     const waitAgain = (extraMs: number = 0): void => {

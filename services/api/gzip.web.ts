@@ -1,0 +1,2 @@
+export const gzip = (text: string): Promise<ArrayBufferLike> =>
+  new Response(new Response(text).body?.pipeThrough(new CompressionStream('gzip'))).arrayBuffer();
