@@ -28,6 +28,16 @@ describe('cases that have hurt users of other offline apps', () => {
     expect(phone.tab.state).toMatchObject({ notices: [], queue: [] });
   });
 
+  test('change ids are UUIDs, also by a clock that stands before 1970', async () => {
+    const { phone } = await startJob(site);
+    phone.online = false;
+    await rename(phone, 'Today');
+    phone.clockError = -60 * 365 * DAY;
+    await rename(phone, 'Long ago');
+    const uuid = expect.stringMatching(/^[\da-f]{8}-[\da-f]{4}-7[\da-f]{3}-[89ab][\da-f]{3}-[\da-f]{12}$/);
+    expect(phone.tab.state!.queue.map(({ change }) => change.id)).toEqual([uuid, uuid]);
+  });
+
   test('complete during a slow download', async () => {
     const { world, phone } = await startJob(site);
     phone.faultFor = (request) => (isDownload(request) ? 'late reply' : 'lost request');

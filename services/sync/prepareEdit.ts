@@ -16,6 +16,12 @@ export interface Author {
 
 export type PreparedEdit = { changes: Change[]; undo: Draft[]; problem?: undefined } | { problem: Problem };
 
+/** A version 7 UUID from a random one. A queue's ids then lie together in the server's index, which writes fewer pages. */
+function inTimeOrder(uuid: string, at: Instant): string {
+  const time = Math.max(0, at).toString(16).padStart(12, '0');
+  return `${time.slice(0, 8)}-${time.slice(8, 12)}-7${uuid.slice(15)}`;
+}
+
 function usageProblem(draft: Draft, setup: Setup, plan: Plan): Problem | undefined {
   if (!needsUsage(draft)) return;
   // A part of the plan cannot show that something is unused.
@@ -43,7 +49,7 @@ export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, 
     const target = draft.kind === 'activity' ? activity : setupRowOf(setup, draft);
     const change: Change = {
       ...draft,
-      id: newId(),
+      id: inTimeOrder(newId(), at),
       rev: target?.rev ?? null,
       at: new Date(at).toISOString(),
       creates: !target,

@@ -89,7 +89,7 @@ export class Run {
     const save = async (drafts: Draft[]) => {
       const madeAt = timeline.time;
       const result = await project!.edit(drafts);
-      const isNew = (id: string) => tab.madeIds.has(id) && !this.saved.some((edit) => edit.id === id);
+      const isNew = (id: string) => tab.hasMade(id) && !this.saved.some((edit) => edit.id === id);
       const ids = project!.state
         .getState()
         .queue.map(({ change }) => change.id)

@@ -10,6 +10,9 @@ import { carry } from './network';
 
 const SERVER = 'https://site.example';
 
+/** The part that a change's id keeps of the random one. */
+const randomEndOf = (id: string) => id.slice(-17);
+
 /** One process of the app, with the real session and sync. Once killed, nothing that it waits for ever answers. */
 export class Tab {
   alive = true;
@@ -20,7 +23,7 @@ export class Tab {
   /** False for a user who stays on the list of projects. */
   opensProject = true;
   hasSocket = true;
-  readonly madeIds = new Set<string>();
+  private readonly madeIds = new Set<string>();
   private readonly listeners = new Set<{ channel: string; listener: (topic: string) => void }>();
   private readonly watchers = new Map<string, LiveListener>();
 
@@ -46,6 +49,10 @@ export class Tab {
 
   get plan() {
     return this.state!.plan!;
+  }
+
+  hasMade(id: string) {
+    return this.madeIds.has(randomEndOf(id));
   }
 
   edit(...drafts: (Draft | null)[]) {
@@ -92,7 +99,7 @@ export class Tab {
       tabs: this.tabs(userId),
       newId: () => {
         const id = this.device.world.random.id();
-        this.madeIds.add(id);
+        this.madeIds.add(randomEndOf(id));
         return id;
       },
       watch: (projectId, listener) => {
