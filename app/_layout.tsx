@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { DialogHost, ToastHost } from '@/components/ui';
 import { linking, type RootParams } from '@/config/routes';
 import { colors } from '@/constants/theme';
 import { useIsStoppedAtGate } from '@/hooks/useAccount';
+import { startDevice } from '@/hooks/useDevice';
 
 import GateScreen from './gate';
 import JoinScreen from './join';
@@ -39,14 +40,16 @@ function Screens(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Projects" component={ProjectsOrGate} />
       <Stack.Screen name="Project" component={ProjectLayout} getId={({ params }) => params.projectId} />
-      <Stack.Screen name="Join" component={JoinScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Gate" component={GateScreen} />
+      <Stack.Screen name="Join" getComponent={() => JoinScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Gate" getComponent={() => GateScreen} />
     </Stack.Navigator>
   );
 }
 
 export default function RootLayout(): ReactElement {
+  // Storage opens while the font loads.
+  useEffect(() => void startDevice(), []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -1,16 +1,16 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { JoinSheet } from '@/components/account/JoinSheet';
 import { PlanCard } from '@/components/account/PlanCard';
 import { useEntitlementText } from '@/components/account/useEntitlementText';
 import { AppHeader } from '@/components/AppHeader';
-import { Banner, Button, Card, Loading, Page, showToast, Text } from '@/components/ui';
+import { Banner, Button, Card, Loading, Page, showToast, Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAccount, useEntitlement } from '@/hooks/useAccount';
 import { useServerCall } from '@/hooks/useServerCall';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Entitlement, SubscriptionPlan } from '@/services/entitlements/types';
 
 /** Stands in for Projects until the user may pass, and opens by itself to subscribe or renew later. */

@@ -1,6 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useJoin } from '@/components/account/useJoin';
 import { AppHeader } from '@/components/AppHeader';
@@ -8,6 +7,7 @@ import { Banner, Button, EmptyState, Page } from '@/components/ui';
 import type { RootParams } from '@/config/routes';
 import { useUser } from '@/hooks/useAccount';
 import { useServerCall } from '@/hooks/useServerCall';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Where an invite link leads. It asks first: an invite works once, and a shared tablet may be signed in as anyone. */
 export default function JoinScreen({ navigation, route }: NativeStackScreenProps<RootParams, 'Join'>): ReactElement {

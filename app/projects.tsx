@@ -1,7 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { JoinSheet } from '@/components/account/JoinSheet';
@@ -9,11 +8,12 @@ import { AppHeader } from '@/components/AppHeader';
 import { NewProjectSheet } from '@/components/projects/NewProjectSheet';
 import { NoProjects } from '@/components/projects/NoProjects';
 import { ProjectTile } from '@/components/projects/ProjectTile';
-import { Button, confirm, Page, RoundButton } from '@/components/ui';
+import { Button, confirm, Page, RoundButton, View } from '@/components/ui';
 import { projectTab, type TabParams } from '@/config/routes';
 import { size, space } from '@/constants/theme';
 import { useAccount, useEntitlement, useWorkspaceState } from '@/hooks/useAccount';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export default function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LanguageSwitch } from '@/components/account/LanguageSwitch';
 import { NameSheet } from '@/components/account/NameSheet';
@@ -11,6 +10,7 @@ import { AppHeader } from '@/components/AppHeader';
 import { Button, Card, Icon, Page, Row, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useAccount, useUser } from '@/hooks/useAccount';
+import { useTranslation } from '@/hooks/useTranslation';
 import { checkAccount } from '@/services/platform/account';
 
 export default function SettingsScreen(): ReactElement {

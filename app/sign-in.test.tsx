@@ -7,7 +7,7 @@ import { createHash } from 'node:crypto';
 import { SessionBoundary } from '@/components/account/SessionBoundary';
 import { Text } from '@/components/ui';
 import { useUser } from '@/hooks/useAccount';
-import { useDevice } from '@/hooks/useDevice';
+import { startDevice, useDevice } from '@/hooks/useDevice';
 import { askedLink } from '@/services/platform/links';
 import { renderOnPhone } from '@/testing/render';
 
@@ -45,6 +45,7 @@ jest.mock('@/services/api/axiosTransport', () => ({
 const Greeting = () => <Text>{useUser().displayName}</Text>;
 
 async function signInAt(address: string) {
+  void startDevice();
   await renderOnPhone(
     <SessionBoundary signIn={(device) => <SignInScreen device={device} />}>
       <Greeting />

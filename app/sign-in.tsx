@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LanguageSwitch } from '@/components/account/LanguageSwitch';
-import { Banner, Button, Card, hideToast, Page, showToast, Text, TextField } from '@/components/ui';
+import { Banner, Button, Card, hideToast, Page, showToast, Text, TextField, View } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/server';
 import { colors, radius, space } from '@/constants/theme';
 import { askedInviteCode, signIn, useDevice } from '@/hooks/useDevice';
+import { useTranslation } from '@/hooks/useTranslation';
 import { useUnsentOnDevice } from '@/hooks/useUnsentOnDevice';
 import { findInviteLink, joinPath, parseServer } from '@/services/api/addresses';
 import { hasCode } from '@/services/api/transport';

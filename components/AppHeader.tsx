@@ -1,15 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSignOut } from '@/components/account/useSignOut';
 import { LeaveProject } from '@/components/setup/LeaveProject';
-import { IconButton, Row, Sheet, Text } from '@/components/ui';
+import { IconButton, Row, Sheet, Text, View } from '@/components/ui';
 import { colors, size, space } from '@/constants/theme';
 import { useUser } from '@/hooks/useAccount';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface Props {
   title: string;

@@ -1,16 +1,22 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, EmptyState, Page } from '@/components/ui';
 import { restoreLanguage } from '@/config/i18n';
+import { TranslationProvider, useTranslation } from '@/hooks/useTranslation';
 import { announceLanguage, beginLaunch, canRunHere, finishLaunch } from '@/services/platform/launch';
 
 beginLaunch();
 
 /** Holds the first screen back until it can be drawn once, in the user's language. */
-export function Startup({ children }: { children: ReactNode }): ReactNode {
-  const { t, i18n } = useTranslation();
+export const Startup = ({ children }: { children: ReactNode }): ReactNode => (
+  <TranslationProvider>
+    <OnceReady>{children}</OnceReady>
+  </TranslationProvider>
+);
+
+function OnceReady({ children }: { children: ReactNode }): ReactNode {
+  const { t, language } = useTranslation();
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
@@ -19,7 +25,7 @@ export function Startup({ children }: { children: ReactNode }): ReactNode {
       finishLaunch();
     });
   }, []);
-  useEffect(() => announceLanguage(i18n.language), [i18n.language]);
+  useEffect(() => announceLanguage(language), [language]);
 
   if (!ready) return null;
   if (canRunHere()) return children;

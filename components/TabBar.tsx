@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName, Text, Touchable } from '@/components/ui';
+import { Icon, type IconName, Text, Touchable, View } from '@/components/ui';
 import type { TabParams } from '@/config/routes';
 import { colors, radius, size, space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 const ICONS: Record<keyof TabParams, IconName> = {
   Board: 'grid-outline',

@@ -1,13 +1,11 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
-
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import en from '@/locales/en';
 import es from '@/locales/es';
+
+import { deviceLanguages } from './deviceLanguages';
 
 /** Each language under its own name. */
 export const LANGUAGES = { en: 'English', es: 'Español' } as const;
@@ -29,10 +27,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, es: { translation: es } },
-  lng:
-    getLocales()
-      .map((locale) => locale.languageCode)
-      .find(isLanguage) ?? 'en',
+  lng: deviceLanguages().find(isLanguage) ?? 'en',
   fallbackLng: 'en',
   initAsync: false,
   // React already keeps text as text; `skipOnVariables` stops a title such as "{{count}}" from being filled in.

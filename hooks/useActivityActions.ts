@@ -1,7 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { askLeave, askOwner } from '@/components/activity/questions';
 import { type Action, showToast } from '@/components/ui';
@@ -25,6 +24,7 @@ import { type Format, useFormat } from './useFormat';
 import { problemText } from './useProblemText';
 import { type OpenProject, useOpenProject } from './useProject';
 import { askReason } from './useReasonQuestion';
+import { useTranslation } from './useTranslation';
 
 /** Each resolves to true once the change is stored, and to false when it was refused or the user cancelled. */
 export interface ActivityActions {

@@ -1,5 +1,4 @@
 import { type UseFormReturn, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { formDraft, formProblems, type FormTarget, type FormValues } from '@/models/activityForm';
 import type { Problem } from '@/models/problems';
@@ -8,6 +7,7 @@ import { useActivityActions } from './useActivityActions';
 import { useFieldText } from './useFieldText';
 import { useProblemText } from './useProblemText';
 import { useMe, useSetup } from './useProject';
+import { useTranslation } from './useTranslation';
 
 export interface ActivityForm {
   form: UseFormReturn<FormValues>;

@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import en from '@/locales/en/activity';
 import { companyOf, locationPath, memberOf, rowOf } from '@/models/setup';
@@ -9,6 +8,7 @@ import { firstDayOf, isDay, lastDayOf } from '@/models/weeks';
 
 import { type Format, useFormat } from './useFormat';
 import { useSetup } from './useProject';
+import { useTranslation } from './useTranslation';
 
 type Value = string | number | boolean | null | undefined;
 

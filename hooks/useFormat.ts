@@ -3,10 +3,12 @@ import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
-import { useTranslation } from 'react-i18next';
 
+import { remembered } from '@/models/remembered';
 import type { Day, Instant } from '@/models/types';
 import { dateOf, dayAt } from '@/models/weeks';
+
+import { useTranslation } from './useTranslation';
 
 export interface Format {
   /** `Wed 6 Jan`, or any date-fns pattern: `EEE d` for a day head, `EEEE d MMMM` for a heading. */
@@ -21,8 +23,14 @@ export interface Format {
   weekday: (index: number) => string;
 }
 
+const clocks = remembered<Intl.DateTimeFormat>();
+const clockIn = (timeZone: string): Intl.DateTimeFormat =>
+  clocks(timeZone, () => new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' }));
+
 function createFormat(locale: Locale): Format {
-  const day: Format['day'] = (value, pattern = 'EEE d MMM') => format(dateOf(value), pattern, { locale });
+  const days = remembered<string>();
+  const day: Format['day'] = (value, pattern = 'EEE d MMM') =>
+    days(value + pattern, () => format(dateOf(value), pattern, { locale }));
   return {
     day,
     range(first, last, { year = false } = {}) {
@@ -32,7 +40,7 @@ function createFormat(locale: Locale): Format {
     },
     instant(at, timeZone) {
       if (!timeZone) return format(at, 'd MMM yyyy, HH:mm', { locale });
-      const time = new Date(at).toLocaleTimeString('en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
+      const time = clockIn(timeZone).format(at);
       return `${day(dayAt(at, timeZone), 'd MMM yyyy')}, ${time}`;
     },
     ago: (at, now) =>
@@ -47,5 +55,5 @@ const SPANISH = createFormat(es);
 
 /** Dates in the current language. The result keeps its identity until the language changes. */
 export function useFormat(): Format {
-  return useTranslation().i18n.language === 'es' ? SPANISH : ENGLISH;
+  return useTranslation().language === 'es' ? SPANISH : ENGLISH;
 }

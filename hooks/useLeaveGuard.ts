@@ -1,9 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { askDiscard } from '@/components/activity/questions';
+
+import { useTranslation } from './useTranslation';
 
 /** Asks before the screen, or the browser's tab, closes over unsaved text. The result closes it without asking. */
 export function useLeaveGuard(unsaved: boolean): () => void {

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@/constants/limits';
 import type { Problem, ProblemCode } from '@/models/problems';
 
 import { fieldName } from './useFieldText';
+import { useTranslation } from './useTranslation';
 
 const FIELD_LIMITS: Record<string, number | undefined> = {
   title: LIMITS.title,

@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/services/api/types';
+
+import { useTranslation } from './useTranslation';
 
 const WORDED_CODES = [
   'unreachable',

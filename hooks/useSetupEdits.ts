@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { choose, confirm, showToast } from '@/components/ui';
 import { fieldProblems } from '@/models/checkFields';
 import { isLocationInUse, live } from '@/models/setup';
@@ -10,6 +8,7 @@ import type { Plan } from '@/services/sync/types';
 import { useActivityActions } from './useActivityActions';
 import { useProblemText } from './useProblemText';
 import { useProjectSync } from './useProject';
+import { useTranslation } from './useTranslation';
 
 export type SetupDraft = Draft<ListKind | 'project'>;
 export type FieldErrors = Record<string, string | undefined>;

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { choose, confirm, showToast } from '@/components/ui';
 import { canEditWorkOf } from '@/models/rights';
@@ -13,6 +12,7 @@ import type { Plan } from '@/services/sync/types';
 import { useAccount } from './useAccount';
 import { useActivityActions } from './useActivityActions';
 import { useOpenProject } from './useProject';
+import { useTranslation } from './useTranslation';
 
 /** All of these need a connection, and reject with an `ApiError` without one. */
 export interface TeamEdits {

@@ -5,19 +5,8 @@ import { getISOWeekYear } from 'date-fns/getISOWeekYear';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { remembered } from './remembered';
 import type { Calendar, Day, Instant, Week } from './types';
-
-/** Plans ask about the same few days thousands of times. The cap keeps odd input from filling memory. */
-function remembered<Value>(): (key: string, compute: () => Value) => Value {
-  const known = new Map<string, Value>();
-  return (key, compute) => {
-    if (!known.has(key)) {
-      if (known.size >= 5_000) known.clear();
-      known.set(key, compute());
-    }
-    return known.get(key) as Value;
-  };
-}
 
 /** Noon on the device's clock, which no clock change moves to another date. For calendar sums and display only. */
 export const dateOf = (day: Day): Date => parseISO(`${day}T12:00`);

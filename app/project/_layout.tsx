@@ -10,6 +10,7 @@ import { TabBar } from '@/components/TabBar';
 import type { ProjectParams, RootParams, TabParams } from '@/config/routes';
 import { useNeedsReasonCount } from '@/hooks/useCommitments';
 import { useMe } from '@/hooks/useProject';
+import { useReadied } from '@/hooks/useReadied';
 import { isPlanner } from '@/models/rights';
 
 import ActivityScreen from './activity';
@@ -19,6 +20,15 @@ import InsightsScreen from './insights';
 import OfflineScreen from './offline';
 import SetupScreen from './setup';
 
+/** Asked for through a function, a screen's modules are not evaluated until it is called. */
+const LATER = {
+  Activity: () => ActivityScreen,
+  Commitments: () => CommitmentsScreen,
+  Insights: () => InsightsScreen,
+  Offline: () => OfflineScreen,
+  Setup: () => SetupScreen,
+};
+
 const Stack = createNativeStackNavigator<ProjectParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -26,6 +36,11 @@ const Tab = createBottomTabNavigator<TabParams>();
 function PausedBehind({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactElement {
   const inFront = useNavigationState((state) => state.routes[state.index].key === routeKey);
   return <Pausable mode={inFront ? 'visible' : 'hidden'}>{children}</Pausable>;
+}
+
+function Readier(): null {
+  useReadied(LATER);
+  return null;
 }
 
 function CountedTabBar(props: BottomTabBarProps): ReactElement {
@@ -43,10 +58,10 @@ function Tabs(): ReactElement {
         screenLayout={({ route, children }) => <PausedBehind routeKey={route.key}>{children}</PausedBehind>}
       >
         <Tab.Screen name="Board" component={BoardScreen} />
-        <Tab.Screen name="Commitments" component={CommitmentsScreen} />
-        <Tab.Screen name="Insights" component={InsightsScreen} />
-        <Tab.Screen name="Offline" component={OfflineScreen} />
-        {isPlanner(me) && <Tab.Screen name="Setup" component={SetupScreen} />}
+        <Tab.Screen name="Commitments" getComponent={LATER.Commitments} />
+        <Tab.Screen name="Insights" getComponent={LATER.Insights} />
+        <Tab.Screen name="Offline" getComponent={LATER.Offline} />
+        {isPlanner(me) && <Tab.Screen name="Setup" getComponent={LATER.Setup} />}
       </Tab.Navigator>
     </>
   );
@@ -60,11 +75,12 @@ export default function ProjectLayout({ route }: NativeStackScreenProps<RootPara
         {/* The screen draws a Sheet; its route only gives it an address and a place in the back stack. */}
         <Stack.Screen
           name="Activity"
-          component={ActivityScreen}
+          getComponent={LATER.Activity}
           options={{ presentation: 'containedTransparentModal', animation: 'none' }}
         />
       </Stack.Navigator>
       <ReasonPickerHost />
+      <Readier />
     </ProjectProvider>
   );
 }

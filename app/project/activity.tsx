@@ -1,12 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActivityDetail } from '@/components/activity/ActivityDetail';
 import { NewActivity } from '@/components/activity/NewActivity';
 import { EmptyState, Loading, Sheet } from '@/components/ui';
 import { NEW_ACTIVITY, type ProjectParams } from '@/config/routes';
 import { usePlan } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { isWeek } from '@/models/weeks';
 
 export default function ActivityScreen({

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 
 import { PpcSummary } from '@/components/board/PpcSummary';
 import { AgendaHeading } from '@/components/commitments/AgendaHeading';
 import { CommitmentRow } from '@/components/commitments/CommitmentRow';
-import { Banner, Button, EmptyState, Loading, Segmented } from '@/components/ui';
+import { Banner, Button, EmptyState, Loading, Segmented, View } from '@/components/ui';
 import { size, space } from '@/constants/theme';
 import { useCommitments } from '@/hooks/useCommitments';
 import { useMe } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { commitmentKey, scopesFor } from '@/models/commitments';
 
 /** Room to scroll the last row's buttons clear of a toast. */

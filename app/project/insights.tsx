@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PpcSummary } from '@/components/board/PpcSummary';
 import { PpcChart } from '@/components/charts/PpcChart';
 import { ReasonBars } from '@/components/charts/ReasonBars';
 import { WeekList } from '@/components/charts/WeekList';
-import { Card, EmptyState, Loading, Page, Select, Text } from '@/components/ui';
+import { Card, EmptyState, Loading, Page, Select, Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useInsights } from '@/hooks/useInsights';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { live } from '@/models/setup';
 
 export default function InsightsScreen(): ReactElement {

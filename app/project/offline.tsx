@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueueRow } from '@/components/sync/QueueRow';
 import { SaveQueueButton } from '@/components/sync/SaveQueueButton';
@@ -7,6 +6,7 @@ import { ShortList } from '@/components/sync/ShortList';
 import { SnapshotCard } from '@/components/sync/SnapshotCard';
 import { Banner, Card, Page, Text } from '@/components/ui';
 import { useProjectState } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { QueueItem } from '@/services/sync/types';
 
 const drawRow = (item: QueueItem): ReactElement => <QueueRow key={item.change.id} item={item} />;

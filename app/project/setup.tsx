@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Codes } from '@/components/setup/Codes';
 import { Companies } from '@/components/setup/Companies';
@@ -7,7 +7,7 @@ import { Locations } from '@/components/setup/Locations';
 import { ProjectCard } from '@/components/setup/ProjectCard';
 import { DeleteProject } from '@/components/setup/DeleteProject';
 import { Team } from '@/components/setup/Team';
-import { Page } from '@/components/ui';
+import { Page, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, confirm, Sheet, TextField } from '@/components/ui';
 import { CAN_CHANGE_SERVER } from '@/config/server';
 import { useAccount } from '@/hooks/useAccount';
 import { changeServer } from '@/hooks/useDevice';
 import { useServerCall } from '@/hooks/useServerCall';
+import { useTranslation } from '@/hooks/useTranslation';
 import { findInviteLink, joinPath } from '@/services/api/addresses';
 import { askForLink } from '@/services/platform/links';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, showToast, TextField } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import { useAccount, useUser } from '@/hooks/useAccount';
 import { useServerCall } from '@/hooks/useServerCall';
+import { useTranslation } from '@/hooks/useTranslation';
 import { nameProblem } from '@/models/account';
 import { renameAccount } from '@/services/api/calls';
 

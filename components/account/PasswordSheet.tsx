@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Sheet, showToast, TextField, type TextFieldProps } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useServerCall } from '@/hooks/useServerCall';
+import { useTranslation } from '@/hooks/useTranslation';
 import { PASSWORD_MAX_BYTES, PASSWORD_MIN_LENGTH, passwordProblem } from '@/models/account';
 import { changePassword } from '@/services/api/calls';
 import { hasCode } from '@/services/api/transport';

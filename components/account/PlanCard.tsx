@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Text } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { SubscriptionPlan } from '@/services/entitlements/types';
 
 interface Props {

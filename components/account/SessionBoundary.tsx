@@ -17,7 +17,6 @@ interface Props {
 /** Shows its children to a signed-in user, and otherwise `signIn`. The address that was asked for waits meanwhile. */
 export function SessionBoundary(props: Props): ReactElement {
   const device = useDevice((state) => state.device);
-  useEffect(() => void startDevice(), []);
   if (device === 'opening') return <Loading />;
   if (device === 'unreadable') return <StorageUnreadable onRetry={startDevice} />;
   return <UserSwitch device={device} {...props} />;

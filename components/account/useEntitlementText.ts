@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useEntitlement } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { dayOf } from '@/models/weeks';
 
 /** The user's own subscription in a line: "Active until 5 February 2027". */

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { confirm, hideToast, showToast } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
+import { useTranslation } from '@/hooks/useTranslation';
 import { askForLink } from '@/services/platform/links';
 import type { Workspace } from '@/services/sync/contracts';
 

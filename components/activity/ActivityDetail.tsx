@@ -1,5 +1,4 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Sheet } from '@/components/ui';
 import { useActivityActions } from '@/hooks/useActivityActions';
@@ -8,6 +7,7 @@ import { useFieldText } from '@/hooks/useFieldText';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useCanEditWorkOf, useProjectState } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formValuesOf } from '@/models/activityForm';
 import { commitmentsIn } from '@/models/promises';
 import type { Destination } from '@/models/relocation';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useSetup } from '@/hooks/useProject';

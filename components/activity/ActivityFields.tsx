@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { type Control, Controller, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { DateField, Select, TextField, type TextFieldProps } from '@/components/ui';
+import { DateField, Select, TextField, type TextFieldProps, View } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { FormField, FormValues } from '@/models/activityForm';
 
 import { type ChosenField, useOptions } from './useOptions';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
 import { colors, statusLook } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState, useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { FormValues } from '@/models/activityForm';
 import { commitWeek, type Destination, suggestDestination } from '@/models/relocation';
 import type { Activity, Week } from '@/models/types';

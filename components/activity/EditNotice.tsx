@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
 import { useMe, useProjectState, useReadOnly, useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { canEditWorkOf } from '@/models/rights';
 import { companyOf } from '@/models/setup';
 

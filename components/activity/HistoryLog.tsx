@@ -1,13 +1,13 @@
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Badge, Banner, Button, Loading, Text } from '@/components/ui';
+import { Badge, Banner, Button, Loading, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useHistory } from '@/hooks/useHistory';
 import { useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { initialsOf } from '@/models/text';
 import type { Activity, HistoryEvent } from '@/models/types';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { Button } from '@/components/ui';
+import { Button, View } from '@/components/ui';
 import { colors, shadow, space } from '@/constants/theme';
 import { useActivityActions } from '@/hooks/useActivityActions';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Commitment } from '@/models/promises';
 
 /** Lets a screen do something of its own around an action, such as saving its form first. */

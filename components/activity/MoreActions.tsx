@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui';
+import { Chip, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useActivityActions } from '@/hooks/useActivityActions';
+import { useTranslation } from '@/hooks/useTranslation';
 import { remove } from '@/models/moves';
 import { isDeletable } from '@/models/promises';
 import type { Activity, Week } from '@/models/types';

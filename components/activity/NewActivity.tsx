@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Segmented, Sheet } from '@/components/ui';
 import { useActivityForm } from '@/hooks/useActivityForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formValuesOf } from '@/models/activityForm';
 import { blankActivity } from '@/models/applyChange';
 import { suggestSpan } from '@/models/moves';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Segmented, Select, Sheet } from '@/components/ui';
 import { useActivityActions } from '@/hooks/useActivityActions';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState, useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { type Destination, type Lane, suggestDestination } from '@/models/relocation';
 import type { Activity, Week } from '@/models/types';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Select, Text } from '@/components/ui';
+import { Button, Select, Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useActivityActions } from '@/hooks/useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { incomplete } from '@/models/moves';
 import type { Commitment } from '@/models/promises';
 import { REASON_CATEGORIES, type ReasonCategory } from '@/models/types';

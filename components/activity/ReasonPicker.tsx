@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Icon, Sheet, Text, TextField, Touchable } from '@/components/ui';
+import { Button, Icon, Sheet, Text, TextField, Touchable, View } from '@/components/ui';
 import { colors, radius, space, tones } from '@/constants/theme';
 import { useProblemText } from '@/hooks/useProblemText';
 import { type OpenReasonQuestion, useReasonQuestion } from '@/hooks/useReasonQuestion';
+import { useTranslation } from '@/hooks/useTranslation';
 import { draftProblems } from '@/models/checkFields';
 import { cleanText } from '@/models/text';
 import { REASON_CATEGORIES, type ReasonCategory } from '@/models/types';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Field, IconButton, Select, Text, Touchable } from '@/components/ui';
+import { Field, IconButton, Select, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState, useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { lengthInDays, spanFrom } from '@/models/moves';
 import type { Destination } from '@/models/relocation';
 import type { Day, Week } from '@/models/types';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Badge, Icon, Text } from '@/components/ui';
+import { Badge, Icon, Text, View } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 
 import type { StandingLook } from './standingLook';

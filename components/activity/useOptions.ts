@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Option } from '@/components/ui';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useMe, useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { ownerCandidates } from '@/models/relocation';
 import { editableCompanies } from '@/models/rights';
 import { live, locationTree, memberOf } from '@/models/setup';

@@ -1,48 +1,46 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
+import { PressTarget } from '@/components/ui/plain';
 import { radius } from '@/constants/theme';
-import { useProjectState } from '@/hooks/useProject';
+import type { Box } from '@/models/board/layout';
 
 import { useBoardTools } from './BoardContext';
 import { CardContent, cardSurface } from './CardContent';
 import { type CardFace, type CardFit, joinParts } from './cardFace';
 import { CARD } from './metrics';
-import { Pressable } from './plain';
 import { Pinned } from './scroll/Pinned';
 
-interface Props {
+interface Props extends Box {
   face: CardFace;
   fit: CardFit | null;
+  pending: boolean;
+  inHand: boolean;
   /** Its days in words, for a screen reader. A card in the backlog has none. */
   when?: string;
-  /** For a long card on a board that scrolls sideways: its place, and how far its text may slide to stay in view. */
-  left?: number;
-  width?: number;
+  /** For a long card on a board that scrolls sideways: how far its text may slide to stay in view. */
   slide?: number;
 }
 
-/** Fills the box that its parent gives it, so that being pushed along by a neighbour does not redraw it. */
-export const ActivityCard = memo(function ActivityCard({ face, fit, when, ...sliding }: Props): ReactElement {
+export const ActivityCard = memo(function ActivityCard(props: Props): ReactElement {
+  const { face, fit, pending, inHand, when, slide, left, top, width, height } = props;
   const { t, drag, openActivity } = useBoardTools();
-  const pending = useProjectState((state) => state.pendingIds.has(face.id));
-  const inHand = useStore(drag.state, ({ lifted }) => !face.faded && lifted?.face.id === face.id);
   const { title, status, note, place, code, owner } = face;
-  const { left = 0, width = 0, slide } = sliding;
   const textWidth = width - (slide ?? 0) - 2 * CARD.padX - (face.stripe ? CARD.stripe : 0) - (face.faded ? 2 : 0);
-  const content = <CardContent face={face} fit={fit} pending={pending} />;
+  // Being pushed along by a neighbour does not redraw it.
+  const content = useMemo(() => <CardContent face={face} fit={fit} pending={pending} />, [face, fit, pending]);
   return (
-    <Pressable
+    <PressTarget
       role="button"
       testID={when ? 'card' : 'backlog-card'}
       aria-label={joinParts([title, status, note, when, place, code, owner, pending && t('board.card.pending')], ', ')}
       onPress={() => drag.isTap() && openActivity(face.id)}
-      style={({ pressed }) => [
+      style={[
         cardStyles.card,
         fit && cardStyles.tall,
         cardSurface(face),
-        inHand ? styles.inHand : pressed && styles.pressed,
+        inHand && styles.inHand,
+        { left, top, width, height },
       ]}
     >
       {slide !== undefined ? (
@@ -52,17 +50,21 @@ export const ActivityCard = memo(function ActivityCard({ face, fit, when, ...sli
       ) : (
         content
       )}
-    </Pressable>
+    </PressTarget>
   );
 });
 
 export const cardStyles = StyleSheet.create({
-  card: { flex: 1, paddingHorizontal: CARD.padX, borderRadius: radius.sm, boxShadow: '0 1px 1px rgba(0, 0, 0, 0.1)' },
+  card: {
+    position: 'absolute',
+    paddingHorizontal: CARD.padX,
+    borderRadius: radius.sm,
+    boxShadow: '0 1px 1px rgba(0, 0, 0, 0.1)',
+  },
   tall: { paddingVertical: CARD.padY },
 });
 
 const styles = StyleSheet.create({
   sliding: { flex: 1 },
-  pressed: { opacity: 0.6 },
   inHand: { opacity: 0.3 },
 });

@@ -1,8 +1,10 @@
 import { memo, type ReactElement, useMemo, useRef, useState } from 'react';
-import { FlatList, type ListRenderItemInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, type ListRenderItemInfo, StyleSheet, useWindowDimensions } from 'react-native';
+import { useStore } from 'zustand';
 
+import { View } from '@/components/ui';
 import { size } from '@/constants/theme';
-import { useMe, useReadOnly, useSetup } from '@/hooks/useProject';
+import { useMe, useProjectState, useReadOnly, useSetup } from '@/hooks/useProject';
 import { type Box, contains } from '@/models/board/layout';
 import { lengthInDays } from '@/models/moves';
 import { canEditWorkOf } from '@/models/rights';
@@ -93,16 +95,23 @@ export const BacklogList = memo(function BacklogList({ activities, width }: Prop
   );
 });
 
-function drawRow({ item: { face, fit, box } }: ListRenderItemInfo<Row>): ReactElement {
+const drawRow = ({ item: { face, fit, box } }: ListRenderItemInfo<Row>): ReactElement => (
+  <BacklogCard face={face} fit={fit} width={box.width} />
+);
+
+const BacklogCard = memo(function BacklogCard(props: Pick<Row, 'face' | 'fit'> & { width: number }): ReactElement {
+  const { face, fit } = props;
+  const pending = useProjectState((state) => state.pendingIds.has(face.id));
+  const inHand = useStore(useBoardTools().drag.state, ({ lifted }) => lifted?.face.id === face.id);
   return (
-    <View style={[styles.slot, { height: box.height }]}>
-      <ActivityCard face={face} fit={fit} />
+    <View style={[styles.slot, { height: fit.height }]}>
+      <ActivityCard {...props} {...{ pending, inHand }} left={0} top={0} height={fit.height} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   list: { paddingBottom: size.roundButton + 2 * TRAY.gap },
-  slot: { marginHorizontal: TRAY.pad, marginBottom: TRAY.gap },
+  slot: { position: 'relative', marginHorizontal: TRAY.pad, marginBottom: TRAY.gap },
 });

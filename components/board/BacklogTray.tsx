@@ -1,8 +1,8 @@
 import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Badge, Icon, IconButton, Text, TextField, Touchable } from '@/components/ui';
+import { Badge, Icon, IconButton, Text, TextField, Touchable, View } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useHeldStill } from '@/hooks/board/useHeldStill';
 import { usePlan, useSetup } from '@/hooks/useProject';

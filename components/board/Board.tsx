@@ -1,10 +1,9 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, type View as NativeView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Loading, RoundButton, useToastClearance } from '@/components/ui';
+import { Loading, RoundButton, useToastClearance, View } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useBoardChoices } from '@/hooks/board/useBoardChoices';
 import { useHeldStill } from '@/hooks/board/useHeldStill';
@@ -14,6 +13,7 @@ import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useWeekLanes } from '@/hooks/board/useWeekLanes';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMe, useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { filterSize } from '@/models/filters';
 import { live } from '@/models/setup';
 import type { Week } from '@/models/types';
@@ -27,7 +27,6 @@ import { Grid } from './Grid';
 import { TRAY } from './metrics';
 import { PpcSummary } from './PpcSummary';
 import { QuickAddBar } from './QuickAddBar';
-import { rememberTexts } from './rememberTexts';
 import { ViewChips, WeekSelector } from './Toolbar';
 
 interface Props {
@@ -55,7 +54,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const { slot, available } = quickAdd;
   const [trayOpen, setTrayOpen] = useState(false);
   const [homings, setHomings] = useState(0);
-  const addButton = useRef<View>(null);
+  const addButton = useRef<NativeView>(null);
   useToastClearance(wide ? 0 : TRAY.bar + space.lg);
 
   const laneField = grouping === 'company' ? 'companyId' : 'locationId';
@@ -71,7 +70,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
     setHomings(homings + 1);
   });
   const openActivity = useLatestCallback(onOpen);
-  const tools = useMemo((): BoardTools => ({ t: rememberTexts(t), drag, openActivity }), [t, drag, openActivity]);
+  const tools = useMemo((): BoardTools => ({ t, drag, openActivity }), [t, drag, openActivity]);
 
   const filtered = filterSize(filter) > 0;
   const hasCards = weekLanes?.lanes.some(({ rows }) => rows.length > 0);
@@ -142,7 +141,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  board: { flex: 1 },
+  board: { flex: 1, position: 'relative' },
   toolbar: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: 10 },
   toolRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   ppc: { marginLeft: 'auto' },

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
+import { Icon } from '@/components/ui';
+import { Text, View } from '@/components/ui/plain';
 import { colors, radius } from '@/constants/theme';
 
 import { type CardFace, type CardFit, joinParts } from './cardFace';
-import { Glyph } from './Glyph';
 import { CARD, DETAIL, TITLE } from './metrics';
-import { Text, View } from './plain';
 
 interface Props {
   face: CardFace;
@@ -26,14 +26,14 @@ export function cardSurface({ fill, mark, stripe, faded, icon }: CardFace): View
 }
 
 export function CardContent({ face, fit, pending }: Props): ReactElement {
-  const icon = face.icon && <Glyph name={face.icon} color={face.mark} />;
+  const icon = face.icon && <Icon name={face.icon} color={face.mark} {...ICON} />;
   const title = (
     <Text numberOfLines={fit?.title ?? 1} style={face.faded ? styles.fadedTitle : styles.title}>
       {face.title}
       {!fit && <Text style={styles.aside}>{`  ${joinParts([face.note, face.place])}`}</Text>}
     </Text>
   );
-  const mark = pending && <Glyph name="cloud-upload-outline" color={colors.textSecondary} />;
+  const mark = pending && <Icon name="cloud-upload-outline" color={colors.textSecondary} {...ICON} />;
   if (!fit) {
     return (
       <View style={styles.oneLine}>
@@ -87,6 +87,7 @@ const initials = {
 } as const;
 
 const styles = StyleSheet.create({
+  icon: { lineHeight: TITLE.lineHeight },
   oneLine: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
   head: { flexDirection: 'row', gap: 4 },
   title,
@@ -99,3 +100,5 @@ const styles = StyleSheet.create({
   initials: { ...initials, backgroundColor: colors.surface },
   initialsOnWhite: { ...initials, backgroundColor: colors.page },
 });
+
+const ICON = { size: 16, scales: true, style: styles.icon };

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, View } from '@/components/ui';
 import { colors, radius } from '@/constants/theme';
 import { spanBox } from '@/models/board/layout';
 
@@ -20,7 +20,7 @@ export const DayHeads = memo(function DayHeads({ geometry, dayNames, todayColumn
         const isToday = column === todayColumn;
         const box = spanBox(geometry.edges, { first: column, last: column }, 1);
         return (
-          <View key={column} testID={`day-${column}`} style={[styles.day, box, isToday && styles.today]}>
+          <View key={column} testID={`day-${column}`} style={[styles.day, isToday && styles.today, box]}>
             <Text variant="small" bold color={isToday ? colors.onPrimary : colors.textSecondary}>
               {name}
             </Text>
@@ -32,7 +32,12 @@ export const DayHeads = memo(function DayHeads({ geometry, dayNames, todayColumn
 });
 
 const styles = StyleSheet.create({
-  heads: { backgroundColor: colors.surfaceAlt, borderBottomWidth: 1, borderBottomColor: colors.border },
+  heads: {
+    position: 'relative',
+    backgroundColor: colors.surfaceAlt,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   day: { position: 'absolute', top: 3, bottom: 3, alignItems: 'center', justifyContent: 'center' },
   today: { borderRadius: radius.sm, backgroundColor: colors.primary },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
 import type { Lane } from '@/models/board/lanes';
-import { type BoardLayout, overlaps, type Point } from '@/models/board/layout';
+import { type BoardLayout, type Box, overlaps, type Point } from '@/models/board/layout';
 
 import { useBoardTools } from './BoardContext';
 import { LaneView, type LaneViewProps } from './LaneView';
@@ -11,8 +11,7 @@ import { useDrawnPart } from './scroll/useDrawnPart';
 interface Props extends Pick<LaneViewProps, 'geometry' | 'faceOf' | 'dayNames' | 'onAdd'> {
   layout: BoardLayout;
   offset: StoreApi<Point>;
-  /** Changes when other cards take the place of these. */
-  subject: string;
+  firstView: Box | null;
   addingTo: string | null;
   addingOn: number | null;
   mayAddTo(lane: Lane): boolean;
@@ -20,9 +19,9 @@ interface Props extends Pick<LaneViewProps, 'geometry' | 'faceOf' | 'dayNames' |
 
 /** The lanes that are near the viewport. Scrolling redraws nothing above this. */
 export function DrawnLanes(props: Props): ReactElement[] {
-  const { layout, offset, subject, addingTo, addingOn, mayAddTo, onAdd, ...shared } = props;
+  const { layout, offset, firstView, geometry, faceOf, dayNames, addingTo, addingOn, mayAddTo, onAdd } = props;
   const inHand = useStore(useBoardTools().drag.state, ({ lifted }) => lifted?.held ?? null);
-  const { from, to, hiddenDays, settled } = useDrawnPart(offset, layout.edges, layout.height, subject);
+  const { from, to, ...part } = useDrawnPart(offset, layout, firstView);
   const heldFrom = inHand?.from?.laneId;
   return layout.lanes
     .filter((placed) => overlaps(placed, from, to) || placed.lane.id === heldFrom)
@@ -31,7 +30,7 @@ export function DrawnLanes(props: Props): ReactElement[] {
       return (
         <LaneView
           key={lane.id}
-          {...{ ...shared, placed, hiddenDays, settled }}
+          {...{ ...part, placed, geometry, faceOf, dayNames }}
           from={Math.max(from - top, 0)}
           to={Math.min(to - top, height)}
           keepId={inHand && lane.id === heldFrom ? inHand.activity.id : null}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, Text } from '@/components/ui';
+import { Button, EmptyState, Text, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useMe } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { isPlanner } from '@/models/rights';
 
 /** Work needs a company and a location before it can be planned. */

@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui';
+import { Pressable } from '@/components/ui/plain';
 import { colors, radius } from '@/constants/theme';
 import type { Box } from '@/models/board/layout';
 
 import { useBoardTools } from './BoardContext';
-import { Pressable } from './plain';
 
 interface Props extends Box {
   laneId: string;
@@ -30,7 +30,7 @@ export const EmptyDay = memo(function EmptyDay(props: Props): ReactElement {
       tabIndex={-1}
       aria-label={t('board.add.toDay', { lane: laneName, day: dayName })}
       onPress={() => onAdd(laneId, column)}
-      style={(state) => [styles.day, box, isLit(state) && styles.lit, chosen && styles.chosen]}
+      style={(state) => [styles.day, isLit(state) && styles.lit, chosen && styles.chosen, box]}
     >
       {(state) => isLit(state) && <Icon name="add" />}
     </Pressable>

@@ -1,11 +1,11 @@
 import { createContext, memo, type ReactElement, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
-import { Button, CheckRow, Sheet, Text } from '@/components/ui';
+import { Button, CheckRow, Sheet, Text, View } from '@/components/ui';
 import { radius, space } from '@/constants/theme';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { type Filter, filterSize, NO_FILTER } from '@/models/filters';
 import { live, locationChain, locationTree } from '@/models/setup';
 import type { Setup } from '@/models/types';

@@ -1,13 +1,14 @@
 import { memo, type ReactElement, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import { View } from '@/components/ui';
 import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useFormat } from '@/hooks/useFormat';
 import { useReadOnly } from '@/hooks/useProject';
 import type { DropContext } from '@/models/board/drop';
 import type { Lane } from '@/models/board/lanes';
-import { layOut, type Point } from '@/models/board/layout';
+import { layOutWith, type Point } from '@/models/board/layout';
 import { canEditWorkOf } from '@/models/rights';
 import { weekdayOf } from '@/models/weeks';
 
@@ -22,6 +23,7 @@ import { DrawnLanes } from './DrawnLanes';
 import { geometryFor, startsOn } from './metrics';
 import { Scroller } from './scroll/Scroller';
 import type { ScrollerHandle } from './scroll/types';
+import { useFirstView } from './scroll/useFirstView';
 import { spacingFor } from './spacing';
 
 interface Props {
@@ -67,13 +69,25 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
     [width, fontScale, oneLine, idleWeekend],
   );
   const faceOf = useMemo(() => weekFaces({ setup, grouping, week, thisWeek }, t), [setup, grouping, week, thisWeek, t]);
-  const layout = useMemo(
-    () => layOut(lanes, spacingFor(geometry, faceOf, t, addingTo)),
-    [lanes, geometry, faceOf, t, addingTo],
-  );
+  const layOut = useMemo(() => layOutWith(spacingFor(geometry, faceOf, t, addingTo)), [geometry, faceOf, t, addingTo]);
 
   const scroller = useRef<ScrollerHandle>(null);
   const [offset] = useState(() => createStore<Point>(() => ({ x: 0, y: 0 })));
+
+  // Yesterday shows beside today, since its work is what a foreman marks in the morning.
+  const homeColumn = Math.max(todayColumn - (width > 2 * geometry.edges[1] ? 1 : 0), 0);
+  const home = Math.max(Math.min(geometry.edges[homeColumn], geometry.contentWidth - width), 0);
+  const visit = `${week} ${homings} ${home}`;
+  const homed = useRef('');
+  useLayoutEffect(() => {
+    // Effects run again when the user comes back from another tab, which must not scroll.
+    if (homed.current !== visit && offset.getState().x !== home) scroller.current?.scrollTo({ x: home });
+    homed.current = visit;
+  }, [visit, home, offset]);
+
+  const firstView = useFirstView({ offset, width, subject: `${week} ${oneLine} ${filterSize}`, visit, home });
+  const until = firstView ? firstView.top + firstView.height : Infinity;
+  const layout = useMemo(() => layOut(lanes, until), [layOut, lanes, until]);
   const frame = usePane(
     gridPane({
       ...{ layout, geometry, offset, faceOf },
@@ -81,16 +95,6 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
       mayMove: ({ companyId }) => !readOnly && canEditWorkOf(setup, me, companyId),
     }),
   );
-
-  // Yesterday shows beside today, since its work is what a foreman marks in the morning.
-  const home = geometry.fitted ? 0 : geometry.edges[Math.max(todayColumn - (width > 2 * geometry.edges[1] ? 1 : 0), 0)];
-  const homed = useRef('');
-  useLayoutEffect(() => {
-    // Effects run again when the user comes back from another tab, which must not scroll.
-    const visit = `${week} ${homings} ${home}`;
-    if (homed.current !== visit) scroller.current?.scrollTo({ x: home });
-    homed.current = visit;
-  }, [week, homings, home]);
 
   const mayAddTo = ({ id, deleted }: Lane): boolean =>
     !deleted && (grouping === 'location' || canEditWorkOf(setup, me, id));
@@ -106,8 +110,7 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
           head={<DayHeads geometry={geometry} dayNames={dayNames} todayColumn={todayColumn} />}
         >
           <DrawnLanes
-            {...{ layout, offset, geometry, faceOf, dayNames, addingTo, addingOn, mayAddTo, onAdd }}
-            subject={`${week} ${oneLine} ${filterSize}`}
+            {...{ layout, offset, firstView, geometry, faceOf, dayNames, addingTo, addingOn, mayAddTo, onAdd }}
           />
           <DropPreview layout={layout} laneHead={geometry.laneHead} context={context} />
         </Scroller>

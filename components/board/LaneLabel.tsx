@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Pressable, Text, View } from '@/components/ui/plain';
 import { colors, space } from '@/constants/theme';
 
 import { useBoardTools } from './BoardContext';
 import { joinParts } from './cardFace';
 import { DETAIL, type Geometry, LANE, TITLE } from './metrics';
-import { Pressable, Text, View } from './plain';
 import { Pinned } from './scroll/Pinned';
 import { labelHeight, labelPadding, type LaneWords } from './spacing';
 

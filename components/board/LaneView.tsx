@@ -1,8 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
+import { View } from '@/components/ui/plain';
 import { colors } from '@/constants/theme';
-import { overlaps, type PlacedCard, type PlacedLane, spanBox } from '@/models/board/layout';
+import { useProjectState } from '@/hooks/useProject';
+import { freeCellsOf, overlaps, type PlacedCard, type PlacedLane, spanBox } from '@/models/board/layout';
 
 import { ActivityCard } from './ActivityCard';
 import { useBoardTools } from './BoardContext';
@@ -10,44 +13,49 @@ import type { FaceOf } from './cardFace';
 import { EmptyDay } from './EmptyDay';
 import { LaneLabel } from './LaneLabel';
 import type { Geometry } from './metrics';
-import { View } from './plain';
 import type { DrawnPart } from './scroll/useDrawnPart';
 import { fitOnBoard, laneWords } from './spacing';
 
-export interface LaneViewProps extends Pick<DrawnPart, 'hiddenDays' | 'settled'> {
+export interface LaneViewProps extends DrawnPart {
   placed: PlacedLane;
   geometry: Geometry;
   faceOf: FaceOf;
   dayNames: readonly string[];
-  /** The part of the lane to draw, from its top. */
-  from: number;
-  to: number;
   /** A card to draw even out of view: a browser ends a touch whose element has gone. */
   keepId: string | null;
   chosenColumn: number | null;
   onAdd?: (laneId: string, column?: number) => void;
 }
 
+const idOf = ({ commitment }: PlacedCard): string => commitment.activity.id;
+
+/** `from` and `to` count from the lane's own top. */
 export const LaneView = memo(function LaneView(props: LaneViewProps): ReactElement {
-  const { placed, geometry, faceOf, dayNames, from, to, hiddenDays, settled, keepId, chosenColumn, onAdd } = props;
-  const { lane, top, height, cards, freeCells } = placed;
+  const { placed, geometry, faceOf, dayNames, keepId, chosenColumn, onAdd } = props;
+  const { from, to, firstDay, lastDay, hiddenDays, settled } = props;
+  const { lane, top, height, cards } = placed;
   const { edges, fitted, gap } = geometry;
   const { t } = useBoardTools();
   const words = laneWords(lane, geometry, t);
+  const pendingIds = useProjectState(useShallow((state) => cards.map(idOf).filter((id) => state.pendingIds.has(id))));
+  const isDrawn = (card: PlacedCard): boolean =>
+    (overlaps(card, from, to) && card.last >= firstDay && card.first <= lastDay) || idOf(card) === keepId;
 
   const drawCard = (card: PlacedCard): ReactElement => {
     const { first, last, left, width } = card;
     const face = faceOf(card.commitment);
     const slide = Math.max(edges[Math.min(hiddenDays, last)] - edges[first], 0);
     return (
-      <View key={face.id} style={[styles.slot, { left, top: card.top, width, height: card.height }]}>
-        <ActivityCard
-          face={face}
-          fit={fitOnBoard(face, width, geometry)}
-          when={first === last ? dayNames[first] : `${dayNames[first]} – ${dayNames[last]}`}
-          {...(!fitted && last > first && { left, width, slide })}
-        />
-      </View>
+      <ActivityCard
+        key={face.id}
+        {...{ left, width, top: card.top, height: card.height }}
+        pending={pendingIds.includes(face.id)}
+        inHand={face.id === keepId}
+        face={face}
+        fit={fitOnBoard(face, width, geometry)}
+        when={first === last ? dayNames[first] : `${dayNames[first]} – ${dayNames[last]}`}
+        slide={!fitted && last > first ? slide : undefined}
+      />
     );
   };
 
@@ -56,7 +64,7 @@ export const LaneView = memo(function LaneView(props: LaneViewProps): ReactEleme
       <LaneLabel {...words} id={lane.id} colour={lane.colour} {...{ top, height, geometry, onAdd }} />
       {onAdd &&
         settled &&
-        freeCells
+        freeCellsOf(placed, geometry.laneHead)
           .filter((cell) => overlaps(cell, from, to))
           .map(({ column, ...cell }) => (
             <EmptyDay
@@ -72,12 +80,11 @@ export const LaneView = memo(function LaneView(props: LaneViewProps): ReactEleme
               onAdd={onAdd}
             />
           ))}
-      {cards.filter((card) => overlaps(card, from, to) || card.commitment.activity.id === keepId).map(drawCard)}
+      {cards.filter(isDrawn).map(drawCard)}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   lane: { position: 'absolute', left: 0, right: 0, borderBottomWidth: 1, borderBottomColor: colors.border },
-  slot: { position: 'absolute' },
 });

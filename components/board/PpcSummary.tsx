@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, View } from '@/components/ui';
 import { colors, radius, size, space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { formatPpc, type Tally } from '@/models/ppc';
 
 import { ppcBasis } from './ppcWording';

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 
 import { Button, IconButton, TextField } from '@/components/ui';
@@ -8,6 +7,7 @@ import { colors, radius, shadow, space } from '@/constants/theme';
 import type { QuickAdd } from '@/hooks/board/useQuickAdd';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Slot } from '@/models/board/quickAdd';
 import { fieldProblems } from '@/models/checkFields';
 import type { Day } from '@/models/types';

@@ -1,13 +1,13 @@
 import { memo, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Chip, IconButton, type IconName, Text } from '@/components/ui';
+import { Chip, IconButton, type IconName, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import type { BoardChoices } from '@/hooks/board/useBoardChoices';
 import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslation } from '@/hooks/useTranslation';
 import { filterSize } from '@/models/filters';
 import type { Week } from '@/models/types';
 import { addWeeks } from '@/models/weeks';

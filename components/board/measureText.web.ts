@@ -1,7 +1,7 @@
 import type { Measure } from '@/models/board/textFit';
 
-/** What react-native-web gives every Text. */
-export const SYSTEM_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+/** The font of every text, as in ui/plain.css. */
+const SYSTEM_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 /** For rounding, so that a line that only just fits is not counted on. */
 const SPARE = 1.01;
 

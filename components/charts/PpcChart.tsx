@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import Svg, { Circle, G, Line, Polygon, Text as SvgText } from 'react-native-svg';
 
 import { colors, fontSize } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Insights } from '@/models/insights';
 import { formatPpc } from '@/models/ppc';
 

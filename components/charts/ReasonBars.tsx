@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { REASON_ICONS } from '@/components/activity/reasonIcons';
 import { CommitmentRow } from '@/components/commitments/CommitmentRow';
-import { Icon, Sheet, Text, Touchable } from '@/components/ui';
+import { Icon, Sheet, Text, Touchable, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 import { byDueDate, commitmentKey } from '@/models/commitments';
 import type { RankedReason } from '@/models/insights';
 

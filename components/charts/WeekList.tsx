@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ppcBasis } from '@/components/board/ppcWording';
-import { Text, Touchable } from '@/components/ui';
+import { Text, Touchable, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { Insights } from '@/models/insights';
 import { formatPpc } from '@/models/ppc';
 

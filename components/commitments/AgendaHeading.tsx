@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Badge, Text } from '@/components/ui';
+import { Badge, Text, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { AgendaSection } from '@/models/commitments';
 
 export function AgendaHeading({ section }: { section: AgendaSection }): ReactElement {

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MarkButtons } from '@/components/activity/MarkButtons';
 import { standingLook } from '@/components/activity/standingLook';
 import { joinParts } from '@/components/board/cardFace';
-import { Badge, Icon, Text, Touchable } from '@/components/ui';
+import { Badge, Icon, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useCanEditWorkOf, useProjectState, useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { commitmentKey } from '@/models/commitments';
 import type { Commitment } from '@/models/promises';
 import { companyOf, locationPath, memberOf } from '@/models/setup';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Select, Sheet, TextField } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { type NewProject, useCreateProject } from '@/hooks/useCreateProject';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useServerCall } from '@/hooks/useServerCall';
+import { useTranslation } from '@/hooks/useTranslation';
 import { fieldProblems } from '@/models/checkFields';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];

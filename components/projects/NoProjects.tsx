@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Banner, Button, Card, EmptyState, Loading, Page, Text } from '@/components/ui';
 import { useAccount, useWorkspaceState } from '@/hooks/useAccount';
 import { useCreateProject } from '@/hooks/useCreateProject';
 import { useServerCall } from '@/hooks/useServerCall';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface Props {
   onNew: () => void;

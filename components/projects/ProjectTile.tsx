@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { type DimensionValue, StyleSheet, View } from 'react-native';
+import { type DimensionValue, StyleSheet } from 'react-native';
 
 import { syncLook } from '@/components/sync/syncLook';
-import { Badge, Icon, Text, Touchable } from '@/components/ui';
+import { Badge, Icon, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
+import { useTranslation } from '@/hooks/useTranslation';
 import { isStale } from '@/models/snapshotAge';
 import type { ProjectSummary } from '@/services/sync/types';
 

@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 
-import { IconButton, Text, TextField } from '@/components/ui';
+import { IconButton, Text, TextField, View } from '@/components/ui';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useProjectSync, useReadOnly } from '@/hooks/useProject';
 import { type FieldErrors, type SetupDraft, useSetupEdits } from '@/hooks/useSetupEdits';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSetup } from '@/hooks/useProject';
 import { useSetupEdits } from '@/hooks/useSetupEdits';
 import { useSetupForm } from '@/hooks/useSetupForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { codeOf, live } from '@/models/setup';
 import type { WorkBreakdown } from '@/models/types';
 

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Field, Icon, Touchable } from '@/components/ui';
+import { Field, Icon, Touchable, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useProjectSync, useSetup } from '@/hooks/useProject';
 import { useSetupEdits } from '@/hooks/useSetupEdits';
 import { useSetupForm } from '@/hooks/useSetupForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { companyOf, live } from '@/models/setup';
 import { COMPANY_COLOURS, nextCompanyColour } from '@/models/setupLists';
 import type { Company } from '@/models/types';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Sheet, Text, TextField } from '@/components/ui';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { useServerCall } from '@/hooks/useServerCall';
 import { useTeamEdits } from '@/hooks/useTeamEdits';
+import { useTranslation } from '@/hooks/useTranslation';
 import { foldText } from '@/models/text';
 
 export function DeleteProject(): ReactElement | null {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { askDiscard } from '@/components/activity/questions';
-import { Button, Sheet } from '@/components/ui';
+import { Button, Sheet, View } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface Props {
   title: string;

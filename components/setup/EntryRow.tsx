@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Icon, Row } from '@/components/ui';
+import { Icon, Row, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useReadOnly } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 
 interface Props extends Pick<ComponentProps<typeof Row>, 'label' | 'detail' | 'leading' | 'onPress'> {
   /** Its name to a screen reader, where `label` alone would not tell it from another row. */

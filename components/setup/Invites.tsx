@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Sheet, showToast, Text } from '@/components/ui';
+import { Banner, Button, Sheet, showToast, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useSetup } from '@/hooks/useProject';
 import { useServerCall } from '@/hooks/useServerCall';
 import { useTeamEdits } from '@/hooks/useTeamEdits';
+import { useTranslation } from '@/hooks/useTranslation';
 import { companyOf } from '@/models/setup';
 import type { Invite } from '@/models/types';
 import { joinPath } from '@/services/api/addresses';

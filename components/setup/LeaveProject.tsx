@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row, showToast } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { wordFailure } from '@/hooks/useServerCall';
 import { useTeamEdits } from '@/hooks/useTeamEdits';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** A line for a menu. `onStart` may close that menu: the questions that follow do not depend on it. */
 export function LeaveProject({ onStart }: { onStart?: () => void }): ReactElement | null {

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Card, Text } from '@/components/ui';
+import { Card, Text, View } from '@/components/ui';
 
 interface Props {
   title: string;

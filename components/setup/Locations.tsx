@@ -1,13 +1,13 @@
 import { Fragment, type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui';
+import { IconButton, View } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import { size, space } from '@/constants/theme';
 import { useSetup } from '@/hooks/useProject';
 import { useSetupEdits } from '@/hooks/useSetupEdits';
 import { useSetupForm } from '@/hooks/useSetupForm';
+import { useTranslation } from '@/hooks/useTranslation';
 import { live, locationOf, locationPath } from '@/models/setup';
 import type { Location } from '@/models/types';
 

@@ -1,12 +1,12 @@
 import zoneNames from '@vvo/tzdb/time-zones-names.json';
 import { type ReactElement, useMemo } from 'react';
 import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, type Option, Select, showToast } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useReadOnly, useSetup } from '@/hooks/useProject';
 import { useSetupForm } from '@/hooks/useSetupForm';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { FormText } from './FormText';
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Card, Sheet, showToast, Text } from '@/components/ui';
+import { Banner, Button, Card, Sheet, showToast, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useMe, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useServerCall } from '@/hooks/useServerCall';
 import { useTeamEdits } from '@/hooks/useTeamEdits';
+import { useTranslation } from '@/hooks/useTranslation';
 import { companyOf, live, memberOf } from '@/models/setup';
 import { initialsOf } from '@/models/text';
 import type { Invite, Member } from '@/models/types';

@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { CheckRow, Field, Select } from '@/components/ui';
+import { CheckRow, Field, Select, View } from '@/components/ui';
 import { useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { live } from '@/models/setup';
 import { ROLES } from '@/models/types';
 import type { Assignment } from '@/services/api/calls';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, Text } from '@/components/ui';
+import { Button, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useActivityActions } from '@/hooks/useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useCanEditWorkOf, useProjectSync, useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { differences } from '@/models/conflicts';
 import { memberOf } from '@/models/setup';
 import type { Activity, Conflict } from '@/models/types';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner, Sheet } from '@/components/ui';
 import { useProjectState } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ConflictCard } from './ConflictCard';
 import { bannerStyles } from './ProjectBanners';

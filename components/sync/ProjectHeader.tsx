@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppHeader } from '@/components/AppHeader';
@@ -9,6 +8,7 @@ import { space } from '@/constants/theme';
 import { useIsDragging } from '@/hooks/useIsDragging';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePlan, useProjectState } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { ConflictNotice } from './ConflictNotice';
 import { ProjectBanners } from './ProjectBanners';

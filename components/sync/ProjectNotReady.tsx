@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppHeader } from '@/components/AppHeader';
 import { Button, EmptyState, Loading, Page } from '@/components/ui';
 import { useWorkspaceState } from '@/hooks/useAccount';
 import { useProjectState, useProjectSync } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { StorageUnreadable } from './StorageUnreadable';
 import { StrandedChanges } from './StrandedChanges';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Button, confirm, Icon, Text } from '@/components/ui';
+import { Button, confirm, Icon, Text, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useProjectState, useProjectSync } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import type { QueueItem } from '@/services/sync/types';
 
 import { useChangeText } from './useChangeText';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, showToast } from '@/components/ui';
 import { useProjectSync } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { dayOf } from '@/models/weeks';
 import { saveJsonFile } from '@/services/platform/saveFile';
 

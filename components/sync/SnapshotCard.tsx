@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Card, Text } from '@/components/ui';
+import { Banner, Button, Card, Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useProjectState, useProjectSync } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { useSyncNow } from './useSyncNow';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Page } from '@/components/ui';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export function StorageUnreadable({ onRetry }: { onRetry: () => unknown }): ReactElement {
   const { t } = useTranslation();

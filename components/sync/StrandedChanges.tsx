@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Card, confirm, Text } from '@/components/ui';
 import { useProjectState, useProjectSync } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { SaveQueueButton } from './SaveQueueButton';
 

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { usePlan, useProjectState } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { isMove, writesOutcome } from '@/models/applyChange';
 import { rowOf } from '@/models/setup';
 import type { ActivitySet, Change } from '@/models/types';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { showToast } from '@/components/ui';
 import { useProjectSync } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** A sync, or a fresh download, that the user asked for. Unlike one in the background, it always says how it went. */
 export function useSyncNow(action: 'sync' | 'download' = 'sync'): () => Promise<void> {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { radius, space, type Tone, tones } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { View } from './plain';
 import { Text } from './Text';
 
 interface Props {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, radius, shadow, space } from '@/constants/theme';
 
+import { View, type ViewProps } from './plain';
 import { Text } from './Text';
 
 export function Card({ title, children, style, ...rest }: ViewProps & { title?: string }): ReactElement {

@@ -1,20 +1,21 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { colors } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
 import { dateOf, dayOf } from '@/models/weeks';
 
 import { Button, IconButton } from './Button';
 import type { DateFieldProps } from './DateField.types';
 import { Field } from './Field';
 import { FieldButton } from './FieldButton';
+import { View } from './plain';
 import { Sheet } from './Sheet';
 
 export function DateField({ value, onChange, disabled, ...field }: DateFieldProps): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const format = useFormat();
   const [shown, setShown] = useState<Date | null>(null);
 
@@ -55,7 +56,7 @@ export function DateField({ value, onChange, disabled, ...field }: DateFieldProp
               <DateTimePicker
                 value={shown}
                 display="inline"
-                locale={i18n.language}
+                locale={language}
                 accentColor={colors.primary}
                 onValueChange={(_, date) => setShown(date)}
               />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
+
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Button, type ButtonVariant } from './Button';
 import type { IconName } from './Icon';

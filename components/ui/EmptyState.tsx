@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Icon, type IconName } from './Icon';
+import { View } from './plain';
 import { Text } from './Text';
 
 interface Props {

@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, useId } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { colors, fontSize, radius, size, space } from '@/constants/theme';
 
+import { View } from './plain';
 import { Text } from './Text';
 
 export interface FieldProps {

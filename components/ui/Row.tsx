@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, space } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { View } from './plain';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 

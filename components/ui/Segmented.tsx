@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { colors, radius, space } from '@/constants/theme';
 
+import { View } from './plain';
 import type { Option } from './Select';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

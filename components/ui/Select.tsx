@@ -1,14 +1,15 @@
 import { Picker } from '@react-native-picker/picker';
-import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 
 import { colors } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { Button } from './Button';
 import { controlStyles, Field, type FieldProps } from './Field';
 import { FieldButton } from './FieldButton';
 import { Icon } from './Icon';
+import { View } from './plain';
 import { Sheet } from './Sheet';
 
 export interface Option<T> {
@@ -41,6 +42,9 @@ export function Select<T extends string | number | null>({
   const chosen = options.find((option) => option.value === value);
   const prompt = placeholder ?? t('common.choose');
 
+  // A closed menu shows one option, so hundreds of time zones need not hold up the first frame.
+  const listed = useDeferredValue(true, Platform.OS !== 'web');
+
   // The web's picker hands back strings, so values travel as text everywhere.
   const picker = (props: object): ReactElement => (
     <Picker
@@ -52,9 +56,11 @@ export function Select<T extends string | number | null>({
         if (option) onChange(option.value);
       }}
     >
-      {[...(chosen ? [] : [{ value: '', label: prompt }]), ...options].map((option) => (
-        <Picker.Item key={String(option.value)} value={String(option.value)} label={option.label} />
-      ))}
+      {[...(chosen ? [] : [{ value: '', label: prompt }]), ...options.filter((each) => listed || each === chosen)].map(
+        (option) => (
+          <Picker.Item key={String(option.value)} value={String(option.value)} label={option.label} />
+        ),
+      )}
     </Picker>
   );
 
@@ -107,7 +113,7 @@ export function Select<T extends string | number | null>({
 
 const styles = StyleSheet.create({
   web: { width: '100%', paddingRight: 36, fontFamily: 'System' },
-  centre: { justifyContent: 'center' },
+  centre: { position: 'relative', justifyContent: 'center' },
   arrow: { position: 'absolute', right: 10, pointerEvents: 'none' },
   android: { paddingHorizontal: 0 },
 });

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View as NativeView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
+import { View } from './plain';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
 
@@ -50,15 +51,15 @@ function Panel({ title, onClose, children, footer, large, scroll = true }: Props
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <View style={[styles.fill, wide ? styles.centre : styles.bottom]}>
+      <View style={[styles.fill, styles.anchor, wide ? styles.centre : styles.bottom]}>
         {/* Not a Pressable, which would take the keyboard's focus first. */}
-        <View
+        <NativeView
           aria-hidden
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
           onResponderRelease={() => onClose()}
         />
-        <View style={[styles.panel, shape]} onAccessibilityEscape={onClose}>
+        <NativeView style={[styles.panel, shape]} onAccessibilityEscape={onClose}>
           <View style={styles.head}>
             <Text variant="heading" style={styles.fill}>
               {title}
@@ -77,12 +78,12 @@ function Panel({ title, onClose, children, footer, large, scroll = true }: Props
             <View style={[styles.body, styles.ownList]}>{children}</View>
           )}
           {fullScreen && (
-            <View>
+            <View style={styles.anchor}>
               <ToastOutlet style={{ bottom: space.sm }} />
             </View>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </NativeView>
         {!fullScreen && <ToastOutlet style={wide ? { bottom: space.sm } : { top: insets.top + space.sm }} />}
       </View>
     </KeyboardAvoidingView>
@@ -91,6 +92,7 @@ function Panel({ title, onClose, children, footer, large, scroll = true }: Props
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  anchor: { position: 'relative' },
   scrim: { flex: 1, backgroundColor: colors.scrim },
   centre: { alignItems: 'center', justifyContent: 'center', paddingVertical: 64 },
   bottom: { justifyContent: 'flex-end' },

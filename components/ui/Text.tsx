@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { colors, fontSize } from '@/constants/theme';
+
+import { Text as PlainText, type TextProps } from './plain';
 
 interface Props extends TextProps {
   /** 24, 18, 16, 14 and 12 px. `title` and `heading` are bold, and headings to a screen reader. */
@@ -13,7 +15,7 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', bold, secondary, color, style, ...rest }: Props): ReactElement {
   return (
-    <NativeText
+    <PlainText
       role={variant === 'title' || variant === 'heading' ? 'heading' : undefined}
       {...rest}
       style={[

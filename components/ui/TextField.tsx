@@ -1,10 +1,11 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors, space } from '@/constants/theme';
 
 import { controlStyles, Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
+import { View } from './plain';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
@@ -27,7 +28,7 @@ export function TextField({
   return (
     <Field {...{ label, hideLabel, error, hint, style }}>
       {(control) => (
-        <View>
+        <View style={styles.around}>
           <TextInput
             placeholderTextColor={colors.textMuted}
             // react-native-web knows only the older of these two.
@@ -54,6 +55,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  around: { position: 'relative' },
   multiline: { minHeight: 88, paddingVertical: space.sm, textAlignVertical: 'top' },
   afterIcon: { paddingLeft: 38 },
   icon: { position: 'absolute', top: 0, bottom: 0, left: 10, justifyContent: 'center', pointerEvents: 'none' },

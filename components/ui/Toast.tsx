@@ -1,13 +1,14 @@
 import { type ReactElement, useEffect, useId } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { colors, radius, shadow, size, space } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
 
 import type { Action } from './Banner';
 import { IconButton } from './Button';
+import { View } from './plain';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -9,6 +9,7 @@ export { EmptyState, Loading } from './EmptyState';
 export { Field } from './Field';
 export { Icon, type IconName } from './Icon';
 export { Page } from './Page';
+export { View, type ViewProps } from './plain';
 export { CheckRow, Row } from './Row';
 export { Segmented } from './Segmented';
 export { type Option, Select } from './Select';

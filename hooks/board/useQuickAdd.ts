@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useActivityActions } from '@/hooks/useActivityActions';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 import { blankActivity } from '@/models/applyChange';
 import { readLastEntry } from '@/models/board/choices';
 import { entryDraft, fillSlot, type Slot, type SlotRequest } from '@/models/board/quickAdd';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useMe, usePlan, useSetup } from '@/hooks/useProject';
-import { buildLanes, type WeekLanes } from '@/models/board/lanes';
+import { laneBuilder, type WeekLanes } from '@/models/board/lanes';
 import { commitmentsIn } from '@/models/promises';
 
 import type { BoardChoices } from './useBoardChoices';
@@ -12,8 +12,9 @@ export function useWeekLanes({ week, thisWeek }: ShownWeek, { grouping, filter }
   const setup = useSetup();
   const me = useMe();
   const activities = usePlan((plan) => (plan.hasWeek(week) ? plan.week(week) : null));
+  const build = useMemo(() => laneBuilder({ setup, me, week, grouping, filter }), [setup, me, week, grouping, filter]);
   return useMemo(
-    () => activities && buildLanes(commitmentsIn(activities, week, thisWeek), { setup, me, week, grouping, filter }),
-    [activities, week, thisWeek, setup, me, grouping, filter],
+    () => activities && build(commitmentsIn(activities, week, thisWeek)),
+    [build, activities, week, thisWeek],
   );
 }

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { NO_FILTER } from '../filters';
-import type { Lane } from './lanes';
-import { electrician, lanesOf, promised, setup } from './testing/plan';
+import { commitmentsIn } from '../promises';
+import { type Lane, laneBuilder } from './lanes';
+import { electrician, lanesOf, promised, QUERY, setup, WEEK } from './testing/plan';
 
 const names = ({ lanes }: { lanes: Lane[] }) => lanes.map(({ name }) => name);
 const titles = (lane: Lane) => lane.rows.map((row) => row.map(({ commitment }) => commitment.activity.title));
@@ -49,6 +50,15 @@ describe('lanes', () => {
     const [a, b] = [promised('A', 0, 1), promised('B', 0, 1)];
     const marked = promised('A', 0, 1, { updatedAt: 9 }, { outcome: 'complete' });
     expect(titles(lanesOf([b, marked]).lanes[0])).toEqual(titles(lanesOf([a, b]).lanes[0]));
+  });
+
+  it('keeps a lane that an edit leaves alone, and counts it again when its week ends', () => {
+    const build = laneBuilder(QUERY);
+    const wire = promised('Wire', 0, 0, { companyId: 'Electrical' });
+    const before = build(commitmentsIn([wire], WEEK, WEEK));
+    const after = build(commitmentsIn([wire, promised('Pour', 0)], WEEK, WEEK));
+    expect(after.lanes[1]).toBe(before.lanes[1]);
+    expect(build(commitmentsIn([wire], WEEK, '2027-W02')).lanes[1].tally).toMatchObject({ open: 0, unmarked: 1 });
   });
 
   it('draws a card on the nearest day after the week’s start day has changed', () => {

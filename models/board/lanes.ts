@@ -1,4 +1,5 @@
 import { matchesFilter, matchesLocation, type Filter } from '../filters';
+import { sameItems } from '../lists';
 import { tally, type Tally } from '../ppc';
 import type { Commitment } from '../promises';
 import { locationPath, locationTree } from '../setup';
@@ -59,21 +60,35 @@ export interface WeekLanes {
   tally: Tally;
 }
 
-/** The lanes of one week, from all of that week's commitments. */
-export function buildLanes(commitments: readonly Commitment[], query: LaneQuery): WeekLanes {
+const isUnchanged = (a: Commitment, b: Commitment): boolean => a.activity === b.activity && a.standing === b.standing;
+
+/**
+ * Gives the lanes of one week from all of that week's commitments. A lane keeps its identity while its own are
+ * unchanged, so an edit packs, lays out and draws one lane.
+ */
+export function laneBuilder(query: LaneQuery): (commitments: readonly Commitment[]) => WeekLanes {
   const { setup, week, grouping, filter } = query;
-  const shown = commitments.filter(({ activity, promise }) => matchesFilter(filter, setup, activity, promise));
-  const byLane = new Map<string, Commitment[]>();
-  for (const commitment of shown) {
-    const id = laneIdOf(commitment, grouping);
-    const lane = byLane.get(id);
-    if (lane) lane.push(commitment);
-    else byLane.set(id, [commitment]);
+  const known = new Map<string, { own: Commitment[]; lane: Lane }>();
+
+  function laneOf(subject: LaneSubject, own: Commitment[]): Lane {
+    const before = known.get(subject.id);
+    if (before && sameItems(before.own, own, isUnchanged)) return before.lane;
+    const lane = { ...subject, rows: packRows(own, week, setup.project.weekStartDay), tally: tally(own) };
+    known.set(subject.id, { own, lane });
+    return lane;
   }
-  const subjects = (grouping === 'company' ? companyLanes : locationLanes)(query, (id) => byLane.has(id));
-  const lanes = subjects.map((subject) => {
-    const own = byLane.get(subject.id) ?? [];
-    return { ...subject, rows: packRows(own, week, setup.project.weekStartDay), tally: tally(own) };
-  });
-  return { lanes, tally: tally(shown) };
+
+  return (commitments) => {
+    const shown = commitments.filter(({ activity, promise }) => matchesFilter(filter, setup, activity, promise));
+    const byLane = new Map<string, Commitment[]>();
+    for (const commitment of shown) {
+      const id = laneIdOf(commitment, grouping);
+      const lane = byLane.get(id);
+      if (lane) lane.push(commitment);
+      else byLane.set(id, [commitment]);
+    }
+    const subjects = (grouping === 'company' ? companyLanes : locationLanes)(query, (id) => byLane.has(id));
+    const lanes = subjects.map((subject) => laneOf(subject, byLane.get(subject.id) ?? []));
+    return { lanes, tally: tally(shown) };
+  };
 }

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { type Box, cardAt, laneAt, spanBox } from './layout';
-import { layoutOf, promised } from './testing/plan';
+import { commitmentsIn } from '../promises';
+import { laneBuilder } from './lanes';
+import { type Box, cardAt, freeCellsOf, laneAt, layOutWith, spanBox } from './layout';
+import { layoutOf, promised, QUERY, SPACING, WEEK } from './testing/plan';
 
 const weeks = fc
   .array(fc.tuple(fc.nat(6), fc.nat(6), fc.nat(30), fc.constantFrom('Concrete', 'Electrical')), { maxLength: 40 })
@@ -20,8 +22,9 @@ describe('the layout of any week', () => {
   it('keeps cards and empty days apart, and inside their lane', () =>
     forAnyWeek((activities) => {
       const { lanes, edges } = layoutOf(activities);
-      for (const { cards, freeCells, height } of lanes) {
-        const cells = freeCells.map((cell) => ({
+      for (const lane of lanes) {
+        const { cards, height } = lane;
+        const cells = freeCellsOf(lane, 0).map((cell) => ({
           ...cell,
           ...spanBox(edges, { first: cell.column, last: cell.column }),
         }));
@@ -42,6 +45,17 @@ describe('the layout of any week', () => {
   it('is the same in whatever order a device holds the activities', () =>
     forAnyWeek((activities) => {
       expect(layoutOf([...activities].reverse())).toEqual(layoutOf(activities));
+    }));
+
+  it('is the same after edits as when made afresh, PPC included', () =>
+    forAnyWeek((activities) => {
+      const [build, layOut] = [laneBuilder(QUERY), layOutWith(SPACING)];
+      const marked = activities.map((each, index) =>
+        index === 0 ? { ...each, promises: [{ ...each.promises[0], outcome: 'complete' as const }] } : each,
+      );
+      for (const version of [activities, marked, marked.slice(2), activities]) {
+        expect(layOut(build(commitmentsIn(version, WEEK, WEEK)).lanes)).toEqual(layoutOf(version));
+      }
     }));
 
   it('finds every card again under its own middle', () =>

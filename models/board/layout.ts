@@ -47,11 +47,10 @@ export interface FreeCell extends Band {
   column: number;
 }
 
-/** The tops of its cards and cells count from the lane's own top. */
+/** The tops of its cards count from the lane's own top. */
 export interface PlacedLane extends Band {
   lane: Lane;
   cards: PlacedCard[];
-  freeCells: FreeCell[];
 }
 
 export interface BoardLayout {
@@ -63,12 +62,13 @@ export interface BoardLayout {
 /** Anything lower is the gap between two cards, or too small to tap. */
 const MIN_CELL_HEIGHT = 24;
 
-function freeCellsOf(cards: readonly PlacedCard[], from: number, to: number): FreeCell[] {
+/** From `from`, the foot of the lane's head, down. */
+export function freeCellsOf({ cards, height }: PlacedLane, from: number): FreeCell[] {
   const cells: FreeCell[] = [];
   for (let column = 0; column < 7; column++) {
     let top = from;
     const covering = cards.filter(({ first, last }) => first <= column && column <= last);
-    for (const card of [...covering, { top: to, height: 0 }]) {
+    for (const card of [...covering, { top: height, height: 0 }]) {
       if (card.top - top >= MIN_CELL_HEIGHT) cells.push({ column, top, height: card.top - top });
       top = card.top + card.height;
     }
@@ -81,23 +81,38 @@ function placeLane(lane: Lane, laneTop: number, spacing: Spacing): PlacedLane {
   const cards: PlacedCard[] = [];
   let top = laneHead + gap;
   for (const row of lane.rows) {
-    const boxed = row.map((card) => ({ ...card, ...spanBox(edges, card, gap / 2) }));
+    const boxed = row.map((card): PlacedCard => {
+      const { left, width } = spanBox(edges, card, gap / 2);
+      return { commitment: card.commitment, first: card.first, last: card.last, left, width, top, height: 0 };
+    });
     const height = Math.max(...boxed.map((card) => spacing.cardHeight(card, card.width)));
-    for (const card of boxed) cards.push({ ...card, top, height });
+    for (const card of boxed) card.height = height;
+    cards.push(...boxed);
     top += height + gap;
   }
-  const height = spacing.laneHeight(lane, top);
-  return { lane, top: laneTop, height, cards, freeCells: freeCellsOf(cards, laneHead, height) };
+  return { lane, top: laneTop, height: spacing.laneHeight(lane, top), cards };
 }
 
-export function layOut(lanes: readonly Lane[], spacing: Spacing): BoardLayout {
-  let height = 0;
-  const placed = lanes.map((lane) => {
-    const next = placeLane(lane, height, spacing);
-    height += next.height;
-    return next;
-  });
-  return { edges: spacing.edges, lanes: placed, height };
+/** Lanes that would begin below `until` are left out, and the height is then a guess. */
+export type LayOut = (lanes: readonly Lane[], until?: number) => BoardLayout;
+
+/** A lane is laid out once, and keeps its identity while it stays in its place, which spares it a redraw. */
+export function layOutWith(spacing: Spacing): LayOut {
+  const known = new WeakMap<Lane, PlacedLane>();
+  return (lanes, until = Infinity) => {
+    const placed: PlacedLane[] = [];
+    let height = 0;
+    for (const lane of lanes) {
+      if (height > until) break;
+      const before = known.get(lane) ?? placeLane(lane, height, spacing);
+      const next = before.top === height ? before : { ...before, top: height };
+      known.set(lane, next);
+      placed.push(next);
+      height += next.height;
+    }
+    const whole = placed.length === lanes.length;
+    return { edges: spacing.edges, lanes: placed, height: whole ? height : (height * lanes.length) / placed.length };
+  };
 }
 
 export const overlaps = (band: Band, from: number, to: number): boolean =>

@@ -45,6 +45,6 @@ function Layer({ lifted: { face, fit, box } }: { lifted: Lifted }): ReactElement
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  lifted: { opacity: 0.92, boxShadow: '0 8px 16px rgba(0, 0, 0, 0.3)' },
+  lifted: { inset: 0, opacity: 0.92, boxShadow: '0 8px 16px rgba(0, 0, 0, 0.3)' },
   content: { flex: 1 },
 });

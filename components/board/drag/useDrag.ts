@@ -1,10 +1,10 @@
 import { impactAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui';
 import { buzz, useActivityActions } from '@/hooks/useActivityActions';
 import { useIsDragging } from '@/hooks/useIsDragging';
+import { useTranslation } from '@/hooks/useTranslation';
 import { type DropContext, dropOn } from '@/models/board/drop';
 
 import { createDrag, type Drag } from './createDrag';

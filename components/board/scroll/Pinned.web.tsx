@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 
-import { View } from '../plain';
+import { View } from '@/components/ui/plain';
+
 import type { PinnedProps } from './types';
 
 export function Pinned({ x, y, style, children }: PinnedProps): ReactElement {

@@ -1,29 +1,35 @@
-import { startTransition, useDeferredValue, useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 
-import { columnAt, type Edges, type Point } from '@/models/board/layout';
+import { type BoardLayout, type Box, columnAt, type Point } from '@/models/board/layout';
 
 import { CARD } from '../metrics';
+import { useViewHeight } from './useFirstView';
 
 /** Small steps add a row of cards at a time, which fits in a frame. */
 const STEP = 80;
 const DRAWN_AHEAD = 240;
-/** The least of the window's height that the header, tool bar, day heads and tabs take. */
-const AROUND_LANES = 200;
 
 export interface DrawnPart {
   /** The stretch of the lanes to draw. */
   from: number;
   to: number;
+  /** The days to draw. */
+  firstDay: number;
+  lastDay: number;
   /** How many days have scrolled out of view on the left, wholly or partly. */
   hiddenDays: number;
-  /** False for the first frame of a new subject, which draws only what can be seen. */
+  /** False while only the first view is drawn. */
   settled: boolean;
 }
 
-export function useDrawnPart(offset: StoreApi<Point>, edges: Edges, contentHeight: number, subject: string): DrawnPart {
-  const hiddenDays = useStore(offset, ({ x }) => (x > CARD.padX ? columnAt(edges, x - CARD.padX) + 1 : 0));
+export function useDrawnPart(offset: StoreApi<Point>, layout: BoardLayout, firstView: Box | null): DrawnPart {
+  const { edges } = layout;
+  const hiddenDays = useStore(offset, ({ x }) => {
+    const left = (firstView?.left ?? x) - CARD.padX;
+    return left > 0 ? columnAt(edges, left) + 1 : 0;
+  });
   const [step, setStep] = useState(0);
   useEffect(
     () =>
@@ -33,11 +39,27 @@ export function useDrawnPart(offset: StoreApi<Point>, edges: Edges, contentHeigh
       }),
     [offset],
   );
-  const { height } = useWindowDimensions();
+  const top = firstView?.top ?? step * STEP;
+  const to = top + useViewHeight();
   // A shorter week pulls the scroll position back, and is drawn before the scroller has said so.
-  const top = Math.min(step * STEP, Math.max(contentHeight - height / 2, 0));
-  const bottom = top + STEP + height - AROUND_LANES;
-  const settled = useDeferredValue(subject, '') === subject;
-  const ahead = settled ? DRAWN_AHEAD : 0;
-  return { from: top - ahead, to: bottom + ahead, hiddenDays, settled };
+  const from = Math.min(top, Math.max(layout.height - useWindowDimensions().height, 0));
+  if (!firstView) {
+    return {
+      from: from - DRAWN_AHEAD,
+      to: to + STEP + DRAWN_AHEAD,
+      firstDay: 0,
+      lastDay: 6,
+      hiddenDays,
+      settled: true,
+    };
+  }
+  const { left, width } = firstView;
+  return {
+    from,
+    to,
+    firstDay: columnAt(edges, left),
+    lastDay: columnAt(edges, left + width),
+    hiddenDays,
+    settled: false,
+  };
 }

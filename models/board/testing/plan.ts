@@ -3,8 +3,8 @@ import { NO_FILTER } from '../../filters';
 import { commitmentsIn } from '../../promises';
 import type { Activity, Member, Setup, WeekPromise } from '../../types';
 import { daysOf } from '../../weeks';
-import { buildLanes, type LaneQuery } from '../lanes';
-import { columnEdges, layOut } from '../layout';
+import { laneBuilder, type LaneQuery } from '../lanes';
+import { columnEdges, layOutWith, type Spacing } from '../layout';
 
 export const WEEK = '2027-W01';
 export const DAYS = daysOf(WEEK, 1);
@@ -64,18 +64,19 @@ export const waiting = (title: string, values: Partial<Activity> = {}): Activity
   ...{ title, companyId: 'Concrete', locationId: 'Roof', ...values },
 });
 
+export const QUERY: LaneQuery = { setup, me: planner, week: WEEK, grouping: 'company', filter: NO_FILTER };
+
 export const lanesOf = (activities: Activity[], query: Partial<LaneQuery> = {}) =>
-  buildLanes(commitmentsIn(activities, WEEK, WEEK), {
-    ...{ setup, me: planner, week: WEEK, grouping: 'company', filter: NO_FILTER },
-    ...query,
-  });
+  laneBuilder({ ...QUERY, ...query })(commitmentsIn(activities, WEEK, WEEK));
 
 /** Days of 100 px after a label of 50; cards 60 high, and lanes 100 at least. */
+export const SPACING: Spacing = {
+  edges: columnEdges(50, Array(7).fill(100)),
+  gap: 6,
+  laneHead: 0,
+  cardHeight: ({ commitment }) => 60 + commitment.activity.title.length,
+  laneHeight: (_, cardsEnd) => Math.max(cardsEnd, 100),
+};
+
 export const layoutOf = (activities: Activity[], query: Partial<LaneQuery> = {}) =>
-  layOut(lanesOf(activities, query).lanes, {
-    edges: columnEdges(50, Array(7).fill(100)),
-    gap: 6,
-    laneHead: 0,
-    cardHeight: ({ commitment }) => 60 + commitment.activity.title.length,
-    laneHeight: (_, cardsEnd) => Math.max(cardsEnd, 100),
-  });
+  layOutWith(SPACING)(lanesOf(activities, query).lanes);

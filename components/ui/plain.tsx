@@ -1,0 +1,41 @@
+// The parts that screens are made of. On the web they have lighter twins, so each takes only the props that both know.
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
+import {
+  type AccessibilityProps,
+  type StyleProp,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type ViewProps as NativeViewProps,
+  View as NativeView,
+  Pressable,
+  type ViewStyle,
+} from 'react-native';
+
+type Shared = Extract<keyof AccessibilityProps, `aria-${string}`> | 'role' | 'id' | 'testID' | 'style' | 'children';
+
+export type ViewProps = Pick<NativeViewProps, Shared | 'accessible' | 'collapsable'> & { ref?: Ref<NativeView> };
+export type TextProps = Pick<
+  NativeTextProps,
+  Shared | 'numberOfLines' | 'selectable' | 'maxFontSizeMultiplier' | 'allowFontScaling'
+>;
+
+export interface PressTargetProps extends Omit<ViewProps, 'style' | 'accessible' | 'collapsable'> {
+  onPress: () => void;
+  disabled?: boolean;
+  accessibilityHint?: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** For the web's sake, give `position: 'relative'` to one whose children are placed absolutely. */
+export const View: ComponentType<ViewProps> = NativeView;
+export const Text: ComponentType<TextProps> = NativeText;
+export { Pressable };
+
+/** Dimmed while pressed, unless its style has an opacity. */
+export const PressTarget = ({ style, onPress, ...rest }: PressTargetProps): ReactElement => (
+  <Pressable {...rest} onPress={() => onPress()} style={({ pressed }) => [pressed && styles.pressed, style]} />
+);
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

@@ -1,0 +1,7 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import { getLocales } from 'expo-localization';
+
+/** As codes such as `es`, the favourite first. */
+export const deviceLanguages = (): (string | null)[] => getLocales().map((locale) => locale.languageCode);
