@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { slicesOf } from '@/models/lists';
 import { openDatabase, openMigrated } from '../db/open';
 import { openPool } from '../db/postgres';
 import { openSqlite, sqliteDialect } from '../db/sqlite';
@@ -65,10 +66,10 @@ async function backUp(db: Db) {
     db.transaction().execute(async (trx) => {
       await trx.deleteFrom('users').execute();
       for (const [table, rows] of copy) {
-        for (let start = 0; start < rows.length; start += 500) {
+        for (const slice of slicesOf(rows, 500)) {
           await trx
             .insertInto(table as never)
-            .values(rows.slice(start, start + 500) as never)
+            .values(slice as never)
             .execute();
         }
       }
