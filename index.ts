@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
-import RootLayout from '@/app/_layout';
+import { RootLayout } from '@/app/_layout';
 
 const start = (): void => registerRootComponent(RootLayout);
 

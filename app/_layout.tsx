@@ -14,12 +14,12 @@ import { colors } from '@/constants/theme';
 import { useIsStoppedAtGate } from '@/hooks/useAccount';
 import { startDevice } from '@/hooks/useDevice';
 
-import GateScreen from './gate';
-import JoinScreen from './join';
-import ProjectLayout from './project/_layout';
-import ProjectsScreen from './projects';
-import SettingsScreen from './settings';
-import SignInScreen from './sign-in';
+import { GateScreen } from './gate';
+import { JoinScreen } from './join';
+import { ProjectLayout } from './project/_layout';
+import { ProjectsScreen } from './projects';
+import { SettingsScreen } from './settings';
+import { SignInScreen } from './sign-in';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
@@ -47,7 +47,7 @@ function Screens(): ReactElement {
   );
 }
 
-export default function RootLayout(): ReactElement {
+export function RootLayout(): ReactElement {
   // Storage opens while the font loads.
   useEffect(() => void startDevice(), []);
   return (

@@ -14,7 +14,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { Entitlement, SubscriptionPlan } from '@/services/entitlements/types';
 
 /** Stands in for Projects until the user may pass, and opens by itself to subscribe or renew later. */
-export default function GateScreen(): ReactElement {
+export function GateScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openedByChoice = useRoute().name === 'Gate';

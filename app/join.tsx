@@ -10,7 +10,7 @@ import { useServerCall } from '@/hooks/useServerCall';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** Where an invite link leads. It asks first: an invite works once, and a shared tablet may be signed in as anyone. */
-export default function JoinScreen({ navigation, route }: NativeStackScreenProps<RootParams, 'Join'>): ReactElement {
+export function JoinScreen({ navigation, route }: NativeStackScreenProps<RootParams, 'Join'>): ReactElement {
   const { t } = useTranslation();
   const { displayName, email } = useUser();
   const join = useJoin();

@@ -15,7 +15,7 @@ import { useAccount, useEntitlement, useWorkspaceState } from '@/hooks/useAccoun
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
 
-export default function ProjectsScreen(): ReactElement {
+export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();

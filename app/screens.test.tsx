@@ -11,7 +11,7 @@ import { useDevice } from '@/hooks/useDevice';
 import { keepServer, openDevice } from '@/services/platform/device';
 import { askForLink } from '@/services/platform/links';
 
-import RootLayout from './_layout';
+import { RootLayout } from './_layout';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => {

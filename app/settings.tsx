@@ -13,7 +13,7 @@ import { useAccount, useUser } from '@/hooks/useAccount';
 import { useTranslation } from '@/hooks/useTranslation';
 import { checkAccount } from '@/services/platform/account';
 
-export default function SettingsScreen(): ReactElement {
+export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useAccount();

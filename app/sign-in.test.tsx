@@ -11,7 +11,7 @@ import { startDevice, useDevice } from '@/hooks/useDevice';
 import { askedLink } from '@/services/platform/links';
 import { renderOnPhone } from '@/testing/render';
 
-import SignInScreen from './sign-in';
+import { SignInScreen } from './sign-in';
 
 const mockSent: { server: string; path: string; body: any }[] = [];
 

@@ -14,7 +14,7 @@ import { hasCode } from '@/services/api/transport';
 import type { Device } from '@/services/platform/device';
 import { askForLink } from '@/services/platform/links';
 
-export default function SignInScreen({ device }: { device: Device }): ReactElement {
+export function SignInScreen({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
   const expired = useStore(device.session.state, (state) => state.expired);
   const error = useDevice((state) => state.signInError);

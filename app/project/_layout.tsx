@@ -13,12 +13,12 @@ import { useMe } from '@/hooks/useProject';
 import { useReadied } from '@/hooks/useReadied';
 import { isPlanner } from '@/models/rights';
 
-import ActivityScreen from './activity';
-import BoardScreen from './board';
-import CommitmentsScreen from './commitments';
-import InsightsScreen from './insights';
-import OfflineScreen from './offline';
-import SetupScreen from './setup';
+import { ActivityScreen } from './activity';
+import { BoardScreen } from './board';
+import { CommitmentsScreen } from './commitments';
+import { InsightsScreen } from './insights';
+import { OfflineScreen } from './offline';
+import { SetupScreen } from './setup';
 
 /** Asked for through a function, a screen's modules are not evaluated until it is called. */
 const LATER = {
@@ -67,7 +67,7 @@ function Tabs(): ReactElement {
   );
 }
 
-export default function ProjectLayout({ route }: NativeStackScreenProps<RootParams, 'Project'>): ReactElement {
+export function ProjectLayout({ route }: NativeStackScreenProps<RootParams, 'Project'>): ReactElement {
   return (
     <ProjectProvider projectId={route.params.projectId}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -9,7 +9,7 @@ import { usePlan } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { isWeek } from '@/models/weeks';
 
-export default function ActivityScreen({
+export function ActivityScreen({
   navigation,
   route: { params },
 }: NativeStackScreenProps<ProjectParams, 'Activity'>): ReactElement {

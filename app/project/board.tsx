@@ -1,16 +1,17 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Board } from '@/components/board/Board';
+import { KeyboardAvoidingView } from '@/components/ui/plain';
 import type { TabParams } from '@/config/routes';
 import { size } from '@/constants/theme';
 import { useShownWeek } from '@/hooks/board/useShownWeek';
 import { useWeekParam } from '@/hooks/board/useWeekParam';
 
-export default function BoardScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Board'>): ReactElement {
+export function BoardScreen({ route, navigation }: BottomTabScreenProps<TabParams, 'Board'>): ReactElement {
   const { navigate } = useNavigation();
   const [week, setWeek] = useWeekParam(route.params?.week, (next) => navigation.setParams({ week: next }));
   const shown = useShownWeek(week);
@@ -26,4 +27,4 @@ export default function BoardScreen({ route, navigation }: BottomTabScreenProps<
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 } });
+const styles = StyleSheet.create({ screen: { flex: 1, position: 'relative' } });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { PpcSummary } from '@/components/board/PpcSummary';
 import { AgendaHeading } from '@/components/commitments/AgendaHeading';
@@ -8,18 +8,23 @@ import { CommitmentRow } from '@/components/commitments/CommitmentRow';
 import { Banner, Button, EmptyState, Loading, Segmented, View } from '@/components/ui';
 import { size, space } from '@/constants/theme';
 import { useCommitments } from '@/hooks/useCommitments';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useMe } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { commitmentKey, scopesFor } from '@/models/commitments';
 
 /** Room to scroll the last row's buttons clear of a toast. */
 const TOAST_ROOM = 80;
+/** On a narrow screen a row's buttons lie below its text. */
+const LEAST_ROW = { wide: 90, narrow: 130 };
 
-export default function CommitmentsScreen(): ReactElement {
+export function CommitmentsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scopes = scopesFor(useMe());
   const { scope, setScope, agenda, hold } = useCommitments();
+  const { height } = useWindowDimensions();
+  const rowHeight = useIsWide() ? LEAST_ROW.wide : LEAST_ROW.narrow;
   if (!agenda) return <Loading />;
   const { sections, tally } = agenda;
   const isClosedOut = sections.length > 0 && sections.every(({ data }) => data.every(({ promise }) => promise.outcome));
@@ -31,7 +36,7 @@ export default function CommitmentsScreen(): ReactElement {
       renderItem={({ item }) => <CommitmentRow {...item} onMark={hold} />}
       renderSectionHeader={({ section }) => <AgendaHeading section={section} />}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={14}
+      initialNumToRender={Math.ceil(height / rowHeight)}
       windowSize={9}
       contentContainerStyle={styles.list}
       ListHeaderComponent={

@@ -13,7 +13,7 @@ import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { live } from '@/models/setup';
 
-export default function InsightsScreen(): ReactElement {
+export function InsightsScreen(): ReactElement {
   const { t } = useTranslation();
   const wide = useIsWide();
   const companies = live(useSetup().companies);

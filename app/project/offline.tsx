@@ -11,7 +11,7 @@ import type { QueueItem } from '@/services/sync/types';
 
 const drawRow = (item: QueueItem): ReactElement => <QueueRow key={item.change.id} item={item} />;
 
-export default function OfflineScreen(): ReactElement {
+export function OfflineScreen(): ReactElement {
   const { t } = useTranslation();
   const queue = useProjectState((state) => state.queue);
   const damaged = useProjectState((state) => state.damagedEntries);

@@ -11,7 +11,7 @@ import { Page, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 
-export default function SetupScreen(): ReactElement {
+export function SetupScreen(): ReactElement {
   const wide = useIsWide();
   return (
     <Page maxWidth={1100}>

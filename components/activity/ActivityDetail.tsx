@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { Banner, Button, Sheet } from '@/components/ui';
 import { useActivityActions } from '@/hooks/useActivityActions';
@@ -42,18 +42,20 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
   const { form, submit } = useActivityForm({ seen }, formValuesOf(seen));
   const { isDirty, isSubmitting } = form.formState;
   if (!isDirty && seen !== activity) setSeen(activity);
-  const leave = useLeaveGuard(isDirty);
+  const leave = useLatestCallback(useLeaveGuard(isDirty));
 
   // The status answers a tap first; the history, further down, follows.
   const forHistory = useDeferredValue(activity);
   const shownWeek = week ?? activity.committedWeek ?? thisWeek;
-  const [commitment] = [shownWeek, activity.committedWeek].flatMap((each) =>
-    each ? commitmentsIn([activity], each, thisWeek) : [],
+  const [commitment] = useMemo(
+    () =>
+      [shownWeek, activity.committedWeek].flatMap((each) => (each ? commitmentsIn([activity], each, thisWeek) : [])),
+    [activity, shownWeek, thisWeek],
   );
   const currentWeek = commitment?.movedOn ? activity.committedWeek : null;
 
   // Whatever was typed is saved first, so that an owner just chosen counts for Commit.
-  const run: RunAction = async (action) => (await submit()) && action();
+  const run: RunAction = useLatestCallback(async (action) => (await submit()) && action());
   const save = useLatestCallback(() => void submit(t('activity.done.saved')));
   const commit = (destination: NonNullable<Destination>): void =>
     run(async () => (await actions.moveTo(activity, destination)) && onShowWeek(destination.week));

@@ -44,7 +44,7 @@ export const HistoryLog = memo(function HistoryLog({ activity }: { activity: Act
   );
 });
 
-function Entry({ event }: { event: HistoryEvent }): ReactElement {
+const Entry = memo(function Entry({ event }: { event: HistoryEvent }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useFieldText();
@@ -83,7 +83,7 @@ function Entry({ event }: { event: HistoryEvent }): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   log: { gap: space.md, marginTop: space.sm, paddingTop: space.lg, borderTopWidth: 1, borderTopColor: colors.border },

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip, View } from '@/components/ui';
@@ -21,7 +21,13 @@ interface Props {
 }
 
 /** Move, Duplicate, To backlog and Delete. */
-export function MoreActions({ activity, shownWeek, run, onShowWeek, onDeleted }: Props): ReactElement {
+export const MoreActions = memo(function MoreActions({
+  activity,
+  shownWeek,
+  run,
+  onShowWeek,
+  onDeleted,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const actions = useActivityActions();
   const [placing, setPlacing] = useState<PlaceMode | null>(null);
@@ -58,6 +64,6 @@ export function MoreActions({ activity, shownWeek, run, onShowWeek, onDeleted }:
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

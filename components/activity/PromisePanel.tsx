@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Select, Text, View } from '@/components/ui';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** How one week's promise stands, with its reason and its status buttons. */
-export function PromisePanel({ commitment, run }: Props): ReactElement {
+export const PromisePanel = memo(function PromisePanel({ commitment, run }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useFieldText();
@@ -67,7 +67,7 @@ export function PromisePanel({ commitment, run }: Props): ReactElement {
       {run && <MarkButtons commitment={commitment} run={run} />}
     </StatusPanel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   reason: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { PressTarget } from '@/components/ui/plain';
 import { radius } from '@/constants/theme';
@@ -39,6 +39,7 @@ export const ActivityCard = memo(function ActivityCard(props: Props): ReactEleme
         cardStyles.card,
         fit && cardStyles.tall,
         cardSurface(face),
+        slide === undefined && styles.clipped,
         inHand && styles.inHand,
         { left, top, width, height },
       ]}
@@ -65,6 +66,8 @@ export const cardStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  // For a browser that is set to draw text larger than it was measured.
+  clipped: Platform.select({ web: { overflow: 'clip' as 'hidden' }, default: {} }),
   sliding: { flex: 1 },
   inHand: { opacity: 0.3 },
 });

@@ -25,7 +25,7 @@ interface Props {
 }
 
 export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement {
-  const { width, open, onToggle, onAdd } = props;
+  const { filter, width, open, onToggle, onAdd } = props;
   const { t, drag } = useBoardTools();
   const setup = useSetup();
   const dragging = useStore(drag.state, ({ lifted }) => lifted !== null);
@@ -37,8 +37,6 @@ export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement
   const isWhole = usePlan((plan) => plan.isWhole);
   const [search, setSearch] = useState('');
   const searched = useDeferredValue(open ? search : '');
-  // The lanes answer a change of filter first.
-  const filter = useDeferredValue(props.filter);
   const sorted = useMemo(() => sortBacklog(backlog), [backlog]);
   const shown = useMemo(() => searchBacklog(sorted, setup, filter, searched), [sorted, setup, filter, searched]);
   const frame = usePane({ cardAt: () => null, targetAt: () => 'backlog' });

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, type View as NativeView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -52,6 +52,8 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const weekLanes = useHeldStill(useWeekLanes(shown, choices), dragging);
   const quickAdd = useQuickAdd(week, filter);
   const { slot, available } = quickAdd;
+  // The lanes answer a change of filter first.
+  const trayFilter = useDeferredValue(filter);
   const [trayOpen, setTrayOpen] = useState(false);
   const [homings, setHomings] = useState(0);
   const addButton = useRef<NativeView>(null);
@@ -127,7 +129,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
             )}
           </View>
           <BacklogTray
-            filter={filter}
+            filter={trayFilter}
             width={wide ? TRAY.width : width}
             open={wide || trayOpen}
             onToggle={wide ? undefined : toggleTray}

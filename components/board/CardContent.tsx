@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui';
 import { Text, View } from '@/components/ui/plain';
 import { colors, radius } from '@/constants/theme';
 
 import { type CardFace, type CardFit, joinParts } from './cardFace';
+import { MEASURES_EXACTLY } from './measureText';
 import { CARD, DETAIL, TITLE } from './metrics';
 
 interface Props {
@@ -25,10 +26,13 @@ export function cardSurface({ fill, mark, stripe, faded, icon }: CardFace): View
   };
 }
 
+/** Counted lines need no cutting off, and a browser works through every clipped element in each frame of a drag. */
+const limit = (lines: number): number | undefined => (MEASURES_EXACTLY ? undefined : lines);
+
 export function CardContent({ face, fit, pending }: Props): ReactElement {
   const icon = face.icon && <Icon name={face.icon} color={face.mark} {...ICON} />;
   const title = (
-    <Text numberOfLines={fit?.title ?? 1} style={face.faded ? styles.fadedTitle : styles.title}>
+    <Text numberOfLines={fit ? limit(fit.title) : 1} style={face.faded ? styles.fadedTitle : styles.title}>
       {face.title}
       {!fit && <Text style={styles.aside}>{`  ${joinParts([face.note, face.place])}`}</Text>}
     </Text>
@@ -50,16 +54,16 @@ export function CardContent({ face, fit, pending }: Props): ReactElement {
         {icon}
         {title}
       </View>
-      <Text numberOfLines={fit.place} style={styles.detail}>
+      <Text numberOfLines={limit(fit.place)} style={styles.detail}>
         {face.place}
       </Text>
       {fit.note > 0 && (
-        <Text numberOfLines={fit.note} style={noteStyle}>
+        <Text numberOfLines={limit(fit.note)} style={noteStyle}>
           {face.note}
         </Text>
       )}
       <View style={styles.footer}>
-        <Text numberOfLines={fit.code} style={styles.code}>
+        <Text numberOfLines={limit(fit.code)} style={styles.code}>
           {face.code}
           {fit.note === 0 && face.note ? <Text style={noteStyle}>{(face.code && '  ') + face.note}</Text> : null}
         </Text>
@@ -72,12 +76,12 @@ export function CardContent({ face, fit, pending }: Props): ReactElement {
   );
 }
 
-const title = { ...TITLE, flex: 1, fontWeight: '700', color: colors.text } as const;
+const title = { ...TITLE, flex: 1, minWidth: 0, fontWeight: '700', color: colors.text } as const;
 const detail = { ...DETAIL, color: colors.textSecondary } as const;
 const initials = {
   minWidth: CARD.initials - 4,
   paddingHorizontal: 3,
-  overflow: 'hidden',
+  ...Platform.select({ native: { overflow: 'hidden' as const } }),
   borderRadius: radius.round,
   fontSize: 11,
   lineHeight: CARD.footer,
@@ -96,7 +100,7 @@ const styles = StyleSheet.create({
   aside: { ...detail, fontWeight: '400' },
   note: { ...DETAIL, fontWeight: '700' },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: CARD.footer, marginTop: 'auto' },
-  code: { ...detail, flex: 1 },
+  code: { ...detail, flex: 1, minWidth: 0 },
   initials: { ...initials, backgroundColor: colors.surface },
   initialsOnWhite: { ...initials, backgroundColor: colors.page },
 });

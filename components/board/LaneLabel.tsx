@@ -72,7 +72,7 @@ export const LaneLabel = memo(function LaneLabel(props: Props): ReactElement {
 const styles = StyleSheet.create({
   side: { flex: 1, paddingLeft: LANE.padX, borderLeftWidth: LANE.stripe },
   strip: {
-    zIndex: 1,
+    zIndex: 2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

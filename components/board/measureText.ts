@@ -21,6 +21,8 @@ function emsOf(character: string): number {
   return character === character.toLowerCase() ? 0.63 : 0.72;
 }
 
+export const MEASURES_EXACTLY: boolean = false;
+
 export function measureText(fontSize: number, weight: 'normal' | 'bold'): Measure {
   const em = weight === 'bold' ? fontSize : 0.95 * fontSize;
   return (text) => em * Array.from(text, emsOf).reduce((sum, ems) => sum + ems, 0);

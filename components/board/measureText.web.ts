@@ -5,6 +5,8 @@ const SYSTEM_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helv
 /** For rounding, so that a line that only just fits is not counted on. */
 const SPARE = 1.01;
 
+export const MEASURES_EXACTLY = true;
+
 export function measureText(fontSize: number, weight: 'normal' | 'bold'): Measure {
   const canvas = document.createElement('canvas').getContext('2d') as CanvasRenderingContext2D;
   canvas.font = `${weight} ${fontSize}px ${SYSTEM_FONT}`;

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import Svg, { Circle, G, Line, Polygon, Text as SvgText } from 'react-native-svg';
 
@@ -18,6 +18,12 @@ const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetic
 export function PpcChart({ weeks, height }: { weeks: Insights['weeks']; height: number }): ReactElement {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
+  const frame = useRef<View>(null);
+  // `onLayout` would come a frame later.
+  useLayoutEffect(() => {
+    const measured = frame.current?.getBoundingClientRect?.().width;
+    if (measured) setWidth(measured);
+  }, []);
   const step = (width - MARGIN.left) / weeks.length;
   const roomy = step >= ROOMY_STEP;
   const floor = height - MARGIN.bottom;
@@ -39,6 +45,7 @@ export function PpcChart({ weeks, height }: { weeks: Insights['weeks']; height: 
 
   return (
     <View
+      ref={frame}
       accessible
       role="img"
       aria-label={t('insights.chart')}

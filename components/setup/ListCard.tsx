@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Card, Text, View } from '@/components/ui';
+import { size } from '@/constants/theme';
 
 interface Props {
   title: string;
@@ -11,10 +13,12 @@ interface Props {
 }
 
 export function ListCard({ title, hint, rows, children }: Props): ReactElement {
+  // The first frame draws no more rows than fill the window.
+  const drawn = useDeferredValue(Infinity, Math.ceil(useWindowDimensions().height / size.target));
   return (
     <Card role="region" aria-label={title} title={title}>
       {rows.length > 0 ? (
-        <View>{rows}</View>
+        <View>{rows.slice(0, drawn)}</View>
       ) : (
         <Text variant="small" secondary>
           {hint}

@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, size, space } from '@/constants/theme';
+
+import { KeyboardAvoidingView, ScrollBody } from './plain';
 
 interface Props {
   children: ReactNode;
@@ -10,11 +12,10 @@ interface Props {
   /** For a screen with no header: keeps clear of the status bar, and centres short content. */
   centred?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  ref?: Ref<ScrollView>;
 }
 
 /** A screen's scrolling body, clear of the keyboard and the phone's edges. */
-export function Page({ children, maxWidth = size.page, centred, contentStyle, ref }: Props): ReactElement {
+export function Page({ children, maxWidth = size.page, centred, contentStyle }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     // iOS insets the scroll view itself. Android draws edge to edge, so its window no longer shrinks for the keyboard.
@@ -24,11 +25,8 @@ export function Page({ children, maxWidth = size.page, centred, contentStyle, re
       keyboardVerticalOffset={centred ? 0 : insets.top + size.header}
       style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <ScrollView
-        ref={ref}
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      <ScrollBody
         automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
           { maxWidth, paddingBottom: insets.bottom + space.xl },
@@ -37,7 +35,7 @@ export function Page({ children, maxWidth = size.page, centred, contentStyle, re
         ]}
       >
         {children}
-      </ScrollView>
+      </ScrollBody>
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View as NativeView } from 'react-native';
+import { StyleSheet, View as NativeView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, space } from '@/constants/theme';
@@ -8,7 +8,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
-import { View } from './plain';
+import { KeyboardAvoidingView, ScrollBody, View } from './plain';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
 
@@ -67,13 +67,7 @@ function Panel({ title, onClose, children, footer, large, scroll = true }: Props
             <IconButton icon="close" label={t('common.close')} color={colors.textSecondary} onPress={onClose} />
           </View>
           {scroll ? (
-            <ScrollView
-              tabIndex={Platform.OS === 'web' ? 0 : undefined}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.body}
-            >
-              {children}
-            </ScrollView>
+            <ScrollBody contentContainerStyle={styles.body}>{children}</ScrollBody>
           ) : (
             <View style={[styles.body, styles.ownList]}>{children}</View>
           )}

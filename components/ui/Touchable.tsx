@@ -17,6 +17,7 @@ export function Touchable({ role = 'button', keepContrast, style, ...rest }: Tou
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.target, minWidth: size.target },
+  // With a z-index, a browser need not lay it out again to dim it.
+  target: { zIndex: 0, minHeight: size.target, minWidth: size.target },
   disabled: { opacity: 0.45 },
 });

@@ -2,6 +2,9 @@
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import {
   type AccessibilityProps,
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
   type StyleProp,
   StyleSheet,
   Text as NativeText,
@@ -31,7 +34,12 @@ export interface PressTargetProps extends Omit<ViewProps, 'style' | 'accessible'
 /** For the web's sake, give `position: 'relative'` to one whose children are placed absolutely. */
 export const View: ComponentType<ViewProps> = NativeView;
 export const Text: ComponentType<TextProps> = NativeText;
-export { Pressable };
+export { KeyboardAvoidingView, Pressable };
+
+/** Scrolls up and down. A tap on a control in it counts although the keyboard is open. */
+export const ScrollBody = (
+  props: Pick<ScrollViewProps, 'contentContainerStyle' | 'automaticallyAdjustKeyboardInsets' | 'children'>,
+): ReactElement => <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
 
 /** Dimmed while pressed, unless its style has an opacity. */
 export const PressTarget = ({ style, onPress, ...rest }: PressTargetProps): ReactElement => (

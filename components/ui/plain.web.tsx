@@ -15,6 +15,17 @@ export function View(props: Props<'div', { accessible?: boolean; collapsable?: b
   return <div data-testid={testID} {...lookOf('view', style)} {...rest} />;
 }
 
+/** A browser makes room for the keyboard by itself. */
+export const KeyboardAvoidingView = ({ style, children }: Props<'div'>): ReactElement => (
+  <div {...lookOf('view', style)}>{children}</div>
+);
+
+export const ScrollBody = (props: { contentContainerStyle?: Style; children: ReactNode }): ReactElement => (
+  <div className="view scrolling" tabIndex={0}>
+    <View style={props.contentContainerStyle}>{props.children}</View>
+  </div>
+);
+
 interface TextOptions {
   numberOfLines?: number;
   selectable?: boolean;

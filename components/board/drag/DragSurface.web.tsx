@@ -2,12 +2,14 @@ import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
+import { Framed, FramedContent } from '@/components/ui/Framed';
+
 import { useBoardTools } from '../BoardContext';
 import { holdAndDrag, panFor } from './dragGesture';
 
 const MOUSE_SLOP = 8;
 
-export function DragSurface(props: ViewProps): ReactElement {
+export function DragSurface({ style, children }: ViewProps): ReactElement {
   const { drag } = useBoardTools();
   const view = useRef<View>(null);
   const gesture = useMemo(() => {
@@ -39,9 +41,16 @@ export function DragSurface(props: ViewProps): ReactElement {
     return () => listening.abort();
   }, [drag]);
 
-  return (
-    <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View ref={view} {...props} />
-    </GestureDetector>
+  // Each redraw of the detector would configure its gestures again.
+  const detector = useMemo(
+    () => (
+      <GestureDetector gesture={gesture} touchAction="manipulation">
+        <View ref={view} style={style}>
+          <FramedContent />
+        </View>
+      </GestureDetector>
+    ),
+    [gesture, style],
   );
+  return <Framed frame={detector}>{children}</Framed>;
 }

@@ -32,4 +32,4 @@ const SCROLLER: CSSProperties = {
   // On a layer of its own it scrolls without being painted again.
   willChange: 'scroll-position',
 };
-const HEAD: CSSProperties = { position: 'sticky', top: 0, zIndex: 1 };
+const HEAD: CSSProperties = { position: 'sticky', top: 0, zIndex: 3 };
