@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { addDays, addWeeks } from '../models/weeks';
+import { addDays, addWeeks, daysOf } from '../models/weeks';
 import { expect, expectAccessible, seedProject, signIn, test } from './support';
-import { card, gripOf, handOn, isPhone, lane, openTray, ppc } from './support/board';
+import { card, gripOf, handOn, isPhone, lane, openTray, ppc, scroller } from './support/board';
 
 const titles = (page: Page, testId = 'card') =>
   expect.poll(() =>
@@ -105,8 +105,54 @@ test('no title is cut, in any script', async ({ page, project }) => {
   await project.addActivities(long.map((title, index) => ({ title, day: addDays(project.today, index - 2) })));
   await signIn(page, project.owner, project.path());
   for (const title of long) {
-    const hidden = await page.getByText(title).evaluate((text) => text.scrollHeight - text.clientHeight);
-    expect(hidden, title).toBeLessThan(6);
+    const beyondCard = await card(page, title).evaluate((element) => {
+      const { bottom, right } = element.getBoundingClientRect();
+      const texts = [...element.querySelectorAll('span')].map((text) => text.getBoundingClientRect());
+      return Math.max(...texts.flatMap((text) => [text.bottom - bottom, text.right - right]));
+    });
+    expect(beyondCard, title).toBeLessThan(0);
+  }
+});
+
+test('the first drawing of another week has every card that is in view', async ({ page, planner }) => {
+  const companies = Array.from({ length: 12 }, (_, index) => `Trade ${index + 1}`);
+  const project = await seedProject(planner, { companies });
+  const days = daysOf(addWeeks(project.thisWeek, 1), 1);
+  await project.addActivities([
+    ...companies.map((company) => ({ title: `Now ${company}`, company, day: project.today })),
+    ...companies.flatMap((company) => days.map((day) => ({ title: `Next ${company} ${day}`, company, day }))),
+  ]);
+  await signIn(page, planner, project.path());
+  await expect(card(page, 'Now Trade 1')).toBeVisible();
+  await scroller(page).evaluate((view) => view.scrollTo({ top: 300, left: 200 }));
+  const seen = await scroller(page).evaluateHandle((view) => {
+    const drawings: string[][] = [];
+    const inView = (each: Element) => {
+      const [a, b] = [each.getBoundingClientRect(), view.getBoundingClientRect()];
+      return a.bottom > b.top && a.top < b.bottom && a.right > b.left && a.left < b.right;
+    };
+    const note = () => {
+      const cards = [...view.querySelectorAll('[data-testid=card][aria-label^=Next]')].filter(inView);
+      if (cards.length > 0) drawings.push(cards.map(({ ariaLabel }) => ariaLabel));
+    };
+    new MutationObserver(note).observe(view, { subtree: true, childList: true });
+    return drawings;
+  });
+  await button(page, 'Next week').click();
+  await expect.poll(async () => (await seen.jsonValue()).length).toBeGreaterThan(1);
+  const drawings = await seen.jsonValue();
+  expect(drawings[0]).toEqual(drawings.at(-1));
+});
+
+test('a card and a control are dimmed while pressed @desktop', async ({ page, project }) => {
+  await project.addActivities([{ title: 'Pour deck', day: project.today }]);
+  await signIn(page, project.owner, project.path());
+  for (const target of [button(page, 'This week'), card(page, 'Pour deck')]) {
+    await target.hover();
+    await expect(target).toHaveCSS('opacity', '1');
+    await page.mouse.down();
+    await expect(target).not.toHaveCSS('opacity', '1');
+    await page.mouse.up();
   }
 });
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useId } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useId } from 'react';
 import { AccessibilityInfo, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -72,8 +72,11 @@ export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }): ReactEl
   return <ToastBar toast={toast} style={style} />;
 }
 
-function ToastBar({ toast, style }: { toast: Toast | null; style: StyleProp<ViewStyle> }): ReactElement {
+function ToastBar({ toast: latest, style }: { toast: Toast | null; style: StyleProp<ViewStyle> }): ReactElement {
   const { t } = useTranslation();
+  // The change that a toast reports is painted first. Hiding does not wait, so its action cannot be pressed twice.
+  const deferred = useDeferredValue(latest);
+  const toast = latest && deferred;
   return (
     <View aria-live="polite" style={[styles.place, style]}>
       {toast && (

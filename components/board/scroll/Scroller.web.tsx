@@ -23,6 +23,8 @@ export function Scroller({ ref, width, height, sideways, head, children, onScrol
 const SCROLLER: CSSProperties = {
   position: 'absolute',
   inset: 0,
+  // Adding a card does not lay out the page around it.
+  contain: 'strict',
   overflowY: 'auto',
   overflowAnchor: 'none',
   overscrollBehavior: 'none',

@@ -7,8 +7,8 @@ import { type BoardLayout, type Box, columnAt, type Point } from '@/models/board
 import { CARD } from '../metrics';
 import { useViewHeight } from './useFirstView';
 
-/** Small steps add a row of cards at a time, which fits in a frame. */
-const STEP = 80;
+/** Each step paints the lanes again, so it adds a few rows of cards at once. */
+const STEP = 200;
 const DRAWN_AHEAD = 240;
 
 export interface DrawnPart {
