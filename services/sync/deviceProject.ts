@@ -75,7 +75,6 @@ export class DeviceProject implements ProjectSync {
     try {
       await data.locked(async () => {
         await data.refresh();
-        await this.clock.load();
         const week = firstWeek ?? (replica.setup && weekAt(this.now(), replica.setup.project));
         const first = view.statusWithoutPlan === 'opening' || view.statusWithoutPlan === 'unreadable';
         const [syncedAt] = await Promise.all([

@@ -9,7 +9,6 @@ const STORE_AFTER_MS = 500;
 export class ServerClock {
   private offset = 0;
   private storedOffset = 0;
-  private loading: Promise<void> | undefined;
 
   constructor(
     private readonly device: Clock,
@@ -21,15 +20,9 @@ export class ServerClock {
     return Math.round(this.device.now() + this.offset);
   }
 
-  /** Reads the stored error once. Whoever needs the right time waits for it. */
-  load(): Promise<void> {
-    return (this.loading ??= this.shelf.read([this.key]).then(
-      ([text]) => void (this.offset = this.storedOffset = Number(text) || 0),
-      (error: unknown) => {
-        this.loading = undefined;
-        throw error;
-      },
-    ));
+  async load(): Promise<void> {
+    const [text] = await this.shelf.read([this.key]);
+    this.offset = this.storedOffset = Number(text) || 0;
   }
 
   /**
