@@ -25,6 +25,16 @@ test('a difference leaves the members out while they are as its device last saw 
   expect(await difference()).toEqual(first);
 });
 
+test.each([1, 100, 600])('a difference of %i activities is the same when it is asked for again', async (count) => {
+  const { send, create, difference } = await jobWithReader();
+  const { cursor } = await difference();
+  const ids = Array.from({ length: count }, (_, index) => `new-${index}`);
+  await send(ids.map((id) => create(id)));
+  const first = await difference(cursor);
+  expect(unpackIds(first.activities.ids).sort()).toEqual(ids.sort());
+  expect(await difference(cursor)).toEqual(first);
+});
+
 test.each([
   ['a new name', ({ viewer }) => viewer.call('PATCH', '/account', { displayName: 'Vi' }), { displayName: 'Vi' }],
   [

@@ -4,30 +4,36 @@ import type { Difference } from '@/models/packed/messages';
 import { knowsTeam, type Access } from '../projects/access';
 import { cursorAt } from './log';
 
-/** Together these hold some megabytes at most. */
-const ENTRIES = 500;
-const MOST_ACTIVITIES = 20;
-const LONGEST_TEXT = 16_000;
+/** Many differences of an edit or two, and a few of a day's queue. Each kind holds some megabytes at most. */
+const SMALL = { entries: 500, activities: 20, length: 16_000 };
+const LARGE = { entries: 25, activities: 500, length: 250_000 };
 
-/** Small enough to keep, and to send to devices that have not asked. */
-export const isSmall = (difference: Difference): boolean =>
-  difference.histories.events.length <= MOST_ACTIVITIES && JSON.stringify(difference).length <= LONGEST_TEXT;
+const fits = (difference: Difference, most: typeof SMALL): boolean =>
+  difference.histories.events.length <= most.activities && JSON.stringify(difference).length <= most.length;
+
+/** Small enough to send to devices that have not asked. */
+export const isSmall = (difference: Difference): boolean => fits(difference, SMALL);
 
 /**
- * After an edit, every device that was not sent the difference asks for the same one. What lies between two cursors never
- * changes, so an entry cannot go stale, whichever process took the edit.
+ * After a batch, every device that was not sent its difference asks for the same one. What lies between two cursors
+ * never changes, so an entry cannot go stale, whichever process took the batch.
  */
 export class RecentDifferences {
-  private readonly differences = new Fifo<Difference>(ENTRIES);
+  private readonly small = new Fifo<Difference>(SMALL.entries);
+  private readonly large = new Fifo<Difference>(LARGE.entries);
 
   /** The project itself can change with no new cursor, so it comes from `access`, which the caller has just read. */
   find(access: Access, since: string): Difference | undefined {
-    const found = knowsTeam(access, seqOf(since)) ? this.differences.get(keyOf(access, since)) : undefined;
+    if (!knowsTeam(access, seqOf(since))) return undefined;
+    const key = keyOf(access, since);
+    const found = this.small.get(key) ?? this.large.get(key);
     return found && { ...found, project: access.project };
   }
 
   keep(access: Access, since: string, difference: Difference): void {
-    if (isSmall(difference) && knowsTeam(access, seqOf(since))) this.differences.set(keyOf(access, since), difference);
+    if (!knowsTeam(access, seqOf(since))) return;
+    if (isSmall(difference)) this.small.set(keyOf(access, since), difference);
+    else if (fits(difference, LARGE)) this.large.set(keyOf(access, since), difference);
   }
 }
 
