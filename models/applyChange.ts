@@ -46,6 +46,39 @@ export function blankActivity(id: string): Activity {
 /** A copy that the step may write to, promises included. */
 type Working = Activity & { promises: WeekPromise[] };
 
+/** Field by field: every step makes a copy, and a spread is slow on objects from so many sources. */
+const workingCopyOf = (activity: Activity): Working => ({
+  id: activity.id,
+  title: activity.title,
+  description: activity.description,
+  companyId: activity.companyId,
+  locationId: activity.locationId,
+  wbsId: activity.wbsId,
+  crewSize: activity.crewSize,
+  committedWeek: activity.committedWeek,
+  status: activity.status,
+  plannedStart: activity.plannedStart,
+  plannedFinish: activity.plannedFinish,
+  ownerId: activity.ownerId,
+  promises: activity.promises.map((promise) => ({
+    week: promise.week,
+    plannedStart: promise.plannedStart,
+    plannedFinish: promise.plannedFinish,
+    ownerId: promise.ownerId,
+    companyId: promise.companyId,
+    outcome: promise.outcome,
+    reason: promise.reason,
+    enteredIn: promise.enteredIn,
+    heldAtEnd: promise.heldAtEnd,
+    withdrawn: promise.withdrawn,
+  })),
+  conflicts: activity.conflicts,
+  deleted: activity.deleted,
+  updatedAt: activity.updatedAt,
+  updatedBy: activity.updatedBy,
+  rev: activity.rev,
+});
+
 function leaveWeek(activity: Working, during: Week): void {
   const promise = promiseFor(activity, activity.committedWeek);
   if (!promise) return;
@@ -117,7 +150,7 @@ function successorOf(companyId: string, reassignments: readonly Reassignment[]):
  */
 export function applyChange(before: Activity, step: Step, reassignments: readonly Reassignment[]): Activity {
   const { set, atWeek } = step;
-  const activity: Working = { ...before, promises: before.promises.map((promise) => ({ ...promise })) };
+  const activity = workingCopyOf(before);
   const week = weekWritten(step);
   const moves = setsWeek(set) && week !== before.committedWeek && (isMove(set) || Boolean(promiseFor(before, week)));
 

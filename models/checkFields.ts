@@ -55,7 +55,7 @@ function cleanValues(values: Values): Values {
 /** Trims and normalises a draft's text, and reads an empty description or note as none. */
 export function cleanDraft<Given extends Draft>(draft: Given): Given {
   const reason = draft.reason ? cleanValues({ ...draft.reason }) : undefined;
-  return { ...draft, set: cleanValues({ ...draft.set }), reason };
+  return { ...draft, set: cleanValues(draft.set as Values), reason };
 }
 
 function valueProblems(values: Values, validate: validators.Validator): Problem[] {

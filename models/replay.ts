@@ -93,5 +93,6 @@ export function replay(log: readonly Logged[], reassignments: readonly Reassignm
     for (const part of loss.parts) markLost(event, change, before, part);
     conflicts.push(conflictOf(change, loss));
   }
-  return { activity: { ...activity, conflicts }, history: history.filter((event) => event.edits.length > 0) };
+  activity.conflicts = conflicts;
+  return { activity, history: history.filter((event) => event.edits.length > 0) };
 }
