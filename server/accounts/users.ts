@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { idsOf } from '@/models/lists';
 import { emailProblem, normaliseEmail } from '@/models/account';
 import { cleanText } from '@/models/text';
 import type { Instant, User } from '@/models/types';
@@ -63,6 +64,6 @@ export function replacePassword(
       .where('id', '!=', keptSessionId)
       .returning('id')
       .execute();
-    return ended.map(({ id }) => id);
+    return idsOf(ended);
   });
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { idsOf } from '@/models/lists';
 import type { Instant } from '@/models/types';
 import { DAY, HOUR } from '../clock';
 import { compiledOnce } from '../db/compiled';
@@ -77,7 +78,7 @@ export async function endSession(db: Db, refreshToken: string): Promise<string[]
     .where('id', '=', db.selectFrom('refresh_tokens').select('session_id').where('hash', '=', digest(refreshToken)))
     .returning('id')
     .execute();
-  return ended.map(({ id }) => id);
+  return idsOf(ended);
 }
 
 async function issueTokens(trx: Db, { userId, sessionId }: Caller, generation: number, now: Instant): Promise<Tokens> {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
+import { idsOf } from '@/models/lists';
 import { PACKED_FORM, type Advance } from '@/models/packed/messages';
 import { digest } from '../auth/secrets';
 import { findCaller } from '../auth/sessions';
@@ -43,7 +44,7 @@ export function attachLive(
       .flatMap((id) => io.sockets.sockets.get(id) ?? [])
       .filter((socket) => socket.rooms.has(readersHere));
     const entitled = (await entitledListeners(db, projectId, readers, clock.now()).catch(report)) ?? [];
-    const ids = new Set(entitled.map(({ id }) => id));
+    const ids = new Set(idsOf(entitled));
     if (ids.size > 0) io.local.to([...ids]).emit('changed', { projectId, cursor, advance });
     for (const socket of readers) if (!ids.has(socket.id)) socket.emit('changed', { projectId, cursor });
   }

@@ -1,4 +1,4 @@
-import { slicesOf } from '@/models/lists';
+import { idsOf, slicesOf } from '@/models/lists';
 import type { Usage } from '@/models/applySetupChange';
 import { lastWeekOf } from '@/models/packed/chunks';
 import type { Activity, Reassignment } from '@/models/types';
@@ -45,7 +45,7 @@ export async function changedActivityIds(
   afterSeq: number,
   limit: number,
 ): Promise<string[]> {
-  return (await selectSomeChanged(db, projectId, afterSeq, limit)).map((row) => row.id);
+  return idsOf(await selectSomeChanged(db, projectId, afterSeq, limit));
 }
 
 /** In the order of their last weeks, so that one week lies in few of a device's chunks. */

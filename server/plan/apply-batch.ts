@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { LIMITS } from '@/constants/limits';
-import { slicesOf } from '@/models/lists';
+import { idsOf, slicesOf } from '@/models/lists';
 import { needsUsage, reassignmentsOf } from '@/models/applySetupChange';
 import { schemaProblems } from '@/models/checkFields';
 import * as validators from '@/models/generated/validators';
@@ -71,11 +71,7 @@ async function readInput(
     setup: await readSetup(trx, project),
     logs,
     activities: await readActivities(trx, project.id, logs.keys()),
-    answered: await readChangesById(
-      trx,
-      project.id,
-      changes.map(({ id }) => id),
-    ),
+    answered: await readChangesById(trx, project.id, idsOf(changes)),
     knownRevs: revs,
     roomForActivities: LIMITS.activitiesPerProject - activityCount,
     usage: changes.some(needsUsage) ? await UsageCounts.read(trx, project.id) : undefined,

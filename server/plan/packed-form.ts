@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { idsOf } from '@/models/lists';
 import { reassignmentsOf } from '@/models/applySetupChange';
 import { packActivities } from '@/models/packed/activities';
 import { packHistories } from '@/models/packed/histories';
@@ -60,12 +61,7 @@ export async function* chunkLines(
   for (const page of chunks) {
     const rows = await readActivityRows(db, projectId, page);
     // The few that were edited since the download began are replayed as they were then.
-    const logs = await readLogs(
-      db,
-      projectId,
-      rows.filter((row) => row.seq > seq).map((row) => row.id),
-      seq,
-    );
+    const logs = await readLogs(db, projectId, idsOf(rows.filter((row) => row.seq > seq)), seq);
     const byId = new Map(rows.map((row) => [row.id, row.state]));
     const activities = page.map((id): Activity => {
       const log = logs.get(id);

@@ -53,7 +53,7 @@ export class DeviceProject implements ProjectSync {
   }
 
   get hasPending(): boolean {
-    return this.state.getState().queue.some(({ state }) => state === 'pending');
+    return this.view.hasPending;
   }
 
   open(week?: Week): () => void {

@@ -53,6 +53,10 @@ export class ProjectView {
     this.preferences = new Preferences(data.shelf, data.keys.preferences);
   }
 
+  get hasPending(): boolean {
+    return this.state.getState().pendingIds.size > 0;
+  }
+
   publish(extra?: Partial<ProjectState>): void {
     const old = this.state.getState();
     const { snapshot } = this.data;

@@ -121,8 +121,7 @@ export class SyncLoop implements LiveListener {
     view.publish({ syncing: false, downloadedBytes: null, pause });
     onDone(pause);
 
-    const { queue } = view.state.getState();
-    const wanted = view.openCount > 0 || queue.some(({ state }) => state === 'pending');
+    const wanted = view.openCount > 0 || view.hasPending;
     if (!wanted || view.statusWithoutPlan === 'needsUpdate') return { succeeded: !pause, againInMs: null };
     if (pause)
       return {
