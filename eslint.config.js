@@ -1,11 +1,11 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-/** Imports run one way: app → components, hooks → services → models ← server. */
+/** Imports run one way: app → components → hooks → services → models ← server. */
 const MAY_NOT_IMPORT = {
   app: ['server'],
   components: ['app', 'server'],
-  hooks: ['app', 'server'],
+  hooks: ['app', 'components', 'server'],
   config: ['app', 'components', 'hooks', 'server'],
   services: ['app', 'components', 'hooks', 'server'],
   server: ['app', 'components', 'hooks', 'services', 'config'],

@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 
-import { RootLayout } from '@/app/_layout';
+import { Weekboard } from '@/app/_layout';
 
-const start = (): void => registerRootComponent(RootLayout);
+const start = (): void => registerRootComponent(Weekboard);
 
 // react-native-web throws and catches an error as it loads. With the bundle's top level in that error's stack trace,
 // V8 parses the whole bundle again to find its line, although it had the compiled code at hand.

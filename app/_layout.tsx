@@ -47,7 +47,7 @@ function Screens(): ReactElement {
   );
 }
 
-export function RootLayout(): ReactElement {
+export function Weekboard(): ReactElement {
   // Storage opens while the font loads.
   useEffect(() => void startDevice(), []);
   return (

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { JoinSheet } from '@/components/account/JoinSheet';
 import { PlanCard } from '@/components/account/PlanCard';
 import { useEntitlementText } from '@/components/account/useEntitlementText';
-import { AppHeader } from '@/components/AppHeader';
+import { TopBar } from '@/components/TopBar';
 import { Banner, Button, Card, Loading, Page, showToast, Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAccount, useEntitlement } from '@/hooks/useAccount';
@@ -41,7 +41,7 @@ export function GateScreen(): ReactElement {
 
   return (
     <>
-      <AppHeader title={t('account.subscription.title')} back={openedByChoice} />
+      <TopBar title={t('account.subscription.title')} back={openedByChoice} />
       <Page>
         <View style={styles.intro}>
           <Text variant="title">{t('account.gate.title')}</Text>

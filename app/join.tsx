@@ -2,7 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useJoin } from '@/components/account/useJoin';
-import { AppHeader } from '@/components/AppHeader';
+import { TopBar } from '@/components/TopBar';
 import { Banner, Button, EmptyState, Page } from '@/components/ui';
 import type { RootParams } from '@/config/routes';
 import { useUser } from '@/hooks/useAccount';
@@ -18,7 +18,7 @@ export function JoinScreen({ navigation, route }: NativeStackScreenProps<RootPar
 
   return (
     <>
-      <AppHeader title={t('account.join.title')} />
+      <TopBar title={t('account.join.title')} />
       <Page maxWidth={440}>
         <EmptyState
           icon="mail-open-outline"

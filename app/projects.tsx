@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { JoinSheet } from '@/components/account/JoinSheet';
-import { AppHeader } from '@/components/AppHeader';
+import { TopBar } from '@/components/TopBar';
 import { NewProjectSheet } from '@/components/projects/NewProjectSheet';
 import { NoProjects } from '@/components/projects/NoProjects';
 import { ProjectTile } from '@/components/projects/ProjectTile';
@@ -46,7 +46,7 @@ export function ProjectsScreen(): ReactElement {
 
   return (
     <>
-      <AppHeader title={t('account.projects.title')} />
+      <TopBar title={t('account.projects.title')} />
       {projects.length === 0 ? (
         <NoProjects onNew={startNew} onJoin={() => setSheet('join')} onOpen={open} />
       ) : (

@@ -11,7 +11,7 @@ import { useDevice } from '@/hooks/useDevice';
 import { keepServer, openDevice } from '@/services/platform/device';
 import { askForLink } from '@/services/platform/links';
 
-import { RootLayout } from './_layout';
+import { Weekboard } from './_layout';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-secure-store', () => {
@@ -63,7 +63,7 @@ async function open(user: TestUser | null, path: string) {
   }
   useDevice.setState(useDevice.getInitialState());
   askForLink(path);
-  render(<RootLayout />);
+  render(<Weekboard />);
 }
 
 const PATIENT = { timeout: 30_000 };

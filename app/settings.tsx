@@ -6,7 +6,7 @@ import { NameSheet } from '@/components/account/NameSheet';
 import { PasswordSheet } from '@/components/account/PasswordSheet';
 import { useEntitlementText } from '@/components/account/useEntitlementText';
 import { useSignOut } from '@/components/account/useSignOut';
-import { AppHeader } from '@/components/AppHeader';
+import { TopBar } from '@/components/TopBar';
 import { Button, Card, Icon, Page, Row, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useAccount, useUser } from '@/hooks/useAccount';
@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <>
-      <AppHeader title={t('account.settings.title')} back />
+      <TopBar title={t('account.settings.title')} back />
       <Page maxWidth={600}>
         <Card title={t('account.settings.account')}>
           <Text secondary>{t('account.settings.signedInAs', { email, server: account.server })}</Text>

@@ -21,7 +21,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function AppHeader({ title, back, inProject, children }: Props): ReactElement {
+export function TopBar({ title, back, inProject, children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, left, right } = useSafeAreaInsets();

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addDays } from '../models/weeks';
+import { addDays } from '../models/plan/weeks';
 import { expect, seedProject, signIn, test, type TestProject, toast } from './support';
 import {
   backlogCard,

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addDays } from '../models/weeks';
+import { addDays } from '../models/plan/weeks';
 import { expect, expectAccessible, seedProject, signIn, test, toast } from './support';
 import { backlogCard, card, lane, openTray, ppc } from './support/board';
 

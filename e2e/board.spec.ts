@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addDays, addWeeks, daysOf } from '../models/weeks';
+import { addDays, addWeeks, daysOf } from '../models/plan/weeks';
 import { expect, expectAccessible, seedProject, signIn, test } from './support';
 import { card, gripOf, handOn, isPhone, lane, openTray, ppc, scroller } from './support/board';
 
@@ -117,7 +117,7 @@ test('no title is cut, in any script', async ({ page, project }) => {
 test('the first drawing of another week has every card that is in view', async ({ page, planner }) => {
   const companies = Array.from({ length: 12 }, (_, index) => `Trade ${index + 1}`);
   const project = await seedProject(planner, { companies });
-  const days = daysOf(addWeeks(project.thisWeek, 1), 1);
+  const days = daysOf(addWeeks(project.thisWeek, 1), { weekStartDay: 1 });
   await project.addActivities([
     ...companies.map((company) => ({ title: `Now ${company}`, company, day: project.today })),
     ...companies.flatMap((company) => days.map((day) => ({ title: `Next ${company} ${day}`, company, day }))),

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addWeeks } from '../models/weeks';
+import { addWeeks } from '../models/plan/weeks';
 import { expect, signIn, signUp, test, toast } from './support';
 import { button } from './support/account';
 

@@ -1,9 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
-import { agendaOf, type AgendaSection, countNeedingReason, isInScope, type Scope, scopeOf } from '@/models/commitments';
-import { tally, type Tally } from '@/models/ppc';
-import { commitmentsIn } from '@/models/promises';
+import {
+  agendaOf,
+  type AgendaSection,
+  countNeedingReason,
+  isInScope,
+  type Scope,
+  scopeOf,
+} from '@/models/ppc/commitments';
+import { tally, type Tally } from '@/models/ppc/ppc';
+import { commitmentsIn } from '@/models/ppc/promises';
 
 import { useMe, usePlan, useProjectState, useProjectSync } from './useProject';
 

@@ -3,7 +3,7 @@ import { getCalendars } from 'expo-localization';
 import { currentLanguage } from '@/config/i18n';
 import { cleanText } from '@/models/text';
 import type { Project } from '@/models/types';
-import { isTimeZone } from '@/models/weeks';
+import { isTimeZone } from '@/models/plan/weeks';
 import { createProject, deleteProject } from '@/services/api/calls';
 import { fillSampleProject } from '@/services/sample';
 

@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 
 import en from '@/locales/en/activity';
-import { companyOf, locationPath, memberOf, rowOf } from '@/models/setup';
+import { companyOf, locationPath, memberOf, rowOf } from '@/models/plan/setup';
 import type { ReasonCategory, Setup, Status, Week } from '@/models/types';
-import { firstDayOf, isDay, lastDayOf } from '@/models/weeks';
+import { firstDayOf, isDay, lastDayOf } from '@/models/plan/weeks';
 
 import { type Format, useFormat } from './useFormat';
 import { useSetup } from './useProject';
@@ -28,8 +28,8 @@ export function fieldName(t: TFunction, field = 'other'): string {
 }
 
 export function fieldText(t: TFunction, format: Format, setup: Setup): FieldText {
-  const { weekStartDay } = setup.project;
-  const weekDates = (week: Week): string => format.range(firstDayOf(week, weekStartDay), lastDayOf(week, weekStartDay));
+  const weekDates = (week: Week): string =>
+    format.range(firstDayOf(week, setup.project), lastDayOf(week, setup.project));
   const week = (label: Week): string => t('activity.weekLabel', { dates: weekDates(label), number: label.slice(-2) });
 
   function worded(field: string, text: string): string | undefined {

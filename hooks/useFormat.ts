@@ -6,7 +6,7 @@ import { es } from 'date-fns/locale/es';
 
 import { remembered } from '@/models/remembered';
 import type { Day, Instant } from '@/models/types';
-import { dateOf, dayAt } from '@/models/weeks';
+import { dateOf, dayAt } from '@/models/plan/weeks';
 
 import { useTranslation } from './useTranslation';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { type Insights, insightsOf } from '@/models/insights';
+import { type Insights, insightsOf } from '@/models/ppc/insights';
 
 import { usePlan, useProjectState } from './useProject';
 

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
-import { canEditWorkOf } from '@/models/rights';
-import { memberOf } from '@/models/setup';
+import { canEditWorkOf } from '@/models/plan/rights';
+import { memberOf } from '@/models/plan/setup';
 import type { Member, Setup } from '@/models/types';
 import type { ProjectSync } from '@/services/sync/contracts';
 import type { Plan, ProjectState } from '@/services/sync/types';

@@ -40,7 +40,17 @@ export interface Calendar {
   /** 0 is Sunday. */
   weekStartDay: number;
   timeZone: string;
+  /** Oldest first. The weeks up to `through` had begun, and keep the start `day` that was replaced by change `seq`. */
+  startChanges?: readonly { through: Week; day: number; seq: number }[];
 }
+
+export interface Span {
+  plannedStart: Day;
+  plannedFinish: Day;
+}
+
+/** What says which days a week has. */
+export type WeekRules = Pick<Calendar, 'weekStartDay' | 'startChanges'>;
 
 export interface Project extends Calendar {
   id: string;

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import * as moves from '@/models/moves';
+import * as moves from '@/models/changes/drafts';
 import { placed, W53 } from '@/models/testing/story';
 import type { Device } from './testing/device';
 import { startJob } from './testing/job';

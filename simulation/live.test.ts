@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import * as moves from '@/models/moves';
+import * as moves from '@/models/changes/drafts';
 import { startJob } from './testing/job';
 import { HOUR, SECOND } from './testing/timeline';
 import { expectEqualToServer } from './testing/verdict';

@@ -12,7 +12,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     wrong: 'await queue.remove(accepted); const record = async (): Promise<void> => {',
   },
   'changes are replayed in order of arrival': {
-    file: 'models/replay.ts',
+    file: 'models/changes/replay.ts',
     right: 'a.at - b.at || (a.id < b.id ? -1 : 1)',
     wrong: '(a.seq ?? a.event.seq) - (b.seq ?? b.event.seq)',
   },
@@ -27,7 +27,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     wrong: "'same'",
   },
   'a re-plan forgets an unmarked miss': {
-    file: 'models/applyChange.ts',
+    file: 'models/changes/applyChange.ts',
     right: 'promise.heldAtEnd = true',
     wrong: 'promise.heldAtEnd = false',
   },

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import * as moves from '@/models/moves';
-import { addWeeks } from '@/models/weeks';
+import * as moves from '@/models/changes/drafts';
+import { addWeeks } from '@/models/plan/weeks';
 import { ok } from '@/server/testing/client';
 import { madeUpChanges } from '@/services/sample';
 import { startJob } from './testing/job';

@@ -11,7 +11,7 @@ import type { ProjectParams, RootParams, TabParams } from '@/config/routes';
 import { useNeedsReasonCount } from '@/hooks/useCommitments';
 import { useMe } from '@/hooks/useProject';
 import { useReadied } from '@/hooks/useReadied';
-import { isPlanner } from '@/models/rights';
+import { isPlanner } from '@/models/plan/rights';
 
 import { ActivityScreen } from './activity';
 import { BoardScreen } from './board';

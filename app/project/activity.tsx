@@ -7,7 +7,7 @@ import { EmptyState, Loading, Sheet } from '@/components/ui';
 import { NEW_ACTIVITY, type ProjectParams } from '@/config/routes';
 import { usePlan } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { isWeek } from '@/models/weeks';
+import { isWeek } from '@/models/plan/weeks';
 
 export function ActivityScreen({
   navigation,

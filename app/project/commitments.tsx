@@ -11,7 +11,7 @@ import { useCommitments } from '@/hooks/useCommitments';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMe } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { commitmentKey, scopesFor } from '@/models/commitments';
+import { commitmentKey, scopesFor } from '@/models/ppc/commitments';
 
 /** Room to scroll the last row's buttons clear of a toast. */
 const TOAST_ROOM = 80;

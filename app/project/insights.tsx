@@ -11,7 +11,7 @@ import { useInsights } from '@/hooks/useInsights';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { live } from '@/models/setup';
+import { live } from '@/models/plan/setup';
 
 export function InsightsScreen(): ReactElement {
   const { t } = useTranslation();

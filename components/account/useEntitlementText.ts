@@ -1,7 +1,7 @@
 import { useEntitlement } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { dayOf } from '@/models/weeks';
+import { dayOf } from '@/models/plan/weeks';
 
 /** The user's own subscription in a line: "Active until 5 February 2027". */
 export function useEntitlementText(): string {

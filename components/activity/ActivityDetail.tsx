@@ -1,16 +1,16 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
 import { Banner, Button, Sheet } from '@/components/ui';
-import { useActivityActions } from '@/hooks/useActivityActions';
-import { useActivityForm } from '@/hooks/useActivityForm';
+import { useActivityActions } from '@/components/activity/useActivityActions';
+import { useActivityForm } from '@/components/activity/useActivityForm';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useLeaveGuard } from '@/components/activity/useLeaveGuard';
 import { useCanEditWorkOf, useProjectState } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formValuesOf } from '@/models/activityForm';
-import { commitmentsIn } from '@/models/promises';
-import type { Destination } from '@/models/relocation';
+import { formValuesOf } from '@/models/moves/activityForm';
+import { commitmentsIn } from '@/models/ppc/promises';
+import type { Destination } from '@/models/moves/relocation';
 import type { Activity, Week } from '@/models/types';
 
 import { ActivityFacts } from './ActivityFacts';

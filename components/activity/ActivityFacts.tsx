@@ -5,7 +5,7 @@ import { Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useSetup } from '@/hooks/useProject';
-import { codeOf } from '@/models/setup';
+import { codeOf } from '@/models/plan/setup';
 import type { Activity } from '@/models/types';
 
 const FIELDS = ['plannedStart', 'plannedFinish', 'ownerId', 'companyId', 'locationId', 'wbsId', 'crewSize'] as const;

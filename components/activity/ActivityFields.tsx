@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { DateField, Select, TextField, type TextFieldProps, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { FormField, FormValues } from '@/models/activityForm';
+import type { FormField, FormValues } from '@/models/moves/activityForm';
 
 import { type ChosenField, useOptions } from './useOptions';
 

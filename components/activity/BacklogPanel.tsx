@@ -6,10 +6,10 @@ import { colors, statusLook } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { FormValues } from '@/models/activityForm';
-import { commitWeek, type Destination, suggestDestination } from '@/models/relocation';
+import type { FormValues } from '@/models/moves/activityForm';
+import { commitWeek, type Destination, suggestDestination } from '@/models/moves/relocation';
 import type { Activity, Week } from '@/models/types';
-import { isDay } from '@/models/weeks';
+import { isDay } from '@/models/plan/weeks';
 
 import { StatusPanel } from './StatusPanel';
 
@@ -25,7 +25,7 @@ interface Props {
 export function BacklogPanel({ activity, shownWeek, control, onCommit }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { weekStartDay } = useSetup().project;
+  const calendar = useSetup().project;
   const today = useProjectState((state) => state.today);
   const thisWeek = useProjectState((state) => state.thisWeek);
   const [start, finish] = useWatch({ control, name: ['plannedStart', 'plannedFinish'] });
@@ -35,8 +35,8 @@ export function BacklogPanel({ activity, shownWeek, control, onCommit }: Props):
     plannedStart: isDay(start) ? start : null,
     plannedFinish: isDay(finish) && finish >= start ? finish : null,
   };
-  const week = commitWeek(typed, shownWeek, thisWeek, weekStartDay);
-  const destination = suggestDestination(typed, week, weekStartDay, today);
+  const week = commitWeek(typed, shownWeek, thisWeek, calendar);
+  const destination = suggestDestination(typed, week, calendar, today);
   const dates = format.range(destination.plannedStart, destination.plannedFinish);
 
   return (

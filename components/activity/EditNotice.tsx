@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui';
 import { useMe, useProjectState, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { canEditWorkOf } from '@/models/rights';
-import { companyOf } from '@/models/setup';
+import { canEditWorkOf } from '@/models/plan/rights';
+import { companyOf } from '@/models/plan/setup';
 
 /** Says why someone who would expect to edit cannot. */
 export function EditNotice({ companyId }: { companyId?: string }): ReactElement | null {

@@ -3,9 +3,9 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Button, View } from '@/components/ui';
 import { colors, shadow, space } from '@/constants/theme';
-import { useActivityActions } from '@/hooks/useActivityActions';
+import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Commitment } from '@/models/promises';
+import type { Commitment } from '@/models/ppc/promises';
 
 /** Lets a screen do something of its own around an action, such as saving its form first. */
 export type RunAction = (action: () => unknown) => void;

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { Chip, View } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useActivityActions } from '@/hooks/useActivityActions';
+import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useTranslation } from '@/hooks/useTranslation';
-import { remove } from '@/models/moves';
-import { isDeletable } from '@/models/promises';
+import { remove } from '@/models/changes/drafts';
+import { isDeletable } from '@/models/ppc/promises';
 import type { Activity, Week } from '@/models/types';
 
 import type { RunAction } from './MarkButtons';

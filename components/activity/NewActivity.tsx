@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button, EmptyState, Segmented, Sheet } from '@/components/ui';
-import { useActivityForm } from '@/hooks/useActivityForm';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useActivityForm } from '@/components/activity/useActivityForm';
+import { useLeaveGuard } from '@/components/activity/useLeaveGuard';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formValuesOf } from '@/models/activityForm';
-import { blankActivity } from '@/models/applyChange';
-import { suggestSpan } from '@/models/moves';
-import { editableCompanies } from '@/models/rights';
-import { defaultOwnerId, live } from '@/models/setup';
+import { formValuesOf } from '@/models/moves/activityForm';
+import { blankActivity } from '@/models/changes/applyChange';
+import { suggestSpan } from '@/models/moves/spans';
+import { editableCompanies } from '@/models/plan/rights';
+import { defaultOwnerId, live } from '@/models/plan/setup';
 import type { Week } from '@/models/types';
 
 import { ActivityFields } from './ActivityFields';
@@ -26,14 +26,14 @@ export function NewActivity({ week, onClose }: { week: Week | undefined; onClose
   const readOnly = useReadOnly();
   const today = useProjectState((state) => state.today);
   const thisWeek = useProjectState((state) => state.thisWeek);
-  const { weekStartDay } = setup.project;
+  const calendar = setup.project;
   const companies = editableCompanies(setup, me);
   const locations = live(setup.locations);
 
   const [newId] = useState(() => sync.newId());
   const [blank] = useState(() => formValuesOf({ companyId: onlyId(companies), locationId: onlyId(locations) }));
   const [status, setStatus] = useState<'backlog' | 'committed'>('backlog');
-  const { form, submit } = useActivityForm({ newId, committed: status === 'committed', weekStartDay }, blank);
+  const { form, submit } = useActivityForm({ newId, committed: status === 'committed', calendar }, blank);
   const { isDirty, isSubmitting } = form.formState;
   const leave = useLeaveGuard(isDirty);
 
@@ -42,7 +42,7 @@ export function NewActivity({ week, onClose }: { week: Week | undefined; onClose
     if (chosen === 'backlog') return form.clearErrors(['plannedStart', 'plannedFinish', 'ownerId']);
     const typed = form.getValues();
     const start =
-      typed.plannedStart || suggestSpan(blankActivity(newId), week ?? thisWeek, weekStartDay, today).plannedStart;
+      typed.plannedStart || suggestSpan(blankActivity(newId), week ?? thisWeek, calendar, today).plannedStart;
     const fill = { shouldDirty: true };
     form.setValue('plannedStart', start, fill);
     form.setValue('plannedFinish', typed.plannedFinish || start, fill);

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button, Segmented, Select, Sheet } from '@/components/ui';
-import { useActivityActions } from '@/hooks/useActivityActions';
+import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { type Destination, type Lane, suggestDestination } from '@/models/relocation';
+import { type Destination, type LaneChange, suggestDestination } from '@/models/moves/relocation';
 import type { Activity, Week } from '@/models/types';
 
 import { SpanPicker } from './SpanPicker';
@@ -27,12 +27,12 @@ export function PlaceSheet({ mode, activity, week, onClose, onMoved }: Props): R
   const { t } = useTranslation();
   const format = useFormat();
   const actions = useActivityActions();
-  const { weekStartDay } = useSetup().project;
+  const calendar = useSetup().project;
   const today = useProjectState((state) => state.today);
   const moving = mode === 'move';
-  const [days, setDays] = useState(() => suggestDestination(activity, week, weekStartDay, today));
+  const [days, setDays] = useState(() => suggestDestination(activity, week, calendar, today));
   const [where, setWhere] = useState<'week' | 'backlog'>(moving || activity.committedWeek ? 'week' : 'backlog');
-  const [lane, setLane] = useState<Lane>({});
+  const [lane, setLane] = useState<LaneChange>({});
   const [busy, setBusy] = useState(false);
   const options = useOptions(activity.companyId, null);
 

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Select, Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useActivityActions } from '@/hooks/useActivityActions';
+import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { incomplete } from '@/models/moves';
-import type { Commitment } from '@/models/promises';
+import { incomplete } from '@/models/changes/drafts';
+import type { Commitment } from '@/models/ppc/promises';
 import { REASON_CATEGORIES, type ReasonCategory } from '@/models/types';
 
 import { MarkButtons, type RunAction } from './MarkButtons';

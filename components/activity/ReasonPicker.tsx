@@ -6,7 +6,7 @@ import { colors, radius, space, tones } from '@/constants/theme';
 import { useProblemText } from '@/hooks/useProblemText';
 import { type OpenReasonQuestion, useReasonQuestion } from '@/hooks/useReasonQuestion';
 import { useTranslation } from '@/hooks/useTranslation';
-import { draftProblems } from '@/models/checkFields';
+import { draftProblems } from '@/models/changes/checkFields';
 import { cleanText } from '@/models/text';
 import { REASON_CATEGORIES, type ReasonCategory } from '@/models/types';
 

@@ -7,10 +7,10 @@ import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { lengthInDays, spanFrom } from '@/models/moves';
-import type { Destination } from '@/models/relocation';
+import { lengthInDays, spanFrom } from '@/models/moves/spans';
+import type { Destination } from '@/models/moves/relocation';
 import type { Day, Week } from '@/models/types';
-import { addWeeks, columnOf, daysOf } from '@/models/weeks';
+import { addWeeks, columnOf, daysOf } from '@/models/plan/weeks';
 
 type Days = NonNullable<Destination>;
 
@@ -23,14 +23,14 @@ export function SpanPicker({ value, onChange }: { value: Days; onChange: (value:
   const { t } = useTranslation();
   const format = useFormat();
   const text = useFieldText();
-  const { weekStartDay } = useSetup().project;
+  const calendar = useSetup().project;
   const thisWeek = useProjectState((state) => state.thisWeek);
-  const column = columnOf(value.plannedStart, value.week, weekStartDay);
+  const column = columnOf(value.plannedStart, value.week, calendar);
   const length = lengthInDays(value);
 
   const pick = (week: Week, start: Day, days: number): void =>
-    onChange({ week, ...spanFrom(start, days, week, weekStartDay) });
-  const pickWeek = (week: Week): void => pick(week, daysOf(week, weekStartDay)[column], length);
+    onChange({ week, ...spanFrom(start, days, week, calendar) });
+  const pickWeek = (week: Week): void => pick(week, daysOf(week, calendar)[column], length);
   const weeks = Array.from({ length: WEEKS_LISTED }, (_, index) => {
     const week = addWeeks(value.week, index - WEEKS_BEFORE);
     return {
@@ -64,7 +64,7 @@ export function SpanPicker({ value, onChange }: { value: Days; onChange: (value:
       <Cells
         label={t('activity.place.start')}
         chosen={column}
-        cells={daysOf(value.week, weekStartDay).map((day) => ({
+        cells={daysOf(value.week, calendar).map((day) => ({
           name: format.day(day),
           text: format.day(day, "EEE'\n'd"),
           onPress: () => pick(value.week, day, length),

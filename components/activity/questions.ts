@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import { choose, confirm, type IconName } from '@/components/ui';
-import type { LeaveChoice } from '@/models/moves';
-import { ownerCandidates } from '@/models/relocation';
-import { companyOf } from '@/models/setup';
+import { type LeaveChoice } from '@/models/moves/leaving';
+import { ownerCandidates } from '@/models/moves/relocation';
+import { companyOf } from '@/models/plan/setup';
 import type { Setup } from '@/models/types';
 
 export function askOwner(t: TFunction, setup: Setup, title: string, companyId: string): Promise<string | null> {

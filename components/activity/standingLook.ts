@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { IconName } from '@/components/ui';
 import { statusLook, tones } from '@/constants/theme';
-import { type Commitment, isOverdue } from '@/models/promises';
+import { type Commitment, isOverdue } from '@/models/ppc/promises';
 import type { Day } from '@/models/types';
 
 export interface StandingLook {

@@ -4,35 +4,36 @@ import { useMemo } from 'react';
 
 import { askLeave, askOwner } from '@/components/activity/questions';
 import { type Action, showToast } from '@/components/ui';
-import * as moves from '@/models/moves';
-import { promiseFor } from '@/models/promises';
+import * as moves from '@/models/changes/drafts';
+import { leaveChoices, type LeaveChoice } from '@/models/moves/leaving';
+import { promiseFor } from '@/models/ppc/promises';
 import {
   type Destination,
-  type Lane,
+  type LaneChange,
   ownerAfterMove,
   type Relocation,
   relocationDrafts,
   replanWeek,
   suggestDestination,
-} from '@/models/relocation';
-import { memberOf } from '@/models/setup';
-import type { Activity, Draft, Member, Reason, Week } from '@/models/types';
+} from '@/models/moves/relocation';
+import { memberOf } from '@/models/plan/setup';
+import type { Activity, Draft, Member, Reason, Span, Week } from '@/models/types';
 import type { Plan } from '@/services/sync/types';
 
-import { fieldText, type FieldText } from './useFieldText';
-import { type Format, useFormat } from './useFormat';
-import { problemText } from './useProblemText';
-import { type OpenProject, useOpenProject } from './useProject';
-import { askReason } from './useReasonQuestion';
-import { useTranslation } from './useTranslation';
+import { fieldText, type FieldText } from '@/hooks/useFieldText';
+import { type Format, useFormat } from '@/hooks/useFormat';
+import { problemText } from '@/hooks/useProblemText';
+import { type OpenProject, useOpenProject } from '@/hooks/useProject';
+import { askReason } from '@/hooks/useReasonQuestion';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Each resolves to true once the change is stored, and to false when it was refused or the user cancelled. */
 export interface ActivityActions {
   /** Says why when refused. With a `message`, toasts it with Undo. */
   save(drafts: readonly Draft[], options?: { message?: string; offer?: Action }): Promise<boolean>;
   /** A null destination is the backlog. Asks for an owner, and what becomes of an open promise, where it must. */
-  moveTo(activity: Activity, destination: Destination, lane?: Lane): Promise<boolean>;
-  duplicateTo(activity: Activity, destination: Destination, lane?: Lane): Promise<boolean>;
+  moveTo(activity: Activity, destination: Destination, lane?: LaneChange): Promise<boolean>;
+  duplicateTo(activity: Activity, destination: Destination, lane?: LaneChange): Promise<boolean>;
   /** Commits it to that week, on the days that `suggestSpan` gives. */
   commitTo(activity: Activity, week: Week): Promise<boolean>;
   /** `week` is the week of the card that was tapped. */
@@ -53,7 +54,7 @@ function createActions({ sync, userId }: OpenProject, t: TFunction, format: Form
   const plan = (): Plan => sync.state.getState().plan as Plan;
   const latest = (activity: Activity): Activity => plan().activity(activity.id) ?? activity;
   const text = (): FieldText => fieldText(t, format, plan().setup);
-  const datesOf = (span: moves.Span): string => format.range(span.plannedStart, span.plannedFinish);
+  const datesOf = (span: Span): string => format.range(span.plannedStart, span.plannedFinish);
 
   const save: ActivityActions['save'] = async (drafts, { message, offer } = {}) => {
     if (drafts.length === 0) return true;
@@ -83,7 +84,7 @@ function createActions({ sync, userId }: OpenProject, t: TFunction, format: Form
   }
 
   /** Settles the owner, and gives the function that writes the move. Null when the user names no owner. */
-  async function prepare(activity: Activity, destination: Destination, lane: Lane): Promise<WriteMove | null> {
+  async function prepare(activity: Activity, destination: Destination, lane: LaneChange): Promise<WriteMove | null> {
     const owner = (): string | null => ownerAfterMove(plan().setup, latest(activity), lane, userId);
     const mustAsk = destination !== null && owner() === null;
     const { title, companyId } = { ...latest(activity), ...lane };
@@ -96,17 +97,17 @@ function createActions({ sync, userId }: OpenProject, t: TFunction, format: Form
     };
   }
 
-  function leaveChoices(activity: Activity, destination: Destination): moves.LeaveChoice[] {
+  function choicesFor(activity: Activity, destination: Destination): LeaveChoice[] {
     const { today, thisWeek } = sync.state.getState();
     const me = memberOf(plan().setup, userId) as Member;
-    return destination?.week === activity.committedWeek ? [] : moves.leaveChoices(activity, me, today, thisWeek);
+    return destination?.week === activity.committedWeek ? [] : leaveChoices(activity, me, today, thisWeek);
   }
 
   const moveTo: ActivityActions['moveTo'] = async (activity, destination, lane = {}) => {
     const write = await prepare(activity, destination, lane);
     if (!write) return false;
     const asked = latest(activity);
-    const choices = leaveChoices(asked, destination);
+    const choices = choicesFor(asked, destination);
     if (choices.length === 0) return write();
     const choice = await askLeave(t, choices, { title: asked.title, week: text().week(asked.committedWeek as Week) });
     if (!choice) return false;
@@ -114,7 +115,7 @@ function createActions({ sync, userId }: OpenProject, t: TFunction, format: Form
     // "Missed" must not overwrite the "complete" that somebody tapped meanwhile.
     const isOvertaken = (): boolean => {
       const now = latest(activity);
-      const overtaken = now.committedWeek !== asked.committedWeek || !leaveChoices(now, destination).includes(choice);
+      const overtaken = now.committedWeek !== asked.committedWeek || !choicesFor(now, destination).includes(choice);
       if (overtaken) showToast({ message: t('activity.done.overtaken') });
       return overtaken;
     };
@@ -129,7 +130,7 @@ function createActions({ sync, userId }: OpenProject, t: TFunction, format: Form
 
   const commitTo: ActivityActions['commitTo'] = (activity, week) => {
     const { today } = sync.state.getState();
-    return moveTo(activity, suggestDestination(latest(activity), week, plan().setup.project.weekStartDay, today));
+    return moveTo(activity, suggestDestination(latest(activity), week, plan().setup.project, today));
   };
 
   const replanAction: ActivityActions['replanAction'] = (activity, week) => {

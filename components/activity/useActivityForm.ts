@@ -1,13 +1,13 @@
 import { type UseFormReturn, useForm } from 'react-hook-form';
 
-import { formDraft, formProblems, type FormTarget, type FormValues } from '@/models/activityForm';
-import type { Problem } from '@/models/problems';
+import { formDraft, formProblems, type FormTarget, type FormValues } from '@/models/moves/activityForm';
+import type { Problem } from '@/models/changes/problems';
 
 import { useActivityActions } from './useActivityActions';
-import { useFieldText } from './useFieldText';
-import { useProblemText } from './useProblemText';
-import { useMe, useSetup } from './useProject';
-import { useTranslation } from './useTranslation';
+import { useFieldText } from '@/hooks/useFieldText';
+import { useProblemText } from '@/hooks/useProblemText';
+import { useMe, useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export interface ActivityForm {
   form: UseFormReturn<FormValues>;

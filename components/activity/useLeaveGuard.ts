@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { askDiscard } from '@/components/activity/questions';
 
-import { useTranslation } from './useTranslation';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** Asks before the screen, or the browser's tab, closes over unsaved text. The result closes it without asking. */
 export function useLeaveGuard(unsaved: boolean): () => void {

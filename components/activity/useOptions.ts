@@ -4,9 +4,9 @@ import type { Option } from '@/components/ui';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { ownerCandidates } from '@/models/relocation';
-import { editableCompanies } from '@/models/rights';
-import { live, locationTree, memberOf } from '@/models/setup';
+import { ownerCandidates } from '@/models/moves/relocation';
+import { editableCompanies } from '@/models/plan/rights';
+import { live, locationTree, memberOf } from '@/models/plan/setup';
 
 export type ChosenField = 'companyId' | 'locationId' | 'wbsId' | 'ownerId';
 

@@ -6,8 +6,8 @@ import { View } from '@/components/ui';
 import { size } from '@/constants/theme';
 import { useMe, useProjectState, useReadOnly, useSetup } from '@/hooks/useProject';
 import { type Box, contains } from '@/models/board/layout';
-import { lengthInDays } from '@/models/moves';
-import { canEditWorkOf } from '@/models/rights';
+import { lengthInDays } from '@/models/moves/spans';
+import { canEditWorkOf } from '@/models/plan/rights';
 import type { Activity } from '@/models/types';
 
 import { ActivityCard } from './ActivityCard';

@@ -7,7 +7,7 @@ import { colors, radius, shadow, space } from '@/constants/theme';
 import { useHeldStill } from '@/hooks/board/useHeldStill';
 import { usePlan, useSetup } from '@/hooks/useProject';
 import { searchBacklog, sortBacklog } from '@/models/board/backlog';
-import type { Filter } from '@/models/filters';
+import type { Filter } from '@/models/plan/filters';
 
 import { BacklogList } from './BacklogList';
 import { useBoardTools } from './BoardContext';

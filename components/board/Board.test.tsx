@@ -7,10 +7,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { useShownWeek } from '@/hooks/board/useShownWeek';
 import { ProjectContext } from '@/hooks/useProject';
-import { applyChange, blankActivity } from '@/models/applyChange';
+import { applyChange, blankActivity } from '@/models/changes/applyChange';
 import { DAYS, promised, setup, waiting, WEEK } from '@/models/board/testing/plan';
-import * as moves from '@/models/moves';
-import { ActivityIndex } from '@/services/sync/activityIndex';
+import * as moves from '@/models/changes/drafts';
+import { ActivityIndex } from '@/services/sync/view/activityIndex';
 import { renderOnPhone } from '@/testing/render';
 
 import { Board } from './Board';

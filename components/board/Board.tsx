@@ -8,14 +8,14 @@ import { colors, radius, shadow, space } from '@/constants/theme';
 import { useBoardChoices } from '@/hooks/board/useBoardChoices';
 import { useHeldStill } from '@/hooks/board/useHeldStill';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
-import { useQuickAdd } from '@/hooks/board/useQuickAdd';
+import { useQuickAdd } from '@/components/board/useQuickAdd';
 import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useWeekLanes } from '@/hooks/board/useWeekLanes';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { filterSize } from '@/models/filters';
-import { live } from '@/models/setup';
+import { filterSize } from '@/models/plan/filters';
+import { live } from '@/models/plan/setup';
 import type { Week } from '@/models/types';
 
 import { BacklogTray } from './BacklogTray';
@@ -55,7 +55,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   // The lanes answer a change of filter first.
   const trayFilter = useDeferredValue(filter);
   const [trayOpen, setTrayOpen] = useState(false);
-  const [homings, setHomings] = useState(0);
+  const [returnsToToday, setReturnsToToday] = useState(0);
   const addButton = useRef<NativeView>(null);
   useToastClearance(wide ? 0 : TRAY.bar + space.lg);
 
@@ -69,7 +69,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const showWeek = useLatestCallback(onWeek);
   const showToday = useLatestCallback(() => {
     onWeek();
-    setHomings(homings + 1);
+    setReturnsToToday(returnsToToday + 1);
   });
   const openActivity = useLatestCallback(onOpen);
   const tools = useMemo((): BoardTools => ({ t, drag, openActivity }), [t, drag, openActivity]);
@@ -116,7 +116,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
               <>
                 <Grid
                   key={grouping}
-                  {...{ shown, context, oneLine, homings }}
+                  {...{ shown, context, oneLine, returnsToToday }}
                   filterSize={filterSize(filter)}
                   lanes={weekLanes.lanes}
                   width={width - (wide ? TRAY.width + 3 * space.md : space.md)}

@@ -6,7 +6,7 @@ import { Button, EmptyState, Text, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useMe } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { isPlanner } from '@/models/rights';
+import { isPlanner } from '@/models/plan/rights';
 
 /** Work needs a company and a location before it can be planned. */
 export function SetupNeeded({ missing }: { missing: 'noCompanies' | 'noLocations' }): ReactElement {

@@ -6,8 +6,8 @@ import { radius, space } from '@/constants/theme';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { type Filter, filterSize, NO_FILTER } from '@/models/filters';
-import { live, locationChain, locationTree } from '@/models/setup';
+import { type Filter, filterSize, NO_FILTER } from '@/models/plan/filters';
+import { live, locationChain, locationTree } from '@/models/plan/setup';
 import type { Setup } from '@/models/types';
 
 import { joinParts } from './cardFace';

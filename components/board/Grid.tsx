@@ -9,8 +9,8 @@ import { useReadOnly } from '@/hooks/useProject';
 import type { DropContext } from '@/models/board/drop';
 import type { Lane } from '@/models/board/lanes';
 import { layOutWith, type Point } from '@/models/board/layout';
-import { canEditWorkOf } from '@/models/rights';
-import { weekdayOf } from '@/models/weeks';
+import { canEditWorkOf } from '@/models/plan/rights';
+import { weekdayOf } from '@/models/plan/weeks';
 
 import { useBoardTools } from './BoardContext';
 import { weekFaces } from './cardFace';
@@ -34,7 +34,7 @@ interface Props {
   oneLine: boolean;
   filterSize: number;
   /** Counts the taps on "Today". */
-  homings: number;
+  returnsToToday: number;
   /** The lane and day that quick add is on. */
   addingTo: string | null;
   addingOn: number | null;
@@ -47,7 +47,7 @@ const END_ROOM = 40;
 
 /** The days and lanes. */
 export const Grid = memo(function Grid(props: Props): ReactElement {
-  const { lanes, shown, context, width, oneLine, filterSize, homings, addingTo, addingOn, onAdd } = props;
+  const { lanes, shown, context, width, oneLine, filterSize, returnsToToday, addingTo, addingOn, onAdd } = props;
   const { setup, me, grouping } = context;
   const { week, thisWeek, days, todayColumn } = shown;
   const { t } = useBoardTools();
@@ -77,7 +77,7 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
   // Yesterday shows beside today, since its work is what a foreman marks in the morning.
   const homeColumn = Math.max(todayColumn - (width > 2 * geometry.edges[1] ? 1 : 0), 0);
   const home = Math.max(Math.min(geometry.edges[homeColumn], geometry.contentWidth - width), 0);
-  const visit = `${week} ${homings} ${home}`;
+  const visit = `${week} ${returnsToToday} ${home}`;
   const homed = useRef('');
   useLayoutEffect(() => {
     // Effects run again when the user comes back from another tab, which must not scroll.

@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Text, View } from '@/components/ui';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
-import { formatPpc, type Tally } from '@/models/ppc';
+import { formatPpc, type Tally } from '@/models/ppc/ppc';
 
 import { ppcBasis } from './ppcWording';
 

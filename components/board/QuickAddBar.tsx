@@ -4,12 +4,12 @@ import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 import { Button, IconButton, TextField } from '@/components/ui';
 import { NEW_ACTIVITY } from '@/config/routes';
 import { colors, radius, shadow, space } from '@/constants/theme';
-import type { QuickAdd } from '@/hooks/board/useQuickAdd';
+import type { QuickAdd } from '@/components/board/useQuickAdd';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Slot } from '@/models/board/quickAdd';
-import { fieldProblems } from '@/models/checkFields';
+import { fieldProblems } from '@/models/changes/checkFields';
 import type { Day } from '@/models/types';
 
 import { useBoardTools } from './BoardContext';

@@ -8,8 +8,8 @@ import { useMe, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LENGTHS } from '@/models/board/choices';
 import type { Slot } from '@/models/board/quickAdd';
-import { editableCompanies } from '@/models/rights';
-import { locationPath, locationTree } from '@/models/setup';
+import { editableCompanies } from '@/models/plan/rights';
+import { locationPath, locationTree } from '@/models/plan/setup';
 import type { Day } from '@/models/types';
 
 interface Props {

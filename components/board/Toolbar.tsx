@@ -8,9 +8,9 @@ import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
-import { filterSize } from '@/models/filters';
+import { filterSize } from '@/models/plan/filters';
 import type { Week } from '@/models/types';
-import { addWeeks } from '@/models/weeks';
+import { addWeeks } from '@/models/plan/weeks';
 
 import { FilterSheet } from './FilterSheet';
 

@@ -4,8 +4,8 @@ import type { IconName } from '@/components/ui';
 import { colors, statusLook, tones } from '@/constants/theme';
 import type { Grouping } from '@/models/board/lanes';
 import { lineCount } from '@/models/board/textFit';
-import type { Commitment, Standing } from '@/models/promises';
-import { codeOf, companyOf, locationPath, memberOf } from '@/models/setup';
+import type { Commitment, Standing } from '@/models/ppc/promises';
+import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';
 import { initialsOf } from '@/models/text';
 import type { Activity, Setup, Week } from '@/models/types';
 

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { formatPpc, type Tally } from '@/models/ppc';
+import { formatPpc, type Tally } from '@/models/ppc/ppc';
 
 /** What a PPC rests on, part by part: `6 of 8`, `5 open`, `1 withdrawn`, `14 unmarked`. */
 export function basisParts(t: TFunction, tally: Tally): string[] {

@@ -1,12 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import { useActivityActions } from '@/hooks/useActivityActions';
+import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { blankActivity } from '@/models/applyChange';
+import { blankActivity } from '@/models/changes/applyChange';
 import { readLastEntry } from '@/models/board/choices';
 import { entryDraft, fillSlot, type Slot, type SlotRequest } from '@/models/board/quickAdd';
-import { type Filter, matchesFilter } from '@/models/filters';
+import { type Filter, matchesFilter } from '@/models/plan/filters';
 import { cleanText } from '@/models/text';
 import type { Week } from '@/models/types';
 

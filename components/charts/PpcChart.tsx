@@ -4,8 +4,8 @@ import Svg, { Circle, G, Line, Polygon, Text as SvgText } from 'react-native-svg
 
 import { colors, fontSize } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Insights } from '@/models/insights';
-import { formatPpc } from '@/models/ppc';
+import type { Insights } from '@/models/ppc/insights';
+import { formatPpc } from '@/models/ppc/ppc';
 
 const MARGIN = { top: 24, left: 36, bottom: 40 };
 const GRID = [0, 0.25, 0.5, 0.75, 1];

@@ -6,8 +6,8 @@ import { CommitmentRow } from '@/components/commitments/CommitmentRow';
 import { Icon, Sheet, Text, Touchable, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
-import { byDueDate, commitmentKey } from '@/models/commitments';
-import type { RankedReason } from '@/models/insights';
+import { byDueDate, commitmentKey } from '@/models/ppc/commitments';
+import type { RankedReason } from '@/models/ppc/insights';
 
 import { Bar } from './Bar';
 

@@ -8,8 +8,8 @@ import { colors, radius, space } from '@/constants/theme';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Insights } from '@/models/insights';
-import { formatPpc } from '@/models/ppc';
+import type { Insights } from '@/models/ppc/insights';
+import { formatPpc } from '@/models/ppc/ppc';
 
 /** The chart's figures with their basis, latest first. A week opens on the board. */
 export function WeekList({ weeks }: { weeks: Insights['weeks'] }): ReactElement {

@@ -7,7 +7,7 @@ import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { AgendaSection } from '@/models/commitments';
+import type { AgendaSection } from '@/models/ppc/commitments';
 
 export function AgendaHeading({ section }: { section: AgendaSection }): ReactElement {
   const { t } = useTranslation();

@@ -11,9 +11,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useCanEditWorkOf, useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { commitmentKey } from '@/models/commitments';
-import type { Commitment } from '@/models/promises';
-import { companyOf, locationPath, memberOf } from '@/models/setup';
+import { commitmentKey } from '@/models/ppc/commitments';
+import type { Commitment } from '@/models/ppc/promises';
+import { companyOf, locationPath, memberOf } from '@/models/plan/setup';
 
 interface Props extends Commitment {
   /** Called with the row's key as one of its buttons is pressed. Without it the row has no buttons. */

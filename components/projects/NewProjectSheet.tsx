@@ -7,7 +7,7 @@ import { type NewProject, useCreateProject } from '@/hooks/useCreateProject';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useServerCall } from '@/hooks/useServerCall';
 import { useTranslation } from '@/hooks/useTranslation';
-import { fieldProblems } from '@/models/checkFields';
+import { fieldProblems } from '@/models/changes/checkFields';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 

@@ -8,7 +8,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
-import { isStale } from '@/models/snapshotAge';
+import { isStale } from '@/models/plan/snapshotAge';
 import type { ProjectSummary } from '@/services/sync/types';
 
 interface Props {

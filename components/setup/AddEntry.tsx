@@ -4,8 +4,8 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { IconButton, Text, TextField, View } from '@/components/ui';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useProjectSync, useReadOnly } from '@/hooks/useProject';
-import { type FieldErrors, type SetupDraft, useSetupEdits } from '@/hooks/useSetupEdits';
-import type { ListKind } from '@/models/setupLists';
+import { type FieldErrors, type SetupDraft, useSetupEdits } from '@/components/setup/useSetupEdits';
+import type { ListKind } from '@/models/plan/setupLists';
 
 interface Props {
   kind: ListKind;

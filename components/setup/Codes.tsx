@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
 import { useSetup } from '@/hooks/useProject';
-import { useSetupEdits } from '@/hooks/useSetupEdits';
-import { useSetupForm } from '@/hooks/useSetupForm';
+import { useSetupEdits } from '@/components/setup/useSetupEdits';
+import { useSetupForm } from '@/components/setup/useSetupForm';
 import { useTranslation } from '@/hooks/useTranslation';
-import { codeOf, live } from '@/models/setup';
+import { codeOf, live } from '@/models/plan/setup';
 import type { WorkBreakdown } from '@/models/types';
 
 import { AddEntry } from './AddEntry';

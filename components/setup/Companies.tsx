@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { Field, Icon, Touchable, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useProjectSync, useSetup } from '@/hooks/useProject';
-import { useSetupEdits } from '@/hooks/useSetupEdits';
-import { useSetupForm } from '@/hooks/useSetupForm';
+import { useSetupEdits } from '@/components/setup/useSetupEdits';
+import { useSetupForm } from '@/components/setup/useSetupForm';
 import { useTranslation } from '@/hooks/useTranslation';
-import { companyOf, live } from '@/models/setup';
-import { COMPANY_COLOURS, nextCompanyColour } from '@/models/setupLists';
+import { companyOf, live } from '@/models/plan/setup';
+import { COMPANY_COLOURS, nextCompanyColour } from '@/models/plan/setupLists';
 import type { Company } from '@/models/types';
 
 import { AddEntry } from './AddEntry';

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Banner, Button, Sheet, Text, TextField } from '@/components/ui';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { useServerCall } from '@/hooks/useServerCall';
-import { useTeamEdits } from '@/hooks/useTeamEdits';
+import { useTeamEdits } from '@/components/setup/useTeamEdits';
 import { useTranslation } from '@/hooks/useTranslation';
 import { foldText } from '@/models/text';
 

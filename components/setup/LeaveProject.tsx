@@ -4,7 +4,7 @@ import { Row, showToast } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { wordFailure } from '@/hooks/useServerCall';
-import { useTeamEdits } from '@/hooks/useTeamEdits';
+import { useTeamEdits } from '@/components/setup/useTeamEdits';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** A line for a menu. `onStart` may close that menu: the questions that follow do not depend on it. */

@@ -5,10 +5,10 @@ import { IconButton, View } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import { size, space } from '@/constants/theme';
 import { useSetup } from '@/hooks/useProject';
-import { useSetupEdits } from '@/hooks/useSetupEdits';
-import { useSetupForm } from '@/hooks/useSetupForm';
+import { useSetupEdits } from '@/components/setup/useSetupEdits';
+import { useSetupForm } from '@/components/setup/useSetupForm';
 import { useTranslation } from '@/hooks/useTranslation';
-import { live, locationOf, locationPath } from '@/models/setup';
+import { live, locationOf, locationPath } from '@/models/plan/setup';
 import type { Location } from '@/models/types';
 
 import { AddEntry } from './AddEntry';

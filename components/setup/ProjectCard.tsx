@@ -5,7 +5,7 @@ import { Controller } from 'react-hook-form';
 import { Button, Card, type Option, Select, showToast } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useReadOnly, useSetup } from '@/hooks/useProject';
-import { useSetupForm } from '@/hooks/useSetupForm';
+import { useSetupForm } from '@/components/setup/useSetupForm';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { FormText } from './FormText';

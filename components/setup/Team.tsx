@@ -5,9 +5,9 @@ import { Banner, Button, Card, Sheet, showToast, Text, View } from '@/components
 import { colors, radius, space } from '@/constants/theme';
 import { useMe, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useServerCall } from '@/hooks/useServerCall';
-import { useTeamEdits } from '@/hooks/useTeamEdits';
+import { useTeamEdits } from '@/components/setup/useTeamEdits';
 import { useTranslation } from '@/hooks/useTranslation';
-import { companyOf, live, memberOf } from '@/models/setup';
+import { companyOf, live, memberOf } from '@/models/plan/setup';
 import { initialsOf } from '@/models/text';
 import type { Invite, Member } from '@/models/types';
 

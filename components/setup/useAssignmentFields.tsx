@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { CheckRow, Field, Select, View } from '@/components/ui';
 import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { live } from '@/models/setup';
+import { live } from '@/models/plan/setup';
 import { ROLES } from '@/models/types';
 import type { Assignment } from '@/services/api/calls';
 

@@ -1,14 +1,14 @@
 import { choose, confirm, showToast } from '@/components/ui';
-import { fieldProblems } from '@/models/checkFields';
-import { isLocationInUse, live } from '@/models/setup';
-import { type ListKind, repeatsEntry } from '@/models/setupLists';
+import { fieldProblems } from '@/models/changes/checkFields';
+import { isLocationInUse, live } from '@/models/plan/setup';
+import { type ListKind, repeatsEntry } from '@/models/plan/setupLists';
 import type { Activity, Company, Draft, Location, WorkBreakdown } from '@/models/types';
 import type { Plan } from '@/services/sync/types';
 
-import { useActivityActions } from './useActivityActions';
-import { useProblemText } from './useProblemText';
-import { useProjectSync } from './useProject';
-import { useTranslation } from './useTranslation';
+import { useActivityActions } from '../activity/useActivityActions';
+import { useProblemText } from '@/hooks/useProblemText';
+import { useProjectSync } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 
 export type SetupDraft = Draft<ListKind | 'project'>;
 export type FieldErrors = Record<string, string | undefined>;

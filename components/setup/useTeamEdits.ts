@@ -1,18 +1,18 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { choose, confirm, showToast } from '@/components/ui';
-import { canEditWorkOf } from '@/models/rights';
-import { memberOf } from '@/models/setup';
-import { handOver, openCommitmentsOf, successorsFor } from '@/models/team';
+import { canEditWorkOf } from '@/models/plan/rights';
+import { memberOf } from '@/models/plan/setup';
+import { handOver, openCommitmentsOf, successorsFor } from '@/models/plan/team';
 import type { Activity, Invite, Member } from '@/models/types';
 import * as calls from '@/services/api/calls';
 import { ApiError } from '@/services/api/types';
 import type { Plan } from '@/services/sync/types';
 
-import { useAccount } from './useAccount';
-import { useActivityActions } from './useActivityActions';
-import { useOpenProject } from './useProject';
-import { useTranslation } from './useTranslation';
+import { useAccount } from '@/hooks/useAccount';
+import { useActivityActions } from '../activity/useActivityActions';
+import { useOpenProject } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
 
 /** All of these need a connection, and reject with an `ApiError` without one. */
 export interface TeamEdits {

@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import { useActivityActions } from '@/hooks/useActivityActions';
+import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useCanEditWorkOf, useProjectSync, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { differences } from '@/models/conflicts';
-import { memberOf } from '@/models/setup';
+import { contestedFields } from '@/models/changes/conflicts';
+import { memberOf } from '@/models/plan/setup';
 import type { Activity, Conflict } from '@/models/types';
-import { putBack } from '@/models/undo';
+import { putBack } from '@/models/changes/undo';
 
 export function ConflictCard({ activity, conflict }: { activity: Activity; conflict: Conflict }): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function ConflictCard({ activity, conflict }: { activity: Activity; confl
   const text = useFieldText();
   const mayEdit = useCanEditWorkOf(activity.companyId);
   const name = memberOf(useSetup(), conflict.lostTo)?.displayName ?? t('sync.conflict.someone');
-  const rows = differences(activity, conflict);
+  const rows = contestedFields(activity, conflict);
   const dismiss = (): void => project.dismissNotice(conflict.changeId);
 
   async function restore(): Promise<void> {

@@ -7,8 +7,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useMe, usePlan, useProjectState, useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { memberOf } from '@/models/setup';
-import { isStale } from '@/models/snapshotAge';
+import { memberOf } from '@/models/plan/setup';
+import { isStale } from '@/models/plan/snapshotAge';
 
 import { useSyncNow } from './useSyncNow';
 

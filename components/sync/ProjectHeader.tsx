@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppHeader } from '@/components/AppHeader';
+import { TopBar } from '@/components/TopBar';
 import { Badge, IconButton, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useIsDragging } from '@/hooks/useIsDragging';
@@ -19,9 +19,9 @@ import { useSyncNow } from './useSyncNow';
 export function ProjectHeader(): ReactElement {
   return (
     <>
-      <AppHeader inProject title={usePlan((plan) => plan.setup.project.name)}>
+      <TopBar inProject title={usePlan((plan) => plan.setup.project.name)}>
         <SyncIndicator />
-      </AppHeader>
+      </TopBar>
       <Notices />
     </>
   );

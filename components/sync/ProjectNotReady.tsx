@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AppHeader } from '@/components/AppHeader';
+import { TopBar } from '@/components/TopBar';
 import { Button, EmptyState, Loading, Page } from '@/components/ui';
 import { useWorkspaceState } from '@/hooks/useAccount';
 import { useProjectState, useProjectSync } from '@/hooks/useProject';
@@ -17,7 +17,7 @@ export function ProjectNotReady(): ReactElement {
   const name = useWorkspaceState((state) => state.projects.find((project) => project.id === id)?.name);
   return (
     <>
-      <AppHeader title={name || t('common.appName')} />
+      <TopBar title={name || t('common.appName')} />
       <Cause />
     </>
   );

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useAccount } from '@/hooks/useAccount';
 import { ProjectContext } from '@/hooks/useProject';
 import type { Week } from '@/models/types';
-import { isWeek } from '@/models/weeks';
+import { isWeek } from '@/models/plan/weeks';
 
 import { ProjectNotReady } from './ProjectNotReady';
 

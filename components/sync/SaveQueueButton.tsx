@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, showToast } from '@/components/ui';
 import { useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { dayOf } from '@/models/weeks';
+import { dayOf } from '@/models/plan/weeks';
 import { saveJsonFile } from '@/services/platform/saveFile';
 
 export function SaveQueueButton(): ReactElement {

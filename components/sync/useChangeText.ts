@@ -2,8 +2,8 @@ import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { usePlan, useProjectState } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { isMove, writesOutcome } from '@/models/applyChange';
-import { rowOf } from '@/models/setup';
+import { isMove, writesOutcome } from '@/models/changes/applyChange';
+import { rowOf } from '@/models/plan/setup';
 import type { ActivitySet, Change } from '@/models/types';
 import type { Plan } from '@/services/sync/types';
 

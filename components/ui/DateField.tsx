@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { colors } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { dateOf, dayOf } from '@/models/weeks';
+import { dateOf, dayOf } from '@/models/plan/weeks';
 
 import { Button, IconButton } from './Button';
 import type { DateFieldProps } from './DateField.types';

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, addWeeks } from '../../models/weeks';
+import { addDays, addWeeks } from '../../models/plan/weeks';
 import { expect, expectAccessible, openTab, signIn, test, toast } from '../support';
 import { button, onServer, reasonPicker, row } from './steps';
 

@@ -1,4 +1,4 @@
-import { addDays } from '../../models/weeks';
+import { addDays } from '../../models/plan/weeks';
 import { expect, expectAccessible, signIn, test, toast } from '../support';
 import { button, field, onServer, openSeeded, sheet } from './steps';
 

@@ -1,4 +1,4 @@
-import { addWeeks } from '../../models/weeks';
+import { addWeeks } from '../../models/plan/weeks';
 import { expect, expectAccessible, openTab, signIn, test } from '../support';
 import { button, field, sheet } from './steps';
 

@@ -1,4 +1,4 @@
-import { addDays, addWeeks, daysOf } from '../../models/weeks';
+import { addDays, addWeeks, daysOf } from '../../models/plan/weeks';
 import { expect, expectAccessible, signIn, test, toast } from '../support';
 import { button, copiesOf, field, leaveQuestion, onServer, openSeeded, reasonPicker, sheet } from './steps';
 
@@ -25,7 +25,7 @@ test('Move takes a card to any week, day and lane, and Undo brings it back', asy
   await expectAccessible(page);
   await move.getByRole('button', { name: /^Move to/ }).click();
 
-  const [plannedStart, plannedFinish] = daysOf(to, project.weekStartDay).slice(5);
+  const [plannedStart, plannedFinish] = daysOf(to, project).slice(5);
   await expect(toast(page)).toContainText('now with Ana Kim');
   await expect
     .poll(onServer(project, 'Set sleeves'))

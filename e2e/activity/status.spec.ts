@@ -1,4 +1,4 @@
-import { addWeeks } from '../../models/weeks';
+import { addWeeks } from '../../models/plan/weeks';
 import { expect, expectAccessible, signIn, test, toast } from '../support';
 import { button, field, onServer, openSeeded, reasonPicker, sheet } from './steps';
 

@@ -1,4 +1,4 @@
-import { addDays, addWeeks } from '../../models/weeks';
+import { addDays, addWeeks } from '../../models/plan/weeks';
 import { seedProject } from './project';
 import type { TestUser } from './user';
 

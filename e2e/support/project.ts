@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ActivitySet, Day, Draft, Reason, Role, Week } from '../../models/types';
-import { addDays, dayAt, firstDayOf, weekOf, weekdayOf } from '../../models/weeks';
+import { addDays, dayAt, firstDayOf, weekOf, weekdayOf } from '../../models/plan/weeks';
 import { signUp, type TestUser } from './user';
 
 export interface ProjectSeed {
@@ -48,7 +48,7 @@ export async function seedProject(owner: TestUser, seed: ProjectSeed = {}) {
   const { name = 'Riverside Clinic', timeZone = middayZone() } = seed;
   const today = dayAt(Date.now(), timeZone);
   const weekStartDay = seed.weekStartDay ?? weekdayOf(addDays(today, -2));
-  const thisWeek = weekOf(today, weekStartDay);
+  const thisWeek = weekOf(today, { weekStartDay });
   const { id } = await owner.api('POST', '/projects', { name, weekStartDay, timeZone });
   const companies = idsFor(seed.companies ?? ['Concrete', 'Electrical']);
   const locations = idsFor(seed.locations ?? ['Level 1', 'Level 2']);
@@ -83,8 +83,8 @@ export async function seedProject(owner: TestUser, seed: ProjectSeed = {}) {
     if (!activity.status && !activity.week && !activity.day) return [{ kind: 'activity', targetId, week: null, set }];
 
     const { status = 'committed', days = 1, reason = { category: 'materials' } } = activity;
-    const week = activity.week ?? weekOf(activity.day ?? today, weekStartDay);
-    const plannedStart = activity.day ?? (week === thisWeek ? today : firstDayOf(week, weekStartDay));
+    const week = activity.week ?? weekOf(activity.day ?? today, { weekStartDay });
+    const plannedStart = activity.day ?? (week === thisWeek ? today : firstDayOf(week, { weekStartDay }));
     const promise = {
       committedWeek: week,
       plannedStart,

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useProjectState, useProjectSync, useSetup } from '@/hooks/useProject';
 import { readFilter } from '@/models/board/choices';
 import type { Grouping } from '@/models/board/lanes';
-import { type Filter, withoutDeleted } from '@/models/filters';
+import { type Filter, withoutDeleted } from '@/models/plan/filters';
 
 interface Choices {
   filter: Filter;

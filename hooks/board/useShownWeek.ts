@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useProjectState, useSetup } from '@/hooks/useProject';
 import type { Day, Week } from '@/models/types';
-import { daysOf, isWeek } from '@/models/weeks';
+import { daysOf, isWeek } from '@/models/plan/weeks';
 
 export interface ShownWeek {
   week: Week;
@@ -14,12 +14,12 @@ export interface ShownWeek {
 
 /** `asked` comes from the address, so it may be anything. Without a week there, the board follows the calendar. */
 export function useShownWeek(asked: string | undefined): ShownWeek {
-  const { weekStartDay } = useSetup().project;
+  const calendar = useSetup().project;
   const today = useProjectState((state) => state.today);
   const thisWeek = useProjectState((state) => state.thisWeek);
   const week = asked && isWeek(asked) ? asked : thisWeek;
   return useMemo(() => {
-    const days = daysOf(week, weekStartDay);
+    const days = daysOf(week, calendar);
     return { week, thisWeek, days, todayColumn: days.indexOf(today) };
-  }, [week, thisWeek, weekStartDay, today]);
+  }, [week, thisWeek, calendar, today]);
 }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { useMe, usePlan, useSetup } from '@/hooks/useProject';
 import { laneBuilder, type WeekLanes } from '@/models/board/lanes';
-import { commitmentsIn } from '@/models/promises';
+import { commitmentsIn } from '@/models/ppc/promises';
 
 import type { BoardChoices } from './useBoardChoices';
 import type { ShownWeek } from './useShownWeek';

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { NO_FILTER } from '../filters';
+import { NO_FILTER } from '../plan/filters';
 import { searchBacklog, sortBacklog } from './backlog';
 import { setup, waiting } from './testing/plan';
 

@@ -1,5 +1,5 @@
-import { matchesFilter, type Filter } from '../filters';
-import { codeOf, companyOf, locationPath } from '../setup';
+import { matchesFilter, type Filter } from '../plan/filters';
+import { codeOf, companyOf, locationPath } from '../plan/setup';
 import { foldText } from '../text';
 import type { Activity, Setup } from '../types';
 

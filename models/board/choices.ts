@@ -1,4 +1,4 @@
-import type { Filter } from '../filters';
+import type { Filter } from '../plan/filters';
 
 /** Stored choices may be damaged, or written by another version of the app: what cannot be read counts as not chosen. */
 const fieldOf = (stored: unknown, name: string): unknown => (stored as Record<string, unknown> | null)?.[name];

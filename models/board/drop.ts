@@ -1,9 +1,9 @@
-import { spanFrom } from '../moves';
-import type { Standing } from '../promises';
-import type { Destination } from '../relocation';
-import { canEditWorkOf } from '../rights';
+import { spanFrom } from '../moves/spans';
+import type { Standing } from '../ppc/promises';
+import type { Destination } from '../moves/relocation';
+import { canEditWorkOf } from '../plan/rights';
 import type { Activity, Member, Setup, Week } from '../types';
-import { daysOf } from '../weeks';
+import { daysOf } from '../plan/weeks';
 import type { Grouping, Lane } from './lanes';
 import { columnAt, laneAt, type BoardLayout, type Point } from './layout';
 import type { ColumnSpan } from './packRows';
@@ -43,14 +43,14 @@ export interface DropContext {
 }
 
 /** `counted`: the promise stays with the company that it counts for, so the card would spring back to its lane. */
-export type Refusal = 'otherCompany' | 'deletedLane' | 'counted';
+export type DropObstacle = 'otherCompany' | 'deletedLane' | 'counted';
 
 export type Drop =
   | { kind: 'stay' }
-  | { kind: 'refused'; refusal: Refusal }
+  | { kind: 'refused'; refusal: DropObstacle }
   | { kind: 'move'; to: Destination; other?: { companyId: string } | { locationId: string } };
 
-function refusalOf({ from }: Held, lane: Lane, { setup, me, grouping }: DropContext): Refusal | null {
+function refusalOf({ from }: Held, lane: Lane, { setup, me, grouping }: DropContext): DropObstacle | null {
   if (lane.deleted) return 'deletedLane';
   if (grouping === 'location') return null;
   if (!canEditWorkOf(setup, me, lane.id)) return 'otherCompany';
@@ -65,8 +65,8 @@ export function dropOn(target: DropTarget | null, held: Held, context: DropConte
 
   const { lane, first } = target;
   const { week, grouping } = context;
-  const { weekStartDay } = context.setup.project;
-  const to = { week, ...spanFrom(daysOf(week, weekStartDay)[first], held.days, week, weekStartDay) };
+  const calendar = context.setup.project;
+  const to = { week, ...spanFrom(daysOf(week, calendar)[first], held.days, week, calendar) };
   if (lane.id === from?.laneId) return first === from.first ? { kind: 'stay' } : { kind: 'move', to };
   const refusal = refusalOf(held, lane, context);
   if (refusal) return { kind: 'refused', refusal };

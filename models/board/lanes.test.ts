@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { NO_FILTER } from '../filters';
-import { commitmentsIn } from '../promises';
+import { NO_FILTER } from '../plan/filters';
+import { commitmentsIn } from '../ppc/promises';
 import { type Lane, laneBuilder } from './lanes';
 import { electrician, lanesOf, promised, QUERY, setup, WEEK } from './testing/plan';
 

@@ -1,8 +1,8 @@
-import { matchesFilter, matchesLocation, type Filter } from '../filters';
-import { sameItems } from '../lists';
-import { tally, type Tally } from '../ppc';
-import type { Commitment } from '../promises';
-import { locationPath, locationTree } from '../setup';
+import { matchesFilter, matchesLocation, type Filter } from '../plan/filters';
+import { groupBy, sameItems } from '../lists';
+import { tally, type Tally } from '../ppc/ppc';
+import type { Commitment } from '../ppc/promises';
+import { locationPath, locationTree } from '../plan/setup';
 import type { Member, Setup, Week } from '../types';
 import { packRows, type PackedCard } from './packRows';
 
@@ -73,20 +73,14 @@ export function laneBuilder(query: LaneQuery): (commitments: readonly Commitment
   function laneOf(subject: LaneSubject, own: Commitment[]): Lane {
     const before = known.get(subject.id);
     if (before && sameItems(before.own, own, isUnchanged)) return before.lane;
-    const lane = { ...subject, rows: packRows(own, week, setup.project.weekStartDay), tally: tally(own) };
+    const lane = { ...subject, rows: packRows(own, week, setup.project), tally: tally(own) };
     known.set(subject.id, { own, lane });
     return lane;
   }
 
   return (commitments) => {
     const shown = commitments.filter(({ activity, promise }) => matchesFilter(filter, setup, activity, promise));
-    const byLane = new Map<string, Commitment[]>();
-    for (const commitment of shown) {
-      const id = laneIdOf(commitment, grouping);
-      const lane = byLane.get(id);
-      if (lane) lane.push(commitment);
-      else byLane.set(id, [commitment]);
-    }
+    const byLane = groupBy(shown, (commitment) => laneIdOf(commitment, grouping));
     const subjects = (grouping === 'company' ? companyLanes : locationLanes)(query, (id) => byLane.has(id));
     const lanes = subjects.map((subject) => laneOf(subject, byLane.get(subject.id) ?? []));
     return { lanes, tally: tally(shown) };

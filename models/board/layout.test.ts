@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { commitmentsIn } from '../promises';
+import { commitmentsIn } from '../ppc/promises';
 import { laneBuilder } from './lanes';
 import { type Box, cardAt, freeCellsOf, laneAt, layOutWith, spanBox } from './layout';
 import { layoutOf, promised, QUERY, SPACING, WEEK } from './testing/plan';

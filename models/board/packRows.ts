@@ -1,6 +1,7 @@
-import type { Commitment } from '../promises';
-import type { Week } from '../types';
-import { columnOf } from '../weeks';
+import { compareText } from '../lists';
+import type { Commitment } from '../ppc/promises';
+import type { Week, WeekRules } from '../types';
+import { columnOf } from '../plan/weeks';
 
 /** Columns from 0 to 6, both included. */
 export interface ColumnSpan {
@@ -12,8 +13,6 @@ export interface PackedCard extends ColumnSpan {
   commitment: Commitment;
 }
 
-const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
-
 /** Leaves out the status, so that marking a card never moves it, and ends on the id, so that all devices agree. */
 const boardOrder = (a: PackedCard, b: PackedCard): number =>
   a.first - b.first ||
@@ -22,11 +21,11 @@ const boardOrder = (a: PackedCard, b: PackedCard): number =>
   compareText(a.commitment.activity.id, b.commitment.activity.id);
 
 /** Puts each card in the highest row that has room. Taken by start day, this needs the fewest rows possible. */
-export function packRows(commitments: readonly Commitment[], week: Week, weekStartDay: number): PackedCard[][] {
+export function packRows(commitments: readonly Commitment[], week: Week, calendar: WeekRules): PackedCard[][] {
   const cards = commitments.map((commitment) => ({
     commitment,
-    first: columnOf(commitment.promise.plannedStart, week, weekStartDay),
-    last: columnOf(commitment.promise.plannedFinish, week, weekStartDay),
+    first: columnOf(commitment.promise.plannedStart, week, calendar),
+    last: columnOf(commitment.promise.plannedFinish, week, calendar),
   }));
   const rows: PackedCard[][] = [];
   for (const card of cards.sort(boardOrder)) {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { NO_FILTER } from '../filters';
+import { NO_FILTER } from '../plan/filters';
 import { readFilter, readLastEntry } from './choices';
 import { entryDraft, fillSlot } from './quickAdd';
 import { DAYS, electrician, planner, setup, viewer, WEEK } from './testing/plan';

@@ -1,9 +1,10 @@
-import { matchesLocation, type Filter } from '../filters';
-import { create, spanFrom, type ActivityDraft } from '../moves';
-import { editableCompanies } from '../rights';
-import { defaultOwnerId, locationTree } from '../setup';
+import { matchesLocation, type Filter } from '../plan/filters';
+import { create, type ActivityDraft } from '../changes/drafts';
+import { spanFrom } from '../moves/spans';
+import { editableCompanies } from '../plan/rights';
+import { defaultOwnerId, locationTree } from '../plan/setup';
 import type { Member, Setup, Week } from '../types';
-import { daysOf } from '../weeks';
+import { daysOf } from '../plan/weeks';
 import type { LastEntry } from './choices';
 
 /** Where the next title goes. */
@@ -57,7 +58,7 @@ export function entryDraft({ id, title, slot, week }: Entry, setup: Setup, autho
   const { companyId, locationId, column, days } = slot;
   const details = { title, companyId, locationId };
   if (column === null) return create(id, details);
-  const { weekStartDay } = setup.project;
-  const span = spanFrom(daysOf(week, weekStartDay)[column], days, week, weekStartDay);
+  const calendar = setup.project;
+  const span = spanFrom(daysOf(week, calendar)[column], days, week, calendar);
   return create(id, details, { week, ...span, ownerId: defaultOwnerId(setup, companyId, authorId) });
 }

@@ -1,6 +1,6 @@
-import { DETAIL_FIELDS } from './moves';
-import { isDeletable, promiseFor } from './promises';
-import type { Activity, ActivitySet, LoggedChange, Reason, Reassignment, Week, WeekPromise } from './types';
+import { DETAIL_FIELDS } from './drafts';
+import { isDeletable, promiseFor } from '../ppc/promises';
+import type { Activity, ActivitySet, LoggedChange, Reason, Reassignment, Week, WeekPromise } from '../types';
 
 /** What one step of the replay needs of a change, whether it is on the server's log or in a device's queue. */
 export type Step = Pick<LoggedChange<'activity'>, 'targetId' | 'week' | 'set' | 'reason' | 'at' | 'atWeek' | 'by'>;

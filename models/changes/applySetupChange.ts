@@ -1,7 +1,7 @@
 import type { Problem } from './problems';
 import { inOrderMade } from './replay';
-import { companyOf, isLocationInUse, locationOf, rowOf, withRow, type IdSet } from './setup';
-import type { Company, Draft, Kind, Location, LoggedChange, Reassignment, Setup, WorkBreakdown } from './types';
+import { companyOf, isLocationInUse, locationOf, rowOf, withRow, type IdSet } from '../plan/setup';
+import type { Company, Draft, Kind, Location, LoggedChange, Reassignment, Setup, WorkBreakdown } from '../types';
 
 export type SetupKind = Exclude<Kind, 'activity'>;
 export type RowKind = Exclude<SetupKind, 'project'>;

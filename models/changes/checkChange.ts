@@ -1,13 +1,13 @@
-import { LIMITS } from '../constants/limits';
+import { LIMITS } from '../../constants/limits';
 import { isMove, weekWritten, writesOutcome, writesToPromise } from './applyChange';
 import { listOf, setupRowOf } from './applySetupChange';
 import { cleanDraft, draftProblems } from './checkFields';
 import type { Problem } from './problems';
-import { promiseFor } from './promises';
-import { canEditWorkOf, isPlanner } from './rights';
-import { companyOf, locationOf, memberOf, rowOf } from './setup';
-import type { Activity, ActivitySet, Draft, Member, Setup, Week } from './types';
-import { fitsWeek, isWeek } from './weeks';
+import { promiseFor } from '../ppc/promises';
+import { canEditWorkOf, isPlanner } from '../plan/rights';
+import { companyOf, locationOf, memberOf, rowOf } from '../plan/setup';
+import type { Activity, ActivitySet, Draft, Member, Setup, Week } from '../types';
+import { fitsWeek, isWeek } from '../plan/weeks';
 
 export interface CheckContext {
   setup: Setup;
@@ -61,7 +61,7 @@ function promiseProblem(setup: Setup, { plannedStart, plannedFinish, ownerId }: 
     return { code: 'dates_required', field: plannedStart ? 'plannedFinish' : 'plannedStart' };
   }
   const fits = (finish: string): boolean =>
-    setup.project.weekStartDays.some((startDay) => fitsWeek(plannedStart, finish, week, startDay));
+    setup.project.weekStartDays.some((weekStartDay) => fitsWeek(plannedStart, finish, week, { weekStartDay }));
   const field = fits(plannedStart) ? 'plannedFinish' : 'plannedStart';
   return !fits(plannedFinish) && { code: 'dates_outside_week', field };
 }

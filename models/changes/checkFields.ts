@@ -1,9 +1,9 @@
 import type { ErrorObject } from 'ajv';
-import * as validators from './generated/validators';
+import * as validators from '../generated/validators';
 import type { Problem, ProblemCode } from './problems';
-import { cleanText, isStorableText } from './text';
-import type { Draft, Kind } from './types';
-import { isDay, isTimeZone, isWeek } from './weeks';
+import { cleanText, isStorableText } from '../text';
+import type { Draft, Kind } from '../types';
+import { isDay, isTimeZone, isWeek } from '../plan/weeks';
 
 type Values = Record<string, unknown>;
 

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { applyChange, blankActivity } from './applyChange';
-import { differences } from './conflicts';
-import * as moves from './moves';
-import type { Activity, Conflict } from './types';
+import { contestedFields } from './conflicts';
+import * as moves from './drafts';
+import type { Activity, Conflict } from '../types';
 
 const W01 = { week: '2027-W01', plannedStart: '2027-01-05', plannedFinish: '2027-01-05', ownerId: 'ana' };
 const W02 = { week: '2027-W02', plannedStart: '2027-01-12', plannedFinish: '2027-01-12', ownerId: 'ana' };
@@ -13,7 +13,7 @@ const committed = apply(blankActivity('a'), moves.create('a', { title: 'Pour', c
 const lost = (set: Conflict['set'], reason: Conflict['reason'] = null) => ({ week: W01.week, set, reason }) as Conflict;
 
 it('gives both values of the fields that differ, and no others', () => {
-  expect(differences(committed, lost({ title: 'Pour deck', locationId: 'l' }))).toEqual([
+  expect(contestedFields(committed, lost({ title: 'Pour deck', locationId: 'l' }))).toEqual([
     { field: 'title', mine: 'Pour deck', current: 'Pour' },
   ]);
 });
@@ -21,13 +21,13 @@ it('gives both values of the fields that differ, and no others', () => {
 it("compares an outcome with its own week's, after the activity has moved on", () => {
   const missed = apply(committed, moves.incomplete(committed, W01.week, { category: 'weather' }));
   const replanned = apply(missed, moves.place(missed, W02));
-  expect(differences(replanned, lost({ status: 'incomplete' }, { category: 'materials' }))).toEqual([
+  expect(contestedFields(replanned, lost({ status: 'incomplete' }, { category: 'materials' }))).toEqual([
     { field: 'reason', mine: 'materials', current: 'weather' },
   ]);
 });
 
 it('shows that an edit lost to a delete', () => {
-  expect(differences({ ...committed, deleted: true }, lost({ title: 'Pour' }))).toEqual([
+  expect(contestedFields({ ...committed, deleted: true }, lost({ title: 'Pour' }))).toEqual([
     { field: 'deleted', mine: false, current: true },
   ]);
 });

@@ -1,10 +1,10 @@
 import { isMove, writesOutcome } from './applyChange';
-import { promiseFor } from './promises';
-import type { Activity, ActivitySet, Conflict, Reason } from './types';
+import { promiseFor } from '../ppc/promises';
+import type { Activity, ActivitySet, Conflict, Reason } from '../types';
 
 type Value = ActivitySet[keyof ActivitySet];
 
-export interface Difference {
+export interface ContestedField {
   field: string;
   /** What the losing change wrote. */
   mine: Value;
@@ -18,7 +18,7 @@ const reasonFields = (reason: Reason | null | undefined): Record<string, Value> 
 });
 
 /** Both values of each field in which a lost change differs from the activity. Empty once it has been put back. */
-export function differences(activity: Activity, { week, set, reason }: Conflict): Difference[] {
+export function contestedFields(activity: Activity, { week, set, reason }: Conflict): ContestedField[] {
   const promise = isMove(set) ? undefined : promiseFor(activity, week);
   // An outcome is compared with that of its own week, which the activity may since have left.
   const outcome = promise && { status: promise.outcome ?? 'committed', ...reasonFields(promise.reason) };

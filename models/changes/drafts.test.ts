@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 import { fieldProblems } from './checkFields';
-import * as moves from './moves';
-import { during, placed, Story, W01, W02, W53 } from './testing/story';
-import { foldText, initialsOf } from './text';
+import * as moves from './drafts';
+import { lengthInDays, spanFrom, suggestSpan } from '../moves/spans';
+import { leaveChoices } from '../moves/leaving';
+import { during, placed, Story, W01, W02, W53 } from '../testing/story';
+import { foldText, initialsOf } from '../text';
 
 const { activity } = new Story().add(
   moves.create(
@@ -22,15 +24,15 @@ test('a form writes only what changed, and both dates together', () => {
 });
 
 test("a card keeps its length, cut at the week's end", () => {
-  expect(moves.spanFrom('2027-01-09', moves.lengthInDays(activity), W01, 1)).toEqual({
+  expect(spanFrom('2027-01-09', lengthInDays(activity), W01, { weekStartDay: 1 })).toEqual({
     plannedStart: '2027-01-09',
     plannedFinish: '2027-01-10',
   });
-  expect(moves.suggestSpan(activity, W02, 1, '2027-01-08')).toEqual({
+  expect(suggestSpan(activity, W02, { weekStartDay: 1 }, '2027-01-08')).toEqual({
     plannedStart: '2027-01-12',
     plannedFinish: '2027-01-14',
   });
-  expect(moves.suggestSpan(activity, W02, 1, '2027-01-15').plannedStart).toBe('2027-01-15');
+  expect(suggestSpan(activity, W02, { weekStartDay: 1 }, '2027-01-15').plannedStart).toBe('2027-01-15');
 });
 
 test.each([
@@ -40,7 +42,7 @@ test.each([
   ['planner', '2027-01-08', W01, ['continue', 'missed', 'withdrawn']],
   ['planner', '2027-01-11', W02, ['continue', 'missed']],
 ])('a %s who takes it out of its week on %s', (role, today, thisWeek, choices) => {
-  expect(moves.leaveChoices(activity, { role, deleted: false } as never, today, thisWeek)).toEqual(choices);
+  expect(leaveChoices(activity, { role, deleted: false } as never, today, thisWeek)).toEqual(choices);
 });
 
 test('every bad field is named', () => {

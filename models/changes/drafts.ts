@@ -1,14 +1,6 @@
-import { promiseFor } from './promises';
-import { isPlanner } from './rights';
-import type { Activity, ActivitySet, Day, Draft, Member, Reason, Week } from './types';
-import { addDays, columnOf, daysBetween, daysOf, lastDayOf } from './weeks';
+import type { Activity, ActivitySet, Draft, Reason, Span, Week } from '../types';
 
 export type ActivityDraft = Draft<'activity'>;
-
-export interface Span {
-  plannedStart: Day;
-  plannedFinish: Day;
-}
 
 /** Where work goes: days of a week, for an owner. Without an owner the draft is refused with `owner_required`. */
 export interface Placement extends Span {
@@ -84,38 +76,3 @@ export const remove = (activity: Activity): ActivityDraft =>
 
 export const restore = (activity: Activity): ActivityDraft =>
   draft(activity.id, activity.committedWeek, { deleted: false });
-
-export function lengthInDays({ plannedStart, plannedFinish }: Pick<Activity, keyof Span>): number {
-  return plannedStart && plannedFinish ? daysBetween(plannedStart, plannedFinish) + 1 : 1;
-}
-
-/** A card keeps its length, cut at the week's end. */
-export function spanFrom(start: Day, days: number, week: Week, weekStartDay: number): Span {
-  const finish = addDays(start, Math.min(days, 7) - 1);
-  const last = lastDayOf(week, weekStartDay);
-  return { plannedStart: start, plannedFinish: finish < last ? finish : last };
-}
-
-/**
- * The days to offer when an activity is committed to a week: its own dates if they start in it, else the same weekday
- * as in the week that it comes from, else the first day. A running week offers no day before today.
- */
-export function suggestSpan(activity: Activity, week: Week, weekStartDay: number, today: Day): Span {
-  const days = daysOf(week, weekStartDay);
-  const { plannedStart, committedWeek } = activity;
-  const column = plannedStart && committedWeek ? columnOf(plannedStart, committedWeek, weekStartDay) : 0;
-  const start =
-    plannedStart && days.includes(plannedStart) ? plannedStart : days[Math.max(column, days.indexOf(today))];
-  return spanFrom(start, lengthInDays(activity), week, weekStartDay);
-}
-
-/** continue: it stays, and a copy goes there. missed: it moves, with a reason. withdrawn: it moves, uncounted. */
-export type LeaveChoice = 'continue' | 'missed' | 'withdrawn';
-
-/** What to ask before an activity leaves its week. Empty when it moves freely. */
-export function leaveChoices(activity: Activity, member: Member, today: Day, thisWeek: Week): LeaveChoice[] {
-  const promise = promiseFor(activity, activity.committedWeek);
-  if (!promise || promise.outcome || promise.week > thisWeek) return [];
-  const mayWithdraw = promise.week === thisWeek && (promise.plannedFinish >= today || isPlanner(member));
-  return mayWithdraw ? ['continue', 'missed', 'withdrawn'] : ['continue', 'missed'];
-}

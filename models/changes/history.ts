@@ -1,7 +1,7 @@
 import { weekWritten, writesOutcome, type Step } from './applyChange';
-import { DETAIL_FIELDS } from './moves';
-import { promiseFor } from './promises';
-import type { Activity, FieldEdit, HistoryEvent, HistoryField, Instant } from './types';
+import { DETAIL_FIELDS } from './drafts';
+import { promiseFor } from '../ppc/promises';
+import type { Activity, FieldEdit, HistoryEvent, HistoryField, Instant } from '../types';
 
 /** A change that took longer than this to reach the server shows when it arrived. */
 const LATE_AFTER_MS = 5 * 60_000;

@@ -1,6 +1,6 @@
 import { isMove, setsWeek, weekWritten, writesOutcome } from './applyChange';
-import { DETAIL_FIELDS } from './moves';
-import type { Activity, LoggedChange, Week } from './types';
+import { DETAIL_FIELDS } from './drafts';
+import type { Activity, LoggedChange, Week } from '../types';
 
 type Logged = LoggedChange<'activity'>;
 
@@ -12,7 +12,7 @@ export interface Loss {
   winner: Logged;
 }
 
-interface Slot {
+interface StandingValue {
   part: Part;
   value: unknown;
   /** Every change that wrote the value which now stands. */
@@ -29,7 +29,7 @@ const datesOf = (holder: Partial<Pick<Activity, 'plannedStart' | 'plannedFinish'
 
 /** Follows a replay, and finds the changes that were replaced by somebody who had not seen them. */
 export class Losses {
-  private readonly slots = new Map<string, Slot>();
+  private readonly standing = new Map<string, StandingValue>();
   private readonly found = new Map<Logged, Loss>();
   private previous: Logged | undefined;
   private lastMove: Logged | undefined;
@@ -48,7 +48,7 @@ export class Losses {
 
   /** A delete replaces everything, but only if no later edit has restored the activity: so it is judged last. */
   finish(): ReadonlyMap<Logged, Loss> {
-    if (this.deletion) for (const slot of this.slots.values()) this.replace(slot, this.deletion);
+    if (this.deletion) for (const held of this.standing.values()) this.replace(held, this.deletion);
     return this.found;
   }
 
@@ -60,9 +60,9 @@ export class Losses {
       ['owner', after.ownerId],
     ]) {
       const key = `${part}/${before.committedWeek}`;
-      const slot = this.slots.get(key);
-      if (slot && slot.value !== value) this.replace(slot, change);
-      this.slots.delete(key);
+      const held = this.standing.get(key);
+      if (held && held.value !== value) this.replace(held, change);
+      this.standing.delete(key);
     }
   }
 
@@ -86,23 +86,23 @@ export class Losses {
     if (before.deleted || after.deleted) this.write('deleted', null, after.deleted, change);
     this.deletion = after.deleted ? (this.deletion ?? change) : undefined;
     // Only a delete can lose this part: an edit that restored the activity did not ask for that.
-    if (!after.deleted) this.slots.delete('deleted/null');
+    if (!after.deleted) this.standing.delete('deleted/null');
   }
 
   private write(part: Part, week: Week | null, value: unknown, change: Logged): void {
     const key = `${part}/${week}`;
-    const slot = this.slots.get(key);
-    if (slot && slot.value === value) {
-      slot.writers.push(change);
+    const held = this.standing.get(key);
+    if (held && held.value === value) {
+      held.writers.push(change);
       return;
     }
-    if (slot) this.replace(slot, change);
-    this.slots.set(key, { part, value, writers: [change] });
+    if (held) this.replace(held, change);
+    this.standing.set(key, { part, value, writers: [change] });
   }
 
-  private replace(slot: Slot, winner: Logged): void {
-    if (slot.part === 'deleted' && winner.set.deleted) return;
-    for (const writer of slot.writers) if (!hasSeen(winner, writer)) this.lose(writer, slot.part, winner);
+  private replace(held: StandingValue, winner: Logged): void {
+    if (held.part === 'deleted' && winner.set.deleted) return;
+    for (const writer of held.writers) if (!hasSeen(winner, writer)) this.lose(writer, held.part, winner);
   }
 
   private lose(change: Logged, part: Part, winner: Logged): void {

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import * as moves from './moves';
-import { unpackActivities, packActivities } from './packed/activities';
-import { indexHistories, packHistories } from './packed/histories';
-import { formatPpc, tally } from './ppc';
-import { commitmentsIn, standingOf } from './promises';
+import * as moves from './drafts';
+import { unpackActivities, packActivities } from '../packed/activities';
+import { indexHistories, packHistories } from '../packed/histories';
+import { formatPpc, tally } from '../ppc/ppc';
+import { commitmentsIn, standingOf } from '../ppc/promises';
 import { replay } from './replay';
-import { naiveCount } from './testing/naive';
-import { during, placed, Story, W01, W02, W52, W53 } from './testing/story';
+import { naiveCount } from '../testing/naive';
+import { during, placed, Story, W01, W02, W52, W53 } from '../testing/story';
 import { putBack, undoDrafts } from './undo';
 
 const WEEKS = [W52, W53, W01, W02];

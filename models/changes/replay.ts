@@ -1,8 +1,8 @@
 import { applyChange, applyReassignment, blankActivity, isMove, weekWritten } from './applyChange';
 import { asText, describeStep } from './history';
 import { Losses, type Loss, type Part } from './losses';
-import { promiseFor } from './promises';
-import type { Activity, ActivitySet, Conflict, HistoryEvent, HistoryField, LoggedChange, Reassignment } from './types';
+import { promiseFor } from '../ppc/promises';
+import type { Activity, ActivitySet, Conflict, HistoryEvent, HistoryField, LoggedChange, Reassignment } from '../types';
 
 type Logged = LoggedChange<'activity'>;
 

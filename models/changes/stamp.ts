@@ -1,6 +1,6 @@
 import { writesToPromise } from './applyChange';
 import { hasSeen } from './losses';
-import type { Draft, Instant, LoggedChange } from './types';
+import type { Draft, Instant, LoggedChange } from '../types';
 
 /** No plan is older, and week labels need a four-digit year that starts with 2. */
 const EARLIEST = Date.UTC(2001, 0, 1);

@@ -1,8 +1,8 @@
 import { applyChange, blankActivity } from './applyChange';
-import * as moves from './moves';
-import type { ActivityDraft } from './moves';
-import { promiseFor } from './promises';
-import type { Activity, Conflict } from './types';
+import * as moves from './drafts';
+import type { ActivityDraft } from './drafts';
+import { promiseFor } from '../ppc/promises';
+import type { Activity, Conflict } from '../types';
 
 function outcomesBack(before: Activity, after: Activity): ActivityDraft[] {
   return after.promises.flatMap(({ week, outcome, reason }) => {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { formDraft, formProblems, type FormValues, formValuesOf } from './activityForm';
-import { DAYS, planner, promised, setup, WEEK } from './board/testing/plan';
-import { addDays } from './weeks';
+import { DAYS, planner, promised, setup, WEEK } from '../board/testing/plan';
+import { addDays } from '../plan/weeks';
 
 const seen = promised('Café slab', 1, 2, { crewSize: 0 });
 const typed = (values: Partial<FormValues>) => ({ ...formValuesOf(seen), ...values });
@@ -48,7 +48,7 @@ describe('saving an activity’s form', () => {
 });
 
 describe('a new activity', () => {
-  const target = { newId: 'new', committed: true, weekStartDay: 1 };
+  const target = { newId: 'new', committed: true, calendar: { weekStartDay: 1 } };
 
   it('is committed to the week of its start date, or else waits in the backlog', () => {
     expect(formDraft(target, typed({}))?.set).toMatchObject({ status: 'committed', committedWeek: WEEK });

@@ -1,11 +1,11 @@
-import { checkChange, type CheckContext } from './checkChange';
-import { fieldProblems } from './checkFields';
-import * as moves from './moves';
-import type { ActivityDraft, Editable } from './moves';
-import type { Problem } from './problems';
-import { cleanText } from './text';
-import type { Activity } from './types';
-import { isDay, weekOf } from './weeks';
+import { checkChange, type CheckContext } from '../changes/checkChange';
+import { fieldProblems } from '../changes/checkFields';
+import * as moves from '../changes/drafts';
+import type { ActivityDraft, Editable } from '../changes/drafts';
+import type { Problem } from '../changes/problems';
+import { cleanText } from '../text';
+import type { Activity, WeekRules } from '../types';
+import { isDay, weekOf } from '../plan/weeks';
 
 export const FORM_FIELDS = [...moves.DETAIL_FIELDS, 'plannedStart', 'plannedFinish', 'ownerId'] as const;
 export type FormField = (typeof FORM_FIELDS)[number];
@@ -36,7 +36,7 @@ function readForm(values: FormValues): Required<Editable> {
 }
 
 /** What a form saves to: an activity as it was when the form was filled, or a new one. */
-export type FormTarget = { seen: Activity } | { newId: string; committed: boolean; weekStartDay: number };
+export type FormTarget = { seen: Activity } | { newId: string; committed: boolean; calendar: WeekRules };
 
 /** Null when the user changed nothing. A new commitment goes to the week of its start date. */
 export function formDraft(target: FormTarget, values: FormValues): ActivityDraft | null {
@@ -44,7 +44,7 @@ export function formDraft(target: FormTarget, values: FormValues): ActivityDraft
   if ('seen' in target) return moves.edit(target.seen, wanted);
   const draft = moves.create(target.newId, wanted);
   if (!target.committed || !isDay(values.plannedStart)) return draft;
-  const committedWeek = weekOf(values.plannedStart, target.weekStartDay);
+  const committedWeek = weekOf(values.plannedStart, target.calendar);
   return { ...draft, set: { ...draft.set, status: 'committed', committedWeek } };
 }
 

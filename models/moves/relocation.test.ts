@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { applyChange, blankActivity } from './applyChange';
-import { DAYS, planner, promised, setup, waiting, WEEK } from './board/testing/plan';
-import { checkChange } from './checkChange';
-import { commitmentsIn } from './promises';
+import { applyChange, blankActivity } from '../changes/applyChange';
+import { DAYS, planner, promised, setup, waiting, WEEK } from '../board/testing/plan';
+import { checkChange } from '../changes/checkChange';
+import { commitmentsIn } from '../ppc/promises';
 import {
   commitWeek,
   ownerAfterMove,
@@ -11,11 +11,11 @@ import {
   relocationDrafts,
   replanWeek,
 } from './relocation';
-import type { Activity } from './types';
-import { addWeeks, daysOf } from './weeks';
+import type { Activity } from '../types';
+import { addWeeks, daysOf } from '../plan/weeks';
 
 const [LAST, NEXT] = [-1, 1].map((count) => addWeeks(WEEK, count));
-const monday = daysOf(NEXT, 1)[0];
+const monday = daysOf(NEXT, { weekStartDay: 1 })[0];
 const nextWeek = { week: NEXT, plannedStart: monday, plannedFinish: monday };
 
 /** The activities after the move's drafts have been checked and replayed during `WEEK`. */
@@ -85,16 +85,16 @@ describe('the owner', () => {
 describe('the week to offer', () => {
   it('for Commit is that of dates which somebody chose, else the one shown', () => {
     const shown = addWeeks(WEEK, 5);
-    const weekFor = (activity: Activity) => commitWeek(activity, shown, WEEK, 1);
+    const weekFor = (activity: Activity) => commitWeek(activity, shown, WEEK, { weekStartDay: 1 });
     expect(weekFor(waiting('Dated', { plannedStart: monday }))).toBe(NEXT);
     expect(weekFor(waiting('Undated'))).toBe(shown);
-    expect(weekFor(waiting('Stale', { plannedStart: daysOf(LAST, 1)[0] }))).toBe(shown);
+    expect(weekFor(waiting('Stale', { plannedStart: daysOf(LAST, { weekStartDay: 1 })[0] }))).toBe(shown);
     expect(weekFor({ ...promised('Taken out', 2), committedWeek: null })).toBe(shown);
   });
 
   it('for Commit is never one in which the work was already missed', () => {
     const missed = promised('Missed', 2, 2, { committedWeek: null }, { outcome: 'incomplete' });
-    expect(commitWeek(missed, WEEK, WEEK, 1)).toBe(NEXT);
+    expect(commitWeek(missed, WEEK, WEEK, { weekStartDay: 1 })).toBe(NEXT);
   });
 
   it('for a re-plan is never one that has ended', () => {

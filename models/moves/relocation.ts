@@ -1,18 +1,19 @@
-import * as moves from './moves';
-import type { ActivityDraft, Span } from './moves';
-import { promiseFor } from './promises';
-import { canEditWorkOf } from './rights';
-import { defaultOwnerId, live, memberOf } from './setup';
-import type { Activity, Day, Member, Reason, Setup, Week } from './types';
-import { addWeeks, weekOf } from './weeks';
+import * as moves from '../changes/drafts';
+import { suggestSpan } from './spans';
+import type { ActivityDraft } from '../changes/drafts';
+import { promiseFor } from '../ppc/promises';
+import { canEditWorkOf } from '../plan/rights';
+import { defaultOwnerId, live, memberOf } from '../plan/setup';
+import type { Activity, Day, Member, Reason, Setup, Span, Week, WeekRules } from '../types';
+import { addWeeks, weekOf } from '../plan/weeks';
 
 /** Days of a week. Null is the backlog. */
 export type Destination = (Span & { week: Week }) | null;
-export type Lane = Partial<Pick<Activity, 'companyId' | 'locationId'>>;
+export type LaneChange = Partial<Pick<Activity, 'companyId' | 'locationId'>>;
 
 export interface Relocation {
   destination: Destination;
-  lane: Lane;
+  lane: LaneChange;
   ownerId: string | null;
   /** The answer to `leaveChoices`, when it had any. */
   leaving?: { choice: 'continue'; copyId: string } | { choice: 'missed'; reason: Reason } | { choice: 'withdrawn' };
@@ -26,7 +27,7 @@ export function ownerCandidates(setup: Setup, companyId: string): Member[] {
 }
 
 /** A last-planner could not mark work that has gone to another company, so it passes to that company's own. */
-export function ownerAfterMove(setup: Setup, activity: Activity, lane: Lane, authorId: string): string | null {
+export function ownerAfterMove(setup: Setup, activity: Activity, lane: LaneChange, authorId: string): string | null {
   const owner = memberOf(setup, activity.ownerId);
   const { companyId = activity.companyId } = lane;
   const isLeftBehind =
@@ -54,9 +55,9 @@ export function relocationDrafts(activity: Activity, relocation: Relocation): Ac
 export const suggestDestination = (
   activity: Activity,
   week: Week,
-  weekStartDay: number,
+  calendar: WeekRules,
   today: Day,
-): NonNullable<Destination> => ({ week, ...moves.suggestSpan(activity, week, weekStartDay, today) });
+): NonNullable<Destination> => ({ week, ...suggestSpan(activity, week, calendar, today) });
 
 /** The week after a miss, or the running one when that week is already over too. */
 export function replanWeek(missedWeek: Week, thisWeek: Week): Week {
@@ -68,8 +69,8 @@ export function replanWeek(missedWeek: Week, thisWeek: Week): Week {
  * The week to which Commit takes backlog work: that of its own dates, or else the one shown on the board. Dates that
  * are past, or that only came along from an earlier promise, say nothing about where it should go now.
  */
-export function commitWeek(activity: Activity, shownWeek: Week, thisWeek: Week, weekStartDay: number): Week {
-  const own = activity.plannedStart && weekOf(activity.plannedStart, weekStartDay);
+export function commitWeek(activity: Activity, shownWeek: Week, thisWeek: Week, calendar: WeekRules): Week {
+  const own = activity.plannedStart && weekOf(activity.plannedStart, calendar);
   if (own && own >= thisWeek && !promiseFor(activity, own)) return own;
   // A week keeps its outcome, so work that went back to it would not be open again.
   let week = shownWeek;

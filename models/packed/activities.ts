@@ -1,5 +1,5 @@
-import { mirrorPromise } from '../applyChange';
-import { cursorOf, seqOf, tagOf } from '../cursor';
+import { mirrorPromise } from '../changes/applyChange';
+import { cursorOf, seqOf, tagOf } from '../changes/cursor';
 import { idsOf } from '../lists';
 import { REASON_CATEGORIES, type Activity, type Conflict, type Week, type WeekPromise } from '../types';
 import { ColumnReader, ColumnWriter, mapColumns } from './columns';

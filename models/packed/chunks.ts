@@ -1,6 +1,6 @@
 import { slicesOf } from '../lists';
 import type { Activity, Week } from '../types';
-import { addWeeks } from '../weeks';
+import { addWeeks } from '../plan/weeks';
 
 /** Some hundred rows to a stored value read ten times faster than a key each, and compress better. */
 export const ROWS_PER_CHUNK = 500;

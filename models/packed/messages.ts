@@ -1,4 +1,4 @@
-import type { ProblemCode } from '../problems';
+import type { ProblemCode } from '../changes/problems';
 import type { Setup } from '../types';
 import type { PackedActivities } from './activities';
 import type { PackedHistories } from './histories';
@@ -48,7 +48,7 @@ export interface BatchAnswer {
 }
 
 /** A batch's difference, which takes a device that stands at the cursor `after` to the batch's own. */
-export interface Advance {
+export interface LiveDifference {
   after: string;
   difference: Difference;
 }
@@ -58,5 +58,5 @@ export interface Changed {
   projectId: string;
   cursor?: string;
   /** For a small batch, to a socket that named the form when it connected. */
-  advance?: Advance;
+  advance?: LiveDifference;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { mirrorPromise } from '../applyChange';
+import { mirrorPromise } from '../changes/applyChange';
 import { REASON_CATEGORIES, type Activity } from '../types';
 import { COLUMNS, packActivities, unpackActivities } from './activities';
 import { chunksOf, ROWS_PER_CHUNK } from './chunks';

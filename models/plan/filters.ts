@@ -1,5 +1,5 @@
 import { live, locationChain } from './setup';
-import type { Activity, Setup, WeekPromise } from './types';
+import type { Activity, Setup, WeekPromise } from '../types';
 
 export interface Filter {
   companyIds: readonly string[];

@@ -1,5 +1,5 @@
 import { companyOf, live } from './setup';
-import type { Company, Member, Setup } from './types';
+import type { Company, Member, Setup } from '../types';
 
 type Who = Pick<Member, 'role' | 'companyId' | 'deleted'> | undefined;
 

@@ -1,4 +1,5 @@
-import type { Company, Location, Member, Setup, WorkBreakdown } from './types';
+import { groupBy } from '../lists';
+import type { Company, Location, Member, Setup, WorkBreakdown } from '../types';
 
 export const live = <Row extends { deleted: boolean }>(rows: readonly Row[]): Row[] =>
   rows.filter((row) => !row.deleted);
@@ -62,12 +63,7 @@ export const locationPath = (setup: Setup, id: Id): string =>
 
 /** Live locations, each followed by its children. */
 export function locationTree(setup: Setup): Location[] {
-  const childrenOf = new Map<string | null, Location[]>();
-  for (const location of live(setup.locations)) {
-    const siblings = childrenOf.get(location.parentId);
-    if (siblings) siblings.push(location);
-    else childrenOf.set(location.parentId, [location]);
-  }
+  const childrenOf = groupBy(live(setup.locations), (location) => location.parentId);
   const below = (parentId: string | null): Location[] =>
     (childrenOf.get(parentId) ?? []).flatMap((location) => [location, ...below(location.id)]);
   return below(null);

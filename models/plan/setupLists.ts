@@ -1,6 +1,6 @@
 import { live, locationOf } from './setup';
-import { foldText } from './text';
-import type { Draft, Setup } from './types';
+import { foldText } from '../text';
+import type { Draft, Setup } from '../types';
 
 export type ListKind = 'company' | 'location' | 'workBreakdown';
 

@@ -1,4 +1,4 @@
-import type { Instant } from './types';
+import type { Instant } from '../types';
 
 const STALE_AFTER_MS = 7 * 86_400_000;
 

@@ -1,6 +1,6 @@
 import { canEditWorkOf } from './rights';
 import { live } from './setup';
-import type { Activity, Draft, Member, Setup, Week } from './types';
+import type { Activity, Draft, Member, Setup, Week } from '../types';
 
 /** Promises of this week and later with no outcome yet. Past weeks keep the name of whoever made the promise. */
 export function openCommitmentsOf(activities: Iterable<Activity>, userId: string, thisWeek: Week): Activity[] {

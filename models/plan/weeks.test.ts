@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { naiveWeekAt, naiveWeekOfDay } from './testing/naive';
+import { naiveWeekAt, naiveWeekOfDay } from '../testing/naive';
 
 const seeded = { seed: 2027, numRuns: 300 };
 const anyInstant = fc.integer({ min: Date.UTC(2019, 0, 1), max: Date.UTC(2033, 0, 1) });
@@ -27,7 +27,7 @@ describe.each(['UTC', 'America/Santiago', 'Pacific/Kiritimati', 'Pacific/Pago_Pa
 
     test('a week is named after the ISO week of its fourth day', async () => {
       const { daysOf, weekOf, addWeeks, isWeek } = await load();
-      expect(daysOf('2026-W53', 1)).toEqual([
+      expect(daysOf('2026-W53', { weekStartDay: 1 })).toEqual([
         '2026-12-28',
         '2026-12-29',
         '2026-12-30',
@@ -36,11 +36,11 @@ describe.each(['UTC', 'America/Santiago', 'Pacific/Kiritimati', 'Pacific/Pago_Pa
         '2027-01-02',
         '2027-01-03',
       ]);
-      expect([weekOf('2027-01-03', 1), weekOf('2027-01-03', 0), weekOf('2027-01-09', 0)]).toEqual([
-        '2026-W53',
-        '2027-W01',
-        '2027-W01',
-      ]);
+      expect([
+        weekOf('2027-01-03', { weekStartDay: 1 }),
+        weekOf('2027-01-03', { weekStartDay: 0 }),
+        weekOf('2027-01-09', { weekStartDay: 0 }),
+      ]).toEqual(['2026-W53', '2027-W01', '2027-W01']);
       expect([addWeeks('2026-W52', 1), addWeeks('2026-W52', 2), addWeeks('2028-W01', -1)]).toEqual([
         '2026-W53',
         '2027-W01',
@@ -53,8 +53,8 @@ describe.each(['UTC', 'America/Santiago', 'Pacific/Kiritimati', 'Pacific/Pago_Pa
       const { daysOf, weekOf, weekdayOf } = await load();
       const property = fc.property(anyInstant, anyStartDay, (instant, startDay) => {
         const day = new Date(instant).toISOString().slice(0, 10);
-        const week = weekOf(day, startDay);
-        const days = daysOf(week, startDay);
+        const week = weekOf(day, { weekStartDay: startDay });
+        const days = daysOf(week, { weekStartDay: startDay });
         expect(week).toBe(naiveWeekOfDay(day, startDay));
         expect(days).toContain(day);
         expect(days.map(weekdayOf)).toEqual(days.map((_, index) => (startDay + index) % 7));
@@ -85,7 +85,9 @@ describe.each(['UTC', 'America/Santiago', 'Pacific/Kiritimati', 'Pacific/Pago_Pa
 
     test('a date outside its week is drawn on the nearest day', async () => {
       const { columnOf } = await load();
-      expect(['2027-01-03', '2027-01-06', '2027-01-11'].map((day) => columnOf(day, '2027-W01', 1))).toEqual([0, 2, 6]);
+      expect(
+        ['2027-01-03', '2027-01-06', '2027-01-11'].map((day) => columnOf(day, '2027-W01', { weekStartDay: 1 })),
+      ).toEqual([0, 2, 6]);
     });
   },
 );

@@ -5,8 +5,8 @@ import { getISOWeekYear } from 'date-fns/getISOWeekYear';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { remembered } from './remembered';
-import type { Calendar, Day, Instant, Week } from './types';
+import { remembered } from '../remembered';
+import type { Calendar, Day, Instant, Week, WeekRules } from '../types';
 
 /** Noon on the device's clock, which no clock change moves to another date. For calendar sums and display only. */
 export const dateOf = (day: Day): Date => parseISO(`${day}T12:00`);
@@ -25,38 +25,56 @@ export const isDay = (text: string): boolean =>
   /^2\d{3}-\d\d-\d\d$/.test(text) && validDays(text, () => isValid(dateOf(text)));
 
 const weeks = remembered<Week>();
+
 /** A project week is named after the ISO week of its fourth day. */
-export const weekOf = (day: Day, weekStartDay: number): Week =>
+const evenWeekOf = (day: Day, weekStartDay: number): Week =>
   weeks(`${day}/${weekStartDay}`, () => {
     const fourthDay = dateOf(addDays(day, 3 - ((weekdayOf(day) - weekStartDay + 7) % 7)));
     return `${getISOWeekYear(fourthDay)}-W${String(getISOWeek(fourthDay)).padStart(2, '0')}`;
   });
 
 const starts = remembered<Day>();
-export const firstDayOf = (week: Week, weekStartDay: number): Day =>
+
+const evenFirstDayOf = (week: Week, weekStartDay: number): Day =>
   starts(`${week}/${weekStartDay}`, () => addDays(dayOf(parseISO(`${week}-1T12:00`)), ((weekStartDay + 2) % 7) - 3));
 
-export const lastDayOf = (week: Week, weekStartDay: number): Day => addDays(firstDayOf(week, weekStartDay), 6);
+export const addWeeks = (week: Week, count: number): Week => evenWeekOf(addDays(evenFirstDayOf(week, 1), count * 7), 1);
 
-export const daysOf = (week: Week, weekStartDay: number): Day[] =>
-  Array.from({ length: 7 }, (_, index) => addDays(firstDayOf(week, weekStartDay), index));
+export function lastDayOf(week: Week, { weekStartDay, startChanges }: WeekRules): Day {
+  const startDay = startChanges?.find(({ through }) => week <= through)?.day ?? weekStartDay;
+  return addDays(evenFirstDayOf(week, startDay), 6);
+}
 
-export const addWeeks = (week: Week, count: number): Week => weekOf(addDays(firstDayOf(week, 1), count * 7), 1);
+/** The first week under a new start day begins where the one before it ended, and so has 1 to 13 days. */
+export const firstDayOf = (week: Week, rules: WeekRules): Day => addDays(lastDayOf(addWeeks(week, -1), rules), 1);
+
+export function weekOf(day: Day, rules: WeekRules): Week {
+  const week = evenWeekOf(day, rules.weekStartDay);
+  if (!rules.startChanges?.length) return week;
+  return addWeeks(week, day < firstDayOf(week, rules) ? -1 : Number(day > lastDayOf(week, rules)));
+}
+
+export function daysFrom(first: Day, last: Day): Day[] {
+  const days: Day[] = [];
+  for (let day = first; day <= last; day = addDays(day, 1)) days.push(day);
+  return days;
+}
+
+export const daysOf = (week: Week, rules: WeekRules): Day[] =>
+  daysFrom(firstDayOf(week, rules), lastDayOf(week, rules));
 
 /** False for a 53rd week in a year that has 52. */
 export const isWeek = (text: string): boolean =>
   /^2\d{3}-W(0[1-9]|[1-4]\d|5[0-3])$/.test(text) && addWeeks(text, 0) === text;
 
-export const fitsWeek = (start: Day, finish: Day, week: Week, weekStartDay: number): boolean =>
-  start >= firstDayOf(week, weekStartDay) && finish <= lastDayOf(week, weekStartDay);
+export const fitsWeek = (start: Day, finish: Day, week: Week, rules: WeekRules): boolean =>
+  start >= firstDayOf(week, rules) && finish <= lastDayOf(week, rules);
 
-const columns = remembered<number>();
-/** The column, 0 to 6, of a day. One outside the week (its start day was changed) gets the nearest. */
-export function columnOf(day: Day, week: Week, weekStartDay: number): number {
-  return columns(`${day}/${week}/${weekStartDay}`, () => {
-    const column = daysOf(week, weekStartDay).findIndex((each) => each >= day);
-    return column === -1 ? 6 : column;
-  });
+/** A day's place in its week, from 0. One outside the week (its start day was changed) gets the nearest. */
+export function columnOf(day: Day, week: Week, rules: WeekRules): number {
+  const days = daysOf(week, rules);
+  const column = days.findIndex((each) => each >= day);
+  return column === -1 ? days.length - 1 : column;
 }
 
 // Intl is used directly because @date-fns/tz needs a `longOffset` zone name, which Hermes lacks without polyfills.
@@ -87,4 +105,4 @@ export const dayAt = (instant: Instant, timeZone: string): Day =>
   });
 
 export const weekAt = (instant: Instant, calendar: Calendar): Week =>
-  weekOf(dayAt(instant, calendar.timeZone), calendar.weekStartDay);
+  weekOf(dayAt(instant, calendar.timeZone), calendar);

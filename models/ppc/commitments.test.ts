@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { DAYS, electrician, planner, promised, viewer, WEEK } from './board/testing/plan';
+import { DAYS, electrician, planner, promised, viewer, WEEK } from '../board/testing/plan';
 import { agendaOf, type AgendaQuery, countNeedingReason, scopeOf, scopesFor } from './commitments';
 import { promiseFor } from './promises';
-import type { Activity } from './types';
-import { addWeeks } from './weeks';
+import type { Activity } from '../types';
+import { addWeeks } from '../plan/weeks';
 
 const [LAST, OLDER, NEXT] = [-1, -30, 1].map((count) => addWeeks(WEEK, count));
 const inWeek = (title: string, week: string, promise = {}) =>

@@ -1,6 +1,7 @@
+import { compareText } from '../lists';
 import { commitmentsIn, isOverdue, type Commitment } from './promises';
-import { isPlanner } from './rights';
-import type { Activity, Day, Member, Week } from './types';
+import { isPlanner } from '../plan/rights';
+import type { Activity, Day, Member, Week } from '../types';
 
 export type Scope = 'mine' | 'company' | 'everyone';
 
@@ -33,8 +34,6 @@ export interface AgendaQuery {
   today: Day;
   thisWeek: Week;
 }
-
-const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 /** By finish date. Ties go by title and id, so that rows never change places between edits. */
 export const byDueDate = (a: Commitment, b: Commitment): number =>

@@ -1,7 +1,7 @@
 import { tally, type Tally } from './ppc';
 import { commitmentsIn, lastingStanding, standingNow, type Commitment, type Standing } from './promises';
-import { REASON_CATEGORIES, type Activity, type ReasonCategory, type Week } from './types';
-import { addWeeks } from './weeks';
+import { REASON_CATEGORIES, type Activity, type ReasonCategory, type Week } from '../types';
+import { addWeeks } from '../plan/weeks';
 
 /** So many promises that count alike. `open` here means unjudged and in its week, whether or not that has ended. */
 export interface PromiseCount {

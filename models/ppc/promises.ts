@@ -1,4 +1,4 @@
-import type { Activity, Day, Week, WeekPromise } from './types';
+import type { Activity, Day, Week, WeekPromise } from '../types';
 
 export const promiseFor = (activity: Activity, week: Week | null | undefined): WeekPromise | undefined =>
   activity.promises.find((promise) => promise.week === week);

@@ -73,7 +73,7 @@ export const packedSchemas = {
   packedActivities,
   packedHistories,
   difference,
-  advance: record({ after: rev, difference: ref('difference') }),
+  liveDifference: record({ after: rev, difference: ref('difference') }),
   snapshotHeader: record(
     {
       now: text,

@@ -1,17 +1,18 @@
-import { replay } from '../replay';
-import type { ActivityDraft, Placement } from '../moves';
+import { replay } from '../changes/replay';
+import type { ActivityDraft, Placement } from '../changes/drafts';
 import type { LoggedChange } from '../types';
-import { daysOf, weekAt } from '../weeks';
+import { daysOf, weekAt } from '../plan/weeks';
 
 const CALENDAR = { weekStartDay: 1, timeZone: 'UTC' };
 export const [W52, W53, W01, W02] = ['2026-W52', '2026-W53', '2027-W01', '2027-W02'];
 
 export const placed = (week: string, column = 1, ownerId = 'fran'): Placement => {
-  const day = daysOf(week, 1)[column];
+  const day = daysOf(week, { weekStartDay: 1 })[column];
   return { week, plannedStart: day, plannedFinish: day, ownerId };
 };
 
-export const during = (week: string, column = 2) => Date.parse(`${daysOf(week, 1)[column]}T12:00:00Z`);
+export const during = (week: string, column = 2) =>
+  Date.parse(`${daysOf(week, { weekStartDay: 1 })[column]}T12:00:00Z`);
 
 /** One activity's log, written a change at a time. A change has seen all before it unless `seenSeq` says otherwise. */
 export class Story {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 import { idsOf } from '@/models/lists';
-import { PACKED_FORM, type Advance } from '@/models/packed/messages';
+import { PACKED_FORM, type LiveDifference } from '@/models/packed/messages';
 import { digest } from '../auth/secrets';
 import { findCaller } from '../auth/sessions';
 import type { Context } from '../context';
@@ -16,7 +16,7 @@ const RECHECK_INTERVAL = 5_000;
 /** Tells devices that something changed. They then ask by cursor, unless the message brought the difference. */
 export interface Live {
   /** Call it after the commit. Without a cursor it means a change of members, names or subscription. */
-  announce(projectId: string, cursor?: string, advance?: Advance): void;
+  announce(projectId: string, cursor?: string, advance?: LiveDifference): void;
   /** Announces a member's removal, which is the last that they hear of the project. */
   dismiss(projectId: string, userId: string): void;
   endSessions(sessionIds: string[]): void;
@@ -39,7 +39,7 @@ export function attachLive(
   const readersHere = `readers:${randomUUID()}`;
 
   /** A difference is the plan's data, so each reader's token and membership are read first, as for a request. */
-  async function deliver(projectId: string, cursor: string | undefined, advance: Advance): Promise<void> {
+  async function deliver(projectId: string, cursor: string | undefined, advance: LiveDifference): Promise<void> {
     const readers = [...(io.sockets.adapter.rooms.get(projectRoom(projectId)) ?? [])]
       .flatMap((id) => io.sockets.sockets.get(id) ?? [])
       .filter((socket) => socket.rooms.has(readersHere));

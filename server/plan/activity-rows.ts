@@ -1,5 +1,5 @@
 import { idsOf, slicesOf } from '@/models/lists';
-import type { Usage } from '@/models/applySetupChange';
+import type { Usage } from '@/models/changes/applySetupChange';
 import { lastWeekOf } from '@/models/packed/chunks';
 import type { Activity, Reassignment } from '@/models/types';
 import { compiledOnce } from '../db/compiled';

@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { LIMITS } from '@/constants/limits';
 import { idsOf, slicesOf } from '@/models/lists';
-import { needsUsage, reassignmentsOf } from '@/models/applySetupChange';
-import { schemaProblems } from '@/models/checkFields';
+import { needsUsage, reassignmentsOf } from '@/models/changes/applySetupChange';
+import { schemaProblems } from '@/models/changes/checkFields';
 import * as validators from '@/models/generated/validators';
 import type { ChangeResult } from '@/models/packed/messages';
-import type { Problem } from '@/models/problems';
-import type { Replayed } from '@/models/replay';
-import { locationOf, settleLocations } from '@/models/setup';
+import type { Problem } from '@/models/changes/problems';
+import type { Replayed } from '@/models/changes/replay';
+import { locationOf, settleLocations } from '@/models/plan/setup';
 import type { Activity, Change, Instant, Setup } from '@/models/types';
 import { toIso } from '../clock';
 import type { Db } from '../db/tables';

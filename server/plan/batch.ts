@@ -1,5 +1,5 @@
 import { LIMITS } from '@/constants/limits';
-import { applyChange, applyReassignment, blankActivity } from '@/models/applyChange';
+import { applyChange, applyReassignment, blankActivity } from '@/models/changes/applyChange';
 import {
   applySetupChange,
   deletionProblem,
@@ -9,13 +9,13 @@ import {
   withStartDay,
   type SetupKind,
   type SetupStep,
-} from '@/models/applySetupChange';
-import { checkChange } from '@/models/checkChange';
-import { cursorOf, seqOf } from '@/models/cursor';
-import type { Problem } from '@/models/problems';
-import { stampOf } from '@/models/stamp';
+} from '@/models/changes/applySetupChange';
+import { checkChange } from '@/models/changes/checkChange';
+import { cursorOf, seqOf } from '@/models/changes/cursor';
+import type { Problem } from '@/models/changes/problems';
+import { stampOf } from '@/models/changes/stamp';
 import type { Activity, Change, Instant, Member, Setup } from '@/models/types';
-import { weekAt } from '@/models/weeks';
+import { weekAt } from '@/models/plan/weeks';
 import type { UsageCounts } from './activity-rows';
 import type { Logs, StoredChange } from './log';
 

@@ -1,6 +1,6 @@
 import { slicesOf } from '@/models/lists';
-import { cursorOf, seqOf } from '@/models/cursor';
-import { replay, type Replayed } from '@/models/replay';
+import { cursorOf, seqOf } from '@/models/changes/cursor';
+import { replay, type Replayed } from '@/models/changes/replay';
 import type { LoggedChange, Reassignment } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';

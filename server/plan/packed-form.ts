@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { idsOf } from '@/models/lists';
-import { reassignmentsOf } from '@/models/applySetupChange';
+import { reassignmentsOf } from '@/models/changes/applySetupChange';
 import { packActivities } from '@/models/packed/activities';
 import { packHistories } from '@/models/packed/histories';
 import type { Difference } from '@/models/packed/messages';
-import type { Replayed } from '@/models/replay';
+import type { Replayed } from '@/models/changes/replay';
 import type { Activity, Reassignment, Setup } from '@/models/types';
 import type { Db } from '../db/tables';
 import { knowsTeam, listMembers, type Access } from '../projects/access';

@@ -1,5 +1,5 @@
-import { codeOf, live } from '@/models/setup';
-import type { Replayed } from '@/models/replay';
+import { codeOf, live } from '@/models/plan/setup';
+import type { Replayed } from '@/models/changes/replay';
 import type { Activity, Setup } from '@/models/types';
 import { toIso } from '../clock';
 

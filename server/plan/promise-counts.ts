@@ -1,5 +1,5 @@
 import { slicesOf } from '@/models/lists';
-import { countsOf, insightWeeks, type PromiseCount } from '@/models/insights';
+import { countsOf, insightWeeks, type PromiseCount } from '@/models/ppc/insights';
 import type { Activity, Week } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';

@@ -1,11 +1,11 @@
 import { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
-import { summarise } from '@/models/insights';
+import { summarise } from '@/models/ppc/insights';
 import { idsOf } from '@/models/lists';
 import { chunksOf } from '@/models/packed/chunks';
 import type { SnapshotHeader } from '@/models/packed/messages';
 import { id } from '@/models/schemas/change';
-import { isWeek, weekAt } from '@/models/weeks';
+import { isWeek, weekAt } from '@/models/plan/weeks';
 import { toIso } from '../clock';
 import type { Routes } from '../context';
 import { HttpError, invalidField } from '../http/errors';

@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { slicesOf } from '@/models/lists';
-import { reassignmentsOf } from '@/models/applySetupChange';
-import { seqOf } from '@/models/cursor';
-import type { Replayed } from '@/models/replay';
+import { reassignmentsOf } from '@/models/changes/applySetupChange';
+import { seqOf } from '@/models/changes/cursor';
+import type { Replayed } from '@/models/changes/replay';
 import type { Setup } from '@/models/types';
 import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';

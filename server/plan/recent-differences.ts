@@ -1,5 +1,5 @@
 import { Fifo } from 'toad-cache';
-import { seqOf } from '@/models/cursor';
+import { seqOf } from '@/models/changes/cursor';
 import type { Difference } from '@/models/packed/messages';
 import { knowsTeam, type Access } from '../projects/access';
 import { cursorAt } from './log';

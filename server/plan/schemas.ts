@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import { PACKED_FORM } from '@/models/packed/messages';
-import { PROBLEM_CODES } from '@/models/problems';
+import { PROBLEM_CODES } from '@/models/changes/problems';
 import { id, rev, week } from '@/models/schemas/change';
 import { HISTORY_FIELDS, REASON_CATEGORIES, STATUSES } from '@/models/types';
 import {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { slicesOf } from '@/models/lists';
-import { listOf, mergeRows, type RowKind } from '@/models/applySetupChange';
+import { listOf, mergeRows, type RowKind } from '@/models/changes/applySetupChange';
 import type { Company, Location, Project, Setup, WorkBreakdown } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';

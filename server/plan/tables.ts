@@ -1,5 +1,5 @@
-import type { RowKind } from '@/models/applySetupChange';
-import type { Standing } from '@/models/promises';
+import type { RowKind } from '@/models/changes/applySetupChange';
+import type { Standing } from '@/models/ppc/promises';
 import type { ReasonCategory, Week } from '@/models/types';
 import type { Flag } from '../db/tables';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@/constants/limits';
 import { cleanText } from '@/models/text';
-import { isTimeZone } from '@/models/weeks';
+import { isTimeZone } from '@/models/plan/weeks';
 import { getSubscription } from '../accounts/subscriptions';
 import type { Routes } from '../context';
 import { HttpError, invalidField } from '../http/errors';

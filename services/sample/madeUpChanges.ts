@@ -1,7 +1,7 @@
-import { blankActivity } from '@/models/applyChange';
-import * as moves from '@/models/moves';
+import { blankActivity } from '@/models/changes/applyChange';
+import * as moves from '@/models/changes/drafts';
 import type { Activity, Calendar, Change, Day, Draft, Instant, Week } from '@/models/types';
-import { addDays, addWeeks, dayAt, daysOf, firstDayOf, weekAt, weekdayOf } from '@/models/weeks';
+import { addDays, addWeeks, dayAt, daysOf, firstDayOf, weekAt, weekdayOf } from '@/models/plan/weeks';
 import { Random } from './random';
 import { LEVEL, TRADES, ZONES, type Trade, type Words } from './trades';
 
@@ -43,7 +43,7 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
     const at = Math.min(Date.parse(`${day}T12:00:00Z`) + random.between(0, 4 * 3_600_000), now);
     if (draft) changes.push({ ...draft, id: random.id(), rev: null, at: new Date(at).toISOString() });
   };
-  const setUpDay = addDays(firstDayOf(firstWeek, project.weekStartDay), -7);
+  const setUpDay = addDays(firstDayOf(firstWeek, project), -7);
   const add = (draft: Omit<Draft, 'targetId'>): string => {
     const targetId = random.id();
     make(setUpDay, { ...draft, targetId } as Draft);
@@ -87,7 +87,7 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
 
   /** A crew's five days, cut into three stretches that follow each other. */
   function stretchesOf(week: Week, { ownerId }: Crew): moves.Placement[] {
-    const days = daysOf(week, project.weekStartDay).filter((day) => weekdayOf(day) % 6 !== 0);
+    const days = daysOf(week, project).filter((day) => weekdayOf(day) % 6 !== 0);
     const cuts = [0, random.between(1, 2), random.between(3, 4), 5];
     return [0, 1, 2].map((index) => ({
       week,
@@ -100,7 +100,7 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
   let missed: [Activity, Crew][] = [];
   for (let index = 0; index <= weeks; index++) {
     const week = addWeeks(firstWeek, index);
-    const meetingDay = addDays(firstDayOf(week, project.weekStartDay), -2);
+    const meetingDay = addDays(firstDayOf(week, project), -2);
     // A team that learns from its misses: from about six in ten to more than eight.
     const reliability = 0.6 + (0.25 * index) / weeks;
     const isNextWeek = index === weeks;

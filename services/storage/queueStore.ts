@@ -1,5 +1,5 @@
 import * as validators from '@/models/generated/validators';
-import type { Problem } from '@/models/problems';
+import type { Problem } from '@/models/changes/problems';
 import type { Change } from '@/models/types';
 import { parseStored, serialise, unlessMalformed } from './format';
 import { keysUnder, padded, type ProjectKeys } from './keys';

@@ -1,11 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { needsUsage } from '@/models/applySetupChange';
+import { needsUsage } from '@/models/changes/applySetupChange';
 import type { Draft, HistoryEvent, Instant, Week } from '@/models/types';
-import { weekAt } from '@/models/weeks';
+import { weekAt } from '@/models/plan/weeks';
 import { NewerFormat } from '../storage/format';
 import type { ProjectSync } from './contracts';
 import { PlanApi } from './planApi';
-import { prepareEdit } from './prepareEdit';
+import { prepareEdit } from './queue/prepareEdit';
 import { ProjectData } from './projectData';
 import { ProjectView } from './projectView';
 import type { ServerClock } from './serverClock';

@@ -1,5 +1,5 @@
-import type { Advance, BatchAnswer } from '@/models/packed/messages';
-import type { ProblemCode } from '@/models/problems';
+import type { LiveDifference, BatchAnswer } from '@/models/packed/messages';
+import type { ProblemCode } from '@/models/changes/problems';
 import { ApiError } from '../api/types';
 import type { Entry } from '../storage/queueStore';
 import { requeueKept, settle, takeWhole } from './intake';
@@ -28,7 +28,7 @@ export interface Round {
   afresh: boolean;
   early?: EarlyCall;
   /** What the socket brought. It takes the place of a call, if it is just what the device lacks. */
-  advance?: Advance;
+  advance?: LiveDifference;
 }
 
 export interface ExchangeEvents {
@@ -117,7 +117,7 @@ export class Exchange {
   }
 
   /** Takes in what is stored, and then the advance if it follows from that. True if it did. */
-  private async refresh(advance: Advance | undefined): Promise<boolean> {
+  private async refresh(advance: LiveDifference | undefined): Promise<boolean> {
     const { snapshot } = this.data;
     await this.data.refresh();
     // Without a stored snapshot another tab may have settled changes that this one never saw.

@@ -4,13 +4,13 @@ import { MalformedData } from '@/models/packed/dictionary';
 import { indexHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
 import {
   PACKED_FORM,
-  type Advance,
+  type LiveDifference,
   type BatchAnswer,
   type Difference,
   type SnapshotHeader,
 } from '@/models/packed/messages';
 import type { Activity, Change, Setup, Week } from '@/models/types';
-import { isTimeZone } from '@/models/weeks';
+import { isTimeZone } from '@/models/plan/weeks';
 import type { ApiRequest } from '../api/types';
 import { checked, parse, unlessMalformed } from '../storage/format';
 import type { ServerClock } from './serverClock';
@@ -91,9 +91,9 @@ export class PlanApi {
   }
 
   /** What the socket brought, if it is usable. */
-  readAdvance(heard: unknown): Advance | undefined {
+  readLiveDifference(heard: unknown): LiveDifference | undefined {
     return unlessMalformed(() => {
-      const advance = checked<Advance>(heard, validators.advance);
+      const advance = checked<LiveDifference>(heard, validators.liveDifference);
       checkSetup(advance.difference, this.env.userId, true);
       return advance;
     });

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { sameItems } from '@/models/lists';
 import type { Instant } from '@/models/types';
-import { dayAt, weekAt } from '@/models/weeks';
+import { dayAt, weekAt } from '@/models/plan/weeks';
 import { KEEP_MS } from '../storage/keptStore';
-import { LocalPlan } from './localPlan';
+import { LocalPlan } from './view/localPlan';
 import { Preferences } from './preferences';
 import type { ProjectData } from './projectData';
 import type { ServerClock } from './serverClock';

@@ -1,4 +1,4 @@
-import { writesToPromise } from '@/models/applyChange';
+import { writesToPromise } from '@/models/changes/applyChange';
 import type { Entry, Refusal } from '../storage/queueStore';
 import type { QueueItem } from './types';
 

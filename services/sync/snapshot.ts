@@ -1,10 +1,10 @@
 import { slicesOf } from '@/models/lists';
-import { mergeRows } from '@/models/applySetupChange';
+import { mergeRows } from '@/models/changes/applySetupChange';
 import { MalformedData } from '@/models/packed/dictionary';
 import type { LazyHistory } from '@/models/packed/histories';
 import type { Difference } from '@/models/packed/messages';
 import type { Activity, Instant, Setup, Week } from '@/models/types';
-import { weekAt } from '@/models/weeks';
+import { weekAt } from '@/models/plan/weeks';
 import { SnapshotStore, type ChunkRef, type Head, type JournalEntry } from '../storage/snapshotStore';
 import { chunkName, compact, historiesFor } from './compaction';
 import type { WholePlan } from './planApi';

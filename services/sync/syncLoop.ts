@@ -1,5 +1,5 @@
-import { seqOf } from '@/models/cursor';
-import type { Advance } from '@/models/packed/messages';
+import { seqOf } from '@/models/changes/cursor';
+import type { LiveDifference } from '@/models/packed/messages';
 import { ApiError } from '../api/types';
 import { NewerFormat, StorageFull, Unreadable } from '../storage/format';
 import { Exchange } from './exchange';
@@ -41,7 +41,7 @@ export class SyncLoop implements LiveListener {
   /** The highest change that the socket has told of during the present attempt. */
   private announcedSeq = 0;
   /** For the attempt that is about to start. */
-  private advance: Advance | undefined;
+  private advance: LiveDifference | undefined;
   /** By the device's own clock: when the last attempt began that asked the server and succeeded. */
   private askedAt = -Infinity;
   private quietUntil = 0;
@@ -85,7 +85,7 @@ export class SyncLoop implements LiveListener {
     } else if (!cursor || cursor !== this.parts.data.snapshot.replica.cursor) {
       // Only a call measures the clock's error, so even a steady stream of differences has one now and then.
       const askedLately = Math.abs(this.parts.timers.now() - this.askedAt) < SLOW_POLL_MS;
-      this.advance = advance && askedLately ? this.parts.api.readAdvance(advance) : undefined;
+      this.advance = advance && askedLately ? this.parts.api.readLiveDifference(advance) : undefined;
       this.nudge();
       this.advance = undefined;
     }

@@ -1,4 +1,4 @@
-import type { Problem } from '@/models/problems';
+import type { Problem } from '@/models/changes/problems';
 import type { Activity, Change, Conflict, Day, Draft, Instant, ProjectListing, Setup, Week } from '@/models/types';
 import type { Api } from '../api/types';
 import type { KeyValueStore } from '../storage/types';

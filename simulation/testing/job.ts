@@ -1,4 +1,4 @@
-import * as moves from '@/models/moves';
+import * as moves from '@/models/changes/drafts';
 import { placed, W53 } from '@/models/testing/story';
 import { batchOf, ok } from '@/server/testing/client';
 import { SECOND } from './timeline';

@@ -1,9 +1,10 @@
-import * as moves from '@/models/moves';
-import { editableCompanies } from '@/models/rights';
-import { live, memberOf } from '@/models/setup';
+import * as moves from '@/models/changes/drafts';
+import { spanFrom } from '@/models/moves/spans';
+import { editableCompanies } from '@/models/plan/rights';
+import { live, memberOf } from '@/models/plan/setup';
 import { REASON_CATEGORIES, type Draft } from '@/models/types';
-import { putBack } from '@/models/undo';
-import { addWeeks, daysOf } from '@/models/weeks';
+import { putBack } from '@/models/changes/undo';
+import { addWeeks, daysOf } from '@/models/plan/weeks';
 import type { Tab } from './tab';
 
 /** Something that this tab's user might do, given what their screen shows. */
@@ -15,8 +16,8 @@ export function someEdit(tab: Tab): (Draft | null | undefined)[] {
   const someId = (rows) => random.pick<any>(live(rows))?.id;
   const companies = editableCompanies(setup, memberOf(setup, tab.userId));
   const placement = (week = addWeeks(thisWeek, random.pick([-1, 0, 0, 0, 1]))) => {
-    const start = random.pick(daysOf(week, setup.project.weekStartDay));
-    const span = moves.spanFrom(start, random.between(1, 3), week, setup.project.weekStartDay);
+    const start = random.pick(daysOf(week, setup.project));
+    const span = spanFrom(start, random.between(1, 3), week, setup.project);
     return { week, ownerId: random.pick(setup.members).userId, ...span };
   };
 

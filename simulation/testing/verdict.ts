@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
-import { insightsOf } from '@/models/insights';
-import { codeOf, live } from '@/models/setup';
+import { insightsOf } from '@/models/ppc/insights';
+import { codeOf, live } from '@/models/plan/setup';
 import { naiveCount, naiveTitle, naiveWeekAt } from '@/models/testing/naive';
-import { addWeeks } from '@/models/weeks';
+import { addWeeks } from '@/models/plan/weeks';
 import { ok } from '@/server/testing/client';
 import type { Device } from './device';
 import type { Run } from './run';

@@ -2,7 +2,7 @@ import { impactAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 
 import { showToast } from '@/components/ui';
-import { buzz, useActivityActions } from '@/hooks/useActivityActions';
+import { buzz, useActivityActions } from '@/components/activity/useActivityActions';
 import { useIsDragging } from '@/hooks/useIsDragging';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type DropContext, dropOn } from '@/models/board/drop';

@@ -1,13 +1,13 @@
-import { blankActivity, mirrorPromise } from '../../applyChange';
-import { NO_FILTER } from '../../filters';
-import { commitmentsIn } from '../../promises';
+import { blankActivity, mirrorPromise } from '../../changes/applyChange';
+import { NO_FILTER } from '../../plan/filters';
+import { commitmentsIn } from '../../ppc/promises';
 import type { Activity, Member, Setup, WeekPromise } from '../../types';
-import { daysOf } from '../../weeks';
+import { daysOf } from '../../plan/weeks';
 import { laneBuilder, type LaneQuery } from '../lanes';
 import { columnEdges, layOutWith, type Spacing } from '../layout';
 
 export const WEEK = '2027-W01';
-export const DAYS = daysOf(WEEK, 1);
+export const DAYS = daysOf(WEEK, { weekStartDay: 1 });
 
 const row = { createdAt: 0, deleted: false, rev: null };
 const member = (userId: string, role: Member['role'], companyId: string | null = null): Member => ({

@@ -6,7 +6,7 @@ import { checkCredentials, signUp } from '../credentials';
 import type { Field, Problems } from './render';
 
 export type Values = Record<Field, string>;
-export interface Refusal {
+export interface FormError {
   status: number;
   problems: Problems;
   headers?: Record<string, string>;
@@ -25,7 +25,7 @@ export async function submitForm(
   request: FastifyRequest,
   values: Values,
   creating: boolean,
-): Promise<string | Refusal> {
+): Promise<string | FormError> {
   const problems: Problems = { email: emailProblem(values.email) ?? undefined };
   if (creating) {
     problems.displayName = nameProblem(values.displayName) ?? undefined;

@@ -1,12 +1,18 @@
-import { applyChange, blankActivity } from '@/models/applyChange';
-import { applySetupChange, deletionProblem, needsUsage, reassignmentsOf, setupRowOf } from '@/models/applySetupChange';
-import { checkChange } from '@/models/checkChange';
-import type { Problem } from '@/models/problems';
-import { memberOf } from '@/models/setup';
+import { applyChange, blankActivity } from '@/models/changes/applyChange';
+import {
+  applySetupChange,
+  deletionProblem,
+  needsUsage,
+  reassignmentsOf,
+  setupRowOf,
+} from '@/models/changes/applySetupChange';
+import { checkChange } from '@/models/changes/checkChange';
+import type { Problem } from '@/models/changes/problems';
+import { memberOf } from '@/models/plan/setup';
 import type { Activity, Change, Draft, Instant, Setup } from '@/models/types';
-import { undoDrafts } from '@/models/undo';
-import { stepOf } from './overlay';
-import type { Plan } from './types';
+import { undoDrafts } from '@/models/changes/undo';
+import { stepOf } from '../view/overlay';
+import type { Plan } from '../types';
 
 export interface Author {
   userId: string;

@@ -1,11 +1,11 @@
 import { sameItems } from '@/models/lists';
-import { reassignmentsOf } from '@/models/applySetupChange';
-import { settleLocations } from '@/models/setup';
+import { reassignmentsOf } from '@/models/changes/applySetupChange';
+import { settleLocations } from '@/models/plan/setup';
 import type { Change, HistoryEvent, Setup } from '@/models/types';
 import { ActivityIndex } from './activityIndex';
 import { overlayActivity, overlaySetup, type OverlayContext } from './overlay';
-import type { Replica } from './replica';
-import type { Plan } from './types';
+import type { Replica } from '../replica';
+import type { Plan } from '../types';
 
 type ByTarget = Map<string, Change<'activity'>[]>;
 

@@ -1,8 +1,8 @@
-import { applyChange, applyReassignment, blankActivity } from '@/models/applyChange';
-import { applySetupChange, reassignmentsOf, setupRowOf } from '@/models/applySetupChange';
-import { describeStep } from '@/models/history';
+import { applyChange, applyReassignment, blankActivity } from '@/models/changes/applyChange';
+import { applySetupChange, reassignmentsOf, setupRowOf } from '@/models/changes/applySetupChange';
+import { describeStep } from '@/models/changes/history';
 import type { Activity, Change, Draft, HistoryEvent, Instant, LoggedChange, Reassignment, Setup } from '@/models/types';
-import { weekAt } from '@/models/weeks';
+import { weekAt } from '@/models/plan/weeks';
 
 /** A queued change as a step of the replay. The server may yet move `at`, and then its download corrects this. */
 export function stepOf<Queued extends Draft>(
