@@ -3,8 +3,25 @@ import activity from './activity';
 import board from './board';
 import commitments from './commitments';
 import common from './common';
+import importing from './import';
 import insights from './insights';
+import moves from './moves';
+import print from './print';
 import setup from './setup';
 import sync from './sync';
+import update from './update';
 
-export default { account, activity, board, commitments, common, insights, setup, sync };
+export default {
+  account,
+  activity,
+  board,
+  commitments,
+  common,
+  import: importing,
+  insights,
+  moves,
+  print,
+  setup,
+  sync,
+  update,
+};

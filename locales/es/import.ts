@@ -1,0 +1,3 @@
+import type en from '../en/import';
+
+export default {} satisfies typeof en;

@@ -1,0 +1,3 @@
+import type en from '../en/moves';
+
+export default {} satisfies typeof en;

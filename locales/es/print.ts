@@ -1,0 +1,3 @@
+import type en from '../en/print';
+
+export default {} satisfies typeof en;

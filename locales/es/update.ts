@@ -1,0 +1,3 @@
+import type en from '../en/update';
+
+export default {} satisfies typeof en;
