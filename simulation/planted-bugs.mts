@@ -7,7 +7,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
       'const earlier = undefined; if (answered.has(change.id)) change = { ...change, id: change.id + this.plan.seq };',
   },
   'an entry leaves the queue before it is kept and stored': {
-    file: 'services/sync/intake.ts',
+    file: 'services/sync/exchange/storeAnswer.ts',
     right: 'const record = async (): Promise<void> => {',
     wrong: 'await queue.remove(accepted); const record = async (): Promise<void> => {',
   },
@@ -32,8 +32,8 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     wrong: 'promise.heldAtEnd = false',
   },
   "the socket's difference is taken whatever it follows": {
-    file: 'services/sync/exchange.ts',
-    right: 'advance.after !== snapshot.replica.cursor',
+    file: 'services/sync/exchange/exchange.ts',
+    right: 'live.after !== snapshot.replica.cursor',
     wrong: '!snapshot.replica.cursor',
   },
   'a failed sync is not tried again': {

@@ -46,8 +46,8 @@ export function createLiveUpdates(server: string, access: Access): WatchProject 
     watchers.forEach(({ listener }) => listener.onListening(false));
     rejoinIfTurnedAway();
   });
-  socket.on('changed', ({ projectId, cursor, advance }: Changed) =>
-    listenersOf(projectId).forEach((listener) => listener.onChanged(cursor, advance)),
+  socket.on('changed', ({ projectId, cursor, advance: live }: Changed) =>
+    listenersOf(projectId).forEach((listener) => listener.onChanged(cursor, live)),
   );
 
   return (projectId, listener) => {

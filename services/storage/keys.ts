@@ -16,7 +16,7 @@ export interface ProjectKeys {
   /** Why the server refused a change, by its id. */
   refusals: string;
   /** Accepted changes, in case the server is restored from a backup. */
-  kept: string;
+  accepted: string;
   snapshot: string;
   preferences: string;
 }
@@ -28,7 +28,7 @@ export function projectKeys(server: string, userId: string, projectId: string): 
     root,
     queue: folder('queue'),
     refusals: folder('refusal'),
-    kept: folder('kept'),
+    accepted: folder('kept'),
     snapshot: folder('snapshot'),
     preferences: folder('preference'),
   };

@@ -3,7 +3,7 @@ import type { Problem } from '@/models/changes/problems';
 import type { Change } from '@/models/types';
 import { parseStored, serialise, unlessMalformed } from './format';
 import { keysUnder, padded, type ProjectKeys } from './keys';
-import type { Shelf } from './shelf';
+import type { ScopedStorage } from './scopedStorage';
 
 export interface Entry {
   change: Change & { order: number };
@@ -14,7 +14,7 @@ export interface Entry {
 /** Tells apart the times that one change was queued, so that settling the first does not remove a later one. */
 export const nameOf = ({ change, resent = 0 }: Entry): string => `${change.id}.${resent}`;
 
-export interface Refusal {
+export interface StoredRefusal {
   problem: Problem;
   /** How far the plan had come when the server refused. */
   cursor: string;
@@ -28,12 +28,12 @@ export class QueueStore {
   private readonly byKey = new Map<string, Entry>();
   private sorted: Entry[] | null = null;
   private lastOrder = 0;
-  readonly refusals = new Map<string, Refusal>();
+  readonly refusals = new Map<string, StoredRefusal>();
   /** The text of entries that cannot be read, by key. They are never removed. */
   readonly damaged = new Map<string, string>();
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly storage: ScopedStorage,
     private readonly keys: ProjectKeys,
   ) {}
 
@@ -46,11 +46,11 @@ export class QueueStore {
   async refresh(): Promise<string[]> {
     // An entry that is added while storage answers may be missing from the list.
     const knownBefore = [...this.byKey.keys()];
-    const listing = await this.shelf.list();
+    const listing = await this.storage.list();
     const listed = new Set(listing);
     const newKeys = keysUnder(listing, this.keys.queue).filter((key) => !this.byKey.has(key) && !this.damaged.has(key));
     const refusalKeys = keysUnder(listing, this.keys.refusals);
-    const [texts, refusals] = await Promise.all([this.shelf.read(newKeys), this.shelf.read(refusalKeys)]);
+    const [texts, refusals] = await Promise.all([this.storage.read(newKeys), this.storage.read(refusalKeys)]);
 
     newKeys.forEach((key, index) => {
       const text = texts[index];
@@ -62,7 +62,7 @@ export class QueueStore {
     for (const key of knownBefore) if (!listed.has(key)) this.forget(key);
     this.refusals.clear();
     refusalKeys.forEach((key, index) => {
-      const refusal = unlessMalformed(() => parseStored<Refusal>(refusals[index], validators.storedRefusal));
+      const refusal = unlessMalformed(() => parseStored<StoredRefusal>(refusals[index], validators.storedRefusal));
       if (refusal) this.refusals.set(key.slice(this.keys.refusals.length), refusal);
     });
     return listing;
@@ -87,25 +87,25 @@ export class QueueStore {
   }
 
   async put(entry: Entry): Promise<void> {
-    await this.shelf.write(this.keyOf(entry), serialise(entry));
+    await this.storage.write(this.keyOf(entry), serialise(entry));
     this.remember(entry);
   }
 
   async remove(entries: readonly Entry[]): Promise<void> {
     const keys = entries.map((entry) => this.keyOf(entry));
     await this.clearRefusals(entries.map(({ change }) => change.id));
-    await this.shelf.remove(keys);
+    await this.storage.remove(keys);
     for (const key of keys) this.forget(key);
   }
 
-  async refuse(changeId: string, refusal: Refusal): Promise<void> {
-    await this.shelf.write(this.keys.refusals + changeId, serialise(refusal));
+  async refuse(changeId: string, refusal: StoredRefusal): Promise<void> {
+    await this.storage.write(this.keys.refusals + changeId, serialise(refusal));
     this.refusals.set(changeId, refusal);
   }
 
   async clearRefusals(changeIds: readonly string[]): Promise<void> {
     const refused = changeIds.filter((id) => this.refusals.has(id));
-    await this.shelf.remove(refused.map((id) => this.keys.refusals + id));
+    await this.storage.remove(refused.map((id) => this.keys.refusals + id));
     for (const id of refused) this.refusals.delete(id);
   }
 

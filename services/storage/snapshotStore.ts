@@ -5,7 +5,7 @@ import { indexHistories, type LazyHistory, type PackedHistories } from '@/models
 import type { Activity, Instant, Setup, Week } from '@/models/types';
 import { parse, parseStored, serialise, unlessMalformed } from './format';
 import { keysUnder, padded } from './keys';
-import { wholeKeyOf, type Shelf } from './shelf';
+import { wholeKeyOf, type ScopedStorage } from './scopedStorage';
 
 export interface ChunkRef {
   name: string;
@@ -38,7 +38,7 @@ const RESERVE_LENGTH = 1024 * 1024;
 /** The stored values of one project's snapshot. Heads, chunks and journal entries are written once and never changed. */
 export class SnapshotStore {
   constructor(
-    private readonly shelf: Shelf,
+    private readonly storage: ScopedStorage,
     private readonly folder: string,
   ) {}
 
@@ -56,7 +56,7 @@ export class SnapshotStore {
   }
 
   async readHead(name: string, listing: readonly string[]): Promise<Head> {
-    const [text] = await this.shelf.read([`${this.folder}head/${name}`]);
+    const [text] = await this.storage.read([`${this.folder}head/${name}`]);
     const head = parseStored<Head>(text, validators.storedHead);
     const listed = new Set(listing);
     if (!head.chunks.every((chunk) => listed.has(this.chunkKey(chunk)))) throw new MalformedData('A chunk is missing');
@@ -64,42 +64,42 @@ export class SnapshotStore {
   }
 
   writeHead(name: string, head: Head): Promise<void> {
-    return this.shelf.write(`${this.folder}head/${name}`, serialise(head));
+    return this.storage.write(`${this.folder}head/${name}`, serialise(head));
   }
 
   /** Removes older snapshots, and what a kill or a full device left of a newer one. */
   async sweep(name: string | undefined, head: Head | undefined): Promise<void> {
     const wanted = new Set(head?.chunks.flatMap((chunk) => [this.chunkKey(chunk), this.historyKey(chunk)]));
     if (head) wanted.add(`${this.folder}head/${name}`).add(this.syncedKey);
-    const spare = keysUnder(await this.shelf.list(), this.folder).filter(
+    const spare = keysUnder(await this.storage.list(), this.folder).filter(
       (key) => !wanted.has(wholeKeyOf(key)) && !key.startsWith(`${this.folder}journal/${name}/`),
     );
     // Heads go first, oldest first, so that none is ever left without its chunks or its journal.
-    for (const key of keysUnder(spare, `${this.folder}head/`)) await this.shelf.remove([key]);
-    await this.shelf.remove(spare);
+    for (const key of keysUnder(spare, `${this.folder}head/`)) await this.storage.remove([key]);
+    await this.storage.remove(spare);
   }
 
   async readChunks(chunks: readonly ChunkRef[]): Promise<Activity[][]> {
-    const texts = await this.shelf.read(chunks.map((chunk) => this.chunkKey(chunk)));
+    const texts = await this.storage.read(chunks.map((chunk) => this.chunkKey(chunk)));
     return texts.map((text) => unpackActivities(parse<PackedActivities>(text, validators.packedActivities)));
   }
 
   writeChunk(chunk: ChunkRef, text: string): Promise<void> {
-    return this.shelf.write(this.chunkKey(chunk), text);
+    return this.storage.write(this.chunkKey(chunk), text);
   }
 
   /** The entries from number `from` on, each with its stored length. */
   async readJournal(name: string, from: number, listing: readonly string[]): Promise<[JournalEntry, number][]> {
     const stored = keysUnder(listing, `${this.folder}journal/${name}/`).filter((key) => key === wholeKeyOf(key));
     const keys = stored.slice(from).map((_, index) => this.journalKey(name, from + index));
-    const texts = await this.shelf.read(keys);
+    const texts = await this.storage.read(keys);
     return texts.map((text) => [parseStored<JournalEntry>(text, validators.storedJournalEntry), text?.length ?? 0]);
   }
 
   /** Returns the stored length. */
   async writeJournal(name: string, number: number, entry: JournalEntry): Promise<number> {
     const text = serialise(entry);
-    await this.shelf.write(this.journalKey(name, number), text);
+    await this.storage.write(this.journalKey(name, number), text);
     return text.length;
   }
 
@@ -110,12 +110,12 @@ export class SnapshotStore {
 
   /** Empty when it was never stored, was given up for room, or is damaged. */
   async readHistories(chunk: ChunkRef): Promise<Map<string, LazyHistory>> {
-    const [text] = await this.shelf.read([this.historyKey(chunk)]);
+    const [text] = await this.storage.read([this.historyKey(chunk)]);
     return new Map(unlessMalformed(() => indexHistories(parse<PackedHistories>(text, validators.packedHistories))));
   }
 
   removeHistories(chunks: readonly ChunkRef[]): Promise<void> {
-    return this.shelf.remove(chunks.map((chunk) => this.historyKey(chunk)));
+    return this.storage.remove(chunks.map((chunk) => this.historyKey(chunk)));
   }
 
   /** Stores the chunks' history, newest weeks first, as far as there is room. False when some did not fit. */
@@ -124,11 +124,11 @@ export class SnapshotStore {
     historiesOf: (chunk: ChunkRef) => PackedHistories,
   ): Promise<boolean> {
     const reserveKey = `${this.folder}reserve`;
-    let fits = await this.shelf.writeIfRoom(reserveKey, ' '.repeat(RESERVE_LENGTH));
+    let fits = await this.storage.writeIfRoom(reserveKey, ' '.repeat(RESERVE_LENGTH));
     for (const chunk of [...chunks].reverse()) {
-      fits &&= await this.shelf.writeIfRoom(this.historyKey(chunk), JSON.stringify(historiesOf(chunk)));
+      fits &&= await this.storage.writeIfRoom(this.historyKey(chunk), JSON.stringify(historiesOf(chunk)));
     }
-    await this.shelf.remove(keysUnder(await this.shelf.list(), reserveKey));
+    await this.storage.remove(keysUnder(await this.storage.list(), reserveKey));
     return fits;
   }
 
@@ -137,11 +137,11 @@ export class SnapshotStore {
   }
 
   async readSyncedAt(): Promise<Instant | null> {
-    return Number((await this.shelf.read([this.syncedKey]))[0]) || null;
+    return Number((await this.storage.read([this.syncedKey]))[0]) || null;
   }
 
   async writeSyncedAt(at: Instant): Promise<void> {
-    await this.shelf.writeIfRoom(this.syncedKey, String(at));
+    await this.storage.writeIfRoom(this.syncedKey, String(at));
   }
 
   private get syncedKey(): string {

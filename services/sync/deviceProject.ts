@@ -4,14 +4,14 @@ import type { Draft, HistoryEvent, Instant, Week } from '@/models/types';
 import { weekAt } from '@/models/plan/weeks';
 import { NewerFormat } from '../storage/format';
 import type { ProjectSync } from './contracts';
-import { PlanApi } from './planApi';
+import { PlanApi } from './exchange/planApi';
 import { prepareEdit } from './queue/prepareEdit';
 import { ProjectData } from './projectData';
-import { ProjectView } from './projectView';
+import { ProjectView } from './view/projectView';
 import type { ServerClock } from './serverClock';
-import { SyncLoop } from './syncLoop';
+import { SyncLoop } from './exchange/syncLoop';
 import type { EditResult, Pause, ProjectState, SyncEnvironment } from './types';
-import { Upkeep } from './upkeep';
+import { SnapshotMaintenance } from './snapshot/maintenance';
 
 /** How soon an open board notices that the project's day or week has ended. */
 const TICK_MS = 20_000;
@@ -22,7 +22,7 @@ export class DeviceProject implements ProjectSync {
   private readonly view: ProjectView;
   private readonly api: PlanApi;
   private readonly loop: SyncLoop;
-  private readonly upkeep: Upkeep;
+  private readonly maintenance: SnapshotMaintenance;
   private edits: Promise<unknown> = Promise.resolve();
   private stopWatching: (() => void) | undefined;
   private stopTicking: (() => void) | undefined;
@@ -39,12 +39,12 @@ export class DeviceProject implements ProjectSync {
     const onChange = (): void => this.changed();
     const onDone = (pause: Pause | null): void => {
       onSynced(pause);
-      if (!pause) this.upkeep.afterSync();
+      if (!pause) this.maintenance.afterSync();
       // Storage answers again, or another tab stored the plan that this one was waiting for.
       if (this.isOpen && !this.state.getState().plan?.isWhole) void this.read();
     };
     this.state = view.state;
-    this.upkeep = new Upkeep(data, view, api, env.clock, onChange);
+    this.maintenance = new SnapshotMaintenance(data, view, api, env.clock, onChange);
     this.loop = new SyncLoop({ data, view, api, clock, timers: env.clock, onChange, onDone });
   }
 
@@ -124,7 +124,7 @@ export class DeviceProject implements ProjectSync {
   async download(): Promise<boolean> {
     await this.loop.run(true);
     const { pause } = this.state.getState();
-    return (pause === null || pause === 'lapsed') && this.upkeep.run();
+    return (pause === null || pause === 'lapsed') && this.maintenance.run();
   }
 
   async historyOf(activityId: string): Promise<{ events: HistoryEvent[]; whole: boolean }> {
@@ -190,7 +190,7 @@ export class DeviceProject implements ProjectSync {
   stop(): void {
     this.data.stopped = true;
     this.loop.stop();
-    this.upkeep.stop();
+    this.maintenance.stop();
     this.rest();
   }
 

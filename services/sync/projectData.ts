@@ -1,10 +1,10 @@
-import { KeptStore } from '../storage/keptStore';
+import { AcceptedStore } from '../storage/acceptedStore';
 import { projectKeys, type ProjectKeys } from '../storage/keys';
 import { nameOf, QueueStore } from '../storage/queueStore';
-import { Shelf } from '../storage/shelf';
+import { ScopedStorage } from '../storage/scopedStorage';
 import { SnapshotStore } from '../storage/snapshotStore';
-import { classify, type QueuedEntry } from './queueItems';
-import { Snapshot } from './snapshot';
+import { classify, type QueuedEntry } from './queue/queueItems';
+import { Snapshot } from './snapshot/snapshot';
 import type { SyncEnvironment } from './types';
 
 /** The workspace has stopped, as at sign-out. Work that was under way must write nothing more. */
@@ -13,9 +13,9 @@ class Stopped extends Error {}
 /** All that the device stores for one project, and the two locks under which tabs share it. */
 export class ProjectData {
   readonly keys: ProjectKeys;
-  readonly shelf: Shelf;
+  readonly storage: ScopedStorage;
   readonly queue: QueueStore;
-  readonly kept: KeptStore;
+  readonly accepted: AcceptedStore;
   readonly snapshot: Snapshot;
   /** The project's keys at the last refresh. */
   listing: readonly string[] = [];
@@ -26,10 +26,10 @@ export class ProjectData {
     projectId: string,
   ) {
     this.keys = projectKeys(env.server, env.userId, projectId);
-    this.shelf = new Shelf(env.storage, this.keys.root);
-    this.queue = new QueueStore(this.shelf, this.keys);
-    this.kept = new KeptStore(this.shelf, this.keys);
-    this.snapshot = new Snapshot(new SnapshotStore(this.shelf, this.keys.snapshot), env.newId);
+    this.storage = new ScopedStorage(env.storage, this.keys.root);
+    this.queue = new QueueStore(this.storage, this.keys);
+    this.accepted = new AcceptedStore(this.storage, this.keys);
+    this.snapshot = new Snapshot(new SnapshotStore(this.storage, this.keys.snapshot), env.newId);
   }
 
   /** The queue, without changes that the snapshot already includes. */
@@ -56,7 +56,7 @@ export class ProjectData {
   /** Takes in what is stored, and finishes what a kill interrupted. Call it under `locked`. */
   async refresh(): Promise<void> {
     this.listing = await this.queue.refresh();
-    this.kept.refresh(this.listing);
+    this.accepted.refresh(this.listing);
     await this.snapshot.refresh(this.listing);
     const { settled } = this.snapshot.replica;
     await this.queue.remove(this.queue.entries.filter((entry) => settled.has(nameOf(entry))));

@@ -1,5 +1,5 @@
 import type { Instant } from '@/models/types';
-import type { Shelf } from '../storage/shelf';
+import type { ScopedStorage } from '../storage/scopedStorage';
 import type { Clock } from './types';
 
 /** A smaller drift is not worth a write. */
@@ -12,7 +12,7 @@ export class ServerClock {
 
   constructor(
     private readonly device: Clock,
-    private readonly shelf: Shelf,
+    private readonly storage: ScopedStorage,
     private readonly key: string,
   ) {}
 
@@ -21,7 +21,7 @@ export class ServerClock {
   }
 
   async load(): Promise<void> {
-    const [text] = await this.shelf.read([this.key]);
+    const [text] = await this.storage.read([this.key]);
     this.offset = this.storedOffset = Number(text) || 0;
   }
 
@@ -41,7 +41,7 @@ export class ServerClock {
     const { offset } = this;
     if (
       Math.abs(offset - this.storedOffset) > STORE_AFTER_MS &&
-      (await this.shelf.writeIfRoom(this.key, String(offset)))
+      (await this.storage.writeIfRoom(this.key, String(offset)))
     ) {
       this.storedOffset = offset;
     }

@@ -20,8 +20,8 @@ export interface Tabs {
 }
 
 export interface LiveListener {
-  /** With a cursor the plan has reached that change; without one, members or the subscription changed. `advance` is unchecked. */
-  onChanged(cursor?: string, advance?: unknown): void;
+  /** With a cursor the plan has reached that change; without one, members or the subscription changed. `live` is unchecked. */
+  onChanged(cursor?: string, live?: unknown): void;
   /** True each time the server has begun to report this project, false when it no longer does. */
   onListening(listening: boolean): void;
 }

@@ -4,14 +4,14 @@ import { sameItems } from '@/models/lists';
 import * as validators from '@/models/generated/validators';
 import type { ProjectListing } from '@/models/types';
 import { NewerFormat, parse, parseStored, serialise, unlessMalformed } from '../storage/format';
-import { isExpiredKeptKey } from '../storage/keptStore';
+import { isExpiredKey } from '../storage/acceptedStore';
 import { clockKey, splitKey, userPrefix } from '../storage/keys';
-import { Shelf } from '../storage/shelf';
+import { ScopedStorage } from '../storage/scopedStorage';
 import type { Workspace } from './contracts';
 import { DeviceProject } from './deviceProject';
 import { Scheduler, type Attempt } from './scheduler';
 import { ServerClock } from './serverClock';
-import { pauseFor } from './syncLoop';
+import { pauseFor } from './exchange/syncLoop';
 import type { ProjectSummary, SyncEnvironment, WorkspaceState } from './types';
 
 interface StoredList {
@@ -28,7 +28,7 @@ class DeviceWorkspace implements Workspace {
     offline: false,
   }));
   private readonly prefix: string;
-  private readonly shelf: Shelf;
+  private readonly storage: ScopedStorage;
   private readonly clock: ServerClock;
   private readonly lister: Scheduler;
   private readonly projects = new Map<string, DeviceProject>();
@@ -38,14 +38,14 @@ class DeviceWorkspace implements Workspace {
 
   constructor(private readonly env: SyncEnvironment) {
     this.prefix = userPrefix(env.server, env.userId);
-    this.shelf = new Shelf(env.storage, this.prefix);
-    this.clock = new ServerClock(env.clock, this.shelf, clockKey(env.server));
+    this.storage = new ScopedStorage(env.storage, this.prefix);
+    this.clock = new ServerClock(env.clock, this.storage, clockKey(env.server));
     this.lister = new Scheduler(env.clock, () => this.fetchList());
   }
 
   async start(): Promise<void> {
     try {
-      const [[text]] = await Promise.all([this.shelf.read([this.listKey]), this.clock.load()]);
+      const [[text]] = await Promise.all([this.storage.read([this.listKey]), this.clock.load()]);
       const list = this.readList(text);
       this.list = list ?? this.list;
       this.publish({ status: 'ready', listed: Boolean(list) });
@@ -75,7 +75,7 @@ class DeviceWorkspace implements Workspace {
     const first = [...this.projects.values()].filter((project) => project.isOpen || project.hasPending);
     const listing = this.state.getState().listed ? undefined : this.refreshList();
     const syncedFirst = await Promise.all(first.map(sync));
-    const keys = await this.shelf.list().catch(() => undefined);
+    const keys = await this.storage.list().catch(() => undefined);
     if (!keys) return false;
     const stored = keys.flatMap((key) => splitKey(key) ?? []).filter(({ folder }) => folder !== 'preference');
     const others = [...new Set(stored.map(({ projectId }) => this.project(projectId)))].filter(
@@ -89,7 +89,7 @@ class DeviceWorkspace implements Workspace {
         return sync(project);
       }),
     ]);
-    await this.shelf.remove(keys.filter((key) => isExpiredKeptKey(key, this.clock.now()))).catch(() => undefined);
+    await this.storage.remove(keys.filter((key) => isExpiredKey(key, this.clock.now()))).catch(() => undefined);
     return synced.every(Boolean);
   }
 
@@ -110,7 +110,7 @@ class DeviceWorkspace implements Workspace {
 
   async forgetSnapshots(): Promise<void> {
     this.stop();
-    for (const key of await this.shelf.list().catch(() => [])) {
+    for (const key of await this.storage.list().catch(() => [])) {
       const parts = splitKey(key);
       if (parts?.folder === 'snapshot') this.project(parts.projectId);
     }
@@ -142,7 +142,7 @@ class DeviceWorkspace implements Workspace {
       );
       this.list = { projects, formerNames };
       this.publish({ listed: true, offline: false });
-      await this.shelf.writeIfRoom(this.listKey, serialise(this.list));
+      await this.storage.writeIfRoom(this.listKey, serialise(this.list));
       return { succeeded: true, againInMs: null };
     } catch (error) {
       this.publish({ offline: pauseFor(error) === 'offline' });

@@ -52,8 +52,8 @@ export class Device {
     return tab;
   }
 
-  hear(projectId: string, cursor?: string, advance?: unknown) {
-    for (const tab of this.online ? this.tabs : []) tab.hear(projectId, cursor, advance);
+  hear(projectId: string, cursor?: string, live?: unknown) {
+    for (const tab of this.online ? this.tabs : []) tab.hear(projectId, cursor, live);
   }
 
   exclusive<Result>(tab: Tab, name: string, task: () => Promise<Result>) {

@@ -74,10 +74,10 @@ export class Tab {
   }
 
   /** Messages overtake each other and the replies to calls, and a few come very late. */
-  hear(projectId: string, cursor?: string, advance?: unknown) {
+  hear(projectId: string, cursor?: string, live?: unknown) {
     const { random } = this.device.world;
-    const delay = advance ? random.between(5, random.chance(0.1) ? 5_000 : 200) : 20;
-    if (this.hasSocket) this.clock.after(delay, () => this.watchers.get(projectId)?.onChanged(cursor, advance));
+    const delay = live ? random.between(5, random.chance(0.1) ? 5_000 : 200) : 20;
+    if (this.hasSocket) this.clock.after(delay, () => this.watchers.get(projectId)?.onChanged(cursor, live));
   }
 
   private serve(userId: string | undefined) {

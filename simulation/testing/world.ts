@@ -99,8 +99,8 @@ export class World {
     return ok((await this.owner()).call('GET', `${this.path}/snapshot`));
   }
 
-  announce(projectId: string, cursor?: string, advance?: unknown) {
-    const text = JSON.stringify(advance);
+  announce(projectId: string, cursor?: string, live?: unknown) {
+    const text = JSON.stringify(live);
     for (const device of this.devices) device.hear(projectId, cursor, text && JSON.parse(text));
   }
 }

@@ -4,7 +4,7 @@ import { settleLocations } from '@/models/plan/setup';
 import type { Change, HistoryEvent, Setup } from '@/models/types';
 import { ActivityIndex } from './activityIndex';
 import { overlayActivity, overlaySetup, type OverlayContext } from './overlay';
-import type { Replica } from '../replica';
+import type { Replica } from '../snapshot/replica';
 import type { Plan } from '../types';
 
 type ByTarget = Map<string, Change<'activity'>[]>;

@@ -5,11 +5,11 @@ import type { LazyHistory } from '@/models/packed/histories';
 import type { Difference } from '@/models/packed/messages';
 import type { Activity, Instant, Setup, Week } from '@/models/types';
 import { weekAt } from '@/models/plan/weeks';
-import { SnapshotStore, type ChunkRef, type Head, type JournalEntry } from '../storage/snapshotStore';
+import { SnapshotStore, type ChunkRef, type Head, type JournalEntry } from '../../storage/snapshotStore';
 import { chunkName, compact, historiesFor } from './compaction';
-import type { WholePlan } from './planApi';
+import type { WholePlan } from '../exchange/planApi';
 import { Replica } from './replica';
-import type { ProjectState } from './types';
+import type { ProjectState } from '../types';
 
 /** A cold start reads the whole journal, so it is folded into the chunks past either size. */
 const JOURNAL_ENTRIES = 100;

@@ -1,14 +1,14 @@
 import { seqOf } from '@/models/changes/cursor';
 import type { LiveDifference } from '@/models/packed/messages';
-import { ApiError } from '../api/types';
-import { NewerFormat, StorageFull, Unreadable } from '../storage/format';
+import { ApiError } from '../../api/types';
+import { NewerFormat, StorageFull, Unreadable } from '../../storage/format';
 import { Exchange } from './exchange';
 import type { PlanApi } from './planApi';
-import type { ProjectData } from './projectData';
-import type { ProjectView } from './projectView';
-import { Scheduler, type Attempt } from './scheduler';
-import type { ServerClock } from './serverClock';
-import type { Clock, LiveListener, Pause } from './types';
+import type { ProjectData } from '../projectData';
+import type { ProjectView } from '../view/projectView';
+import { Scheduler, type Attempt } from '../scheduler';
+import type { ServerClock } from '../serverClock';
+import type { Clock, LiveListener, Pause } from '../types';
 
 const POLL_MS = 5_000;
 /** With a socket, a rare poll still covers a message that got lost. It also notices a renewed subscription. */
@@ -41,7 +41,7 @@ export class SyncLoop implements LiveListener {
   /** The highest change that the socket has told of during the present attempt. */
   private announcedSeq = 0;
   /** For the attempt that is about to start. */
-  private advance: LiveDifference | undefined;
+  private live: LiveDifference | undefined;
   /** By the device's own clock: when the last attempt began that asked the server and succeeded. */
   private askedAt = -Infinity;
   private quietUntil = 0;
@@ -78,16 +78,16 @@ export class SyncLoop implements LiveListener {
     this.scheduler.stop();
   }
 
-  onChanged(cursor?: string, advance?: unknown): void {
+  onChanged(cursor?: string, live?: unknown): void {
     if (cursor && this.scheduler.isRunning) {
       // This device's own batch is announced before its answer arrives, and needs no second call.
       this.announcedSeq = Math.max(this.announcedSeq, seqOf(cursor));
     } else if (!cursor || cursor !== this.parts.data.snapshot.replica.cursor) {
       // Only a call measures the clock's error, so even a steady stream of differences has one now and then.
       const askedLately = Math.abs(this.parts.timers.now() - this.askedAt) < SLOW_POLL_MS;
-      this.advance = advance && askedLately ? this.parts.api.readLiveDifference(advance) : undefined;
+      this.live = live && askedLately ? this.parts.api.readLiveDifference(live) : undefined;
       this.nudge();
-      this.advance = undefined;
+      this.live = undefined;
     }
   }
 
@@ -99,10 +99,10 @@ export class SyncLoop implements LiveListener {
 
   private async attempt(): Promise<Attempt> {
     const { data, view, timers, onDone } = this.parts;
-    const { afresh, advance } = this;
+    const { afresh, live } = this;
     const startedAt = timers.now();
-    const early = afresh || advance ? undefined : this.exchange.askEarly();
-    const round = { needsPlan: view.openCount > 0 || afresh, afresh, early, advance };
+    const early = afresh || live ? undefined : this.exchange.askEarly();
+    const round = { needsPlan: view.openCount > 0 || afresh, afresh, early, live };
     this.afresh = false;
     this.announcedSeq = 0;
     view.state.setState({ syncing: true });
@@ -116,7 +116,7 @@ export class SyncLoop implements LiveListener {
       pause = pauseFor(error);
       if (error instanceof ApiError) retryAfterMs = error.retryAfterMs;
     }
-    if (pause || !advance) this.askedAt = pause ? -Infinity : startedAt;
+    if (pause || !live) this.askedAt = pause ? -Infinity : startedAt;
     this.quietUntil = retryAfterMs && timers.now() + retryAfterMs;
     view.publish({ syncing: false, downloadedBytes: null, pause });
     onDone(pause);

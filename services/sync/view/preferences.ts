@@ -1,7 +1,7 @@
 import * as validators from '@/models/generated/validators';
-import { parseStored, serialise, unlessMalformed } from '../storage/format';
-import { keysUnder } from '../storage/keys';
-import type { Shelf } from '../storage/shelf';
+import { parseStored, serialise, unlessMalformed } from '../../storage/format';
+import { keysUnder } from '../../storage/keys';
+import type { ScopedStorage } from '../../storage/scopedStorage';
 
 /** One project's choices on this device, a key each so that tabs do not overwrite each other's. */
 export class Preferences {
@@ -9,13 +9,13 @@ export class Preferences {
   private writes: Promise<unknown> = Promise.resolve();
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly storage: ScopedStorage,
     private readonly folder: string,
   ) {}
 
   async load(listing: readonly string[]): Promise<void> {
     const keys = keysUnder(listing, this.folder);
-    const stored = (await this.shelf.read(keys)).map((text, index) => [
+    const stored = (await this.storage.read(keys)).map((text, index) => [
       keys[index].slice(this.folder.length),
       unlessMalformed(() => parseStored<{ value?: unknown }>(text, validators.storedPreference))?.value,
     ]);
@@ -24,6 +24,6 @@ export class Preferences {
 
   set(name: string, value: unknown): void {
     this.values = { ...this.values, [name]: value };
-    this.writes = this.writes.then(() => this.shelf.writeIfRoom(this.folder + name, serialise({ value })));
+    this.writes = this.writes.then(() => this.storage.writeIfRoom(this.folder + name, serialise({ value })));
   }
 }

@@ -1,12 +1,12 @@
 import type { LiveDifference, BatchAnswer } from '@/models/packed/messages';
 import type { ProblemCode } from '@/models/changes/problems';
-import { ApiError } from '../api/types';
-import type { Entry } from '../storage/queueStore';
-import { requeueKept, settle, takeWhole } from './intake';
+import { ApiError } from '../../api/types';
+import type { Entry } from '../../storage/queueStore';
+import { requeueAccepted, settle, takeWhole } from './storeAnswer';
 import type { Download, PlanApi } from './planApi';
-import type { ProjectData } from './projectData';
-import type { ServerClock } from './serverClock';
-import type { Pause } from './types';
+import type { ProjectData } from '../projectData';
+import type { ServerClock } from '../serverClock';
+import type { Pause } from '../types';
 
 const MAX_BATCH = 1_000;
 /** At three bytes a character this stays under 1 MB, which is all that some proxies take. */
@@ -28,7 +28,7 @@ export interface Round {
   afresh: boolean;
   early?: EarlyCall;
   /** What the socket brought. It takes the place of a call, if it is just what the device lacks. */
-  advance?: LiveDifference;
+  live?: LiveDifference;
 }
 
 export interface ExchangeEvents {
@@ -65,11 +65,11 @@ export class Exchange {
   }
 
   /** Resolves to why the queue still waits, if it does. Rejects when the server or storage failed. */
-  async run({ needsPlan, afresh, early, advance }: Round): Promise<Pause | null> {
+  async run({ needsPlan, afresh, early, live }: Round): Promise<Pause | null> {
     const { snapshot } = this.data;
     const { replica } = snapshot;
     // Whether this round has heard what the server now holds, and whether it was told that the subscription has lapsed.
-    let current = await this.data.locked(() => this.refresh(advance));
+    let current = await this.data.locked(() => this.refresh(live));
     let lapsed = false;
     const isReadOnly = (): boolean => lapsed || Boolean(replica.cursor && !replica.setup?.project.subscribed);
     const pull = async (whole: boolean): Promise<void> => {
@@ -92,7 +92,7 @@ export class Exchange {
           lapsed = true;
           current = false;
         } else if (answer.reset && !replica.cursor) {
-          await this.store(() => requeueKept(this.data));
+          await this.store(() => requeueAccepted(this.data));
         } else if (replica.cursor && !answer.difference) {
           // A restored server, or too far behind: the whole plan comes first, and the batch goes again.
           await pull(false);
@@ -103,10 +103,10 @@ export class Exchange {
       } else if (afresh || (!current && (replica.cursor || needsPlan))) {
         await pull(afresh);
         afresh = false;
-      } else if (!current && !lapsed && (await this.data.kept.lastCursor())) {
+      } else if (!current && !lapsed && (await this.data.accepted.lastCursor())) {
         // With no snapshot and nothing to send, an empty batch asks whether the server still has what it accepted.
         const answer = await this.send([]);
-        if (answer !== 'lapsed' && answer.reset) await this.store(() => requeueKept(this.data));
+        if (answer !== 'lapsed' && answer.reset) await this.store(() => requeueAccepted(this.data));
         current = true;
       } else if (!(await this.retryWhatMayPass())) {
         break;
@@ -116,15 +116,15 @@ export class Exchange {
     return needsPlan && !snapshot.stored ? 'storageFull' : null;
   }
 
-  /** Takes in what is stored, and then the advance if it follows from that. True if it did. */
-  private async refresh(advance: LiveDifference | undefined): Promise<boolean> {
+  /** Takes in what is stored, and then the live if it follows from that. True if it did. */
+  private async refresh(live: LiveDifference | undefined): Promise<boolean> {
     const { snapshot } = this.data;
     await this.data.refresh();
     // Without a stored snapshot another tab may have settled changes that this one never saw.
     if (!snapshot.stored) snapshot.replica.cursor = undefined;
     // It may include a queued change, which only that change's own answer can settle.
-    if (!advance || advance.after !== snapshot.replica.cursor || this.data.queue.entries.length > 0) return false;
-    await snapshot.append(advance.difference, []);
+    if (!live || live.after !== snapshot.replica.cursor || this.data.queue.entries.length > 0) return false;
+    await snapshot.append(live.difference, []);
     this.events.onChange();
     return true;
   }
@@ -142,7 +142,7 @@ export class Exchange {
   }
 
   private async since(): Promise<string | undefined> {
-    return this.data.snapshot.replica.cursor ?? this.data.kept.lastCursor();
+    return this.data.snapshot.replica.cursor ?? this.data.accepted.lastCursor();
   }
 
   private async send(batch: readonly Entry[]): Promise<BatchAnswer | 'lapsed'> {

@@ -1,10 +1,10 @@
 // Stores what the server has answered, in an order that a kill at any write leaves safe. The caller holds both locks.
 import type { BatchAnswer } from '@/models/packed/messages';
 import type { Instant } from '@/models/types';
-import { StorageFull } from '../storage/format';
-import { nameOf, type Entry } from '../storage/queueStore';
+import { StorageFull } from '../../storage/format';
+import { nameOf, type Entry } from '../../storage/queueStore';
 import type { WholePlan } from './planApi';
-import type { ProjectData } from './projectData';
+import type { ProjectData } from '../projectData';
 
 /** An entry leaves the queue last: once it is kept, and a download that includes it is stored. */
 export async function settle(
@@ -13,7 +13,7 @@ export async function settle(
   { results, cursor, difference }: BatchAnswer,
   now: Instant,
 ): Promise<void> {
-  const { queue, kept, snapshot } = data;
+  const { queue, snapshot } = data;
   const accepted: Entry[] = [];
   for (const [index, entry] of batch.entries()) {
     const { outcome, at = entry.change.at } = results[index];
@@ -21,7 +21,7 @@ export async function settle(
     if (outcome !== 'refused') accepted.push({ ...entry, change: { ...entry.change, at } });
   }
   const record = async (): Promise<void> => {
-    if (accepted.length > 0) await kept.add(accepted, cursor, now);
+    if (accepted.length > 0) await data.accepted.add(accepted, cursor, now);
     for (const [index, { change }] of batch.entries()) {
       const { outcome, error = 'invalid', field } = results[index];
       if (outcome === 'refused') await queue.refuse(change.id, { problem: { code: error, field }, cursor });
@@ -44,7 +44,7 @@ export async function settle(
 export async function takeWhole(data: ProjectData, whole: WholePlan, reset: boolean): Promise<void> {
   const { snapshot } = data;
   // Before the new snapshot is stored: until then, the old cursor tells of the restore again after a kill.
-  if (reset) await requeueKept(data);
+  if (reset) await requeueAccepted(data);
   try {
     await snapshot.replace(whole);
   } catch (error) {
@@ -56,10 +56,10 @@ export async function takeWhole(data: ProjectData, whole: WholePlan, reset: bool
 }
 
 /** For a server that has been restored from a backup. */
-export async function requeueKept(data: ProjectData): Promise<void> {
-  const { queue, kept } = data;
+export async function requeueAccepted(data: ProjectData): Promise<void> {
+  const { queue } = data;
   const queued = new Set(data.items().map(({ change }) => change.id));
-  await kept.handOver(async (entry) => {
+  await data.accepted.handOver(async (entry) => {
     if (!queued.has(entry.change.id)) await queue.put({ ...entry, resent: (entry.resent ?? 0) + 1 });
     queued.add(entry.change.id);
   });

@@ -23,7 +23,7 @@ const unreadable = (cause: unknown): never => {
 };
 
 /** One project's access to storage: long values in parts, and room made when it is full. */
-export class Shelf {
+export class ScopedStorage {
   constructor(
     private readonly storage: KeyValueStore,
     private readonly root: string,

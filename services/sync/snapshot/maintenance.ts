@@ -1,16 +1,16 @@
 import type { LazyHistory } from '@/models/packed/histories';
-import type { PlanApi } from './planApi';
-import type { ProjectData } from './projectData';
-import type { ProjectView } from './projectView';
-import { Scheduler, type Attempt } from './scheduler';
-import type { Clock } from './types';
+import type { PlanApi } from '../exchange/planApi';
+import type { ProjectData } from '../projectData';
+import type { ProjectView } from '../view/projectView';
+import { Scheduler, type Attempt } from '../scheduler';
+import type { Clock } from '../types';
 
 /** Compaction waits for a quiet moment, and a failed history download for a better signal. */
 const QUIET_MS = 3_000;
 const HISTORY_RETRY_MS = 30_000;
 
 /** What a snapshot needs besides syncing, and never at the cost of it: its history, and a short journal. */
-export class Upkeep {
+export class SnapshotMaintenance {
   private readonly scheduler: Scheduler;
   private cancelTimer: (() => void) | undefined;
   private failing = false;

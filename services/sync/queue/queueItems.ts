@@ -1,6 +1,6 @@
 import { writesToPromise } from '@/models/changes/applyChange';
-import type { Entry, Refusal } from '../storage/queueStore';
-import type { QueueItem } from './types';
+import type { Entry, StoredRefusal } from '../../storage/queueStore';
+import type { QueueItem } from '../types';
 
 export type QueuedEntry = QueueItem & { entry: Entry };
 
@@ -25,7 +25,7 @@ function needs({ change }: Entry): unknown[] {
 }
 
 /** A refused change holds back only the changes that depend on it. */
-export function classify(entries: readonly Entry[], refusals: ReadonlyMap<string, Refusal>): QueuedEntry[] {
+export function classify(entries: readonly Entry[], refusals: ReadonlyMap<string, StoredRefusal>): QueuedEntry[] {
   const blocked = new Set<unknown>();
   return entries.map((entry) => {
     const { change } = entry;

@@ -2,12 +2,12 @@ import { createStore } from 'zustand/vanilla';
 import { sameItems } from '@/models/lists';
 import type { Instant } from '@/models/types';
 import { dayAt, weekAt } from '@/models/plan/weeks';
-import { KEEP_MS } from '../storage/keptStore';
-import { LocalPlan } from './view/localPlan';
+import { KEEP_MS } from '../../storage/acceptedStore';
+import { LocalPlan } from './localPlan';
 import { Preferences } from './preferences';
-import type { ProjectData } from './projectData';
-import type { ServerClock } from './serverClock';
-import type { ProjectState, QueueItem } from './types';
+import type { ProjectData } from '../projectData';
+import type { ServerClock } from '../serverClock';
+import type { ProjectState, QueueItem } from '../types';
 
 const DISMISSED = 'dismissedNotices';
 
@@ -50,7 +50,7 @@ export class ProjectView {
     private readonly userId: string,
   ) {
     this.localPlan = new LocalPlan(data.snapshot.replica, userId);
-    this.preferences = new Preferences(data.shelf, data.keys.preferences);
+    this.preferences = new Preferences(data.storage, data.keys.preferences);
   }
 
   get hasPending(): boolean {

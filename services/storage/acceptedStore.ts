@@ -3,7 +3,7 @@ import type { Instant } from '@/models/types';
 import { parseStored, serialise, unlessMalformed } from './format';
 import { keysUnder, padded, splitKey, type ProjectKeys } from './keys';
 import type { Entry } from './queueStore';
-import type { Shelf } from './shelf';
+import type { ScopedStorage } from './scopedStorage';
 
 const DAY_MS = 24 * 3_600_000;
 export const KEEP_MS = 30 * DAY_MS;
@@ -11,7 +11,7 @@ export const KEEP_MS = 30 * DAY_MS;
 /** A day's changes share a key up to about this length, which keeps the list of keys short. */
 const SHARED_LENGTH = 12_000;
 
-interface Kept {
+interface AcceptedChanges {
   /** The server had all of these by this cursor. */
   cursor: string;
   entries: Entry[];
@@ -24,29 +24,29 @@ const numbersOf = (key: string): number[] =>
     .split('-')
     .map(Number);
 
-const read = (text: string | null): Kept | undefined =>
-  unlessMalformed(() => parseStored<Kept>(text, validators.storedKept));
+const read = (text: string | null): AcceptedChanges | undefined =>
+  unlessMalformed(() => parseStored<AcceptedChanges>(text, validators.storedKept));
 
-export const isExpiredKeptKey = (key: string, now: Instant): boolean =>
+export const isExpiredKey = (key: string, now: Instant): boolean =>
   splitKey(key)?.folder === 'kept' && (numbersOf(key)[1] + 1) * DAY_MS < now - KEEP_MS;
 
 /** Accepted changes, kept for 30 days to refill a server that is restored from a backup. */
-export class KeptStore {
+export class AcceptedStore {
   /** Oldest first. */
   private stored: string[] = [];
 
   constructor(
-    private readonly shelf: Shelf,
+    private readonly storage: ScopedStorage,
     private readonly keys: ProjectKeys,
   ) {}
 
   refresh(listing: readonly string[]): void {
-    this.stored = keysUnder(listing, this.keys.kept).filter((key) => !key.includes('#'));
+    this.stored = keysUnder(listing, this.keys.accepted).filter((key) => !key.includes('#'));
   }
 
   /** A server that knows this cursor still has every kept change. */
   async lastCursor(): Promise<string | undefined> {
-    const [text] = await this.shelf.read(this.stored.slice(-1));
+    const [text] = await this.storage.read(this.stored.slice(-1));
     return text ? read(text)?.cursor : undefined;
   }
 
@@ -54,19 +54,19 @@ export class KeptStore {
     const today = Math.floor(now / DAY_MS);
     const lastKey = this.stored.at(-1);
     const [number, day] = lastKey ? numbersOf(lastKey) : [0, 0];
-    const [text] = lastKey && day === today && entries.length < 20 ? await this.shelf.read([lastKey]) : [];
+    const [text] = lastKey && day === today && entries.length < 20 ? await this.storage.read([lastKey]) : [];
     const shared = text && text.length < SHARED_LENGTH ? read(text) : undefined;
-    const key = shared && lastKey ? lastKey : `${this.keys.kept}${padded(number + 1)}-${today}`;
-    await this.shelf.write(key, serialise({ cursor, entries: [...(shared?.entries ?? []), ...entries] }));
+    const key = shared && lastKey ? lastKey : `${this.keys.accepted}${padded(number + 1)}-${today}`;
+    await this.storage.write(key, serialise({ cursor, entries: [...(shared?.entries ?? []), ...entries] }));
     if (key !== lastKey) this.stored.push(key);
   }
 
   /** The last key goes last, so that after a kill its cursor still tells of the restore. */
   async handOver(take: (entry: Entry) => Promise<void>): Promise<void> {
     while (this.stored.length > 0) {
-      const [text] = await this.shelf.read([this.stored[0]]);
+      const [text] = await this.storage.read([this.stored[0]]);
       for (const entry of read(text)?.entries ?? []) await take(entry);
-      await this.shelf.remove(this.stored.slice(0, 1));
+      await this.storage.remove(this.stored.slice(0, 1));
       this.stored.shift();
     }
   }

@@ -11,10 +11,10 @@ import {
 } from '@/models/packed/messages';
 import type { Activity, Change, Setup, Week } from '@/models/types';
 import { isTimeZone } from '@/models/plan/weeks';
-import type { ApiRequest } from '../api/types';
-import { checked, parse, unlessMalformed } from '../storage/format';
-import type { ServerClock } from './serverClock';
-import type { SyncEnvironment } from './types';
+import type { ApiRequest } from '../../api/types';
+import { checked, parse, unlessMalformed } from '../../storage/format';
+import type { ServerClock } from '../serverClock';
+import type { SyncEnvironment } from '../types';
 
 export interface WholePlan {
   cursor: string;
@@ -93,9 +93,9 @@ export class PlanApi {
   /** What the socket brought, if it is usable. */
   readLiveDifference(heard: unknown): LiveDifference | undefined {
     return unlessMalformed(() => {
-      const advance = checked<LiveDifference>(heard, validators.liveDifference);
-      checkSetup(advance.difference, this.env.userId, true);
-      return advance;
+      const live = checked<LiveDifference>(heard, validators.liveDifference);
+      checkSetup(live.difference, this.env.userId, true);
+      return live;
     });
   }
 

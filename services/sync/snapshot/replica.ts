@@ -2,7 +2,7 @@ import { idsOf } from '@/models/lists';
 import { unpackActivities } from '@/models/packed/activities';
 import { indexHistories, type LazyHistory } from '@/models/packed/histories';
 import type { Activity, Setup, Week } from '@/models/types';
-import type { ChunkRef, Head, JournalEntry } from '../storage/snapshotStore';
+import type { ChunkRef, Head, JournalEntry } from '../../storage/snapshotStore';
 
 /** The server's plan as this device last saw it, in memory. It holds no queued change, and does no I/O. */
 export class Replica {

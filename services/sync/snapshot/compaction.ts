@@ -3,7 +3,7 @@ import { packActivities } from '@/models/packed/activities';
 import { chunksOf, lastWeekOf, ROWS_PER_CHUNK } from '@/models/packed/chunks';
 import { packHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
 import type { Activity, Week } from '@/models/types';
-import type { ChunkRef, Head, SnapshotStore } from '../storage/snapshotStore';
+import type { ChunkRef, Head, SnapshotStore } from '../../storage/snapshotStore';
 import type { Replica } from './replica';
 
 export const historiesFor = (
