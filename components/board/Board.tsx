@@ -51,7 +51,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const dragging = useStore(drag.state, ({ lifted }) => lifted !== null);
   const weekLanes = useHeldStill(useWeekLanes(shown, choices), dragging);
   const quickAdd = useQuickAdd(week, filter);
-  const { slot, available } = quickAdd;
+  const { entry, available } = quickAdd;
   // The lanes answer a change of filter first.
   const trayFilter = useDeferredValue(filter);
   const [trayOpen, setTrayOpen] = useState(false);
@@ -93,7 +93,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
               style={[styles.ppc, wide && styles.ppcWide]}
             />
           </View>
-          {!wide && !slot && chips}
+          {!wide && !entry && chips}
         </View>
         <QuickAddBar quickAdd={quickAdd} days={days} onClosed={() => addButton.current?.focus()} />
         {/* Before the lanes, so that the keyboard reaches it without passing every card. */}
@@ -120,11 +120,13 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
                   filterSize={filterSize(filter)}
                   lanes={weekLanes.lanes}
                   width={width - (wide ? TRAY.width + 3 * space.md : space.md)}
-                  addingTo={slot && slot.column !== null ? slot[laneField] : null}
-                  addingOn={slot?.column ?? null}
+                  addingTo={entry && entry.column !== null ? entry[laneField] : null}
+                  addingOn={entry?.column ?? null}
                   onAdd={available ? addToLane : undefined}
                 />
-                {!hasCards && !slot && <EmptyWeek why={filtered ? 'filtered' : available ? 'week' : 'weekForReader'} />}
+                {!hasCards && !entry && (
+                  <EmptyWeek why={filtered ? 'filtered' : available ? 'week' : 'weekForReader'} />
+                )}
               </>
             )}
           </View>

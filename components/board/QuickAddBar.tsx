@@ -8,12 +8,12 @@ import type { QuickAdd } from '@/components/board/useQuickAdd';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Slot } from '@/models/board/quickAdd';
+import type { Entry } from '@/models/board/quickAdd';
 import { fieldProblems } from '@/models/changes/checkFields';
 import type { Day } from '@/models/types';
 
 import { useBoardTools } from './BoardContext';
-import { SlotFields } from './SlotFields';
+import { EntryFields } from './EntryFields';
 
 interface Props {
   quickAdd: QuickAdd;
@@ -24,7 +24,7 @@ interface Props {
 
 /** Stays mounted while closed, so that a half-typed title is still there when it opens again. */
 export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement | null {
-  const { slot, opening, change, add } = quickAdd;
+  const { entry, opening, change, add } = quickAdd;
   const { t } = useTranslation();
   const problemText = useProblemText();
   const { openActivity } = useBoardTools();
@@ -34,7 +34,7 @@ export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement |
   const [error, setError] = useState<string>();
   const byKeyboard = useRef(false);
   useEffect(() => input.current?.focus(), [opening]);
-  if (!slot) return null;
+  if (!entry) return null;
 
   const submit = async (): Promise<void> => {
     input.current?.focus();
@@ -49,7 +49,7 @@ export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement |
     quickAdd.close();
     onClosed();
   };
-  const choose = (values: Partial<Slot>): void => {
+  const choose = (values: Partial<Entry>): void => {
     change(values);
     // Arrow keys change a list at every step, so the cursor goes back to the title only after a tap or click.
     if (Platform.OS === 'web' && !byKeyboard.current) input.current?.focus();
@@ -90,7 +90,7 @@ export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement |
         )}
         {!wide && closeButton}
       </View>
-      <SlotFields slot={slot} days={days} onChange={choose} />
+      <EntryFields entry={entry} days={days} onChange={choose} />
       {wide && closeButton}
     </View>
   );

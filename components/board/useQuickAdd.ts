@@ -5,7 +5,7 @@ import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@
 import { useTranslation } from '@/hooks/useTranslation';
 import { blankActivity } from '@/models/changes/applyChange';
 import { readLastEntry } from '@/models/board/choices';
-import { entryDraft, fillSlot, type Slot, type SlotRequest } from '@/models/board/quickAdd';
+import { entryDraft, fillEntry, type Entry, type EntryRequest } from '@/models/board/quickAdd';
 import { type Filter, matchesFilter } from '@/models/plan/filters';
 import { cleanText } from '@/models/text';
 import type { Week } from '@/models/types';
@@ -14,11 +14,11 @@ export interface QuickAdd {
   /** False for someone who may add nothing. */
   available: boolean;
   /** Null while quick add is closed. */
-  slot: Slot | null;
+  entry: Entry | null;
   /** Changes with every `open`, also one for the same place, so that the title field can take the cursor again. */
   opening: object | null;
-  open(request: SlotRequest): void;
-  change(values: Partial<Slot>): void;
+  open(request: EntryRequest): void;
+  change(values: Partial<Entry>): void;
   close(): void;
   /** False when the entry was refused. */
   add(title: string): Promise<boolean>;
@@ -32,35 +32,35 @@ export function useQuickAdd(week: Week, filter: Filter): QuickAdd {
   const readOnly = useReadOnly();
   const { save } = useActivityActions();
   const stored = useProjectState(({ preferences }) => preferences.lastEntry);
-  const [opened, setOpened] = useState<{ opening: object; request: SlotRequest } | null>(null);
-  const open = useCallback((request: SlotRequest) => setOpened({ opening: {}, request }), []);
+  const [opened, setOpened] = useState<{ opening: object; request: EntryRequest } | null>(null);
+  const open = useCallback((request: EntryRequest) => setOpened({ opening: {}, request }), []);
 
   const last = useMemo(() => readLastEntry(stored), [stored]);
   const filled = useMemo(
-    () => (readOnly ? null : fillSlot(opened?.request ?? { column: null }, last, setup, me, filter)),
+    () => (readOnly ? null : fillEntry(opened?.request ?? { column: null }, last, setup, me, filter)),
     [readOnly, opened, last, setup, me, filter],
   );
-  const slot = opened && filled;
-  const remember = ({ companyId, locationId, days }: Slot): void => {
+  const entry = opened && filled;
+  const remember = ({ companyId, locationId, days }: Entry): void => {
     const same = companyId === last.companyId && locationId === last.locationId && days === last.days;
     if (!same) sync.setPreference('lastEntry', { companyId, locationId, days });
   };
 
   return {
     available: filled !== null,
-    slot,
-    opening: slot && opened.opening,
+    entry,
+    opening: entry && opened.opening,
     open,
     change(values) {
-      if (!slot) return;
-      setOpened({ ...opened, request: { ...slot, ...values } });
-      remember({ ...slot, ...values });
+      if (!entry) return;
+      setOpened({ ...opened, request: { ...entry, ...values } });
+      remember({ ...entry, ...values });
     },
     close: () => setOpened(null),
     async add(title) {
-      if (!slot) return false;
-      remember(slot);
-      const draft = entryDraft({ id: sync.newId(), title, slot, week }, setup, me.userId);
+      if (!entry) return false;
+      remember(entry);
+      const draft = entryDraft({ id: sync.newId(), title, entry, week }, setup, me.userId);
       const shown = matchesFilter(filter, setup, { ...blankActivity(draft.targetId), ...draft.set });
       const message = t(shown ? 'board.add.added' : 'board.add.addedHidden', { title: cleanText(title) });
       return save([draft], { message });

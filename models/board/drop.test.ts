@@ -38,11 +38,11 @@ describe('a drop', () => {
   });
 
   it('is refused for another company, a deleted one, and a promise that already counts', () => {
-    expect(drop(0, 1, { from: null }, { me: electrician })).toEqual({ kind: 'refused', refusal: 'otherCompany' });
-    expect(drop(2, 1)).toEqual({ kind: 'refused', refusal: 'deletedLane' });
+    expect(drop(0, 1, { from: null }, { me: electrician })).toEqual({ kind: 'refused', obstacle: 'otherCompany' });
+    expect(drop(2, 1)).toEqual({ kind: 'refused', obstacle: 'deletedLane' });
     expect(drop(1, 1, { from: { ...held.from, standing: 'complete' } })).toEqual({
       kind: 'refused',
-      refusal: 'counted',
+      obstacle: 'counted',
     });
   });
 });

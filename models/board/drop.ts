@@ -47,10 +47,10 @@ export type DropObstacle = 'otherCompany' | 'deletedLane' | 'counted';
 
 export type Drop =
   | { kind: 'stay' }
-  | { kind: 'refused'; refusal: DropObstacle }
+  | { kind: 'refused'; obstacle: DropObstacle }
   | { kind: 'move'; to: Destination; other?: { companyId: string } | { locationId: string } };
 
-function refusalOf({ from }: Held, lane: Lane, { setup, me, grouping }: DropContext): DropObstacle | null {
+function obstacleTo({ from }: Held, lane: Lane, { setup, me, grouping }: DropContext): DropObstacle | null {
   if (lane.deleted) return 'deletedLane';
   if (grouping === 'location') return null;
   if (!canEditWorkOf(setup, me, lane.id)) return 'otherCompany';
@@ -68,8 +68,8 @@ export function dropOn(target: DropTarget | null, held: Held, context: DropConte
   const calendar = context.setup.project;
   const to = { week, ...spanFrom(daysOf(week, calendar)[first], held.days, week, calendar) };
   if (lane.id === from?.laneId) return first === from.first ? { kind: 'stay' } : { kind: 'move', to };
-  const refusal = refusalOf(held, lane, context);
-  if (refusal) return { kind: 'refused', refusal };
+  const obstacle = obstacleTo(held, lane, context);
+  if (obstacle) return { kind: 'refused', obstacle };
   return { kind: 'move', to, other: grouping === 'company' ? { companyId: lane.id } : { locationId: lane.id } };
 }
 

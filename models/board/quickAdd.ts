@@ -8,7 +8,7 @@ import { daysOf } from '../plan/weeks';
 import type { LastEntry } from './choices';
 
 /** Where the next title goes. */
-export interface Slot {
+export interface Entry {
   companyId: string;
   locationId: string;
   /** The day of the shown week, from 0. Null is the backlog. */
@@ -16,13 +16,19 @@ export interface Slot {
   days: number;
 }
 
-export type SlotRequest = Partial<Slot> & Pick<Slot, 'column'>;
+export type EntryRequest = Partial<Entry> & Pick<Entry, 'column'>;
 
 /**
  * Completes what the user pointed at with the last entry, or else with something that the filter shows.
  * Null when the member has no company to add to, or the project has no location.
  */
-export function fillSlot(asked: SlotRequest, last: LastEntry, setup: Setup, me: Member, filter: Filter): Slot | null {
+export function fillEntry(
+  asked: EntryRequest,
+  last: LastEntry,
+  setup: Setup,
+  me: Member,
+  filter: Filter,
+): Entry | null {
   const pick = (
     field: 'companyId' | 'locationId',
     ids: string[],
@@ -46,16 +52,16 @@ export function fillSlot(asked: SlotRequest, last: LastEntry, setup: Setup, me: 
     : null;
 }
 
-interface Entry {
+interface TitledEntry {
   id: string;
   title: string;
-  slot: Slot;
+  entry: Entry;
   week: Week;
 }
 
 /** On a day it is committed, for the company's last-planner or else the author. In the backlog it has no owner. */
-export function entryDraft({ id, title, slot, week }: Entry, setup: Setup, authorId: string): ActivityDraft {
-  const { companyId, locationId, column, days } = slot;
+export function entryDraft({ id, title, entry, week }: TitledEntry, setup: Setup, authorId: string): ActivityDraft {
+  const { companyId, locationId, column, days } = entry;
   const details = { title, companyId, locationId };
   if (column === null) return create(id, details);
   const calendar = setup.project;

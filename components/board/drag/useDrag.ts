@@ -23,7 +23,7 @@ export function useDrag(context: DropContext): Drag {
         const drop = dropOn(target, held, context);
         if (drop.kind === 'refused') {
           buzz(NotificationFeedbackType.Error);
-          showToast({ message: t(`board.drop.${drop.refusal}`) });
+          showToast({ message: t(`board.drop.${drop.obstacle}`) });
         } else if (drop.kind === 'move') {
           void moveTo(held.activity, drop.to, drop.other);
         }

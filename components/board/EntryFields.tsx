@@ -7,19 +7,19 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LENGTHS } from '@/models/board/choices';
-import type { Slot } from '@/models/board/quickAdd';
+import type { Entry } from '@/models/board/quickAdd';
 import { editableCompanies } from '@/models/plan/rights';
 import { locationPath, locationTree } from '@/models/plan/setup';
 import type { Day } from '@/models/types';
 
 interface Props {
-  slot: Slot;
+  entry: Entry;
   days: readonly Day[];
-  onChange(values: Partial<Slot>): void;
+  onChange(values: Partial<Entry>): void;
 }
 
 /** Quick add's company, day, location and length. */
-export function SlotFields({ slot, days, onChange }: Props): ReactElement {
+export function EntryFields({ entry, days, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useIsWide();
@@ -27,7 +27,7 @@ export function SlotFields({ slot, days, onChange }: Props): ReactElement {
   const me = useMe();
   const length = {
     label: t('board.add.length'),
-    value: slot.days,
+    value: entry.days,
     onChange: (value: number) => onChange({ days: value }),
     options: LENGTHS.map((count) => ({
       value: count,
@@ -39,7 +39,7 @@ export function SlotFields({ slot, days, onChange }: Props): ReactElement {
       <Select
         hideLabel
         label={t('board.add.company')}
-        value={slot.companyId}
+        value={entry.companyId}
         options={editableCompanies(setup, me).map(({ id, name }) => ({ value: id, label: name }))}
         onChange={(companyId) => onChange({ companyId })}
         style={styles.broad}
@@ -47,7 +47,7 @@ export function SlotFields({ slot, days, onChange }: Props): ReactElement {
       <Select
         hideLabel
         label={t('board.add.day')}
-        value={slot.column}
+        value={entry.column}
         options={[
           ...days.map((day, column) => ({ value: column, label: format.day(day, 'EEE d') })),
           { value: null, label: t('board.backlog.title') },
@@ -58,12 +58,12 @@ export function SlotFields({ slot, days, onChange }: Props): ReactElement {
       <Select
         hideLabel
         label={t('board.add.location')}
-        value={slot.locationId}
+        value={entry.locationId}
         options={locationTree(setup).map(({ id }) => ({ value: id, label: locationPath(setup, id) }))}
         onChange={(locationId) => onChange({ locationId })}
         style={styles.broad}
       />
-      {slot.column !== null &&
+      {entry.column !== null &&
         (wide ? (
           <Segmented {...length} style={styles.lengths} />
         ) : (
