@@ -49,7 +49,7 @@ const END_ROOM = 40;
 export const Grid = memo(function Grid(props: Props): ReactElement {
   const { lanes, shown, context, width, oneLine, filterSize, returnsToToday, addingTo, addingOn, onAdd } = props;
   const { setup, me, grouping } = context;
-  const { week, thisWeek, days, todayColumn } = shown;
+  const { week, today, days, todayColumn } = shown;
   const { t } = useBoardTools();
   const format = useFormat();
   const readOnly = useReadOnly();
@@ -68,7 +68,7 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
     () => geometryFor({ viewWidth: width, fontScale, oneLine, idleWeekend }),
     [width, fontScale, oneLine, idleWeekend],
   );
-  const faceOf = useMemo(() => weekFaces({ setup, grouping, week, thisWeek }, t), [setup, grouping, week, thisWeek, t]);
+  const faceOf = useMemo(() => weekFaces({ setup, grouping, week, today }, t), [setup, grouping, week, today, t]);
   const layOut = useMemo(() => layOutWith(spacingFor(geometry, faceOf, t, addingTo)), [geometry, faceOf, t, addingTo]);
 
   const scroller = useRef<ScrollerHandle>(null);

@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
 
+import { standingLook } from '@/components/activity/standingLook';
 import type { IconName } from '@/components/ui';
-import { colors, statusLook, tones } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import type { Grouping } from '@/models/board/lanes';
 import { lineCount } from '@/models/board/textFit';
-import type { Commitment, Standing } from '@/models/ppc/promises';
+import type { Commitment } from '@/models/ppc/promises';
 import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';
 import { initialsOf } from '@/models/text';
-import type { Activity, Setup, Week } from '@/models/types';
+import type { Activity, Day, Setup, Week } from '@/models/types';
 
 import { CARD, DETAIL, TITLE, widthOf } from './metrics';
 
@@ -16,14 +17,6 @@ interface Look {
   mark: string;
   icon: IconName | null;
 }
-
-const LOOKS: Record<Standing, Look> = {
-  open: statusLook.committed,
-  complete: statusLook.complete,
-  incomplete: statusLook.incomplete,
-  unmarked: { fill: statusLook.committed.fill, mark: tones.danger.mark, icon: 'alert-circle' },
-  withdrawn: { ...tones.neutral, icon: 'remove-circle-outline' },
-};
 
 /** All that a card shows. It keeps its identity while its activity is unchanged, which spares the card a redraw. */
 export interface CardFace extends Look {
@@ -60,7 +53,6 @@ function noteOf({ activity, promise, standing, movedOn }: Commitment, t: TFuncti
   const { committedWeek } = activity;
   return joinParts([
     promise.reason && t(`common.reason.${promise.reason.category}`),
-    standing === 'unmarked' && t('board.card.needsReason'),
     standing === 'withdrawn' && t('board.card.withdrawn'),
     movedOn &&
       (committedWeek ? t('board.card.movedTo', { week: committedWeek.slice(5) }) : t('board.card.movedToBacklog')),
@@ -81,35 +73,28 @@ function onceEach<Item>(
   };
 }
 
-/** The faces hold for these two weeks only, since a promise's standing depends on both. */
+/** The faces hold for this week and day only, since a promise's standing depends on both. */
 interface FaceScope {
   setup: Setup;
   grouping: Grouping;
   week: Week;
-  thisWeek: Week;
+  today: Day;
 }
 
-export function weekFaces({ setup, grouping }: FaceScope, t: TFunction): FaceOf {
-  const committed = t('common.status.committed');
-  const statuses = {
-    open: committed,
-    unmarked: committed,
-    complete: t('common.status.complete'),
-    incomplete: t('common.status.incomplete'),
-    withdrawn: '',
-  };
+export function weekFaces({ setup, grouping, today }: FaceScope, t: TFunction): FaceOf {
   return onceEach(
     ({ activity }: Commitment) => activity,
     (commitment) => {
-      const { activity, promise, standing, movedOn } = commitment;
+      const { activity, promise, movedOn } = commitment;
+      const { label, warning, ...look } = standingLook(t, commitment, today);
       const base = baseFace(activity, promise.ownerId, setup);
       const company = grouping === 'location' ? companyOf(setup, promise.companyId) : undefined;
       return {
         ...base,
-        ...LOOKS[standing],
-        status: statuses[standing],
+        ...look,
+        status: label,
         place: joinParts([company?.name, base.place]),
-        note: noteOf(commitment, t),
+        note: joinParts([warning, noteOf(commitment, t)]),
         stripe: company?.colour ?? null,
         faded: movedOn,
       };

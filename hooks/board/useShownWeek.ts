@@ -7,6 +7,7 @@ import { daysOf, isWeek } from '@/models/plan/weeks';
 export interface ShownWeek {
   week: Week;
   thisWeek: Week;
+  today: Day;
   days: Day[];
   /** -1 in any week but this one. */
   todayColumn: number;
@@ -20,6 +21,6 @@ export function useShownWeek(asked: string | undefined): ShownWeek {
   const week = asked && isWeek(asked) ? asked : thisWeek;
   return useMemo(() => {
     const days = daysOf(week, calendar);
-    return { week, thisWeek, days, todayColumn: days.indexOf(today) };
+    return { week, thisWeek, today, days, todayColumn: days.indexOf(today) };
   }, [week, thisWeek, calendar, today]);
 }

@@ -19,7 +19,9 @@ export default {
   deletedLane: '{{name}} (deleted)',
   card: {
     needsReason: 'Needs reason',
+    overdue: 'Overdue',
     withdrawn: 'Withdrawn',
+    done: 'Already done',
     movedTo: 'Moved to {{week}}',
     movedToBacklog: 'Moved to backlog',
     pending: 'Not yet synced',

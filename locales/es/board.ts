@@ -21,7 +21,9 @@ export default {
   deletedLane: '{{name}} (eliminada)',
   card: {
     needsReason: 'Falta la causa',
+    overdue: 'Vencida',
     withdrawn: 'Retirada',
+    done: 'Ya hecha',
     movedTo: 'Pasó a {{week}}',
     movedToBacklog: 'Pasó a Por planificar',
     pending: 'Sin enviar',
