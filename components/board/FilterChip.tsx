@@ -1,0 +1,30 @@
+import { type ReactElement, useState } from 'react';
+
+import { Chip } from '@/components/ui';
+import { useBoardChoices } from '@/hooks/board/useBoardChoices';
+import { useTranslation } from '@/hooks/useTranslation';
+import { filterSize } from '@/models/plan/filters';
+
+import { FilterSheet } from './FilterSheet';
+
+/** Shows and changes the project's one filter on this device. */
+export function FilterChip({ withIcon = true }: { withIcon?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { filter, choose } = useBoardChoices();
+  const [open, setOpen] = useState(false);
+  const count = filterSize(filter);
+  const icon = count > 0 ? 'funnel' : 'funnel-outline';
+  return (
+    <>
+      <Chip
+        icon={withIcon ? icon : undefined}
+        label={count > 0 ? t('board.filter.on', { count }) : t('board.filter.title')}
+        selected={count > 0}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <FilterSheet filter={filter} onChange={(next) => choose('filter', next)} onClose={() => setOpen(false)} />
+      )}
+    </>
+  );
+}
