@@ -1,1 +1,3 @@
-export default {};
+export default {
+  lines: '{{count}} lines. Enter adds each by itself.',
+};

@@ -1,3 +1,5 @@
 import type en from '../en/import';
 
-export default {} satisfies typeof en;
+export default {
+  lines: '{{count}} líneas. Intro añade cada una por separado.',
+} satisfies typeof en;

@@ -1,0 +1,88 @@
+import { cleanText, foldText } from '../text';
+
+export const IMPORT_LIMITS = {
+  megabytes: 20,
+  unpackedMegabytes: 200,
+  /** Of one sheet, counting its header and empty rows. */
+  rows: 25_000,
+} as const;
+
+/** A workbook's date cells arrive as `2027-01-11`, so that no time zone ever sees them. */
+export type Cell = string | number | null | undefined;
+
+export interface Merge {
+  row: number;
+  lastRow: number;
+  column: number;
+  lastColumn: number;
+}
+
+/** One sheet of a workbook, or a whole text. Row 1 is at index 0. */
+export interface Table {
+  name: string;
+  rows: readonly (readonly Cell[])[];
+  merges?: readonly Merge[];
+  /** Its serial numbers count from 1904, as in old Mac workbooks. */
+  from1904?: boolean;
+  /** The text ends in the middle of its last row. */
+  endsMidRow?: boolean;
+}
+
+export type FileFault =
+  | 'empty'
+  | 'pdf'
+  | 'notASheet'
+  | 'password'
+  | 'damaged'
+  | 'tooLarge'
+  | 'unpacksTooLarge'
+  | 'tooManyRows'
+  | 'noTitles'
+  | 'noRows';
+
+export class UnreadableFile extends Error {
+  constructor(readonly fault: FileFault) {
+    super(fault);
+  }
+}
+
+const PLAIN = /^[!-~]+( [!-~]+)*$/;
+const COLOUR_CODE = /\u001b\[[\d;]*m/g;
+const UNSTORABLE = /[\0-\x08\x0e-\x1f\x7f\u200b\ufeff]|\p{Cs}/gu;
+/** Spreadsheets, and our own export, put an apostrophe before text that would otherwise be a formula. */
+const FORMULA_GUARD = /^'(?=[=+\-@])/;
+
+/** A cell as one line of storable text. */
+export function textOf(cell: Cell): string {
+  if (typeof cell !== 'string') return cell == null ? '' : String(cell);
+  if (cell[0] !== "'" && PLAIN.test(cell)) return cell;
+  const text = cell.replace(COLOUR_CODE, '').replace(UNSTORABLE, '').replace(/\s+/g, ' ');
+  return cleanText(text).replace(FORMULA_GUARD, '');
+}
+
+export const isBlank = (cell: Cell): boolean => cell == null || (typeof cell === 'string' && cell.trim() === '');
+
+const PLACEHOLDER = /^([-–—?_. ]*|n\/a|n\.a\.|tb[adc]|none|null|por definir|s\/[fi]|#(n\/[ad]|[¡¿]?[\w/]+[!?]))$/i;
+
+/** Empty where the cell only says that it has no value: `TBD`, `n/a`, `???`, `#REF!`. */
+export function valueOf(cell: Cell): string {
+  const text = textOf(cell);
+  return PLACEHOLDER.test(text) ? '' : text;
+}
+
+/** Names are the same whatever their case, accents and spaces. */
+export const nameKey = (name: string): string => foldText(name).replaceAll(' ', '');
+
+/** `A` for 0, `AA` for 26. */
+export const columnLetter = (column: number): string =>
+  (column >= 26 ? columnLetter(Math.floor(column / 26) - 1) : '') + String.fromCharCode(65 + (column % 26));
+
+/** A sheet repeats the same few dates and names thousands of times. */
+export function onceEach<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined && !known.has(key)) known.set(key, (value = compute(key)));
+    return value as Value;
+  };
+}
