@@ -12,9 +12,7 @@ type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'databaseFile'>;
 
 export async function openDatabase({ databaseUrl, databaseFile }: DatabaseSettings): Promise<Db> {
   try {
-    return await openMigrated(
-      databaseUrl ? new PostgresDialect({ pool: openPool(databaseUrl) }) : fileDialect(databaseFile),
-    );
+    return await (databaseUrl ? openPostgres(databaseUrl) : openMigrated(fileDialect(databaseFile)));
   } catch (error) {
     if (error instanceof OperatorError) throw error;
     const { message, code } = error as NodeJS.ErrnoException;
@@ -23,6 +21,13 @@ export async function openDatabase({ databaseUrl, databaseFile }: DatabaseSettin
       : [databaseFile, 'DATA_DIR must be a folder that this user can write to'];
     throw new OperatorError(`Cannot open ${what} (${message || code}). ${advice}.`);
   }
+}
+
+async function openPostgres(url: string): Promise<Db> {
+  // A migration, or the wait for another process's, may rightly be silent for minutes.
+  const migrated = await openMigrated(new PostgresDialect({ pool: openPool(url, 2, 0) }));
+  await migrated.destroy();
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: openPool(url) }) });
 }
 
 function fileDialect(file: string): Dialect {
