@@ -27,6 +27,18 @@ test('settings ignore letter case, stray spaces and a closing slash', () => {
 });
 
 test.each([
+  [{}, 'open'],
+  [{ HOST: '::1', PUBLIC_URL: 'http://localhost:8080' }, 'open'],
+  [{ HOST: '0.0.0.0' }, 'invite'],
+  [{ HOST: '127.example.com' }, 'invite'],
+  [{ PUBLIC_URL: 'https://plan.example.com' }, 'invite'],
+  [{ TRUST_PROXY: '127.0.0.1' }, 'invite'],
+  [{ HOST: '0.0.0.0', SIGN_UP: 'open' }, 'open'],
+])('with %j sign-up is %s', (env, signUp) => {
+  expect(readSettings(env).signUp).toBe(signUp);
+});
+
+test.each([
   ['PORT', '80a'],
   ['PORT', '65536'],
   ['PUBLIC_URL', 'plan.example.com'],

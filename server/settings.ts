@@ -27,7 +27,7 @@ Settings, from the environment:
   DATABASE_URL       postgres://…, to use PostgreSQL instead
   PUBLIC_URL         the address that people type, behind a proxy
   TRUST_PROXY        that proxy's IP addresses
-  SIGN_UP            open, or invite
+  SIGN_UP            open, or invite; invite once others can reach the server
   SELF_SERVICE       on, or off: only the operator grants subscriptions
   LOG_LEVEL          warn, info, error or silent
   EXPO_REDIRECT_URI  one exp:// address that may receive a sign-in
@@ -55,25 +55,29 @@ export function readSettings(env: Environment): Settings {
   }
 
   const publicUrl = checked('PUBLIC_URL', 'an address with no path, such as https://plan.example.com', isOrigin);
+  const host = text('HOST') ?? '127.0.0.1';
+  const trustProxy = checked('TRUST_PROXY', "the proxy's addresses, such as 127.0.0.1 or 10.0.0.0/8", isAddressList);
+  const isPrivate = isLoopback(host) && (publicUrl ? isLoopback(new URL(publicUrl).hostname) : !trustProxy);
   return {
     port: Number(checked('PORT', 'a number from 0 to 65535', (port) => /^\d+$/.test(port) && +port < 65_536) ?? 3000),
-    host: text('HOST') ?? '127.0.0.1',
+    host,
     databaseFile: path.resolve(text('DATA_DIR') ?? 'data', 'weekboard.db'),
     databaseUrl: checked('DATABASE_URL', 'a postgres:// address', (url) => /^postgres(ql)?:\/\//.test(url)),
     publicUrl: publicUrl && new URL(publicUrl).origin,
-    trustProxy:
-      checked('TRUST_PROXY', "the proxy's addresses, such as 127.0.0.1 or 10.0.0.0/8", isAddressList) ?? false,
+    trustProxy: trustProxy ?? false,
     expoRedirectUri: checked(
       'EXPO_REDIRECT_URI',
       'an exp:// address',
       (uri) => /^exps?:\/\/[!-~]+$/.test(uri) && URL.canParse(uri),
     ),
-    signUp: oneOf('SIGN_UP', 'open', 'invite'),
+    signUp: isPrivate ? oneOf('SIGN_UP', 'open', 'invite') : oneOf('SIGN_UP', 'invite', 'open'),
     selfService: oneOf('SELF_SERVICE', 'on', 'off') === 'on',
     logLevel: oneOf('LOG_LEVEL', 'warn', 'info', 'error', 'silent'),
     webDir: path.resolve(text('WEB_DIR') ?? BUILT_WEB_APP),
   };
 }
+
+const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|\[?::1]?)$/i.test(host);
 
 function isOrigin(text: string): boolean {
   const url = URL.parse(text);

@@ -53,8 +53,10 @@ test('a database from a newer version is refused', async () => {
 });
 
 test('an operator runs a closed server: adds an account, grants and ends its subscription, resets its password', async () => {
-  const env = { ...(await storageForTest()), SIGN_UP: 'invite', SELF_SERVICE: 'off' };
-  const { call, origin } = await processForTest(env);
+  const env = { ...(await storageForTest()), TRUST_PROXY: '127.0.0.1', SELF_SERVICE: 'off' };
+  const { call, origin, output } = await processForTest(env);
+  await expect.poll(() => output.stdout, PATIENCE).toContain('weekboard add-user');
+  await expect(signUp(call)).rejects.toThrow('needs an invite code');
   async function signInWith({ stdout }: { stdout: string }) {
     return (
       await ok(call('POST', '/auth/sign-in', { email: 'ana@example.com', password: /: (\w+)\n$/.exec(stdout)![1] }))
