@@ -3,13 +3,13 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import { describe, expect, test, vi } from 'vitest';
 import { readSettings } from '../settings';
-import { signUp, withToken } from '../testing/client';
+import { createProject, join, ok, PASSWORD, signUp, withToken } from '../testing/client';
 import { processForTest, weekboard } from '../testing/command';
 import { TEST_DATABASE_URL } from '../testing/database';
 import { expectNothingLost } from '../testing/expect-nothing-lost';
 import { folderForTest, PATIENCE } from '../testing/fixtures';
 import { startWriters } from '../testing/load';
-import { createPlan } from '../testing/plan';
+import { applyDrafts, createPlan } from '../testing/plan';
 import { backupCommand, restoreCommand } from './backup';
 import { withDatabase } from './database';
 
@@ -50,10 +50,55 @@ describe.skipIf(TEST_DATABASE_URL)('backup and restore', () => {
     await server.stop('SIGKILL');
     expect((await weekboard(env, 'restore', file, '--replace')).code).toBe(0);
 
-    const call = withToken((await processForTest(env)).call, owner.accessToken);
+    const restarted = await processForTest(env);
+    const { accessToken } = await ok(
+      restarted.call('POST', '/auth/sign-in', { email: owner.email, password: PASSWORD }),
+    );
+    const call = withToken(restarted.call, accessToken);
     expect((await plan.snapshot({ call }, cursor)).reset).toBe(true);
     for (const batch of writers.batches) batch.acknowledged = beforeBackup.includes(batch);
     await expectNothingLost(plan, call, writers);
+  }, 120_000);
+
+  test('a restore ends every session and invite, and says what it rolled back', async () => {
+    const env = { DATA_DIR: folderForTest() };
+    const file = path.join(folderForTest(), 'backup.db');
+    const server = await processForTest(env);
+    const person = (name: string) => signUp(server.call, name, `${name}@example.com`);
+    const owner = await person('maria');
+    const { projectId, newActivity } = await createPlan(owner);
+    const url = `/projects/${projectId}`;
+    const ana = await join(await person('ana'), owner, projectId, 'viewer');
+    const ben = await join(await person('ben'), owner, projectId, 'planner');
+    const { code } = await ok(owner.call('POST', `${url}/invites`, { role: 'planner' }));
+    const old = await createProject(owner, { name: 'Old' });
+    backupCommand(readSettings(env), file, {});
+
+    await ok(owner.call('DELETE', `${url}/members/${ana.id}`));
+    await ok(owner.call('PATCH', `${url}/members/${ben.id}`, { role: 'viewer' }));
+    await ok(ben.call('POST', '/account/password', { currentPassword: PASSWORD, newPassword: 'another password' }));
+    await ok(owner.call('DELETE', `/projects/${old.id}`));
+    await createProject(await join(await person('cai'), owner, projectId, 'viewer'), { name: 'New\u001b[2J' });
+    await applyDrafts(owner, projectId, [newActivity('Pull cable'), newActivity('Fit panel')]);
+    await ok(owner.call('DELETE', '/subscription'));
+    await server.stop('SIGKILL');
+
+    const { stdout } = await weekboard(env, 'restore', file, '--replace');
+    expect(stdout.replaceAll(':\n  ', ': ').trim().split('\n').slice(2)).toEqual([
+      'Accounts that are gone: cai@example.com',
+      'Accounts that have their earlier password again: ben@example.com',
+      'Subscriptions that have their earlier end again: maria@example.com',
+      'Projects that are gone: New [2J',
+      'Deleted projects that are back: Old',
+      'Members who need a new invite: cai@example.com in Riverside',
+      'Removed members who are back: ana@example.com in Riverside',
+      'Members who have their earlier role or company again: ben@example.com in Riverside',
+      'Changes that devices will send again: 2 in Riverside',
+    ]);
+    const { call } = await processForTest(env);
+    expect((await withToken(call, ana.accessToken)('GET', '/projects')).status).toBe(401);
+    expect((await call('POST', '/auth/refresh', { refreshToken: ana.refreshToken })).status).toBe(401);
+    expect((await (await signUp(call)).call('POST', '/invites/redeem', { code })).status).toBe(409);
   }, 120_000);
 
   test('nothing is overwritten unasked, and a replaced database is kept, even a damaged one', async () => {

@@ -4,6 +4,9 @@ import Database from 'better-sqlite3';
 import { OperatorError } from '../operator-error';
 import { refuseNewerDatabase } from './migrate';
 
+/** A backup holds sessions and codes that may have been ended since. Nobody can tell which, so they all end. */
+export const END_OLD_ACCESS = ['delete from sessions', 'delete from sign_in_codes', 'delete from invites'];
+
 /** Safe while the server runs: the copy is the database as of one moment. */
 export function backUp(databaseFile: string, backupFile: string): void {
   const source = new Database(databaseFile, { fileMustExist: true });
@@ -21,6 +24,8 @@ export function restore(backupFile: string, databaseFile: string): string | unde
     mkdirSync(path.dirname(databaseFile), { recursive: true, mode: 0o700 });
     if (existsSync(databaseFile)) refuseIfInUse(databaseFile);
     const copy = copyBeside(source, databaseFile);
+    // Before it is in place, so that no interruption leaves a database in which the old sessions work.
+    new Database(copy).exec(END_OLD_ACCESS.join(';')).close();
     const kept = `${databaseFile}.replaced-${new Date().toISOString().replace(/\D/g, '')}`;
     // A log left beside the restored file would be replayed into it.
     const present = ['', '-wal', '-shm'].filter((suffix) => existsSync(databaseFile + suffix));
