@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useJoin } from '@/components/account/useJoin';
+import { useLinkedCode } from '@/components/account/useLinkedCode';
 import { TopBar } from '@/components/TopBar';
 import { Banner, Button, EmptyState, Page } from '@/components/ui';
 import type { RootParams } from '@/config/routes';
@@ -14,6 +15,7 @@ export function JoinScreen({ navigation, route }: NativeStackScreenProps<RootPar
   const { t } = useTranslation();
   const { displayName, email } = useUser();
   const join = useJoin();
+  const code = useLinkedCode(route.params?.code);
   const { run, busy, failure } = useServerCall();
 
   return (
@@ -26,7 +28,7 @@ export function JoinScreen({ navigation, route }: NativeStackScreenProps<RootPar
           message={t('account.join.as', { name: displayName, email })}
         />
         {failure && <Banner tone="danger" message={failure} />}
-        <Button label={t('account.join.action')} busy={busy} onPress={() => run(() => join(route.params.code))} />
+        <Button label={t('account.join.action')} busy={busy} onPress={() => run(() => join(code ?? ''))} />
         <Button variant="plain" label={t('account.projects.goTo')} onPress={() => navigation.popTo('Projects')} />
       </Page>
     </>

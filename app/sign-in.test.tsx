@@ -96,11 +96,11 @@ it('takes the server from a pasted invite link, signs in with PKCE, and keeps th
   const { body } = mockSent.find(({ path }) => path === '/auth/sign-in')!;
   expect(page.origin + page.pathname).toBe('https://plan.example.test/auth/authorize');
   expect(Object.fromEntries(page.searchParams)).toMatchObject({
-    invite: 'ABCD2345',
     redirect_uri: 'weekboard://callback',
     code_challenge: createHash('sha256').update(body.codeVerifier).digest('base64url'),
   });
-  expect(await askedLink()).toBe('weekboard://app/join/ABCD2345');
+  expect([page.search.includes('ABCD2345'), page.hash]).toEqual([false, '#invite=ABCD2345']);
+  expect(await askedLink()).toBe('weekboard://app/join#ABCD2345');
 
   const [key, token] = jest.mocked(SecureStore.setItemAsync).mock.calls[0];
   expect([key, token]).toEqual([expect.stringMatching(/^[\w.-]+$/), 'refresh-secret']);

@@ -1,4 +1,4 @@
-import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions, type NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Week } from '@/models/types';
 import { askedLink } from '@/services/platform/links';
@@ -20,7 +20,8 @@ export type ProjectParams = {
 export type RootParams = {
   Gate: undefined;
   Projects: undefined;
-  Join: { code: string };
+  /** On the web the code is in the address's fragment, which the navigator does not read. */
+  Join: { code?: string } | undefined;
   Settings: undefined;
   Project: NavigatorScreenParams<ProjectParams> & { projectId: string };
 };
@@ -37,13 +38,15 @@ declare global {
 export const linking: LinkingOptions<RootParams> = {
   prefixes: ['weekboard://'],
   getInitialURL: askedLink,
+  // A phone hands over the whole link, fragment and all.
+  getStateFromPath: (path, options) => getStateFromPath(path.replace(/\/join\/?#/, '/join/'), options),
   config: {
     path: 'app',
     initialRouteName: 'Projects',
     screens: {
       Gate: 'subscription',
       Projects: 'projects',
-      Join: 'join/:code',
+      Join: 'join/:code?',
       Settings: 'settings',
       Project: {
         path: 'projects/:projectId',

@@ -26,10 +26,10 @@ test('an invite for a company just added gives a link that seats a last-planner'
   await button(page, 'Copy link').click();
   await expect(toast(page)).toContainText('Link copied');
   const link = await page.evaluate(() => navigator.clipboard.readText());
-  expect(link).toMatch(new RegExp(`^${server.url}/app/join/[A-Z2-9]{8}$`));
+  expect(link).toMatch(new RegExp(`^${server.url}/app/join#[A-Z2-9]{8}$`));
 
   const phone = await newDevice();
-  await signIn(phone, await signUp(server.url, 'Ana Kowal'), new URL(link).pathname);
+  await signIn(phone, await signUp(server.url, 'Ana Kowal'), link.slice(server.url.length));
   await phone.getByRole('button', { name: /^Join/ }).click();
   await expect(phone.getByRole('tab', { name: 'Board' })).toBeVisible();
   await expect(phone.getByRole('tab', { name: 'Setup' })).toHaveCount(0);

@@ -82,7 +82,7 @@ test('the fullest log holds no token, code or password', async () => {
   const user = await signUp(call);
   const { id } = await createProject(user);
   const invite = await ok(user.call('POST', `/projects/${id}/invites`, { role: 'viewer' }));
-  const { code } = await grantFromPage(call, { email: user.email, password: PASSWORD }, { invite: invite.code });
+  const { code } = await grantFromPage(call, { email: user.email, password: PASSWORD });
   for (const url of [`/app/callback?code=${code}`, `/app/join/${invite.code}`]) await call('GET', url);
   await call('POST', '/auth/refresh', `{"refreshToken": ${user.refreshToken}`);
   await socketForTest(origin, user.accessToken);

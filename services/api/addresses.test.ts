@@ -18,6 +18,8 @@ it.each([
   ['https://plan.example.com/app/join/ABCD2345', 'https://plan.example.com', 'ABCD2345'],
   ['Join us:\nhttps://plan.example.com/app/join/abcd-2345. Thanks', 'https://plan.example.com', 'abcd-2345'],
   ['Join us (https://plan.example.com/app/join/ABCD2345)', 'https://plan.example.com', 'ABCD2345'],
+  ['Join us: https://plan.example.com/app/join#ABCD2345.', 'https://plan.example.com', 'ABCD2345'],
+  ['weekboard://app/join#ABCD2345', null, 'ABCD2345'],
   ['plan.example.com/app/join/ABCD2345', 'https://plan.example.com', 'ABCD2345'],
   ['weekboard://app/join/ABCD2345', null, 'ABCD2345'],
   ['/app/join/ABCD2345', null, 'ABCD2345'],

@@ -4,7 +4,8 @@ export interface InviteLink {
   server: string | null;
 }
 
-export const joinPath = (code: string): string => `/app/join/${encodeURIComponent(code)}`;
+/** A browser never sends the fragment, so no proxy can log the code. */
+export const joinPath = (code: string): string => `/app/join#${encodeURIComponent(code)}`;
 
 /** The origin of an address as people type or paste it; https unless it says otherwise. Null when it is no address. */
 export function parseServer(text: string): string | null {
@@ -17,8 +18,8 @@ export function parseServer(text: string): string | null {
   }
 }
 
-/** Finds an invite link, also in the middle of a pasted message. */
+/** Finds an invite link, also in the middle of a pasted message. The first release put the code in the path. */
 export function findInviteLink(text: string): InviteLink | null {
-  const link = /(?:^|[\s(<"“«])([^\s(<"“«]*)\/app\/join\/([a-z\d-]+)/i.exec(text);
+  const link = /(?:^|[\s(<"“«])([^\s(<"“«]*)\/app\/join\/?[/#]([a-z\d-]+)/i.exec(text);
   return link && { code: link[2], server: link[1].startsWith('weekboard:') ? null : parseServer(link[1]) };
 }

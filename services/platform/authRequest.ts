@@ -15,12 +15,18 @@ export const discoveryOf = (server: string): { authorizationEndpoint: string } =
 });
 
 /** An authorization code request. The library adds PKCE and `state`. */
-export const newAuthRequest = (redirectUri: string, { language, invite }: PageOptions): AuthRequest =>
+export const newAuthRequest = (redirectUri: string, { language }: PageOptions): AuthRequest =>
   new AuthRequest({
     clientId: CLIENT_ID,
     redirectUri,
-    extraParams: { ui_locales: language, ...(invite && { invite }) },
+    extraParams: { ui_locales: language },
   });
+
+/** The invite code goes in the fragment, which stays out of every proxy's log. */
+export async function pageUrlOf(request: AuthRequest, { server, invite }: PageOptions): Promise<string> {
+  const url = await request.makeAuthUrlAsync(discoveryOf(server));
+  return invite ? `${url}#invite=${invite}` : url;
+}
 
 /** Null when the user closed the page. Throws when the answer is an error, or belongs to another request. */
 export function credentialsFrom(result: AuthSessionResult, request: AuthRequest): Credentials | null {

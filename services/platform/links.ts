@@ -16,3 +16,8 @@ export const askedLink = (): Promise<string | null> => asked;
 export function askForLink(path: string): void {
   asked = Promise.resolve(SCHEME + path.slice(1));
 }
+
+/** A phone has no address bar: its navigator is handed the fragment with the link. */
+export const watchFragment =
+  (_listener: (fragment: string) => void): (() => void) =>
+  () => {};

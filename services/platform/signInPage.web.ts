@@ -1,6 +1,6 @@
 import { AuthRequest } from 'expo-auth-session';
 import type { Credentials } from '../session/types';
-import { CLIENT_ID, credentialsFrom, discoveryOf, newAuthRequest, type PageOptions } from './authRequest';
+import { CLIENT_ID, credentialsFrom, newAuthRequest, type PageOptions, pageUrlOf } from './authRequest';
 import { askedLink, askForLink } from './links';
 
 const CALLBACK_PATH = '/app/callback';
@@ -18,7 +18,7 @@ const redirectUri = (): string => window.location.origin + CALLBACK_PATH;
 /** Leaves the app for the server's sign-in page: a popup could not report back under the server's opener policy. */
 export async function visitSignInPage(options: PageOptions): Promise<Credentials | null> {
   const request = newAuthRequest(redirectUri(), options);
-  const url = await request.makeAuthUrlAsync(discoveryOf(options.server));
+  const url = await pageUrlOf(request, options);
   const visit: Visit = { state: request.state, codeVerifier: request.codeVerifier, returnTo: await askedLink() };
   sessionStorage.setItem(VISIT_KEY, JSON.stringify(visit));
   window.location.assign(url);

@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { SCRIPT } from './script';
 import { STYLE } from './style';
 import { TEXTS, type Language, type TextKey } from './texts';
 
@@ -13,6 +14,7 @@ export interface FormView {
   problems: Problems;
   /** The address of the other form. */
   otherUrl: string;
+  needsInvite: boolean;
 }
 
 const ICON = '/app/icons/icon.svg';
@@ -39,7 +41,8 @@ ${fields.map((field) => renderField(field, view, field === focused)).join('\n')}
 <button>${title}</button>
 </form>
 <p class="other">${creating ? texts.haveAccount : texts.newHere}
-<a href="${escapeHtml(view.otherUrl)}">${creating ? texts.signIn : texts.createAccount}</a></p>`,
+<a href="${escapeHtml(view.otherUrl)}">${creating ? texts.signIn : texts.createAccount}</a></p>
+${view.needsInvite ? `<script>${SCRIPT}</script>` : ''}`,
     creating ? '' : `<footer>${texts.forgotten}</footer>`,
   );
 }

@@ -100,10 +100,9 @@ test.each([
   expect(body).toContain(`<button>${button}</button>`);
 });
 
-test("where sign-up needs an invite, the form asks for it and takes the link's", async () => {
+test('where sign-up needs an invite, the form asks for it and keeps what was typed', async () => {
   const { call } = await serverForTest({ settings: { signUp: 'invite' } });
-  expect((await call('GET', pageUrl({ ...CREATE, invite: 'ABCD2345' }))).body).toMatch(
-    /name="invite"[^>]*value="ABCD2345"/,
-  );
-  expect((await submit(call, { ...ANA, invite: 'ABCD2345' }, CREATE)).body).toContain('Invite invalid');
+  const { body } = await submit(call, { ...ANA, invite: 'ABCD2345' }, CREATE);
+  expect(body).toContain('Invite invalid');
+  expect(body).toMatch(/name="invite"[^>]*value="ABCD2345"/);
 });

@@ -6,6 +6,7 @@ import { object, text, type Schema } from '../../http/schemas';
 import { isAllowedRedirect, isWebRedirect } from '../redirects';
 import { issueSignInCode } from '../sign-in-codes';
 import { renderBadLink, renderForm, type Field, type Problems } from './render';
+import { SCRIPT } from './script';
 import { STYLE } from './style';
 import { submitForm, type Values } from './submit';
 import { pickLanguage, type Language } from './texts';
@@ -15,7 +16,6 @@ type Query = {
   code_challenge: string;
   state?: string;
   ui_locales?: string;
-  invite?: string;
   prompt?: string;
 };
 type PageRoute = { Querystring: Query; Body: Partial<Values> };
@@ -30,11 +30,12 @@ const querystring = object(
     code_challenge: { type: 'string', pattern: '^[A-Za-z0-9_-]{43}$' },
     code_challenge_method: only('S256'),
   },
-  { state: text, ui_locales: text, invite: text, prompt: { ...text, description: '`create` opens "Create account".' } },
+  { state: text, ui_locales: text, prompt: { ...text, description: '`create` opens "Create account".' } },
 );
-const STYLE_SOURCE = `'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`;
+const sourceOf = (code: string): string => `'sha256-${createHash('sha256').update(code).digest('base64')}'`;
+const SOURCES = `style-src ${sourceOf(STYLE)}; script-src ${sourceOf(SCRIPT)}`;
 
-/** The authorization endpoint of OAuth's code flow with PKCE. The page has no script. */
+/** The authorization endpoint of OAuth's code flow with PKCE. */
 export const signInPageRoutes: Routes = (app, context) => {
   const { db, settings, clock } = context;
   app.register(formbody);
@@ -53,9 +54,18 @@ export const signInPageRoutes: Routes = (app, context) => {
     const { prompt, ...query } = request.query;
     const creating = prompt === 'create';
     const fields: Field[] = creating ? ['displayName', 'email', 'password'] : ['email', 'password'];
-    if (creating && settings.signUp === 'invite') fields.push('invite');
+    const needsInvite = settings.signUp === 'invite';
+    if (creating && needsInvite) fields.push('invite');
     const otherUrl = `?${new URLSearchParams(creating ? query : { ...query, prompt: 'create' })}`;
-    const html = renderForm({ language: languageOf(request), creating, fields, values, problems, otherUrl });
+    const html = renderForm({
+      language: languageOf(request),
+      creating,
+      fields,
+      values,
+      problems,
+      otherUrl,
+      needsInvite,
+    });
     return sendPage(reply, html, query.redirect_uri);
   }
 
@@ -65,7 +75,7 @@ export const signInPageRoutes: Routes = (app, context) => {
   app.get<PageRoute>(
     '/auth/authorize',
     { ...shared, schema: { summary: 'Show the sign-in page', security: [], querystring, response: { 200: page } } },
-    async (request, reply) => sendForm(request, reply, { invite: request.query.invite }, {}),
+    async (request, reply) => sendForm(request, reply, {}, {}),
   );
 
   app.post<PageRoute>(
@@ -103,6 +113,6 @@ function languageOf({ query, headers }: PageRequest): Language {
 function sendPage(reply: FastifyReply, html: string, redirectUri?: string): FastifyReply {
   // Browsers apply form-action to the redirect that follows the form, too.
   const target = redirectUri ? new URL(redirectUri)[isWebRedirect(redirectUri) ? 'origin' : 'protocol'] : '';
-  const policy = `default-src 'none'; style-src ${STYLE_SOURCE}; img-src 'self'; base-uri 'none'; frame-ancestors 'none'; form-action 'self' ${target}`;
+  const policy = `default-src 'none'; ${SOURCES}; img-src 'self'; base-uri 'none'; frame-ancestors 'none'; form-action 'self' ${target}`;
   return reply.header('content-security-policy', policy).type('text/html; charset=utf-8').send(html);
 }
