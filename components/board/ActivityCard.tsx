@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { PressTarget } from '@/components/ui/plain';
+import { PressTarget, View } from '@/components/ui/plain';
 import { radius } from '@/constants/theme';
 import type { Box } from '@/models/board/layout';
 
@@ -55,7 +55,23 @@ export const ActivityCard = memo(function ActivityCard(props: Props): ReactEleme
   );
 });
 
-export const cardStyles = StyleSheet.create({
+/** The card in the hand. Its text starts where it can be read, although `hidden` px of it are off the screen. */
+export function LiftedCard({ face, fit, hidden = 0 }: Pick<Props, 'face' | 'fit'> & { hidden?: number }): ReactElement {
+  return (
+    <View
+      style={[
+        cardStyles.card,
+        fit && cardStyles.tall,
+        cardSurface(face),
+        { inset: 0, paddingLeft: CARD.padX + hidden },
+      ]}
+    >
+      <CardContent face={face} fit={fit} pending={false} />
+    </View>
+  );
+}
+
+const cardStyles = StyleSheet.create({
   card: {
     position: 'absolute',
     paddingHorizontal: CARD.padX,

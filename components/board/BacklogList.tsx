@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 import { View } from '@/components/ui';
 import { size } from '@/constants/theme';
 import { useMe, useProjectState, useReadOnly, useSetup } from '@/hooks/useProject';
+import { heldFromBacklog } from '@/models/board/drop';
 import { type Box, contains } from '@/models/board/layout';
-import { lengthInDays } from '@/models/moves/spans';
 import { canEditWorkOf } from '@/models/plan/rights';
 import type { Activity } from '@/models/types';
 
-import { ActivityCard } from './ActivityCard';
+import { ActivityCard, LiftedCard } from './ActivityCard';
 import { useBoardTools } from './BoardContext';
 import { backlogFaces, type CardFace, type CardFit, fitOf } from './cardFace';
 import { DragSurface } from './drag/DragSurface';
@@ -61,8 +61,8 @@ export const BacklogList = memo(function BacklogList({ activities, width }: Prop
       const row = rows.find(({ box }) => contains(box, { x, y: y + scrolled.current }));
       if (!row || readOnly || !canEditWorkOf(setup, me, row.activity.companyId)) return null;
       const { activity, face, fit, box } = row;
-      const held = { activity, days: lengthInDays(activity), grip: 0, from: null };
-      return { face, fit, held, box: { ...box, top: box.top - scrolled.current } };
+      const drawing = <LiftedCard face={face} fit={fit} />;
+      return { drawing, held: heldFromBacklog(activity), box: { ...box, top: box.top - scrolled.current } };
     },
     targetAt: () => 'backlog',
   });
@@ -102,7 +102,7 @@ const drawRow = ({ item: { face, fit, box } }: ListRenderItemInfo<Row>): ReactEl
 const BacklogCard = memo(function BacklogCard(props: Pick<Row, 'face' | 'fit'> & { width: number }): ReactElement {
   const { face, fit } = props;
   const pending = useProjectState((state) => state.pendingIds.has(face.id));
-  const inHand = useStore(useBoardTools().drag.state, ({ lifted }) => lifted?.face.id === face.id);
+  const inHand = useStore(useBoardTools().drag.state, ({ lifted }) => lifted?.held.activity.id === face.id);
   return (
     <View style={[styles.slot, { height: fit.height }]}>
       <ActivityCard {...props} {...{ pending, inHand }} left={0} top={0} height={fit.height} />

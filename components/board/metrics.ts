@@ -14,7 +14,7 @@ export const widthOf = {
 };
 export const CARD = { padX: space.sm, padY: 6, icon: 20, initials: 30, pending: 20, footer: 20, stripe: 4 } as const;
 export const LANE = { stripe: 6, padX: 10, padY: 9 } as const;
-export const TRAY = { width: 232, bar: 48, pad: 10, gap: space.sm } as const;
+export const TRAY = { width: 296, rail: 48, bar: 48, pad: 10, gap: space.sm } as const;
 /** Room for a scroll bar beside the last day. */
 const GUTTER = 12;
 

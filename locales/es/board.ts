@@ -21,7 +21,7 @@ export default {
   deletedLane: '{{name}} (eliminada)',
   card: {
     needsReason: 'Falta la causa',
-    overdue: 'Vencida',
+    overdue: 'Atrasada',
     withdrawn: 'Retirada',
     done: 'Ya hecha',
     movedTo: 'Pasó a {{week}}',

@@ -1,4 +1,4 @@
-import { spanFrom } from '../moves/spans';
+import { lengthInDays, spanFrom } from '../moves/spans';
 import type { Standing } from '../ppc/promises';
 import type { Destination } from '../moves/relocation';
 import { canEditWorkOf } from '../plan/rights';
@@ -17,6 +17,13 @@ export interface Held {
   /** Null for a card from the backlog. */
   from: { laneId: string; first: number; standing: Standing } | null;
 }
+
+export const heldFromBacklog = (activity: Activity): Held => ({
+  activity,
+  days: lengthInDays(activity),
+  grip: 0,
+  from: null,
+});
 
 export interface DayTarget extends ColumnSpan {
   lane: Lane;

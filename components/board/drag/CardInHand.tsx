@@ -2,11 +2,10 @@ import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { radius } from '@/constants/theme';
 import type { Point } from '@/models/board/layout';
 
-import { cardStyles } from '../ActivityCard';
 import { useBoardTools } from '../BoardContext';
-import { CardContent, cardSurface } from '../CardContent';
 import type { Lifted } from './createDrag';
 import { Follower } from './Follower';
 
@@ -17,7 +16,7 @@ export function CardInHand(): ReactElement | null {
   return lifted && <Layer lifted={lifted} />;
 }
 
-function Layer({ lifted: { face, fit, box } }: { lifted: Lifted }): ReactElement {
+function Layer({ lifted: { drawing, box } }: { lifted: Lifted }): ReactElement {
   const { drag } = useBoardTools();
   const layer = useRef<View>(null);
   // The drag's points are in the window, where this layer begins below the header.
@@ -26,17 +25,11 @@ function Layer({ lifted: { face, fit, box } }: { lifted: Lifted }): ReactElement
     const rect = layer.current?.getBoundingClientRect();
     if (rect) setOrigin({ x: rect.left, y: rect.top });
   }, []);
-  // The text of a card that begins off the screen starts where it can be read.
-  const paddingLeft = Math.max(-box.left, 0);
   return (
     <View ref={layer} aria-hidden style={styles.layer}>
       <Follower point={drag.corner}>
         <View testID="card-in-hand" style={{ left: -origin.x, top: -origin.y, width: box.width, height: box.height }}>
-          <View style={[cardStyles.card, fit && cardStyles.tall, cardSurface(face), styles.lifted]}>
-            <View style={[styles.content, { paddingLeft }]}>
-              <CardContent face={face} fit={fit} pending={false} />
-            </View>
-          </View>
+          <View style={styles.lifted}>{drawing}</View>
         </View>
       </Follower>
     </View>
@@ -45,6 +38,5 @@ function Layer({ lifted: { face, fit, box } }: { lifted: Lifted }): ReactElement
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  lifted: { inset: 0, opacity: 0.92, boxShadow: '0 8px 16px rgba(0, 0, 0, 0.3)' },
-  content: { flex: 1 },
+  lifted: { flex: 1, borderRadius: radius.sm, opacity: 0.92, boxShadow: '0 8px 16px rgba(0, 0, 0, 0.3)' },
 });

@@ -1,14 +1,13 @@
+import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type DropTarget, type Held, isSameTarget } from '@/models/board/drop';
 import { type Box, contains, type Point } from '@/models/board/layout';
 
-import type { CardFace, CardFit } from '../cardFace';
-
 export interface Lifted {
   held: Held;
-  face: CardFace;
-  fit: CardFit | null;
+  /** The card, filling its box. */
+  drawing: ReactNode;
   /** Where the card lies in its pane. */
   box: Box;
 }

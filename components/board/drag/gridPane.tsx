@@ -4,6 +4,7 @@ import { dayTargetAt, edgeSpeed } from '@/models/board/drop';
 import { type BoardLayout, cardAt, columnAt, laneAt, type Point } from '@/models/board/layout';
 import type { Activity } from '@/models/types';
 
+import { LiftedCard } from '../ActivityCard';
 import type { FaceOf } from '../cardFace';
 import type { Geometry } from '../metrics';
 import { fitOnBoard } from '../spacing';
@@ -35,8 +36,13 @@ export function gridPane({ layout, geometry, offset, scrollTo, faceOf, mayMove }
       const { first, last, left, top, width, height, commitment } = card;
       const face = faceOf(commitment);
       return {
-        face,
-        fit: fitOnBoard(face, width, geometry),
+        drawing: (
+          <LiftedCard
+            face={face}
+            fit={fitOnBoard(face, width, geometry)}
+            hidden={Math.max(offset.getState().x - left, 0)}
+          />
+        ),
         box: { left: left - offset.getState().x, top: dayHead + placed.top + top - offset.getState().y, width, height },
         held: {
           activity: commitment.activity,
