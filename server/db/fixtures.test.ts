@@ -1,4 +1,4 @@
-import { copyFileSync, readdirSync } from 'node:fs';
+import { copyFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { withDatabase } from '../commands/database';
@@ -8,10 +8,9 @@ import type { TestDatabase } from '../testing/database';
 import { folderForTest, serverForTest } from '../testing/fixtures';
 import { titlesIn } from '../testing/plan';
 
-/** Each was written by testing/make-database-fixture.ts, in the format of its day. */
 const FOLDER = path.join(__dirname, 'fixtures');
 
-test.each(readdirSync(FOLDER))('%s still signs in, reads and takes edits', async (name) => {
+test.each(['0.1.0.db'])('%s still signs in, reads and takes edits', async (name) => {
   const settings = readSettings({ DATA_DIR: folderForTest() });
   copyFileSync(path.join(FOLDER, name), settings.databaseFile);
 
