@@ -3,7 +3,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { Card, EmptyState, Page } from '@/components/ui';
 import { restoreLanguage } from '@/config/i18n';
+import { useIsDragging } from '@/hooks/useIsDragging';
 import { TranslationProvider, useTranslation } from '@/hooks/useTranslation';
+import { keepUpToDate } from '@/services/platform/appFiles';
 import { announceLanguage, beginLaunch, canRunHere, finishLaunch } from '@/services/platform/launch';
 
 beginLaunch();
@@ -23,6 +25,8 @@ function OnceReady({ children }: { children: ReactNode }): ReactNode {
     void Promise.allSettled([restoreLanguage(), Ionicons.loadFont()]).then(() => {
       setReady(true);
       finishLaunch();
+      // Only now, so that storing the app's files does not compete with the first screen.
+      keepUpToDate(useIsDragging.getState);
     });
   }, []);
   useEffect(() => announceLanguage(language), [language]);

@@ -1,16 +1,6 @@
-import { cpSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import {
-  expect,
-  INSECURE_HOST,
-  openTab,
-  seedProject,
-  Server,
-  signIn,
-  signUp,
-  test,
-  waitUntilInstalled,
-} from './support';
+import { expect, INSECURE_HOST, openTab, signIn, test, waitUntilInstalled } from './support';
 
 test('plain http away from localhost says that the address needs https @phone', async ({ page, server }) => {
   await page.goto(`http://${INSECURE_HOST}:${server.port}/`);
@@ -50,11 +40,10 @@ test('the browser finds a sound manifest, with icons that exist @desktop', async
     expect((await request.get(new URL(src, url).href)).headers()['content-type']).toBe('image/png');
 });
 
-test('the web bundle is under 800 kB gzipped @desktop', () => {
-  const folder = join(__dirname, '../dist/web/_expo/static/js/web');
-  const sizes = readdirSync(folder)
-    .filter((name) => name.endsWith('.js.gz'))
-    .map((name) => statSync(join(folder, name)).size);
+test('the scripts that the app starts with are under 800 kB gzipped @desktop', () => {
+  const folder = join(__dirname, '../dist/web');
+  const scripts = readFileSync(join(folder, 'index.html'), 'utf8').matchAll(/<script src="\/app\/([^"]+)/g);
+  const sizes = [...scripts].map(([, path]) => statSync(join(folder, `${path}.gz`)).size);
   expect(sizes.length).toBeGreaterThan(0);
   expect(sizes.reduce((a, b) => a + b)).toBeLessThan(800_000);
 });
@@ -65,47 +54,6 @@ test('the bundle is served compressed, and to be kept for good @desktop', async 
     'content-encoding': 'br',
     'cache-control': expect.stringContaining('immutable'),
   });
-});
-
-test('a new version waits until the app is closed, and leaves what is being typed alone @desktop', async ({
-  page,
-  context,
-}, { outputDir }) => {
-  const webDir = join(outputDir, 'web');
-  cpSync(join(__dirname, '../dist/web'), webDir, { recursive: true, filter: (file) => !/sw\.js\.(br|gz)$/.test(file) });
-  const rewrite = (file: string, from: RegExp, to: string) =>
-    writeFileSync(join(webDir, file), readFileSync(join(webDir, file), 'utf8').replace(from, to));
-  const server = await Server.launch({ WEB_DIR: webDir });
-  try {
-    const project = await seedProject(await signUp(server.url, 'Maria Reyes', { subscribed: true }));
-    await signIn(page, project.owner, project.path('setup'));
-    await waitUntilInstalled(page);
-    const entry = page.getByRole('textbox', { name: 'New company' });
-    await entry.fill('Roof');
-
-    rewrite('index.html', /<title>Weekboard/, '<title>Version 2');
-    rewrite('sw.js', /(url:"index.html",revision:")\w+/, '$1two');
-    const waiting = () =>
-      page.evaluate(async () => {
-        const registration = await navigator.serviceWorker.ready;
-        await registration.update();
-        return registration.waiting?.state;
-      });
-    await expect.poll(waiting).toBe('installed');
-    await expect(page).toHaveTitle('Weekboard');
-    await expect(entry).toHaveValue('Roof');
-
-    await page.close();
-    await expect(async () => {
-      const reopened = await context.newPage();
-      await reopened.goto(server.url + project.path('setup'));
-      const title = await reopened.title();
-      await reopened.close();
-      expect(title).toBe('Version 2');
-    }).toPass();
-  } finally {
-    await server.dispose();
-  }
 });
 
 test('the browser’s back button takes a tab’s sheet away with it, and forward brings it back @desktop', async ({

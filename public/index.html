@@ -7,6 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#ffffff" />
+    <meta name="version" content="" />
     <title>Weekboard</title>
     <link rel="manifest" href="/app/manifest.webmanifest" />
     <link rel="icon" href="/app/icons/icon.svg" type="image/svg+xml" />
