@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Chip } from '@/components/ui';
 import { useBoardChoices } from '@/hooks/board/useBoardChoices';
@@ -7,8 +7,14 @@ import { filterSize } from '@/models/plan/filters';
 
 import { FilterSheet } from './FilterSheet';
 
+interface Props {
+  withIcon?: boolean;
+  /** Further choices, for the foot of its sheet. */
+  children?: ReactNode;
+}
+
 /** Shows and changes the project's one filter on this device. */
-export function FilterChip({ withIcon = true }: { withIcon?: boolean }): ReactElement {
+export function FilterChip({ withIcon = true, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { filter, choose } = useBoardChoices();
   const [open, setOpen] = useState(false);
@@ -23,7 +29,9 @@ export function FilterChip({ withIcon = true }: { withIcon?: boolean }): ReactEl
         onPress={() => setOpen(true)}
       />
       {open && (
-        <FilterSheet filter={filter} onChange={(next) => choose('filter', next)} onClose={() => setOpen(false)} />
+        <FilterSheet filter={filter} onChange={(next) => choose('filter', next)} onClose={() => setOpen(false)}>
+          {children}
+        </FilterSheet>
       )}
     </>
   );

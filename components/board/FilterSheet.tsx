@@ -1,4 +1,4 @@
-import { createContext, memo, type ReactElement, useMemo } from 'react';
+import { createContext, memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Button, CheckRow, Sheet, Text, View } from '@/components/ui';
@@ -6,6 +6,7 @@ import { radius, space } from '@/constants/theme';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
+import { inLaneOrder } from '@/models/board/order';
 import { type Filter, filterSize, NO_FILTER } from '@/models/plan/filters';
 import { live, locationChain, locationTree } from '@/models/plan/setup';
 import type { Setup } from '@/models/types';
@@ -17,6 +18,7 @@ interface Props {
   /** Each choice applies at once. */
   onChange(filter: Filter): void;
   onClose(): void;
+  children?: ReactNode;
 }
 
 interface Entry {
@@ -31,7 +33,12 @@ interface Entry {
 const HEADINGS = { companyIds: 'companies', locationIds: 'locations', wbsIds: 'codes' } as const;
 
 const entriesOf = (setup: Setup): Entry[] => [
-  ...live(setup.companies).map(({ id, name, colour }): Entry => ({ list: 'companyIds', id, label: name, colour })),
+  ...inLaneOrder(live(setup.companies)).map(({ id, name, colour }): Entry => ({
+    list: 'companyIds',
+    id,
+    label: name,
+    colour,
+  })),
   ...locationTree(setup).map(({ id, name, parentId }): Entry => {
     return { list: 'locationIds', id, label: name, parentIds: locationChain(setup, parentId).map((each) => each.id) };
   }),
@@ -42,7 +49,7 @@ const entriesOf = (setup: Setup): Entry[] => [
   })),
 ];
 
-export function FilterSheet({ filter, onChange, onClose }: Props): ReactElement {
+export function FilterSheet({ filter, onChange, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
   const toggle = useLatestCallback(({ list, id }: Entry, checked: boolean) =>
     onChange({ ...filter, [list]: checked ? [...filter[list], id] : filter[list].filter((each) => each !== id) }),
@@ -59,7 +66,17 @@ export function FilterSheet({ filter, onChange, onClose }: Props): ReactElement 
     </View>
   );
   return (
-    <Sheet title={t('board.filter.title')} onClose={onClose} footer={footer} scroll={false}>
+    <Sheet
+      title={t('board.filter.title')}
+      onClose={onClose}
+      footer={
+        <>
+          {children}
+          {footer}
+        </>
+      }
+      scroll={false}
+    >
       <ChosenFilter value={filter}>
         <EntryList onToggle={toggle} />
       </ChosenFilter>
