@@ -33,8 +33,8 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
   },
   "the socket's difference is taken whatever it follows": {
     file: 'services/sync/exchange/exchange.ts',
-    right: 'live.after !== snapshot.replica.cursor',
-    wrong: '!snapshot.replica.cursor',
+    right: 'live.after !== snapshot.cursor',
+    wrong: '!snapshot.cursor',
   },
   'a failed sync is not tried again': {
     file: 'services/sync/scheduler.ts',

@@ -10,7 +10,7 @@ import { ProjectData } from './projectData';
 import { ProjectView } from './view/projectView';
 import type { ServerClock } from './serverClock';
 import { SyncLoop } from './exchange/syncLoop';
-import type { EditResult, Pause, ProjectState, SyncEnvironment } from './types';
+import type { DataEvents, EditResult, Pause, ProjectState, SyncEnvironment } from './types';
 import { SnapshotMaintenance } from './snapshot/maintenance';
 
 /** How soon an open board notices that the project's day or week has ended. */
@@ -36,7 +36,10 @@ export class DeviceProject implements ProjectSync {
     const data = (this.data = new ProjectData(env, id));
     const view = (this.view = new ProjectView(data, clock, env.userId));
     const api = (this.api = new PlanApi(env, clock, id));
-    const onChange = (): void => this.changed();
+    const events: DataEvents = {
+      onChange: () => this.changed(),
+      onProgress: (downloadedBytes) => view.show({ downloadedBytes }),
+    };
     const onDone = (pause: Pause | null): void => {
       onSynced(pause);
       if (!pause) this.maintenance.afterSync();
@@ -44,12 +47,12 @@ export class DeviceProject implements ProjectSync {
       if (this.isOpen && !this.state.getState().plan?.isWhole) void this.read();
     };
     this.state = view.state;
-    this.maintenance = new SnapshotMaintenance(data, view, api, env.clock, onChange);
-    this.loop = new SyncLoop({ data, view, api, clock, timers: env.clock, onChange, onDone });
+    this.maintenance = new SnapshotMaintenance(data, api, env.clock, events);
+    this.loop = new SyncLoop({ data, view, api, clock, timers: env.clock, ...events, onDone });
   }
 
   get isOpen(): boolean {
-    return this.view.openCount > 0;
+    return this.view.isOpen;
   }
 
   get hasPending(): boolean {
@@ -57,13 +60,13 @@ export class DeviceProject implements ProjectSync {
   }
 
   open(week?: Week): () => void {
-    if (++this.view.openCount === 1) {
+    if (this.view.countScreen(1) === 1) {
       this.stopWatching = this.env.watch(this.id, this.loop);
       this.tick();
     }
     void this.read(week).then(() => this.loop.nudge());
     return () => {
-      if (--this.view.openCount === 0) this.rest();
+      if (this.view.countScreen(-1) === 0) this.rest();
     };
   }
 
@@ -76,20 +79,18 @@ export class DeviceProject implements ProjectSync {
       await data.locked(async () => {
         await data.refresh();
         const week = firstWeek ?? (replica.setup && weekAt(this.now(), replica.setup.project));
-        const first = view.statusWithoutPlan === 'opening' || view.statusWithoutPlan === 'unreadable';
-        const [syncedAt] = await Promise.all([
-          snapshot.store.readSyncedAt(),
-          first && view.preferences.load(data.listing),
+        await Promise.all([
+          snapshot.readSyncedAt(),
+          view.preferences.loadOnce(data.listing),
           this.isOpen && snapshot.load(week),
         ]);
-        view.syncedAt = Math.max(view.syncedAt ?? 0, syncedAt ?? 0) || null;
         if (!this.isOpen) return;
-        view.statusWithoutPlan = 'missing';
+        view.noteRead('missing');
         view.publish();
         await snapshot.load();
       });
     } catch (error) {
-      view.statusWithoutPlan = error instanceof NewerFormat ? 'needsUpdate' : 'unreadable';
+      view.noteRead(error instanceof NewerFormat ? 'needsUpdate' : 'unreadable');
     }
     view.publish();
   }
@@ -188,7 +189,7 @@ export class DeviceProject implements ProjectSync {
   }
 
   stop(): void {
-    this.data.stopped = true;
+    this.data.stop();
     this.loop.stop();
     this.maintenance.stop();
     this.rest();
@@ -199,8 +200,8 @@ export class DeviceProject implements ProjectSync {
       if (drafts.some(needsUsage)) await this.read();
       const { plan, pause, status } = this.state.getState();
       if (!plan || status !== 'ready') return { saved: false, problem: { code: 'not_saved' } };
-      if (!plan.setup.project.subscribed || pause === 'removed')
-        return { saved: false, problem: { code: 'read_only' } };
+      const isReadOnly = !plan.setup.project.subscribed || pause === 'removed';
+      if (isReadOnly) return { saved: false, problem: { code: 'read_only' } };
       const edit = prepareEdit(drafts, plan, { userId: this.env.userId, at, newId: this.env.newId });
       if (edit.problem) return { saved: false, problem: edit.problem };
       const { queue } = this.data;

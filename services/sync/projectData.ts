@@ -19,7 +19,7 @@ export class ProjectData {
   readonly snapshot: Snapshot;
   /** The project's keys at the last refresh. */
   listing: readonly string[] = [];
-  stopped = false;
+  private stopped = false;
 
   constructor(
     private readonly env: SyncEnvironment,
@@ -62,7 +62,11 @@ export class ProjectData {
     await this.queue.remove(this.queue.entries.filter((entry) => settled.has(nameOf(entry))));
   }
 
-  /** Works after `stopped` too, since sign-out stops first. */
+  stop(): void {
+    this.stopped = true;
+  }
+
+  /** Works after `stop` too, since sign-out stops first. */
   removeSnapshot(): Promise<void> {
     return this.env.tabs.exclusive(`${this.keys.root}storage`, () => this.snapshot.remove());
   }

@@ -42,6 +42,14 @@ export interface SyncEnvironment {
   newId(): string;
 }
 
+/** How the parts that write a project's data tell the rest. */
+export interface DataEvents {
+  /** Stored data has changed. */
+  onChange(): void;
+  /** The bytes of a long download so far, and null when it is over. */
+  onProgress(bytes: number | null): void;
+}
+
 /** The last snapshot with the queued changes applied on top. Lists keep their identity until something in them changes. */
 export interface Plan {
   setup: Setup;

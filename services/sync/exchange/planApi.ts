@@ -9,10 +9,11 @@ import {
   type Difference,
   type SnapshotHeader,
 } from '@/models/packed/messages';
-import type { Activity, Change, Setup, Week } from '@/models/types';
+import type { Activity, Setup, Week } from '@/models/types';
 import { isTimeZone } from '@/models/plan/weeks';
 import type { ApiRequest } from '../../api/types';
 import { checked, parse, unlessMalformed } from '../../storage/format';
+import type { Entry } from '../../storage/queueStore';
 import type { ServerClock } from '../serverClock';
 import type { SyncEnvironment } from '../types';
 
@@ -23,7 +24,7 @@ export interface WholePlan {
   chunks: { text: string; weeks: Week[]; activities: Activity[] }[];
 }
 
-export type Download = { reset: boolean } & ({ difference: Difference; whole?: undefined } | { whole: WholePlan });
+type Download = { reset: boolean } & ({ difference: Difference; whole?: undefined } | { whole: WholePlan });
 
 type OnProgress = ApiRequest['onProgress'];
 
@@ -54,8 +55,9 @@ export class PlanApi {
     this.path = `/projects/${encodeURIComponent(projectId)}`;
   }
 
-  send(changes: readonly Change[], since: string | undefined): Promise<BatchAnswer> {
+  send(batch: readonly Entry[], since: string | undefined): Promise<BatchAnswer> {
     const { api, deviceId, userId } = this.env;
+    const changes = batch.map(({ change }) => change);
     return this.clock.measure(async () => {
       const body = { deviceId, userId, changes, since, form: PACKED_FORM };
       const answer = parse<BatchAnswer>(

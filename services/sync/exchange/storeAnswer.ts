@@ -6,8 +6,8 @@ import { nameOf, type Entry } from '../../storage/queueStore';
 import type { WholePlan } from './planApi';
 import type { ProjectData } from '../projectData';
 
-/** An entry leaves the queue last: once it is kept, and a download that includes it is stored. */
-export async function settle(
+/** An entry leaves the queue last: once it is among the accepted changes, and a download that includes it is stored. */
+export async function storeResults(
   data: ProjectData,
   batch: readonly Entry[],
   { results, cursor, difference }: BatchAnswer,
@@ -33,15 +33,13 @@ export async function settle(
   } catch (error) {
     if (!(error instanceof StorageFull) || !snapshot.stored) throw error;
     // The queue itself has filled the device. The snapshot can be downloaded again, so it gives way.
-    const { cursor: shown } = snapshot.replica;
-    await snapshot.remove();
-    snapshot.replica.cursor = shown;
+    await snapshot.remove({ staysInMemory: true });
     await record();
   }
   await queue.remove(accepted);
 }
 
-export async function takeWhole(data: ProjectData, whole: WholePlan, reset: boolean): Promise<void> {
+export async function storeWholePlan(data: ProjectData, whole: WholePlan, reset: boolean): Promise<void> {
   const { snapshot } = data;
   // Before the new snapshot is stored: until then, the old cursor tells of the restore again after a kill.
   if (reset) await requeueAccepted(data);

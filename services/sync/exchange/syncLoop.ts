@@ -8,7 +8,7 @@ import type { ProjectData } from '../projectData';
 import type { ProjectView } from '../view/projectView';
 import { Scheduler, type Attempt } from '../scheduler';
 import type { ServerClock } from '../serverClock';
-import type { Clock, LiveListener, Pause } from '../types';
+import type { Clock, DataEvents, LiveListener, Pause } from '../types';
 
 const POLL_MS = 5_000;
 /** With a socket, a rare poll still covers a message that got lost. It also notices a renewed subscription. */
@@ -20,14 +20,12 @@ export function pauseFor(error: unknown): Pause {
   return error instanceof ApiError && error.code === 'not_found' ? 'removed' : 'offline';
 }
 
-export interface SyncLoopParts {
+export interface SyncLoopParts extends DataEvents {
   data: ProjectData;
   view: ProjectView;
   api: PlanApi;
   clock: ServerClock;
   timers: Clock;
-  /** Stored data has changed. */
-  onChange(): void;
   /** After each attempt, with why the queue waits. */
   onDone(pause: Pause | null): void;
 }
@@ -45,13 +43,10 @@ export class SyncLoop implements LiveListener {
   /** By the device's own clock: when the last attempt began that asked the server and succeeded. */
   private askedAt = -Infinity;
   private quietUntil = 0;
-  private syncedAtStored = 0;
 
   constructor(private readonly parts: SyncLoopParts) {
-    const { data, view, api, clock, timers, onChange } = parts;
-    const onProgress = (downloadedBytes: number): void => view.state.setState({ downloadedBytes });
-    this.exchange = new Exchange(data, api, clock, { onChange, onProgress });
-    this.scheduler = new Scheduler(timers, () => this.attempt());
+    this.exchange = new Exchange(parts.data, parts.api, parts.clock, parts);
+    this.scheduler = new Scheduler(parts.timers, () => this.attempt());
   }
 
   get isIdle(): boolean {
@@ -82,7 +77,7 @@ export class SyncLoop implements LiveListener {
     if (cursor && this.scheduler.isRunning) {
       // This device's own batch is announced before its answer arrives, and needs no second call.
       this.announcedSeq = Math.max(this.announcedSeq, seqOf(cursor));
-    } else if (!cursor || cursor !== this.parts.data.snapshot.replica.cursor) {
+    } else if (!cursor || cursor !== this.parts.data.snapshot.cursor) {
       // Only a call measures the clock's error, so even a steady stream of differences has one now and then.
       const askedLately = Math.abs(this.parts.timers.now() - this.askedAt) < SLOW_POLL_MS;
       this.live = live && askedLately ? this.parts.api.readLiveDifference(live) : undefined;
@@ -94,25 +89,24 @@ export class SyncLoop implements LiveListener {
   onListening(listening: boolean): void {
     const changed = listening || this.listening;
     this.listening = listening;
-    if (changed && this.parts.view.openCount > 0) this.nudge();
+    if (changed && this.parts.view.isOpen) this.nudge();
   }
 
   private async attempt(): Promise<Attempt> {
-    const { data, view, timers, onDone } = this.parts;
+    const { data, view, clock, timers, onDone } = this.parts;
     const { afresh, live } = this;
     const startedAt = timers.now();
-    const early = afresh || live ? undefined : this.exchange.askEarly();
-    const round = { needsPlan: view.openCount > 0 || afresh, afresh, early, live };
+    const round = { needsPlan: view.isOpen || afresh, afresh, live };
     this.afresh = false;
     this.announcedSeq = 0;
-    view.state.setState({ syncing: true });
+    view.show({ syncing: true });
     let pause: Pause | null;
     let retryAfterMs = 0;
     try {
       pause = await data.asSender(() => this.exchange.run(round));
-      await this.noteSynced();
+      await data.locked(() => data.snapshot.noteSynced(clock.now(), data.listing));
     } catch (error) {
-      if (error instanceof NewerFormat) view.statusWithoutPlan = 'needsUpdate';
+      if (error instanceof NewerFormat) view.noteRead('needsUpdate');
       pause = pauseFor(error);
       if (error instanceof ApiError) retryAfterMs = error.retryAfterMs;
     }
@@ -121,27 +115,11 @@ export class SyncLoop implements LiveListener {
     view.publish({ syncing: false, downloadedBytes: null, pause });
     onDone(pause);
 
-    const wanted = view.openCount > 0 || view.hasPending;
-    if (!wanted || view.statusWithoutPlan === 'needsUpdate') return { succeeded: !pause, againInMs: null };
-    if (pause)
-      return {
-        succeeded: false,
-        againInMs: pause === 'lapsed' || pause === 'removed' ? SLOW_POLL_MS / 4 : retryAfterMs,
-      };
-    if (this.announcedSeq > seqOf(data.snapshot.replica.cursor)) this.nudge();
+    const wanted = (view.isOpen || view.hasPending) && view.state.getState().status !== 'needsUpdate';
+    if (!wanted) return { succeeded: !pause, againInMs: null };
+    const waitsForPeople = pause === 'lapsed' || pause === 'removed';
+    if (pause) return { succeeded: false, againInMs: waitsForPeople ? SLOW_POLL_MS / 4 : retryAfterMs };
+    if (this.announcedSeq > seqOf(data.snapshot.cursor)) this.nudge();
     return { succeeded: true, againInMs: this.listening ? SLOW_POLL_MS : POLL_MS };
-  }
-
-  private async noteSynced(): Promise<void> {
-    const { data, view, clock } = this.parts;
-    const now = (view.syncedAt = clock.now());
-    const store = data.snapshot.store;
-    if (
-      !data.snapshot.stored ||
-      (Math.abs(now - this.syncedAtStored) < SLOW_POLL_MS && store.hasSyncedAt(data.listing))
-    )
-      return;
-    this.syncedAtStored = now;
-    await data.locked(() => store.writeSyncedAt(now));
   }
 }

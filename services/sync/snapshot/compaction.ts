@@ -1,4 +1,4 @@
-import { idsOf } from '@/models/lists';
+import { compareText, idsOf } from '@/models/lists';
 import { packActivities } from '@/models/packed/activities';
 import { chunksOf, lastWeekOf, ROWS_PER_CHUNK } from '@/models/packed/chunks';
 import { packHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
@@ -48,7 +48,7 @@ export async function compact(
   const rows = [...new Set([...stale.flatMap(idsIn), ...replica.journaled.keys()])]
     .map((id) => replica.activities.get(id) as Activity)
     .map((activity) => ({ activity, lastWeek: lastWeekOf(activity) }))
-    .sort((a, b) => Number(a.lastWeek > b.lastWeek) - Number(a.lastWeek < b.lastWeek));
+    .sort((a, b) => compareText(a.lastWeek, b.lastWeek));
 
   const chunkIds = new Map(untouched.map((chunk) => [chunk.name, idsIn(chunk)]));
   const written: ChunkRef[] = [];
@@ -69,6 +69,6 @@ export async function compact(
   await store.removeHistories(stale);
   const fits = await store.writeHistories(written, (chunk) => historiesFor(chunkIds.get(chunk.name) ?? [], histories));
 
-  const chunks = [...untouched, ...written].sort((a, b) => (a.name < b.name ? -1 : 1));
+  const chunks = [...untouched, ...written].sort((a, b) => compareText(a.name, b.name));
   return { chunks, chunkIds, historyFits: hadAll && fits };
 }

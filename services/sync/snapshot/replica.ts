@@ -21,6 +21,11 @@ export class Replica {
   isWhole = false;
   private changedIds = new Set<string>();
 
+  /** Whether at least one week has been read. */
+  get isLoaded(): boolean {
+    return this.isWhole || this.loadedWeeks.size > 0;
+  }
+
   /** Starts again from a head, with none of its chunks read. */
   restart({ cursor, setup, chunks }: Head): void {
     for (const id of this.activities.keys()) this.changedIds.add(id);
@@ -43,6 +48,15 @@ export class Replica {
   addChunk(chunk: ChunkRef, activities: readonly Activity[]): void {
     this.chunkIds.set(chunk.name, idsOf(activities));
     for (const activity of activities) if (!this.journaled.has(activity.id)) this.put(activity);
+  }
+
+  noteLoaded(week: Week | undefined, isWhole: boolean): void {
+    if (week) this.loadedWeeks.add(week);
+    this.isWhole = isWhole;
+  }
+
+  forgetCursor(): void {
+    this.cursor = undefined;
   }
 
   /** Unpacks now, so that a malformed entry throws before it is stored. The returned function applies it. */

@@ -15,6 +15,9 @@ import type { ProjectState } from '../types';
 const JOURNAL_ENTRIES = 100;
 const JOURNAL_LENGTH = 300_000;
 
+/** The time of the last sync is written no more often than this. */
+const SYNCED_AT_STEP_MS = 60_000;
+
 /** Between two reads the screen gets its turn. */
 const CHUNKS_PER_READ = 4;
 
@@ -32,17 +35,26 @@ function changedSetup(setup: Setup, difference: Difference): Setup | undefined {
   return (Object.keys(next) as (keyof Setup)[]).some((list) => next[list] !== setup[list]) ? next : undefined;
 }
 
+const rowsOf = ({ chunks }: WholePlan): Activity[][] => chunks.map(({ activities }) => activities);
+
 /** Keeps a replica and its stored form in step. The caller holds the project's storage lock for every method. */
 export class Snapshot {
   readonly replica = new Replica();
   /** Undefined while nothing usable is stored. */
   stored: { name: string; head: Head; journalEntries: number; journalLength: number } | undefined;
+  /** The last successful sync, in any tab. */
+  syncedAt: Instant | null = null;
+  private syncedAtStored = 0;
   private hasAllHistory = true;
 
   constructor(
-    readonly store: SnapshotStore,
+    private readonly store: SnapshotStore,
     private readonly newId: () => string,
   ) {}
+
+  get cursor(): string | undefined {
+    return this.replica.cursor;
+  }
 
   get history(): ProjectState['history'] {
     const history = this.stored?.head.history ?? 'partial';
@@ -59,7 +71,8 @@ export class Snapshot {
     return this.droppingIfDamaged(async () => {
       const name = this.store.headName(listing);
       if (!name) {
-        if (this.stored) this.forgetStored();
+        if (this.stored) this.replica.forgetCursor();
+        this.stored = undefined;
         return;
       }
       const known = this.stored?.name === name ? this.stored : undefined;
@@ -69,7 +82,7 @@ export class Snapshot {
       ]);
       const steps = journal.map(([entry]) => this.replica.prepare(entry));
       // A plan that is on screen is replaced in one step, never by a part of the next one.
-      const onScreen = !known && (this.replica.isWhole || this.replica.loadedWeeks.size > 0);
+      const onScreen = !known && this.replica.isLoaded;
       const chunks = onScreen ? await this.store.readChunks(head.chunks) : undefined;
 
       if (!known) this.restart(name, head, chunks);
@@ -89,8 +102,7 @@ export class Snapshot {
       for (const group of slicesOf(wanted, CHUNKS_PER_READ)) {
         (await this.store.readChunks(group)).forEach((rows, index) => replica.addChunk(group[index], rows));
       }
-      if (week) replica.loadedWeeks.add(week);
-      replica.isWhole = wanted.length === unread.length;
+      replica.noteLoaded(week, wanted.length === unread.length);
     });
   }
 
@@ -98,13 +110,8 @@ export class Snapshot {
     const { replica, stored } = this;
     if (!replica.setup || !replica.cursor) return;
     const { cursor, activities, histories } = difference;
-    const entry: JournalEntry = {
-      cursor,
-      setup: changedSetup(replica.setup, difference),
-      activities,
-      histories,
-      settled,
-    };
+    const setup = changedSetup(replica.setup, difference);
+    const entry: JournalEntry = { cursor, setup, activities, histories, settled };
     if (cursor === replica.cursor && !entry.setup && settled.length === 0) return;
     const apply = replica.prepare(entry);
     if (stored) this.countJournalEntry(await this.store.writeJournal(stored.name, stored.journalEntries, entry));
@@ -123,22 +130,14 @@ export class Snapshot {
       await this.store.sweep(this.stored?.name, this.stored?.head);
       throw error;
     }
-    this.restart(
-      name,
-      head,
-      whole.chunks.map((chunk) => chunk.activities),
-    );
+    this.restart(name, head, rowsOf(whole));
     await this.store.sweep(name, head);
   }
 
   /** For a device with no room: the plan is shown, and downloaded again at the next sync. */
   holdInMemory(whole: WholePlan): void {
     const name = this.nextName();
-    this.restart(
-      name,
-      this.headFor(whole, name),
-      whole.chunks.map((chunk) => chunk.activities),
-    );
+    this.restart(name, this.headFor(whole, name), rowsOf(whole));
     this.stored = undefined;
   }
 
@@ -155,13 +154,8 @@ export class Snapshot {
     }
     const name = this.nextName();
     try {
-      const { chunks, chunkIds, historyFits } = await compact(
-        replica,
-        stored.head,
-        name,
-        store,
-        weekAt(now, replica.setup.project),
-      );
+      const thisWeek = weekAt(now, replica.setup.project);
+      const { chunks, chunkIds, historyFits } = await compact(replica, stored.head, name, store, thisWeek);
       const lacksHistory = history === 'complete' && !(historyFits && this.hasAllHistory);
       const head: Head = {
         cursor: replica.cursor,
@@ -185,14 +179,27 @@ export class Snapshot {
     return chunk && (await this.store.readHistories(chunk)).get(activityId);
   }
 
-  async remove(): Promise<void> {
-    await this.store.sweep(undefined, undefined);
-    this.forgetStored();
+  async readSyncedAt(): Promise<void> {
+    const stored = await this.store.readSyncedAt();
+    this.syncedAt = Math.max(this.syncedAt ?? 0, stored ?? 0) || null;
   }
 
-  private forgetStored(): void {
+  async noteSynced(now: Instant, listing: readonly string[]): Promise<void> {
+    this.syncedAt = now;
+    const isNoted = Math.abs(now - this.syncedAtStored) < SYNCED_AT_STEP_MS && this.store.hasSyncedAt(listing);
+    if (this.stored && !isNoted) await this.store.writeSyncedAt((this.syncedAtStored = now));
+  }
+
+  /** With `staysInMemory`, differences still apply until the round ends. */
+  async remove({ staysInMemory = false } = {}): Promise<void> {
+    await this.store.sweep(undefined, undefined);
     this.stored = undefined;
-    this.replica.cursor = undefined;
+    if (!staysInMemory) this.distrustUnlessStored();
+  }
+
+  /** Without a stored snapshot, another tab may have settled changes that this one never saw. */
+  distrustUnlessStored(): void {
+    if (!this.stored) this.replica.forgetCursor();
   }
 
   private restart(name: string, head: Head, chunks?: Activity[][]): void {
@@ -200,7 +207,7 @@ export class Snapshot {
     this.hasAllHistory = true;
     this.replica.restart(head);
     chunks?.forEach((rows, index) => this.replica.addChunk(head.chunks[index], rows));
-    if (chunks) this.replica.isWhole = true;
+    if (chunks) this.replica.noteLoaded(undefined, true);
   }
 
   private headFor({ cursor, setup, chunks }: WholePlan, name: string): Head {

@@ -6,6 +6,7 @@ import type { ScopedStorage } from '../../storage/scopedStorage';
 /** One project's choices on this device, a key each so that tabs do not overwrite each other's. */
 export class Preferences {
   values: Readonly<Record<string, unknown>> = {};
+  private isLoaded = false;
   private writes: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -13,13 +14,15 @@ export class Preferences {
     private readonly folder: string,
   ) {}
 
-  async load(listing: readonly string[]): Promise<void> {
+  async loadOnce(listing: readonly string[]): Promise<void> {
+    if (this.isLoaded) return;
     const keys = keysUnder(listing, this.folder);
     const stored = (await this.storage.read(keys)).map((text, index) => [
       keys[index].slice(this.folder.length),
       unlessMalformed(() => parseStored<{ value?: unknown }>(text, validators.storedPreference))?.value,
     ]);
     this.values = { ...Object.fromEntries(stored), ...this.values };
+    this.isLoaded = true;
   }
 
   set(name: string, value: unknown): void {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { sameItems } from '@/models/lists';
 import type { Instant } from '@/models/types';
 import { dayAt, weekAt } from '@/models/plan/weeks';
@@ -8,6 +9,8 @@ import { Preferences } from './preferences';
 import type { ProjectData } from '../projectData';
 import type { ServerClock } from '../serverClock';
 import type { ProjectState, QueueItem } from '../types';
+
+type ReadStatus = Exclude<ProjectState['status'], 'ready'>;
 
 const DISMISSED = 'dismissedNotices';
 
@@ -38,11 +41,9 @@ export class ProjectView {
   readonly state = createStore<ProjectState>(() => INITIAL);
   readonly localPlan: LocalPlan;
   readonly preferences: Preferences;
-  /** How many screens have the project open. */
-  openCount = 0;
+  private openCount = 0;
   /** What to show while there is no plan. */
-  statusWithoutPlan: Exclude<ProjectState['status'], 'ready'> = 'opening';
-  syncedAt: Instant | null = null;
+  private statusWithoutPlan: ReadStatus = 'opening';
 
   constructor(
     private readonly data: ProjectData,
@@ -53,8 +54,27 @@ export class ProjectView {
     this.preferences = new Preferences(data.storage, data.keys.preferences);
   }
 
+  get isOpen(): boolean {
+    return this.openCount > 0;
+  }
+
   get hasPending(): boolean {
     return this.state.getState().pendingIds.size > 0;
+  }
+
+  /** A screen opens or closes the project. Returns how many have it open. */
+  countScreen(step: 1 | -1): number {
+    return (this.openCount += step);
+  }
+
+  /** How the last reading of storage went. */
+  noteRead(status: ReadStatus): void {
+    this.statusWithoutPlan = status;
+  }
+
+  /** For what needs no new look at the data. */
+  show(activity: Partial<Pick<ProjectState, 'syncing' | 'downloadedBytes'>>): void {
+    this.state.setState(activity);
   }
 
   publish(extra?: Partial<ProjectState>): void {
@@ -73,12 +93,8 @@ export class ProjectView {
       queue,
       damagedEntries: this.data.queue.damaged.size,
       pendingIds: queue === old.queue ? old.pendingIds : new Set(pending.map(({ targetId }) => targetId)),
-      notices: keepIfSame(
-        old.notices,
-        this.notices(now),
-        (a, b) => a.activity === b.activity && a.conflict === b.conflict,
-      ),
-      syncedAt: snapshot.stored ? this.syncedAt : null,
+      notices: keepIfSame(old.notices, this.notices(now), shallow),
+      syncedAt: snapshot.stored ? snapshot.syncedAt : null,
       history: snapshot.history,
       preferences: this.preferences.values,
       ...extra,
@@ -95,8 +111,8 @@ export class ProjectView {
   /** A plan on screen stays. A closed one without a snapshot goes: its queue may drain without it. */
   private canShowPlan(old: ProjectState): boolean {
     const { replica, stored } = this.data.snapshot;
-    if (this.openCount === 0) return Boolean(old.plan && stored);
-    return Boolean(old.plan ?? (replica.cursor && (replica.isWhole || replica.loadedWeeks.size > 0)));
+    if (!this.isOpen) return Boolean(old.plan && stored);
+    return Boolean(old.plan ?? (replica.cursor && replica.isLoaded));
   }
 
   private dismissed(): string[] {
