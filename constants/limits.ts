@@ -9,6 +9,8 @@ export const LIMITS = {
   longText: 4_000,
   crewSize: 999,
   locationDepth: 3,
+  projectsPerOwner: 200,
+  openInvitesPerProject: 500,
   activitiesPerProject: 100_000,
   /** Companies, locations or codes, each, deleted ones included. */
   rowsPerList: 5_000,
