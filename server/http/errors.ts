@@ -59,14 +59,14 @@ async function discardUpload({ raw }: FastifyRequest, reply: FastifyReply): Prom
   await finished(raw.unpipe().resume(), { signal: AbortSignal.timeout(UPLOAD_GRACE) }).catch(() => {});
 }
 
-function translate(error: FastifyError, request: FastifyRequest): HttpError {
+function translate(error: FastifyError & { sqliteCodeName?: string }, request: FastifyRequest): HttpError {
   const status = error.statusCode ?? 500;
   if (error.validation) return describe(error.validation[0], error.validationContext ?? 'body');
   if (status === 413) {
     return new HttpError('too_large', `Send at most ${request.routeOptions.bodyLimit} bytes in one request.`);
   }
   if (status < 500) return new HttpError('invalid_request', error.message);
-  if (DATABASE_OUTAGE.test(error.code) || CONNECTION_LOST.test(error.message)) {
+  if (DATABASE_OUTAGE.test(error.sqliteCodeName ?? error.code) || CONNECTION_LOST.test(error.message)) {
     return new HttpError('unavailable', 'The database is out of reach or out of space. Try again later.');
   }
   return new HttpError('server_error', 'Something went wrong on the server. Try again later.');
