@@ -33,7 +33,7 @@ export function ActivityScreen({
     );
   }
   return (
-    <Sheet large title={t('activity.title')} onClose={close}>
+    <Sheet large hasAddress title={t('activity.title')} onClose={close}>
       {isWhole ? (
         <EmptyState
           icon="help-outline"

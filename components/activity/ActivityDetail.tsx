@@ -65,6 +65,7 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
   return (
     <Sheet
       large
+      hasAddress
       title={activity.title}
       onClose={onClose}
       footer={showsForm && <Button label={t('common.save')} disabled={!isDirty} busy={isSubmitting} onPress={save} />}

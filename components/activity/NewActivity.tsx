@@ -58,6 +58,7 @@ export function NewActivity({ week, onClose }: { week: Week | undefined; onClose
   return (
     <Sheet
       large
+      hasAddress
       title={t('activity.newTitle')}
       onClose={onClose}
       footer={showsForm && <Button label={t('common.save')} busy={isSubmitting} onPress={save} />}

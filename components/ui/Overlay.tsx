@@ -1,34 +1,26 @@
-import { type ReactElement, type ReactNode, useEffect, useId, useMemo } from 'react';
-import { Modal, Platform } from 'react-native';
+import { type ReactElement, type ReactNode, useLayoutEffect, useMemo } from 'react';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { create } from 'zustand';
 
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 
 import { Framed, FramedContent } from './Framed';
+import { useOpenSheet } from './openSheets';
 
 interface Props {
   label: string;
   onClose: () => void;
+  hasAddress?: boolean;
   children: ReactNode;
 }
 
-const useOpenIds = create<string[]>(() => []);
-
-function useIsCovered(): boolean {
-  const id = useId();
-  useEffect(() => {
-    useOpenIds.setState((open) => [...open, id], true);
-    return () => useOpenIds.setState((open) => open.filter((each) => each !== id), true);
-  }, [id]);
-  return useOpenIds((open) => open.includes(id) && open.at(-1) !== id);
-}
-
 /** Lies over everything that was shown before it. On the web it holds the focus, and gives it back on closing. */
-export function Overlay({ label, onClose, children }: Props): ReactElement {
-  // react-native-web takes the dialog's role from a covered Modal, but leaves it to screen readers.
-  const covered = useIsCovered();
+export function Overlay({ label, onClose, hasAddress, children }: Props): ReactElement {
   const close = useLatestCallback(onClose);
+  // react-native-web takes the dialog's role from a covered Modal, but leaves it to screen readers.
+  const { covered } = useOpenSheet(hasAddress ? null : close);
+  // A sheet makes room only for a keyboard that opens after it. Its own field takes the focus later, once it is drawn.
+  useLayoutEffect(() => void (Platform.OS !== 'web' && Keyboard.dismiss()), []);
   const modal = useMemo(
     () => (
       <Modal

@@ -6,6 +6,7 @@ import { colors, radius, space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
 
+import { Backdrop } from './Backdrop';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { KeyboardAvoidingView, ScrollBody, View } from './plain';
@@ -16,8 +17,10 @@ interface Props {
   /** Leave it out when the sheet is mounted only while it is open. */
   visible?: boolean;
   title: string;
-  /** Asked for by the close button, Escape, Android's back button and a tap outside. */
+  /** Asked for by the close button, Escape, Back and a tap outside. */
   onClose: () => void;
+  /** It is a screen of the navigator, so the browser's Back closes it already. */
+  hasAddress?: boolean;
   children?: ReactNode;
   /** Stays in view below the scrolling body. */
   footer?: ReactNode;
@@ -31,7 +34,7 @@ interface Props {
 export function Sheet({ visible = true, ...props }: Props): ReactElement | null {
   if (!visible) return null;
   return (
-    <Overlay label={props.title} onClose={props.onClose}>
+    <Overlay label={props.title} onClose={props.onClose} hasAddress={props.hasAddress}>
       <Panel {...props} />
     </Overlay>
   );
@@ -52,13 +55,7 @@ function Panel({ title, onClose, children, footer, large, scroll = true }: Props
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <View style={[styles.fill, styles.anchor, wide ? styles.centre : styles.bottom]}>
-        {/* Not a Pressable, which would take the keyboard's focus first. */}
-        <NativeView
-          aria-hidden
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
-        />
+        <Backdrop onPress={onClose} />
         <NativeView style={[styles.panel, shape]} onAccessibilityEscape={onClose}>
           <View style={styles.head}>
             <Text variant="heading" style={styles.fill}>

@@ -38,7 +38,7 @@ export function TextField({
             style={[
               controlStyles.box,
               controlStyles.text,
-              input.multiline && styles.multiline,
+              input.multiline && !keepFocus && styles.multiline,
               icon && styles.afterIcon,
               error || input['aria-invalid'] ? controlStyles.invalid : null,
             ]}

@@ -24,9 +24,10 @@ interface ToastState {
   /** Each open sheet has an outlet. Only the last one draws, so the toast is never under a sheet. */
   outlets: string[];
   clearance: number;
+  atTop: boolean;
 }
 
-const useToasts = create<ToastState>(() => ({ toast: null, outlets: [], clearance: 0 }));
+const useToasts = create<ToastState>(() => ({ toast: null, outlets: [], clearance: 0, atTop: false }));
 
 const SHOWN_MS = 5_000;
 /** Time to take off a glove. */
@@ -55,11 +56,22 @@ export function useToastClearance(height: number): void {
   }, [height]);
 }
 
+/** While `on`, toasts lie over the header, clear of the calling screen and of the keyboard. */
+export function useToastAtTop(on: boolean): void {
+  useEffect(() => {
+    if (!on) return;
+    useToasts.setState({ atTop: true });
+    return () => useToasts.setState({ atTop: false });
+  }, [on]);
+}
+
 /** Where toasts appear while no sheet is open. */
 export function ToastHost(): ReactElement {
-  const bottom = useSafeAreaInsets().bottom + size.tabBar + space.sm + useToasts((state) => state.clearance);
+  const insets = useSafeAreaInsets();
+  const atTop = useToasts((state) => state.atTop);
+  const bottom = insets.bottom + size.tabBar + space.sm + useToasts((state) => state.clearance);
   const toast = useToasts((state) => (state.outlets.length === 0 ? state.toast : null));
-  return <ToastBar toast={toast} style={{ bottom }} />;
+  return <ToastBar toast={toast} style={atTop ? { top: insets.top + 2 } : { bottom }} />;
 }
 
 export function ToastOutlet({ style }: { style: StyleProp<ViewStyle> }): ReactElement {

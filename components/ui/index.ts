@@ -16,5 +16,5 @@ export { type Option, Select } from './Select';
 export { Sheet } from './Sheet';
 export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
-export { hideToast, showToast, type Toast, ToastHost, useToastClearance } from './Toast';
+export { hideToast, showToast, type Toast, ToastHost, useToastAtTop, useToastClearance } from './Toast';
 export { Touchable } from './Touchable';
