@@ -1,28 +1,38 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
+import { filterSize, NO_FILTER } from '@/models/plan/filters';
 import {
   agendaOf,
   type AgendaSection,
+  type AgendaView,
+  awaitsMark,
+  commitmentKey,
   countNeedingReason,
-  isInScope,
+  type Held,
+  huddleOf,
+  isShown,
+  leftElsewhere,
+  type LeftToMark,
   type Scope,
   scopeOf,
+  widestScope,
 } from '@/models/ppc/commitments';
 import { tally, type Tally } from '@/models/ppc/ppc';
-import { commitmentsIn } from '@/models/ppc/promises';
+import { type Commitment, commitmentsIn } from '@/models/ppc/promises';
 
+import { useBoardChoices } from './board/useBoardChoices';
 import { useMe, usePlan, useProjectState, useProjectSync } from './useProject';
 
-const PREFERENCE = 'commitmentsScope';
-const NONE: ReadonlySet<string> = new Set();
+const PREFERENCES = { scope: 'commitmentsScope', view: 'commitmentsView' };
+const NONE: Held = new Map();
 
 function useScope(): Scope {
   const me = useMe();
-  return useProjectState((state) => scopeOf(me, state.preferences[PREFERENCE]));
+  return useProjectState((state) => scopeOf(me, state.preferences[PREFERENCES.scope]));
 }
 
-/** The count on the tab: what the list would show under "Needs reason". */
+/** The count on the tab: what My week would show under "Needs reason" with no filter. */
 export function useNeedsReasonCount(): number {
   const member = useMe();
   const scope = useScope();
@@ -32,33 +42,57 @@ export function useNeedsReasonCount(): number {
 }
 
 export interface Commitments {
+  view: AgendaView;
+  setView: (view: AgendaView) => void;
+  /** The huddle is the whole site's, whatever was chosen for My week. */
   scope: Scope;
   setScope: (scope: Scope) => void;
+  isFiltered: boolean;
+  /** Shows all that the user can mark. */
+  showAll: () => void;
   /** Null until the whole plan has been read. */
-  agenda: { sections: AgendaSection[]; tally: Tally } | null;
-  /** Keeps the row with this key in its place, though marked, until the user leaves the screen. */
-  hold: (key: string) => void;
+  agenda: { sections: AgendaSection[]; tally: Tally; elsewhere: LeftToMark } | null;
+  /** Keeps this row in its place, however it is marked, until the user leaves the screen. */
+  hold: (commitment: Commitment) => void;
 }
 
 export function useCommitments(): Commitments {
   const sync = useProjectSync();
   const plan = usePlan((whole) => whole);
   const member = useMe();
-  const scope = useScope();
+  const { filter, choose } = useBoardChoices();
+  const view = useProjectState(({ preferences }) => (preferences[PREFERENCES.view] === 'huddle' ? 'huddle' : 'week'));
+  const chosenScope = useScope();
+  const scope = view === 'huddle' ? 'everyone' : chosenScope;
   const today = useProjectState((state) => state.today);
   const thisWeek = useProjectState((state) => state.thisWeek);
+
   const [held, setHeld] = useState(NONE);
-  const hold = useCallback((key: string) => setHeld((keys) => new Set(keys).add(key)), []);
+  const hold = useCallback((row: Commitment) => {
+    const key = commitmentKey(row);
+    setHeld((rows) => (rows.has(key) ? rows : new Map(rows).set(key, awaitsMark(row))));
+  }, []);
   useFocusEffect(useCallback(() => () => setHeld(NONE), []));
 
   const agenda = useMemo(() => {
     if (!plan.isWhole) return null;
-    const running = commitmentsIn(plan.week(thisWeek), thisWeek, thisWeek);
+    const query = { member, scope, filter, setup: plan.setup, today, thisWeek };
+    const sections = (view === 'huddle' ? huddleOf : agendaOf)(plan, query, held);
     return {
-      sections: agendaOf(plan, { member, scope, today, thisWeek }, held),
-      tally: tally(running.filter((commitment) => isInScope(commitment, scope, member))),
+      sections,
+      tally: tally(commitmentsIn(plan.week(thisWeek), thisWeek, thisWeek).filter((each) => isShown(each, query))),
+      elsewhere: leftElsewhere(plan, query, sections),
     };
-  }, [plan, member, scope, today, thisWeek, held]);
+  }, [plan, member, view, scope, filter, today, thisWeek, held]);
 
-  return { scope, setScope: (chosen) => sync.setPreference(PREFERENCE, chosen), agenda, hold };
+  const setScope = (chosen: Scope): void => sync.setPreference(PREFERENCES.scope, chosen);
+  return {
+    ...{ view, scope, setScope, agenda, hold },
+    setView: (chosen) => sync.setPreference(PREFERENCES.view, chosen),
+    isFiltered: filterSize(filter) > 0,
+    showAll() {
+      choose('filter', NO_FILTER);
+      if (view === 'week') setScope(widestScope(member));
+    },
+  };
 }

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { SectionList, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { FilterChip } from '@/components/board/FilterChip';
 import { PpcSummary } from '@/components/board/PpcSummary';
+import { AgendaFooter } from '@/components/commitments/AgendaFooter';
 import { AgendaHeading } from '@/components/commitments/AgendaHeading';
 import { CommitmentRow } from '@/components/commitments/CommitmentRow';
-import { Banner, Button, EmptyState, Loading, Segmented, View } from '@/components/ui';
+import { Button, EmptyState, Loading, Segmented, View } from '@/components/ui';
 import { size, space } from '@/constants/theme';
 import { useCommitments } from '@/hooks/useCommitments';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -13,6 +15,7 @@ import { useMe } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { commitmentKey, scopesFor } from '@/models/ppc/commitments';
 
+const VIEWS = ['week', 'huddle'] as const;
 /** Room to scroll the last row's buttons clear of a toast. */
 const TOAST_ROOM = 80;
 /** On a narrow screen a row's buttons lie below its text. */
@@ -22,12 +25,11 @@ export function CommitmentsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scopes = scopesFor(useMe());
-  const { scope, setScope, agenda, hold } = useCommitments();
+  const { view, setView, scope, setScope, isFiltered, showAll, agenda, hold } = useCommitments();
   const { height } = useWindowDimensions();
   const rowHeight = useIsWide() ? LEAST_ROW.wide : LEAST_ROW.narrow;
   if (!agenda) return <Loading />;
-  const { sections, tally } = agenda;
-  const isClosedOut = sections.length > 0 && sections.every(({ data }) => data.every(({ promise }) => promise.outcome));
+  const { sections, tally, elsewhere } = agenda;
 
   return (
     <SectionList
@@ -41,7 +43,18 @@ export function CommitmentsScreen(): ReactElement {
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.top}>
-          {scopes.length > 1 && (
+          <View style={styles.choices}>
+            <Segmented
+              tabs
+              label={t('commitments.view.label')}
+              value={view}
+              options={VIEWS.map((value) => ({ value, label: t(`commitments.view.${value}`) }))}
+              onChange={setView}
+              style={styles.scope}
+            />
+            <FilterChip />
+          </View>
+          {view === 'week' && scopes.length > 1 && (
             <Segmented
               label={t('commitments.scope.label')}
               value={scope}
@@ -50,16 +63,14 @@ export function CommitmentsScreen(): ReactElement {
               style={styles.scope}
             />
           )}
-          <PpcSummary running tally={tally} filtered={scope !== 'everyone'} testID="commitments-ppc" />
+          <PpcSummary running tally={tally} filtered={isFiltered || scope !== 'everyone'} testID="commitments-ppc" />
         </View>
       }
-      ListFooterComponent={
-        isClosedOut ? <Banner tone="success" icon="checkmark-done" message={t('commitments.allMarked')} /> : null
-      }
+      ListFooterComponent={<AgendaFooter {...{ sections, elsewhere }} onShowAll={showAll} />}
       ListEmptyComponent={
         <EmptyState
           icon="checkbox-outline"
-          title={t(`commitments.empty.${scope}`)}
+          title={t(`commitments.empty.${isFiltered ? 'filtered' : view === 'huddle' ? view : scope}`)}
           message={t('commitments.empty.help')}
         >
           <Button label={t('commitments.empty.openBoard')} onPress={() => navigation.navigate('Board')} />
@@ -72,5 +83,6 @@ export function CommitmentsScreen(): ReactElement {
 const styles = StyleSheet.create({
   list: { alignSelf: 'center', width: '100%', maxWidth: size.page + 160, padding: space.md, paddingBottom: TOAST_ROOM },
   top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
-  scope: { flexGrow: 1, maxWidth: 400 },
+  choices: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm, width: '100%' },
+  scope: { flexGrow: 1, flexShrink: 1, maxWidth: 400 },
 });

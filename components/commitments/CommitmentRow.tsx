@@ -11,13 +11,12 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useCanEditWorkOf, useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { commitmentKey } from '@/models/ppc/commitments';
 import type { Commitment } from '@/models/ppc/promises';
 import { companyOf, locationPath, memberOf } from '@/models/plan/setup';
 
 interface Props extends Commitment {
-  /** Called with the row's key as one of its buttons is pressed. Without it the row has no buttons. */
-  onMark?: (key: string) => void;
+  /** Called as one of the row's buttons is pressed. Without it the row has no buttons. */
+  onMark?: (commitment: Commitment) => void;
 }
 
 /** One promise in a list. Takes the commitment's parts as props, so an edit redraws only its own row. */
@@ -89,8 +88,8 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
             nameEach
             commitment={commitment}
             run={(action) => {
-              onMark(commitmentKey(commitment));
-              action();
+              onMark(commitment);
+              return action();
             }}
             style={wide && styles.buttons}
           />

@@ -14,6 +14,8 @@ interface Props<T> {
   value: T;
   options: readonly Option<T>[];
   onChange: (value: NoInfer<T>) => void;
+  /** Its choices are views of the screen, not values. */
+  tabs?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,17 +25,17 @@ export function Segmented<T extends string | number>({
   value,
   options,
   onChange,
+  tabs,
   style,
 }: Props<T>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.group, style]}>
       {options.map((option) => {
         const checked = option.value === value;
         return (
           <Touchable
             key={option.value}
-            role="radio"
-            aria-checked={checked}
+            {...(tabs ? { role: 'tab', 'aria-selected': checked } : { role: 'radio', 'aria-checked': checked })}
             onPress={() => onChange(option.value)}
             style={[styles.segment, checked && styles.checked]}
           >

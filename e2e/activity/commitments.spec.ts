@@ -93,3 +93,36 @@ test('with nothing promised, Commitments leads to the board', async ({ page, pro
   await button(page, 'Open the board').click();
   await expect(page).toHaveURL(/\/board/);
 });
+
+test('the huddle lists today’s and overdue work by company, and every view takes the filter', async ({
+  page,
+  project,
+}) => {
+  const owner = await project.addMember('Ana Kim', 'lastPlanner', 'Electrical');
+  const electrical = { company: 'Electrical', owner };
+  await project.addActivities([
+    { title: 'Set panels', week: addWeeks(project.thisWeek, -1), ...electrical },
+    { title: 'Pull wire', day: project.today, days: 2, location: 'Level 2', ...electrical },
+    { title: 'Test circuits', day: addDays(project.today, 1), ...electrical },
+    { title: 'Pour deck', day: addDays(project.today, -1) },
+  ]);
+  await signIn(page, project.owner, project.path('commitments'));
+  const rows = page.getByTestId('commitment');
+  await button(page, 'Complete: Pour deck').click();
+  await expect(page.getByText('A promise that is not in this list needs a reason.')).toBeVisible();
+  await expect(page.getByText('Nothing is left to close out')).toBeHidden();
+
+  await openTab(page, 'Daily huddle');
+  await expect(rows).toHaveText([/Pour deck/, /Set panels/, /Pull wire/]);
+  await expect(page.getByRole('heading', { name: /Concrete|Electrical/ })).toHaveText(['Concrete', 'Electrical']);
+  await expectAccessible(page);
+  await button(page, 'Filter').click();
+  await page.getByRole('checkbox', { name: 'Level 2' }).click();
+  await button(page, 'Done').click();
+  await expect(rows).toHaveText([/Pull wire/]);
+
+  await openTab(page, 'My week');
+  await expect(page.getByText('Nothing here matches the filter')).toBeVisible();
+  await button(page, 'Show all').click();
+  await expect(rows).toHaveText([/Set panels/, /Pour deck/, /Pull wire/, /Test circuits/]);
+});

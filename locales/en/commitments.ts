@@ -1,4 +1,5 @@
 export default {
+  view: { label: 'View', week: 'My week', huddle: 'Daily huddle' },
   scope: { label: 'Whose commitments', mine: 'Mine', company: 'My company', everyone: 'Everyone' },
   needsReason: 'Needs reason · {{week}}',
   due: 'Due {{day}}',
@@ -9,8 +10,15 @@ export default {
     mine: 'You have no commitments this week',
     company: 'Your company has no commitments this week',
     everyone: 'Nothing is promised for this week',
+    huddle: 'No work is promised for today, and none is overdue',
+    filtered: 'Nothing here matches the filter',
     help: 'Work promised on the board shows here by day, ready to be marked complete or incomplete.',
     openBoard: 'Open the board',
   },
+  showAll: 'Show all',
+  othersNeedReason_one: 'A promise that is not in this list needs a reason.',
+  othersNeedReason_other: '{{count, number}} promises that are not in this list need a reason.',
+  listMarked_one: 'This list is marked. Another promise is still open this week.',
+  listMarked_other: 'This list is marked. {{count, number}} other promises are still open this week.',
   allMarked: 'Everything is marked. Nothing is left to close out.',
 };

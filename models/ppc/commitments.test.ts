@@ -1,7 +1,16 @@
 import { describe, expect, it } from 'vitest';
-import { DAYS, electrician, planner, promised, viewer, WEEK } from '../board/testing/plan';
-import { agendaOf, type AgendaQuery, countNeedingReason, scopeOf, scopesFor } from './commitments';
-import { promiseFor } from './promises';
+import { DAYS, electrician, planner, promised, setup, viewer, WEEK } from '../board/testing/plan';
+import {
+  agendaOf,
+  type AgendaQuery,
+  countNeedingReason,
+  huddleOf,
+  leftElsewhere,
+  scopeOf,
+  scopesFor,
+} from './commitments';
+import { NO_FILTER } from '../plan/filters';
+import { isOverdue, promiseFor } from './promises';
 import type { Activity } from '../types';
 import { addWeeks } from '../plan/weeks';
 
@@ -15,9 +24,21 @@ function planOf(activities: Activity[]) {
   return { weeks: () => weeks, week: (week: string) => lists.get(week) ?? [] };
 }
 
-const query: AgendaQuery = { member: planner, scope: 'everyone', today: DAYS[2], thisWeek: WEEK };
-const outline = (activities: Activity[], other: Partial<AgendaQuery> = {}, held: string[] = []) =>
-  agendaOf(planOf(activities), { ...query, ...other }, new Set(held)).map(({ key, data }) => [
+const query: AgendaQuery = {
+  member: planner,
+  scope: 'everyone',
+  filter: NO_FILTER,
+  setup,
+  today: DAYS[2],
+  thisWeek: WEEK,
+};
+const outline = (
+  activities: Activity[],
+  other: Partial<AgendaQuery> = {},
+  held: Record<string, boolean> = {},
+  list = agendaOf,
+) =>
+  list(planOf(activities), { ...query, ...other }, new Map(Object.entries(held))).map(({ key, data }) => [
     key,
     ...data.map(({ activity }) => activity.title),
   ]);
@@ -51,24 +72,58 @@ describe('the agenda', () => {
   });
 
   it('calls work overdue only from the day after its finish', () => {
-    const sections = agendaOf(planOf([promised('Late', 1), promised('Today', 0, 2)]), query, new Set());
-    expect(sections).toMatchObject([{ overdue: true }, { overdue: false }]);
+    const sections = agendaOf(planOf([promised('Late', 1), promised('Today', 0, 2)]), query, new Map());
+    expect(sections.map(({ data }) => isOverdue(data[0], query.today))).toEqual([true, false]);
   });
 
   it('holds a row that was just marked in its place', () => {
     const activities = [
       inWeek('Old', LAST, { outcome: 'complete' }),
       promised('New', 2, 2, {}, { outcome: 'complete' }),
+      promised('Reopened', 2),
     ];
-    expect(outline(activities, {}, [`${LAST}/Old`, `${WEEK}/New`])).toEqual([
+    expect(
+      outline(activities, {}, { [`${LAST}/Old`]: true, [`${WEEK}/New`]: true, [`${WEEK}/Reopened`]: false }),
+    ).toEqual([
       [LAST, 'Old'],
       [DAYS[2], 'New'],
+      ['marked', 'Reopened'],
     ]);
   });
 
   it('begins to count a week’s open work when that week ends', () => {
     const plan = planOf([promised('Open', 2)]);
     expect([WEEK, NEXT].map((thisWeek) => countNeedingReason(plan, { ...query, thisWeek }))).toEqual([0, 1]);
+  });
+});
+
+describe('the huddle', () => {
+  const electrical = { companyId: 'Electrical' };
+  const activities = [
+    promised('Spans today', 1, 4, electrical),
+    promised('Tomorrow', 3, 3, electrical),
+    promised('Done today', 2, 2, {}, { outcome: 'complete' }),
+    promised('Done yesterday', 1, 1, {}, { outcome: 'complete' }),
+    promised('Late', 0, 1),
+    inWeek('Forgotten', LAST),
+  ];
+
+  it('has overdue work and today’s, by company', () => {
+    expect(outline(activities, {}, {}, huddleOf)).toEqual([
+      ['Concrete', 'Forgotten', 'Late', 'Done today'],
+      ['Electrical', 'Spans today'],
+    ]);
+  });
+
+  it('takes the filter, as the agenda does, and counts what that hides', () => {
+    const filtered = { ...query, filter: { ...NO_FILTER, companyIds: ['Electrical'] } };
+    expect(outline(activities, filtered, {}, huddleOf)).toEqual([['Electrical', 'Spans today']]);
+    expect(outline(activities, filtered)).toEqual([
+      [DAYS[3], 'Tomorrow'],
+      [DAYS[4], 'Spans today'],
+    ]);
+    const plan = planOf(activities);
+    expect(leftElsewhere(plan, filtered, huddleOf(plan, filtered, new Map()))).toEqual({ needingReason: 1, open: 2 });
   });
 });
 

@@ -1,8 +1,10 @@
-import { compareText } from '../lists';
-import { commitmentsIn, isOverdue, type Commitment } from './promises';
+import { compareText, groupBy } from '../lists';
+import { commitmentsIn, type Commitment } from './promises';
+import { type Filter, matchesFilter } from '../plan/filters';
 import { isPlanner } from '../plan/rights';
-import type { Activity, Day, Member, Week } from '../types';
+import type { Activity, Day, Member, Setup, Week } from '../types';
 
+export type AgendaView = 'week' | 'huddle';
 export type Scope = 'mine' | 'company' | 'everyone';
 
 export function scopesFor(member: Member): Scope[] {
@@ -11,12 +13,14 @@ export function scopesFor(member: Member): Scope[] {
   return isPlanner(member) || member.role === 'viewer' ? [...scopes, 'everyone'] : scopes;
 }
 
+export const widestScope = (member: Member): Scope => scopesFor(member).at(-1) as Scope;
+
 /** The stored choice while the member's role still allows it. */
 export function scopeOf(member: Member, chosen: unknown): Scope {
   return scopesFor(member).find((scope) => scope === chosen) ?? (member.role === 'viewer' ? 'everyone' : 'mine');
 }
 
-export const isInScope = ({ promise }: Commitment, scope: Scope, member: Member): boolean =>
+const isInScope = ({ promise }: Commitment, scope: Scope, member: Member): boolean =>
   scope === 'everyone' ||
   (scope === 'mine' ? promise.ownerId === member.userId : promise.companyId === member.companyId);
 
@@ -31,9 +35,16 @@ export interface WeekLists {
 export interface AgendaQuery {
   member: Member;
   scope: Scope;
+  filter: Filter;
+  setup: Setup;
   today: Day;
   thisWeek: Week;
 }
+
+export const isShown = (commitment: Commitment, { member, scope, filter, setup }: AgendaQuery): boolean =>
+  isInScope(commitment, scope, member) && matchesFilter(filter, setup, commitment.activity, commitment.promise);
+
+export const awaitsMark = ({ standing }: Commitment): boolean => standing === 'open' || standing === 'unmarked';
 
 /** By finish date. Ties go by title and id, so that rows never change places between edits. */
 export const byDueDate = (a: Commitment, b: Commitment): number =>
@@ -63,7 +74,10 @@ const promisedIn = sortedOnce(({ standing }) => standing !== 'withdrawn');
 
 const pastWeeks = (plan: WeekLists, thisWeek: Week): Week[] => plan.weeks().filter((week) => week < thisWeek);
 
-export function countNeedingReason(plan: WeekLists, { member, scope, thisWeek }: Omit<AgendaQuery, 'today'>): number {
+export function countNeedingReason(
+  plan: WeekLists,
+  { member, scope, thisWeek }: Pick<AgendaQuery, 'member' | 'scope' | 'thisWeek'>,
+): number {
   let count = 0;
   for (const week of pastWeeks(plan, thisWeek)) {
     count += unmarkedIn(plan, week, thisWeek).filter((each) => isInScope(each, scope, member)).length;
@@ -74,38 +88,72 @@ export function countNeedingReason(plan: WeekLists, { member, scope, thisWeek }:
 export type AgendaHeading =
   | { kind: 'needsReason'; week: Week }
   /** `day` is the finish date: the day by which the work was promised. */
-  | { kind: 'due'; day: Day; overdue: boolean }
-  | { kind: 'marked' };
+  | { kind: 'due'; day: Day }
+  | { kind: 'marked' }
+  | { kind: 'company'; companyId: string };
 
 export type AgendaSection = AgendaHeading & { key: string; data: Commitment[] };
 
-/**
- * What needs a reason (latest week first), this week's open work by finish date, then what is marked already.
- * Rows whose key is in `held` stay where they were though marked, so that a second tap cannot land on the next row.
- */
-export function agendaOf(plan: WeekLists, query: AgendaQuery, held: ReadonlySet<string>): AgendaSection[] {
-  const { member, scope, today, thisWeek } = query;
-  const rowsOf = (commitments: Commitment[]): Commitment[] =>
-    commitments.filter((each) => isInScope(each, scope, member));
-  const awaitsMark = (commitment: Commitment): boolean =>
-    !commitment.promise.outcome || held.has(commitmentKey(commitment));
-  const heldWeeks = new Set([...held].map((key) => key.split('/')[0]));
+/** The rows that the user has pressed, by key, and whether each awaited its mark then. They keep that place. */
+export type Held = ReadonlyMap<string, boolean>;
 
-  const sections: AgendaSection[] = pastWeeks(plan, thisWeek)
+const isListedAsOpen = (commitment: Commitment, held: Held): boolean =>
+  (held.size > 0 ? held.get(commitmentKey(commitment)) : undefined) ?? awaitsMark(commitment);
+
+/** What needs a reason, oldest week first. */
+function pastRows(plan: WeekLists, query: AgendaQuery, held: Held): { week: Week; data: Commitment[] }[] {
+  const heldWeeks = new Set([...held.keys()].map((key) => key.split('/')[0]));
+  return pastWeeks(plan, query.thisWeek).map((week) => {
+    const rows = (heldWeeks.has(week) ? promisedIn : unmarkedIn)(plan, week, query.thisWeek);
+    return { week, data: rows.filter((each) => isListedAsOpen(each, held) && isShown(each, query)) };
+  });
+}
+
+const runningRows = (plan: WeekLists, query: AgendaQuery): Commitment[] =>
+  promisedIn(plan, query.thisWeek, query.thisWeek).filter((each) => isShown(each, query));
+
+/** What needs a reason (latest week first), this week's open work by finish date, then what is marked already. */
+export function agendaOf(plan: WeekLists, query: AgendaQuery, held: Held): AgendaSection[] {
+  const sections: AgendaSection[] = pastRows(plan, query, held)
     .reverse()
-    .map((week) => {
-      const commitments = heldWeeks.has(week)
-        ? promisedIn(plan, week, thisWeek).filter(awaitsMark)
-        : unmarkedIn(plan, week, thisWeek);
-      return { kind: 'needsReason', key: week, week, data: rowsOf(commitments) };
-    });
-
-  const running = rowsOf(promisedIn(plan, thisWeek, thisWeek));
-  const open = running.filter(awaitsMark);
-  for (const day of new Set(open.map(({ promise }) => promise.plannedFinish))) {
-    const data = open.filter(({ promise }) => promise.plannedFinish === day);
-    sections.push({ kind: 'due', key: day, day, overdue: data.some((each) => isOverdue(each, today)), data });
+    .map((rows) => ({ kind: 'needsReason', key: rows.week, ...rows }));
+  const running = runningRows(plan, query);
+  const open = running.filter((each) => isListedAsOpen(each, held));
+  for (const [day, data] of groupBy(open, ({ promise }) => promise.plannedFinish)) {
+    sections.push({ kind: 'due', key: day, day, data });
   }
-  sections.push({ kind: 'marked', key: 'marked', data: running.filter((each) => !awaitsMark(each)) });
+  sections.push({ kind: 'marked', key: 'marked', data: running.filter((each) => !isListedAsOpen(each, held)) });
   return sections.filter(({ data }) => data.length > 0);
+}
+
+/** Each company's overdue work and today's, in the order of the lanes. Today's stays listed once it is marked. */
+export function huddleOf(plan: WeekLists, query: AgendaQuery, held: Held): AgendaSection[] {
+  const { today, setup } = query;
+  const begun = runningRows(plan, query).filter(({ promise }) => promise.plannedStart <= today);
+  const rows = [
+    ...pastRows(plan, query, held).flatMap(({ data }) => data),
+    ...begun.filter((each) => each.promise.plannedFinish >= today || isListedAsOpen(each, held)),
+  ];
+  const byCompany = groupBy(rows, ({ promise }) => promise.companyId);
+  return setup.companies.flatMap(({ id }) => {
+    const data = byCompany.get(id);
+    return data ? { kind: 'company', key: id, companyId: id, data } : [];
+  });
+}
+
+export interface LeftToMark {
+  needingReason: number;
+  open: number;
+}
+
+/** What the member could mark, but the view, its scope or the filter leaves out of `sections`. */
+export function leftElsewhere(plan: WeekLists, query: AgendaQuery, sections: AgendaSection[]): LeftToMark {
+  const { member, thisWeek } = query;
+  const listed = new Set(sections.flatMap(({ data }) => data.map(({ promise }) => promise)));
+  const left = [
+    ...pastWeeks(plan, thisWeek).flatMap((week) => unmarkedIn(plan, week, thisWeek)),
+    ...promisedIn(plan, thisWeek, thisWeek),
+  ].filter((each) => awaitsMark(each) && !listed.has(each.promise) && isInScope(each, widestScope(member), member));
+  const open = left.filter(({ standing }) => standing === 'open').length;
+  return { needingReason: left.length - open, open };
 }
