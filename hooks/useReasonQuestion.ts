@@ -5,9 +5,13 @@ import type { Reason } from '@/models/types';
 export interface ReasonQuestion {
   /** Of the activity that was missed. */
   title: string;
+  /** In place of "Why was it missed?". */
+  heading?: string;
   given: Reason | null;
   /** False keeps the picker open with its note, as after a save that failed. */
   accept: (reason: Reason) => Promise<boolean>;
+  /** Offers to go on with no reason. It answers as `accept` does. */
+  skip?: () => Promise<boolean>;
 }
 
 export interface OpenReasonQuestion extends ReasonQuestion {

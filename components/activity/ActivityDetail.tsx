@@ -1,6 +1,6 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
-import { Banner, Button, Sheet } from '@/components/ui';
+import { Banner, Sheet } from '@/components/ui';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useActivityForm } from '@/components/activity/useActivityForm';
 import { useFieldText } from '@/hooks/useFieldText';
@@ -8,6 +8,7 @@ import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useLeaveGuard } from '@/components/activity/useLeaveGuard';
 import { useCanEditWorkOf, useProjectState } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
+import { restore } from '@/models/changes/drafts';
 import { formValuesOf } from '@/models/moves/activityForm';
 import { commitmentsIn } from '@/models/ppc/promises';
 import type { Destination } from '@/models/moves/relocation';
@@ -17,6 +18,7 @@ import { ActivityFacts } from './ActivityFacts';
 import { ActivityFields } from './ActivityFields';
 import { BacklogPanel } from './BacklogPanel';
 import { EditNotice } from './EditNotice';
+import { FormFooter } from './FormFooter';
 import { HistoryLog } from './HistoryLog';
 import type { RunAction } from './MarkButtons';
 import { MoreActions } from './MoreActions';
@@ -35,12 +37,14 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
   const text = useFieldText();
   const actions = useActivityActions();
   const thisWeek = useProjectState((state) => state.thisWeek);
-  const canEdit = useCanEditWorkOf(activity.companyId) && !activity.deleted;
+  const hasRight = useCanEditWorkOf(activity.companyId);
+  const canEdit = hasRight && !activity.deleted;
 
   // An untouched form follows the plan. From the first keystroke it keeps the activity as the user saw it.
   const [seen, setSeen] = useState(activity);
-  const { form, submit } = useActivityForm({ seen }, formValuesOf(seen));
-  const { isDirty, isSubmitting } = form.formState;
+  const target = { seen, latest: activity };
+  const { form, submit } = useActivityForm(target, formValuesOf(seen));
+  const { isDirty } = form.formState;
   if (!isDirty && seen !== activity) setSeen(activity);
   const leave = useLatestCallback(useLeaveGuard(isDirty));
 
@@ -56,9 +60,11 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
 
   // Whatever was typed is saved first, so that an owner just chosen counts for Commit.
   const run: RunAction = useLatestCallback(async (action) => (await submit()) && action());
-  const save = useLatestCallback(() => void submit(t('activity.done.saved')));
+  const save = useLatestCallback(() => submit(t('activity.done.saved')));
   const commit = (destination: NonNullable<Destination>): void =>
     run(async () => (await actions.moveTo(activity, destination)) && onShowWeek(destination.week));
+  const bringBack = (): Promise<boolean> =>
+    actions.save([restore(activity)], { message: t('activity.done.restored', { title: activity.title }) });
   // Typed text stays in view even if the right to save it is lost meanwhile.
   const showsForm = canEdit || isDirty;
 
@@ -68,10 +74,16 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
       hasAddress
       title={activity.title}
       onClose={onClose}
-      footer={showsForm && <Button label={t('common.save')} disabled={!isDirty} busy={isSubmitting} onPress={save} />}
+      footer={showsForm && <FormFooter control={form.control} target={target} onSave={save} />}
     >
       <EditNotice companyId={activity.companyId} />
-      {activity.deleted && <Banner message={t(`activity.detail.${isDirty ? 'deletedMeanwhile' : 'deleted'}`)} />}
+      {activity.deleted && (
+        <Banner
+          icon="trash-outline"
+          message={t(`activity.detail.${isDirty ? 'deletedMeanwhile' : 'deleted'}`)}
+          action={hasRight && !isDirty ? { label: t('activity.action.restore'), onPress: bringBack } : undefined}
+        />
+      )}
       {commitment && <PromisePanel commitment={commitment} run={canEdit ? run : undefined} />}
       {currentWeek && (
         <Banner

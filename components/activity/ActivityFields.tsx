@@ -44,6 +44,7 @@ export const ActivityFields = memo(function ActivityFields({ control, onSubmit }
       name={name}
       render={({ field, fieldState }) => (
         <Select
+          ref={field.ref}
           label={t(`activity.field.${name}`)}
           value={field.value}
           options={options[name]}
@@ -63,6 +64,7 @@ export const ActivityFields = memo(function ActivityFields({ control, onSubmit }
       rules={{ deps: ['plannedStart', 'plannedFinish'] }}
       render={({ field, fieldState }) => (
         <DateField
+          ref={field.ref}
           label={t(`activity.field.${name}`)}
           value={field.value || null}
           onChange={(day) => field.onChange(day ?? '')}

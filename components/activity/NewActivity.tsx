@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, EmptyState, Segmented, Sheet } from '@/components/ui';
+import { EmptyState, Segmented, Sheet } from '@/components/ui';
 import { useActivityForm } from '@/components/activity/useActivityForm';
 import { useLeaveGuard } from '@/components/activity/useLeaveGuard';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
@@ -10,10 +10,13 @@ import { blankActivity } from '@/models/changes/applyChange';
 import { suggestSpan } from '@/models/moves/spans';
 import { editableCompanies } from '@/models/plan/rights';
 import { defaultOwnerId, live } from '@/models/plan/setup';
+import { cleanText } from '@/models/text';
 import type { Week } from '@/models/types';
 
 import { ActivityFields } from './ActivityFields';
 import { EditNotice } from './EditNotice';
+import { FormFooter } from './FormFooter';
+import { useHandedEntry } from './fullForm';
 
 const onlyId = (rows: { id: string }[]): string | undefined => (rows.length === 1 ? rows[0].id : undefined);
 
@@ -30,10 +33,16 @@ export function NewActivity({ week, onClose }: { week: Week | undefined; onClose
   const companies = editableCompanies(setup, me);
   const locations = live(setup.locations);
 
+  const handed = useHandedEntry();
   const [newId] = useState(() => sync.newId());
-  const [blank] = useState(() => formValuesOf({ companyId: onlyId(companies), locationId: onlyId(locations) }));
-  const [status, setStatus] = useState<'backlog' | 'committed'>('backlog');
-  const { form, submit } = useActivityForm({ newId, committed: status === 'committed', calendar }, blank);
+  const [blank] = useState(() =>
+    formValuesOf({ companyId: onlyId(companies), locationId: onlyId(locations), ...handed?.values }),
+  );
+  const [status, setStatus] = useState<'backlog' | 'committed'>(
+    handed?.values.status === 'committed' ? 'committed' : 'backlog',
+  );
+  const target = { newId, committed: status === 'committed', calendar };
+  const { form, submit } = useActivityForm(target, blank);
   const { isDirty, isSubmitting } = form.formState;
   const leave = useLeaveGuard(isDirty);
 
@@ -51,7 +60,9 @@ export function NewActivity({ week, onClose }: { week: Week | undefined; onClose
 
   async function save(): Promise<void> {
     if (isSubmitting) return;
-    if (await submit(t('activity.done.created', { title: form.getValues('title') }))) leave();
+    if (!(await submit(t('activity.done.created', { title: cleanText(form.getValues('title')) })))) return;
+    handed?.onSaved?.();
+    leave();
   }
 
   const showsForm = isDirty || (!readOnly && companies.length > 0 && locations.length > 0);
@@ -61,7 +72,7 @@ export function NewActivity({ week, onClose }: { week: Week | undefined; onClose
       hasAddress
       title={t('activity.newTitle')}
       onClose={onClose}
-      footer={showsForm && <Button label={t('common.save')} busy={isSubmitting} onPress={save} />}
+      footer={showsForm && <FormFooter control={form.control} target={target} onSave={save} />}
     >
       <EditNotice />
       {showsForm ? (

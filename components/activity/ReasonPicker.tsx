@@ -20,7 +20,7 @@ export function ReasonPickerHost(): ReactElement | null {
   return question && <ReasonPicker {...question} />;
 }
 
-function ReasonPicker({ title, given, accept, close }: OpenReasonQuestion): ReactElement {
+function ReasonPicker({ title, heading, given, accept, skip, close }: OpenReasonQuestion): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
   const [typed, setTyped] = useState(given?.note ?? '');
@@ -28,28 +28,41 @@ function ReasonPicker({ title, given, accept, close }: OpenReasonQuestion): Reac
   const note = cleanText(typed) || null;
   const [problem] = draftProblems({ kind: 'activity', set: {}, reason: { category: 'other', note } });
 
-  async function pick(category: ReasonCategory): Promise<void> {
-    if (problem || saving.current) return;
+  async function answer(save: () => Promise<boolean>): Promise<void> {
+    if (saving.current) return;
     saving.current = true;
-    if (await accept({ category, note })) close(true);
+    if (await save()) close(true);
     saving.current = false;
   }
 
+  async function pick(category: ReasonCategory): Promise<void> {
+    if (!problem) await answer(() => accept({ category, note }));
+  }
+
+  const isEdited = note !== (given?.note ?? null);
+  const saveNote = (): unknown => given && (isEdited ? pick(given.category) : close(false));
+  const mayDropNote = async (): Promise<boolean> => !isEdited || askDiscard(t);
+
   async function cancel(): Promise<void> {
-    if (note === null || note === given?.note || (await askDiscard(t))) close(false);
+    if (await mayDropNote()) close(false);
   }
 
   return (
-    <Sheet title={t('activity.reasonPicker.title')} onClose={cancel}>
+    <Sheet
+      title={heading ?? t('activity.reasonPicker.title')}
+      onClose={cancel}
+      footer={given && <Button label={t('common.save')} onPress={saveNote} />}
+    >
       <Text secondary>{title}</Text>
       <TextField
         label={t('activity.reasonPicker.note')}
         value={typed}
         onChangeText={setTyped}
+        onSubmitEditing={saveNote}
         error={problem && problemText(problem)}
       />
       <Text variant="small" bold secondary>
-        {t('activity.reasonPicker.prompt')}
+        {t(`activity.reasonPicker.${given ? 'change' : 'prompt'}`)}
       </Text>
       <View style={styles.tiles}>
         {REASON_CATEGORIES.map((category) => {
@@ -64,6 +77,13 @@ function ReasonPicker({ title, given, accept, close }: OpenReasonQuestion): Reac
           );
         })}
       </View>
+      {skip && (
+        <Button
+          variant="secondary"
+          label={t('activity.reasonPicker.skip')}
+          onPress={async () => (await mayDropNote()) && answer(skip)}
+        />
+      )}
       <Button variant="plain" label={t('common.cancel')} onPress={cancel} />
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import { type UseFormReturn, useForm } from 'react-hook-form';
 
+import { UNREADABLE_DATE } from '@/components/ui';
 import { formDraft, formProblems, type FormTarget, type FormValues } from '@/models/moves/activityForm';
 import type { Problem } from '@/models/changes/problems';
 
@@ -23,9 +24,11 @@ export function useActivityForm(target: FormTarget, values: FormValues): Activit
   const text = useFieldText();
   const problemText = useProblemText();
   const { save } = useActivityActions();
-  const activity = 'seen' in target ? target.seen : undefined;
+  const activity = 'seen' in target ? target.latest : undefined;
 
-  function worded(problem: Problem): string {
+  function worded(problem: Problem, typed: string): string {
+    if (typed === UNREADABLE_DATE)
+      return t('activity.detail.unreadableDate', { field: text.name(problem.field ?? '') });
     const week = problem.code === 'dates_outside_week' && activity?.committedWeek;
     return week
       ? t('activity.detail.useMove', { problem: problemText(problem), dates: text.weekDates(week) })
@@ -37,7 +40,10 @@ export function useActivityForm(target: FormTarget, values: FormValues): Activit
     resolver(typed) {
       const problems = [...formProblems(target, typed, { setup, member, activity })];
       if (problems.length === 0) return { values: typed, errors: {} };
-      const errors = problems.map(([field, problem]) => [field, { type: problem.code, message: worded(problem) }]);
+      const errors = problems.map(([field, problem]) => [
+        field,
+        { type: problem.code, message: worded(problem, typed[field]) },
+      ]);
       return { values: {}, errors: Object.fromEntries(errors) };
     },
   });

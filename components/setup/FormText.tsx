@@ -10,8 +10,8 @@ interface Props<Values extends FieldValues> extends TextFieldProps {
 
 export function FormText<Values extends FieldValues>({ control, name, ...rest }: Props<Values>): ReactElement {
   const {
-    field: { value, onChange },
+    field: { value, onChange, ref },
     fieldState,
   } = useController({ control, name });
-  return <TextField value={value} onChangeText={onChange} error={fieldState.error?.message} {...rest} />;
+  return <TextField ref={ref} value={value} onChangeText={onChange} error={fieldState.error?.message} {...rest} />;
 }

@@ -21,7 +21,7 @@ export function useSetupForm<Values extends FieldValues>(
     const changed = Object.keys(dirtyFields).filter((field) => typed[field] !== values[field]);
     const draft = { ...target, set: Object.fromEntries(changed.map((field) => [field, typed[field]])) } as SetupDraft;
     const errors = Object.entries(edits.check(draft));
-    for (const [field, message] of errors) form.setError(field as Path<Values>, { message });
+    for (const [field, message] of errors) form.setError(field as Path<Values>, { message }, { shouldFocus: true });
     if (errors.length > 0 || (changed.length > 0 && !(await edits.save(draft)))) return;
     form.reset(typed as DefaultValues<Values>, { keepDirtyValues: false });
     onSaved();

@@ -18,6 +18,8 @@ interface Props {
   tone?: Tone;
   icon?: IconName;
   action?: Action;
+  /** At most this many, for a message that quotes users' text. */
+  lines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,13 +28,14 @@ export function Banner({
   tone = 'warning',
   icon = 'alert-circle-outline',
   action,
+  lines,
   style,
 }: Props): ReactElement {
   const { fill, mark } = tones[tone];
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor: fill }, style]}>
       <Icon name={icon} color={mark} />
-      <Text variant="small" style={styles.message}>
+      <Text variant="small" numberOfLines={lines} style={styles.message}>
         {message}
       </Text>
       {action && (

@@ -14,7 +14,7 @@ import { FieldButton } from './FieldButton';
 import { View } from './plain';
 import { Sheet } from './Sheet';
 
-export function DateField({ value, onChange, disabled, ...field }: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, disabled, ref, ...field }: DateFieldProps): ReactElement {
   const { t, language } = useTranslation();
   const format = useFormat();
   const [shown, setShown] = useState<Date | null>(null);

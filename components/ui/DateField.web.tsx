@@ -1,22 +1,31 @@
-import type { CSSProperties, ReactElement } from 'react';
+import type { CSSProperties, ReactElement, SyntheticEvent } from 'react';
 
 import { colors, fontSize, radius, size, space } from '@/constants/theme';
 
-import type { DateFieldProps } from './DateField.types';
+import { type DateFieldProps, UNREADABLE_DATE } from './DateField.types';
 import { Field } from './Field';
 
-export function DateField({ value, onChange, disabled, ...field }: DateFieldProps): ReactElement {
+export function DateField({ value, onChange, disabled, ref, ...field }: DateFieldProps): ReactElement {
+  // A browser calls 30 February or half a date empty, and reports no change while it stays so.
+  function read({ currentTarget: input }: SyntheticEvent<HTMLInputElement>): void {
+    const typed = input.validity.badInput ? UNREADABLE_DATE : input.value || null;
+    if (typed !== value) onChange(typed);
+  }
+
   return (
     <Field {...field}>
       {(control) => (
         <input
           {...control}
+          ref={ref}
           type="date"
           // Without a maximum, the year takes six digits.
           max="9999-12-31"
-          value={value ?? ''}
+          value={value === UNREADABLE_DATE ? '' : (value ?? '')}
           disabled={disabled}
-          onChange={(event) => onChange(event.target.value || null)}
+          onChange={read}
+          onKeyUp={read}
+          onBlur={read}
           style={{ ...inputStyle, border: `1px solid ${field.error ? colors.danger : colors.controlBorder}` }}
         />
       )}

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useId } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useId, useRef } from 'react';
+import { Platform, type StyleProp, StyleSheet, type View as NativeView, type ViewStyle } from 'react-native';
 
 import { colors, fontSize, radius, size, space } from '@/constants/theme';
 
@@ -14,6 +14,9 @@ export interface FieldProps {
   hint?: string;
   style?: StyleProp<ViewStyle>;
 }
+
+/** Lets a form bring a wrong field into view. A phone's pickers take no focus, so they leave it unset. */
+export type FocusRef = (control: { focus(): void } | null) => void;
 
 interface ControlProps {
   'aria-label': string;
@@ -32,8 +35,12 @@ export function Field({
 }: FieldProps & { children: (control: ControlProps) => ReactNode }): ReactElement {
   const noteId = useId();
   const note = error || hint;
+  const view = useRef<NativeView>(null);
+  useEffect(() => {
+    if (error && Platform.OS === 'web') (view.current as unknown as Element).scrollIntoView({ block: 'nearest' });
+  }, [error]);
   return (
-    <View style={[styles.field, style]}>
+    <View ref={view} style={[styles.field, style]}>
       {!hideLabel && (
         <Text aria-hidden variant="small" bold secondary>
           {label}

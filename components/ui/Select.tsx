@@ -6,7 +6,7 @@ import { colors } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { Button } from './Button';
-import { controlStyles, Field, type FieldProps } from './Field';
+import { controlStyles, Field, type FieldProps, type FocusRef } from './Field';
 import { FieldButton } from './FieldButton';
 import { Icon } from './Icon';
 import { View } from './plain';
@@ -24,6 +24,7 @@ interface Props<T> extends FieldProps {
   /** Shown while `value` is none of the options. To let the user clear it, give an option whose value is null. */
   placeholder?: string;
   disabled?: boolean;
+  ref?: FocusRef;
 }
 
 /** Safari ignores a menu's height and padding while it draws its own arrow. */
@@ -35,6 +36,7 @@ export function Select<T extends string | number | null>({
   onChange,
   placeholder,
   disabled,
+  ref,
   ...field
 }: Props<T>): ReactElement {
   const { t } = useTranslation();
@@ -72,7 +74,7 @@ export function Select<T extends string | number | null>({
         if (Platform.OS === 'web') {
           return (
             <View style={styles.centre}>
-              {picker({ ...control, style: [box, controlStyles.text, styles.web, NO_BROWSER_ARROW] })}
+              {picker({ ...control, ref, style: [box, controlStyles.text, styles.web, NO_BROWSER_ARROW] })}
               <View style={styles.arrow}>
                 <Icon name="chevron-down" color={colors.textSecondary} />
               </View>

@@ -17,6 +17,8 @@ export interface Toast {
   action?: Action;
   /** A second offer, such as "Re-plan next week" beside Undo. */
   secondAction?: Action;
+  /** Lets `hideToast` take this one away when it is no longer true, and leave any other. */
+  topic?: string;
 }
 
 interface ToastState {
@@ -42,7 +44,8 @@ export function showToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
-export function hideToast(): void {
+export function hideToast(topic?: string): void {
+  if (topic && useToasts.getState().toast?.topic !== topic) return;
   clearTimeout(timer);
   useToasts.setState({ toast: null });
 }
@@ -113,7 +116,7 @@ function ToastBar({ toast: latest, style }: { toast: Toast | null; style: StyleP
                 </Touchable>
               ),
           )}
-          <IconButton icon="close" label={t('common.dismiss')} color={colors.tabInactive} onPress={hideToast} />
+          <IconButton icon="close" label={t('common.dismiss')} color={colors.tabInactive} onPress={() => hideToast()} />
         </View>
       )}
     </View>

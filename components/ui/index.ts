@@ -4,6 +4,7 @@ export { Button, type ButtonVariant, IconButton, RoundButton } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';
 export { DateField } from './DateField';
+export { UNREADABLE_DATE } from './DateField.types';
 export { type Choice, choose, confirm, DialogHost } from './Dialog';
 export { EmptyState, Loading } from './EmptyState';
 export { Field } from './Field';

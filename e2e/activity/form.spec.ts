@@ -1,6 +1,6 @@
-import { addDays } from '../../models/plan/weeks';
+import { addDays, addWeeks } from '../../models/plan/weeks';
 import { expect, expectAccessible, signIn, test, toast } from '../support';
-import { button, field, onServer, openSeeded, sheet } from './steps';
+import { button, field, onServer, openSeeded, reasonPicker, sheet } from './steps';
 
 test('bad input is named beside its field, and the form keeps what was typed', async ({ page, project }) => {
   const { detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'committed' });
@@ -139,4 +139,64 @@ test('an address that names no activity says so @phone', async ({ page, project 
   await expect(page.getByText('This activity is not in the plan')).toBeVisible();
   await button(sheet(page, 'Activity'), 'Close').click();
   await expect(page).toHaveURL(/\/board/);
+});
+
+test('a date that is none is refused in view, and the stored one stays', async ({ page, project }) => {
+  const dates = { plannedStart: '2027-03-01', plannedFinish: '2027-03-02' };
+  const { detail } = await openSeeded(page, project, { title: 'Pour deck', set: dates });
+  const start = field(detail, 'Planned start');
+  // The 30th of a month 02, whichever of the two comes first.
+  await start.fill('2027-01-30');
+  const monthIsFirst = await start.press('ArrowUp').then(async () => (await start.inputValue()) === '');
+  if (!monthIsFirst) await start.pressSequentially('3002');
+  await field(detail, 'Description').fill('Pump at six');
+  await detail.getByTestId('history').scrollIntoViewIfNeeded();
+  await button(detail, 'Save').click();
+  await expect(detail.getByText('Planned start is not a whole date, or that day does not exist')).toBeInViewport();
+  await expect(detail.getByText('Before saving, correct: Planned start')).toBeInViewport();
+  await expect(start).toBeFocused();
+  expect(await project.activity('Pour deck')).toMatchObject({ ...dates, description: null });
+
+  await page.goto(project.path('activities/new'));
+  const form = sheet(page, 'New activity');
+  await field(form, 'Title').fill('\u200b');
+  await field(form, 'Planned finish').pressSequentially('02');
+  await button(form, 'Save').click();
+  await expect(field(form, 'Title')).toHaveAccessibleDescription('Title is required');
+  await expect(field(form, 'Planned finish')).toHaveAccessibleDescription(/not a whole date/);
+});
+
+test('a form says what changed under it, and drops nothing that it calls saved @phone', async ({ page, project }) => {
+  const { id, detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'committed' });
+  const colleague = await project.addMember('Juan Ortiz', 'planner');
+  const day = addDays(project.today, 7);
+  await field(detail, 'Title').fill('Pour east deck');
+  await field(detail, 'Planned start').fill(addDays(project.today, -1));
+  const moved = { committedWeek: addWeeks(project.thisWeek, 1), plannedStart: day, plannedFinish: day };
+  await project.send([{ kind: 'activity', targetId: id, set: { title: 'Pour slab', ...moved } }], colleague);
+
+  const form = sheet(page, 'Pour slab');
+  await expect(form.getByText(/while you were typing.*Title: Pour slab/)).toBeInViewport();
+  await button(form, 'Save').click();
+  await expect(field(form, 'Planned start')).toHaveAccessibleDescription(/inside the committed week/);
+  await field(form, 'Planned start').fill(addDays(day, -1));
+  await field(form, 'Planned finish').fill(day);
+  await button(form, 'Save').click();
+  await expect.poll(onServer(project, 'Pour east deck')).toMatchObject({ ...moved, plannedStart: addDays(day, -1) });
+});
+
+test('a note is edited and saved, and deleted work is restored @phone', async ({ page, project }) => {
+  const { detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'incomplete' });
+  await button(detail, 'Edit note').click();
+  await field(reasonPicker(page), 'Note (optional)').fill('No rebar');
+  await button(reasonPicker(page), 'Save').click();
+  await expect
+    .poll(onServer(project, 'Pour deck'))
+    .toMatchObject({ promises: [{ reason: { category: 'materials', note: 'No rebar' } }] });
+
+  const [id] = await project.addActivities([{ title: 'Strip forms' }]);
+  await project.send([{ kind: 'activity', targetId: id, set: { deleted: true } }]);
+  await page.goto(project.path(`activities/${id}`));
+  await button(sheet(page, 'Strip forms'), 'Restore').click();
+  await expect.poll(onServer(project, 'Strip forms')).toMatchObject({ deleted: false });
 });

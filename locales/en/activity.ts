@@ -69,6 +69,7 @@ export default {
     replanThis: 'Re-plan this week',
     move: 'Move',
     toBacklog: 'To backlog',
+    restore: 'Restore',
     duplicate: 'Duplicate',
   },
   done: {
@@ -84,6 +85,7 @@ export default {
     incomplete: 'Incomplete: {{reason}}',
     reopened: 'Open again: {{title}}',
     deleted: 'Deleted: {{title}}',
+    restored: 'Restored: {{title}}',
     undone: 'Undone',
     overtaken: 'Not moved: this activity changed while you were answering. Look at it again',
   },
@@ -101,6 +103,8 @@ export default {
   reasonPicker: {
     title: 'Why was it missed?',
     note: 'Note (optional)',
+    change: 'Or choose another root cause',
+    skip: 'Skip',
     prompt: 'Choose the root cause to save',
   },
   discard: {
@@ -118,7 +122,9 @@ export default {
     otherCompany: 'Only {{company}} and the planners can change this activity.',
     cannotCreate: 'You cannot add activities here',
     cannotCreateHelp: 'It takes a planner or a last-planner, and a project with a company and a location.',
-    overdue: 'Overdue',
+    unreadableDate: '{{field}} is not a whole date, or that day does not exist',
+    correctFirst: 'Before saving, correct: {{fields}}',
+    changedMeanwhile: 'Saving replaces what somebody changed while you were typing. {{values}}',
     nowIn: 'Now in {{week}}',
     useMove: '{{problem}} ({{dates}}). Move takes it to another week',
   },

@@ -71,6 +71,7 @@ export default {
     replanThis: 'Pasar a esta semana',
     move: 'Mover',
     toBacklog: 'Dejar por planificar',
+    restore: 'Recuperar',
     duplicate: 'Duplicar',
   },
   done: {
@@ -86,6 +87,7 @@ export default {
     incomplete: 'No completada: {{reason}}',
     reopened: 'Abierta de nuevo: {{title}}',
     deleted: 'Eliminada: {{title}}',
+    restored: 'Recuperada: {{title}}',
     undone: 'Deshecho',
     overtaken: 'No se movió: la actividad cambió mientras respondías. Revísala de nuevo',
   },
@@ -103,6 +105,8 @@ export default {
   reasonPicker: {
     title: '¿Por qué no se cumplió?',
     note: 'Nota (opcional)',
+    change: 'O elige otra causa raíz',
+    skip: 'Omitir',
     prompt: 'Elige la causa raíz para guardar',
   },
   discard: {
@@ -120,7 +124,9 @@ export default {
     otherCompany: 'Solo {{company}} y los planificadores pueden cambiar esta actividad.',
     cannotCreate: 'No puedes añadir actividades aquí',
     cannotCreateHelp: 'Hace falta ser planificador o último planificador, y que el proyecto tenga empresa y ubicación.',
-    overdue: 'Atrasada',
+    unreadableDate: '{{field}}: la fecha está incompleta o ese día no existe',
+    correctFirst: 'Antes de guardar, corrige: {{fields}}',
+    changedMeanwhile: 'Al guardar sustituyes lo que alguien cambió mientras escribías. {{values}}',
     nowIn: 'Ahora en {{week}}',
     useMove: '{{problem}} ({{dates}}). Con Mover pasa a otra semana',
   },

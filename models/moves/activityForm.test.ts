@@ -1,31 +1,32 @@
 import { describe, expect, it } from 'vitest';
-import { formDraft, formProblems, type FormValues, formValuesOf } from './activityForm';
+import { changedMeanwhile, formDraft, formProblems, type FormValues, formValuesOf } from './activityForm';
 import { DAYS, planner, promised, setup, WEEK } from '../board/testing/plan';
-import { addDays } from '../plan/weeks';
+import { addDays, addWeeks } from '../plan/weeks';
 
 const seen = promised('Café slab', 1, 2, { crewSize: 0 });
+const unchanged = { seen, latest: seen };
 const typed = (values: Partial<FormValues>) => ({ ...formValuesOf(seen), ...values });
 const codes = (problems: ReturnType<typeof formProblems>) =>
   Object.fromEntries([...problems].map(([field, { code }]) => [field, code]));
 const problemsOf = (values: Partial<FormValues>) =>
-  codes(formProblems({ seen }, typed(values), { setup, member: planner, activity: seen }));
+  codes(formProblems(unchanged, typed(values), { setup, member: planner, activity: seen }));
 
 describe('saving an activity’s form', () => {
   it('writes only what was changed, and the two dates together', () => {
-    expect(formDraft({ seen }, typed({ description: 'Pump' }))?.set).toEqual({ description: 'Pump' });
-    expect(formDraft({ seen }, typed({ crewSize: '' }))?.set).toEqual({ crewSize: null });
-    expect(formDraft({ seen }, typed({ plannedFinish: DAYS[4] }))).toMatchObject({
+    expect(formDraft(unchanged, typed({ description: 'Pump' }))?.set).toEqual({ description: 'Pump' });
+    expect(formDraft(unchanged, typed({ crewSize: '' }))?.set).toEqual({ crewSize: null });
+    expect(formDraft(unchanged, typed({ plannedFinish: DAYS[4] }))).toMatchObject({
       week: WEEK,
       set: { plannedStart: DAYS[1], plannedFinish: DAYS[4] },
     });
   });
 
   it('writes nothing for stray spaces or an accent typed another way', () => {
-    expect(formDraft({ seen }, typed({ title: ' Cafe\u0301 slab ', description: ' ', crewSize: ' 00' }))).toBeNull();
+    expect(formDraft(unchanged, typed({ title: ' Cafe\u0301 slab ', description: ' ', crewSize: ' 00' }))).toBeNull();
   });
 
   it('reads full-width digits', () => {
-    expect(formDraft({ seen }, typed({ crewSize: '１２' }))?.set).toEqual({ crewSize: 12 });
+    expect(formDraft(unchanged, typed({ crewSize: '１２' }))?.set).toEqual({ crewSize: 12 });
   });
 
   it('names every bad field at once', () => {
@@ -44,6 +45,22 @@ describe('saving an activity’s form', () => {
     expect(problemsOf({ ownerId: '' })).toEqual({ ownerId: 'owner_required' });
     expect(problemsOf({ plannedStart: '' })).toEqual({ plannedStart: 'dates_required' });
     expect(problemsOf({ plannedFinish: addDays(DAYS[6], 1) })).toEqual({ plannedFinish: 'dates_outside_week' });
+  });
+});
+
+describe('a form whose activity changed meanwhile', () => {
+  it('names the newer values that it would replace, and no others', () => {
+    const latest = { ...seen, title: 'Slab', crewSize: 4, description: 'Pump', plannedFinish: DAYS[4] };
+    const values = typed({ title: 'East slab', description: 'Pump', plannedStart: DAYS[0] });
+    expect(changedMeanwhile({ seen, latest }, values)).toEqual([
+      { field: 'title', value: 'Slab' },
+      { field: 'plannedFinish', value: DAYS[4] },
+    ]);
+  });
+
+  it('writes to the week that the work is in now', () => {
+    const latest = { ...seen, committedWeek: addWeeks(WEEK, 1) };
+    expect(formDraft({ seen, latest }, typed({ ownerId: 'other' }))).toMatchObject({ week: latest.committedWeek });
   });
 });
 

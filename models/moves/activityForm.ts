@@ -16,7 +16,7 @@ export const formValuesOf = (activity: Editable): FormValues =>
   Object.fromEntries(FORM_FIELDS.map((field) => [field, String(activity[field] ?? '')])) as FormValues;
 
 /** `Number` alone would take `1e2` and `0x10`. What is no whole number becomes NaN, which the schema refuses. */
-function readCrewSize(text: string): number | null {
+export function readCrewSize(text: string): number | null {
   const digits = text.normalize('NFKC').trim();
   return digits === '' ? null : /^[-+]?\d+$/.test(digits) ? Number(digits) : NaN;
 }
@@ -35,14 +35,39 @@ function readForm(values: FormValues): Required<Editable> {
   };
 }
 
-/** What a form saves to: an activity as it was when the form was filled, or a new one. */
-export type FormTarget = { seen: Activity } | { newId: string; committed: boolean; calendar: WeekRules };
+/** An activity as it was when the form was filled, and as it is now. */
+interface Edited {
+  seen: Activity;
+  latest: Activity;
+}
+
+export type FormTarget = Edited | { newId: string; committed: boolean; calendar: WeekRules };
+
+/** Only the fields that the user touched. They go to the week that the work is in now, so that none is dropped. */
+function editDraft({ seen, latest }: Edited, values: FormValues): ActivityDraft | null {
+  const [filled, wanted] = [formValuesOf(seen), readForm(values)];
+  const touched = FORM_FIELDS.filter((field) => values[field] !== filled[field]);
+  const draft = moves.edit(seen, Object.fromEntries(touched.map((field) => [field, wanted[field]])));
+  return draft && { ...draft, week: latest.committedWeek };
+}
+
+/** The newer values that saving would replace. */
+export function changedMeanwhile(
+  target: FormTarget,
+  values: FormValues,
+): { field: FormField; value: Activity[FormField] }[] {
+  if (!('seen' in target)) return [];
+  const { seen, latest } = target;
+  const set = editDraft(target, values)?.set ?? {};
+  return FORM_FIELDS.filter((field) => field in set && ![seen[field], set[field]].includes(latest[field])).map(
+    (field) => ({ field, value: latest[field] }),
+  );
+}
 
 /** Null when the user changed nothing. A new commitment goes to the week of its start date. */
 export function formDraft(target: FormTarget, values: FormValues): ActivityDraft | null {
-  const wanted = readForm(values);
-  if ('seen' in target) return moves.edit(target.seen, wanted);
-  const draft = moves.create(target.newId, wanted);
+  if ('seen' in target) return editDraft(target, values);
+  const draft = moves.create(target.newId, readForm(values));
   if (!target.committed || !isDay(values.plannedStart)) return draft;
   const committedWeek = weekOf(values.plannedStart, target.calendar);
   return { ...draft, set: { ...draft.set, status: 'committed', committedWeek } };
@@ -59,9 +84,12 @@ export function formProblems(target: FormTarget, values: FormValues, context: Ch
     ...fieldProblems('activity', readForm(values)),
     draft ? checkChange(draft, context).problem : undefined,
   ];
+  const datesAreDays = isDay(values.plannedStart) && isDay(values.plannedFinish);
   const byField = new Map<FormField, Problem>();
   for (const field of FORM_FIELDS) {
-    const problem = problems.find((each) => each?.field === field);
+    const problem = problems.find(
+      (each) => each?.field === field && (datesAreDays || each.code !== 'finish_before_start'),
+    );
     if (problem) byField.set(field, problem);
   }
   return byField;
