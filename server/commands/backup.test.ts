@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import Database from 'better-sqlite3';
 import { describe, expect, test, vi } from 'vitest';
+import { connect } from '../db/sqlite';
 import { readSettings } from '../settings';
 import { createProject, join, ok, PASSWORD, signUp, withToken } from '../testing/client';
 import { processForTest, weekboard } from '../testing/command';
@@ -127,7 +127,11 @@ describe.skipIf(TEST_DATABASE_URL)('backup and restore', () => {
     ],
     [
       'from a newer version',
-      (file) => new Database(file).exec("insert into kysely_migration values ('999', '')").close(),
+      (file) => {
+        const sqlite = connect(file);
+        sqlite.exec("insert into kysely_migration values ('999', '')");
+        sqlite.close();
+      },
       'newer',
     ],
   ])('a backup that is %s changes nothing', async (_, spoil, message) => {

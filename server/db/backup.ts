@@ -1,15 +1,15 @@
 import { existsSync, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import Database from 'better-sqlite3';
 import { OperatorError } from '../operator-error';
 import { refuseNewerDatabase } from './migrate';
+import { connect, sqliteCodeOf, type Sqlite } from './sqlite';
 
 /** A backup holds sessions and codes that may have been ended since. Nobody can tell which, so they all end. */
 export const END_OLD_ACCESS = ['delete from sessions', 'delete from sign_in_codes', 'delete from invites'];
 
 /** Safe while the server runs: the copy is the database as of one moment. */
 export function backUp(databaseFile: string, backupFile: string): void {
-  const source = new Database(databaseFile, { fileMustExist: true });
+  const source = connect(databaseFile);
   try {
     renameSync(copyBeside(source, backupFile), backupFile);
   } finally {
@@ -25,7 +25,7 @@ export function restore(backupFile: string, databaseFile: string): string | unde
     if (existsSync(databaseFile)) refuseIfInUse(databaseFile);
     const copy = copyBeside(source, databaseFile);
     // Before it is in place, so that no interruption leaves a database in which the old sessions work.
-    new Database(copy).exec(END_OLD_ACCESS.join(';')).close();
+    runOn(copy, END_OLD_ACCESS.join(';'));
     const kept = `${databaseFile}.replaced-${new Date().toISOString().replace(/\D/g, '')}`;
     // A log left beside the restored file would be replayed into it.
     const present = ['', '-wal', '-shm'].filter((suffix) => existsSync(databaseFile + suffix));
@@ -38,7 +38,7 @@ export function restore(backupFile: string, databaseFile: string): string | unde
 }
 
 /** Writes under another name, so that an interrupted copy is never taken for a whole one. */
-function copyBeside(source: Database.Database, destination: string): string {
+function copyBeside(source: Sqlite, destination: string): string {
   const partial = `${destination}.partial-${process.pid}`;
   writeFileSync(partial, '', { mode: 0o600, flag: 'wx' });
   try {
@@ -51,11 +51,11 @@ function copyBeside(source: Database.Database, destination: string): string {
   }
 }
 
-function openBackup(file: string): Database.Database {
+function openBackup(file: string): Sqlite {
   if (!existsSync(file)) throw new OperatorError(`${file} does not exist.`);
   try {
-    const backup = new Database(file, { readonly: true });
-    refuseNewerDatabase(backup.prepare<[], string>('select name from kysely_migration').pluck().all());
+    const backup = connect(file, { readOnly: true });
+    refuseNewerDatabase(backup.prepare('select name from kysely_migration').pluck().all());
     backup.prepare('select 1 from memberships');
     if (backup.pragma('integrity_check', { simple: true }) !== 'ok') throw new Error('it fails the integrity check');
     return backup;
@@ -68,14 +68,21 @@ function openBackup(file: string): Database.Database {
 }
 
 function refuseIfInUse(databaseFile: string): void {
-  const probe = new Database(databaseFile, { timeout: 0 });
   try {
-    probe.exec('pragma locking_mode = exclusive; begin exclusive; commit');
+    runOn(databaseFile, 'pragma locking_mode = exclusive; begin exclusive; commit');
   } catch (error) {
     // Any other failure means a damaged database, which is just what a restore is for.
-    if ((error as { code?: string }).code === 'SQLITE_BUSY')
+    if (sqliteCodeOf(error) === 'SQLITE_BUSY')
       throw new OperatorError('The database is in use. Stop the server, then restore.');
+  }
+}
+
+/** Does not wait for a file that is in use. */
+function runOn(file: string, statements: string): void {
+  const sqlite = connect(file, { timeout: 0 });
+  try {
+    sqlite.exec(statements);
   } finally {
-    probe.close();
+    sqlite.close();
   }
 }

@@ -5,7 +5,7 @@ import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { migrate } from './migrate';
 import { openPool } from './postgres';
-import { openSqlite, sqliteDialect } from './sqlite';
+import { openSqlite, sqliteCodeOf, sqliteDialect } from './sqlite';
 import type { Db, Tables } from './tables';
 
 type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'databaseFile'>;
@@ -16,9 +16,7 @@ export async function openDatabase({ databaseUrl, databaseFile }: DatabaseSettin
   } catch (error) {
     if (error instanceof OperatorError) throw error;
     const { message, code } = error as NodeJS.ErrnoException;
-    const [what, advice] = databaseUrl
-      ? ['PostgreSQL', 'Check DATABASE_URL']
-      : [databaseFile, 'DATA_DIR must be a folder that this user can write to'];
+    const [what, advice] = databaseUrl ? ['PostgreSQL', 'Check DATABASE_URL'] : [databaseFile, adviceOnFile(error)];
     throw new OperatorError(`Cannot open ${what} (${message || code}). ${advice}.`);
   }
 }
@@ -28,6 +26,14 @@ async function openPostgres(url: string): Promise<Db> {
   const migrated = await openMigrated(new PostgresDialect({ pool: openPool(url, 2, 0) }));
   await migrated.destroy();
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: openPool(url) }) });
+}
+
+function adviceOnFile(error: unknown): string {
+  const code = sqliteCodeOf(error) ?? '';
+  if (/NOTADB|CORRUPT/.test(code)) return 'The file is damaged: put a backup in its place with weekboard restore';
+  if (/BUSY/.test(code)) return 'Another program is writing to it';
+  if (/FULL|IOERR/.test(code)) return 'Check that its disk has room';
+  return 'DATA_DIR must be a folder that this user can write to';
 }
 
 function fileDialect(file: string): Dialect {

@@ -1,4 +1,4 @@
-import Database from 'better-sqlite3';
+import { connect, sqliteCodeOf } from './sqlite';
 
 /** Each question is put to the database that was replaced (`main`) and the one that took its place (`restored`). */
 const differentUsers = (column: string): string => `
@@ -38,14 +38,14 @@ export interface RolledBack {
 
 /** What a restore has undone. Undefined when the replaced database is too damaged to say. */
 export function findRolledBack(replacedFile: string, restoredFile: string): RolledBack[] | undefined {
-  const replaced = new Database(replacedFile, { readonly: true });
+  const replaced = connect(replacedFile, { readOnly: true });
   try {
     replaced.prepare('attach ? as restored').run(restoredFile);
     return Object.entries(QUESTIONS)
-      .map(([heading, query]) => ({ heading, items: replaced.prepare<[], string>(query).pluck().all().sort() }))
+      .map(([heading, query]) => ({ heading, items: replaced.prepare(query).pluck().all().sort() }))
       .filter(({ items }) => items.length > 0);
   } catch (error) {
-    if (!(error instanceof Database.SqliteError)) throw error;
+    if (!sqliteCodeOf(error)) throw error;
   } finally {
     replaced.close();
   }
