@@ -11,9 +11,10 @@ import {
   type TextProps as NativeTextProps,
   type ViewProps as NativeViewProps,
   View as NativeView,
-  Pressable,
   type ViewStyle,
 } from 'react-native';
+
+import { Pressable } from './taps/Pressable';
 
 type Shared = Extract<keyof AccessibilityProps, `aria-${string}`> | 'role' | 'id' | 'testID' | 'style' | 'children';
 

@@ -1,6 +1,8 @@
 // react-native-web's own parts run a dozen hooks and check a hundred props each, and the browser gives each a layer.
 // These take the same styles, and are one element with no hooks.
 import './plain.css';
+import './taps/watchPage';
+import './watchBack';
 
 import { type ComponentProps, type ReactElement, type ReactNode, useState } from 'react';
 
