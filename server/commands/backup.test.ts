@@ -62,7 +62,7 @@ describe.skipIf(TEST_DATABASE_URL)('backup and restore', () => {
 
   test('a restore ends every session and invite, and says what it rolled back', async () => {
     const env = { DATA_DIR: folderForTest() };
-    const file = path.join(folderForTest(), 'backup.db');
+    const file = path.join(folderForTest(), "Monday's backup.db");
     const server = await processForTest(env);
     const person = (name: string) => signUp(server.call, name, `${name}@example.com`);
     const owner = await person('maria');

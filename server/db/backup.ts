@@ -42,8 +42,8 @@ function copyBeside(source: Sqlite, destination: string): string {
   const partial = `${destination}.partial-${process.pid}`;
   writeFileSync(partial, '', { mode: 0o600, flag: 'wx' });
   try {
-    source.pragma('synchronous = FULL');
-    source.prepare('vacuum into ?').run(path.resolve(partial));
+    // Not a prepared statement, which would keep the source open until it has been collected.
+    source.exec(`pragma synchronous = FULL; vacuum into '${path.resolve(partial).replaceAll("'", "''")}'`);
     return partial;
   } catch (error) {
     rmSync(partial);

@@ -2,6 +2,7 @@ import { readdirSync, writeFileSync } from 'node:fs';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { readSettings } from '../settings';
+import { weekboard } from '../testing/command';
 import { folderForTest } from '../testing/fixtures';
 import { openDatabase } from './open';
 
@@ -11,7 +12,7 @@ test('a command that ends leaves the server its log, and the last to close leave
   const server = await openDatabase(settings);
   await sql`create table notes as select 'before' as note`.execute(server);
 
-  await (await openDatabase(settings)).destroy();
+  expect(await weekboard({ DATA_DIR: folder }, 'users')).toMatchObject({ code: 0 });
   await sql`insert into notes values ('after')`.execute(server);
   expect((await sql`pragma journal_mode`.execute(server)).rows).toEqual([{ journal_mode: 'wal' }]);
 
