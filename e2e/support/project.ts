@@ -29,9 +29,15 @@ export interface ActivitySeed {
   days?: number;
   /** A commitment is the project owner's unless given. */
   owner?: TestUser;
+  /** Promised just now, and so not yet firm. Otherwise it was promised before its week began. */
+  fresh?: boolean;
   set?: ActivitySet;
 }
 
+/** `at` says when it was made, if not just now. */
+type TimedDraft = Draft & { at?: string };
+
+const HOUR = 3_600_000;
 const COLOURS = ['#64748b', '#f59e0b', '#0ea5e9', '#8b5cf6'];
 
 /** A zone in which it is now around midday, so that no test runs across the project's midnight. */
@@ -56,14 +62,14 @@ export async function seedProject(owner: TestUser, seed: ProjectSeed = {}) {
   const deviceId = randomUUID();
 
   /** Sends drafts as changes, in this order, and throws unless all are applied. */
-  async function send(drafts: Draft[], author = owner): Promise<void> {
+  async function send(drafts: TimedDraft[], author = owner): Promise<void> {
     const first = Date.now() - drafts.length;
     for (let start = 0; start < drafts.length; start += 2000) {
       const changes = drafts.slice(start, start + 2000).map((draft, index) => ({
         ...draft,
         id: randomUUID(),
         rev: null,
-        at: new Date(first + start + index).toISOString(),
+        at: draft.at ?? new Date(first + start + index).toISOString(),
       }));
       const { results } = await author.api('POST', `/projects/${id}/changes`, { deviceId, changes });
       const failed = results.find(({ outcome }) => outcome !== 'applied');
@@ -71,7 +77,7 @@ export async function seedProject(owner: TestUser, seed: ProjectSeed = {}) {
     }
   }
 
-  function draftsFor(targetId: string, activity: ActivitySeed): Draft[] {
+  function draftsFor(targetId: string, activity: ActivitySeed): TimedDraft[] {
     const set: ActivitySet = {
       title: activity.title,
       companyId: activity.company ? companies[activity.company] : Object.values(companies)[0],
@@ -91,7 +97,14 @@ export async function seedProject(owner: TestUser, seed: ProjectSeed = {}) {
       plannedFinish: addDays(plannedStart, days - 1),
       ownerId: set.ownerId ?? owner.id,
     };
-    const commit: Draft = { kind: 'activity', targetId, week: null, set: { ...set, status: 'committed', ...promise } };
+    const meeting = Math.min(Date.parse(firstDayOf(week, { weekStartDay })) - 36 * HOUR, Date.now() - 2 * HOUR);
+    const commit: TimedDraft = {
+      kind: 'activity',
+      targetId,
+      week: null,
+      set: { ...set, status: 'committed', ...promise },
+      at: activity.fresh ? undefined : new Date(meeting).toISOString(),
+    };
     if (status === 'committed') return [commit];
     return [commit, { kind: 'activity', targetId, week, set: { status }, ...(status === 'incomplete' && { reason }) }];
   }
