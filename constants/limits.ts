@@ -14,6 +14,8 @@ export const LIMITS = {
   activitiesPerProject: 100_000,
   /** Companies, locations or codes, each, deleted ones included. */
   rowsPerList: 5_000,
+  /** Of a project's log. A year's job of 20,000 activities takes about a tenth. */
+  bytesPerProject: 300 * 1024 * 1024,
   changesPerBatch: 2_000,
   bytesPerBatch: 4 * 1024 * 1024,
 } as const;

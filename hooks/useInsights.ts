@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { type Insights, insightsOf } from '@/models/ppc/insights';
+import { type Insights, insightsOf, insightWeeks } from '@/models/ppc/insights';
 
 import { usePlan, useProjectState } from './useProject';
 
@@ -9,7 +9,10 @@ export function useInsights(companyId: string | null): Insights | null {
   const plan = usePlan((whole) => whole);
   const thisWeek = useProjectState((state) => state.thisWeek);
   return useMemo(
-    () => (plan.isWhole ? insightsOf((week) => plan.week(week), { lastWeek: thisWeek, thisWeek, companyId }) : null),
+    () =>
+      plan.isWhole
+        ? insightsOf((week) => plan.week(week), { weeks: insightWeeks(thisWeek), thisWeek, companyId })
+        : null,
     [plan, thisWeek, companyId],
   );
 }

@@ -1,3 +1,11 @@
+// Fields are declared in `models/schemas`, which also says what each means.
+import type { Static } from '@sinclair/typebox';
+import type { Revert } from './changes/undo';
+import type { HISTORY_FIELDS } from './plan/fields';
+import type * as activity from './schemas/activity';
+import type * as change from './schemas/change';
+import type * as setup from './schemas/setup';
+
 /** A calendar date, `2027-01-06`. No time zone ever shifts it. */
 export type Day = string;
 /** A project week's label, `2027-W01`. Labels sort in time order. */
@@ -24,60 +32,24 @@ export const REASON_CATEGORIES = [
 ] as const;
 export type ReasonCategory = (typeof REASON_CATEGORIES)[number];
 
-export interface Reason {
-  category: ReasonCategory;
-  note?: string | null;
-}
+export type Reason = Static<typeof activity.Reason>;
+export type Span = Static<typeof activity.Span>;
+export type WeekPromise = Static<typeof activity.WeekPromise>;
+export type Conflict = Static<typeof activity.Conflict>;
+export type Activity = Static<typeof activity.Activity>;
+export type ActivitySet = Static<typeof activity.ActivitySet>;
 
-export interface User {
-  id: string;
-  displayName: string;
-  email: string;
-  createdAt: string;
-}
-
-export interface Calendar {
-  /** 0 is Sunday. */
-  weekStartDay: number;
-  timeZone: string;
-  /** Oldest first. The weeks up to `through` had begun, and keep the start `day` that was replaced by change `seq`. */
-  startChanges?: readonly { through: Week; day: number; seq: number }[];
-}
-
-export interface Span {
-  plannedStart: Day;
-  plannedFinish: Day;
-}
+export type User = Static<typeof setup.User>;
+export type Project = Static<typeof setup.Project>;
+export type ProjectListing = Static<typeof setup.ProjectListing>;
+export type Member = Static<typeof setup.Member>;
+export type Reassignment = Static<typeof setup.Reassignment>;
+export type SetupConflict = Static<typeof setup.SetupConflict>;
+export type Setup = Static<typeof setup.Setup>;
 
 /** What says which days a week has. */
-export type WeekRules = Pick<Calendar, 'weekStartDay' | 'startChanges'>;
-
-export interface Project extends Calendar {
-  id: string;
-  name: string;
-  ownerId: string;
-  subscribed: boolean;
-  /** Every start day that the project has had: dates promised under an earlier one stay valid. */
-  weekStartDays: number[];
-  createdAt: string;
-  updatedAt: string;
-  rev: string | null;
-}
-
-export interface ProjectListing extends Project {
-  role: Role;
-}
-
-export interface Member {
-  projectId: string;
-  userId: string;
-  displayName: string;
-  role: Role;
-  companyId: string | null;
-  joinedAt: string;
-  /** A former member, kept so that history and old promises still have a name. */
-  deleted: boolean;
-}
+export type WeekRules = Pick<Project, 'weekStartDay' | 'startChanges'>;
+export type Calendar = WeekRules & Pick<Project, 'timeZone' | 'workingDays'>;
 
 export interface Invite {
   code: string;
@@ -88,133 +60,31 @@ export interface Invite {
   usedBy: string | null;
 }
 
-interface SetupRow {
-  id: string;
-  /** Lists keep the order in which their rows were made. */
-  createdAt: Instant;
-  deleted: boolean;
-  rev: string | null;
-}
+export type RowKind = keyof typeof setup.ROW_KINDS;
+export type RowByKind = { [Each in RowKind]: Static<(typeof setup.ROW_KINDS)[Each]['row']> };
+export type SetupRow = RowByKind[RowKind];
+export type Company = RowByKind['company'];
+export type Location = RowByKind['location'];
+export type WorkBreakdown = RowByKind['workBreakdown'];
+export type Foreman = RowByKind['foreman'];
 
-/** A company's deletion, which takes its place in the replay of every activity that named the company. */
-export interface Reassignment {
-  changeId: string;
-  seq: number;
-  from: string;
-  to: string;
-  at: Instant;
-  atWeek: Week;
-  by: string;
-}
-
-export interface Company extends SetupRow {
-  name: string;
-  colour: string;
-  reassignment: Reassignment | null;
-}
-
-export interface Location extends SetupRow {
-  name: string;
-  parentId: string | null;
-  depth: number;
-  /** Somebody deleted it. It is `deleted` only while nothing live refers to it. */
-  hidden: boolean;
-}
-
-export interface WorkBreakdown extends SetupRow {
-  code: string;
-  title: string;
-}
-
-/** Everything in a project but its activities. The lists include deleted rows. */
-export interface Setup {
-  project: Project;
-  members: readonly Member[];
-  companies: readonly Company[];
-  locations: readonly Location[];
-  workBreakdowns: readonly WorkBreakdown[];
-}
-
-/** What an activity promised for one week. Moving on to another week never touches its dates, owner or outcome. */
-export interface WeekPromise {
-  week: Week;
-  plannedStart: Day;
-  plannedFinish: Day;
-  ownerId: string;
-  /** The company that held the activity when this promise was last open. */
-  companyId: string;
-  outcome: Outcome | null;
-  reason: Reason | null;
-  /** The week during which the activity last entered `week`. */
-  enteredIn: Week;
-  /** It has left, but was still in `week` when that ended. */
-  heldAtEnd: boolean;
-  /** It left while `week` was running. */
-  withdrawn: boolean;
-}
-
-export interface Activity {
-  id: string;
-  title: string;
-  description: string | null;
-  companyId: string;
-  locationId: string;
-  /** May name a deleted code, which reads as none. */
-  wbsId: string | null;
-  crewSize: number | null;
-  /** The status, dates and owner mirror the promise for `committedWeek`; in the backlog they are its own. */
-  committedWeek: Week | null;
-  status: Status;
-  plannedStart: Day | null;
-  plannedFinish: Day | null;
-  ownerId: string | null;
-  promises: readonly WeekPromise[];
-  conflicts: readonly Conflict[];
-  deleted: boolean;
-  updatedAt: Instant;
-  updatedBy: string;
-  rev: string | null;
-}
-
-export interface ActivitySet {
-  title?: string;
-  description?: string | null;
-  companyId?: string;
-  locationId?: string;
-  wbsId?: string | null;
-  crewSize?: number | null;
-  status?: Status;
-  committedWeek?: Week | null;
-  plannedStart?: Day | null;
-  plannedFinish?: Day | null;
-  ownerId?: string | null;
-  deleted?: boolean;
-}
-
-export interface SetByKind {
-  activity: ActivitySet;
-  company: { name?: string; colour?: string; deleted?: true; reassignTo?: string | null };
-  location: { name?: string; parentId?: string | null; deleted?: true };
-  workBreakdown: { code?: string; title?: string; deleted?: true };
-  project: { name?: string; weekStartDay?: number; timeZone?: string };
-}
-export type Kind = keyof SetByKind;
+export type Kind = keyof typeof change.SETS;
+export type SetupKind = Exclude<Kind, 'activity'>;
+export type SetByKind = { [Each in Kind]: Static<(typeof change.SETS)[Each]> };
 
 /** An edit as a screen makes it: only what its author changed, and the week in which they saw the activity. */
 export type Draft<K extends Kind = Kind> = {
-  [Each in K]: { kind: Each; targetId: string; week?: Week | null; set: SetByKind[Each]; reason?: Reason | null };
+  [Each in K]: Static<typeof change.DraftHead> & {
+    kind: Each;
+    set: SetByKind[Each];
+    reason?: Reason | null;
+    /** On an Undo, for its own device only: how to show it before the server has replayed the log. */
+    reverts?: Revert;
+  };
 }[K];
 
 /** A draft as it is queued and sent. */
-export type Change<K extends Kind = Kind> = Draft<K> & {
-  id: string;
-  rev?: string | null;
-  at: string;
-  /** Rises with each edit on its device, so that one which is refused at first and sent again keeps its place. */
-  order?: number;
-  /** False when its target must exist: an edit never makes what a restored server has yet to get back. */
-  creates?: boolean;
-};
+export type Change<K extends Kind = Kind> = Draft<K> & Static<typeof change.ChangeHead>;
 
 /** A change with its place in time and what its device had seen: the replay's input. */
 export type LoggedChange<K extends Kind = Kind> = Draft<K> & {
@@ -229,37 +99,14 @@ export type LoggedChange<K extends Kind = Kind> = Draft<K> & {
   by: string;
   deviceId: string;
   order?: number;
+  /** It could not apply when it arrived, and never will. */
+  skipped?: boolean;
+  /** On an Undo that the server itself has made: whose change forced it. */
+  forcedBy?: string;
+  /** On a change of the project, whose first values are in no change: what it replaced. */
+  replaced?: SetByKind['project'];
 };
 
-/** The part of a change that lost to somebody else's. */
-export interface Conflict {
-  changeId: string;
-  by: string;
-  lostTo: string;
-  /** When the server first held both changes. */
-  arisenAt: Instant;
-  week: Week | null;
-  set: ActivitySet;
-  reason: Reason | null;
-}
-
-export const HISTORY_FIELDS = [
-  'created',
-  'title',
-  'description',
-  'companyId',
-  'locationId',
-  'wbsId',
-  'crewSize',
-  'committedWeek',
-  'plannedStart',
-  'plannedFinish',
-  'ownerId',
-  'status',
-  'reason',
-  'reasonNote',
-  'deleted',
-] as const;
 export type HistoryField = (typeof HISTORY_FIELDS)[number];
 
 /** One field of one change. Values are text, and empty for "none". `created` has the first title as `to`. */
@@ -281,4 +128,6 @@ export interface HistoryEvent {
   /** The week whose promise the status, reason, dates and owner belong to. */
   week: Week | null;
   edits: FieldEdit[];
+  /** An Undo took it back. The Undo's own event has one edit, `undone`, with this event's time as `to`. */
+  undone?: boolean;
 }

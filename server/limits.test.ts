@@ -61,7 +61,7 @@ test('a project holds 100,000 activities, and a full one still takes edits', asy
   const copies = LIMITS.activitiesPerProject - 2;
   await sql`
     with recursive copies(n) as (select 1 union all select n + 1 from copies where n < ${copies})
-    insert into activities select project_id, 'copy' || n, seq, last_week, company_id, location_id, 0, '{}' from activities, copies
+    insert into activities (project_id, id, seq, last_week, company_id, location_id, deleted, state) select project_id, 'copy' || n, seq, last_week, company_id, location_id, 0, '{}' from activities, copies
   `.execute(db);
   await sql`update projects set seq = seq + ${copies}`.execute(db);
 

@@ -66,7 +66,7 @@ describe.runIf(TEST_DATABASE_URL)('on one PostgreSQL database', { timeout: 120_0
     await expect.poll(() => far.heard, PATIENCE).toContainEqual({ projectId, cursor });
     await expect
       .poll(() => near.heard, PATIENCE)
-      .toContainEqual({ projectId, cursor, advance: { after: since, difference } });
+      .toContainEqual({ projectId, cursor, liveDifference: { after: since, difference } });
   });
 
   test('under writers on both processes, a reader that follows the cursor misses nothing', async () => {

@@ -3,6 +3,7 @@ import { program } from 'commander';
 import { version } from '@/package.json';
 import { addUser, grantSubscription, listUsers, resetPassword, revokeSubscription } from './commands/accounts';
 import { backupCommand, restoreCommand } from './commands/backup';
+import { rebuildCommand } from './commands/rebuild';
 import { serve } from './commands/serve';
 import { readSettings, SETTINGS_HELP, type Settings } from './settings';
 
@@ -28,6 +29,10 @@ program
   .description('put a backup in place; stop the server first')
   .option('--replace', 'set the present database aside if there is one')
   .action(withSettings(restoreCommand));
+program
+  .command('rebuild')
+  .description('work every plan out again from its log of changes')
+  .action(withSettings(rebuildCommand));
 program.command('users').description('list accounts and their subscriptions').action(withSettings(listUsers));
 program
   .command('add-user <email> <name>')

@@ -3,8 +3,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
   'a retry is applied again': {
     file: 'server/plan/batch.ts',
     right: 'const earlier = answered.get(change.id);',
-    wrong:
-      'const earlier = undefined; if (answered.has(change.id)) change = { ...change, id: change.id + this.plan.seq };',
+    wrong: 'const earlier = undefined; if (answered.has(change.id)) change = { ...change, id: change.id + this.seq };',
   },
   'an entry leaves the queue before it is kept and stored': {
     file: 'services/sync/exchange/storeAnswer.ts',
@@ -12,7 +11,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     wrong: 'await queue.remove(accepted); const record = async (): Promise<void> => {',
   },
   'changes are replayed in order of arrival': {
-    file: 'models/changes/replay.ts',
+    file: 'models/changes/undone.ts',
     right: 'a.at - b.at || (a.id < b.id ? -1 : 1)',
     wrong: '(a.seq ?? a.event.seq) - (b.seq ?? b.event.seq)',
   },
@@ -22,7 +21,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     wrong: 'this.device.now()',
   },
   'a cursor is known by its number alone': {
-    file: 'server/plan/apply-batch.ts',
+    file: 'server/plan/log.ts',
     right: "randomBytes(4).toString('base64url')",
     wrong: "'same'",
   },

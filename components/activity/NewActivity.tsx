@@ -9,7 +9,8 @@ import { formValuesOf } from '@/models/moves/activityForm';
 import { blankActivity } from '@/models/changes/applyChange';
 import { suggestSpan } from '@/models/moves/spans';
 import { editableCompanies } from '@/models/plan/rights';
-import { defaultOwnerId, live } from '@/models/plan/setup';
+import { defaultOwnerId } from '@/models/plan/owners';
+import { live } from '@/models/plan/setup';
 import { cleanText } from '@/models/text';
 import type { Week } from '@/models/types';
 

@@ -9,6 +9,7 @@ import { useShownWeek } from '@/hooks/board/useShownWeek';
 import { ProjectContext } from '@/hooks/useProject';
 import { applyChange, blankActivity } from '@/models/changes/applyChange';
 import { DAYS, promised, setup, waiting, WEEK } from '@/models/board/testing/plan';
+import { RULES } from '@/models/testing/story';
 import * as moves from '@/models/changes/drafts';
 import { ActivityIndex } from '@/services/sync/view/activityIndex';
 import { renderOnPhone } from '@/testing/render';
@@ -43,7 +44,7 @@ async function showBoard(activities, { loaded = true } = {}) {
       state.setState(({ preferences }) => ({ preferences: { ...preferences, [name]: value } })),
     async edit([draft]) {
       const before = index.byId.get(draft.targetId) ?? blankActivity(draft.targetId);
-      index.set(draft.targetId, applyChange(before, { ...draft, at: 1, atWeek: WEEK, by: 'Maria' }, []));
+      index.set(draft.targetId, applyChange(before, { ...draft, at: 1, atWeek: WEEK, by: 'Maria' }, RULES));
       state.setState(({ pendingIds }) => ({ plan: plan(true), pendingIds: new Set([...pendingIds, draft.targetId]) }));
       return { saved: true, undo: [] };
     },

@@ -1,6 +1,7 @@
 import { choose, confirm, showToast } from '@/components/ui';
 import { fieldProblems } from '@/models/changes/checkFields';
-import { isLocationInUse, live } from '@/models/plan/setup';
+import { live } from '@/models/plan/setup';
+import { Usage } from '@/models/plan/usage';
 import { type ListKind, repeatsEntry } from '@/models/plan/setupLists';
 import type { Activity, Company, Draft, Location, WorkBreakdown } from '@/models/types';
 import type { Plan } from '@/services/sync/types';
@@ -85,8 +86,7 @@ export function useSetupEdits(): SetupEdits {
     },
 
     async deleteLocation({ id, name }) {
-      const used = new Set([...plan().all()].map((activity) => activity.locationId));
-      if (isLocationInUse(plan().setup, id, used)) return refuse(problemText({ code: 'location_in_use' }));
+      if (Usage.of(plan().all()).isUsed(id, plan().setup)) return refuse(problemText({ code: 'location_in_use' }));
       return (await confirmDelete(name)) && save({ kind: 'location', targetId: id, set: { deleted: true } });
     },
 

@@ -7,10 +7,9 @@ import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useCanEditWorkOf, useProjectSync, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { contestedFields } from '@/models/changes/conflicts';
+import { contestedFields, putBack } from '@/models/changes/conflicts';
 import { memberOf } from '@/models/plan/setup';
 import type { Activity, Conflict } from '@/models/types';
-import { putBack } from '@/models/changes/undo';
 
 export function ConflictCard({ activity, conflict }: { activity: Activity; conflict: Conflict }): ReactElement {
   const { t } = useTranslation();

@@ -79,6 +79,7 @@ export default {
     kind: {
       activity: 'Activity',
       company: 'Company',
+      foreman: 'Foreman',
       location: 'Location',
       workBreakdown: 'Work breakdown code',
       project: 'Project',

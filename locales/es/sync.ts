@@ -84,6 +84,7 @@ export default {
     kind: {
       activity: 'Actividad',
       company: 'Empresa',
+      foreman: 'Encargado',
       location: 'Ubicación',
       workBreakdown: 'Código de desglose',
       project: 'Proyecto',

@@ -1,9 +1,22 @@
-import { DETAIL_FIELDS } from './drafts';
+import { blanks, DETAIL_FIELDS } from '../plan/fields';
 import { isDeletable, promiseFor } from '../ppc/promises';
-import type { Activity, ActivitySet, LoggedChange, Reason, Reassignment, Week, WeekPromise } from '../types';
+import type { Activity, ActivitySet, Calendar, LoggedChange, Reason, Reassignment, Week, WeekPromise } from '../types';
+import { firmUp, judgeDates, startFirstHour } from './firmness';
 
 /** What one step of the replay needs of a change, whether it is on the server's log or in a device's queue. */
-export type Step = Pick<LoggedChange<'activity'>, 'targetId' | 'week' | 'set' | 'reason' | 'at' | 'atWeek' | 'by'>;
+export interface Step extends Pick<
+  LoggedChange<'activity'>,
+  'targetId' | 'week' | 'set' | 'reason' | 'backlogOnly' | 'at' | 'atWeek' | 'by'
+> {
+  /** About the result of the week that it leaves: its author had not seen it, or saw one that was later undone. */
+  result?: 'unseen' | 'undone';
+}
+
+/** What the replay of an activity needs from its project. */
+export interface Rules {
+  calendar: Calendar;
+  reassignments: readonly Reassignment[];
+}
 
 export const isMove = (set: ActivitySet): boolean => set.committedWeek !== undefined;
 export const writesOutcome = (set: ActivitySet): boolean => set.status !== undefined && !isMove(set);
@@ -11,6 +24,7 @@ export const writesOutcome = (set: ActivitySet): boolean => set.status !== undef
 /** Whether a change needs a promise to be there already: it gives an outcome, or edits dates or owner in a week. */
 export const writesToPromise = ({ set, week }: Pick<Step, 'set' | 'week'>): boolean =>
   writesOutcome(set) ||
+  set.cutShort === true ||
   (!isMove(set) && Boolean(week) && (set.plannedStart !== undefined || set.ownerId !== undefined));
 
 /** The week whose promise a change writes to; null is the backlog. */
@@ -20,94 +34,33 @@ export const weekWritten = ({ set, week }: Pick<Step, 'set' | 'week'>): Week | n
 /** Complete moves too: done work belongs where it was done. */
 export const setsWeek = (set: ActivitySet): boolean => isMove(set) || set.status === 'complete';
 
-export function blankActivity(id: string): Activity {
-  return {
-    id,
-    title: '',
-    description: null,
-    companyId: '',
-    locationId: '',
-    wbsId: null,
-    crewSize: null,
-    committedWeek: null,
-    status: 'backlog',
-    plannedStart: null,
-    plannedFinish: null,
-    ownerId: null,
-    promises: [],
-    conflicts: [],
-    deleted: false,
-    updatedAt: 0,
-    updatedBy: '',
-    rev: null,
-  };
-}
+export const blankActivity = (id: string): Activity => ({ ...blanks.activity, id });
 
 /** A copy that the step may write to, promises included. */
 type Working = Activity & { promises: WeekPromise[] };
 
-/** Field by field: every step makes a copy, and a spread is slow on objects from so many sources. */
-const workingCopyOf = (activity: Activity): Working => ({
-  id: activity.id,
-  title: activity.title,
-  description: activity.description,
-  companyId: activity.companyId,
-  locationId: activity.locationId,
-  wbsId: activity.wbsId,
-  crewSize: activity.crewSize,
-  committedWeek: activity.committedWeek,
-  status: activity.status,
-  plannedStart: activity.plannedStart,
-  plannedFinish: activity.plannedFinish,
-  ownerId: activity.ownerId,
-  promises: activity.promises.map((promise) => ({
-    week: promise.week,
-    plannedStart: promise.plannedStart,
-    plannedFinish: promise.plannedFinish,
-    ownerId: promise.ownerId,
-    companyId: promise.companyId,
-    outcome: promise.outcome,
-    reason: promise.reason,
-    enteredIn: promise.enteredIn,
-    heldAtEnd: promise.heldAtEnd,
-    withdrawn: promise.withdrawn,
-  })),
-  conflicts: activity.conflicts,
-  deleted: activity.deleted,
-  updatedAt: activity.updatedAt,
-  updatedBy: activity.updatedBy,
-  rev: activity.rev,
-});
-
-function leaveWeek(activity: Working, during: Week): void {
+function leaveWeek(activity: Working, { atWeek, result }: Step): void {
   const promise = promiseFor(activity, activity.committedWeek);
-  if (!promise) return;
-  if (during === promise.week) promise.withdrawn = true;
+  if (!promise || promise.doneIn) return;
+  if (result === 'unseen' && promise.outcome === 'complete') activity.doneIn = promise.week;
+  if (result === 'undone' && !promise.outcome) promise.resultCleared = true;
+  if (atWeek === promise.week && promise.firm) promise.withdrawn = true;
   // Work that was dropped on a week already past was not in it when it ended.
-  if (during > promise.week && promise.enteredIn <= promise.week) promise.heldAtEnd = true;
+  if (atWeek > promise.week && promise.enteredIn <= promise.week) promise.heldAtEnd = true;
 }
 
-function enterWeek(activity: Working, week: Week | null, { set, atWeek }: Step): void {
+function enterWeek(activity: Working, week: Week | null, step: Step): void {
+  const left = activity.committedWeek;
   activity.committedWeek = week;
   if (week === null) return;
-  const promise = promiseFor(activity, week);
-  if (promise) {
-    promise.enteredIn = atWeek;
-    if (atWeek <= week) promise.withdrawn = false;
-    return;
-  }
-  activity.promises.push({
-    week,
-    plannedStart: set.plannedStart as string,
-    plannedFinish: set.plannedFinish as string,
-    ownerId: set.ownerId as string,
-    companyId: activity.companyId,
-    outcome: null,
-    reason: null,
-    enteredIn: atWeek,
-    heldAtEnd: false,
-    withdrawn: false,
-  });
+  let promise = promiseFor(activity, week);
+  if (!promise) activity.promises.push((promise = { ...blanks.promise, week, companyId: activity.companyId }));
+  if (activity.doneIn === week) activity.doneIn = null;
+  if (!promise.outcome) promise.doneIn = activity.doneIn;
+  promise.cameBackFrom = isMove(step.set) ? null : left;
+  promise.enteredIn = step.atWeek;
+  if (step.atWeek <= week) promise.withdrawn = promise.resultCleared = false;
+  startFirstHour(promise, step.at);
 }
 
 /** While a promise is open it counts for whichever company holds the activity. */
@@ -116,18 +69,36 @@ function creditOpenPromise(activity: Working, during: Week): void {
   if (promise && !promise.outcome && during <= promise.week) promise.companyId = activity.companyId;
 }
 
-function writeDatesAndOwner(activity: Working, set: ActivitySet): void {
-  const holder = promiseFor(activity, activity.committedWeek) ?? activity;
-  if (set.plannedStart !== undefined) holder.plannedStart = set.plannedStart;
-  if (set.plannedFinish !== undefined) holder.plannedFinish = set.plannedFinish;
-  if (set.ownerId !== undefined) holder.ownerId = set.ownerId;
-}
-
 const reasonOf = ({ reason }: Step): Reason | null =>
   reason ? { category: reason.category, note: reason.note ?? null } : null;
 
-/** Sets the status, dates and owner from the promise for the activity's week. */
+function writeDatesAndOwner(activity: Working, step: Step, calendar: Calendar): void {
+  const { plannedStart, plannedFinish, ownerId } = step.set;
+  const promise = promiseFor(activity, activity.committedWeek);
+  if (promise && plannedStart && plannedFinish) {
+    judgeDates(promise, { plannedStart, plannedFinish }, { at: step.at, reason: reasonOf(step) }, calendar);
+  }
+  const holder = promise ?? activity;
+  if (plannedStart !== undefined) holder.plannedStart = plannedStart;
+  if (plannedFinish !== undefined) holder.plannedFinish = plannedFinish;
+  if (ownerId !== undefined) holder.ownerId = ownerId;
+}
+
+function writeOutcome(activity: Working, promise: WeekPromise, step: Step): void {
+  const { status } = step.set;
+  const outcome = status === 'complete' || status === 'incomplete' ? status : null;
+  // Otherwise taking back a miss alone would lift the week's PPC.
+  if (promise.outcome && !outcome && activity.committedWeek !== promise.week) promise.resultCleared = true;
+  promise.outcome = outcome;
+  promise.reason = outcome === 'incomplete' ? reasonOf(step) : null;
+  if (outcome) firmUp(promise, step);
+}
+
+/** Sets the status, dates and owner from the promise for the activity's week, and ends a `doneIn` that has no ground. */
 export function mirrorPromise(activity: Activity): Activity {
+  for (const holder of [activity, ...activity.promises]) {
+    if (holder.doneIn && promiseFor(activity, holder.doneIn)?.outcome !== 'complete') holder.doneIn = null;
+  }
   const promise = promiseFor(activity, activity.committedWeek);
   activity.status = promise ? (promise.outcome ?? 'committed') : 'backlog';
   if (promise) {
@@ -139,7 +110,7 @@ export function mirrorPromise(activity: Activity): Activity {
 }
 
 /** Follows a deleted company to the one that took over its work. */
-function successorOf(companyId: string, reassignments: readonly Reassignment[]): string {
+export function successorOf(companyId: string, reassignments: readonly Reassignment[]): string {
   const next = reassignments.find(({ from }) => from === companyId);
   return next ? successorOf(next.to, reassignments) : companyId;
 }
@@ -148,24 +119,29 @@ function successorOf(companyId: string, reassignments: readonly Reassignment[]):
  * One step of the replay, for a change that `checkChange` has passed. A part that can no longer apply (dates for a
  * week since left, a delete of what has since counted) does nothing here; `Losses` records it.
  */
-export function applyChange(before: Activity, step: Step, reassignments: readonly Reassignment[]): Activity {
+export function applyChange(before: Activity, step: Step, { calendar, reassignments }: Rules): Activity {
+  if (step.backlogOnly && before.committedWeek) return before;
   const { set, atWeek } = step;
-  const activity = workingCopyOf(before);
+  const activity: Working = { ...before, promises: before.promises.map((promise) => ({ ...promise })) };
   const week = weekWritten(step);
   const moves = setsWeek(set) && week !== before.committedWeek && (isMove(set) || Boolean(promiseFor(before, week)));
 
-  if (moves) leaveWeek(activity, atWeek);
+  const held = promiseFor(activity, before.committedWeek);
+  if (held) firmUp(held, step);
+  const cut = set.cutShort && promiseFor(activity, step.week);
+  if (cut) cut.cutShort = reasonOf(step);
+
+  if (moves) leaveWeek(activity, step);
   for (const field of DETAIL_FIELDS) if (set[field] !== undefined) (activity[field] as unknown) = set[field];
   activity.companyId = successorOf(activity.companyId, reassignments);
-  // The company is credited before an outcome closes the promise, and again after Undo has reopened it.
+  // The company is credited before an outcome closes the promise, and again after a reopening.
   if (moves) enterWeek(activity, week, step);
   creditOpenPromise(activity, atWeek);
-  if (week === activity.committedWeek) writeDatesAndOwner(activity, set);
+  if (week === activity.committedWeek) writeDatesAndOwner(activity, step, calendar);
 
   const judged = writesOutcome(set) && promiseFor(activity, week);
   if (judged) {
-    judged.outcome = set.status === 'complete' || set.status === 'incomplete' ? set.status : null;
-    judged.reason = set.status === 'incomplete' ? reasonOf(step) : null;
+    writeOutcome(activity, judged, step);
     creditOpenPromise(activity, atWeek);
   }
 
@@ -177,8 +153,8 @@ export function applyChange(before: Activity, step: Step, reassignments: readonl
 }
 
 /** A company's deletion as a step of the replay. Returns the same object when the activity is not that company's. */
-export function applyReassignment(activity: Activity, event: Reassignment, all: readonly Reassignment[]): Activity {
+export function applyReassignment(activity: Activity, event: Reassignment, rules: Rules): Activity {
   if (activity.companyId !== event.from) return activity;
   const step: Step = { targetId: activity.id, set: {}, at: event.at, atWeek: event.atWeek, by: event.by };
-  return { ...applyChange(activity, step, all), deleted: activity.deleted };
+  return { ...applyChange(activity, step, rules), deleted: activity.deleted };
 }

@@ -1,126 +1,139 @@
-import type { Problem } from './problems';
-import { inOrderMade } from './replay';
-import { companyOf, isLocationInUse, locationOf, rowOf, withRow, type IdSet } from '../plan/setup';
-import type { Company, Draft, Kind, Location, LoggedChange, Reassignment, Setup, WorkBreakdown } from '../types';
+import { blanks, LIST_BY_KIND } from '../plan/fields';
+import { companyOf, listOf, locationOf, rowOf, withRow } from '../plan/setup';
+import type {
+  Company,
+  Draft,
+  Location,
+  LoggedChange,
+  Reassignment,
+  RowKind,
+  Setup,
+  SetupConflict,
+  SetupKind,
+  SetupRow,
+} from '../types';
+import type { Rules } from './applyChange';
+import { conflictOf, hasSeen, lostUndoConflicts } from './losses';
+import { withTrueTimes } from './stamp';
+import { reverted } from './undo';
+import { canMake, weighUndos } from './undone';
 
-export type SetupKind = Exclude<Kind, 'activity'>;
-export type RowKind = Exclude<SetupKind, 'project'>;
 export type SetupStep = Draft<SetupKind> & Pick<LoggedChange, 'id' | 'at' | 'atWeek' | 'by'> & { seq?: number };
-
-/** For a company made without a colour. */
-const DEFAULT_COLOUR = '#64748b';
+type Values = Record<string, unknown>;
 
 export const reassignmentsOf = (setup: Pick<Setup, 'companies'>): Reassignment[] =>
   setup.companies.flatMap((company) => company.reassignment ?? []);
 
-export const listOf = (setup: Setup, kind: RowKind): readonly (Company | Location | WorkBreakdown)[] =>
-  ({ company: setup.companies, location: setup.locations, workBreakdown: setup.workBreakdowns })[kind];
+export const rulesOf = (setup: Pick<Setup, 'project' | 'companies'>): Rules => ({
+  calendar: setup.project,
+  reassignments: reassignmentsOf(setup),
+});
 
 /** The row that a change is for; undefined when the change makes it. */
-export function setupRowOf(
+export const setupRowOf = (
   setup: Setup,
   { kind, targetId }: Pick<Draft<SetupKind>, 'kind' | 'targetId'>,
-): { rev: string | null } | undefined {
-  return kind === 'project' ? setup.project : rowOf(listOf(setup, kind), targetId);
-}
-
-/** Replaces rows by id and adds new ones, keeping the order in which they were made. */
-export function mergeRows<Row extends { id: string; createdAt: number }>(
-  rows: readonly Row[],
-  changed: readonly Row[],
-): readonly Row[] {
-  if (changed.length === 0) return rows;
-  const byId = new Map([...rows, ...changed].map((row) => [row.id, row]));
-  return [...byId.values()].sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
-}
+): SetupRow | Setup['project'] | undefined =>
+  kind === 'project' ? setup.project : rowOf<SetupRow>(listOf(setup, kind), targetId);
 
 /** A new row goes last, even when several are made in one millisecond. */
-function newRow(rows: readonly { createdAt: number }[], step: SetupStep) {
-  const createdAt = Math.max(step.at, (rows[rows.length - 1]?.createdAt ?? 0) + 1);
-  return { id: step.targetId, createdAt, deleted: false };
+function newRow(setup: Setup, kind: RowKind, { targetId, at }: SetupStep): SetupRow {
+  const createdAt = Math.max(at, (listOf(setup, kind).at(-1)?.createdAt ?? 0) + 1);
+  return { ...blanks[kind], id: targetId, createdAt };
 }
 
-function changedCompany(setup: Setup, step: SetupStep & { kind: 'company' }, rev: string | null): Company {
-  const { reassignTo, ...set } = step.set;
-  const company = companyOf(setup, step.targetId) ?? {
-    ...newRow(setup.companies, step),
-    name: '',
-    colour: DEFAULT_COLOUR,
-    reassignment: null,
-  };
-  // The first delete stands. A second, to another company, could send work round in a circle.
+/** The first delete stands. A second, to another company, could send work round in a circle. */
+function withReassignment(setup: Setup, before: Company, changed: Values, step: SetupStep): Values {
+  const { reassignTo, ...company } = changed;
+  if (!company.deleted) return { ...company, reassignment: null };
+  if (before.deleted || companyOf(setup, reassignTo as string)?.deleted !== false) return company;
   const { id: changeId, targetId: from, at, atWeek, by, seq = 0 } = step;
-  const reassigns = reassignTo && !company.deleted && companyOf(setup, reassignTo)?.deleted === false;
-  const reassignment = reassigns ? { changeId, seq, from, to: reassignTo, at, atWeek, by } : company.reassignment;
-  return { ...company, ...set, reassignment, rev };
+  return { ...company, reassignment: { changeId, seq, from, to: reassignTo, at, atWeek, by } };
 }
 
-function changedLocation(setup: Setup, step: SetupStep & { kind: 'location' }, rev: string | null): Location {
-  const { name, parentId = null, deleted } = step.set;
-  const location = locationOf(setup, step.targetId) ?? {
-    ...newRow(setup.locations, step),
-    name: '',
-    parentId,
-    depth: (locationOf(setup, parentId)?.depth ?? 0) + 1,
-    hidden: false,
-  };
-  return { ...location, name: name ?? location.name, ...(deleted && { hidden: true, deleted }), rev };
+function withPlaceInTree(setup: Setup, before: Location, location: Values, set: Values): Values {
+  const depth = (locationOf(setup, location.parentId as string | null)?.depth ?? 0) + 1;
+  return { ...location, depth, hidden: set.deleted ?? before.hidden };
 }
 
-export function applySetupChange(setup: Setup, step: SetupStep, rev: string | null): Setup {
-  switch (step.kind) {
-    case 'company':
-      return { ...setup, companies: withRow(setup.companies, changedCompany(setup, step, rev)) };
-    case 'location':
-      return { ...setup, locations: withRow(setup.locations, changedLocation(setup, step, rev)) };
-    case 'workBreakdown': {
-      const codes = setup.workBreakdowns;
-      const code = rowOf(codes, step.targetId) ?? { ...newRow(codes, step), code: '', title: '' };
-      return { ...setup, workBreakdowns: withRow(codes, { ...code, ...step.set, rev }) };
+/** Writes values to the step's row, or to the project. Null, where a field cannot hold it, takes the field away. */
+function write(setup: Setup, step: SetupStep, set: Values): Setup {
+  const { kind } = step;
+  const before = setupRowOf(setup, step) ?? newRow(setup, kind as RowKind, step);
+  let row: Values = { ...before, ...set };
+  const blank: Values = kind === 'project' ? { rev: null } : blanks[kind];
+  for (const field of Object.keys(set)) if (set[field] === null && !(field in blank)) delete row[field];
+
+  if (kind === 'project') {
+    return { ...setup, project: { ...(row as Setup['project']), updatedAt: new Date(step.at).toISOString() } };
+  }
+  if (kind === 'company') row = withReassignment(setup, before as Company, row, step);
+  if (kind === 'location') row = withPlaceInTree(setup, before as Location, row, set);
+  return { ...setup, [LIST_BY_KIND[kind]]: withRow<SetupRow>(listOf(setup, kind), row as SetupRow) };
+}
+
+/** On a device. A new start day waits for the server, whose clock says which weeks have begun. */
+export function applySetupChange(setup: Setup, step: SetupStep): Setup {
+  const row: Values | undefined = setupRowOf(setup, step);
+  if (step.undoes && row) {
+    const fields = step.reverts?.fields ?? {};
+    const back = reverted({ unmade: false, ...row } as Values, fields);
+    return write(setup, step, Object.fromEntries(Object.keys(fields).map((field) => [field, back[field]])));
+  }
+  const { weekStartDay: _, ...set }: Values = step.set;
+  return write(setup, step, row?.unmade && canMake(step) ? { ...set, deleted: false, unmade: null } : set);
+}
+
+type Logged = LoggedChange<SetupKind>;
+
+/** The values that somebody replaced without having seen them. */
+function lostValues(standing: readonly Logged[]): SetupConflict[] {
+  const lastWriters = new Map<string, Logged>();
+  const nextWriters = new Map<string, Logged>();
+  const conflicts: SetupConflict[] = [];
+  for (const change of [...standing].reverse()) {
+    const lost = Object.entries(change.set).filter(([field, value]) => {
+      const next = nextWriters.get(field);
+      return next && !hasSeen(next, change) && String((next.set as Values)[field]) !== String(value);
+    });
+    if (lost.length > 0) conflicts.unshift(conflictOf(change, lastWriters.get(lost[0][0])!, Object.fromEntries(lost)));
+    for (const field of Object.keys(change.set)) {
+      nextWriters.set(field, change);
+      if (!lastWriters.has(field)) lastWriters.set(field, change);
     }
-    case 'project': {
-      const project = { ...setup.project, ...step.set, updatedAt: new Date(step.at).toISOString(), rev };
-      return { ...setup, project: withStartDay(project, project.weekStartDay) };
-    }
   }
+  return conflicts;
 }
 
-export const withStartDay = (project: Setup['project'], day: number): Setup['project'] =>
-  project.weekStartDays.includes(day) ? project : { ...project, weekStartDays: [...project.weekStartDays, day] };
+/**
+ * On the server, when the last change of `log` has arrived: works its row out again. The last write to each field
+ * wins, and a field that only undone changes wrote goes back to what it was.
+ */
+export function replaySetupRow(setup: Setup, logged: readonly Logged[], rev: string): Setup {
+  const log = withTrueTimes(logged, setup.project);
+  const weighed = weighUndos(log);
+  const { standing } = weighed;
+  const { kind } = log[0];
+  const isMade = kind === 'project' || standing.some(canMake);
 
-/** Last write wins on each field: the part of a change that nothing made later has replaced, and whether any was. */
-export function survivingPart(
-  change: LoggedChange<SetupKind>,
-  log: readonly LoggedChange[],
-): { set: object; lost: boolean } {
-  const later: Record<string, unknown> = Object.assign(
-    {},
-    ...log
-      .filter((other) => inOrderMade(other, change) > 0)
-      .sort(inOrderMade)
-      .map((other) => other.set),
-  );
-  const fields = Object.entries(change.set);
-  return {
-    set: Object.fromEntries(fields.filter(([field]) => !(field in later))),
-    lost: fields.some(([field, value]) => field in later && later[field] !== value),
-  };
-}
+  const values: Values = {};
+  if (kind === 'project') Object.assign(values, ...log.map(({ replaced }) => replaced).reverse());
+  else
+    for (const field of log.flatMap(({ set }) => Object.keys(set)))
+      values[field] = (blanks[kind] as Values)[field] ?? null;
+  // A row that is not made keeps its name, for the history of what referred to it.
+  Object.assign(values, ...(isMade ? standing : [log[0]]).map(({ set }) => set));
+  if (kind !== 'project')
+    Object.assign(values, { deleted: !isMade || values.deleted === true, unmade: !isMade || null });
 
-/** The companies and locations of live activities. */
-export interface Usage {
-  companyIds: IdSet;
-  locationIds: IdSet;
-}
-
-export const needsUsage = (draft: Draft): boolean =>
-  (draft.kind === 'location' || draft.kind === 'company') && draft.set.deleted === true;
-
-export function deletionProblem(draft: Draft, setup: Setup, usage: Usage): Problem | undefined {
-  if (draft.kind === 'location' && draft.set.deleted && isLocationInUse(setup, draft.targetId, usage.locationIds)) {
-    return { code: 'location_in_use' };
-  }
-  if (draft.kind === 'company' && draft.set.deleted && !draft.set.reassignTo && usage.companyIds.has(draft.targetId)) {
-    return { code: 'required', field: 'reassignTo' };
-  }
+  const blocked = log.filter(({ skipped }) => skipped);
+  const conflicts: SetupConflict[] = [
+    // Two devices that import one file both make its rows, and neither has lost anything.
+    ...lostValues(standing.filter((change) => kind === 'project' || change !== log[0])),
+    ...lostUndoConflicts(weighed),
+    ...blocked.map((change) => ({ ...conflictOf(change, change, change.set), lostTo: '', isUndo: !!change.undoes })),
+  ];
+  const last = log[log.length - 1];
+  const step = standing.find(({ set }) => 'reassignTo' in set && set.deleted) ?? last;
+  return write(setup, step, { ...values, conflicts: conflicts.length > 0 ? conflicts : null, rev });
 }

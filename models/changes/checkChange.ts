@@ -1,19 +1,24 @@
 import { LIMITS } from '../../constants/limits';
-import { isMove, weekWritten, writesOutcome, writesToPromise } from './applyChange';
-import { listOf, setupRowOf } from './applySetupChange';
+import { isMove, successorOf, weekWritten, writesOutcome, writesToPromise } from './applyChange';
+import { reassignmentsOf, setupRowOf } from './applySetupChange';
 import { cleanDraft, draftProblems } from './checkFields';
+import { earlierRulesOf, followPromise } from './newWeekStart';
+import { canMake } from './undone';
+import { withPresentOwners } from '../plan/owners';
 import type { Problem } from './problems';
 import { promiseFor } from '../ppc/promises';
 import { canEditWorkOf, isPlanner } from '../plan/rights';
-import { companyOf, locationOf, memberOf, rowOf } from '../plan/setup';
+import { companyOf, listOf, locationOf, memberOf, rowOf } from '../plan/setup';
 import type { Activity, ActivitySet, Draft, Member, Setup, Week } from '../types';
-import { fitsWeek, isWeek } from '../plan/weeks';
+import { fitsWeek, isWeek, lastDayOf, weekOf } from '../plan/weeks';
 
 export interface CheckContext {
   setup: Setup;
   member: Member | undefined;
   /** The draft's activity as it stands, deleted or not. */
   activity: Activity | undefined;
+  /** On the server: the weeks to which it was committed by changes since undone. Such an Undo loses to this change. */
+  undoneWeeks?: readonly Week[];
 }
 
 type Found = Problem | undefined | false;
@@ -24,7 +29,8 @@ const missing = (set: object, fields: string[]): Found => {
 };
 
 /** A move always carries its status, both dates and the owner. What its author left out comes along unchanged. */
-function spellOut(draft: Draft<'activity'>, activity: Activity | undefined): Draft<'activity'> {
+function spellOut(given: Draft<'activity'>, { activity, setup }: CheckContext): Draft<'activity'> {
+  const draft = followPromise(given, activity, setup.project);
   const set: ActivitySet = { ...draft.set };
   const week = draft.week === undefined ? (activity?.committedWeek ?? null) : draft.week;
   if (set.status === 'backlog') set.committedWeek ??= null;
@@ -37,18 +43,24 @@ function spellOut(draft: Draft<'activity'>, activity: Activity | undefined): Dra
       if (set[field] === undefined) set[field] = activity?.[field] ?? null;
     }
   }
-  const reason = set.status === 'incomplete' ? draft.reason : undefined;
+  // A result closes the promise under the owner that people saw.
+  if (activity && writesOutcome(set) && week === activity.committedWeek && !promiseFor(activity, week)?.outcome) {
+    const { ownerId } = withPresentOwners(setup, activity);
+    if (ownerId !== (memberOf(setup, activity.ownerId)?.userId ?? activity.ownerId)) set.ownerId ??= ownerId;
+  }
+  const reason = set.status === 'incomplete' || set.cutShort || set.plannedFinish ? draft.reason : undefined;
   return { ...draft, week: activity || writesOutcome(set) ? week : null, set, reason };
 }
 
-function unknownIds(setup: Setup, set: ActivitySet): Found {
+function unknownIds(setup: Setup, { set, order }: Draft<'activity'> & { order?: number }): Found {
   const company = companyOf(setup, set.companyId);
   const known = {
     // Work for a deleted company follows its reassignment; without one it has nowhere to go.
     companyId: company && (!company.deleted || company.reassignment),
     locationId: locationOf(setup, set.locationId),
     wbsId: rowOf(setup.workBreakdowns, set.wbsId),
-    ownerId: memberOf(setup, set.ownerId),
+    // The app names only members, so one that is unknown was lost in a restore. `withPresentOwners` finds another.
+    ownerId: order !== undefined || memberOf(setup, set.ownerId),
   };
   const field = (Object.keys(known) as (keyof typeof known)[]).find((each) => set[each] && !known[each]);
   return field && { code: 'unknown_id', field };
@@ -60,30 +72,40 @@ function promiseProblem(setup: Setup, { plannedStart, plannedFinish, ownerId }: 
   if (!plannedStart || !plannedFinish) {
     return { code: 'dates_required', field: plannedStart ? 'plannedFinish' : 'plannedStart' };
   }
+  const { project } = setup;
+  // Under a new start day a promise goes to the week of its start, and its finish may then lie in the next.
+  const hasFollowed = project.startChanges?.length && weekOf(plannedStart, project) === week;
   const fits = (finish: string): boolean =>
-    setup.project.weekStartDays.some((weekStartDay) => fitsWeek(plannedStart, finish, week, { weekStartDay }));
+    hasFollowed
+      ? finish <= lastDayOf(week, project) ||
+        earlierRulesOf(project).some((rules) => weekOf(plannedStart, rules) === weekOf(finish, rules))
+      : project.weekStartDays.some((weekStartDay) => fitsWeek(plannedStart, finish, week, { weekStartDay }));
   const field = fits(plannedStart) ? 'plannedFinish' : 'plannedStart';
   return !fits(plannedFinish) && { code: 'dates_outside_week', field };
 }
 
-function activityProblem(draft: Draft<'activity'>, { setup, member, activity }: CheckContext): Found {
+function activityProblem(draft: Draft<'activity'>, { setup, member, activity, undoneWeeks }: CheckContext): Found {
   const { set } = draft;
   const week = weekWritten(draft);
   if (!activity && set.title === undefined) return { code: 'unknown_id', field: 'targetId' };
-  const companies = [activity?.companyId, set.companyId].filter((companyId) => companyId !== undefined);
-  if (!companies.every((companyId) => canEditWorkOf(setup, member, companyId))) return { code: 'forbidden' };
+  const companyId = [activity?.companyId, set.companyId]
+    .map((id) => id && successorOf(id, reassignmentsOf(setup)))
+    .find((id) => id && !canEditWorkOf(setup, member, id));
+  if (companyId) return { code: 'forbidden', companyId };
   if (draft.week && !isWeek(draft.week)) return { code: 'invalid', field: 'week' };
   if (isMove(set) && set.status !== (week ? 'committed' : 'backlog')) return { code: 'invalid', field: 'status' };
   if (set.deleted && Object.keys(set).length > 1) return { code: 'invalid', field: 'deleted' };
-  if (set.status === 'incomplete' && !draft.reason) return { code: 'reason_required', field: 'reason' };
+  if ((set.status === 'incomplete' || set.cutShort) && !draft.reason)
+    return { code: 'reason_required', field: 'reason' };
   if (set.status === 'committed' && !week && !(set.ownerId ?? activity?.ownerId)) {
     return { code: 'owner_required', field: 'ownerId' };
   }
-  if (writesToPromise(draft) && !(activity && promiseFor(activity, week))) return { code: 'no_promise', field: 'week' };
+  const isPromised = (activity && promiseFor(activity, week)) || undoneWeeks?.includes(week as Week);
+  if (writesToPromise(draft) && !isPromised) return { code: 'no_promise', field: 'week' };
   return (
     (!activity && missing(set, ['companyId', 'locationId'])) ||
     (('plannedStart' in set || 'plannedFinish' in set) && missing(set, ['plannedStart', 'plannedFinish'])) ||
-    unknownIds(setup, set) ||
+    unknownIds(setup, draft) ||
     (week !== null && promiseProblem(setup, set, week))
   );
 }
@@ -91,27 +113,30 @@ function activityProblem(draft: Draft<'activity'>, { setup, member, activity }: 
 const unknownTarget: Problem = { code: 'unknown_id', field: 'targetId' };
 
 function setupProblem(draft: Exclude<Draft, Draft<'activity'>>, setup: Setup): Found {
-  if (draft.kind !== 'project' && listOf(setup, draft.kind).length >= LIMITS.rowsPerList && !setupRowOf(setup, draft)) {
-    return { code: 'too_many_rows' };
+  if (draft.kind !== 'project' && !setupRowOf(setup, draft)) {
+    if (!canMake(draft)) return unknownTarget;
+    if (listOf(setup, draft.kind).length >= LIMITS.rowsPerList) return { code: 'too_many_rows' };
   }
   switch (draft.kind) {
     case 'project':
       return draft.targetId !== setup.project.id && unknownTarget;
-    case 'workBreakdown':
-      return !rowOf(setup.workBreakdowns, draft.targetId) && draft.set.code === undefined && unknownTarget;
+    case 'foreman': {
+      const { companyId } = draft.set;
+      if (companyId) return !companyOf(setup, companyId) && { code: 'unknown_id', field: 'companyId' };
+      return !setupRowOf(setup, draft) && { code: 'required', field: 'companyId' };
+    }
     case 'company': {
-      const { name, deleted, reassignTo } = draft.set;
-      if (!companyOf(setup, draft.targetId) && (name === undefined || deleted)) return unknownTarget;
+      const { deleted, reassignTo } = draft.set;
+      if (!companyOf(setup, draft.targetId) && deleted) return unknownTarget;
       if (!reassignTo) return;
       if (!deleted || reassignTo === draft.targetId) return { code: 'invalid', field: 'reassignTo' };
       return companyOf(setup, reassignTo)?.deleted !== false && { code: 'unknown_id', field: 'reassignTo' };
     }
     case 'location': {
-      const { name, parentId } = draft.set;
+      const { parentId } = draft.set;
       const existing = locationOf(setup, draft.targetId);
       if (existing)
         return parentId !== undefined && parentId !== existing.parentId && { code: 'invalid', field: 'parentId' };
-      if (name === undefined) return unknownTarget;
       if (!parentId) return;
       const parent = locationOf(setup, parentId);
       if (!parent) return { code: 'unknown_id', field: 'parentId' };
@@ -130,8 +155,10 @@ export function checkChange<Given extends Draft>(given: Given, context: CheckCon
   const { member } = context;
   const mayTry = given.kind === 'activity' ? member && !member.deleted && member.role !== 'viewer' : isPlanner(member);
   if (!mayTry) return { problem: { code: 'forbidden' } };
+  if (given.undoes && Object.keys(given.set).length > 0) return { problem: { code: 'invalid', field: 'set' } };
+
   const clean: Draft = cleanDraft(given);
-  const draft = clean.kind === 'activity' ? spellOut(clean, context.activity) : clean;
+  const draft = clean.kind === 'activity' && !clean.undoes ? spellOut(clean, context) : clean;
   const problem =
     draftProblems(draft)[0] ??
     (draft.kind === 'activity' ? activityProblem(draft, context) : setupProblem(draft, context.setup));

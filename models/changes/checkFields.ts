@@ -3,17 +3,10 @@ import * as validators from '../generated/validators';
 import type { Problem, ProblemCode } from './problems';
 import { cleanText, isStorableText } from '../text';
 import type { Draft, Kind } from '../types';
+import { FIELD_RULES } from '../plan/fields';
 import { isDay, isTimeZone, isWeek } from '../plan/weeks';
 
 type Values = Record<string, unknown>;
-
-const SET_VALIDATORS = {
-  activity: validators.activitySet,
-  company: validators.companySet,
-  location: validators.locationSet,
-  workBreakdown: validators.workBreakdownSet,
-  project: validators.projectSet,
-};
 
 const CODE_BY_KEYWORD: Record<string, ProblemCode> = {
   required: 'required',
@@ -28,18 +21,21 @@ const MEANINGS: Record<string, ((text: string) => boolean) | undefined> = {
   plannedStart: isDay,
   plannedFinish: isDay,
   committedWeek: isWeek,
+  dismissedMiss: isWeek,
   timeZone: isTimeZone,
 };
 
 export function schemaProblems(errors: ErrorObject[] | null | undefined): Problem[] {
   return (errors ?? []).map(({ keyword, instancePath, params }) => ({
     code: CODE_BY_KEYWORD[keyword] ?? 'invalid',
-    field: String(params.missingProperty ?? params.additionalProperty ?? instancePath.slice(1)).slice(0, 64),
+    field: String(params.missingProperty ?? params.additionalProperty ?? instancePath.split('/')[1] ?? '').slice(0, 64),
   }));
 }
 
-const FREE_TEXT = ['title', 'description', 'name', 'code', 'note', 'timeZone'];
-const OPTIONAL_TEXT = ['description', 'note'];
+/** Ids, days and weeks have a pattern; any other text is what people type. */
+const typedFields = Object.entries(FIELD_RULES).filter(([, { type, pattern }]) => type.includes('string') && !pattern);
+const FREE_TEXT = [...typedFields.map(([field]) => field), 'name', 'code', 'note', 'timeZone'];
+const OPTIONAL_TEXT = [...typedFields.filter(([, { type }]) => type.includes('null')).map(([field]) => field), 'note'];
 
 function cleanValues(values: Values): Values {
   const clean: Values = {};
@@ -72,7 +68,7 @@ function valueProblems(values: Values, validate: validators.Validator): Problem[
 /** The problems that a cleaned draft has on its own, whatever the plan holds. */
 export function draftProblems({ kind, set, reason }: Pick<Draft, 'kind' | 'set' | 'reason'>): Problem[] {
   const values = set as Values;
-  const problems = valueProblems(values, SET_VALIDATORS[kind]);
+  const problems = valueProblems(values, validators[kind]);
   if (reason) problems.push(...valueProblems({ ...reason }, validators.reason));
   const { plannedStart, plannedFinish } = values;
   if (typeof plannedStart === 'string' && typeof plannedFinish === 'string' && plannedFinish < plannedStart) {

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { applyChange, blankActivity } from './applyChange';
 import { contestedFields } from './conflicts';
+import { RULES } from '../testing/story';
 import * as moves from './drafts';
 import type { Activity, Conflict } from '../types';
 
@@ -8,7 +9,7 @@ const W01 = { week: '2027-W01', plannedStart: '2027-01-05', plannedFinish: '2027
 const W02 = { week: '2027-W02', plannedStart: '2027-01-12', plannedFinish: '2027-01-12', ownerId: 'ana' };
 
 const apply = (activity: Activity, draft: moves.ActivityDraft | null) =>
-  applyChange(activity, { ...draft!, at: 1, atWeek: W01.week, by: 'ben' }, []);
+  applyChange(activity, { ...draft!, at: 1, atWeek: W01.week, by: 'ben' }, RULES);
 const committed = apply(blankActivity('a'), moves.create('a', { title: 'Pour', companyId: 'c', locationId: 'l' }, W01));
 const lost = (set: Conflict['set'], reason: Conflict['reason'] = null) => ({ week: W01.week, set, reason }) as Conflict;
 

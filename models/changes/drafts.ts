@@ -1,3 +1,4 @@
+import { WORK_FIELDS, type DetailField } from '../plan/fields';
 import type { Activity, ActivitySet, Draft, Reason, Span, Week } from '../types';
 
 export type ActivityDraft = Draft<'activity'>;
@@ -8,10 +9,8 @@ export interface Placement extends Span {
   ownerId: string | null;
 }
 
-export const DETAIL_FIELDS = ['title', 'description', 'companyId', 'locationId', 'wbsId', 'crewSize'] as const;
-export type Details = Pick<Activity, 'title' | 'companyId' | 'locationId'> &
-  Partial<Pick<Activity, (typeof DETAIL_FIELDS)[number]>>;
-export type Editable = Partial<Pick<Activity, (typeof DETAIL_FIELDS)[number] | keyof Span | 'ownerId'>>;
+export type Details = Pick<Activity, 'title' | 'companyId' | 'locationId'> & Partial<Pick<Activity, DetailField>>;
+export type Editable = Partial<Pick<Activity, DetailField | keyof Span | 'ownerId'>>;
 
 const draft = (targetId: string, week: Week | null, set: ActivitySet, reason?: Reason): ActivityDraft => ({
   kind: 'activity',
@@ -30,8 +29,8 @@ export const create = (id: string, details: Details & Editable, placement?: Plac
   draft(id, null, { ...details, ...(placement && commitment(placement)) });
 
 export function duplicate(id: string, original: Activity, placement?: Placement, other?: Editable): ActivityDraft {
-  const { title, description, companyId, locationId, wbsId, crewSize } = original;
-  return create(id, { title, description, companyId, locationId, wbsId, crewSize, ...other }, placement);
+  const work = Object.fromEntries(WORK_FIELDS.map((field) => [field, original[field]])) as Details;
+  return create(id, { ...work, ...other }, placement);
 }
 
 /**
@@ -51,8 +50,8 @@ export function edit(seen: Activity, values: Editable): ActivityDraft | null {
 
 /** Commits, re-plans, or moves within the week; `other` may change the lane too. Null when nothing would change. */
 export function place(activity: Activity, placement: Placement, other: Editable = {}): ActivityDraft | null {
-  const { week, ...datesAndOwner } = placement;
-  if (week === activity.committedWeek) return edit(activity, { ...other, ...datesAndOwner });
+  const { week, plannedStart, plannedFinish, ownerId } = placement;
+  if (week === activity.committedWeek) return edit(activity, { ...other, plannedStart, plannedFinish, ownerId });
   return draft(activity.id, activity.committedWeek, { ...edit(activity, other)?.set, ...commitment(placement) });
 }
 
@@ -67,7 +66,7 @@ export const complete = (activity: Activity, week: Week): ActivityDraft =>
 export const incomplete = (activity: Activity, week: Week, reason: Reason): ActivityDraft =>
   draft(activity.id, week, { status: 'incomplete' }, reason);
 
-/** Undo of a wrong tap: clears that week's outcome and reason. */
+/** Clears that week's outcome and reason. */
 export const reopen = (activity: Activity, week: Week): ActivityDraft =>
   draft(activity.id, week, { status: 'committed' });
 

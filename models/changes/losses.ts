@@ -1,15 +1,19 @@
 import { isMove, setsWeek, weekWritten, writesOutcome } from './applyChange';
-import { DETAIL_FIELDS } from './drafts';
-import type { Activity, LoggedChange, Week } from '../types';
+import { DETAIL_FIELDS, type DetailField } from '../plan/fields';
+import type { WeighedLog } from './undone';
+import type { Activity, Conflict, LoggedChange, Week } from '../types';
 
 type Logged = LoggedChange<'activity'>;
 
 /** A piece of an activity that one change replaces as a whole. */
-export type Part = (typeof DETAIL_FIELDS)[number] | 'week' | 'dates' | 'owner' | 'outcome' | 'deleted';
+export type Part = DetailField | 'week' | 'dates' | 'owner' | 'outcome' | 'deleted';
 
 export interface Loss {
   parts: Set<Part>;
+  /** The first change to replace any of it. */
   winner: Logged;
+  /** Whose value stands in its place now. */
+  lostTo: string;
 }
 
 interface StandingValue {
@@ -24,6 +28,29 @@ export const hasSeen = (
   earlier: Pick<LoggedChange, 'seq' | 'deviceId' | 'by'>,
 ): boolean => earlier.seq <= later.seenSeq || (earlier.deviceId === later.deviceId && earlier.by === later.by);
 
+/** `set` is the part of the change that lost. */
+export function conflictOf<Set>(
+  change: LoggedChange,
+  winner: LoggedChange,
+  set: Set,
+): Omit<Conflict, 'set'> & { set: Set } {
+  return {
+    changeId: change.id,
+    by: change.by,
+    deviceId: change.deviceId,
+    lostTo: winner.forcedBy ?? winner.by,
+    arisenAt: Math.max(change.receivedAt, winner.receivedAt),
+    week: change.kind === 'activity' ? weekWritten(change) : null,
+    set,
+    reason: change.reason ?? null,
+  };
+}
+
+export const lostUndoConflicts = ({ lostUndos }: WeighedLog<LoggedChange>): Conflict[] =>
+  [...lostUndos]
+    .filter(([undo]) => undo.forcedBy === undefined)
+    .map(([undo, winner]) => ({ ...conflictOf(undo, winner, {}), isUndo: true }));
+
 const datesOf = (holder: Partial<Pick<Activity, 'plannedStart' | 'plannedFinish'>>): string =>
   `${holder.plannedStart}/${holder.plannedFinish}`;
 
@@ -31,24 +58,30 @@ const datesOf = (holder: Partial<Pick<Activity, 'plannedStart' | 'plannedFinish'
 export class Losses {
   private readonly standing = new Map<string, StandingValue>();
   private readonly found = new Map<Logged, Loss>();
-  private previous: Logged | undefined;
+  private isMade = false;
   private lastMove: Logged | undefined;
   private deletion: Logged | undefined;
 
   follow(change: Logged, before: Activity, after: Activity): void {
     // Whoever edits an activity has seen it made, so the first change never loses.
-    if (this.previous) {
+    if (this.isMade) {
       this.followMove(change, before, after);
       this.followFields(change, after);
       this.followDeletion(change, before, after);
     }
     if (before.committedWeek !== after.committedWeek) this.lastMove = change;
-    this.previous = change;
+    this.isMade = true;
   }
 
   /** A delete replaces everything, but only if no later edit has restored the activity: so it is judged last. */
   finish(): ReadonlyMap<Logged, Loss> {
     if (this.deletion) for (const held of this.standing.values()) this.replace(held, this.deletion);
+    for (const [change, loss] of this.found) {
+      const [part] = loss.parts;
+      const held = this.standing.get(`${part}/${weekWritten(change)}`) ?? this.standing.get(`${part}/null`);
+      const { by } = this.deletion ?? held?.writers[0] ?? loss.winner;
+      if (by !== change.by) loss.lostTo = by;
+    }
     return this.found;
   }
 
@@ -82,7 +115,7 @@ export class Losses {
   }
 
   private followDeletion(change: Logged, before: Activity, after: Activity): void {
-    if (change.set.deleted && !after.deleted) this.lose(change, 'deleted', this.previous ?? change);
+    if (change.set.deleted && !after.deleted) this.lose(change, 'deleted', this.lastMove ?? change);
     if (before.deleted || after.deleted) this.write('deleted', null, after.deleted, change);
     this.deletion = after.deleted ? (this.deletion ?? change) : undefined;
     // Only a delete can lose this part: an edit that restored the activity did not ask for that.
@@ -106,7 +139,7 @@ export class Losses {
   }
 
   private lose(change: Logged, part: Part, winner: Logged): void {
-    const loss = this.found.get(change) ?? { parts: new Set<Part>(), winner };
+    const loss = this.found.get(change) ?? { parts: new Set<Part>(), winner, lostTo: winner.by };
     this.found.set(change, loss);
     loss.parts.add(part);
   }

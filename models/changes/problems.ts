@@ -16,6 +16,9 @@ export const PROBLEM_CODES = [
   'not_deletable',
   'too_many_activities',
   'too_many_rows',
+  'project_full',
+  'undo_expired',
+  'split_refused',
   'forbidden',
   // These two arise only on a device: its storage refused the write, or the project's subscription has lapsed.
   'not_saved',
@@ -27,4 +30,6 @@ export type ProblemCode = (typeof PROBLEM_CODES)[number];
 export interface Problem {
   code: ProblemCode;
   field?: string;
+  /** With `forbidden`: the company whose work it is. */
+  companyId?: string;
 }

@@ -1,57 +1,67 @@
-import { applyChange, blankActivity } from './applyChange';
-import * as moves from './drafts';
-import type { ActivityDraft } from './drafts';
+// An Undo names a change, and the server's replay then skips both. A device holds no log, so until it has synced it
+// shows the Undo by putting back the values that the change replaced.
 import { promiseFor } from '../ppc/promises';
-import type { Activity, Conflict } from '../types';
+import type { Activity, Change, Draft, Instant, Week, WeekPromise } from '../types';
+import { mirrorPromise } from './applyChange';
 
-function outcomesBack(before: Activity, after: Activity): ActivityDraft[] {
-  return after.promises.flatMap(({ week, outcome, reason }) => {
-    const earlier = promiseFor(before, week);
-    const sameReason = earlier?.reason?.category === reason?.category && earlier?.reason?.note === reason?.note;
-    if ((earlier?.outcome ?? null) === outcome && sameReason) return [];
-    if (earlier?.reason) return moves.incomplete(after, week, earlier.reason);
-    return earlier?.outcome ? moves.complete(after, week) : moves.reopen(after, week);
+type Values = Record<string, unknown>;
+
+/** For each field that a change altered, its value before and after. Null stands for a value that was absent too. */
+type Altered = Record<string, [was: unknown, became: unknown]>;
+
+export interface Revert {
+  /** When the change was made. */
+  at: Instant;
+  fields: Altered;
+  /** Null for a promise that the change made. */
+  promises?: Record<Week, Altered | null>;
+}
+
+const isSame = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+
+function altered(before: Values, after: Values): Altered {
+  const fields = Object.keys(after).filter((field) => field !== 'promises' && !isSame(before[field], after[field]));
+  return Object.fromEntries(fields.map((field) => [field, [before[field] ?? null, after[field]]]));
+}
+
+/** A value that somebody has changed again since stays. */
+export function reverted<Target extends Values>(target: Target, fields: Altered): Target {
+  const back = Object.entries(fields).filter(([field, [, became]]) => isSame(target[field], became));
+  return { ...target, ...Object.fromEntries(back.map(([field, [was]]) => [field, was])) };
+}
+
+function revertOf(before: Values | undefined, after: Values): Omit<Revert, 'at'> {
+  if (!before) return { fields: { deleted: [true, false], unmade: [true, false] } };
+  const [was, is] = [before, after].map(({ promises = [] }) => promises as WeekPromise[]);
+  const promises = is.map((promise) => {
+    const earlier = was.find(({ week }) => week === promise.week);
+    return [promise.week, earlier ? altered(earlier, promise) : null];
   });
+  return { fields: altered(before, after), promises: Object.fromEntries(promises) };
 }
 
-/** The drafts that take back whatever turned `before` into `after`. Without `before`, the activity was just made. */
-export function undoDrafts(before: Activity | undefined, after: Activity): ActivityDraft[] {
-  const outcomes = outcomesBack(before ?? blankActivity(after.id), after);
-  if (!before) {
-    const out = after.committedWeek ? [moves.toBacklog(after)] : [];
-    return [...outcomes, ...out, moves.remove({ ...after, committedWeek: null })];
-  }
-  if (before.deleted !== after.deleted) return [after.deleted ? moves.restore(after) : moves.remove(after)];
+/** The draft that takes a change back. `before` and `after` are its target; there is no `before` if it made that. */
+export const undoOf = (
+  { kind, targetId, id, at, together }: Change,
+  before: Values | undefined,
+  after: Values,
+): Draft =>
+  ({
+    ...{ kind, targetId, set: {}, undoes: id, together },
+    reverts: { at: Date.parse(at), ...revertOf(before, after) },
+  }) as Draft;
 
-  // Putting "complete" back moves the activity, so the rest starts from where the outcomes leave it.
-  const stamp = { at: after.updatedAt, atWeek: '', by: after.updatedBy };
-  const now = outcomes.reduce((activity, draft) => applyChange(activity, { ...draft, ...stamp }, []), after);
-  const details = Object.fromEntries(moves.DETAIL_FIELDS.map((field) => [field, before[field]]));
-  const { plannedStart, plannedFinish, ownerId } = before;
-  const promise = promiseFor(before, before.committedWeek);
-  const rest = promise
-    ? [moves.place(now, pickPlacement(promise), details)]
-    : now.committedWeek
-      ? [moves.toBacklog({ ...now, plannedStart, plannedFinish, ownerId }), moves.edit(now, details)]
-      : [moves.edit(now, { ...details, plannedStart, plannedFinish, ownerId })];
-  return [...outcomes, ...rest.filter((draft) => draft !== null)];
-}
-
-function pickPlacement({ week, plannedStart, plannedFinish, ownerId }: moves.Placement): moves.Placement {
-  return { week, plannedStart, plannedFinish, ownerId };
-}
-
-/** Makes the lost part of a change again, as a new and therefore later one. */
-export function putBack(activity: Activity, { week, set, reason }: Conflict): ActivityDraft {
-  const draft: ActivityDraft = { kind: 'activity', targetId: activity.id, week, set, ...(reason && { reason }) };
-  const editsWeekSinceLeft =
-    week !== activity.committedWeek &&
-    set.committedWeek === undefined &&
-    set.status === undefined &&
-    (set.plannedStart !== undefined || set.ownerId !== undefined);
-  if (!editsWeekSinceLeft) return draft;
-  // Those dates or that owner can only stand again in their own week.
-  const promise = promiseFor(activity, week);
-  const move = promise ? moves.place(activity, pickPlacement(promise)) : moves.toBacklog(activity);
-  return { ...draft, week: activity.committedWeek, set: { ...move?.set, ...set } };
+export function revertActivity(before: Activity, { fields, promises }: Revert): Activity {
+  if (!promises)
+    return { ...before, deleted: true, unmade: true, committedWeek: null, status: 'backlog', promises: [] };
+  const activity = reverted(before, fields);
+  activity.promises = before.promises.flatMap((promise) => {
+    const isThere = promise.week === activity.committedWeek;
+    if (promises[promise.week] === null && !isThere) return [];
+    const back = reverted(promise, promises[promise.week] ?? {});
+    // As in the replay: a result that is taken back after the work has left leaves a miss.
+    const hadLeft = !isThere && before.committedWeek !== promise.week;
+    return hadLeft && promise.outcome && !back.outcome ? { ...back, resultCleared: true } : back;
+  });
+  return promiseFor(activity, activity.committedWeek) || !activity.committedWeek ? mirrorPromise(activity) : before;
 }

@@ -2,12 +2,13 @@ import { checkChange, type CheckContext } from '../changes/checkChange';
 import { fieldProblems } from '../changes/checkFields';
 import * as moves from '../changes/drafts';
 import type { ActivityDraft, Editable } from '../changes/drafts';
+import { WORK_FIELDS } from '../plan/fields';
 import type { Problem } from '../changes/problems';
 import { cleanText } from '../text';
 import type { Activity, WeekRules } from '../types';
 import { isDay, weekOf } from '../plan/weeks';
 
-export const FORM_FIELDS = [...moves.DETAIL_FIELDS, 'plannedStart', 'plannedFinish', 'ownerId'] as const;
+export const FORM_FIELDS = [...WORK_FIELDS, 'plannedStart', 'plannedFinish', 'ownerId'] as const;
 export type FormField = (typeof FORM_FIELDS)[number];
 /** Every field as the text that its input holds; empty is "none". */
 export type FormValues = Record<FormField, string>;
@@ -21,7 +22,7 @@ export function readCrewSize(text: string): number | null {
   return digits === '' ? null : /^[-+]?\d+$/.test(digits) ? Number(digits) : NaN;
 }
 
-function readForm(values: FormValues): Required<Editable> {
+function readForm(values: FormValues): Required<Pick<Editable, FormField>> {
   return {
     title: cleanText(values.title),
     description: cleanText(values.description) || null,

@@ -1,3 +1,4 @@
+import { RULES } from '../testing/story';
 import { describe, expect, it } from 'vitest';
 import { applyChange, blankActivity } from '../changes/applyChange';
 import { DAYS, planner, promised, setup, waiting, WEEK } from '../board/testing/plan';
@@ -30,7 +31,7 @@ function relocate(activity: Activity, relocation: Partial<Relocation>) {
     const before = plan.get(draft.targetId);
     expect(checkChange(draft, { setup, member: planner, activity: before }).problem).toBeUndefined();
     const step = { ...draft, at: 0, atWeek: WEEK, by: 'Maria' };
-    plan.set(draft.targetId, applyChange(before ?? blankActivity(draft.targetId), step, []));
+    plan.set(draft.targetId, applyChange(before ?? blankActivity(draft.targetId), step, RULES));
   }
   return [...plan.values()];
 }

@@ -3,7 +3,8 @@ import { suggestSpan } from './spans';
 import type { ActivityDraft } from '../changes/drafts';
 import { promiseFor } from '../ppc/promises';
 import { canEditWorkOf } from '../plan/rights';
-import { defaultOwnerId, live, memberOf } from '../plan/setup';
+import { defaultOwnerId } from '../plan/owners';
+import { live, memberOf } from '../plan/setup';
 import type { Activity, Day, Member, Reason, Setup, Span, Week, WeekRules } from '../types';
 import { addWeeks, weekOf } from '../plan/weeks';
 

@@ -65,10 +65,3 @@ export class ColumnReader {
     return (this.lastByKey[key] = number);
   }
 }
-
-export function mapColumns<Name extends string, Value>(
-  names: readonly Name[],
-  make: (name: Name) => Value,
-): Record<Name, Value> {
-  return Object.fromEntries(names.map((name) => [name, make(name)])) as Record<Name, Value>;
-}

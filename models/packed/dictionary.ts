@@ -3,11 +3,6 @@ export class Dictionary {
   readonly words: string[] = [];
   private readonly numbers = new Map<string, number>();
 
-  /** Words that are known beforehand are sorted. Chunks then number them alike, and compress better together. */
-  constructor(known: readonly (string | null)[] = []) {
-    for (const word of [...new Set(known)].sort()) this.numberOf(word);
-  }
-
   numberOf = (word: string | null): number => {
     if (word === null) return 0;
     let number = this.numbers.get(word);

@@ -1,17 +1,9 @@
+import type { Static } from '@sinclair/typebox';
+import type * as packed from '../schemas/packed';
 import { BASE64, ColumnReader, ColumnWriter, SEXTETS } from './columns';
 import { MalformedData } from './dictionary';
 
-/**
- * A list of ids. They are random, so they are most of a compressed plan, and a compressor gains less from hex than
- * from base64. Scripts may choose ids of another shape.
- */
-export interface PackedIds {
-  /** A column. From 0 to 3: a UUID with that variant digit. 4: the next of `others`. */
-  kinds: string;
-  /** The 30 random hex digits of each UUID, as 20 characters of base64. */
-  random: string;
-  others: string[];
-}
+type PackedIds = Static<typeof packed.PackedIds>;
 
 const UUID = /^[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/;
 const VARIANTS = '89ab';

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { mirrorPromise } from '../changes/applyChange';
+import * as validators from '../generated/validators';
+import { blanks } from '../plan/fields';
 import { REASON_CATEGORIES, type Activity } from '../types';
-import { COLUMNS, packActivities, unpackActivities } from './activities';
+import { packActivities, unpackActivities } from './activities';
 import { chunksOf, ROWS_PER_CHUNK } from './chunks';
 import { MalformedData } from './dictionary';
 import { packIds, unpackIds } from './ids';
@@ -16,7 +18,7 @@ const anyId = fc.oneof(
   fc.stringMatching(/^[\w-]{1,64}$/),
 );
 const name = fc.constantFrom('a', 'b', 'c', 'd');
-const text = fc.oneof(name, fc.string({ unit: 'grapheme' }));
+const text = fc.oneof(name, fc.string({ unit: 'grapheme', minLength: 1 }));
 const day = fc.constantFrom('2027-01-04', '2027-01-05', '2099-12-31');
 const week = fc.constantFrom('2026-W53', '2027-W01', '2027-W02');
 const result = fc.oneof(
@@ -30,9 +32,9 @@ const promise = fc
   .tuple(
     result,
     fc.record({ week, enteredIn: week, plannedStart: day, plannedFinish: day, ownerId: name, companyId: name }),
-    fc.record({ heldAtEnd: fc.boolean(), withdrawn: fc.boolean() }),
+    fc.record({ heldAtEnd: fc.boolean(), withdrawn: fc.boolean(), firmAt: fc.nat() }),
   )
-  .map((parts) => Object.assign({}, ...parts));
+  .map((parts) => Object.assign({ ...blanks.promise }, ...parts));
 
 const anyActivity = fc
   .record({
@@ -45,7 +47,7 @@ const anyActivity = fc
   })
   .map((fields) => {
     const committedWeek = fields.promises.find(({ week }) => week === fields.committedWeek)?.week ?? null;
-    return mirrorPromise({ ...fields, committedWeek } as unknown as Activity);
+    return mirrorPromise({ ...blanks.activity, ...fields, committedWeek } as unknown as Activity);
   });
 
 test('ids of any shape come back as they were', () => {
@@ -60,6 +62,27 @@ test('so does any list of activities', () => {
   fc.assert(property, seeded);
 });
 
+test('a chunk that lacks a column opens with that field blank', () => {
+  const activities = fc.sample(anyActivity, seeded);
+  const packed = packActivities(activities);
+  delete packed.columns.crewSize;
+  expect(validators.packedActivities(packed)).toBe(true);
+  expect(unpackActivities(packed)).toEqual(activities.map((activity) => ({ ...activity, crewSize: null })));
+});
+
+test('a field that this app does not know is carried along', () => {
+  const activities = fc.sample(anyActivity, seeded).map((activity, row) => ({ ...activity, permit: `P-${row % 3}` }));
+  const packed = packActivities(unpackActivities(packActivities(activities)));
+  expect(validators.packedActivities(packed)).toBe(true);
+  expect(unpackActivities(packed)).toEqual(activities);
+});
+
+test('a value of the wrong type fails the schema', () => {
+  const packed = packActivities(fc.sample(anyActivity, seeded));
+  packed.columns.title.words = [7];
+  expect(validators.packedActivities(packed)).toBe(false);
+});
+
 test.each([
   ['is cut off', (column: string) => column.slice(0, -1)],
   ['is too long', (column: string) => `${column}A`],
@@ -68,7 +91,11 @@ test.each([
 ])('a column that %s is malformed', (_, damage) => {
   const packed = packActivities(fc.sample(anyActivity, seeded));
   const damaged = [
-    ...COLUMNS.map((name) => ({ columns: { ...packed.columns, [name]: damage(packed.columns[name]) } })),
+    ...(['columns', 'promiseColumns'] as const).flatMap((table) =>
+      Object.entries(packed[table]).map(([name, column]) => ({
+        [table]: { ...packed[table], [name]: { ...column, numbers: damage(column.numbers) } },
+      })),
+    ),
     ...(['kinds', 'random'] as const).map((name) => ({ ids: { ...packed.ids, [name]: damage(packed.ids[name]) } })),
   ];
   for (const part of damaged) expect(() => unpackActivities({ ...packed, ...part })).toThrow(MalformedData);

@@ -1,5 +1,7 @@
-import { groupBy } from '../lists';
-import type { Company, Location, Member, Setup, WorkBreakdown } from '../types';
+import { compareText, groupBy } from '../lists';
+import type { Company, Location, Member, RowByKind, RowKind, Setup, SetupRow, WorkBreakdown } from '../types';
+import { LIST_BY_KIND, ROW_KINDS } from './fields';
+import type { Usage } from './usage';
 
 export const live = <Row extends { deleted: boolean }>(rows: readonly Row[]): Row[] =>
   rows.filter((row) => !row.deleted);
@@ -29,7 +31,34 @@ export function withRow<Row extends { id: string }>(rows: readonly Row[], row: R
   return next;
 }
 
-export type IdSet = Pick<ReadonlySet<string>, 'has'>;
+const NO_ROWS: readonly never[] = [];
+
+export const listOf = <Kind extends RowKind>(setup: Partial<Setup>, kind: Kind): readonly RowByKind[Kind][] =>
+  (setup[LIST_BY_KIND[kind]] ?? NO_ROWS) as readonly RowByKind[Kind][];
+
+/** The lists with those rows replaced or added, in the order in which they were made. Others keep their identity. */
+export function withRows(setup: Setup, changed: Partial<Setup>): Setup {
+  const lists = ROW_KINDS.filter((kind) => listOf(changed, kind).length > 0).map((kind) => {
+    const byId = new Map<string, SetupRow>(
+      [...listOf(setup, kind), ...listOf(changed, kind)].map((row) => [row.id, row]),
+    );
+    return [
+      LIST_BY_KIND[kind],
+      [...byId.values()].sort((a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id)),
+    ];
+  });
+  return lists.length > 0 ? { ...setup, ...Object.fromEntries(lists) } : setup;
+}
+
+/** The setup after a difference, which has all members or none. Returns the same object when nothing has changed. */
+export function mergeSetup(setup: Setup, difference: Setup): Setup {
+  let merged = withRows(setup, difference);
+  const isNew = (part: 'project' | 'members'): boolean =>
+    JSON.stringify(setup[part]) !== JSON.stringify(difference[part]);
+  if (isNew('project')) merged = { ...merged, project: difference.project };
+  if (difference.members.length > 0 && isNew('members')) merged = { ...merged, members: difference.members };
+  return merged;
+}
 
 type Id = string | null | undefined;
 
@@ -39,9 +68,19 @@ export const rowOf = <Row extends { id: string }>(rows: readonly Row[], id: Id):
 
 export const companyOf = (setup: Setup, id: Id): Company | undefined => rowOf(setup.companies, id);
 export const locationOf = (setup: Setup, id: Id): Location | undefined => rowOf(setup.locations, id);
-/** Finds former members too. */
-export const memberOf = (setup: Setup, userId: Id): Member | undefined =>
-  lookUp(setup.members, (member) => member.userId, userId);
+/** Finds former members too. A foreman's name gives the member who took it over, or else stands in as a member. */
+export function memberOf(setup: Setup, userId: Id): Member | undefined {
+  const member = lookUp(setup.members, (each) => each.userId, userId);
+  const foreman = member ? undefined : rowOf(listOf(setup, 'foreman'), userId);
+  if (!foreman) return member;
+  const { id, name, companyId, createdAt, deleted } = foreman;
+  return (
+    setup.members.find(({ foremanIds }) => foremanIds?.includes(id)) ?? {
+      ...{ projectId: setup.project.id, userId: id, displayName: name, role: 'lastPlanner', companyId, deleted },
+      ...{ joinedAt: new Date(createdAt).toISOString(), hasAccount: false },
+    }
+  );
+}
 
 /** A deleted code reads as none. */
 export function codeOf(setup: Setup, id: Id): WorkBreakdown | undefined {
@@ -69,26 +108,14 @@ export function locationTree(setup: Setup): Location[] {
   return below(null);
 }
 
-/** `usedIds` are the locations of live activities. */
-export const isLocationInUse = (setup: Setup, id: string, usedIds: IdSet): boolean =>
-  usedIds.has(id) || setup.locations.some((location) => location.parentId === id && !location.deleted);
-
 /** A hidden location shows again while a live activity or location refers to it. Unchanged rows keep their identity. */
-export function settleLocations(setup: Setup, usedIds: IdSet): Location[] {
+export function settleLocations(setup: Setup, usage: Usage): Location[] {
   const shown = new Set(
     setup.locations
-      .filter((location) => !location.hidden || usedIds.has(location.id))
+      .filter((location) => !location.hidden || usage.count(location.id) > 0)
       .flatMap((location) => locationChain(setup, location.id)),
   );
   return setup.locations.map((location) =>
     location.deleted === !shown.has(location) ? location : { ...location, deleted: !location.deleted },
   );
-}
-
-/** Who a new commitment of this company goes to: its last-planner (the author, if they are one), or else the author. */
-export function defaultOwnerId(setup: Setup, companyId: string, authorId: string): string {
-  const foremen = live(setup.members).filter(
-    (member) => member.role === 'lastPlanner' && member.companyId === companyId,
-  );
-  return foremen.length === 0 || foremen.some((member) => member.userId === authorId) ? authorId : foremen[0].userId;
 }

@@ -63,6 +63,20 @@ export function daysFrom(first: Day, last: Day): Day[] {
 export const daysOf = (week: Week, rules: WeekRules): Day[] =>
   daysFrom(firstDayOf(week, rules), lastDayOf(week, rules));
 
+/**
+ * The rules after a change of the start day. The weeks up to `thisWeek` keep their days; without it every week changes.
+ * `seq` is the change's number, which a preview can leave out.
+ */
+export function withNewStart<Rules extends WeekRules>(
+  rules: Rules,
+  day: number,
+  thisWeek: Week | null,
+  seq = 0,
+): Rules {
+  const replaced = { through: thisWeek ?? '', day: rules.weekStartDay, seq };
+  return { ...rules, weekStartDay: day, startChanges: [...(rules.startChanges ?? []), replaced] };
+}
+
 /** False for a 53rd week in a year that has 52. */
 export const isWeek = (text: string): boolean =>
   /^2\d{3}-W(0[1-9]|[1-4]\d|5[0-3])$/.test(text) && addWeeks(text, 0) === text;
@@ -79,9 +93,9 @@ export function columnOf(day: Day, week: Week, rules: WeekRules): number {
 
 // Intl is used directly because @date-fns/tz needs a `longOffset` zone name, which Hermes lacks without polyfills.
 const formats = remembered<Intl.DateTimeFormat>();
-const formatIn = (timeZone: string): Intl.DateTimeFormat =>
+const formatIn = (timeZone: string | undefined): Intl.DateTimeFormat =>
   formats(
-    timeZone,
+    timeZone ?? '',
     () => new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }),
   );
 
@@ -94,13 +108,16 @@ export function isTimeZone(text: string): boolean {
   }
 }
 
+/** An old phone may lack the project's zone. Its own is then the best guess: it is most likely on site. */
+export const zoneHere = (timeZone: string): string | undefined => (isTimeZone(timeZone) ? timeZone : undefined);
+
 /** Every zone's midnight falls on a quarter hour. */
 const QUARTER_HOUR = 15 * 60_000;
 const zonedDays = remembered<Day>();
 
 export const dayAt = (instant: Instant, timeZone: string): Day =>
   zonedDays(`${Math.floor(instant / QUARTER_HOUR)}/${timeZone}`, () => {
-    const [month, day, year] = formatIn(timeZone).format(instant).match(/\d+/g) ?? [];
+    const [month, day, year] = formatIn(zoneHere(timeZone)).format(instant).match(/\d+/g) ?? [];
     return `${year}-${month}-${day}`;
   });
 

@@ -1,13 +1,13 @@
-import { tally, type Tally } from './ppc';
-import { commitmentsIn, lastingStanding, standingNow, type Commitment, type Standing } from './promises';
+import { groupBy } from '../lists';
+import { tally, type Counted, type Tally } from './ppc';
+import { commitmentsIn, lastingStanding, missReasonOf, standingNow, type Commitment } from './promises';
 import { REASON_CATEGORIES, type Activity, type ReasonCategory, type Week } from '../types';
 import { addWeeks } from '../plan/weeks';
 
 /** So many promises that count alike. `open` here means unjudged and in its week, whether or not that has ended. */
-export interface PromiseCount {
+export interface PromiseCount extends Counted {
   week: Week;
   companyId: string;
-  standing: Standing;
   /** Null for misses that have no reason yet. */
   category: ReasonCategory | null;
   count: number;
@@ -26,7 +26,8 @@ export interface Insights<Reason = RankedReason> {
 }
 
 export interface InsightsQuery {
-  lastWeek: Week;
+  /** Oldest first. */
+  weeks: readonly Week[];
   thisWeek: Week;
   companyId?: string | null;
 }
@@ -38,7 +39,8 @@ const countOf = ({ promise, standing }: Pick<Commitment, 'promise' | 'standing'>
   week: promise.week,
   companyId: promise.companyId,
   standing,
-  category: promise.reason?.category ?? null,
+  promise,
+  category: missReasonOf(promise)?.category ?? null,
   count: 1,
 });
 
@@ -49,10 +51,10 @@ export const countsOf = (activity: Activity): PromiseCount[] =>
     return standing ? countOf({ promise, standing }) : [];
   });
 
-/** Insights, for the server and the screen alike. `counts` are those of the query's 12 weeks. */
+/** Insights, for the server and the screen alike. `counts` are those of the query's weeks. */
 export function summarise<Count extends PromiseCount>(
   counts: readonly Count[],
-  { lastWeek, thisWeek, companyId }: InsightsQuery,
+  { weeks, thisWeek, companyId }: InsightsQuery,
 ): Insights<Pick<PromiseCount, 'category' | 'count'> & { parts: Count[] }> {
   const counted = counts
     .filter((each) => !companyId || each.companyId === companyId)
@@ -62,8 +64,9 @@ export function summarise<Count extends PromiseCount>(
     const parts = missed.filter((each) => each.category === category);
     return { category, count: tally(parts).committed, parts };
   });
+  const byWeek = groupBy(counted, ({ week }) => week);
   return {
-    weeks: insightWeeks(lastWeek).map((week) => ({ week, ...tally(counted.filter((each) => each.week === week)) })),
+    weeks: weeks.map((week) => ({ week, ...tally(byWeek.get(week) ?? []) })),
     total: tally(counted),
     reasons: reasons.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count),
   };
@@ -71,7 +74,7 @@ export function summarise<Count extends PromiseCount>(
 
 /** With the misses behind each reason. `activitiesOf` gives at least every activity that has a promise for the week. */
 export function insightsOf(activitiesOf: (week: Week) => Iterable<Activity>, query: InsightsQuery): Insights {
-  const counts = insightWeeks(query.lastWeek)
+  const counts = query.weeks
     .flatMap((week) => commitmentsIn(activitiesOf(week), week, query.thisWeek))
     .map((commitment) => ({ ...countOf(commitment), commitment }));
   const { reasons, ...tallies } = summarise(counts, query);

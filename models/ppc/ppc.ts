@@ -1,4 +1,5 @@
-import type { Commitment } from './promises';
+import type { WeekPromise } from '../types';
+import type { Standing } from './promises';
 
 export interface Tally {
   /** PPC's denominator: complete plus missed. */
@@ -10,15 +11,41 @@ export interface Tally {
   withdrawn: number;
   /** Misses that have no reason yet. They are part of `committed`. */
   unmarked: number;
+  slipped: number;
+  addedAfter: number;
+  /** Complete, and neither slipped nor added after. */
+  kept: number;
+  /** Complete, missed or withdrawn, and not added after. */
+  keptOf: number;
+  /** `kept` ÷ `keptOf`, or null when nothing counts. */
+  keptAsPromised: number | null;
+}
+
+/** One promise, or `count` of them that count alike. */
+export interface Counted {
+  standing: Standing;
+  promise: Pick<WeekPromise, 'slipped' | 'addedAfter'>;
+  count?: number;
 }
 
 /** Pass the commitments of several weeks for their joint PPC: it divides the totals. */
-export function tally(commitments: Iterable<Pick<Commitment, 'standing'> & { count?: number }>): Tally {
+export function tally(commitments: Iterable<Counted>): Tally {
   const counts = { complete: 0, incomplete: 0, unmarked: 0, open: 0, withdrawn: 0 };
-  for (const { standing, count = 1 } of commitments) counts[standing] += count;
-  const { complete, incomplete, unmarked, open, withdrawn } = counts;
-  const committed = complete + incomplete + unmarked;
-  return { committed, completed: complete, ppc: committed ? complete / committed : null, open, withdrawn, unmarked };
+  const marks = { slipped: 0, addedAfter: 0, kept: 0, keptOf: 0 };
+  for (const { standing, promise, count = 1 } of commitments) {
+    if (standing === 'done') continue;
+    counts[standing] += count;
+    if (promise.slipped) marks.slipped += count;
+    if (promise.addedAfter) marks.addedAfter += count;
+    if (promise.addedAfter || standing === 'open') continue;
+    marks.keptOf += count;
+    if (standing === 'complete' && !promise.slipped) marks.kept += count;
+  }
+  const { complete: completed, incomplete, unmarked, open, withdrawn } = counts;
+  const committed = completed + incomplete + unmarked;
+  const ppc = committed ? completed / committed : null;
+  const keptAsPromised = marks.keptOf ? marks.kept / marks.keptOf : null;
+  return { committed, completed, ppc, open, withdrawn, unmarked, ...marks, keptAsPromised };
 }
 
 /** Rounded to the nearest whole percent, but 100% only when all was done and 0% only when nothing was. */

@@ -1,17 +1,28 @@
-import type { Activity, Day, Week, WeekPromise } from '../types';
+import type { Activity, Day, Instant, Reason, Week, WeekPromise } from '../types';
 
 export const promiseFor = (activity: Activity, week: Week | null | undefined): WeekPromise | undefined =>
   activity.promises.find((promise) => promise.week === week);
 
-/** How a promise counts. `incomplete` and `unmarked` are both misses; an unmarked one still needs its reason. */
-export type Standing = 'complete' | 'incomplete' | 'unmarked' | 'open' | 'withdrawn';
+/**
+ * How a promise counts. `incomplete` and `unmarked` are both misses; an unmarked one still needs its reason.
+ * `done` was completed in an earlier week, and counts as nothing here.
+ */
+export type Standing = 'complete' | 'incomplete' | 'unmarked' | 'open' | 'withdrawn' | 'done';
+
+/** Until it is firm, a promise moves or leaves with no question and no trace. */
+export const isFirm = (promise: WeekPromise, now: Instant, thisWeek: Week): boolean =>
+  promise.firm || promise.outcome !== null || (now >= promise.firmAt && thisWeek >= promise.week);
+
+export const missReasonOf = (promise: WeekPromise): Reason | null => promise.reason ?? promise.cutShort;
 
 /** How a promise counts for as long as its week has not ended. Null when it counts as nothing and is not shown. */
 export function lastingStanding(activity: Activity, promise: WeekPromise): Standing | null {
   if (activity.deleted) return null;
+  if (promise.doneIn) return activity.committedWeek === promise.week ? 'done' : null;
+  if (promise.cutShort) return 'incomplete';
   if (promise.outcome) return promise.outcome;
   if (activity.committedWeek === promise.week) return 'open';
-  if (promise.heldAtEnd) return 'unmarked';
+  if (promise.heldAtEnd || promise.resultCleared) return 'unmarked';
   return promise.withdrawn ? 'withdrawn' : null;
 }
 
@@ -48,4 +59,7 @@ export const isOverdue = ({ standing, promise }: Commitment, today: Day): boolea
   standing === 'unmarked' || (standing === 'open' && promise.plannedFinish < today);
 
 export const isDeletable = (activity: Activity): boolean =>
-  activity.committedWeek === null && !activity.promises.some((promise) => promise.outcome || promise.heldAtEnd);
+  activity.committedWeek === null &&
+  !activity.promises.some(
+    ({ outcome, heldAtEnd, resultCleared, cutShort }) => outcome || heldAtEnd || resultCleared || cutShort,
+  );

@@ -1,16 +1,24 @@
-import { changeSchema, reasonSchema, setSchemas } from './change';
-import { packedSchemas } from './packed';
+// The app imports only types from this folder. What it needs at run time is compiled into `models/generated`.
+import { Conflict, Reason } from './activity';
+import { Change, SETS } from './change';
+import * as packed from './packed';
+import { Project, Setup } from './setup';
 import { storedSchemas } from './stored';
 
-/** Each becomes a validator of the same name in `models/generated`. */
-export const schemas: Record<string, object> = {
-  change: changeSchema,
-  reason: reasonSchema,
-  activitySet: setSchemas.activity,
-  companySet: setSchemas.company,
-  locationSet: setSchemas.location,
-  workBreakdownSet: setSchemas.workBreakdown,
-  projectSet: setSchemas.project,
-  ...packedSchemas,
+/** Each becomes a type guard of the same name in `models/generated/validators`. */
+export const schemas = {
+  ...SETS,
+  change: Change,
+  reason: Reason,
+  conflict: Conflict,
+  wholeProject: Project,
+  setup: Setup,
+  packedActivities: packed.PackedActivities,
+  packedHistories: packed.PackedHistories,
+  difference: packed.Difference,
+  liveDifference: packed.LiveDifference,
+  snapshotHeader: packed.SnapshotHeader,
+  batchAnswer: packed.BatchAnswer,
+  projectList: packed.ProjectList,
   ...storedSchemas,
 };

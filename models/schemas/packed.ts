@@ -1,92 +1,131 @@
-import { COLUMNS } from '../packed/activities';
-import { mapColumns } from '../packed/columns';
-import { ROLES } from '../types';
-import { day, orNull, reasonSchema, record, rev, week } from './change';
+// What the server sends to the app. What a column's numbers hold is checked as it is unpacked.
+import { Type, type Static, type TProperties } from '@sinclair/typebox';
+import type { ProblemCode } from '../changes/problems';
+import { Activity, Conflict, WeekPromise } from './activity';
+import { ProjectListing, Setup } from './setup';
+import { Count, Flag, List, OneOf, OrNull, Rev, Text, Week } from './values';
 
-export const text = { type: 'string' };
-export const flag = { type: 'boolean' };
-/** The bound keeps a time within what `Date` can show. */
-export const count = { type: 'integer', minimum: 0, maximum: 8e15 };
-export const listOf = (items: object): object => ({ type: 'array', items });
-export const ref = (name: string): object => ({ $ref: name });
+const Texts = List(Text);
 
-const weekday = { type: 'integer', minimum: 0, maximum: 6 };
-const projectFields = {
-  id: text,
-  name: text,
-  ownerId: text,
-  subscribed: flag,
-  weekStartDay: weekday,
-  weekStartDays: listOf(weekday),
-  timeZone: text,
-};
-const row = { id: text, createdAt: count, deleted: flag, rev: orNull(rev) };
-const reassignment = record({ changeId: text, seq: count, from: text, to: text, at: count, atWeek: week, by: text });
-
-const setup = record({
-  project: record(projectFields),
-  members: listOf(
-    record({ userId: text, displayName: text, role: { enum: ROLES }, companyId: orNull(text), deleted: flag }),
-  ),
-  companies: listOf(record({ ...row, name: text, colour: text, reassignment: orNull(reassignment) })),
-  locations: listOf(record({ ...row, name: text, parentId: orNull(text), depth: count, hidden: flag })),
-  workBreakdowns: listOf(record({ ...row, code: text, title: text })),
+/** Ids are random, so they are most of a compressed plan, and a compressor gains less from hex than from base64. */
+export const PackedIds = Type.Object({
+  /** A column. From 0 to 3: a UUID with that variant digit. 4: the next of `others`, which scripts may choose. */
+  kinds: Text,
+  /** The 30 random hex digits of each UUID, as 20 characters of base64. */
+  random: Text,
+  others: Texts,
 });
 
-const conflict = record({
-  changeId: text,
-  by: text,
-  lostTo: text,
-  arisenAt: count,
-  week: orNull(week),
-  set: ref('activitySet'),
-  reason: orNull(reasonSchema),
+export const Column = Type.Object({
+  /** Each row's place in `words`, from 1; or without `words`, its value. */
+  numbers: Text,
+  words: Type.Optional(List(Type.Unknown())),
+  /** Each number is a step from the last one whose row had the same value in this other column. */
+  near: Type.Optional(Text),
 });
 
-const ids = record({ kinds: text, random: text, others: listOf(text) });
-const dayOrNone = `(${day.pattern.slice(1, -1)})?`;
-
-/** What a column holds is checked as it is unpacked. */
-const packedActivities = record({
-  ...mapColumns(['names', 'titles', 'texts'], () => listOf(text)),
-  ...mapColumns(['weeks', 'entries'], () => listOf(week)),
-  spans: listOf({ ...text, pattern: `^${dayOrNone}/${dayOrNone}$` }),
-  conflicts: listOf({ type: 'array', items: [count, listOf(ref('conflict'))], minItems: 2, maxItems: 2 }),
-  columns: { type: 'object', additionalProperties: text, required: COLUMNS },
-  ids,
-});
-
-const packedHistories = record({ words: listOf(text), events: listOf({ ...text, pattern: '^[\\w-]*$' }), ids });
-
-const rows = { cursor: rev, activities: ref('packedActivities'), histories: ref('packedHistories') };
-const difference = { allOf: [ref('setup'), record(rows)] };
-
-const result = record(
-  { id: orNull(text), outcome: { enum: ['applied', 'lost', 'refused'] }, at: text, error: text, field: text },
-  ['id', 'outcome'],
-);
-
-/** What the server sends to the app. */
-export const packedSchemas = {
-  setup,
-  conflict,
-  packedActivities,
-  packedHistories,
-  difference,
-  liveDifference: record({ after: rev, difference: ref('difference') }),
-  snapshotHeader: record(
+/** Any column may be missing, and one that this app does not know is carried along. */
+function columnsOf(fields: TProperties) {
+  const known = Object.entries(fields).map(([name, field]) => [
+    name,
     {
-      now: text,
-      reset: flag,
-      difference: ref('difference'),
-      whole: record({ cursor: rev, setup: ref('setup'), chunks: count }),
+      type: 'object',
+      properties: { words: List(field) },
+      required: field.type === 'integer' ? [] : ['words'],
     },
-    ['now', 'reset'],
-  ),
-  batchAnswer: record({ now: text, cursor: rev, results: listOf(result), reset: flag, difference: ref('difference') }, [
-    'now',
-    'cursor',
-    'results',
-  ]),
-  projectList: record({ projects: listOf(record({ ...projectFields, role: { enum: ROLES } })) }),
-};
+  ]);
+  return Type.Unsafe<Record<string, Static<typeof Column>>>({
+    type: 'object',
+    propertyNames: { pattern: '^[a-z][A-Za-z0-9]*$' },
+    additionalProperties: Column,
+    allOf: [{ type: 'object', properties: Object.fromEntries(known) }],
+  });
+}
+
+export const Chunk = Type.Object({
+  version: Type.Literal(2),
+  /** Every week that has a promise. */
+  weeks: Type.Array(Week),
+  columns: columnsOf({ ...Activity.properties, promises: Count, seq: Count, rev: OrNull(Text) }),
+  promiseColumns: columnsOf(WeekPromise.properties),
+  ids: PackedIds,
+});
+
+/** As release 0.1.0 stored it. */
+export const FirstChunk = Type.Object({
+  version: Type.Optional(Type.Literal(1)),
+  names: Texts,
+  titles: Texts,
+  texts: Texts,
+  weeks: Type.Array(Week),
+  entries: List(Week),
+  spans: List(Type.String({ pattern: '^(2\\d{3}-\\d\\d-\\d\\d)?/(2\\d{3}-\\d\\d-\\d\\d)?$' })),
+  conflicts: List(Type.Tuple([Count, List(Conflict)])),
+  columns: Type.Record(Text, Text),
+  ids: PackedIds,
+});
+
+/** Activities by columns: the form in which they travel and are stored. */
+export const PackedActivities = Type.Union([Chunk, FirstChunk]);
+
+/** The history of some activities. Version 1, which release 0.1.0 stored, names neither itself nor its fields. */
+export const PackedHistories = Type.Object({
+  version: Type.Optional(Type.Literal(2)),
+  fields: Type.Optional(Texts),
+  words: Texts,
+  /** A column for each activity. Texts are numbers in `words`, and a lost field is negative. */
+  events: List(Type.String({ pattern: '^[\\w-]*$' })),
+  ids: PackedIds,
+});
+
+/** What changed after a cursor. The project comes whole, the members all or none, the other lists' changed rows only. */
+export const Difference = Type.Object({
+  ...Setup.properties,
+  cursor: Rev,
+  activities: PackedActivities,
+  histories: PackedHistories,
+});
+
+/** A batch's difference, which takes a device that stands at the cursor `after` to the batch's own. */
+export const LiveDifference = Type.Object({ after: Rev, difference: Difference });
+
+/**
+ * The first line of a packed snapshot. It holds a `difference`, or else the `whole` plan's setup, and then a line of
+ * `PackedActivities` follows for each chunk. The count lets a device tell a cut-off download.
+ */
+export const SnapshotHeader = Type.Object({
+  now: Text,
+  /** The server does not know the cursor: it has been restored from a backup. */
+  reset: Flag,
+  difference: Type.Optional(Difference),
+  whole: Type.Optional(Type.Object({ cursor: Rev, setup: Setup, chunks: Count })),
+});
+
+/** Any text, so that an app can still show a refusal that is newer than itself. */
+export const ProblemCodeText = Type.Unsafe<ProblemCode>({ type: 'string' });
+
+export const ChangeResult = Type.Object({
+  /** Null when the change had no usable id. */
+  id: OrNull(Text),
+  outcome: OneOf(['applied', 'lost', 'refused']),
+  rev: OrNull(Rev),
+  /** The change's place in time, as the server settled it. */
+  at: Type.Optional(Text),
+  error: Type.Optional(ProblemCodeText),
+  field: Type.Optional(Text),
+  /** The company whose work it is, when that is why it was refused. */
+  companyId: Type.Optional(Text),
+  message: Type.Optional(Text),
+});
+
+export const BatchAnswer = Type.Object({
+  now: Text,
+  results: Type.Array(ChangeResult),
+  cursor: Rev,
+  /** `since` is unknown, and nothing was applied: changes lost in the restore must come first. */
+  reset: Type.Optional(Flag),
+  /** What changed after `since`, this batch included. Left out when the device is too far behind. */
+  difference: Type.Optional(Difference),
+});
+
+export const ProjectList = Type.Object({ projects: Type.Array(ProjectListing) });

@@ -1,28 +1,33 @@
-import { record, rev } from './change';
-import { count, listOf, ref, text } from './packed';
+// What a device stores.
+import { Type } from '@sinclair/typebox';
+import { Change } from './change';
+import { PackedActivities, PackedHistories, ProblemCodeText } from './packed';
+import { Setup } from './setup';
+import { Count, OneOf, Rev, Text } from './values';
 
-const entry = record({ change: { allOf: [ref('change'), record({ order: count })] }, resent: count }, ['change']);
+const storedEntry = Type.Object({
+  change: Type.Intersect([Change, Type.Object({ order: Count })]),
+  /** How often a restored server has made the device queue it again. */
+  resent: Type.Optional(Count),
+});
 
-/** What a device stores. `services/storage` has the matching types. */
+/** Each becomes a type guard of the same name in `models/generated/validators`. */
 export const storedSchemas = {
-  storedEntry: entry,
-  storedRefusal: record({ problem: record({ code: text }), cursor: rev }),
-  storedPreference: { type: 'object' },
-  storedKept: record({ cursor: rev, entries: listOf(entry) }),
-  storedHead: record({
-    cursor: rev,
-    setup: ref('setup'),
-    chunks: listOf(record({ name: text, weeks: listOf(text) })),
-    history: { enum: ['coming', 'complete', 'partial'] },
+  storedEntry,
+  storedRefusal: Type.Object({ problem: Type.Object({ code: ProblemCodeText }), cursor: Rev }),
+  storedPreference: Type.Object({ value: Type.Optional(Type.Unknown()) }),
+  storedKept: Type.Object({ cursor: Rev, entries: Type.Array(storedEntry) }),
+  storedHead: Type.Object({
+    cursor: Rev,
+    setup: Setup,
+    chunks: Type.Array(Type.Object({ name: Text, weeks: Type.Array(Text) })),
+    history: OneOf(['coming', 'complete', 'partial']),
   }),
-  storedJournalEntry: record(
-    {
-      cursor: rev,
-      setup: ref('setup'),
-      activities: ref('packedActivities'),
-      histories: ref('packedHistories'),
-      settled: listOf(text),
-    },
-    ['cursor', 'activities', 'histories', 'settled'],
-  ),
+  storedJournalEntry: Type.Object({
+    cursor: Rev,
+    setup: Type.Optional(Setup),
+    activities: PackedActivities,
+    histories: PackedHistories,
+    settled: Type.Array(Text),
+  }),
 };

@@ -4,6 +4,7 @@ import type { LoggedChange } from '../types';
 import { daysOf, weekAt } from '../plan/weeks';
 
 const CALENDAR = { weekStartDay: 1, timeZone: 'UTC' };
+export const RULES = { calendar: CALENDAR, reassignments: [] };
 export const [W52, W53, W01, W02] = ['2026-W52', '2026-W53', '2027-W01', '2027-W02'];
 
 export const placed = (week: string, column = 1, ownerId = 'fran'): Placement => {
@@ -19,15 +20,29 @@ export class Story {
   readonly log: LoggedChange<'activity'>[] = [];
 
   get activity() {
-    return replay(this.log, []).activity;
+    return replay(this.log, RULES).activity;
+  }
+
+  /** An Undo of that change, by its author. */
+  undo(change = this.log.at(-1)!, time = change.at + 60_000) {
+    const { kind, targetId, id: undoes, by, deviceId, seenSeq } = change;
+    return this.add({ kind, targetId, set: {}, undoes }, time, { by, deviceId, seenSeq });
   }
 
   add(draft: ActivityDraft | null, time: number, rest: Partial<LoggedChange> = {}) {
     const seq = this.log.length + 1;
     const at = time + seq;
-    const stamp = { id: `c${1000 + seq}`, seq, seenSeq: seq - 1, at, atWeek: weekAt(at, CALENDAR), receivedAt: at };
+    const stamp = { id: `c${1000 + seq}`, seq, seenSeq: seq - 1, at, atWeek: weekAt(at, CALENDAR) };
+    const receivedAt = Math.max(at, this.log.at(-1)?.receivedAt ?? 0);
     if (draft)
-      this.log.push({ ...draft, ...stamp, by: 'fran', deviceId: `d${seq}`, ...rest } as LoggedChange<'activity'>);
+      this.log.push({
+        ...draft,
+        ...stamp,
+        receivedAt,
+        by: 'fran',
+        deviceId: `d${seq}`,
+        ...rest,
+      } as LoggedChange<'activity'>);
     return this;
   }
 }

@@ -1,13 +1,21 @@
 import { Migrator, sql } from 'kysely';
 import { OperatorError } from '../operator-error';
+import { rebuildMarked, type OnProgress } from '../plan/rebuild';
 import { MIGRATIONS } from './migrations';
 import type { Db } from './tables';
+
+export const reportRebuild: OnProgress = (project, done, total) => {
+  // As JSON, because a name is a user's text and must not steer the operator's terminal.
+  if (done === total || done % 5_000 === 0)
+    console.error(`Rebuilding ${JSON.stringify(project)}: ${done} of ${total} activities`);
+};
 
 /** Safe to run from several processes at once: PostgreSQL makes them take turns. */
 export async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
-  if (!error) return;
+  // After the last migration, since a rebuild is today's code and needs today's tables.
+  if (!error) return void (await rebuildMarked(db, Date.now(), reportRebuild));
   const applied = await sql<{ name: string }>`select name from kysely_migration`.execute(db).catch(() => undefined);
   refuseNewerDatabase(applied?.rows.map(({ name }) => name) ?? []);
   throw error;

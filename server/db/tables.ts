@@ -51,6 +51,11 @@ export interface ProjectsTable {
   /** JSON: every start day that the project has had. */
   week_start_days: string;
   time_zone: string;
+  /** JSON: those of its fields that may be absent. */
+  extras: Generated<string>;
+  log_bytes: Generated<number>;
+  /** A migration sets it. The plan is then rebuilt from its log before the server starts. */
+  needs_rebuild: Generated<Flag>;
   /** The number and tag of the project's last change. */
   seq: Generated<number>;
   tag: Generated<string>;

@@ -16,7 +16,7 @@ const RECHECK_INTERVAL = 5_000;
 /** Tells devices that something changed. They then ask by cursor, unless the message brought the difference. */
 export interface Live {
   /** Call it after the commit. Without a cursor it means a change of members, names or subscription. */
-  announce(projectId: string, cursor?: string, advance?: LiveDifference): void;
+  announce(projectId: string, cursor?: string, liveDifference?: LiveDifference): void;
   /** Announces a member's removal, which is the last that they hear of the project. */
   dismiss(projectId: string, userId: string): void;
   endSessions(sessionIds: string[]): void;
@@ -39,13 +39,13 @@ export function attachLive(
   const readersHere = `readers:${randomUUID()}`;
 
   /** A difference is the plan's data, so each reader's token and membership are read first, as for a request. */
-  async function deliver(projectId: string, cursor: string | undefined, advance: LiveDifference): Promise<void> {
+  async function deliver(projectId: string, cursor: string | undefined, liveDifference: LiveDifference): Promise<void> {
     const readers = [...(io.sockets.adapter.rooms.get(projectRoom(projectId)) ?? [])]
       .flatMap((id) => io.sockets.sockets.get(id) ?? [])
       .filter((socket) => socket.rooms.has(readersHere));
     const entitled = (await entitledListeners(db, projectId, readers, clock.now()).catch(report)) ?? [];
     const ids = new Set(idsOf(entitled));
-    if (ids.size > 0) io.local.to([...ids]).emit('changed', { projectId, cursor, advance });
+    if (ids.size > 0) io.local.to([...ids]).emit('changed', { projectId, cursor, liveDifference });
     for (const socket of readers) if (!ids.has(socket.id)) socket.emit('changed', { projectId, cursor });
   }
 
@@ -89,11 +89,11 @@ export function attachLive(
   });
 
   return {
-    announce(projectId, cursor, advance) {
+    announce(projectId, cursor, liveDifference) {
       io.to(projectRoom(projectId))
-        .except(advance ? readersHere : [])
+        .except(liveDifference ? readersHere : [])
         .emit('changed', { projectId, cursor });
-      if (advance) deliver(projectId, cursor, advance).catch(report);
+      if (liveDifference) deliver(projectId, cursor, liveDifference).catch(report);
     },
     dismiss(projectId, userId) {
       const removed = memberRoom(projectId, userId);

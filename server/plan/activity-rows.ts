@@ -1,10 +1,11 @@
 import { idsOf, slicesOf } from '@/models/lists';
-import type { Usage } from '@/models/changes/applySetupChange';
+import { Usage } from '@/models/plan/usage';
 import { lastWeekOf } from '@/models/packed/chunks';
-import type { Activity, Reassignment } from '@/models/types';
+import type { Activity } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { joinedJson, parseJoined, ROWS_PER_INSERT, selectInSlices } from '../db/slices';
+import { updateCounts, type Revision } from './promise-counts';
 import type { PlanTables } from './tables';
 
 const activitiesOf = (db: Db, projectId: string) => db.selectFrom('activities').where('project_id', '=', projectId);
@@ -68,48 +69,16 @@ export async function countActivities(db: Db, projectId: string): Promise<number
   return count;
 }
 
-/** How many live activities each company and each location has. */
-export class UsageCounts {
-  private readonly companies = new Map<string, number>();
-  private readonly locations = new Map<string, number>();
-
-  static async read(db: Db, projectId: string): Promise<UsageCounts> {
-    const rows = await activitiesOf(db, projectId)
-      .select(({ fn }) => ['company_id', 'location_id', fn.countAll<number>().as('count')])
-      .where('deleted', '=', 0)
-      .groupBy(['company_id', 'location_id'])
-      .execute();
-    const counts = new UsageCounts();
-    for (const row of rows) counts.add(row.company_id, row.location_id, row.count);
-    return counts;
-  }
-
-  replace(before: Activity | undefined, after: Activity): void {
-    if (before && !before.deleted) this.add(before.companyId, before.locationId, -1);
-    if (!after.deleted) this.add(after.companyId, after.locationId, 1);
-  }
-
-  /** The company's stored activities, which the batch has not read, are now its successor's. */
-  reassign({ from, to }: Reassignment): void {
-    const count = this.companies.get(from);
-    if (count) this.companies.set(to, count + (this.companies.get(to) ?? 0));
-    this.companies.delete(from);
-  }
-
-  get usage(): Usage {
-    return { companyIds: this.companies, locationIds: this.locations };
-  }
-
-  private add(companyId: string, locationId: string, amount: number): void {
-    for (const [counts, id] of [
-      [this.companies, companyId],
-      [this.locations, locationId],
-    ] as const) {
-      const count = (counts.get(id) ?? 0) + amount;
-      if (count > 0) counts.set(id, count);
-      else counts.delete(id);
-    }
-  }
+export async function readUsage(db: Db, projectId: string): Promise<Usage> {
+  const rows = await activitiesOf(db, projectId)
+    .select(['company_id as companyId', 'location_id as locationId', 'wbs_id as wbsId'])
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('deleted', '=', 0)
+    .groupBy(['company_id', 'location_id', 'wbs_id'])
+    .execute();
+  const usage = new Usage();
+  for (const row of rows) usage.add({ ...row, deleted: false }, row.count);
+  return usage;
 }
 
 const upsertRows = compiledOnce((db, rows: PlanTables['activities'][]) =>
@@ -122,26 +91,29 @@ const upsertRows = compiledOnce((db, rows: PlanTables['activities'][]) =>
         last_week: ref('excluded.last_week'),
         company_id: ref('excluded.company_id'),
         location_id: ref('excluded.location_id'),
+        wbs_id: ref('excluded.wbs_id'),
         deleted: ref('excluded.deleted'),
         state: ref('excluded.state'),
       })),
     ),
 );
 
-export async function writeActivities(
+export async function writeRevisions(
   db: Db,
   projectId: string,
   seq: number,
-  activities: readonly Activity[],
+  revisions: readonly Revision[],
 ): Promise<void> {
-  for (const slice of slicesOf(activities, ROWS_PER_INSERT)) {
-    const rows = slice.map((activity) => ({
+  await updateCounts(db, projectId, revisions);
+  for (const slice of slicesOf(revisions, ROWS_PER_INSERT)) {
+    const rows = slice.map(({ after: activity }) => ({
       project_id: projectId,
       id: activity.id,
       seq,
       last_week: lastWeekOf(activity),
       company_id: activity.companyId,
       location_id: activity.locationId,
+      wbs_id: activity.wbsId,
       deleted: activity.deleted ? (1 as const) : (0 as const),
       state: JSON.stringify(activity),
     }));

@@ -1,32 +1,34 @@
-import { randomBytes } from 'node:crypto';
 import { LIMITS } from '@/constants/limits';
-import { idsOf, slicesOf } from '@/models/lists';
-import { needsUsage, reassignmentsOf } from '@/models/changes/applySetupChange';
+import { rulesOf, setupRowOf } from '@/models/changes/applySetupChange';
 import { schemaProblems } from '@/models/changes/checkFields';
-import * as validators from '@/models/generated/validators';
-import type { ChangeResult } from '@/models/packed/messages';
 import type { Problem } from '@/models/changes/problems';
 import type { Replayed } from '@/models/changes/replay';
-import { locationOf, settleLocations } from '@/models/plan/setup';
+import { WorkingPlan } from '@/models/changes/workingPlan';
+import * as validators from '@/models/generated/validators';
+import { idsOf } from '@/models/lists';
+import type { ChangeResult } from '@/models/packed/messages';
+import { ROW_KINDS } from '@/models/plan/fields';
+import { listOf, locationOf, settleLocations } from '@/models/plan/setup';
+import { needsUsage } from '@/models/plan/usage';
 import type { Activity, Change, Instant, Setup } from '@/models/types';
 import { toIso } from '../clock';
 import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
-import { countActivities, readActivities, UsageCounts, writeActivities } from './activity-rows';
-import { Batch, mayPassActivityLimit, type BatchInput } from './batch';
+import { activitiesByWeek, countActivities, readActivities, readUsage, writeRevisions } from './activity-rows';
+import { Batch, isProblem, type BatchInput } from './batch';
 import {
   activitiesThatNamed,
   appendChanges,
   knownCursors,
+  newTag,
   readChangesById,
   readLogs,
   replayStored,
-  type StoredChange,
 } from './log';
-import { updateCounts, type Revision } from './promise-counts';
+import { firstPromisedWeek, type Revision } from './promise-counts';
+import { replayAgain } from './rebuild';
 import { refusal } from './refusals';
 import { readSetup, writeSetup } from './setup-rows';
-import { IDS_PER_QUERY } from '../db/slices';
 
 export interface AppliedBatch {
   results: ChangeResult[];
@@ -36,118 +38,132 @@ export interface AppliedBatch {
   replayed: Map<string, Replayed>;
 }
 
-function readChange(given: unknown): Change | Problem {
-  if (!validators.change(given)) return schemaProblems(validators.change.errors)[0];
-  const change = given as Change & { reassignTo?: string };
+/** The stored activities that the batch has read. */
+type Stored = Map<string, Activity>;
+
+function readChange(change: unknown): Change | Problem {
+  if (!validators.change(change)) return schemaProblems(validators.change.errors)[0];
   if (Number.isNaN(Date.parse(change.at))) return { code: 'invalid', field: 'at' };
   // A company's `reassignTo` may stand in `set` or beside it.
-  if (change.kind !== 'company' || change.reassignTo === undefined) return change;
-  return { ...change, set: { reassignTo: change.reassignTo, ...change.set } };
+  if (change.kind === 'company' && 'reassignTo' in change) {
+    return { ...change, set: { reassignTo: change.reassignTo as string, ...change.set } };
+  }
+  return change.undoes || Object.keys(change.set).length > 0 ? change : { code: 'invalid', field: 'set' };
 }
 
-// Not `'code' in value`: a sender may add any key to a change.
-const isProblem = (value: Problem | { kind: string }): value is Problem => !('kind' in value);
+/** Runs of changes with the same `together`. One that is malformed is refused with its run. */
+function inGroups(given: readonly unknown[]): (Change | Problem)[][] {
+  const groups: (Change | Problem)[][] = [];
+  const togetherOf = (change: unknown): unknown => (change as Change | null | undefined)?.together;
+  given.forEach((change, index) => {
+    if (!togetherOf(change) || togetherOf(change) !== togetherOf(given[index - 1])) groups.push([]);
+    groups[groups.length - 1].push(readChange(change));
+  });
+  return groups;
+}
 
-async function readInput(
-  trx: Db,
-  access: Access,
-  deviceId: string,
-  changes: Change[],
-  now: Instant,
-): Promise<BatchInput> {
+async function readInput(trx: Db, access: Access, changes: Change[], stored: Stored) {
   const { project, member, seq } = access;
-  const targetIds = changes.map((change) => change.targetId);
-  const logs = await readLogs(trx, project.id, targetIds);
+  const setup = await readSetup(trx, project);
+  // A change may bring back a row whose making was undone.
+  const unmade = ROW_KINDS.flatMap((kind) => idsOf(listOf(setup, kind).filter((row) => row.unmade)));
+  const logs = await readLogs(trx, project.id, [...changes.map(({ targetId }) => targetId), ...unmade]);
+  for (const [id, activity] of await readActivities(trx, project.id, logs.keys())) stored.set(id, activity);
+
   const revs = new Set([...logs.values()].flatMap((log) => log.map(({ rev }) => rev)));
   const otherRevs = changes.flatMap(({ rev }) => (rev && !revs.has(rev) ? rev : []));
   for (const rev of await knownCursors(trx, access, otherRevs)) revs.add(rev);
-  const activityCount = mayPassActivityLimit(seq, changes.length) ? await countActivities(trx, project.id) : 0;
+
+  // Each activity took at least one change to make, so most projects need no count.
+  const mayPassLimit = seq + changes.length > LIMITS.activitiesPerProject;
+  const removesRows = changes.some((change) => needsUsage(change) || (change.undoes && change.kind !== 'activity'));
+  const changesProject = changes.some(({ kind }) => kind === 'project');
   return {
     member,
-    deviceId,
-    now,
     seq,
-    tag: randomBytes(4).toString('base64url'),
-    setup: await readSetup(trx, project),
+    tag: newTag(),
+    plan: new WorkingPlan(setup, (id) => stored.get(id), removesRows ? await readUsage(trx, project.id) : undefined),
     logs,
-    activities: await readActivities(trx, project.id, logs.keys()),
     answered: await readChangesById(trx, project.id, idsOf(changes)),
     knownRevs: revs,
-    roomForActivities: LIMITS.activitiesPerProject - activityCount,
-    usage: changes.some(needsUsage) ? await UsageCounts.read(trx, project.id) : undefined,
-  };
+    roomForActivities: LIMITS.activitiesPerProject - (mayPassLimit ? await countActivities(trx, project.id) : 0),
+    roomForBytes: LIMITS.bytesPerProject - access.logBytes,
+    firstPromisedWeek: changesProject ? await firstPromisedWeek(trx, project.id) : null,
+  } satisfies Partial<BatchInput>;
 }
 
-async function writeRevisions(trx: Db, projectId: string, seq: number, revisions: Revision[]): Promise<void> {
-  await writeActivities(
-    trx,
-    projectId,
-    seq,
-    revisions.map(({ after }) => after),
-  );
-  await updateCounts(trx, projectId, revisions);
+function replayChanged({ added, input: { logs, plan } }: Batch): Map<string, Replayed> {
+  const ids = new Set(added.filter(({ kind }) => kind === 'activity').map(({ targetId }) => targetId));
+  return new Map([...ids].map((id) => [id, replayStored(logs.get(id) ?? [], plan.rules)]));
 }
 
-/** A company's deletion has a place in the replay of every activity that ever named it, or one that it took over. */
-async function replayReassigned(trx: Db, setup: Setup, seq: number, done: ReadonlyMap<string, unknown>): Promise<void> {
-  const projectId = setup.project.id;
-  const reassignments = reassignmentsOf(setup);
-  const named = await activitiesThatNamed(
-    trx,
-    projectId,
-    reassignments.map(({ from }) => from),
-  );
-  for (const ids of slicesOf(
-    named.filter((id) => !done.has(id)),
-    IDS_PER_QUERY,
-  )) {
-    const stored = await readActivities(trx, projectId, ids);
-    const revisions = [...(await readLogs(trx, projectId, ids))]
-      .map(([id, log]) => ({ before: stored.get(id), after: replayStored(log, reassignments).activity }))
-      .filter(({ before, after }) => JSON.stringify(before) !== JSON.stringify(after));
-    await writeRevisions(trx, projectId, seq, revisions);
+/** Changes that were made together fall together: when one has lost its dates, or is an Undo that lost. */
+async function undoFallenGroups(trx: Db, batch: Batch, replayed: Map<string, Replayed>, stored: Stored): Promise<void> {
+  const { logs, plan } = batch.input;
+  const projectId = plan.setup.project.id;
+  const fallen = new Map<string, string>();
+  for (const [id, { activity }] of replayed) {
+    for (const { changeId, lostTo, set, isUndo } of activity.conflicts) {
+      const group = (isUndo || 'plannedStart' in set) && logs.get(id)?.find((change) => change.id === changeId)?.group;
+      for (const memberId of group || []) if (!(isUndo && memberId === changeId)) fallen.set(memberId, lostTo);
+    }
   }
+  if (fallen.size === 0) return;
+
+  const members = [...(await readChangesById(trx, projectId, fallen.keys())).values(), ...batch.added];
+  const unread = members.map(({ targetId }) => targetId).filter((id) => !logs.has(id));
+  for (const [id, log] of await readLogs(trx, projectId, unread)) logs.set(id, log);
+  for (const [id, activity] of await readActivities(trx, projectId, unread)) stored.set(id, activity);
+  for (const member of members) if (fallen.has(member.id)) batch.force(member, fallen.get(member.id) ?? '');
+  for (const [id, again] of replayChanged(batch)) replayed.set(id, again);
+}
+
+/** The activities outside the batch whose replay the new setup may alter. */
+async function affectedBy(trx: Db, before: Setup, after: Setup): Promise<string[]> {
+  const calendarOf = ({ project }: Setup): string =>
+    `${project.startChanges?.length} ${project.timeZone} ${project.workingDays}`;
+  if (calendarOf(before) !== calendarOf(after)) return idsOf(await activitiesByWeek(trx, after.project.id, 0));
+  const [was, is] = [before, after].map((setup) => rulesOf(setup).reassignments);
+  if (JSON.stringify(was) === JSON.stringify(is)) return [];
+  // A company's deletion has a place in the replay of every activity that ever named it, or one that it took over.
+  return activitiesThatNamed(
+    trx,
+    after.project.id,
+    [...was, ...is].map(({ from }) => from),
+  );
 }
 
 /** Whether the batch may have hidden a location or brought one back. */
-function touchesHiddenLocation(setup: Setup, added: readonly StoredChange[], revisions: readonly Revision[]): boolean {
-  if (!setup.locations.some(({ hidden }) => hidden)) return false;
-  const isHidden = (activity: Activity | undefined): boolean =>
-    Boolean(locationOf(setup, activity?.locationId)?.hidden);
+function touchesHiddenLocation({ added, input: { plan } }: Batch, revisions: readonly Revision[]): boolean {
+  if (!plan.setup.locations.some(({ hidden }) => hidden)) return false;
+  const isHidden = (activity?: Activity): boolean => Boolean(locationOf(plan.setup, activity?.locationId)?.hidden);
   return (
     added.some(({ kind }) => kind === 'location') ||
     revisions.some(({ before, after }) => isHidden(before) || isHidden(after))
   );
 }
 
-async function commit(
-  trx: Db,
-  { plan, added }: Batch,
-  before: { setup: Setup; activities: Map<string, Activity> },
-): Promise<AppliedBatch['replayed']> {
-  const { logs, seq, tag } = plan;
+async function commit(trx: Db, batch: Batch, setupBefore: Setup, stored: Stored): Promise<AppliedBatch['replayed']> {
+  const { added, input } = batch;
+  const { plan, tag } = input;
   const projectId = plan.setup.project.id;
-  const reassignments = reassignmentsOf(plan.setup);
-  const replayed = new Map<string, Replayed>();
-  for (const { kind, targetId } of added) {
-    if (kind === 'activity' && !replayed.has(targetId))
-      replayed.set(targetId, replayStored(logs.get(targetId) ?? [], reassignments));
+  const replayed = replayChanged(batch);
+  await undoFallenGroups(trx, batch, replayed, stored);
+  for (const change of added) {
+    const target =
+      change.kind === 'activity' ? replayed.get(change.targetId)?.activity : setupRowOf(plan.setup, change);
+    change.lost ||= Boolean(target?.conflicts?.some(({ changeId }) => changeId === change.id));
   }
-  const lostIds = new Set(
-    [...replayed.values()].flatMap(({ activity }) => activity.conflicts.map(({ changeId }) => changeId)),
-  );
-  for (const change of added) change.lost ||= lostIds.has(change.id);
 
-  const revisions = [...replayed].map(([id, { activity }]) => ({ before: before.activities.get(id), after: activity }));
-  await appendChanges(trx, projectId, tag, added);
-  await writeRevisions(trx, projectId, seq, revisions);
-  if (reassignments.length > reassignmentsOf(before.setup).length)
-    await replayReassigned(trx, plan.setup, seq, replayed);
-  if (touchesHiddenLocation(plan.setup, added, revisions)) {
-    const { usage } = await UsageCounts.read(trx, projectId);
-    plan.setup = { ...plan.setup, locations: settleLocations(plan.setup, usage.locationIds) };
+  const revisions = [...replayed].map(([id, { activity }]) => ({ before: stored.get(id), after: activity }));
+  const bytes = await appendChanges(trx, projectId, tag, added);
+  await writeRevisions(trx, projectId, batch.seq, revisions);
+  const others = (await affectedBy(trx, setupBefore, plan.setup)).filter((id) => !replayed.has(id));
+  await replayAgain(trx, plan.setup, others, batch.seq);
+  if (touchesHiddenLocation(batch, revisions)) {
+    plan.setup = { ...plan.setup, locations: settleLocations(plan.setup, await readUsage(trx, projectId)) };
   }
-  await writeSetup(trx, before.setup, plan.setup, seq, tag);
+  await writeSetup(trx, setupBefore, plan.setup, { seq: batch.seq, tag, bytes });
   return replayed;
 }
 
@@ -159,20 +175,16 @@ export async function applyBatch(
   given: unknown[],
   now: Instant,
 ): Promise<AppliedBatch> {
-  const changes = given.map(readChange);
-  const plan = await readInput(
-    trx,
-    access,
-    deviceId,
-    changes.filter((change): change is Change => !isProblem(change)),
-    now,
-  );
-  const before = { setup: plan.setup, activities: new Map(plan.activities) };
-  const batch = new Batch(plan);
-  const taken = changes.map((change) => (isProblem(change) ? change : batch.take(change)));
-
+  const groups = inGroups(given);
+  const stored: Stored = new Map();
+  const changes = groups.flat().filter((change): change is Change => !isProblem(change));
+  const batch = new Batch({ ...(await readInput(trx, access, changes, stored)), deviceId, now });
+  const { plan, tag } = batch.input;
+  const setupBefore = plan.setup;
+  const taken = groups.flatMap((group) => batch.takeTogether(group));
   const changed = batch.added.length > 0;
-  const replayed = changed ? await commit(trx, batch, before) : new Map<string, Replayed>();
+  const replayed = changed ? await commit(trx, batch, setupBefore, stored) : new Map<string, Replayed>();
+
   const results = taken.map((change, index): ChangeResult => {
     if (isProblem(change)) return refusal(given[index], change);
     return { id: change.id, outcome: change.lost ? 'lost' : 'applied', rev: change.rev, at: toIso(change.at) };
@@ -180,6 +192,6 @@ export async function applyBatch(
   return {
     results,
     replayed,
-    access: changed ? { ...access, project: plan.setup.project, seq: plan.seq, tag: plan.tag } : access,
+    access: changed ? { ...access, project: plan.setup.project, seq: batch.seq, tag } : access,
   };
 }

@@ -1,140 +1,210 @@
+import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@/constants/limits';
-import { applyChange, applyReassignment, blankActivity } from '@/models/changes/applyChange';
-import {
-  applySetupChange,
-  deletionProblem,
-  needsUsage,
-  reassignmentsOf,
-  survivingPart,
-  withStartDay,
-  type SetupKind,
-  type SetupStep,
-} from '@/models/changes/applySetupChange';
+import { replaySetupRow } from '@/models/changes/applySetupChange';
 import { checkChange } from '@/models/changes/checkChange';
 import { cursorOf, seqOf } from '@/models/changes/cursor';
 import type { Problem } from '@/models/changes/problems';
-import { stampOf } from '@/models/changes/stamp';
-import type { Activity, Change, Instant, Member, Setup } from '@/models/types';
+import { stampOf, withTrueTimes } from '@/models/changes/stamp';
+import { canMake, UNDO_WITHIN_MS, weighUndos } from '@/models/changes/undone';
+import type { WorkingPlan } from '@/models/changes/workingPlan';
+import { ROW_KINDS } from '@/models/plan/fields';
+import { listOf, live, rowOf } from '@/models/plan/setup';
+import { deletionProblem } from '@/models/plan/usage';
 import { weekAt } from '@/models/plan/weeks';
-import type { UsageCounts } from './activity-rows';
-import type { Logs, StoredChange } from './log';
+import { countsOf } from '@/models/ppc/insights';
+import type { Change, Instant, Member, SetupKind, SetupRow, Week } from '@/models/types';
+import { replayStored, type Logs, type StoredChange } from './log';
+import { takeProjectChange } from './project-changes';
 
-/** What was read for a batch, under the project's lock. The batch adds its own changes to it as it goes. */
+/** What was read for a batch, under the project's lock. The batch adds its own changes to `plan`, `logs` and `answered`. */
 export interface BatchInput {
   member: Member;
   deviceId: string;
   now: Instant;
   seq: number;
   tag: string;
-  setup: Setup;
+  plan: WorkingPlan;
   logs: Logs;
-  activities: Map<string, Activity>;
   answered: Map<string, StoredChange>;
   knownRevs: ReadonlySet<string>;
   roomForActivities: number;
-  /** Read only for a batch that deletes a company or a location. */
-  usage: UsageCounts | undefined;
+  roomForBytes: number;
+  /** Read only for a batch that changes the start day. */
+  firstPromisedWeek: Week | null;
 }
 
-/** Takes a batch's changes one by one, in memory: checks each, gives it its place in time, and logs it. */
+export type Taken = StoredChange | Problem;
+// Not `'code' in value`: a sender may add any key to a change.
+export const isProblem = (value: Problem | { kind: string }): value is Problem => !('kind' in value);
+
+/** Takes a batch's changes in memory: checks each, gives it its place in time, and logs it. */
 export class Batch {
   readonly added: StoredChange[] = [];
 
-  constructor(readonly plan: BatchInput) {}
+  constructor(readonly input: BatchInput) {}
 
-  take(change: Change): StoredChange | Problem {
-    const { setup, member, activities, logs, answered } = this.plan;
+  get seq(): number {
+    return this.input.seq + this.added.length;
+  }
+
+  /** Takes all of the changes or none. */
+  takeTogether(changes: readonly (Change | Problem)[]): Taken[] {
+    const { plan } = this.input;
+    const { setup } = plan;
+    const first = this.added.length;
+    const targets = changes.flatMap((change) => (isProblem(change) ? [] : change.targetId));
+    const activities = changes.length > 1 ? targets.map((id) => plan.activity(id)) : [];
+    const taken = changes.map((change) => (isProblem(change) ? change : this.take(change)));
+    if (changes.length === 1) return taken;
+
+    if (!taken.some(isProblem)) {
+      const changeIds = (taken as StoredChange[]).map(({ id }) => id);
+      for (const change of this.added.slice(first)) if (changeIds.includes(change.id)) change.group = changeIds;
+      return taken;
+    }
+    const dropped = this.added.splice(first);
+    for (const { id, targetId } of dropped) {
+      this.input.logs.get(targetId)?.pop();
+      this.input.answered.delete(id);
+    }
+    targets.forEach((id, index) => plan.put(id, activities[index]));
+    plan.setup = setup;
+    return taken.map((each) => (dropped.includes(each as StoredChange) ? { code: 'split_refused' } : each));
+  }
+
+  /** Logs an Undo of the server's own, unless there is one. The change's target must have been read. */
+  force(undone: StoredChange, forcedBy: string): void {
+    const { kind, targetId, id: undoes, by } = undone;
+    const log = this.logOf(targetId);
+    if (log.some((change) => change.undoes === undoes && change.forcedBy !== undefined)) return;
+    const at = new Date(this.input.now).toISOString();
+    const undo = this.stamp({ id: randomUUID(), kind, targetId, at, set: {}, undoes }, log) as StoredChange;
+    this.add(Object.assign(undo, { by, forcedBy }));
+  }
+
+  private logOf(targetId: string): StoredChange[] {
+    const { logs } = this.input;
+    return logs.get(targetId) ?? logs.set(targetId, []).get(targetId)!;
+  }
+
+  private take(change: Change): Taken {
+    const { plan, member, answered } = this.input;
+    const { setup } = plan;
     const earlier = answered.get(change.id);
     if (earlier) return earlier.by === member.userId ? earlier : { code: 'forbidden', field: 'id' };
 
-    const log = logs.get(change.targetId) ?? [];
+    const log = this.logOf(change.targetId);
     const kindOfTarget = change.targetId === setup.project.id ? 'project' : (log[0]?.kind ?? change.kind);
     if (kindOfTarget !== change.kind) return { code: 'invalid', field: 'kind' };
     if (change.creates === false && change.kind !== 'project' && log.length === 0)
       return { code: 'unknown_id', field: 'targetId' };
-    const checked = checkChange(change, { setup, member, activity: activities.get(change.targetId) });
-    if (checked.problem) return checked.problem;
-    if (change.kind === 'activity' && log.length === 0 && this.plan.roomForActivities-- <= 0) {
-      return { code: 'too_many_activities' };
-    }
-    const { usage } = this.plan;
-    const inUse = usage && needsUsage(change) ? deletionProblem(change, setup, usage.usage) : undefined;
-    if (inUse && change.kind === 'company') return inUse;
 
+    const activity = plan.activity(change.targetId);
+    const undoneWeeks = log.flatMap(({ set }) => ('committedWeek' in set && set.committedWeek) || []);
+    const checked = checkChange(change, {
+      setup,
+      member,
+      activity,
+      undoneWeeks: log.some(({ undoes }) => undoes) ? undoneWeeks : [],
+    });
+    if (checked.problem) return checked.problem;
     const stored = this.stamp(checked.draft, log);
     if (!stored) return { code: 'no_promise', field: 'week' };
-    this.plan.seq = stored.seq;
-    if (stored.kind === 'activity') this.applyToActivity(stored);
-    // A location that came into use before this delete arrived stays.
-    else if (inUse) stored.lost = true;
-    else this.applyToSetup(stored, log);
-    log.push(stored);
-    logs.set(change.targetId, log);
-    answered.set(change.id, stored);
-    this.added.push(stored);
+    const problem = (stored.undoes && undoProblem(stored, log)) || this.roomProblem(stored, log);
+    if (problem) return problem;
+
+    const inUse = plan.usage && deletionProblem(change, setup, plan.usage);
+    if (inUse && change.kind === 'company') return inUse;
+    // A second making of an activity must not change what has been promised since the first.
+    if (change.kind === 'activity' && change.creates && log.length > 0) stored.backlogOnly = true;
+    if (inUse || (stored.backlogOnly && activity?.committedWeek) || this.unmakesRowInUse(stored, log)) {
+      stored.skipped = stored.lost = true;
+    }
+    this.add(stored);
+    if (!stored.skipped) this.remakeRowsNamedBy(stored);
     return stored;
   }
 
-  private stamp(
-    { id, kind, targetId, week, set, reason, rev, order, at: claimed }: Change,
-    log: StoredChange[],
-  ): StoredChange | null {
-    const { member, deviceId, now, tag, setup, knownRevs } = this.plan;
-    const seq = this.plan.seq + 1;
-    const seenSeq = rev && knownRevs.has(rev) ? seqOf(rev) : 0;
-    const change = {
-      id,
-      kind,
-      targetId,
-      week,
-      set,
-      reason,
-      seq,
-      seenSeq,
-      by: member.userId,
-      deviceId,
-      order,
-      receivedAt: now,
-      at: 0,
-      atWeek: '',
-      rev: cursorOf(seq, tag),
-      lost: false,
-    } as StoredChange;
-    const at = stampOf(change, Date.parse(claimed), now, log);
-    return at === null ? null : Object.assign(change, { at, atWeek: weekAt(at, setup.project) });
+  private roomProblem({ kind, set, reason }: StoredChange, log: readonly StoredChange[]): Problem | undefined {
+    const { input } = this;
+    if ((input.roomForBytes -= JSON.stringify([set, reason]).length) < 0) return { code: 'project_full' };
+    if (kind === 'activity' && log.length === 0 && input.roomForActivities-- <= 0)
+      return { code: 'too_many_activities' };
   }
 
-  /** On top, which is enough to check the changes after it. The true order is replayed once, at the end. */
-  private applyToActivity(change: StoredChange & { kind: 'activity' }): void {
-    const { activities, setup } = this.plan;
-    const before = activities.get(change.targetId) ?? blankActivity(change.targetId);
-    this.putActivity(applyChange(before, change, reassignmentsOf(setup)));
+  /** An Undo of a row's making loses to work that has been put there... */
+  private unmakesRowInUse(change: StoredChange, log: readonly StoredChange[]): boolean {
+    if (!change.undoes || change.kind === 'activity' || change.kind === 'project') return false;
+    if (weighUndos([...log, change]).standing.some(canMake)) return false;
+    const { setup, usage } = this.input.plan;
+    const people = live([...setup.members, ...listOf(setup, 'foreman')]);
+    return Boolean(usage?.isUsed(change.targetId, setup)) || people.some((each) => each.companyId === change.targetId);
   }
 
-  private applyToSetup(change: StoredChange & { kind: SetupKind }, log: StoredChange[]): void {
-    const { plan } = this;
-    const { set, lost } = survivingPart(change, log);
-    change.lost = lost;
-    plan.setup = applySetupChange(plan.setup, { ...change, set } as SetupStep, change.rev);
-    if (change.kind === 'project' && change.set.weekStartDay !== undefined) {
-      // Even a start day that lost was its device's for a while, and dates were promised under it.
-      plan.setup = { ...plan.setup, project: withStartDay(plan.setup.project, change.set.weekStartDay) };
+  /** ...also when that work arrives second. */
+  private remakeRowsNamedBy({ set, by }: StoredChange): void {
+    const { setup } = this.input.plan;
+    for (const id of Object.values(set)) {
+      if (typeof id !== 'string' || !ROW_KINDS.some((kind) => rowOf<SetupRow>(listOf(setup, kind), id)?.unmade))
+        continue;
+      const undo = [...weighUndos(this.logOf(id)).undone].find(([change]) => canMake(change))?.[1];
+      if (undo) this.force(undo, by);
     }
-    const reassignments = change.kind === 'company' && change.set.deleted ? reassignmentsOf(plan.setup) : [];
-    const event = reassignments.find(({ changeId }) => changeId === change.id);
-    if (!event) return;
-    for (const activity of plan.activities.values())
-      this.putActivity(applyReassignment(activity, event, reassignments));
-    plan.usage?.reassign(event);
   }
 
-  private putActivity(activity: Activity): void {
-    const { activities, usage } = this.plan;
-    usage?.replace(activities.get(activity.id), activity);
-    activities.set(activity.id, activity);
+  private stamp(change: Change, log: readonly StoredChange[]): StoredChange | null {
+    const { member, deviceId, now, tag, plan, knownRevs } = this.input;
+    const { id, kind, targetId, week, set, reason, undoes, backlogOnly, rev, order } = change;
+    const seq = this.seq + 1;
+    const stored = {
+      ...{ id, kind, targetId, week, set, reason, undoes, backlogOnly, order, seq, deviceId },
+      ...{ seenSeq: rev && knownRevs.has(rev) ? seqOf(rev) : 0, by: member.userId, receivedAt: now },
+      ...{ rev: cursorOf(seq, tag), lost: false },
+    } as StoredChange;
+    const at = stampOf(stored, Date.parse(change.at), now, withTrueTimes(log, plan.setup.project));
+    return at === null ? null : Object.assign(stored, { at, atWeek: weekAt(at, plan.setup.project) });
+  }
+
+  private add(change: StoredChange): void {
+    const { plan, answered } = this.input;
+    const log = this.logOf(change.targetId);
+    log.push(change);
+    answered.set(change.id, change);
+    this.added.push(change);
+
+    if (change.kind !== 'activity') this.addToSetup(change, log);
+    // On top is enough to check the changes after it, unless an Undo is in play. The true order comes at the end.
+    else if (log.some(({ undoes }) => undoes)) this.replay(change.targetId);
+    else if (!change.skipped) plan.lay(change);
+  }
+
+  private addToSetup(change: StoredChange & { kind: SetupKind }, log: StoredChange[]): void {
+    const { plan, logs, now, firstPromisedWeek } = this.input;
+    const { setup } = plan;
+    const rowLog = log as (typeof change)[];
+    if (change.kind !== 'project') {
+      plan.setup = replaySetupRow(setup, rowLog, change.rev);
+      return;
+    }
+    const ids = [...logs].filter(([, [first]]) => first?.kind === 'activity').map(([id]) => id);
+    const hasBegun = (thisWeek: Week): boolean =>
+      [firstPromisedWeek, ...ids.flatMap((id) => countsOf(plan.activity(id)!).map(({ week }) => week))].some(
+        (week) => week !== null && week <= thisWeek,
+      );
+    plan.setup = takeProjectChange(setup, rowLog, now, hasBegun);
+    if (plan.setup.project.weekStartDay !== setup.project.weekStartDay) for (const id of ids) this.replay(id);
+  }
+
+  private replay(activityId: string): void {
+    const { plan } = this.input;
+    plan.put(activityId, replayStored(this.logOf(activityId), plan.rules).activity);
   }
 }
 
-export const mayPassActivityLimit = (seq: number, changes: number): boolean =>
-  // Each activity took at least one change to make, so most projects need no count.
-  seq + changes > LIMITS.activitiesPerProject;
+function undoProblem(undo: StoredChange, log: readonly StoredChange[]): Problem | undefined {
+  const target = log.find(({ id }) => id === undo.undoes);
+  if (!target) return { code: 'unknown_id', field: 'undoes' };
+  if (target.by !== undo.by) return { code: 'forbidden', field: 'undoes' };
+  if (target.undoes) return { code: 'invalid', field: 'undoes' };
+  if (undo.at - target.at > UNDO_WITHIN_MS) return { code: 'undo_expired', field: 'undoes' };
+}

@@ -1,27 +1,19 @@
+import type { Static } from '@sinclair/typebox';
 import { LIMITS } from '@/constants/limits';
 import type { BatchAnswer } from '@/models/packed/messages';
 import { toIso } from '../clock';
 import type { Routes } from '../context';
 import { HttpError } from '../http/errors';
-import { projectParams } from '../http/schemas';
 import { withLockedProject } from '../projects/access';
 import { applyBatch } from './apply-batch';
 import { cursorAt } from './log';
-import { readDifference } from './packed-form';
+import { readDifference, requireOwnForm } from './packed-form';
 import { seqOfKnown } from './reading';
 import { isSmall } from './recent-differences';
-import { batchAnswer, batchBody } from './schemas';
-
-interface Body {
-  deviceId: string;
-  changes: unknown[];
-  userId?: string;
-  since?: string;
-  form?: string;
-}
+import { batchAnswer, batchBody, projectParams } from './schemas';
 
 export const changeRoutes: Routes = (app, { db, clock, live, differences }) => {
-  app.post<{ Params: { id: string }; Body: Body }>(
+  app.post<{ Params: { id: string }; Body: Static<typeof batchBody> }>(
     '/projects/:id/changes',
     {
       bodyLimit: LIMITS.bytesPerBatch,
@@ -33,6 +25,7 @@ export const changeRoutes: Routes = (app, { db, clock, live, differences }) => {
       },
     },
     async ({ userId, params, body }, reply) => {
+      requireOwnForm(body.form);
       if (body.userId !== undefined && body.userId !== userId) {
         throw new HttpError('unauthorized', 'These changes were queued by another user. Sign in as that user.');
       }
@@ -65,8 +58,8 @@ export const changeRoutes: Routes = (app, { db, clock, live, differences }) => {
       );
       const { cursor, difference } = answer;
       // The sender's difference starts at or before the batch, so it serves whoever had everything until then.
-      const advance = difference && isSmall(difference) ? { after: cursorBefore, difference } : undefined;
-      if (cursor !== cursorBefore) live.announce(params.id, cursor, advance);
+      const liveDifference = difference && isSmall(difference) ? { after: cursorBefore, difference } : undefined;
+      if (cursor !== cursorBefore) live.announce(params.id, cursor, liveDifference);
       return body.form ? reply.type('application/json').send(JSON.stringify(answer)) : answer;
     },
   );

@@ -1,24 +1,31 @@
-import { slicesOf } from '@/models/lists';
+import { randomBytes } from 'node:crypto';
+import type { Rules } from '@/models/changes/applyChange';
+import { groupBy, slicesOf } from '@/models/lists';
 import { cursorOf, seqOf } from '@/models/changes/cursor';
 import { replay, type Replayed } from '@/models/changes/replay';
-import type { LoggedChange, Reassignment } from '@/models/types';
+import type { LoggedChange } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
 import { joinedJson, parseJoined, ROWS_PER_INSERT, selectInSlices } from '../db/slices';
 import type { PlanTables } from './tables';
 
-/** With its first answer, which a retry gets again. */
-export type StoredChange = LoggedChange & { rev: string; lost: boolean };
+/** With its first answer, which a retry gets again, and the ids of all changes that were made `together` with it. */
+export type StoredChange = LoggedChange & { rev: string; lost: boolean; group?: string[] };
 export type Logs = Map<string, StoredChange[]>;
+
+export const newTag = (): string => randomBytes(4).toString('base64url');
 
 export const cursorAt = ({ seq, tag }: Access): string => cursorOf(seq, tag);
 
-export function replayStored(log: readonly StoredChange[], reassignments: readonly Reassignment[]): Replayed {
-  const replayed = replay(log as readonly LoggedChange<'activity'>[], reassignments);
+export function replayStored(log: readonly StoredChange[], rules: Rules): Replayed {
+  const replayed = replay(log as readonly LoggedChange<'activity'>[], rules);
   replayed.activity.rev = log[log.length - 1].rev;
   return replayed;
 }
+
+const CHANGES_PER_PAGE = 2_000;
+const inOrderOfArrival = (a: StoredChange, b: StoredChange): number => a.seq - b.seq;
 
 const selectChanges = (db: Db, projectId: string) =>
   db.selectFrom('changes').select(joinedJson('body')).where('project_id', '=', projectId);
@@ -44,14 +51,19 @@ export async function readLogs(
   const changes = await selectInSlices(targetIds, (ids) =>
     selectByTarget(db, projectId, ids).then(parseJoined<StoredChange>),
   );
-  const logs: Logs = new Map();
-  for (const change of changes.sort((a, b) => a.seq - b.seq)) {
-    if (change.seq > upToSeq) break;
-    const log = logs.get(change.targetId);
-    if (log) log.push(change);
-    else logs.set(change.targetId, [change]);
+  return groupBy(changes.filter(({ seq }) => seq <= upToSeq).sort(inOrderOfArrival), ({ targetId }) => targetId);
+}
+
+/** The whole log, in order of arrival. */
+export async function* logInPages(db: Db, projectId: string): AsyncGenerator<StoredChange> {
+  for (let after = 0; ; after += CHANGES_PER_PAGE) {
+    const page = selectChanges(db, projectId)
+      .where('seq', '>', after)
+      .where('seq', '<=', after + CHANGES_PER_PAGE);
+    const changes = parseJoined<StoredChange>(await page.execute());
+    if (changes.length === 0) return;
+    yield* changes.sort(inOrderOfArrival);
   }
-  return logs;
 }
 
 export async function readChangesById(
@@ -91,12 +103,14 @@ export async function activitiesThatNamed(db: Db, projectId: string, companyIds:
   return [...new Set(rows.map((row) => row.target_id))];
 }
 
+/** Resolves to how many bytes the log has grown by. */
 export async function appendChanges(
   db: Db,
   projectId: string,
   tag: string,
   changes: readonly StoredChange[],
-): Promise<void> {
+): Promise<number> {
+  let bytes = 0;
   for (const slice of slicesOf(changes, ROWS_PER_INSERT)) {
     const rows = slice.map((change) => ({
       project_id: projectId,
@@ -108,5 +122,7 @@ export async function appendChanges(
       body: JSON.stringify(change),
     }));
     await insertRows(db, rows);
+    for (const { body } of rows) bytes += Buffer.byteLength(body);
   }
+  return bytes;
 }

@@ -1,20 +1,27 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { idsOf } from '@/models/lists';
-import { reassignmentsOf } from '@/models/changes/applySetupChange';
+import { rulesOf } from '@/models/changes/applySetupChange';
 import { packActivities } from '@/models/packed/activities';
 import { packHistories } from '@/models/packed/histories';
-import type { Difference } from '@/models/packed/messages';
+import { HttpError } from '../http/errors';
+import { PACKED_FORM, type Difference } from '@/models/packed/messages';
 import type { Replayed } from '@/models/changes/replay';
-import type { Activity, Reassignment, Setup } from '@/models/types';
+import type { Activity, Setup } from '@/models/types';
 import type { Db } from '../db/tables';
-import { knowsTeam, listMembers, type Access } from '../projects/access';
+import { knowsTeam, type Access } from '../projects/access';
 import { changedActivityIds, readActivityRows } from './activity-rows';
 import { cursorAt, readLogs, replayStored } from './log';
 import { replayInPages } from './reading';
-import { readDeletedCompanies, readLists } from './setup-rows';
+import { readDeletedCompanies, readSetup } from './setup-rows';
 
 /** A device that is further behind gets the whole plan, which is cheaper to make and to store. It fits any batch. */
 const MOST_IN_A_DIFFERENCE = 2_500;
+
+/** An app that asks for another form could not read the answer. Its queue waits until it has been updated. */
+export function requireOwnForm(form: string | undefined): void {
+  if (form === undefined || form === PACKED_FORM) return;
+  throw new HttpError('update_needed', `This server gives the form ${PACKED_FORM}. Update the app.`);
+}
 
 export const line = (value: object): string => `${JSON.stringify(value)}\n`;
 
@@ -37,13 +44,11 @@ export async function readDifference(
     projectId,
     ids.filter((id) => !ready.has(id)),
   );
-  const reassignments: Reassignment[] =
-    logs.size > 0 ? reassignmentsOf({ companies: await readDeletedCompanies(trx, projectId) }) : [];
-  const changed = ids.map((id) => ready.get(id) ?? replayStored(logs.get(id) ?? [], reassignments));
+  const companies = logs.size > 0 ? await readDeletedCompanies(trx, projectId) : [];
+  const rules = rulesOf({ project: access.project, companies });
+  const changed = ids.map((id) => ready.get(id) ?? replayStored(logs.get(id) ?? [], rules));
   return {
-    project: access.project,
-    members: knowsTeam(access, afterSeq) ? [] : await listMembers(trx, projectId),
-    ...(await readLists(trx, projectId, afterSeq)),
+    ...(await readSetup(trx, access.project, afterSeq, !knowsTeam(access, afterSeq))),
     cursor: cursorAt(access),
     activities: packActivities(changed.map(({ activity }) => activity)),
     histories: historiesOf(changed),
@@ -65,7 +70,7 @@ export async function* chunkLines(
     const byId = new Map(rows.map((row) => [row.id, row.state]));
     const activities = page.map((id): Activity => {
       const log = logs.get(id);
-      return log ? replayStored(log, reassignmentsOf(setup)).activity : JSON.parse(byId.get(id) as string);
+      return log ? replayStored(log, rulesOf(setup)).activity : JSON.parse(byId.get(id) as string);
     });
     yield line(packActivities(activities));
     await nextTurn();

@@ -1,13 +1,16 @@
-import { codeOf, live } from '@/models/plan/setup';
+import { withPresentOwners } from '@/models/plan/owners';
+import { LIST_BY_KIND, ROW_KINDS } from '@/models/plan/fields';
+import { missReasonOf } from '@/models/ppc/promises';
+import { codeOf, listOf, live } from '@/models/plan/setup';
 import type { Replayed } from '@/models/changes/replay';
-import type { Activity, Setup } from '@/models/types';
+import type { Activity, Setup, SetupRow } from '@/models/types';
 import { toIso } from '../clock';
 
 /** The plan as the HTTP API documents it, with the field names of the data model. */
 
 function plainActivity(setup: Setup, activity: Activity): object {
   return {
-    ...activity,
+    ...withPresentOwners(setup, activity),
     conflicts: undefined,
     projectId: setup.project.id,
     wbsId: codeOf(setup, activity.wbsId)?.id ?? null,
@@ -16,7 +19,7 @@ function plainActivity(setup: Setup, activity: Activity): object {
 }
 
 export const plainHistory = ({ activity, history }: Replayed): object[] =>
-  history.flatMap(({ seq, at, by, arrivedAt, week, edits }) =>
+  history.flatMap(({ seq, at, by, arrivedAt, week, edits, undone = false }) =>
     edits.map((edit) => ({
       id: `${activity.id}:${seq}:${edit.field}`,
       activityId: activity.id,
@@ -24,14 +27,17 @@ export const plainHistory = ({ activity, history }: Replayed): object[] =>
       at: toIso(at),
       by,
       week,
+      undone,
       arrivedAt: arrivedAt && toIso(arrivedAt),
     })),
   );
 
 const plainReasons = ({ activity, history }: Replayed): object[] =>
-  activity.promises.flatMap(({ week, reason }) => {
+  activity.promises.flatMap((promise) => {
+    const [{ week }, reason] = [promise, missReasonOf(promise)];
     const given = history.findLast(
-      (event) => event.week === week && event.edits.some(({ field }) => field.startsWith('reason')),
+      (event) =>
+        event.week === week && !event.undone && event.edits.some(({ field }) => /^(reason|cutShort)/.test(field)),
     );
     if (!reason || !given) return [];
     return {
@@ -48,29 +54,14 @@ function plainSetup(setup: Setup, withDeleted: boolean): object {
   const { project } = setup;
   const rows = <Row extends { deleted: boolean }>(list: readonly Row[]): readonly Row[] =>
     withDeleted ? list : live(list);
-  const row = ({ id, deleted, rev }: { id: string; deleted: boolean; rev: string | null }) => ({
-    id,
+  const plainRow = (row: SetupRow): object => ({
+    ...row,
+    ...{ createdAt: undefined, conflicts: undefined, hidden: undefined, reassignment: undefined },
+    ...('reassignment' in row && { reassignTo: row.reassignment?.to ?? null }),
     projectId: project.id,
-    deleted,
-    rev,
   });
-  return {
-    project,
-    members: rows(setup.members),
-    companies: rows(setup.companies).map((each) => ({
-      ...row(each),
-      name: each.name,
-      colour: each.colour,
-      reassignTo: each.reassignment?.to ?? null,
-    })),
-    locations: rows(setup.locations).map((each) => ({
-      ...row(each),
-      name: each.name,
-      parentId: each.parentId,
-      depth: each.depth,
-    })),
-    workBreakdowns: rows(setup.workBreakdowns).map((each) => ({ ...row(each), code: each.code, title: each.title })),
-  };
+  const lists = ROW_KINDS.map((kind) => [LIST_BY_KIND[kind], rows(listOf(setup, kind)).map(plainRow)]);
+  return { project, members: rows(setup.members), ...Object.fromEntries(lists) };
 }
 
 export interface PlainSnapshot {

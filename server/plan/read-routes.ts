@@ -1,19 +1,18 @@
 import { Readable } from 'node:stream';
+import { Type, type Static } from '@sinclair/typebox';
 import type { FastifyReply } from 'fastify';
-import { summarise } from '@/models/ppc/insights';
+import { insightWeeks, summarise } from '@/models/ppc/insights';
 import { idsOf } from '@/models/lists';
 import { chunksOf } from '@/models/packed/chunks';
 import type { SnapshotHeader } from '@/models/packed/messages';
-import { id } from '@/models/schemas/change';
 import { isWeek, weekAt } from '@/models/plan/weeks';
 import { toIso } from '../clock';
 import type { Routes } from '../context';
 import { HttpError, invalidField } from '../http/errors';
-import { object, projectParams, text } from '../http/schemas';
 import { requireMember } from '../projects/access';
 import { activitiesByWeek, readActivityRows } from './activity-rows';
 import { cursorAt } from './log';
-import { chunkLines, historyLines, line, readDifference } from './packed-form';
+import { chunkLines, historyLines, line, readDifference, requireOwnForm } from './packed-form';
 import { plainHistory, plainSnapshotText } from './plain-form';
 import { readCounts } from './promise-counts';
 import { inOneView, replayInPages, seqOfKnown } from './reading';
@@ -38,20 +37,18 @@ async function* startingWith(first: string, rest: AsyncIterable<string>): AsyncG
 }
 
 export const readRoutes: Routes = (app, { db, clock, differences }) => {
-  app.get<{ Params: Params; Querystring: { since?: string; form?: string; whole?: string } }>(
+  app.get<{ Params: Params; Querystring: Static<typeof schemas.snapshotQuery> }>(
     '/projects/:id/snapshot',
     {
       schema: {
         summary: 'The whole plan, or what changed after a cursor',
-        params: projectParams,
-        querystring: object(
-          {},
-          { since: schemas.since, form: schemas.form, whole: { type: 'string', enum: ['true'] } },
-        ),
+        params: schemas.projectParams,
+        querystring: schemas.snapshotQuery,
         response: { 200: schemas.snapshotAnswer },
       },
     },
     async ({ userId, params, query }, reply) => {
+      requireOwnForm(query.form);
       const since = query.form && !query.whole && query.since;
       const recent = since && differences.find(await requireMember(db, params.id, userId, clock.now()), since);
       if (recent) {
@@ -108,16 +105,17 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
       };
     });
 
-  app.get<{ Params: Params }>(
+  app.get<{ Params: Params; Querystring: { form?: string } }>(
     '/projects/:id/history',
     {
       schema: {
         summary: "Every activity's history, in the app's compact form",
-        params: projectParams,
-        querystring: object({}, { form: schemas.form }),
+        params: schemas.projectParams,
+        querystring: schemas.formQuery,
       },
     },
-    async ({ userId, params }, reply) => {
+    async ({ userId, params, query }, reply) => {
+      requireOwnForm(query.form);
       const { setup, ids, seq } = await readForHistory(params.id, userId);
       return send(reply, LINES, historyLines(db, setup, ids, seq));
     },
@@ -128,12 +126,13 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
     {
       schema: {
         summary: "One activity's history",
-        params: object({ id: text, activityId: id }),
-        querystring: object({}, { form: schemas.form }),
-        response: { 200: object({ history: schemas.history }) },
+        params: schemas.activityParams,
+        querystring: schemas.formQuery,
+        response: { 200: Type.Object({ history: schemas.history }) },
       },
     },
     async ({ userId, params, query }, reply) => {
+      requireOwnForm(query.form);
       const { setup, ids, seq } = await readForHistory(params.id, userId, params.activityId);
       if (query.form) return send(reply, LINES, historyLines(db, setup, ids, seq));
       const { value: page } = await replayInPages(db, setup, ids, seq).next();
@@ -141,12 +140,12 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
     },
   );
 
-  app.get<{ Params: Params; Querystring: { week?: string; companyId?: string } }>(
+  app.get<{ Params: Params; Querystring: Static<typeof schemas.insightsQuery> }>(
     '/projects/:id/insights',
     {
       schema: {
         summary: 'PPC for 12 weeks, and the reasons for misses',
-        params: projectParams,
+        params: schemas.projectParams,
         querystring: schemas.insightsQuery,
         response: { 200: schemas.insightsAnswer },
       },
@@ -157,7 +156,8 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
       const thisWeek = weekAt(now, project);
       const { week: lastWeek = thisWeek, companyId } = query;
       if (!isWeek(lastWeek)) throw invalidField('week', 'must be a week that its year has, such as 2027-W01.');
-      return summarise(await readCounts(db, project.id, lastWeek), { lastWeek, thisWeek, companyId });
+      const weeks = insightWeeks(lastWeek);
+      return summarise(await readCounts(db, project.id, weeks), { weeks, thisWeek, companyId });
     },
   );
 };

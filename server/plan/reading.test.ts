@@ -29,6 +29,9 @@ test('three of four is 75%, and stays so after the miss is re-planned and then s
       open: 0,
       withdrawn: 0,
       unmarked: 0,
+      slipped: 0,
+      addedAfter: 0,
+      keptAsPromised: 0.75,
     });
     expect(weeks[0]).toMatchObject({ week: '2026-W43', committed: 0, ppc: null });
     expect(reasons).toEqual([{ category: 'materials', count: 1 }]);

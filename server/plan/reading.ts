@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { slicesOf } from '@/models/lists';
-import { reassignmentsOf } from '@/models/changes/applySetupChange';
+import { rulesOf } from '@/models/changes/applySetupChange';
 import { seqOf } from '@/models/changes/cursor';
 import type { Replayed } from '@/models/changes/replay';
 import type { Setup } from '@/models/types';
@@ -30,10 +30,10 @@ export async function* replayInPages(
   ids: readonly string[],
   seq: number,
 ): AsyncGenerator<Replayed[]> {
-  const reassignments = reassignmentsOf(setup);
+  const rules = rulesOf(setup);
   for (const page of slicesOf(ids, ACTIVITIES_PER_PAGE)) {
     const logs = await readLogs(db, setup.project.id, page, seq);
-    yield page.map((id) => replayStored(logs.get(id) ?? [], reassignments));
+    yield page.map((id) => replayStored(logs.get(id) ?? [], rules));
     await nextTurn();
   }
 }

@@ -17,10 +17,13 @@ const MESSAGES: Partial<Record<ProblemCode, string>> = {
   too_deep: `would make the tree deeper than ${LIMITS.locationDepth} levels.`,
   too_many_activities: `would pass the limit of ${LIMITS.activitiesPerProject} activities a project.`,
   too_many_rows: `would pass the limit of ${LIMITS.rowsPerList} rows a list.`,
+  project_full: `would pass the limit of ${LIMITS.bytesPerProject / 2 ** 20} MB a project.`,
+  undo_expired: 'must name a change made in the ten minutes before.',
+  split_refused: 'goes together with one that was refused.',
   forbidden: 'is not yours to make or use, in your role.',
 };
 
-export function refusal(given: unknown, { code, field }: Problem): ChangeResult {
+export function refusal(given: unknown, { code, field, companyId }: Problem): ChangeResult {
   const id = (given as { id?: unknown } | null)?.id;
   return {
     id: typeof id === 'string' ? id.slice(0, 128) : null,
@@ -28,6 +31,7 @@ export function refusal(given: unknown, { code, field }: Problem): ChangeResult 
     rev: null,
     error: code,
     field: field || undefined,
+    companyId,
     message: `${field || 'The change'} ${MESSAGES[code] ?? 'is not allowed, or not in the right form.'}`,
   };
 }

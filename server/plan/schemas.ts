@@ -1,140 +1,106 @@
+import { Type, type TProperties } from '@sinclair/typebox';
 import { LIMITS } from '@/constants/limits';
-import { PACKED_FORM } from '@/models/packed/messages';
 import { PROBLEM_CODES } from '@/models/changes/problems';
-import { id, rev, week } from '@/models/schemas/change';
-import { HISTORY_FIELDS, REASON_CATEGORIES, STATUSES } from '@/models/types';
-import {
-  flag,
-  instant,
-  listOf,
-  memberSchema,
-  object,
-  optionalText,
-  projectFields,
-  text,
-  type Schema,
-} from '../http/schemas';
+import { HISTORY_FIELDS } from '@/models/plan/fields';
+import { ActivityFields, Reason, WeekPromise } from '@/models/schemas/activity';
+import { ChangeResult } from '@/models/schemas/packed';
+import { Member, Project, ROW_KINDS } from '@/models/schemas/setup';
+import { Count, Flag, Id, Line, List, OneOf, OrNull, Rev, Text, Week } from '@/models/schemas/values';
+import { REASON_CATEGORIES } from '@/models/types';
 
-const count = { type: 'integer' };
-const oneOf = (values: readonly (string | null)[]): Schema => ({
-  type: values.includes(null) ? ['string', 'null'] : 'string',
-  enum: values,
-});
+const Timestamp = Type.String({ format: 'date-time' });
+const Share = OrNull(Type.Number({ minimum: 0, maximum: 1 }));
 
-export const form = {
-  type: 'string',
-  enum: [PACKED_FORM],
-  description: "Asks for the app's compact form, which may change between releases.",
-};
-export const since = { ...rev, description: 'A cursor from an earlier answer.' };
-
-export const batchBody = object(
-  {
-    deviceId: { type: 'string', minLength: 1, maxLength: 128 },
-    changes: {
-      type: 'array',
-      maxItems: LIMITS.changesPerBatch,
-      items: {
-        description: '`{id, kind, targetId, rev, at, week, set, reason}`. Each is checked, and refused, alone.',
-      },
-    },
-  },
-  {
-    userId: { ...text, description: "Whose queue this is. If it is not the token's user, the answer is 401." },
-    since,
-    form,
-  },
+const form = Type.Optional(
+  Type.String({ description: "Asks for the app's compact form, which may change between releases." }),
 );
+const since = Type.Optional(Type.String({ ...Rev, description: 'A cursor from an earlier answer.' }));
 
-export const batchAnswer = object({
-  now: instant,
-  cursor: text,
-  results: listOf(
-    object(
-      { id: optionalText, outcome: oneOf(['applied', 'lost', 'refused']), rev: optionalText },
-      { at: instant, error: oneOf(PROBLEM_CODES), field: text, message: text },
-    ),
+export const projectParams = Type.Object({ id: Text });
+export const activityParams = Type.Object({ id: Text, activityId: Id });
+export const formQuery = Type.Object({ form });
+export const snapshotQuery = Type.Object({ since, form, whole: Type.Optional(OneOf(['true'])) });
+
+export const batchBody = Type.Object({
+  deviceId: Line(128),
+  changes: Type.Array(
+    Type.Unknown({
+      description: '`{id, kind, targetId, rev, at, week, set, reason}`. Each is checked, and refused, alone.',
+    }),
+    { maxItems: LIMITS.changesPerBatch },
   ),
+  userId: Type.Optional(
+    Type.String({ description: "Whose queue this is. If it is not the token's user, the answer is 401." }),
+  ),
+  since,
+  form,
 });
 
-const reason = { category: oneOf(REASON_CATEGORIES), note: optionalText };
-const row = { id: text, projectId: text, deleted: flag, rev: text };
-
-const promise = object({
-  week: text,
-  plannedStart: text,
-  plannedFinish: text,
-  ownerId: text,
-  companyId: text,
-  outcome: oneOf(['complete', 'incomplete', null]),
-  reason: { ...object(reason), type: ['object', 'null'] },
-  enteredIn: text,
-  heldAtEnd: flag,
-  withdrawn: flag,
+export const batchAnswer = Type.Object({
+  now: Timestamp,
+  cursor: Text,
+  results: List(Type.Object({ ...ChangeResult.properties, error: Type.Optional(OneOf(PROBLEM_CODES)) })),
 });
 
-const activity = object({
-  ...row,
-  title: text,
-  description: optionalText,
-  companyId: text,
-  locationId: text,
-  wbsId: optionalText,
-  plannedStart: optionalText,
-  plannedFinish: optionalText,
-  crewSize: { type: ['integer', 'null'] },
-  ownerId: optionalText,
-  status: oneOf(STATUSES),
-  committedWeek: optionalText,
-  promises: listOf(promise),
-  updatedAt: instant,
-  updatedBy: text,
-});
+const rowsOf = (fields: TProperties) =>
+  List(Type.Object({ id: Text, projectId: Text, ...fields, deleted: Flag, rev: Text }));
 
-export const history = listOf(
-  object({
-    id: text,
-    activityId: text,
-    field: oneOf(HISTORY_FIELDS),
-    from: text,
-    to: text,
-    at: instant,
-    by: text,
-    week: optionalText,
-    lost: flag,
-    arrivedAt: optionalText,
+export const history = List(
+  Type.Object({
+    id: Text,
+    activityId: Text,
+    field: OneOf(HISTORY_FIELDS),
+    from: Text,
+    to: Text,
+    at: Timestamp,
+    by: Text,
+    week: OrNull(Week),
+    lost: Flag,
+    undone: Flag,
+    arrivedAt: OrNull(Timestamp),
   }),
 );
 
-export const snapshotAnswer = object({
-  cursor: text,
-  reset: flag,
-  now: instant,
-  project: object(projectFields),
-  members: listOf(memberSchema),
-  companies: listOf(object({ ...row, name: text, colour: text, reassignTo: optionalText })),
-  locations: listOf(object({ ...row, name: text, parentId: optionalText, depth: count })),
-  workBreakdowns: listOf(object({ ...row, code: text, title: text })),
-  activities: listOf(activity),
-  missReasons: listOf(
-    object({ id: text, activityId: text, week: text, ...reason, createdAt: instant, createdBy: text }),
+export const snapshotAnswer = Type.Object({
+  cursor: Text,
+  reset: Flag,
+  now: Timestamp,
+  project: Project,
+  members: List(Member),
+  companies: rowsOf(ROW_KINDS.company.set.properties),
+  locations: rowsOf({ ...ROW_KINDS.location.set.properties, depth: Count }),
+  workBreakdowns: rowsOf(ROW_KINDS.workBreakdown.set.properties),
+  foremen: rowsOf(ROW_KINDS.foreman.set.properties),
+  activities: rowsOf({
+    ...ActivityFields.properties,
+    promises: List(WeekPromise),
+    updatedAt: Timestamp,
+    updatedBy: Text,
+  }),
+  missReasons: List(
+    Type.Object({
+      id: Text,
+      activityId: Text,
+      week: Week,
+      ...Reason.properties,
+      createdAt: Timestamp,
+      createdBy: Text,
+    }),
   ),
   history,
 });
 
-export const insightsQuery = object({}, { week: { ...week, description: 'The last of the 12 weeks.' }, companyId: id });
+export const insightsQuery = Type.Object({
+  week: Type.Optional(Type.String({ ...Week, description: 'The last of the 12 weeks.' })),
+  companyId: Type.Optional(Id),
+});
 
-export const insightsAnswer = object({
-  weeks: listOf(
-    object({
-      week: text,
-      committed: count,
-      completed: count,
-      ppc: { type: ['number', 'null'] },
-      open: count,
-      withdrawn: count,
-      unmarked: count,
+export const insightsAnswer = Type.Object({
+  weeks: List(
+    Type.Object({
+      ...{ week: Week, committed: Count, completed: Count, ppc: Share, open: Count, withdrawn: Count, unmarked: Count },
+      ...{ slipped: Count, addedAfter: Count, keptAsPromised: Share },
     }),
   ),
-  reasons: listOf(object({ category: oneOf([...REASON_CATEGORIES, null]), count })),
+  reasons: List(Type.Object({ category: OrNull(OneOf(REASON_CATEGORIES)), count: Count })),
 });

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
-import { slicesOf } from '@/models/lists';
-import { listOf, mergeRows, type RowKind } from '@/models/changes/applySetupChange';
-import type { Company, Location, Project, Setup, WorkBreakdown } from '@/models/types';
+import { groupBy, slicesOf } from '@/models/lists';
+import { LIST_BY_KIND, ROW_KINDS } from '@/models/plan/fields';
+import { listOf, withRows } from '@/models/plan/setup';
+import type { Company, Project, Setup } from '@/models/types';
 import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { listMembers } from '../projects/access';
@@ -11,27 +12,12 @@ const selectRows = compiledOnce((db, projectId: string, afterSeq: number) =>
   db.selectFrom('setup_rows').select(['kind', 'state']).where('project_id', '=', projectId).where('seq', '>', afterSeq),
 );
 
-/** With `afterSeq`, the three lists hold only the rows that changed after it. */
-export async function readSetup(db: Db, project: Project, afterSeq = 0): Promise<Setup> {
-  return { project, members: await listMembers(db, project.id), ...(await readLists(db, project.id, afterSeq)) };
-}
-
-export async function readLists(
-  db: Db,
-  projectId: string,
-  afterSeq: number,
-): Promise<Omit<Setup, 'project' | 'members'>> {
-  const rows = await selectRows(db, projectId, afterSeq);
-  const list = <Row extends Company | Location | WorkBreakdown>(kind: RowKind): readonly Row[] =>
-    mergeRows(
-      [],
-      rows.filter((row) => row.kind === kind).map((row): Row => JSON.parse(row.state)),
-    );
-  return {
-    companies: list('company'),
-    locations: list('location'),
-    workBreakdowns: list('workBreakdown'),
-  };
+/** With `afterSeq`, the lists hold only the rows that changed after it. */
+export async function readSetup(db: Db, project: Project, afterSeq = 0, withMembers = true): Promise<Setup> {
+  const byKind = groupBy(await selectRows(db, project.id, afterSeq), ({ kind }) => kind);
+  const lists = [...byKind].map(([kind, rows]) => [LIST_BY_KIND[kind], rows.map(({ state }) => JSON.parse(state))]);
+  const members = withMembers ? await listMembers(db, project.id) : [];
+  return withRows({ project, members, companies: [], locations: [], workBreakdowns: [] }, Object.fromEntries(lists));
 }
 
 const selectDeletedCompanies = compiledOnce((db, projectId: string) =>
@@ -48,10 +34,15 @@ export async function readDeletedCompanies(db: Db, projectId: string): Promise<C
   return rows.map((row) => JSON.parse(row.state));
 }
 
-/** Writes what differs between the two, and moves the project's cursor on. */
-export async function writeSetup(db: Db, before: Setup, after: Setup, seq: number, tag: string): Promise<void> {
+/** Writes what differs between the two, and moves the project's cursor on. The log has grown by `bytes`. */
+export async function writeSetup(
+  db: Db,
+  before: Setup,
+  after: Setup,
+  { seq, tag, bytes }: { seq: number; tag: string; bytes: number },
+): Promise<void> {
   const { project } = after;
-  const rows = (['company', 'location', 'workBreakdown'] as const).flatMap((kind) => {
+  const rows = ROW_KINDS.flatMap((kind) => {
     if (listOf(before, kind) === listOf(after, kind)) return [];
     const unchanged = new Set<object>(listOf(before, kind));
     return listOf(after, kind)
@@ -78,17 +69,19 @@ export async function writeSetup(db: Db, before: Setup, after: Setup, seq: numbe
       )
       .execute();
   }
+  const { workingDays, startChanges, conflicts } = project;
   const settings = project !== before.project && {
     name: project.name,
     week_start_day: project.weekStartDay,
     week_start_days: JSON.stringify(project.weekStartDays),
     time_zone: project.timeZone,
+    extras: JSON.stringify({ workingDays, startChanges, conflicts }),
     updated_at: Date.parse(project.updatedAt),
     rev: project.rev,
   };
   await db
     .updateTable('projects')
-    .set({ seq, tag, ...settings })
+    .set((row) => ({ seq, tag, log_bytes: row('log_bytes', '+', bytes), ...settings }))
     .where('id', '=', project.id)
     .execute();
 }

@@ -1,6 +1,4 @@
-import type { RowKind } from '@/models/changes/applySetupChange';
-import type { Standing } from '@/models/ppc/promises';
-import type { ReasonCategory, Week } from '@/models/types';
+import type { RowKind, Week } from '@/models/types';
 import type { Flag } from '../db/tables';
 
 /** `changes` is the plan, and is only ever added to. The other tables hold what its replay gives, ready to be read. */
@@ -25,6 +23,7 @@ export interface PlanTables {
     last_week: string;
     company_id: string;
     location_id: string;
+    wbs_id: string | null;
     deleted: Flag;
     /** JSON: an `Activity`. */
     state: string;
@@ -35,15 +34,14 @@ export interface PlanTables {
     kind: RowKind;
     seq: number;
     deleted: Flag;
-    /** JSON: a `Company`, `Location` or `WorkBreakdown`. */
+    /** JSON: a `SetupRow`. */
     state: string;
   };
   promise_counts: {
     project_id: string;
     week: Week;
-    company_id: string;
-    standing: Standing;
-    category: ReasonCategory | '';
+    /** JSON: what else the counted promises have in common. */
+    kind: string;
     count: number;
   };
 }

@@ -14,6 +14,7 @@ export interface Access {
   seq: number;
   tag: string;
   teamSeq: number;
+  logBytes: number;
 }
 
 type MemberRow = MembershipsTable & { display_name: string };
@@ -31,7 +32,14 @@ export async function findAccess(db: Db, projectId: string, userId: string, now:
   if (!isStorableText(projectId) || !isStorableText(userId)) return undefined;
   const [row] = await readAccess(db, userId, projectId);
   return (
-    row && { project: toProject(row, now), member: toMember(row), seq: row.seq, tag: row.tag, teamSeq: row.team_seq }
+    row && {
+      project: toProject(row, now),
+      member: toMember(row),
+      seq: row.seq,
+      tag: row.tag,
+      teamSeq: row.team_seq,
+      logBytes: row.log_bytes,
+    }
   );
 }
 
@@ -133,6 +141,7 @@ function toProject(row: AccessRow, now: Instant): Project {
     weekStartDay: row.week_start_day,
     weekStartDays: JSON.parse(row.week_start_days),
     timeZone: row.time_zone,
+    ...JSON.parse(row.extras),
     ownerId: row.owner_id,
     subscribed: isActive(row.subscribed_until, now),
     createdAt: toIso(row.created_at),

@@ -46,7 +46,7 @@ export function createLiveUpdates(server: string, access: Access): WatchProject 
     watchers.forEach(({ listener }) => listener.onListening(false));
     rejoinIfTurnedAway();
   });
-  socket.on('changed', ({ projectId, cursor, advance: live }: Changed) =>
+  socket.on('changed', ({ projectId, cursor, liveDifference: live }: Changed) =>
     listenersOf(projectId).forEach((listener) => listener.onChanged(cursor, live)),
   );
 

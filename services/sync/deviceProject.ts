@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { needsUsage } from '@/models/changes/applySetupChange';
+import { needsUsage } from '@/models/plan/usage';
 import type { Draft, HistoryEvent, Instant, Week } from '@/models/types';
 import { weekAt } from '@/models/plan/weeks';
 import { NewerFormat } from '../storage/format';

@@ -58,6 +58,8 @@ export interface Plan {
   /** Every activity with a promise for that week, in no particular order. */
   week(week: Week): readonly Activity[];
   backlog(): readonly Activity[];
+  /** Those that somebody deleted, and that can be restored. */
+  deleted(): readonly Activity[];
   /** Every week that has a promise, oldest first. */
   weeks(): readonly Week[];
   all(): Iterable<Activity>;

@@ -3,7 +3,7 @@ import { spanFrom } from '@/models/moves/spans';
 import { editableCompanies } from '@/models/plan/rights';
 import { live, memberOf } from '@/models/plan/setup';
 import { REASON_CATEGORIES, type Draft } from '@/models/types';
-import { putBack } from '@/models/changes/undo';
+import { putBack } from '@/models/changes/conflicts';
 import { addWeeks, daysOf } from '@/models/plan/weeks';
 import type { Tab } from './tab';
 

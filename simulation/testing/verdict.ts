@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { insightsOf } from '@/models/ppc/insights';
+import { insightsOf, insightWeeks } from '@/models/ppc/insights';
 import { codeOf, live } from '@/models/plan/setup';
 import { naiveCount, naiveTitle, naiveWeekAt } from '@/models/testing/naive';
 import { addWeeks } from '@/models/plan/weeks';
@@ -79,9 +79,9 @@ async function expectRightPpc(world: World, log) {
   const thisWeek = naiveWeekAt(world.timeline.time, world.project);
   const lastWeek = addWeeks(thisWeek, 1);
   const { weeks, reasons } = await ok((await world.owner()).call('GET', `${world.path}/insights?week=${lastWeek}`));
-  expect(weeks).toMatchObject(weeks.map(({ week }) => naiveCount(changes, week, thisWeek)));
+  expect(weeks).toMatchObject(weeks.map(({ week }) => naiveCount(changes, week, thisWeek, world.project.timeZone)));
   for (const { tab } of world.devices) {
-    expect(insightsOf(tab.plan.week, { lastWeek, thisWeek })).toMatchObject({ weeks, reasons });
+    expect(insightsOf(tab.plan.week, { weeks: insightWeeks(lastWeek), thisWeek })).toMatchObject({ weeks, reasons });
   }
 }
 

@@ -1,4 +1,5 @@
 import { blankActivity, mirrorPromise } from '../../changes/applyChange';
+import { blanks } from '../../plan/fields';
 import { NO_FILTER } from '../../plan/filters';
 import { commitmentsIn } from '../../ppc/promises';
 import type { Activity, Member, Setup, WeekPromise } from '../../types';
@@ -51,7 +52,7 @@ export function promised(
   promise: Partial<WeekPromise> = {},
 ) {
   const base = waiting(title, { committedWeek: WEEK, ...activity });
-  const open = { outcome: null, reason: null, enteredIn: WEEK, heldAtEnd: false, withdrawn: false };
+  const open = { ...blanks.promise, enteredIn: WEEK };
   const span = { week: WEEK, plannedStart: DAYS[first], plannedFinish: DAYS[last] };
   return mirrorPromise({
     ...base,

@@ -1,18 +1,14 @@
-import { applyChange, blankActivity } from '@/models/changes/applyChange';
-import {
-  applySetupChange,
-  deletionProblem,
-  needsUsage,
-  reassignmentsOf,
-  setupRowOf,
-} from '@/models/changes/applySetupChange';
+import { applySetupChange, setupRowOf } from '@/models/changes/applySetupChange';
 import { checkChange } from '@/models/changes/checkChange';
 import type { Problem } from '@/models/changes/problems';
+import { undoOf } from '@/models/changes/undo';
+import { UNDO_WITHIN_MS } from '@/models/changes/undone';
+import { WorkingPlan } from '@/models/changes/workingPlan';
 import { memberOf } from '@/models/plan/setup';
-import type { Activity, Change, Draft, Instant, Setup } from '@/models/types';
-import { undoDrafts } from '@/models/changes/undo';
-import { stepOf } from '../view/overlay';
+import { deletionProblem, needsUsage, Usage } from '@/models/plan/usage';
+import type { Activity, Change, Draft, Instant } from '@/models/types';
 import type { Plan } from '../types';
+import { stepOf } from '../view/overlay';
 
 export interface Author {
   userId: string;
@@ -28,48 +24,43 @@ function inTimeOrder(uuid: string, at: Instant): string {
   return `${time.slice(0, 8)}-${time.slice(8, 12)}-7${uuid.slice(15)}`;
 }
 
-function usageProblem(draft: Draft, setup: Setup, plan: Plan): Problem | undefined {
-  if (!needsUsage(draft)) return;
-  // A part of the plan cannot show that something is unused.
-  if (!plan.isWhole) return { code: 'not_saved' };
-  const activities = [...plan.all()];
-  return deletionProblem(draft, setup, {
-    companyIds: new Set(activities.map(({ companyId }) => companyId)),
-    locationIds: new Set(activities.map(({ locationId }) => locationId)),
-  });
-}
-
 /** Checks drafts as the server will, each against the plan as those before it leave it. */
 export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, newId }: Author): PreparedEdit {
-  let { setup } = plan;
-  const edited = new Map<string, Activity>();
+  const deletesRows = drafts.some(needsUsage);
+  // A part of the plan cannot show that something is unused.
+  if (deletesRows && !plan.isWhole) return { problem: { code: 'not_saved' } };
+  const working = new WorkingPlan(plan.setup, plan.activity, deletesRows ? Usage.of(plan.all()) : undefined);
+  const targetOf = (draft: Draft) =>
+    draft.kind === 'activity' ? working.activity(draft.targetId) : setupRowOf(working.setup, draft);
   const changes: Change[] = [];
+  const undo: Draft[] = [];
+
   for (const given of drafts) {
-    const activity = edited.get(given.targetId) ?? plan.activity(given.targetId);
-    const checked = checkChange(given, { setup, member: memberOf(setup, userId), activity });
+    const { setup, usage } = working;
+    if (given.reverts && at - given.reverts.at > UNDO_WITHIN_MS) return { problem: { code: 'undo_expired' } };
+    const context = { setup, member: memberOf(setup, userId), activity: working.activity(given.targetId) };
+    const checked = checkChange(given, context);
     if (checked.problem) return checked;
-    const { draft } = checked;
-    const problem = usageProblem(draft, setup, plan);
+    const problem = usage && deletionProblem(checked.draft, setup, usage);
     if (problem) return { problem };
 
-    const target = draft.kind === 'activity' ? activity : setupRowOf(setup, draft);
+    const target = targetOf(given);
+    const before = target && 'unmade' in target && target.unmade ? undefined : target;
     const change: Change = {
-      ...draft,
+      ...checked.draft,
       id: inTimeOrder(newId(), at),
-      rev: target?.rev ?? null,
+      rev: given.rev ?? target?.rev ?? null,
       at: new Date(at).toISOString(),
-      creates: !target,
+      creates: !before && !given.undoes,
     };
+    if (change.kind === 'activity') working.lay(stepOf(change, setup, userId));
+    else working.setup = applySetupChange(setup, stepOf(change, setup, userId));
+    const after = targetOf(change) as Activity;
+    const isDelete = change.kind === 'activity' && change.set.deleted && !change.backlogOnly;
+    if (isDelete && !after.deleted) return { problem: { code: 'not_deletable' } };
+
     changes.push(change);
-    if (change.kind === 'activity') {
-      const before = activity ?? blankActivity(change.targetId);
-      const after = applyChange(before, stepOf(change, setup, userId), reassignmentsOf(setup));
-      if (change.set.deleted && !after.deleted) return { problem: { code: 'not_deletable' } };
-      edited.set(change.targetId, after);
-    } else {
-      setup = applySetupChange(setup, stepOf(change, setup, userId), change.rev ?? null);
-    }
+    if (!change.undoes) undo.push(undoOf(change, before, after));
   }
-  const undo = [...edited.values()].reverse().flatMap((after) => undoDrafts(plan.activity(after.id), after));
-  return { changes, undo };
+  return { changes, undo: undo.reverse() };
 }

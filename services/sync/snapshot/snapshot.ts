@@ -1,5 +1,5 @@
 import { slicesOf } from '@/models/lists';
-import { mergeRows } from '@/models/changes/applySetupChange';
+import { mergeSetup } from '@/models/plan/setup';
 import { MalformedData } from '@/models/packed/dictionary';
 import type { LazyHistory } from '@/models/packed/histories';
 import type { Difference } from '@/models/packed/messages';
@@ -23,16 +23,8 @@ const CHUNKS_PER_READ = 4;
 
 /** The setup after a difference, or undefined when it is as before. */
 function changedSetup(setup: Setup, difference: Difference): Setup | undefined {
-  const keepIfEqual = <Value>(old: Value, next: Value): Value =>
-    JSON.stringify(old) === JSON.stringify(next) ? old : next;
-  const next: Setup = {
-    project: keepIfEqual(setup.project, difference.project),
-    members: difference.members.length > 0 ? keepIfEqual(setup.members, difference.members) : setup.members,
-    companies: mergeRows(setup.companies, difference.companies),
-    locations: mergeRows(setup.locations, difference.locations),
-    workBreakdowns: mergeRows(setup.workBreakdowns, difference.workBreakdowns),
-  };
-  return (Object.keys(next) as (keyof Setup)[]).some((list) => next[list] !== setup[list]) ? next : undefined;
+  const next = mergeSetup(setup, difference);
+  return next === setup ? undefined : next;
 }
 
 const rowsOf = ({ chunks }: WholePlan): Activity[][] => chunks.map(({ activities }) => activities);

@@ -1,6 +1,7 @@
+import { Usage } from '@/models/plan/usage';
 import type { Activity, Week } from '@/models/types';
 
-const BACKLOG = 'backlog';
+const [BACKLOG, DELETED] = ['backlog', 'deleted'];
 const NONE: readonly Activity[] = [];
 
 interface Group {
@@ -13,7 +14,7 @@ export class ActivityIndex {
   readonly byId = new Map<string, Activity>();
   readonly withConflicts = new Set<Activity>();
   private readonly groups = new Map<string, Group>();
-  private readonly locationCounts = new Map<string, number>();
+  readonly usage = new Usage();
   private weekList: readonly Week[] | null = null;
 
   set(id: string, activity: Activity | undefined): void {
@@ -37,24 +38,24 @@ export class ActivityIndex {
     return this.week(BACKLOG);
   }
 
+  deleted(): readonly Activity[] {
+    return this.week(DELETED);
+  }
+
   weeks(): readonly Week[] {
-    return (this.weekList ??= [...this.groups.keys()].filter((name) => name !== BACKLOG).sort());
+    return (this.weekList ??= [...this.groups.keys()].filter((name) => name !== BACKLOG && name !== DELETED).sort());
   }
 
   *live(): Iterable<Activity> {
     for (const activity of this.byId.values()) if (!activity.deleted) yield activity;
   }
 
-  usedLocationIds(): Set<string> {
-    return new Set([...this.locationCounts].filter(([, count]) => count > 0).map(([id]) => id));
-  }
-
   private file(activity: Activity, present: boolean): void {
     if (!present) this.withConflicts.delete(activity);
     else if (activity.conflicts.length > 0) this.withConflicts.add(activity);
+    this.usage.add(activity, present ? 1 : -1);
+    if (activity.deleted && !activity.unmade) this.fileUnder(DELETED, activity, present);
     if (activity.deleted) return;
-    const { locationId } = activity;
-    this.locationCounts.set(locationId, (this.locationCounts.get(locationId) ?? 0) + (present ? 1 : -1));
     if (activity.committedWeek === null) this.fileUnder(BACKLOG, activity, present);
     for (const { week } of activity.promises) this.fileUnder(week, activity, present);
   }

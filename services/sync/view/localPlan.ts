@@ -1,5 +1,6 @@
-import { sameItems } from '@/models/lists';
+import { groupBy, sameItems } from '@/models/lists';
 import { reassignmentsOf } from '@/models/changes/applySetupChange';
+import { withPresentOwners } from '@/models/plan/owners';
 import { settleLocations } from '@/models/plan/setup';
 import type { Change, HistoryEvent, Setup } from '@/models/types';
 import { ActivityIndex } from './activityIndex';
@@ -9,16 +10,13 @@ import type { Plan } from '../types';
 
 type ByTarget = Map<string, Change<'activity'>[]>;
 
-function groupByTarget(changes: readonly Change[]): ByTarget {
-  const groups: ByTarget = new Map();
-  for (const change of changes) {
-    if (change.kind !== 'activity') continue;
-    const group = groups.get(change.targetId);
-    if (group) group.push(change);
-    else groups.set(change.targetId, [change]);
-  }
-  return groups;
-}
+const isOfActivity = (change: Change): change is Change<'activity'> => change.kind === 'activity';
+
+/** Whether the same people can mark the same companies' work. */
+const hasSameTeam = (a: Setup, b: Setup): boolean =>
+  a.members === b.members &&
+  a.foremen === b.foremen &&
+  sameItems(a.companies, b.companies, (x, y) => x.deleted === y.deleted);
 
 /** Keeps the plan that screens read: the replica with the pending changes on top. Redoes only what has changed. */
 export class LocalPlan {
@@ -41,15 +39,18 @@ export class LocalPlan {
     const stale = replica.takeChangedIds();
     const context = this.updateContext(replica.setup, changes, stale);
 
-    const pending = groupByTarget(changes);
+    const pending = groupBy(changes.filter(isOfActivity), ({ targetId }) => targetId);
     for (const [id, group] of pending) if (!sameItems(group, this.pending.get(id) ?? [])) stale.add(id);
     for (const id of this.pending.keys()) if (!pending.has(id)) stale.add(id);
     this.pending = pending;
-    for (const id of stale) index.set(id, overlayActivity(replica.activities.get(id), pending.get(id) ?? [], context));
+    for (const id of stale) {
+      const activity = overlayActivity(replica.activities.get(id), pending.get(id) ?? [], context);
+      index.set(id, activity && withPresentOwners(context.setup, activity));
+    }
 
     const { isWhole, loadedWeeks } = replica;
     if (isWhole && context.setup.locations.some((location) => location.hidden)) {
-      const locations = settleLocations(context.setup, index.usedLocationIds());
+      const locations = settleLocations(context.setup, index.usage);
       if (!sameItems(locations, context.setup.locations)) context.setup = { ...context.setup, locations };
     }
     const known = this.plan?.isWhole === isWhole && [...loadedWeeks].every((week) => this.plan?.hasWeek(week));
@@ -60,6 +61,7 @@ export class LocalPlan {
       activity: (id) => index.byId.get(id),
       week: (week) => index.week(week),
       backlog: () => index.backlog(),
+      deleted: () => index.deleted(),
       weeks: () => index.weeks(),
       all: () => index.live(),
       isWhole,
@@ -71,7 +73,10 @@ export class LocalPlan {
     const events: HistoryEvent[] = [];
     const changes = this.pending.get(activityId) ?? [];
     if (this.context) overlayActivity(this.replica.activities.get(activityId), changes, this.context, events);
-    return events.filter((event) => event.edits.length > 0);
+    const undone = new Set(changes.flatMap(({ undoes }) => undoes ?? []));
+    return events
+      .map((event, place) => (undone.has(changes[place].id) ? { ...event, undone: true } : event))
+      .filter((event) => event.edits.length > 0);
   }
 
   private updateContext(stored: Setup, changes: readonly Change[], stale: Set<string>): OverlayContext {
@@ -84,7 +89,8 @@ export class LocalPlan {
       .filter((event) => !storedEvents.includes(event))
       .sort((a, b) => a.at - b.at);
     const reassigns = queuedReassignments.length > 0 || this.context?.queuedReassignments.length;
-    for (const id of (reassigns ? this.index.byId : this.pending).keys()) stale.add(id);
+    const touchesAll = reassigns || !this.context || !hasSameTeam(setup, this.context.setup);
+    for (const id of (touchesAll ? this.index.byId : this.pending).keys()) stale.add(id);
     this.storedSetup = stored;
     this.setupChanges = setupChanges;
     return (this.context = { setup, userId: this.userId, queuedReassignments });

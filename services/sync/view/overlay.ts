@@ -1,8 +1,10 @@
-import { applyChange, applyReassignment, blankActivity } from '@/models/changes/applyChange';
+import { applyReassignment, blankActivity, writesOutcome } from '@/models/changes/applyChange';
 import { applySetupChange, reassignmentsOf, setupRowOf } from '@/models/changes/applySetupChange';
-import { describeStep } from '@/models/changes/history';
-import type { Activity, Change, Draft, HistoryEvent, Instant, LoggedChange, Reassignment, Setup } from '@/models/types';
+import { describeStep, describeUndo } from '@/models/changes/history';
+import { layOn } from '@/models/changes/workingPlan';
+import { withPresentOwners } from '@/models/plan/owners';
 import { weekAt } from '@/models/plan/weeks';
+import type { Activity, Change, Draft, HistoryEvent, Instant, LoggedChange, Reassignment, Setup } from '@/models/types';
 
 /** A queued change as a step of the replay. The server may yet move `at`, and then its download corrects this. */
 export function stepOf<Queued extends Draft>(
@@ -17,7 +19,7 @@ export function stepOf<Queued extends Draft>(
 export function overlaySetup(stored: Setup, changes: readonly Change[], userId: string): Setup {
   return changes.reduce((setup, change) => {
     if (change.kind === 'activity' || !(change.creates || setupRowOf(setup, change))) return setup;
-    return applySetupChange(setup, stepOf(change, setup, userId), change.rev ?? null);
+    return applySetupChange(setup, stepOf(change, setup, userId));
   }, stored);
 }
 
@@ -37,12 +39,13 @@ export function overlayActivity(
 ): Activity | undefined {
   const waiting = [...queuedReassignments];
   const done = changes.length > 0 ? reassignmentsOf(setup).filter((event) => !waiting.includes(event)) : [];
+  const rules = { calendar: setup.project, reassignments: done };
   let activity = stored;
   const reassignUntil = (at: Instant): void => {
     while (waiting.length > 0 && waiting[0].at <= at) {
       const [event] = waiting.splice(0, 1);
       done.push(event);
-      activity &&= applyReassignment(activity, event, done);
+      activity &&= applyReassignment(activity, event, rules);
     }
   };
   for (const change of changes) {
@@ -51,8 +54,9 @@ export function overlayActivity(
     const step = stepOf(change, setup, userId);
     reassignUntil(step.at);
     const before: Activity = activity ?? blankActivity(change.targetId);
-    activity = applyChange(before, step, done);
-    events?.push(describeStep(before, activity, step));
+    // As the server will: a result closes the promise under the owner that people saw.
+    activity = layOn(activity && writesOutcome(step.set) ? withPresentOwners(setup, activity) : activity, step, rules);
+    events?.push(step.reverts ? describeUndo(step, step.reverts.at, false) : describeStep(before, activity, step));
   }
   reassignUntil(Infinity);
   return activity;

@@ -32,9 +32,9 @@ test('a small batch reaches the app with its difference, from the cursor before 
   const { since, add } = await crewOfTwo();
   const [first, ...others] = await add(['Conduit']);
   expect(others).toEqual([]);
-  expect(first.advance).toMatchObject({ after: since, difference: { cursor: first.cursor } });
-  expect(unpackActivities(first.advance!.difference.activities)).toMatchObject([{ title: 'Conduit' }]);
-  expect((await add(['Cable']))[0].advance!.after).toBe(first.cursor);
+  expect(first.liveDifference).toMatchObject({ after: since, difference: { cursor: first.cursor } });
+  expect(unpackActivities(first.liveDifference!.difference.activities)).toMatchObject([{ title: 'Conduit' }]);
+  expect((await add(['Cable']))[0].liveDifference!.after).toBe(first.cursor);
 });
 
 const cursorAlone = [{ projectId: expect.any(String), cursor: expect.any(String) }];
@@ -64,5 +64,5 @@ test.each<[string, (crew: Crew) => Promise<unknown>]>([
 ])('after %s that this process was never told of, no data is sent', async (_, endRight) => {
   const crew = await crewOfTwo();
   await endRight(crew);
-  expect((await crew.add(['Conduit'])).filter(({ advance }) => advance)).toEqual([]);
+  expect((await crew.add(['Conduit'])).filter(({ liveDifference }) => liveDifference)).toEqual([]);
 });

@@ -1,0 +1,42 @@
+// The part of a replay's step that shows what flatters PPC. Each function writes to the step's own copy of a promise.
+import { addDays, dayAt, daysBetween } from '../plan/weeks';
+import { countWorkingDays } from '../plan/workingDays';
+import { isFirm } from '../ppc/promises';
+import type { Calendar, Instant, Reason, Span, Week, WeekPromise } from '../types';
+
+/** Long enough for a meeting to change its mind. */
+const FIRST_HOUR_MS = 3_600_000;
+
+/** A promise that left before it was firm left no trace, so its hour starts again. */
+export function startFirstHour(promise: WeekPromise, at: Instant): void {
+  if (!promise.firm) promise.firmAt = at + FIRST_HOUR_MS;
+}
+
+export function firmUp(promise: WeekPromise, { at, atWeek }: { at: Instant; atWeek: Week }): void {
+  if (!isFirm(promise, at, atWeek)) return;
+  promise.firm = true;
+  promise.firmAt = 0;
+}
+
+/** Work that lies only on days off is as long as those days. */
+const lengthOf = (span: Span, calendar: Calendar): number =>
+  countWorkingDays(span, calendar) || daysBetween(span.plannedStart, span.plannedFinish) + 1;
+
+/** Call it before the promise takes the new dates. */
+export function judgeDates(
+  promise: WeekPromise,
+  dates: Span,
+  { at, reason }: { at: Instant; reason: Reason | null },
+  calendar: Calendar,
+): void {
+  if (!promise.firm) {
+    promise.addedAfter = dates.plannedFinish < dayAt(at, calendar.timeZone);
+    return;
+  }
+  const firm = (promise.firmDates ??= { plannedStart: promise.plannedStart, plannedFinish: promise.plannedFinish });
+  const isLater = dates.plannedFinish > firm.plannedFinish;
+  const delay = { plannedStart: addDays(firm.plannedFinish, 1), plannedFinish: dates.plannedFinish };
+  promise.slippedDays = isLater ? lengthOf(delay, calendar) : 0;
+  promise.slipped = isLater || lengthOf(dates, calendar) < lengthOf(firm, calendar);
+  promise.slipReason = promise.slipped ? (reason ?? promise.slipReason) : null;
+}

@@ -1,0 +1,90 @@
+// Reads what release 0.1.0 stored on devices. Nothing writes this layout any more, so it never changes.
+import type { Static } from '@sinclair/typebox';
+import { mirrorPromise } from '../changes/applyChange';
+import { cursorOf } from '../changes/cursor';
+import { blanks } from '../plan/fields';
+import type { FirstChunk } from '../schemas/packed';
+import { REASON_CATEGORIES, type Activity, type WeekPromise } from '../types';
+import { ColumnReader } from './columns';
+import { MalformedData, wordAt, wordOrNull } from './dictionary';
+import { unpackIds } from './ids';
+
+export const FIRST_HISTORY_FIELDS = `created title description companyId locationId wbsId crewSize committedWeek
+  plannedStart plannedFinish ownerId status reason reasonNote deleted`.split(/\s+/);
+
+const COLUMNS = `rarities tag updatedBy promiseCount week enteredIn flags owner wbs company seq outcome text crewSize
+  dates location title updatedAt`.split(/\s+/);
+
+/** The bits of the column that is stored as `rarities`. */
+const [DELETED, DESCRIBED, BACKLOG_DATES] = [1, 2, 4];
+/** The bits of a promise's `flags`. */
+const [HELD_AT_END, WITHDRAWN, LEFT, OTHER_COMPANY] = [1, 2, 4, 8];
+
+export function unpackFirstVersion(packed: Static<typeof FirstChunk>): Activity[] {
+  const { names, titles, texts, weeks, entries } = packed;
+  const columns = Object.fromEntries(COLUMNS.map((name) => [name, new ColumnReader(packed.columns[name] ?? '')]));
+  const spans = packed.spans.map((span) => span.split('/'));
+  const conflicts = new Map(packed.conflicts);
+
+  function nextPromise(flags: number, company: number): WeekPromise {
+    const week = columns.week.nextNear();
+    const span = wordAt(spans, columns.dates.next());
+    if (!span[0] || !span[1]) throw new MalformedData('A promise has no dates');
+    const outcome = columns.outcome.next();
+    return {
+      ...blanks.promise,
+      week: wordAt(weeks, week),
+      plannedStart: span[0],
+      plannedFinish: span[1],
+      ownerId: wordAt(names, columns.owner.nextNear(company)),
+      companyId: wordAt(names, flags & OTHER_COMPANY ? columns.company.next() : company),
+      outcome: outcome === 0 ? null : outcome === 1 ? 'complete' : 'incomplete',
+      reason:
+        outcome < 2
+          ? null
+          : { category: wordAt(REASON_CATEGORIES, outcome - 1), note: wordOrNull(texts, columns.text.next()) },
+      enteredIn: wordAt(entries, columns.enteredIn.nextNear(week)),
+      heldAtEnd: (flags & HELD_AT_END) !== 0,
+      withdrawn: (flags & WITHDRAWN) !== 0,
+    };
+  }
+
+  const activities = unpackIds(packed.ids).map((id, row) => {
+    const has = columns.rarities.next();
+    const title = columns.title.next();
+    const company = columns.company.nextNear(title);
+    const crewSize = columns.crewSize.next();
+    const seq = columns.seq.nextNear();
+    const tag = wordOrNull(texts, columns.tag.nextNear());
+    const span = has & BACKLOG_DATES ? wordAt(spans, columns.dates.next()) : undefined;
+    const promises: WeekPromise[] = [];
+    const activity: Activity = {
+      ...blanks.activity,
+      id,
+      title: wordAt(titles, title),
+      description: has & DESCRIBED ? wordAt(texts, columns.text.next()) : null,
+      companyId: wordAt(names, company),
+      locationId: wordAt(names, columns.location.next()),
+      wbsId: wordOrNull(names, columns.wbs.nextNear(title)),
+      crewSize: crewSize === 0 ? null : crewSize - 1,
+      plannedStart: span?.[0] || null,
+      plannedFinish: span?.[1] || null,
+      ownerId: span ? wordOrNull(names, columns.owner.nextNear(company)) : null,
+      promises,
+      conflicts: conflicts.get(row) ?? blanks.activity.conflicts,
+      deleted: (has & DELETED) !== 0,
+      updatedAt: columns.updatedAt.nextNear(),
+      updatedBy: wordAt(names, columns.updatedBy.nextNear(company)),
+      rev: tag === null ? null : cursorOf(seq, tag),
+    };
+    for (let left = columns.promiseCount.next(); left > 0; left--) {
+      const flags = columns.flags.next();
+      const promise = nextPromise(flags, company);
+      promises.push(promise);
+      if (!(flags & LEFT)) activity.committedWeek = promise.week;
+    }
+    return mirrorPromise(activity);
+  });
+  if (!COLUMNS.every((name) => columns[name].isAtEnd)) throw new MalformedData('Columns differ in length');
+  return activities;
+}

@@ -1,0 +1,32 @@
+// What follows from the declarations in `models/schemas`.
+import { ownFields, workFields } from '../generated/fields';
+import type { RowKind, Setup } from '../types';
+
+export { blanks } from '../generated/fields';
+
+/** The JSON schema of each plain field: its type and its limits. */
+export const FIELD_RULES = { ...workFields, ...ownFields };
+
+export type WorkField = keyof typeof workFields;
+export type DetailField = keyof typeof FIELD_RULES;
+
+/** What describes the work, and goes into a copy of it. */
+export const WORK_FIELDS = Object.keys(workFields) as WorkField[];
+/** The fields to which the last write wins, whatever week the activity is in. */
+export const DETAIL_FIELDS = Object.keys(FIELD_RULES) as DetailField[];
+export const PLACE_FIELDS = ['committedWeek', 'plannedStart', 'plannedFinish', 'ownerId'] as const;
+
+export const HISTORY_FIELDS = [
+  ...(['created', 'status', 'reason', 'reasonNote', 'slipReason', 'cutShort', 'deleted', 'undone'] as const),
+  ...DETAIL_FIELDS,
+  ...PLACE_FIELDS,
+];
+
+export const LIST_BY_KIND = {
+  company: 'companies',
+  location: 'locations',
+  workBreakdown: 'workBreakdowns',
+  foreman: 'foremen',
+} as const satisfies Record<RowKind, keyof Setup>;
+
+export const ROW_KINDS = Object.keys(LIST_BY_KIND) as RowKind[];

@@ -1,0 +1,52 @@
+import type { Activity, Member, Setup, WeekPromise } from '../types';
+import { canEditWorkOf } from './rights';
+import { live, memberOf } from './setup';
+
+/** Current members, then the foremen without accounts whose names nobody has taken over. */
+export function peopleOf(setup: Setup): Member[] {
+  const named = (setup.foremen ?? []).flatMap(({ id }) => memberOf(setup, id) ?? []);
+  return live([...setup.members, ...named.filter(({ hasAccount }) => hasAccount === false)]);
+}
+
+const foremenOf = (setup: Setup, companyId: string): Member[] =>
+  peopleOf(setup).filter((member) => member.role === 'lastPlanner' && canEditWorkOf(setup, member, companyId));
+
+/** Those who can mark the company's work: its foremen, then the planners. A planner marks for a foreman without an account. */
+export function ownersFor(setup: Setup, companyId: string): Member[] {
+  const planners = live(setup.members).filter(({ role }) => role === 'planner');
+  return [foremenOf(setup, companyId), planners].flatMap((people) =>
+    people.sort((a, b) => a.displayName.localeCompare(b.displayName)),
+  );
+}
+
+/** Who a new commitment of this company goes to: its foreman (the author, if they are one), or else the author. */
+export function defaultOwnerId(setup: Setup, companyId: string, authorId: string): string {
+  const foremen = foremenOf(setup, companyId);
+  return foremen.length === 0 || foremen.some(({ userId }) => userId === authorId) ? authorId : foremen[0].userId;
+}
+
+function presentOwnerId(setup: Setup, activity: Activity, promise: WeekPromise): string {
+  const named = memberOf(setup, promise.ownerId);
+  const isOpen = !promise.outcome && promise.week === activity.committedWeek;
+  if (!isOpen || canEditWorkOf(setup, named, activity.companyId)) return named?.userId ?? promise.ownerId;
+  return defaultOwnerId(setup, activity.companyId, setup.project.ownerId);
+}
+
+/**
+ * The activity as people see it. An open promise whose owner can no longer mark it is its company's foreman's, or else
+ * the project owner's. That is worked out and not written, so no change of the team can strand a promise, and work
+ * that comes back to a company finds its owner again. Returns the same object when nothing differs.
+ */
+export function withPresentOwners(setup: Setup, activity: Activity): Activity {
+  const ownerIds = activity.promises.map((promise) => presentOwnerId(setup, activity, promise));
+  const current = activity.promises.findIndex(({ week }) => week === activity.committedWeek);
+  const ownerId = ownerIds[current] ?? memberOf(setup, activity.ownerId)?.userId ?? activity.ownerId;
+  if (ownerId === activity.ownerId && activity.promises.every((each, index) => each.ownerId === ownerIds[index])) {
+    return activity;
+  }
+  return {
+    ...activity,
+    ownerId,
+    promises: activity.promises.map((each, index) => ({ ...each, ownerId: ownerIds[index] })),
+  };
+}
