@@ -8,6 +8,7 @@ import { useProjectSync, useSetup } from '@/hooks/useProject';
 import { useSetupEdits } from '@/components/setup/useSetupEdits';
 import { useSetupForm } from '@/components/setup/useSetupForm';
 import { useTranslation } from '@/hooks/useTranslation';
+import { inLaneOrder } from '@/models/board/order';
 import { companyOf, live } from '@/models/plan/setup';
 import { COMPANY_COLOURS, nextCompanyColour } from '@/models/plan/setupLists';
 import type { Company } from '@/models/types';
@@ -17,6 +18,7 @@ import { EditSheet } from './EditSheet';
 import { EntryRow } from './EntryRow';
 import { FormText } from './FormText';
 import { ListCard } from './ListCard';
+import { useLaneOrder } from './useLaneOrder';
 
 export function Companies(): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +26,7 @@ export function Companies(): ReactElement {
   const sync = useProjectSync();
   const [openId, setOpenId] = useState<string | null>(null);
   const open = companyOf(setup, openId);
-  const rows = live(setup.companies).map(({ id, name, colour }) => (
+  const rows = inLaneOrder(live(setup.companies)).map(({ id, name, colour }) => (
     <EntryRow
       key={id}
       label={name}
@@ -49,11 +51,13 @@ function CompanySheet({ company, onClose }: { company: Company; onClose: () => v
   const { t } = useTranslation();
   const { deleteCompany } = useSetupEdits();
   const { id, name, colour } = company;
-  const { control, formState, submit } = useSetupForm({ kind: 'company', targetId: id }, { name, colour }, onClose);
+  const order = useLaneOrder('company', inLaneOrder(live(useSetup().companies)), id);
+  const finish = async (): Promise<unknown> => (await order.save()) && onClose();
+  const { control, formState, submit } = useSetupForm({ kind: 'company', targetId: id }, { name, colour }, finish);
   return (
     <EditSheet
       title={t('setup.companies.edit')}
-      dirty={formState.isDirty}
+      dirty={formState.isDirty || order.dirty}
       onSave={submit}
       onDelete={() => deleteCompany(company)}
       onClose={onClose}
@@ -64,6 +68,7 @@ function CompanySheet({ company, onClose }: { company: Company; onClose: () => v
         name="colour"
         render={({ field }) => <Swatches value={field.value} onChange={field.onChange} />}
       />
+      {order.field}
     </EditSheet>
   );
 }

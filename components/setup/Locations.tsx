@@ -8,6 +8,7 @@ import { useSetup } from '@/hooks/useProject';
 import { useSetupEdits } from '@/components/setup/useSetupEdits';
 import { useSetupForm } from '@/components/setup/useSetupForm';
 import { useTranslation } from '@/hooks/useTranslation';
+import { inLaneOrder } from '@/models/board/order';
 import { live, locationOf, locationPath } from '@/models/plan/setup';
 import type { Location } from '@/models/types';
 
@@ -16,6 +17,7 @@ import { EditSheet } from './EditSheet';
 import { EntryRow } from './EntryRow';
 import { FormText } from './FormText';
 import { ListCard } from './ListCard';
+import { useLaneOrder } from './useLaneOrder';
 
 const INDENT = 20;
 
@@ -25,7 +27,7 @@ export function Locations(): ReactElement {
   const [openId, setOpenId] = useState<string | null>(null);
   const [addingInId, setAddingInId] = useState<string | null>(null);
   const open = locationOf(setup, openId);
-  const locations = live(setup.locations);
+  const locations = inLaneOrder(live(setup.locations));
 
   const branch = ({ id, name, depth }: Location): ReactElement => {
     const path = locationPath(setup, id);
@@ -78,20 +80,23 @@ export function Locations(): ReactElement {
 function LocationSheet({ location, onClose }: { location: Location; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { deleteLocation } = useSetupEdits();
+  const siblings = live(useSetup().locations).filter(({ parentId }) => parentId === location.parentId);
+  const order = useLaneOrder('location', inLaneOrder(siblings), location.id);
   const { control, formState, submit } = useSetupForm(
     { kind: 'location', targetId: location.id },
     { name: location.name },
-    onClose,
+    async () => (await order.save()) && onClose(),
   );
   return (
     <EditSheet
       title={t('setup.locations.edit')}
-      dirty={formState.isDirty}
+      dirty={formState.isDirty || order.dirty}
       onSave={submit}
       onDelete={() => deleteLocation(location)}
       onClose={onClose}
     >
       <FormText control={control} name="name" label={t('activity.field.name')} onSubmitEditing={submit} />
+      {order.field}
     </EditSheet>
   );
 }

@@ -17,6 +17,7 @@ export default {
   grouping: { company: 'By company', location: 'By location', hint: 'Switches the lanes' },
   oneLine: 'One-line cards',
   deletedLane: '{{name}} (deleted)',
+  order: { label: 'Lane order', first: 'First', after: 'After {{name}}' },
   card: {
     needsReason: 'Needs reason',
     overdue: 'Overdue',

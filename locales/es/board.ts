@@ -19,6 +19,7 @@ export default {
   grouping: { company: 'Por empresa', location: 'Por ubicación', hint: 'Cambia los carriles' },
   oneLine: 'Tarjetas de una línea',
   deletedLane: '{{name}} (eliminada)',
+  order: { label: 'Orden del carril', first: 'Primero', after: 'Después de {{name}}' },
   card: {
     needsReason: 'Falta la causa',
     overdue: 'Atrasada',
