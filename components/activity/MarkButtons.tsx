@@ -20,12 +20,12 @@ interface Props {
 
 /**
  * Complete and Incomplete for one week's promise, or Undo once it is marked. Undo never takes the place of Complete,
- * where a double tap would press it.
+ * where a double tap would press it. Work that is already done can only be taken back.
  */
 export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactElement {
   const { t } = useTranslation();
   const actions = useActivityActions();
-  const { activity, promise, movedOn } = commitment;
+  const { activity, promise, standing, movedOn } = commitment;
   const { week, outcome } = promise;
 
   const button = (label: string, action: () => unknown, look: Look): ReactElement => (
@@ -38,6 +38,13 @@ export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactE
     />
   );
 
+  if (standing === 'done') {
+    return (
+      <View style={[styles.buttons, style]}>
+        {button(t('moves.action.takeBack'), () => actions.takeBack(activity), LOOKS.undo)}
+      </View>
+    );
+  }
   if (!outcome) {
     return (
       <View style={[styles.buttons, style]}>

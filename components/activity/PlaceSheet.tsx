@@ -1,13 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, Segmented, Select, Sheet } from '@/components/ui';
+import { Banner, Button, Segmented, Select, Sheet } from '@/components/ui';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFormat } from '@/hooks/useFormat';
-import { useProjectState, useSetup } from '@/hooks/useProject';
+import { usePlan, useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { type Destination, type LaneChange, suggestDestination } from '@/models/moves/relocation';
-import type { Activity, Week } from '@/models/types';
+import { type Destination, type LaneChange, previewMove } from '@/models/moves/relocation';
+import { shiftedTo, splitAtWeekEnd, suggestStart } from '@/models/moves/spans';
+import type { Activity, Span, Week } from '@/models/types';
 
+import { restText, spanText } from './moveText';
 import { SpanPicker } from './SpanPicker';
 import { useOptions } from './useOptions';
 
@@ -30,14 +32,21 @@ export function PlaceSheet({ mode, activity, week, onClose, onMoved }: Props): R
   const calendar = useSetup().project;
   const today = useProjectState((state) => state.today);
   const moving = mode === 'move';
-  const [days, setDays] = useState(() => suggestDestination(activity, week, calendar, today));
+  const plan = usePlan((whole) => whole);
+  const [span, setSpan] = useState((): Span => {
+    const start = suggestStart(activity, week, calendar, today);
+    if (!moving) return shiftedTo(start, activity, calendar);
+    const { promised, rest } = previewMove(activity, start, plan);
+    return { plannedStart: start, plannedFinish: (rest ?? promised).plannedFinish };
+  });
+  const split = splitAtWeekEnd(span, calendar);
   const [where, setWhere] = useState<'week' | 'backlog'>(moving || activity.committedWeek ? 'week' : 'backlog');
   const [lane, setLane] = useState<LaneChange>({});
   const [busy, setBusy] = useState(false);
   const options = useOptions(activity.companyId, null);
 
   async function submit(): Promise<void> {
-    const destination = where === 'week' ? days : null;
+    const destination = where === 'week' ? { week: split.week, ...span } : null;
     setBusy(true);
     const saved = await (moving ? actions.moveTo : actions.duplicateTo)(activity, destination, lane);
     setBusy(false);
@@ -48,7 +57,7 @@ export function PlaceSheet({ mode, activity, week, onClose, onMoved }: Props): R
   const verb = moving ? 'moveTo' : 'copyTo';
   const label =
     where === 'week'
-      ? t(`activity.place.${verb}`, { dates: format.range(days.plannedStart, days.plannedFinish) })
+      ? t(`activity.place.${verb}`, { dates: spanText(format, split.promised) })
       : t(`activity.place.${verb}Backlog`);
 
   return (
@@ -66,7 +75,10 @@ export function PlaceSheet({ mode, activity, week, onClose, onMoved }: Props): R
         ]}
         onChange={setWhere}
       />
-      {where === 'week' && <SpanPicker value={days} onChange={setDays} />}
+      {where === 'week' && <SpanPicker value={span} onChange={setSpan} />}
+      {where === 'week' && split.rest && (
+        <Banner tone="info" icon="arrow-forward-outline" message={restText(t, format, split.rest)} />
+      )}
       {(['locationId', 'companyId'] as const).map(
         (field) =>
           options[field].length > 1 && (

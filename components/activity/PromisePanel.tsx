@@ -13,6 +13,7 @@ import type { Commitment } from '@/models/ppc/promises';
 import { REASON_CATEGORIES, type ReasonCategory } from '@/models/types';
 
 import { MarkButtons, type RunAction } from './MarkButtons';
+import { PromiseNotes } from './PromiseNotes';
 import { standingLook } from './standingLook';
 import { StatusPanel } from './StatusPanel';
 
@@ -45,6 +46,7 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
       look={standingLook(t, commitment, today)}
       detail={`${when} · ${text.value('ownerId', promise.ownerId)}`}
     >
+      <PromiseNotes commitment={commitment} />
       {reason && !run && <Text bold>{text.value('reason', reason.category)}</Text>}
       {reason && run && (
         <View style={styles.reason}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Field, IconButton, Select, Text, Touchable, View } from '@/components/ui';
@@ -7,32 +7,34 @@ import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { lengthInDays, spanFrom } from '@/models/moves/spans';
-import type { Destination } from '@/models/moves/relocation';
-import type { Day, Week } from '@/models/types';
-import { addWeeks, columnOf, daysOf } from '@/models/plan/weeks';
-
-type Days = NonNullable<Destination>;
+import { lengthOf, runFrom, shiftedTo } from '@/models/moves/spans';
+import type { Day, Span, Week } from '@/models/types';
+import { addWeeks, daysOf, weekdayOf, weekOf } from '@/models/plan/weeks';
 
 /** The list moves with the chosen week, so any week can be reached. */
 const WEEKS_BEFORE = 8;
 const WEEKS_LISTED = 35;
 
-/** A week, a start day in it, and a length that stops at the week's end. */
-export function SpanPicker({ value, onChange }: { value: Days; onChange: (value: Days) => void }): ReactElement {
+/** A week, a start day in it, and a length in working days, which may run past the week's end. */
+export function SpanPicker({ value, onChange }: { value: Span; onChange: (value: Span) => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useFieldText();
   const calendar = useSetup().project;
   const thisWeek = useProjectState((state) => state.thisWeek);
-  const column = columnOf(value.plannedStart, value.week, calendar);
-  const length = lengthInDays(value);
+  const shownWeek = weekOf(value.plannedStart, calendar);
+  const days = daysOf(shownWeek, calendar);
+  const length = lengthOf(value, calendar);
+  // The last cell keeps a long task's own length on offer.
+  const [lengths] = useState([1, 2, 3, 4, 5, 6, Math.max(7, length)]);
 
-  const pick = (week: Week, start: Day, days: number): void =>
-    onChange({ week, ...spanFrom(start, days, week, calendar) });
-  const pickWeek = (week: Week): void => pick(week, daysOf(week, calendar)[column], length);
+  const pickStart = (start: Day): void => onChange(shiftedTo(start, value, calendar));
+  const pickWeek = (week: Week): void => {
+    const others = daysOf(week, calendar);
+    pickStart(others.find((day) => weekdayOf(day) === weekdayOf(value.plannedStart)) ?? others[0]);
+  };
   const weeks = Array.from({ length: WEEKS_LISTED }, (_, index) => {
-    const week = addWeeks(value.week, index - WEEKS_BEFORE);
+    const week = addWeeks(shownWeek, index - WEEKS_BEFORE);
     return {
       value: week,
       label: week === thisWeek ? `${text.week(week)} · ${t('board.week.thisWeek')}` : text.week(week),
@@ -45,12 +47,12 @@ export function SpanPicker({ value, onChange }: { value: Days; onChange: (value:
         <IconButton
           icon="chevron-back"
           label={t('board.week.previous')}
-          onPress={() => pickWeek(addWeeks(value.week, -1))}
+          onPress={() => pickWeek(addWeeks(shownWeek, -1))}
         />
         <Select
           hideLabel
           label={text.name('week')}
-          value={value.week}
+          value={shownWeek}
           options={weeks}
           onChange={pickWeek}
           style={styles.fill}
@@ -58,26 +60,25 @@ export function SpanPicker({ value, onChange }: { value: Days; onChange: (value:
         <IconButton
           icon="chevron-forward"
           label={t('board.week.next')}
-          onPress={() => pickWeek(addWeeks(value.week, 1))}
+          onPress={() => pickWeek(addWeeks(shownWeek, 1))}
         />
       </View>
       <Cells
         label={t('activity.place.start')}
-        chosen={column}
-        cells={daysOf(value.week, calendar).map((day) => ({
+        chosen={days.indexOf(value.plannedStart)}
+        cells={days.map((day) => ({
           name: format.day(day),
           text: format.day(day, "EEE'\n'd"),
-          onPress: () => pick(value.week, day, length),
+          onPress: () => pickStart(day),
         }))}
       />
       <Cells
-        label={t('activity.place.length')}
-        chosen={length - 1}
-        cells={[1, 2, 3, 4, 5, 6, 7].map((count) => ({
+        label={t('moves.length')}
+        chosen={lengths.indexOf(length)}
+        cells={lengths.map((count) => ({
           name: t('board.add.days', { count }),
           text: String(count),
-          disabled: column + count > 7,
-          onPress: () => pick(value.week, value.plannedStart, count),
+          onPress: () => onChange(runFrom(value.plannedStart, count, calendar)),
         }))}
       />
     </>
@@ -87,14 +88,14 @@ export function SpanPicker({ value, onChange }: { value: Days; onChange: (value:
 interface CellsProps {
   label: string;
   chosen: number;
-  cells: { name: string; text: string; disabled?: boolean; onPress: () => void }[];
+  cells: { name: string; text: string; onPress: () => void }[];
 }
 
 function Cells({ label, chosen, cells }: CellsProps): ReactElement {
   return (
     <Field label={label}>
       {() => (
-        <View role="radiogroup" aria-label={label} style={styles.row}>
+        <View role="radiogroup" aria-label={label} style={styles.cells}>
           {cells.map(({ name, text, ...press }, index) => (
             <Touchable
               key={index}
@@ -117,6 +118,8 @@ function Cells({ label, chosen, cells }: CellsProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 3 },
+  // The first week under a new start day can have 13 days.
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
   fill: { flex: 1 },
   cell: {
     flex: 1,

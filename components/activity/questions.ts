@@ -1,22 +1,44 @@
 import type { TFunction } from 'i18next';
 
-import { choose, confirm, type IconName } from '@/components/ui';
-import { type LeaveChoice } from '@/models/moves/leaving';
-import { ownerCandidates } from '@/models/moves/relocation';
-import { companyOf } from '@/models/plan/setup';
-import type { Setup } from '@/models/types';
+import { type Choice, choose, confirm, type IconName } from '@/components/ui';
+import type { LeaveChoice } from '@/models/moves/leaving';
+import type { MoveContext, OwnerAnswer } from '@/models/moves/moveTypes';
+import { defaultOwnerId, ownersFor } from '@/models/plan/owners';
+import { canEditWorkOf } from '@/models/plan/rights';
+import { companyOf, memberOf } from '@/models/plan/setup';
+import type { Activity, Week } from '@/models/types';
 
-export function askOwner(t: TFunction, setup: Setup, title: string, companyId: string): Promise<string | null> {
-  return choose({
-    title: t('activity.problem.owner_required'),
-    message: t('activity.owner.question', { title }),
-    options: ownerCandidates(setup, companyId).map((member) => ({
-      value: member.userId,
+/** Offers only those who can mark all of the work, and for several companies each one's own foreman first. */
+export function askOwner(
+  t: TFunction,
+  { plan: { setup }, me }: MoveContext,
+  about: readonly Activity[],
+  title: string,
+): Promise<OwnerAnswer | null> {
+  const companyIds = [...new Set(about.map(({ companyId }) => companyId))];
+  const options = ownersFor(setup, companyIds[0])
+    .filter((member) => companyIds.every((companyId) => canEditWorkOf(setup, member, companyId)))
+    .map((member): Choice<OwnerAnswer> => ({
+      value: { ownerId: member.userId },
       label: member.displayName,
       detail: [t(`common.role.${member.role}`), companyOf(setup, member.companyId)?.name].filter(Boolean).join(' · '),
       icon: 'person-circle-outline',
-    })),
-  });
+    }));
+  const foremanIds = companyIds.map((id) => defaultOwnerId(setup, id, me.userId)).filter((id) => id !== me.userId);
+  if (companyIds.length > 1 && foremanIds.length > 0) {
+    const names = foremanIds.map((id) => memberOf(setup, id)?.displayName).join(', ');
+    options.unshift({
+      value: 'foremen',
+      label: t('moves.owner.foremen'),
+      detail: foremanIds.length < companyIds.length ? t('moves.owner.orYou', { names }) : names,
+      icon: 'people-outline',
+    });
+  }
+  const message =
+    about.length === 1
+      ? t('activity.owner.question', { title: about[0].title })
+      : t('moves.owner.question', { count: about.length });
+  return choose({ title, message, options });
 }
 
 const LEAVE_ICONS: Record<LeaveChoice, IconName> = {
@@ -28,11 +50,17 @@ const LEAVE_ICONS: Record<LeaveChoice, IconName> = {
 export function askLeave(
   t: TFunction,
   choices: LeaveChoice[],
-  promised: { title: string; week: string },
+  about: readonly Activity[],
+  weekText: (week: Week) => string,
 ): Promise<LeaveChoice | null> {
+  const count = about.length;
+  const week = weekText(about[0].committedWeek as Week);
   return choose({
-    title: t('activity.leave.title'),
-    message: t('activity.leave.message', promised),
+    title: count === 1 ? t('activity.leave.title') : t('moves.leave.title'),
+    message:
+      count === 1
+        ? t('activity.leave.message', { title: about[0].title, week })
+        : t('moves.leave.message', { count, week }),
     options: choices.map((value) => ({
       value,
       label: t(`activity.leave.${value}`),

@@ -1,95 +1,124 @@
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement, useDeferredValue, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Badge, Icon, IconButton, Text, TextField, Touchable, View } from '@/components/ui';
+import { Button, IconButton, Text, TextField, View } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useHeldStill } from '@/hooks/board/useHeldStill';
-import { usePlan, useSetup } from '@/hooks/useProject';
-import { searchBacklog, sortBacklog } from '@/models/board/backlog';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { usePlan, useProjectState } from '@/hooks/useProject';
+import { countWaiting, searchBacklog, startsOpen } from '@/models/board/backlog';
+import { BACKLOG_GROUPS, type BacklogGroup, groupBacklog, type GroupedBacklog } from '@/models/board/backlogGroups';
 import type { Filter } from '@/models/plan/filters';
+import type { Week } from '@/models/types';
 
-import { BacklogList } from './BacklogList';
+import { BacklogList } from './backlog/BacklogList';
+import { TrayHead } from './backlog/TrayHead';
 import { useBoardTools } from './BoardContext';
 import { usePane } from './drag/usePane';
 import { TRAY } from './metrics';
 
 interface Props {
   filter: Filter;
+  /** The week that the board shows. */
+  week?: Week;
   width: number;
-  /** Beside the board the tray is always open. Below it, it is a bar that `onToggle` opens. */
+  /** Beside the board, or else below it. */
+  beside?: boolean;
   open: boolean;
   onToggle?: () => void;
   /** Left out for someone who may add nothing. */
   onAdd?: () => void;
 }
 
+type OpenGroups = Record<BacklogGroup, boolean>;
+
+const isEmpty = (groups: GroupedBacklog): boolean => BACKLOG_GROUPS.every((group) => groups[group].length === 0);
+
 export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement {
-  const { filter, width, open, onToggle, onAdd } = props;
+  const thisWeek = useProjectState((state) => state.thisWeek);
+  const { filter, week = thisWeek, width, beside = !props.onToggle, open, onToggle = () => {}, onAdd } = props;
   const { t, drag } = useBoardTools();
-  const setup = useSetup();
   const dragging = useStore(drag.state, ({ lifted }) => lifted !== null);
   const aimedAt = useStore(drag.state, ({ target, lifted }) => target === 'backlog' && Boolean(lifted?.held.from));
-  const backlog = useHeldStill(
-    usePlan((plan) => plan.backlog()),
+  const plan = useHeldStill(
+    usePlan((whole) => whole),
     dragging,
   );
-  const isWhole = usePlan((plan) => plan.isWhole);
+  const { setup, isWhole } = plan;
   const [search, setSearch] = useState('');
-  const searched = useDeferredValue(open ? search : '');
-  const sorted = useMemo(() => sortBacklog(backlog), [backlog]);
-  const shown = useMemo(() => searchBacklog(sorted, setup, filter, searched), [sorted, setup, filter, searched]);
+  const searched = useDeferredValue(open ? search.trim() : '');
+  const all = useMemo(() => groupBacklog(plan, week, thisWeek, setup.project), [plan, week, thisWeek, setup]);
+  const groups = useMemo(() => searchBacklog(all, setup, filter, searched), [all, setup, filter, searched]);
   const frame = usePane({ cardAt: () => null, targetAt: () => 'backlog' });
 
-  const heading = (
-    <>
-      {onToggle && <Icon name="file-tray-outline" />}
-      <Text variant="small" bold style={styles.shrink}>
-        {t(aimedAt ? 'board.drop.toBacklog' : 'board.backlog.title')}
-      </Text>
-      {isWhole && !aimedAt && <Badge label={String(shown.length)} />}
-    </>
-  );
-  const emptyText = backlog.length > 0 ? 'noMatch' : onAdd ? 'empty' : 'emptyForReader';
+  const [chosen, setChosen] = useState<Partial<OpenGroups>>({});
+  const openGroups = useMemo(() => {
+    const isOpen = (group: BacklogGroup): boolean => chosen[group] ?? (searched !== '' || startsOpen(group, groups));
+    return Object.fromEntries(BACKLOG_GROUPS.map((group) => [group, isOpen(group)])) as OpenGroups;
+  }, [chosen, searched, groups]);
+  const toggleGroup = useLatestCallback((group: BacklogGroup) => setChosen({ ...chosen, [group]: !openGroups[group] }));
+
+  // Below the board a keyboard would cover the search, so the tray rises over the lanes until they are needed again.
+  const [searching, setSearching] = useState(false);
+  if (searching && (dragging || !open || beside)) setSearching(false);
+  useLayoutEffect(() => drag.panes.forEach((pane) => pane.measure()), [drag, searching]);
+  useEffect(() => (searching ? Keyboard.dismiss : undefined), [searching]);
+
+  function add(): void {
+    setSearching(false);
+    setChosen({ ...chosen, undated: true });
+    onAdd?.();
+  }
+
+  const hasSearch = !isEmpty(all) || search !== '';
+  const addLabel = t('moves.backlog.add');
+  const emptyText = !isEmpty(all) ? 'noMatch' : onAdd ? 'empty' : 'emptyForReader';
   return (
     <View
       ref={frame}
       collapsable={false}
       role="region"
-      aria-label={t('board.backlog.title')}
-      style={[onToggle ? [styles.below, open && styles.raised] : [styles.beside, { width }], aimedAt && styles.aimedAt]}
+      aria-label={t('moves.backlog.title')}
+      style={[
+        beside ? [styles.beside, { width: open ? width : TRAY.rail }] : [styles.below, open && styles.raised],
+        searching && styles.overLanes,
+        aimedAt && styles.aimedAt,
+      ]}
     >
-      {onToggle ? (
-        <Touchable aria-expanded={open} onPress={onToggle} style={[styles.heading, styles.bar]}>
-          {heading}
-          <Icon name={open ? 'chevron-down' : 'chevron-up'} color={colors.text} />
-        </Touchable>
-      ) : (
-        <View style={styles.heading}>{heading}</View>
-      )}
+      <TrayHead {...{ open, beside, aimedAt, onToggle }} count={isWhole ? countWaiting(groups) : null} />
       {open && (
         <>
-          <View style={[styles.tools, onToggle && styles.toolsInRow]}>
-            {(backlog.length > 0 || search !== '') && (
+          <View style={styles.tools}>
+            {hasSearch && (
               <TextField
                 hideLabel
-                label={t('board.backlog.search')}
-                placeholder={t('board.backlog.search')}
+                label={t('moves.backlog.search')}
+                placeholder={t('moves.backlog.search')}
                 icon="search-outline"
                 inputMode="search"
                 autoCorrect={false}
                 value={search}
-                onChangeText={setSearch}
-                style={onToggle && styles.grow}
+                onChangeText={(text) => {
+                  setSearch(text);
+                  setChosen({});
+                }}
+                onFocus={() => setSearching(!beside)}
+                onSubmitEditing={() => setSearching(false)}
+                style={styles.grow}
               />
             )}
-            {onAdd && <AddButton iconOnly={Boolean(onToggle) && backlog.length > 0} onPress={onAdd} />}
+            {onAdd && hasSearch && <IconButton icon="add" label={addLabel} onPress={add} style={styles.addIcon} />}
+            {onAdd && !hasSearch && (
+              <Button variant="secondary" icon="add" label={addLabel} onPress={add} style={styles.grow} />
+            )}
           </View>
-          {shown.length > 0 ? (
-            <BacklogList activities={shown} width={width} />
+          {/* A part of the plan would offer to carry or commit only some of the work. */}
+          {isWhole && !isEmpty(groups) ? (
+            <BacklogList {...{ groups, openGroups, week, width }} onToggle={toggleGroup} />
           ) : (
             <Text variant="small" secondary style={styles.empty}>
-              {t(isWhole ? `board.backlog.${emptyText}` : 'common.loading')}
+              {t(isWhole ? `moves.backlog.${emptyText}` : 'common.loading')}
             </Text>
           )}
         </>
@@ -98,41 +127,14 @@ export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement
   );
 });
 
-function AddButton({ iconOnly, onPress }: { iconOnly: boolean; onPress: () => void }): ReactElement {
-  const label = useBoardTools().t('board.backlog.add');
-  if (iconOnly) return <IconButton icon="add" label={label} onPress={onPress} style={styles.addIcon} />;
-  return (
-    <Touchable onPress={onPress} style={styles.add}>
-      <Icon name="add" />
-      <Text variant="small" secondary style={styles.shrink}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   beside: { overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.surface, ...shadow },
   below: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
   raised: { flex: 1, minHeight: 190 },
+  overLanes: { position: 'absolute', inset: 0, zIndex: 3 },
   aimedAt: { backgroundColor: colors.roundButton, boxShadow: `inset 0 0 0 2px ${colors.primary}` },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 38, paddingHorizontal: TRAY.pad },
-  bar: { minHeight: TRAY.bar, paddingHorizontal: space.lg },
-  shrink: { flexShrink: 1 },
   grow: { flex: 1 },
-  tools: { gap: TRAY.gap, paddingHorizontal: TRAY.pad, paddingBottom: TRAY.gap },
-  toolsInRow: { flexDirection: 'row' },
-  add: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: TRAY.pad,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.sm,
-    backgroundColor: colors.input,
-  },
+  tools: { flexDirection: 'row', gap: TRAY.gap, paddingHorizontal: TRAY.pad, paddingBottom: 6 },
   addIcon: { backgroundColor: colors.roundButton },
   empty: { paddingHorizontal: TRAY.pad, paddingVertical: space.sm },
 });

@@ -6,6 +6,8 @@ import { signUp, type TestUser } from './user';
 export interface ProjectSeed {
   name?: string;
   weekStartDay?: number;
+  /** The first five days of the week unless given. */
+  workingDays?: number[];
   timeZone?: string;
   companies?: string[];
   /** `Level 1 › East` makes East inside Level 1, which must come earlier in the list. */
@@ -109,7 +111,9 @@ export async function seedProject(owner: TestUser, seed: ProjectSeed = {}) {
     return [commit, { kind: 'activity', targetId, week, set: { status }, ...(status === 'incomplete' && { reason }) }];
   }
 
+  const workingDays = seed.workingDays ?? [0, 1, 2, 3, 4].map((day) => (weekStartDay + day) % 7).sort();
   await send([
+    { kind: 'project', targetId: id, set: { workingDays } },
     ...Object.entries(companies).map(([name, targetId], index): Draft => ({
       kind: 'company',
       targetId,
@@ -131,7 +135,7 @@ export async function seedProject(owner: TestUser, seed: ProjectSeed = {}) {
     (await owner.api('POST', `/projects/${id}/invites`, { role, companyId: company && companies[company] })).code;
 
   return {
-    ...{ id: id as string, name, owner, timeZone, weekStartDay, today, thisWeek },
+    ...{ id: id as string, name, owner, timeZone, weekStartDay, workingDays, today, thisWeek },
     /** Ids by name. */
     ...{ companies, locations, codes },
     send,

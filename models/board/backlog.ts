@@ -1,7 +1,8 @@
-import { matchesFilter, type Filter } from '../plan/filters';
+import { type Filter, filterSize, matchesFilter } from '../plan/filters';
 import { codeOf, companyOf, locationPath } from '../plan/setup';
 import { foldText } from '../text';
 import type { Activity, Setup } from '../types';
+import { BACKLOG_GROUPS, type BacklogEntry, type BacklogGroup, type GroupedBacklog } from './backlogGroups';
 
 const searchTexts = new WeakMap<Activity, { setup: Setup; text: string }>();
 
@@ -17,15 +18,25 @@ function searchText(activity: Activity, setup: Setup): string {
   return text;
 }
 
-/** Latest first, so that what was just added or dropped in the tray is in view. */
-export const sortBacklog = (backlog: readonly Activity[]): Activity[] =>
-  [...backlog].sort((a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1));
-
 /** Every word of the search must occur in the title, location, company or code. */
-export function searchBacklog(backlog: readonly Activity[], setup: Setup, filter: Filter, search: string): Activity[] {
+export function searchBacklog(groups: GroupedBacklog, setup: Setup, filter: Filter, search: string): GroupedBacklog {
   const words = foldText(search).split(' ').filter(Boolean);
-  return backlog.filter(
-    (activity) =>
-      matchesFilter(filter, setup, activity) && words.every((word) => searchText(activity, setup).includes(word)),
-  );
+  if (words.length === 0 && filterSize(filter) === 0) return groups;
+  const isShown = ({ activity }: BacklogEntry): boolean =>
+    matchesFilter(filter, setup, activity) && words.every((word) => searchText(activity, setup).includes(word));
+  return Object.fromEntries(BACKLOG_GROUPS.map((group) => [group, groups[group].filter(isShown)])) as GroupedBacklog;
+}
+
+/** What waits to be promised, without what has been put aside. */
+export const countWaiting = ({ missed, planned, later, undated }: GroupedBacklog): number =>
+  missed.length + planned.length + later.length + undated.length;
+
+/** A group this short hides nothing else. */
+const FEW = 5;
+
+/** Until the user says otherwise: what the meeting is about, and the rest where it is in nobody's way. */
+export function startsOpen(group: BacklogGroup, groups: GroupedBacklog): boolean {
+  if (group === 'missed' || group === 'planned') return true;
+  if (group === 'dismissed' || group === 'deleted') return false;
+  return groups[group].length <= FEW || groups[group].length === countWaiting(groups);
 }

@@ -1,64 +1,54 @@
-import * as moves from '../changes/drafts';
-import { suggestSpan } from './spans';
-import type { ActivityDraft } from '../changes/drafts';
+import { addWeeks, daysBetween, weekOf } from '../plan/weeks';
+import type { WorkCalendar } from '../plan/workingDays';
 import { promiseFor } from '../ppc/promises';
-import { canEditWorkOf } from '../plan/rights';
-import { defaultOwnerId } from '../plan/owners';
-import { live, memberOf } from '../plan/setup';
-import type { Activity, Day, Member, Reason, Setup, Span, Week, WeekRules } from '../types';
-import { addWeeks, weekOf } from '../plan/weeks';
+import type { Activity, Day, Span, Week } from '../types';
+import { joinedRemainder, type PlanView } from './remainders';
+import { lengthOf, shiftedTo, spanOf, type Split, splitAtWeekEnd, splitFrom, suggestStart } from './spans';
 
-/** Days of a week. Null is the backlog. */
-export type Destination = (Span & { week: Week }) | null;
+/**
+ * Where work is to start; null is the backlog. Without a finish it keeps its length. Either way it takes along the
+ * remainder that is joined to it, and is split again where it runs past the week's end.
+ */
+export type Destination = { week: Week; plannedStart: Day; plannedFinish?: Day } | null;
 export type LaneChange = Partial<Pick<Activity, 'companyId' | 'locationId'>>;
 
-export interface Relocation {
-  destination: Destination;
-  lane: LaneChange;
-  ownerId: string | null;
-  /** The answer to `leaveChoices`, when it had any. */
-  leaving?: { choice: 'continue'; copyId: string } | { choice: 'missed'; reason: Reason } | { choice: 'withdrawn' };
+/** In days of work, with the remainder that moves along. */
+export function wholeLengthOf(activity: Activity, plan: PlanView): number {
+  const calendar = plan.setup.project;
+  const remainder = joinedRemainder(activity, plan);
+  return lengthOf(activity, calendar) + (remainder ? lengthOf(remainder, calendar) : 0);
 }
 
-/** Current members: the company's own last-planners first, then the others who could mark its work. */
-export function ownerCandidates(setup: Setup, companyId: string): Member[] {
-  const rank = (member: Member): number =>
-    canEditWorkOf(setup, member, companyId) ? (member.role === 'lastPlanner' ? 0 : 1) : 2;
-  return live(setup.members).sort((a, b) => rank(a) - rank(b) || a.displayName.localeCompare(b.displayName));
+/** The days that the work would take from that start. */
+export function previewMove(activity: Activity, plannedStart: Day, plan: PlanView): Split {
+  const calendar = plan.setup.project;
+  const remainder = joinedRemainder(activity, plan);
+  if (!remainder) return splitAtWeekEnd(shiftedTo(plannedStart, activity, calendar), calendar);
+  if (plannedStart !== activity.plannedStart) return splitFrom(plannedStart, wholeLengthOf(activity, plan), calendar);
+  return { week: activity.committedWeek as Week, promised: spanOf(activity as Span), rest: spanOf(remainder) };
 }
 
-/** A last-planner could not mark work that has gone to another company, so it passes to that company's own. */
-export function ownerAfterMove(setup: Setup, activity: Activity, lane: LaneChange, authorId: string): string | null {
-  const owner = memberOf(setup, activity.ownerId);
-  const { companyId = activity.companyId } = lane;
-  const isLeftBehind =
-    companyId !== activity.companyId && owner?.role === 'lastPlanner' && owner.companyId !== companyId;
-  return isLeftBehind ? defaultOwnerId(setup, companyId, authorId) : activity.ownerId;
+/** A week keeps its result, so work that came back to it would not be open again. */
+export function hasResultIn(activity: Activity, week: Week): boolean {
+  const promise = promiseFor(activity, week);
+  return Boolean(promise && (promise.outcome ?? promise.cutShort));
 }
 
-/** Everything that one move writes. Empty when nothing would change. */
-export function relocationDrafts(activity: Activity, relocation: Relocation): ActivityDraft[] {
-  const { destination, lane, ownerId, leaving } = relocation;
-  const placement = destination ? { ...destination, ownerId } : undefined;
-  if (leaving?.choice === 'continue')
-    return [moves.duplicate(leaving.copyId, activity, placement, { ...lane, ownerId })];
+const FAR_DAYS = 7;
 
-  const { committedWeek } = activity;
-  const drafts = [
-    committedWeek && leaving?.choice === 'missed' ? moves.incomplete(activity, committedWeek, leaving.reason) : null,
-    placement ? moves.place(activity, placement, lane) : committedWeek ? moves.toBacklog(activity) : null,
-    placement ? null : moves.edit({ ...activity, committedWeek: null }, { ...lane, ownerId }),
-  ];
-  return drafts.filter((draft) => draft !== null);
+/** For backlog work with dates that somebody chose: those that only came along from an earlier promise mean nothing. */
+export function isFarFrom({ committedWeek, plannedStart, promises }: Activity, day: Day): boolean {
+  if (committedWeek || !plannedStart || promises.some((promise) => promise.plannedStart === plannedStart)) return false;
+  return Math.abs(daysBetween(plannedStart, day)) >= FAR_DAYS;
 }
 
 /** Where an activity goes in `week` unless the user says otherwise. */
 export const suggestDestination = (
   activity: Activity,
   week: Week,
-  calendar: WeekRules,
+  calendar: WorkCalendar,
   today: Day,
-): NonNullable<Destination> => ({ week, ...suggestSpan(activity, week, calendar, today) });
+): NonNullable<Destination> => ({ week, plannedStart: suggestStart(activity, week, calendar, today) });
 
 /** The week after a miss, or the running one when that week is already over too. */
 export function replanWeek(missedWeek: Week, thisWeek: Week): Week {
@@ -67,14 +57,15 @@ export function replanWeek(missedWeek: Week, thisWeek: Week): Week {
 }
 
 /**
- * The week to which Commit takes backlog work: that of its own dates, or else the one shown on the board. Dates that
- * are past, or that only came along from an earlier promise, say nothing about where it should go now.
+ * The week to which Commit takes backlog work: that of its own dates, unless they are past or it has left that week
+ * for good, or else the one shown on the board.
  */
-export function commitWeek(activity: Activity, shownWeek: Week, thisWeek: Week, calendar: WeekRules): Week {
+export function commitWeek(activity: Activity, shownWeek: Week, thisWeek: Week, calendar: WorkCalendar): Week {
   const own = activity.plannedStart && weekOf(activity.plannedStart, calendar);
   if (own && own >= thisWeek && !promiseFor(activity, own)) return own;
-  // A week keeps its outcome, so work that went back to it would not be open again.
   let week = shownWeek;
-  while (promiseFor(activity, week)?.outcome) week = replanWeek(week, thisWeek);
+  while (hasResultIn(activity, week)) week = replanWeek(week, thisWeek);
   return week;
 }
+
+export { ownersFor as ownerCandidates } from '../plan/owners';

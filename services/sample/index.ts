@@ -18,7 +18,7 @@ export interface SampleOrder {
 /** Fills a project with a made-up plan, through the same route as any edit. Trying again adds nothing twice. */
 export async function fillSampleProject({ api, project, userId, deviceId, language }: SampleOrder): Promise<void> {
   const now: Instant = Date.parse(project.createdAt);
-  const changes = madeUpChanges({ seed: 7, project, ownerIds: [userId], now, language });
+  const changes = madeUpChanges({ seed: 7, project, ownerIds: [userId], now, language, showcase: true });
   for (const batch of slicesOf(changes, LIMITS.changesPerBatch)) {
     const body = { deviceId, userId, changes: batch };
     await api({ method: 'POST', path: `/projects/${project.id}/changes`, body });

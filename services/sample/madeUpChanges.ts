@@ -1,8 +1,10 @@
 import { blankActivity } from '@/models/changes/applyChange';
 import * as moves from '@/models/changes/drafts';
 import type { Activity, Calendar, Change, Day, Draft, Instant, Week } from '@/models/types';
-import { addDays, addWeeks, dayAt, daysOf, firstDayOf, weekAt, weekdayOf } from '@/models/plan/weeks';
+import { addDays, addWeeks, dayAt, firstDayOf, weekAt } from '@/models/plan/weeks';
+import { workingDaysIn } from '@/models/plan/workingDays';
 import { Random } from './random';
+import { addShowcase } from './showcase';
 import { LEVEL, TRADES, ZONES, type Trade, type Words } from './trades';
 
 export interface MadeUpPlan {
@@ -18,6 +20,8 @@ export interface MadeUpPlan {
   /** New activities in each week. Re-planned misses come on top. */
   perWeek?: number;
   backlog?: number;
+  /** Adds slips, splits, misses to re-plan, foremen without accounts and a dated backlog, on top of the numbers above. */
+  showcase?: boolean;
 }
 
 interface Crew {
@@ -30,7 +34,7 @@ interface Crew {
 
 const LEVELS = 4;
 
-/** A made-up project as the changes that a team would have made, oldest first. The same plan gives the same changes. */
+/** A made-up project as the changes that a team would have made. The same plan gives the same changes. */
 export function madeUpChanges(plan: MadeUpPlan): Change[] {
   const { project, ownerIds, now, companies = TRADES.length, weeks = 12, perWeek = 18, backlog = 8 } = plan;
   const random = new Random(plan.seed);
@@ -87,7 +91,7 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
 
   /** A crew's five days, cut into three stretches that follow each other. */
   function stretchesOf(week: Week, { ownerId }: Crew): moves.Placement[] {
-    const days = daysOf(week, project).filter((day) => weekdayOf(day) % 6 !== 0);
+    const days = workingDaysIn(week, project);
     const cuts = [0, random.between(1, 2), random.between(3, 4), 5];
     return [0, 1, 2].map((index) => ({
       week,
@@ -130,5 +134,6 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
   }
   for (let number = 0; number < backlog; number++)
     make(today, moves.create(random.id(), newWork(crews[number % crews.length])));
+  if (plan.showcase) addShowcase({ project, today, weeks, random, crews, newWork, make });
   return changes;
 }

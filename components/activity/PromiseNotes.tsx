@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components/ui';
+import { useFieldText } from '@/hooks/useFieldText';
+import { usePlan } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
+import { continues } from '@/models/moves/remainders';
+import type { Commitment } from '@/models/ppc/promises';
+import type { Reason } from '@/models/types';
+
+/** What a card's marks mean, in sentences. Most promises have none. */
+export function PromiseNotes({ commitment }: { commitment: Commitment }): ReactElement {
+  const { t } = useTranslation();
+  const text = useFieldText();
+  const goesOn = usePlan((plan) => continues(commitment, plan));
+  const { doneIn, cutShort, slipped, slippedDays, slipReason, addedAfter } = commitment.promise;
+  const because = (said: string, reason: Reason | null): string =>
+    [said, reason && text.value('reason', reason.category), reason?.note].filter(Boolean).join(' · ');
+
+  const slip = slippedDays > 0 ? t('moves.note.slipped', { count: slippedDays }) : t('moves.note.shortened');
+  const notes = [
+    commitment.standing === 'done' && doneIn && t('moves.note.done', { week: text.week(doneIn) }),
+    cutShort ? because(t('moves.note.cutShort'), cutShort) : slipped && because(slip, slipReason),
+    addedAfter && t('moves.note.addedAfter'),
+    goesOn && t('moves.note.continues'),
+  ];
+  return (
+    <>
+      {notes.map(
+        (note, index) =>
+          note && (
+            <Text key={index} variant="small">
+              {note}
+            </Text>
+          ),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { askReason } from '@/hooks/useReasonQuestion';
+import * as moves from '@/models/changes/drafts';
+import { type BatchAction, cardsFor, copyToNextWeek, ownerDrafts } from '@/models/moves/batches';
+import type { Move } from '@/models/moves/moveTypes';
+import type { Commitment } from '@/models/ppc/promises';
+import type { Draft } from '@/models/types';
+
+import { nameOf, sentences, skippedText, type Verb } from '../moveText';
+import { askOwner } from '../questions';
+import { runMoves } from './moving';
+import { refuse, type Tools } from './tools';
+
+type OnCards = (cards: readonly Commitment[]) => Promise<boolean>;
+
+/** For one card or many. Each asks once for all of them, skips those that it is not for, and has one Undo. */
+export interface BatchActions {
+  push: OnCards;
+  completeAll: OnCards;
+  incompleteAll: OnCards;
+  copyToNextWeek: OnCards;
+  toBacklog: OnCards;
+  changeOwner: OnCards;
+}
+
+export function batchActions(tools: Tools): BatchActions {
+  const { t, save, context } = tools;
+
+  /** `act` may call `current` again after a question, since somebody may have marked a card meanwhile. */
+  const batch =
+    (action: BatchAction, act: (current: () => Commitment[], chosen: number) => Promise<boolean>): OnCards =>
+    async (chosen) => {
+      const current = (): Commitment[] => cardsFor(action, chosen, context());
+      if (current().length > 0) return act(current, chosen.length);
+      refuse(t(`moves.nothingTo.${action}`));
+      return false;
+    };
+
+  const moving = (action: BatchAction, verb: Verb, moveOf: (card: Commitment) => Move): OnCards =>
+    batch(action, (current, chosen) => {
+      const wanted = current().map(moveOf);
+      return runMoves(tools, verb, wanted, chosen - wanted.length);
+    });
+
+  const saveEach = (drafts: Draft[], chosen: number, said: string): Promise<boolean> =>
+    save(drafts, { message: sentences([said, skippedText(t, chosen - drafts.length)]) });
+
+  const activitiesOf = (cards: Commitment[]): Commitment['activity'][] => cards.map(({ activity }) => activity);
+
+  return {
+    push: moving('push', 'pushed', ({ activity }) => ({ kind: 'push', activity })),
+    copyToNextWeek: moving('copy', 'copied', (card) => copyToNextWeek(card, context())),
+    toBacklog: moving('toBacklog', 'toBacklog', ({ activity }) => ({ kind: 'place', activity, to: null })),
+    completeAll: batch('complete', (current, chosen) => {
+      const cards = current();
+      const drafts = cards.map(({ activity, promise }) => moves.complete(activity, promise.week));
+      return saveEach(drafts, chosen, t('activity.done.complete', { title: nameOf(t, activitiesOf(cards)) }));
+    }),
+    incompleteAll: batch('incomplete', (current, chosen) =>
+      askReason({
+        title: nameOf(t, activitiesOf(current())),
+        given: null,
+        accept(reason) {
+          const drafts = current().map(({ activity, promise }) => moves.incomplete(activity, promise.week, reason));
+          const words = { count: drafts.length, reason: t(`common.reason.${reason.category}`) };
+          return saveEach(drafts, chosen, t('moves.many.incomplete', words));
+        },
+      }),
+    ),
+    changeOwner: batch('owner', async (current, chosen) => {
+      const owner = await askOwner(t, context(), activitiesOf(current()), t('moves.owner.change'));
+      if (!owner) return false;
+      const drafts = ownerDrafts(current(), owner, context());
+      return saveEach(drafts, chosen, t('moves.many.owner', { count: drafts.length }));
+    }),
+  };
+}

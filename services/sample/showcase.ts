@@ -1,0 +1,107 @@
+import { blankActivity } from '@/models/changes/applyChange';
+import * as moves from '@/models/changes/drafts';
+import { promiseNewSplit } from '@/models/moves/newWork';
+import { remainderDraft, remainderId } from '@/models/moves/remainders';
+import { runFrom, splitFrom } from '@/models/moves/spans';
+import { addDays, addWeeks, firstDayOf, weekOf } from '@/models/plan/weeks';
+import { addWorkingDays, workingDaysIn } from '@/models/plan/workingDays';
+import type { Activity, Calendar, Day, Draft, Reason, Span, Week } from '@/models/types';
+import type { Random } from './random';
+
+export interface Stage<Crew extends { companyId: string; ownerId: string }> {
+  project: Calendar;
+  today: Day;
+  /** Weeks of history, this one included. */
+  weeks: number;
+  random: Random;
+  crews: readonly Crew[];
+  newWork(crew: Crew): moves.Details;
+  /** Adds a change made on that day. */
+  make(day: Day, draft: Draft | null): void;
+}
+
+const FOREMEN = ['Oscar Hale', 'Rosa Blanco'];
+const RAIN: Reason = { category: 'weather' };
+
+const between = (plannedStart: Day, plannedFinish = plannedStart): Span => ({ plannedStart, plannedFinish });
+
+/** Adds to a made-up plan one of each thing that a board can show, and a backlog with dates for the next meeting. */
+export function addShowcase<Crew extends { companyId: string; ownerId: string }>(stage: Stage<Crew>): void {
+  const { project, today, weeks, random, newWork, make } = stage;
+  const thisWeek = weekOf(today, project);
+  const lastWeek = addWeeks(thisWeek, -1);
+  const daysIn = (week: Week): Day[] => workingDaysIn(week, project);
+  const meetingFor = (week: Week): Day => addDays(firstDayOf(week, project), -2);
+
+  const crews = stage.crews.map((crew, index) => {
+    const name = FOREMEN[stage.crews.length - 1 - index];
+    if (!name) return crew;
+    const ownerId = random.id();
+    make(meetingFor(addWeeks(thisWeek, -weeks)), {
+      kind: 'foreman',
+      targetId: ownerId,
+      set: { name, companyId: crew.companyId },
+    });
+    return { ...crew, ownerId };
+  });
+  let turn = 0;
+  const nextCrew = (): Crew => crews[turn++ % crews.length];
+
+  function promise(span: Span, on?: Day): Activity & { committedWeek: Week } {
+    const crew = nextCrew();
+    const week = weekOf(span.plannedStart, project);
+    const draft = moves.create(random.id(), newWork(crew), { week, ...span, ownerId: crew.ownerId });
+    make(on ?? meetingFor(week), draft);
+    return { ...blankActivity(draft.targetId), ...draft.set, committedWeek: week };
+  }
+
+  function slip(from: Span, to: Span, on: Day, reason: Reason, cutShort?: true): Activity {
+    const activity = promise(from);
+    const week = activity.committedWeek;
+    make(on, { kind: 'activity', targetId: activity.id, week, set: { ...to, ...(cutShort && { cutShort }) }, reason });
+    return activity;
+  }
+
+  // Work that was done, though not as promised: the gap between the two lines of Insights.
+  for (let back = weeks - 1; back > 0; back--) {
+    const week = addWeeks(thisWeek, -back);
+    const [, tuesday, wednesday, thursday] = daysIn(week);
+    if (back % 3 > 0) {
+      const slipped = slip(between(tuesday), between(wednesday), tuesday, { category: 'prerequisiteWork' });
+      make(wednesday, moves.complete(slipped, week));
+    }
+    if (back % 2 > 0) make(thursday, moves.complete(promise(between(tuesday), thursday), week));
+  }
+
+  turn = 0;
+  const [, , wednesday, thursday, friday] = daysIn(thisWeek);
+  const longJob = nextCrew();
+  const longWork = { ...newWork(longJob), ownerId: longJob.ownerId };
+  for (const draft of promiseNewSplit(random.id(), longWork, splitFrom(thursday, 5, project))) {
+    make(meetingFor(thisWeek), draft);
+  }
+  const yesterday = addWorkingDays(today, -1, project);
+  const overdue = between(yesterday);
+  promise(overdue);
+  const added = promise(between(yesterday), today);
+  make(today, moves.complete(added, added.committedWeek));
+  slip(between(wednesday, thursday), between(thursday, friday), today, { category: 'materials' });
+  const rainedOff = slip(between(thursday, friday), between(friday), today, RAIN, true);
+  make(
+    today,
+    remainderDraft(remainderId(rainedOff.id, thisWeek), rainedOff, between(addWorkingDays(friday, 1, project))),
+  );
+
+  for (const [index, category] of (['materials', 'inspection'] as const).entries()) {
+    const day = daysIn(lastWeek)[3 + index];
+    make(day, moves.incomplete(promise(between(day)), lastWeek, { category }));
+  }
+
+  for (let number = 0; number < 24; number++) {
+    const start = addWorkingDays(today, 1 + Math.floor(number ** 1.4 / 3), project);
+    make(
+      today,
+      moves.create(random.id(), { ...newWork(nextCrew()), ...runFrom(start, random.between(1, 4), project) }),
+    );
+  }
+}
