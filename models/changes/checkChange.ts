@@ -56,7 +56,7 @@ function unknownIds(setup: Setup, { set, order }: Draft<'activity'> & { order?: 
   const company = companyOf(setup, set.companyId);
   const known = {
     // Work for a deleted company follows its reassignment; without one it has nowhere to go.
-    companyId: company && (!company.deleted || company.reassignment),
+    companyId: company && (!company.deleted || company.unmade || company.reassignment),
     locationId: locationOf(setup, set.locationId),
     wbsId: rowOf(setup.workBreakdowns, set.wbsId),
     // The app names only members, so one that is unknown was lost in a restore. `withPresentOwners` finds another.

@@ -11,10 +11,29 @@ const CLOCK_SLACK_MS = 5_000;
 
 type Arriving = Draft & Pick<LoggedChange, 'seenSeq' | 'deviceId' | 'by' | 'order'>;
 
+/**
+ * No change was made after a later one had arrived, or after now. One that says so was stamped while the server's
+ * clock ran ahead. Gives those, last first, each with the latest that it can have arrived.
+ */
+function stampedAhead<Logged extends LoggedChange>(log: readonly Logged[], now = Infinity): Map<Logged, Instant> {
+  const ahead = new Map<Logged, Instant>();
+  let latest = now;
+  for (let index = log.length - 1; index >= 0; index--) {
+    latest = Math.min(latest, log[index].receivedAt);
+    if (log[index].at > latest + CLOCK_SLACK_MS) ahead.set(log[index], latest);
+  }
+  return ahead;
+}
+
 /** When the promise to which a change writes was first made. */
-function promisedAt(change: Arriving, log: readonly LoggedChange[]): Instant | undefined {
+function promisedAt(
+  change: Arriving,
+  log: readonly LoggedChange[],
+  ahead: ReadonlyMap<LoggedChange, unknown>,
+): Instant | undefined {
   const week = change.kind === 'activity' && writesToPromise(change) && change.week;
   const commits = week ? log.filter((each) => each.kind === 'activity' && each.set.committedWeek === week) : [];
+  if (commits.some((commit) => ahead.has(commit))) return undefined;
   return commits.length > 0 ? commits.reduce((first, { at }) => Math.min(first, at), Infinity) : undefined;
 }
 
@@ -28,7 +47,7 @@ function followsFrom(change: Arriving, earlier: LoggedChange, log: readonly Logg
 /**
  * A change's place in time: never after the server's now, and after everything that it follows from. That is what its
  * device had seen or done, the target's creation, and the commit that made the promise to which it writes.
- * `log` is the target's, in order of arrival. What it has from the future is left to `withTrueTimes`.
+ * `log` is the target's, in order of arrival. What was stamped ahead in it is left to `withTrueTimes`.
  *
  * Null when the change must wait. The app's changes (those with an `order`) are dated well, so one that is older than
  * its promise follows from a commit that a restored server has yet to get back.
@@ -39,37 +58,27 @@ export function stampOf(
   now: Instant,
   log: readonly LoggedChange[],
 ): Instant | null {
-  const isFuture = (at: Instant): boolean => at > now + CLOCK_SLACK_MS;
+  const ahead = stampedAhead(log, now);
   let floor = EARLIEST;
   for (const earlier of log) {
-    if (isFuture(earlier.at)) floor += 1;
+    if (ahead.has(earlier)) floor += 1;
     else if (followsFrom(change, earlier, log)) floor = Math.max(floor, earlier.at + 1);
   }
   const at = Math.max(floor, Math.min(claimedAt, now));
 
-  const promised = promisedAt(change, log);
-  if (promised === undefined || promised < at || isFuture(promised)) return at;
+  const promised = promisedAt(change, log, ahead);
+  if (promised === undefined || promised < at) return at;
   return change.order === undefined ? promised + 1 : null;
 }
 
-/**
- * No change was made after a later one had arrived. One that says so was stamped while the server's clock ran ahead,
- * and goes to just before the first change that follows from it. `log` is in order of arrival.
- */
-export function withTrueTimes<Logged extends LoggedChange>(
-  log: readonly Logged[],
-  calendar: Calendar,
-): readonly Logged[] {
-  let mended: Logged[] | undefined;
-  let latest = Infinity;
-  for (let index = log.length - 1; index >= 0; index--) {
-    const change = log[index];
-    latest = Math.min(latest, change.receivedAt);
-    if (change.at <= latest + CLOCK_SLACK_MS) continue;
-    mended ??= [...log];
+/** Puts each change that was stamped ahead just before the first that follows from it. `log` is in order of arrival. */
+export function withTrueTimes<Logged extends LoggedChange>(log: readonly Logged[], calendar: Calendar): Logged[] {
+  const mended = [...log];
+  for (const [change, latest] of stampedAhead(log)) {
+    const index = log.indexOf(change);
     const followers = mended.slice(index + 1).filter((later) => followsFrom(later, change, log));
     const at = followers.reduce((first, later) => Math.min(first, later.at), latest) - 1;
     mended[index] = { ...change, at, atWeek: weekAt(at, calendar), receivedAt: latest };
   }
-  return mended ?? log;
+  return mended;
 }

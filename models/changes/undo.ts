@@ -13,6 +13,8 @@ export interface Revert {
   /** When the change was made. */
   at: Instant;
   fields: Altered;
+  /** The week in which it left the activity. */
+  week?: Week | null;
   /** Null for a promise that the change made. */
   promises?: Record<Week, Altered | null>;
 }
@@ -37,7 +39,11 @@ function revertOf(before: Values | undefined, after: Values): Omit<Revert, 'at'>
     const earlier = was.find(({ week }) => week === promise.week);
     return [promise.week, earlier ? altered(earlier, promise) : null];
   });
-  return { fields: altered(before, after), promises: Object.fromEntries(promises) };
+  return {
+    fields: altered(before, after),
+    week: after.committedWeek as Week | null,
+    promises: Object.fromEntries(promises),
+  };
 }
 
 /** The draft that takes a change back. `before` and `after` are its target; there is no `before` if it made that. */
@@ -51,7 +57,7 @@ export const undoOf = (
     reverts: { at: Date.parse(at), ...revertOf(before, after) },
   }) as Draft;
 
-export function revertActivity(before: Activity, { fields, promises }: Revert): Activity {
+export function revertActivity(before: Activity, { fields, week, promises }: Revert): Activity {
   if (!promises)
     return { ...before, deleted: true, unmade: true, committedWeek: null, status: 'backlog', promises: [] };
   const activity = reverted(before, fields);
@@ -60,8 +66,8 @@ export function revertActivity(before: Activity, { fields, promises }: Revert): 
     if (promises[promise.week] === null && !isThere) return [];
     const back = reverted(promise, promises[promise.week] ?? {});
     // As in the replay: a result that is taken back after the work has left leaves a miss.
-    const hadLeft = !isThere && before.committedWeek !== promise.week;
-    return hadLeft && promise.outcome && !back.outcome ? { ...back, resultCleared: true } : back;
+    const hasLeftSince = promise.week === week && before.committedWeek !== week && !isThere;
+    return hasLeftSince && promise.outcome && !back.outcome ? { ...back, resultCleared: true } : back;
   });
   return promiseFor(activity, activity.committedWeek) || !activity.committedWeek ? mirrorPromise(activity) : before;
 }

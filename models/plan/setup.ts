@@ -1,3 +1,4 @@
+import { inLaneOrder } from '../board/order';
 import { compareText, groupBy } from '../lists';
 import type { Company, Location, Member, RowByKind, RowKind, Setup, SetupRow, WorkBreakdown } from '../types';
 import { LIST_BY_KIND, ROW_KINDS } from './fields';
@@ -102,7 +103,7 @@ export const locationPath = (setup: Setup, id: Id): string =>
 
 /** Live locations, each followed by its children. */
 export function locationTree(setup: Setup): Location[] {
-  const childrenOf = groupBy(live(setup.locations), (location) => location.parentId);
+  const childrenOf = groupBy(inLaneOrder(live(setup.locations)), (location) => location.parentId);
   const below = (parentId: string | null): Location[] =>
     (childrenOf.get(parentId) ?? []).flatMap((location) => [location, ...below(location.id)]);
   return below(null);

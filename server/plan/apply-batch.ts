@@ -24,6 +24,7 @@ import {
   readChangesById,
   readLogs,
   replayStored,
+  type Logs,
 } from './log';
 import { firstPromisedWeek, type Revision } from './promise-counts';
 import { replayAgain } from './rebuild';
@@ -90,6 +91,13 @@ async function readInput(trx: Db, access: Access, changes: Change[], stored: Sto
     roomForBytes: LIMITS.bytesPerProject - access.logBytes,
     firstPromisedWeek: changesProject ? await firstPromisedWeek(trx, project.id) : null,
   } satisfies Partial<BatchInput>;
+}
+
+/** A clock that shows a time before the project was made has been reset, and must not pull earlier changes back. */
+function believable(now: Instant, { project }: Access, logs: Logs): Instant {
+  const createdAt = Date.parse(project.createdAt);
+  if (now >= createdAt) return now;
+  return [...logs.values()].flat().reduce((latest, { receivedAt }) => Math.max(latest, receivedAt), createdAt);
 }
 
 function replayChanged({ added, input: { logs, plan } }: Batch): Map<string, Replayed> {
@@ -178,7 +186,8 @@ export async function applyBatch(
   const groups = inGroups(given);
   const stored: Stored = new Map();
   const changes = groups.flat().filter((change): change is Change => !isProblem(change));
-  const batch = new Batch({ ...(await readInput(trx, access, changes, stored)), deviceId, now });
+  const input = await readInput(trx, access, changes, stored);
+  const batch = new Batch({ ...input, deviceId, now: believable(now, access, input.logs) });
   const { plan, tag } = batch.input;
   const setupBefore = plan.setup;
   const taken = groups.flatMap((group) => batch.takeTogether(group));

@@ -4,7 +4,7 @@ import { replaySetupRow } from '@/models/changes/applySetupChange';
 import { checkChange } from '@/models/changes/checkChange';
 import { cursorOf, seqOf } from '@/models/changes/cursor';
 import type { Problem } from '@/models/changes/problems';
-import { stampOf, withTrueTimes } from '@/models/changes/stamp';
+import { stampOf } from '@/models/changes/stamp';
 import { canMake, UNDO_WITHIN_MS, weighUndos } from '@/models/changes/undone';
 import type { WorkingPlan } from '@/models/changes/workingPlan';
 import { ROW_KINDS } from '@/models/plan/fields';
@@ -161,7 +161,7 @@ export class Batch {
       ...{ seenSeq: rev && knownRevs.has(rev) ? seqOf(rev) : 0, by: member.userId, receivedAt: now },
       ...{ rev: cursorOf(seq, tag), lost: false },
     } as StoredChange;
-    const at = stampOf(stored, Date.parse(change.at), now, withTrueTimes(log, plan.setup.project));
+    const at = stampOf(stored, Date.parse(change.at), now, log);
     return at === null ? null : Object.assign(stored, { at, atWeek: weekAt(at, plan.setup.project) });
   }
 
