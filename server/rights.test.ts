@@ -15,7 +15,9 @@ async function scene({ signUp, call }: TestServer, caller: Caller) {
   await applyDrafts(owner, plan.projectId, [activity]);
   await applyDrafts(neighbour, other.projectId, [otherActivity]);
   const colleague = await join(await signUp(), owner, plan.projectId, 'viewer');
-  const { code } = await ok(owner.call('POST', `/projects/${plan.projectId}/invites`, { role: 'viewer' }));
+  const { code, id: inviteId } = await ok(
+    owner.call('POST', `/projects/${plan.projectId}/invites`, { role: 'viewer' }),
+  );
 
   const user = caller === 'owner' ? owner : await signUp();
   if (caller === 'planner' || caller === 'lastPlanner' || caller === 'viewer' || caller === 'removed') {
@@ -23,7 +25,7 @@ async function scene({ signUp, call }: TestServer, caller: Caller) {
   }
   if (caller === 'removed') await ok(owner.call('DELETE', `/projects/${plan.projectId}/members/${user.id}`));
   const callAs = caller === 'signedOut' ? call : user.call;
-  return { callAs, user, owner, neighbour, colleague, plan, other, activity, otherActivity, code };
+  return { callAs, user, owner, neighbour, colleague, plan, other, activity, otherActivity, code, inviteId };
 }
 type Scene = Awaited<ReturnType<typeof scene>>;
 
@@ -32,6 +34,8 @@ type Expected = (number | 'applied' | 'refused')[];
 const SIGNED_IN: Expected = [200, 200, 200, 200, 200, 200, 401];
 const MEMBERS: Expected = [200, 200, 200, 200, 404, 404, 401];
 const PLANNERS: Expected = [200, 200, 403, 403, 404, 404, 401];
+/** The code is older than the removal. */
+const GOOD_CODE: Expected = [200, 200, 200, 200, 409, 200, 401];
 const NOBODY: Expected = [404, 404, 404, 404, 404, 404, 401];
 const EDITORS: Expected = ['applied', 'applied', 'applied', 'refused', 404, 404, 401];
 const NO_EDITOR: Expected = ['refused', 'refused', 'refused', 'refused', 404, 404, 401];
@@ -69,7 +73,11 @@ const TABLE: [route: string, about: string, expected: Expected, fill?: Fill][] =
     [400, 400, 403, 403, 404, 404, 401],
     ({ other }) => ({ body: { role: 'lastPlanner', companyId: other.companyId } }),
   ],
-  ['POST /invites/redeem', '', SIGNED_IN, ({ code }) => ({ body: { code } })],
+  ['GET /projects/{id}/invites', '', PLANNERS],
+  ['DELETE /projects/{id}/invites/{inviteId}', '', [204, 204, 403, 403, 404, 404, 401]],
+  ['POST /invites/preview', '', GOOD_CODE, ({ code }) => ({ body: { code } })],
+  ['GET /projects/{id}/members', '', PLANNERS],
+  ['POST /invites/redeem', '', GOOD_CODE, ({ code }) => ({ body: { code } })],
   [`PATCH ${MEMBER}`, 'a colleague', PLANNERS, () => ({ body: { role: 'planner' } })],
   [`PATCH ${MEMBER}`, 'oneself', PLANNERS, ({ user }) => ({ userId: user.id, body: { role: 'planner' } })],
   [
@@ -85,7 +93,7 @@ const TABLE: [route: string, about: string, expected: Expected, fill?: Fill][] =
     ({ neighbour }) => ({ userId: neighbour.id, body: { role: 'viewer' } }),
   ],
   [`DELETE ${MEMBER}`, 'a colleague', [204, 204, 403, 403, 404, 404, 401]],
-  [`DELETE ${MEMBER}`, 'oneself', [403, 204, 204, 204, 404, 404, 401], ({ user }) => ({ userId: user.id })],
+  [`DELETE ${MEMBER}`, 'oneself', [403, 204, 204, 204, 204, 404, 401], ({ user }) => ({ userId: user.id })],
   [`DELETE ${MEMBER}`, 'the owner', [403, 403, 403, 403, 404, 404, 401], ({ owner }) => ({ userId: owner.id })],
   ['GET /projects/{id}/snapshot', '', MEMBERS],
   ['GET /projects/{id}/snapshot', 'of another project', NOBODY, ({ other }) => ({ id: other.projectId })],
@@ -155,6 +163,7 @@ test.for(TABLE)('%s %s', async ([route, , expected, fill]) => {
       id: plan.projectId,
       userId: colleague.id,
       activityId: activity.targetId,
+      inviteId: each.inviteId,
       ...fill?.(each),
     };
     const look = () => Promise.all([plan.snapshot(owner), other.snapshot(neighbour)]);
@@ -165,8 +174,10 @@ test.for(TABLE)('%s %s', async ([route, , expected, fill]) => {
     results.push(answer.body.results?.[0].outcome ?? answer.status);
 
     const text = JSON.stringify(answer.body);
-    expect(text).not.toMatch(new RegExp(`Hillside|${other.projectId}|${neighbour.id}|${colleague.email}|\\$2[aby]\\$`));
-    if (['removed', 'stranger', 'signedOut'].includes(caller)) expect(text).not.toContain('Riverside');
+    expect(text).not.toMatch(new RegExp(`Hillside|${other.projectId}|${neighbour.id}|\\$2[aby]\\$`));
+    if (route !== 'GET /projects/{id}/members' || answer.status !== 200) expect(text).not.toContain(colleague.email);
+    const holdsCode = route === 'POST /invites/preview' && caller === 'stranger';
+    if (['removed', 'stranger', 'signedOut'].includes(caller) && !holdsCode) expect(text).not.toContain('Riverside');
     if (answer.status >= 400 || results.at(-1) === 'refused') expect(await look()).toEqual(before);
   }
   expect(results).toEqual(expected);

@@ -6,7 +6,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { withDatabase } from './commands/database';
 import { readSettings } from './settings';
-import { createProject, ok, PASSWORD, signUp, withToken } from './testing/client';
+import { createProject, join, ok, PASSWORD, signUp, withToken } from './testing/client';
 import { processForTest, storageForTest, weekboard } from './testing/command';
 import { folderForTest, PATIENCE, socketForTest } from './testing/fixtures';
 import { occupyPort } from './testing/ports';
@@ -75,6 +75,33 @@ test('an operator runs a closed server: adds an account, grants and ends its sub
   await signInWith(await weekboard(env, 'reset-password', 'ana@example.com'));
   expect((await subscription()).status).toBe(401);
   await expect.poll(() => socket.connected, PATIENCE).toBe(false);
+}, 120_000);
+
+test('an operator removes a project and a user, once asked twice, while the server runs', async () => {
+  const env = await storageForTest();
+  const { call } = await processForTest(env);
+  const [maria, sam] = [await signUp(call), await signUp(call, 'Sam Stranger', 'sam@example.com')];
+  const [hers, old] = [await createProject(maria), await createProject(maria, { name: 'Old' })];
+  const his = await createProject(sam, { name: 'Junk' });
+  await join(sam, maria, hers.id, 'viewer');
+  await join(maria, sam, his.id, 'viewer');
+  const read = async (id: string) => (await maria.call('GET', `/projects/${id}/snapshot`)).body;
+
+  expect((await weekboard(env, 'projects')).stdout).toContain(`${his.id}\tJunk\tsam@example.com\t0.0\n`);
+  expect(await weekboard(env, 'remove-user', sam.email)).toEqual(oneLine('sam@example.com.*"Junk".*--yes'));
+  expect((await sam.call('GET', '/projects')).status).toBe(200);
+  await weekboard(env, 'remove-user', sam.email, '--yes');
+  await weekboard(env, 'remove-project', old.id, '--yes');
+
+  expect([await read(his.id), await read(old.id)]).toMatchObject([{ cause: 'deleted' }, { cause: 'deleted' }]);
+  expect((await read(hers.id)).members).toMatchObject([{ userId: maria.id }]);
+  expect((await sam.call('GET', '/projects')).status).toBe(401);
+  expect((await call('POST', '/auth/sign-in', { email: sam.email, password: PASSWORD })).status).toBe(401);
+  expect((await weekboard(env, 'users')).stdout).not.toContain('Sam');
+  expect((await signUp(call, 'Sam Stranger', sam.email)).id).not.toBe(sam.id);
+
+  await weekboard(env, 'after-restore');
+  expect((await maria.call('GET', '/projects')).status).toBe(401);
 }, 120_000);
 
 test('the fullest log holds no token, code or password', async () => {

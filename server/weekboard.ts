@@ -2,8 +2,10 @@
 import { program } from 'commander';
 import { version } from '@/package.json';
 import { addUser, grantSubscription, listUsers, resetPassword, revokeSubscription } from './commands/accounts';
-import { backupCommand, restoreCommand } from './commands/backup';
+import { afterRestoreCommand, backupCommand, restoreCommand } from './commands/backup';
+import { listProjectsCommand } from './commands/projects';
 import { rebuildCommand } from './commands/rebuild';
+import { removeProjectCommand, removeUserCommand } from './commands/removal';
 import { serve } from './commands/serve';
 import { readSettings, SETTINGS_HELP, type Settings } from './settings';
 
@@ -33,6 +35,10 @@ program
   .command('rebuild')
   .description('work every plan out again from its log of changes')
   .action(withSettings(rebuildCommand));
+program
+  .command('after-restore')
+  .description('end all sessions and invites, as restore does; for use after pg_restore')
+  .action(withSettings(afterRestoreCommand));
 program.command('users').description('list accounts and their subscriptions').action(withSettings(listUsers));
 program
   .command('add-user <email> <name>')
@@ -51,6 +57,20 @@ program
   .command('end-subscription <email>')
   .description('end a subscription now')
   .action(withSettings(revokeSubscription));
+program
+  .command('remove-user <email>')
+  .description('delete an account and the projects that it owns')
+  .option('--yes', 'go ahead; without it, only say what would be deleted')
+  .action(withSettings(removeUserCommand));
+program
+  .command('projects')
+  .description('list projects, their owners and their sizes')
+  .action(withSettings(listProjectsCommand));
+program
+  .command('remove-project <id>')
+  .description('delete a project')
+  .option('--yes', 'go ahead; without it, only say what would be deleted')
+  .action(withSettings(removeProjectCommand));
 
 // Not commander's default command, which would take a misspelt command for an argument of `serve`.
 const args = process.argv.slice(2);

@@ -1,16 +1,16 @@
 import { cleanText } from '@/models/text';
-import { checkCredentials } from '../auth/credentials';
+import { matchCredentials } from '../auth/credentials';
 import type { Routes } from '../context';
 import { HttpError } from '../http/errors';
 import { checkName, checkPassword } from '../http/fields';
 import { noContent, object, text, userSchema } from '../http/schemas';
 import { listProjects, noteTeamChange } from '../projects/access';
-import { getUser, replacePassword } from './users';
+import { getUser, hasSetPassword, replacePassword } from './users';
 
 const response = { 200: object({ user: userSchema }) };
 
 export const accountRoutes: Routes = (app, context) => {
-  const { db, clock, live, passwords } = context;
+  const { db, clock, live, passwords, guesses } = context;
 
   app.get('/account', { schema: { summary: "Read one's own account", response } }, async ({ userId }) => ({
     user: await getUser(db, userId),
@@ -49,10 +49,16 @@ export const accountRoutes: Routes = (app, context) => {
       const { userId, sessionId, body } = request;
       checkPassword('newPassword', body.newPassword);
       const { email } = await getUser(db, userId);
-      if (!(await checkCredentials(context, request, { email, password: body.currentPassword }))) {
-        throw new HttpError('wrong_password', 'The current password is wrong.');
-      }
-      live.endSessions(await replacePassword(db, userId, await passwords.hash(body.newPassword), sessionId));
+      const verdict = await guesses.password(request, { account: email, device: sessionId }, async () => {
+        if (await matchCredentials(context, { email, password: body.currentPassword })) return 'change';
+        const mayBeRetry = await hasSetPassword(db, sessionId);
+        return mayBeRetry && (await matchCredentials(context, { email, password: body.newPassword }))
+          ? 'done'
+          : undefined;
+      });
+      if (!verdict) throw new HttpError('wrong_password', 'The current password is wrong.');
+      if (verdict === 'change')
+        live.endSessions(await replacePassword(db, userId, await passwords.hash(body.newPassword), sessionId));
       return reply.code(204).send();
     },
   );

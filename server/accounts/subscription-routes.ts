@@ -1,12 +1,13 @@
-import { DAY } from '../clock';
 import type { Routes } from '../context';
+import type { Db } from '../db/tables';
 import { HttpError } from '../http/errors';
-import { flag, instant, listOf, object } from '../http/schemas';
+import { once } from '../http/once';
+import { flag, instant, listOf, object, requestId } from '../http/schemas';
 import {
   endSubscription,
+  extendSubscription,
   getSubscription,
   PLAN_DAYS,
-  subscribeUntil,
   type PlanId,
   type Subscription,
 } from './subscriptions';
@@ -47,11 +48,22 @@ export const subscriptionRoutes: Routes = (app, { db, settings, clock, live }) =
     async () => ({ plans, selfService: settings.selfService }),
   );
 
-  app.post<{ Body: { planId: PlanId } }>(
+  app.post<{ Body: { planId: PlanId; requestId?: string } }>(
     '/subscription',
-    { schema: { summary: 'Start or renew a subscription; no payment is taken', body: object({ planId }), response } },
-    ({ userId, body }) =>
-      changeOwn(userId, () => subscribeUntil(db, userId, clock.now() + PLAN_DAYS[body.planId] * DAY)),
+    {
+      schema: {
+        summary: 'Start a subscription, or add to its days; no payment is taken',
+        body: object({ planId }, { requestId }),
+        response,
+      },
+    },
+    (request) => {
+      const { userId, body } = request;
+      const extend = (trx: Db): Promise<void> => extendSubscription(trx, userId, PLAN_DAYS[body.planId], clock.now());
+      return changeOwn(userId, () =>
+        db.transaction().execute((trx) => once(trx, request, clock.now(), () => extend(trx))),
+      );
+    },
   );
 
   app.delete('/subscription', { schema: { summary: 'End the subscription now', response } }, ({ userId }) =>

@@ -1,8 +1,11 @@
+import { sql } from 'kysely';
 import type { Instant } from '@/models/types';
-import { toIso } from '../clock';
+import { DAY, toIso } from '../clock';
 import type { Db } from '../db/tables';
 
 export const PLAN_DAYS = { monthly: 30, yearly: 365 } as const;
+/** How far ahead a subscription can run. */
+export const MAX_DAYS = 36_500;
 export type PlanId = keyof typeof PLAN_DAYS;
 
 export interface Subscription {
@@ -24,6 +27,17 @@ export async function getSubscription(db: Db, userId: string, now: Instant): Pro
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   return describeSubscription(user.subscribed_until, now);
+}
+
+/** Adds to the days that are left, if any. */
+export async function extendSubscription(db: Db, userId: string, days: number, now: Instant): Promise<void> {
+  const start = sql<Instant>`case when subscribed_until > ${now} then subscribed_until else ${now} end`;
+  await db
+    .updateTable('users')
+    .set({ subscribed_until: sql`${start} + ${days * DAY}` })
+    .where('id', '=', userId)
+    .where(start, '<', now + MAX_DAYS * DAY)
+    .execute();
 }
 
 /** Never shortens a subscription, and a repeated request adds nothing. */

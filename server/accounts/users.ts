@@ -58,6 +58,7 @@ export function replacePassword(
   return db.transaction().execute(async (trx) => {
     await trx.updateTable('users').set({ password_hash: passwordHash }).where('id', '=', userId).execute();
     await trx.deleteFrom('sign_in_codes').where('user_id', '=', userId).execute();
+    await trx.updateTable('sessions').set({ set_password: 1 }).where('id', '=', keptSessionId).execute();
     const ended = await trx
       .deleteFrom('sessions')
       .where('user_id', '=', userId)
@@ -66,4 +67,10 @@ export function replacePassword(
       .execute();
     return idsOf(ended);
   });
+}
+
+/** Whether the password in force was set by this session. Any other change of it would have ended the session. */
+export async function hasSetPassword(db: Db, sessionId: string): Promise<boolean> {
+  const session = await db.selectFrom('sessions').select('set_password').where('id', '=', sessionId).executeTakeFirst();
+  return session?.set_password === 1;
 }

@@ -3,6 +3,7 @@ import { MINUTE } from '../clock';
 import type { Settings } from '../settings';
 import { createProject, ok, PASSWORD, type Answer } from '../testing/client';
 import { serverForTest } from '../testing/fixtures';
+import { pageUrl, submit } from '../testing/sign-in-page';
 import { WRONG_GUESSES } from './guess-limits';
 
 afterEach(() => vi.useRealTimers());
@@ -74,6 +75,41 @@ test('guesses spread over addresses, or over accounts, meet a wider limit', asyn
     401: address,
     429: 5,
   });
+});
+
+test('an IPv6 network is one address', async () => {
+  const { signIn } = await site({ trustProxy: '127.0.0.1' });
+  expect(await countStatuses(12, (index) => signIn('ana', 'a guess', `2001:db8::${index}`))).toEqual({
+    401: 10,
+    429: 2,
+  });
+  expect((await signIn('ana', PASSWORD, '2001:db8:0:1::1')).status).toBe(200);
+});
+
+test('guesses from elsewhere shut out no browser, address or session that has signed in before', async () => {
+  const { call, signIn } = await site({ trustProxy: '127.0.0.1' });
+  const cookieOf = async (email: string) =>
+    (await submit(call, { email, password: PASSWORD })).headers['set-cookie'].split(';')[0];
+  const [hers, his] = [await cookieOf('ana@example.com'), await cookieOf('ben@example.com')];
+  const { accessToken } = await ok(signIn('ana', PASSWORD, '192.0.2.7'));
+  await countStatuses(150, (index) => signIn('ana', 'a guess', `198.51.100.${index % 11}`));
+
+  const fromGuesser = { 'x-forwarded-for': '198.51.100.1' };
+  const inBrowser = (cookie: string, password: string) =>
+    call('POST', pageUrl(), String(new URLSearchParams({ email: 'ana@example.com', password })), {
+      'content-type': 'application/x-www-form-urlencoded',
+      cookie,
+      ...fromGuesser,
+    });
+  expect((await signIn('ana', PASSWORD, '203.0.113.1')).status).toBe(429);
+  expect((await inBrowser(his, PASSWORD)).status).toBe(429);
+  expect((await inBrowser(hers, PASSWORD)).status).toBe(303);
+  expect((await signIn('ana', PASSWORD, '192.0.2.7')).status).toBe(200);
+  const change = { currentPassword: PASSWORD, newPassword: 'a new password' };
+  const signedIn = { authorization: `Bearer ${accessToken}`, ...fromGuesser };
+  expect((await call('POST', '/account/password', change, signedIn)).status).toBe(204);
+
+  expect(await countStatuses(12, () => inBrowser(hers, 'a guess'))).toEqual({ 401: 10, 429: 2 });
 });
 
 test('wrong invite codes pause the guesser alone', async () => {

@@ -157,20 +157,20 @@ describe("the web app's cookie", () => {
       redirect_uri: `${origin}/app/callback`,
     });
     const answer = await server.call('POST', '/auth/sign-in', grant, { origin });
-    return { ...server, answer, headers: { origin, cookie: answer.headers['set-cookie'].split(';')[0] } };
+    return { ...server, answer, headers: { origin, cookie: answer.headers['set-cookie'][0].split(';')[0] } };
   }
 
   test('is the only place where its refresh token appears', async () => {
     const { call, answer, headers } = await onTheWeb();
     for (const { body, headers: sent } of [answer, await call('POST', '/auth/refresh', {}, headers)]) {
       expect(Object.keys(body)).toEqual(['accessToken', 'user']);
-      expect(sent['set-cookie']).toMatch(/; Path=\/auth; HttpOnly; Secure; SameSite=Strict$/);
+      expect(sent['set-cookie'][0]).toMatch(/^weekboard_refresh=.*; Path=\/auth; HttpOnly; Secure; SameSite=Strict$/);
       expect(sent['cache-control']).toBe('no-store');
     }
   });
 
   test('is not marked Secure on plain http, where a browser would drop it', async () => {
-    expect((await onTheWeb('http://localhost:3000')).answer.headers['set-cookie']).not.toContain('Secure');
+    expect((await onTheWeb('http://localhost:3000')).answer.headers['set-cookie'].join()).not.toContain('Secure');
   });
 
   test('works only from our own origin, and on no data route', async () => {

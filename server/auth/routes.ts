@@ -1,10 +1,11 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import type { User } from '@/models/types';
 import { getUser, type NewAccount } from '../accounts/users';
 import type { Routes } from '../context';
 import { HttpError, invalidField } from '../http/errors';
 import { noContent, object, text, userSchema } from '../http/schemas';
 import { checkCredentials, signUp, type Credentials } from './credentials';
+import { rememberAddress, rememberBrowser } from './known-devices';
 import { isWebRedirect } from './redirects';
 import { clearRefreshCookie, readRefreshCookie, requireOwnOrigin, setRefreshCookie } from './refresh-cookie';
 import { endSession, refreshSession, startSession, type Tokens } from './sessions';
@@ -26,14 +27,17 @@ const refreshBody = object(
 export const authRoutes: Routes = (app, context) => {
   const { db, settings, clock, live } = context;
 
-  /** With `cookieOn`, the refresh token goes where no script can read it. */
+  /** For the web app, the refresh token goes where no script can read it. */
   async function answer(
     { userId, accessToken, refreshToken }: Tokens,
-    cookieOn?: FastifyReply,
+    reply: FastifyReply,
+    onWeb: boolean = false,
   ): Promise<SessionAnswer> {
     const user = await getUser(db, userId);
-    if (!cookieOn) return { accessToken, refreshToken, user };
-    setRefreshCookie(cookieOn, refreshToken);
+    await rememberAddress(db, reply.request, userId, clock.now());
+    if (!onWeb) return { accessToken, refreshToken, user };
+    setRefreshCookie(reply, refreshToken);
+    await rememberBrowser(db, reply, userId, clock.now());
     return { accessToken, user };
   }
 
@@ -42,13 +46,13 @@ export const authRoutes: Routes = (app, context) => {
     if (onWeb) requireOwnOrigin(reply.request, settings);
     const userId = await spendSignInCode(db, grant, clock.now());
     if (!userId) throw new HttpError('unauthorized', 'This sign-in has expired or was already used. Sign in again.');
-    return answer(await startSession(db, userId, clock.now()), onWeb ? reply : undefined);
+    return answer(await startSession(db, userId, clock.now()), reply, onWeb);
   }
 
-  async function signInWithPassword(credentials: Credentials, request: FastifyRequest): Promise<SessionAnswer> {
-    const userId = await checkCredentials(context, request, credentials);
+  async function signInWithPassword(credentials: Credentials, reply: FastifyReply): Promise<SessionAnswer> {
+    const userId = await checkCredentials(context, reply.request, credentials);
     if (!userId) throw new HttpError('unauthorized', 'Wrong email or password.');
-    return answer(await startSession(db, userId, clock.now()));
+    return answer(await startSession(db, userId, clock.now()), reply);
   }
 
   app.post<{ Body: NewAccount & { invite?: string } }>(
@@ -64,7 +68,8 @@ export const authRoutes: Routes = (app, context) => {
         response: sessionResponse,
       },
     },
-    async (request) => answer(await startSession(db, await signUp(context, request, request.body), clock.now())),
+    async (request, reply) =>
+      answer(await startSession(db, await signUp(context, request, request.body), clock.now()), reply),
   );
 
   app.post<{ Body: Partial<Credentials & CodeGrant> }>(
@@ -82,7 +87,7 @@ export const authRoutes: Routes = (app, context) => {
     },
     async (request, reply) => {
       if (request.body.code !== undefined) return signInWithCode(request.body as CodeGrant, reply);
-      if (request.body.email !== undefined) return signInWithPassword(request.body as Credentials, request);
+      if (request.body.email !== undefined) return signInWithPassword(request.body as Credentials, reply);
       throw invalidField('email', 'and password, or code, codeVerifier and redirectUri, are required.');
     },
   );
@@ -102,7 +107,7 @@ export const authRoutes: Routes = (app, context) => {
       const token = fromBody ?? readRefreshCookie(request, settings);
       const tokens = token && (await refreshSession(db, token, clock.now()));
       if (!tokens) throw new HttpError('unauthorized', 'This session has ended. Sign in again.');
-      return answer(tokens, fromBody ? undefined : reply);
+      return answer(tokens, reply, !fromBody);
     },
   );
 

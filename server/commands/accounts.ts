@@ -3,6 +3,7 @@ import {
   describeSubscription,
   endSubscription,
   getSubscription,
+  MAX_DAYS,
   subscribeUntil,
   type Subscription,
 } from '../accounts/subscriptions';
@@ -13,8 +14,7 @@ import type { Db, UsersTable } from '../db/tables';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { requireDatabase, withDatabase } from './database';
-
-const MAX_DAYS = 36_500;
+import { printTable } from './output';
 
 /** Made here rather than typed, so that it stays out of the shell's history and the process list. */
 const newPassword = (): string => randomBytes(10).toString('hex');
@@ -22,7 +22,11 @@ const newPassword = (): string => randomBytes(10).toString('hex');
 const inWords = ({ status, expiresAt }: Subscription): string =>
   expiresAt ? `${status === 'active' ? 'active until' : 'lapsed on'} ${expiresAt.slice(0, 10)}` : 'none';
 
-function withUser(settings: Settings, email: string, work: (db: Db, user: UsersTable) => Promise<void>): Promise<void> {
+export function withUser(
+  settings: Settings,
+  email: string,
+  work: (db: Db, user: UsersTable) => Promise<void>,
+): Promise<void> {
   requireDatabase(settings);
   return withDatabase(settings, async (db) => {
     const user = await findByEmail(db, email);
@@ -34,13 +38,16 @@ function withUser(settings: Settings, email: string, work: (db: Db, user: UsersT
 export function listUsers(settings: Settings): Promise<void> {
   requireDatabase(settings);
   return withDatabase(settings, async (db) => {
-    const users = await db.selectFrom('users').selectAll().orderBy('email').execute();
-    console.log('EMAIL\tNAME\tSUBSCRIPTION');
-    for (const { email, display_name, subscribed_until } of users) {
-      // A name is a user's text, and must not steer the operator's terminal.
-      const name = display_name.replace(/\p{Cc}/gu, ' ');
-      console.log([email, name, inWords(describeSubscription(subscribed_until, Date.now()))].join('\t'));
-    }
+    // A removed account has no password.
+    const users = await db.selectFrom('users').selectAll().where('password_hash', '!=', '').orderBy('email').execute();
+    printTable([
+      ['EMAIL', 'NAME', 'SUBSCRIPTION'],
+      ...users.map((user) => [
+        user.email,
+        user.display_name,
+        inWords(describeSubscription(user.subscribed_until, Date.now())),
+      ]),
+    ]);
   });
 }
 

@@ -1,5 +1,6 @@
 import type { Generated, Kysely } from 'kysely';
 import type { Instant, Role } from '@/models/types';
+import type { GoneCause } from '../http/errors';
 import type { PlanTables } from '../plan/tables';
 
 /** SQLite has no booleans. */
@@ -18,6 +19,8 @@ export interface UsersTable {
 export interface SessionsTable {
   id: string;
   user_id: string;
+  /** It has changed the account's password. */
+  set_password: Generated<Flag>;
   expires_at: Instant;
 }
 
@@ -71,19 +74,52 @@ export interface MembershipsTable {
   user_id: string;
   role: Role;
   company_id: string | null;
+  /** JSON: the foremen without accounts whose promises this member has taken over. */
+  foreman_ids: Generated<string>;
   joined_at: Instant;
   deleted: Flag;
 }
 
 export interface InvitesTable {
+  id: string;
   code: string;
   project_id: string;
   role: Role;
   company_id: string | null;
+  foreman_id: string | null;
   created_by: string;
   expires_at: Instant;
   used_by: string | null;
-  used_at_sign_up: Generated<Flag>;
+}
+
+/** This user can never use this invite: they entered its code as a member, or were removed after it was made. */
+export interface InviteBarsTable {
+  user_id: string;
+  code: string;
+}
+
+/** Where an account has signed in from. */
+export interface KnownDevicesTable {
+  user_id: string;
+  kind: 'browser' | 'address';
+  hash: string;
+  seen_at: Instant;
+}
+
+/** A request that came with a `requestId`. */
+export interface RequestsTable {
+  user_id: string;
+  hash: string;
+  /** JSON. Null only inside the transaction that works it out. */
+  result: string | null;
+  expires_at: Instant;
+}
+
+/** What a former member is told of a project that has been deleted. */
+export interface TombstonesTable {
+  user_id: string;
+  project_id: string;
+  cause: GoneCause;
 }
 
 export interface Tables extends PlanTables {
@@ -95,6 +131,10 @@ export interface Tables extends PlanTables {
   projects: ProjectsTable;
   memberships: MembershipsTable;
   invites: InvitesTable;
+  invite_bars: InviteBarsTable;
+  known_devices: KnownDevicesTable;
+  requests: RequestsTable;
+  tombstones: TombstonesTable;
 }
 
 /** The database or a transaction. SQLite has one connection: inside a transaction, query only through it. */

@@ -7,6 +7,8 @@ const STATUS_BY_CODE = {
   forbidden: 403,
   subscription_lapsed: 403,
   wrong_password: 403,
+  too_many_projects: 403,
+  too_many_invites: 403,
   not_found: 404,
   invite_invalid: 409,
   email_taken: 409,
@@ -32,6 +34,20 @@ export class HttpError extends Error {
   }
 }
 
+/** Why a project that was the caller's no longer is. */
+export const GONE_CAUSES = ['removed', 'deleted'] as const;
+export type GoneCause = (typeof GONE_CAUSES)[number];
+
+/** The only answer on which a device may delete its copy of a project. */
+export class ProjectGone extends HttpError {
+  constructor(override readonly cause: GoneCause) {
+    super(
+      'not_found',
+      cause === 'deleted' ? 'This project has been deleted.' : 'You are no longer a member of this project.',
+    );
+  }
+}
+
 export const invalidField = (field: string, advice: string): HttpError =>
   new HttpError('invalid_request', `${field} ${advice}`);
 
@@ -50,8 +66,9 @@ export async function sendError(
   const { status, headers, code, message } = error instanceof HttpError ? error : translate(error, request);
   // The route's pattern, not its address: an address can hold a code.
   if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  const cause = error instanceof ProjectGone ? error.cause : undefined;
   if (request.raw.complete === false) await discardUpload(request, reply);
-  await reply.code(status).headers(headers).type('application/json').send({ error: code, message });
+  await reply.code(status).headers(headers).type('application/json').send({ error: code, message, cause });
 }
 
 /** Hanging up on a sender in mid-upload gives it a broken pipe, or a proxy's 502, in place of our answer. */

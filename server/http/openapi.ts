@@ -1,9 +1,18 @@
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { version } from '@/package.json';
+import { GONE_CAUSES } from './errors';
 import { object, text, type Schema } from './schemas';
 
-const errorSchema = { ...object({ error: text, message: text }), description: 'An error, and what to do about it.' };
+const cause = {
+  type: 'string',
+  enum: GONE_CAUSES,
+  description: "With `not_found`, for a project that was the caller's.",
+};
+const errorSchema = {
+  ...object({ error: text, message: text }, { cause }),
+  description: 'An error, and what to do about it.',
+};
 
 /** Must come before the routes that it describes. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {

@@ -9,6 +9,12 @@ export const instant = { type: 'string', format: 'date-time' };
 export const flag = { type: 'boolean' };
 export const role = { type: 'string', enum: ROLES };
 export const weekday = { type: 'integer', minimum: 0, maximum: 6, description: '0 is Sunday.' };
+export const requestId = {
+  type: 'string',
+  minLength: 1,
+  maxLength: 128,
+  description: 'Any unique text. The same request with the same id is a retry: it gets the first answer.',
+};
 export const noContent = { 204: { type: 'null', description: 'Done.' } };
 
 export const listOf = (items: Schema): Schema => ({ type: 'array', items });
@@ -32,7 +38,7 @@ export const projectFields = {
   rev: optionalText,
 };
 
-export const memberSchema = object({
+export const memberFields = {
   projectId: text,
   userId: text,
   displayName: text,
@@ -40,6 +46,7 @@ export const memberSchema = object({
   companyId: optionalText,
   joinedAt: instant,
   deleted: flag,
-});
+};
+export const memberSchema = object(memberFields);
 
 export const projectParams = object({ id: text });

@@ -5,7 +5,7 @@ import { isActive } from '../accounts/subscriptions';
 import { toIso } from '../clock';
 import { compiledOnce } from '../db/compiled';
 import type { Db, MembershipsTable, ProjectsTable } from '../db/tables';
-import { HttpError } from '../http/errors';
+import { HttpError, ProjectGone } from '../http/errors';
 
 export interface Access {
   project: Project;
@@ -17,7 +17,7 @@ export interface Access {
   logBytes: number;
 }
 
-type MemberRow = MembershipsTable & { display_name: string };
+type MemberRow = Selectable<MembershipsTable> & { display_name: string };
 type AccessRow = Selectable<ProjectsTable> & MemberRow & { subscribed_until: Instant | null };
 
 /** The same answer as for a project that does not exist, so that ids cannot be probed. */
@@ -46,8 +46,28 @@ export async function findAccess(db: Db, projectId: string, userId: string, now:
 /** One query. Throws 404 unless the user is a current member. */
 export async function requireMember(db: Db, projectId: string, userId: string, now: Instant): Promise<Access> {
   const access = await findAccess(db, projectId, userId, now);
-  if (!access) throw noSuchProject();
+  if (!access) throw await explainAbsence(db, projectId, userId);
   return access;
+}
+
+/** Only somebody who was a member learns what became of a project. */
+async function explainAbsence(db: Db, projectId: string, userId: string): Promise<HttpError> {
+  if (!isStorableText(projectId)) return noSuchProject();
+  const gone = await db
+    .selectFrom('tombstones')
+    .select('cause')
+    .where('user_id', '=', userId)
+    .where('project_id', '=', projectId)
+    .unionAll(
+      db
+        .selectFrom('memberships')
+        .select(sql.lit('removed' as const).as('cause'))
+        .where('user_id', '=', userId)
+        .where('project_id', '=', projectId)
+        .where('deleted', '=', 1),
+    )
+    .executeTakeFirst();
+  return gone ? new ProjectGone(gone.cause) : noSuchProject();
 }
 
 export function requirePlanner({ member }: Access): void {
@@ -159,5 +179,6 @@ function toMember(row: MemberRow): Member {
     companyId: row.company_id,
     joinedAt: toIso(row.joined_at),
     deleted: row.deleted === 1,
+    ...(row.foreman_ids !== '[]' && { foremanIds: JSON.parse(row.foreman_ids) }),
   };
 }

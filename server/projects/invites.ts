@@ -1,84 +1,115 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import type { Selectable } from 'kysely';
-import { INVITE_ALPHABET, INVITE_CODE_LENGTH, isInviteCode, normaliseInviteCode } from '@/models/account';
-import type { Instant, Invite, Member } from '@/models/types';
+import { LIMITS } from '@/constants/limits';
+import { INVITE_ALPHABET, INVITE_CODE_LENGTH } from '@/models/account';
+import type { Invite } from '@/models/schemas/invites';
+import type { Instant, Member, Setup } from '@/models/types';
 import { DAY, toIso } from '../clock';
 import type { Db, InvitesTable } from '../db/tables';
 import { HttpError } from '../http/errors';
-import { findAccess, lockProject, noteTeamChange } from './access';
-import type { Seat } from './seats';
+import { seatOffered, type InviteTerms } from './seats';
 
 export const INVITE_LIFE = 7 * DAY;
 
-type InviteRow = Selectable<InvitesTable>;
+export const toInvite = (row: Selectable<InvitesTable>): Invite => ({
+  id: row.id,
+  code: row.code,
+  projectId: row.project_id,
+  role: row.role,
+  companyId: row.company_id,
+  foremanId: row.foreman_id,
+  createdBy: row.created_by,
+  expiresAt: toIso(row.expires_at),
+  usedBy: row.used_by,
+});
 
-export const inviteInvalid = (): HttpError =>
-  new HttpError('invite_invalid', 'Invite invalid. Ask a planner for a new code.');
+const newCode = (): string =>
+  Array.from({ length: INVITE_CODE_LENGTH }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join('');
 
 export async function createInvite(
-  db: Db,
+  trx: Db,
   { projectId, userId }: Member,
-  { role, companyId }: Seat,
+  { role, companyId, foremanId }: InviteTerms,
   now: Instant,
 ): Promise<Invite> {
-  const code = Array.from(
-    { length: INVITE_CODE_LENGTH },
-    () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)],
-  ).join('');
-  const expiresAt = now + INVITE_LIFE;
-  await db.deleteFrom('invites').where('project_id', '=', projectId).where('expires_at', '<=', now).execute();
-  await db
+  await trx.deleteFrom('invites').where('project_id', '=', projectId).where('expires_at', '<=', now).execute();
+  if ((await readUnused(trx, projectId, now)).length >= LIMITS.openInvitesPerProject) {
+    const advice = `A project can have ${LIMITS.openInvitesPerProject} unused invites. Cancel some first.`;
+    throw new HttpError('too_many_invites', advice);
+  }
+  const row = await trx
     .insertInto('invites')
-    .values({ code, project_id: projectId, role, company_id: companyId, created_by: userId, expires_at: expiresAt })
-    .execute();
-  return { code, projectId, role, companyId, expiresAt: toIso(expiresAt), usedBy: null };
+    .values({
+      id: randomUUID(),
+      code: newCode(),
+      project_id: projectId,
+      role,
+      company_id: companyId,
+      foreman_id: foremanId,
+      created_by: userId,
+      expires_at: now + INVITE_LIFE,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return toInvite(row);
 }
 
-/** An invite that is still good. One that `userId` spent on signing up also counts: their app goes on to redeem it. */
-export async function findInvite(db: Db, typed: string, now: Instant, userId?: string): Promise<InviteRow | undefined> {
-  if (!isInviteCode(typed)) return undefined;
-  const invite = await db
+async function readUnused(db: Db, projectId: string, now: Instant): Promise<Invite[]> {
+  const rows = await db
     .selectFrom('invites')
     .selectAll()
-    .where('code', '=', normaliseInviteCode(typed))
-    .where('expires_at', '>', now)
-    .executeTakeFirst();
-  return invite?.used_by === null || (invite?.used_at_sign_up && invite.used_by === userId) ? invite : undefined;
-}
-
-/** A current member keeps their role and leaves the code unspent, so a planner can try a link before sending it. */
-export async function acceptInvite(
-  trx: Db,
-  invite: InviteRow,
-  { userId, atSignUp }: { userId: string; atSignUp: boolean },
-  now: Instant,
-): Promise<void> {
-  await lockProject(trx, invite.project_id);
-  if (await findAccess(trx, invite.project_id, userId, now)) return;
-
-  const { numUpdatedRows } = await trx
-    .updateTable('invites')
-    .set({ used_by: userId, used_at_sign_up: atSignUp ? 1 : 0 })
-    .where('code', '=', invite.code)
+    .where('project_id', '=', projectId)
     .where('used_by', 'is', null)
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) throw inviteInvalid();
-
-  const seat = { role: invite.role, company_id: invite.company_id, joined_at: now, deleted: 0 } as const;
-  await trx
-    .insertInto('memberships')
-    .values({ project_id: invite.project_id, user_id: userId, ...seat })
-    .onConflict((conflict) => conflict.columns(['project_id', 'user_id']).doUpdateSet(seat))
+    .where('expires_at', '>', now)
+    .orderBy('expires_at', 'desc')
+    .orderBy('id')
     .execute();
-  await noteTeamChange(trx, invite.project_id);
+  return rows.map(toInvite);
 }
 
-/** Somebody who is no longer a planner must not keep a way back in. */
-export async function revokeInvitesOf(trx: Db, { projectId, userId }: Member): Promise<void> {
+/** Those that still work, newest first. A planner who read the others' codes would keep them after being removed. */
+export async function listInvites(db: Db, setup: Setup, readerId: string, now: Instant): Promise<Invite[]> {
+  return (await readUnused(db, setup.project.id, now)).flatMap((invite) => {
+    const seat = seatOffered(setup, invite);
+    return seat ? { ...invite, ...seat, code: invite.createdBy === readerId ? invite.code : null } : [];
+  });
+}
+
+/** One that is gone already is no fault: this may be a retry. */
+export async function cancelInvite(trx: Db, projectId: string, id: string): Promise<void> {
+  const cancelled = await trx
+    .deleteFrom('invites')
+    .where('project_id', '=', projectId)
+    .where('id', '=', id)
+    .returning('used_by')
+    .executeTakeFirst();
+  if (cancelled?.used_by)
+    throw new HttpError('invite_invalid', 'This invite has been used. Remove the member instead.');
+}
+
+/** Somebody who loses their rights must not keep a way back, in any account: the codes they made or entered end. */
+export async function revokeInvitesKnownTo(trx: Db, { projectId, userId }: Member): Promise<void> {
+  const entered = trx.selectFrom('invite_bars').select('code').where('user_id', '=', userId);
   await trx
     .deleteFrom('invites')
     .where('project_id', '=', projectId)
-    .where('created_by', '=', userId)
     .where('used_by', 'is', null)
+    .where((invite) => invite('created_by', '=', userId).or('code', 'in', entered))
+    .execute();
+}
+
+/** Keeps this member from ever using one invite, or any that the project has so far. */
+export async function barFromInvites(trx: Db, { projectId, userId }: Member, id?: string): Promise<void> {
+  const invites = trx
+    .selectFrom('invites')
+    .innerJoin('memberships', 'memberships.project_id', 'invites.project_id')
+    .select(['user_id', 'code'])
+    .where('invites.project_id', '=', projectId)
+    .where('user_id', '=', userId);
+  await trx
+    .insertInto('invite_bars')
+    .columns(['user_id', 'code'])
+    .expression(id === undefined ? invites : invites.where('id', '=', id))
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
 }

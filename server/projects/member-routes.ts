@@ -1,24 +1,53 @@
-import type { Updateable } from 'kysely';
 import type { Member } from '@/models/types';
 import type { Routes } from '../context';
-import type { Db, MembershipsTable } from '../db/tables';
-import { HttpError } from '../http/errors';
-import { memberSchema, noContent, object, optionalText, role, text } from '../http/schemas';
-import { findAccess, noteTeamChange, requirePlanner, withLockedProject } from './access';
-import { revokeInvitesOf } from './invites';
+import type { Db } from '../db/tables';
+import { HttpError, ProjectGone } from '../http/errors';
+import {
+  listOf,
+  memberFields,
+  memberSchema,
+  projectParams,
+  noContent,
+  object,
+  optionalText,
+  role,
+  text,
+} from '../http/schemas';
+import { readSetup } from '../plan/setup-rows';
+import { listMembers, requireMember, requirePlanner, withLockedProject } from './access';
+import { revokeInvitesKnownTo } from './invites';
 import { checkSeat, type Seat } from './seats';
+import { listMembersWithEmail, removeMember, updateMember } from './team';
 
 type Params = { id: string; userId: string };
 
 const URL_PATTERN = '/projects/:id/members/:userId';
 const params = object({ id: text, userId: text });
 
+const notAMember = (): HttpError => new HttpError('not_found', 'This person is not a member of the project.');
+
+/** A former member too. */
+async function getMember(trx: Db, { id, userId }: Params): Promise<Member> {
+  const member = (await listMembers(trx, id)).find((each) => each.userId === userId);
+  if (!member) throw notAMember();
+  return member;
+}
+
 export const memberRoutes: Routes = (app, { db, clock, live }) => {
-  async function getMember(trx: Db, { id, userId }: Params): Promise<Member> {
-    const access = await findAccess(trx, id, userId, clock.now());
-    if (!access) throw new HttpError('not_found', 'This person is not a member of the project.');
-    return access.member;
-  }
+  app.get<{ Params: { id: string } }>(
+    '/projects/:id/members',
+    {
+      schema: {
+        summary: 'List the members with their email addresses (planners only)',
+        params: projectParams,
+        response: { 200: object({ members: listOf(object({ ...memberFields, email: text })) }) },
+      },
+    },
+    async ({ userId, params }) => {
+      requirePlanner(await requireMember(db, params.id, userId, clock.now()));
+      return { members: await listMembersWithEmail(db, params.id) };
+    },
+  );
 
   app.patch<{ Params: Params; Body: Partial<Seat> }>(
     URL_PATTERN,
@@ -34,15 +63,16 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
       const changed = await withLockedProject(db, params.id, userId, clock.now(), async (trx, access) => {
         requirePlanner(access);
         const member = await getMember(trx, params);
+        if (member.deleted) throw notAMember();
         const { role = member.role, companyId = member.companyId } = body;
         if (role !== 'planner' && member.userId === access.project.ownerId) {
           throw new HttpError('forbidden', "The project's owner stays a planner.");
         }
         // Only a last-planner needs the company that they already have to be a live one.
         if (role === 'lastPlanner' || companyId !== member.companyId)
-          await checkSeat(trx, params.id, { role, companyId });
+          checkSeat(await readSetup(trx, access.project), { role, companyId });
         await updateMember(trx, member, { role, company_id: companyId });
-        if (role !== 'planner') await revokeInvitesOf(trx, member);
+        if (role !== member.role && role !== 'planner') await revokeInvitesKnownTo(trx, member);
         return { ...member, role, companyId };
       });
       live.announce(params.id);
@@ -63,25 +93,13 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
           );
         }
         const member = await getMember(trx, params);
-        await updateMember(trx, member, { deleted: 1 });
-        await revokeInvitesOf(trx, member);
+        // A retry finds them gone already.
+        if (!member.deleted) await removeMember(trx, member);
+      }).catch((error: unknown) => {
+        if (!(error instanceof ProjectGone && params.userId === userId)) throw error;
       });
       live.dismiss(params.id, params.userId);
       return reply.code(204).send();
     },
   );
 };
-
-async function updateMember(
-  trx: Db,
-  { projectId, userId }: Member,
-  values: Updateable<MembershipsTable>,
-): Promise<void> {
-  await trx
-    .updateTable('memberships')
-    .set(values)
-    .where('project_id', '=', projectId)
-    .where('user_id', '=', userId)
-    .execute();
-  await noteTeamChange(trx, projectId);
-}

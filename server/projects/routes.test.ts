@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
+import { LIMITS } from '@/constants/limits';
 import { batchOf, createProject, join, ok } from '../testing/client';
 import { serverForTest } from '../testing/fixtures';
 import { applyDrafts, createPlan } from '../testing/plan';
@@ -42,15 +43,56 @@ describe('projects', () => {
     );
   });
 
-  test('deleting a project leaves no row of it in any table', async () => {
+  test('deleting a project leaves only tombstones', async () => {
     const { db, owner, projectId, newActivity } = await team();
     await applyDrafts(owner, projectId, [newActivity('Pull cable')]);
     await ok(owner.call('DELETE', `/projects/${projectId}`, undefined, { 'content-type': 'application/json' }));
     const tables = (await db.introspection.getTables()).filter(
-      ({ name }) => !/^(users|sessions|\w+_tokens)$/.test(name),
+      ({ name }) => !/^(users|sessions|known_devices|tombstones|\w+_tokens)$/.test(name),
     );
     expect(tables.length).toBeGreaterThan(4);
     for (const { name } of tables) expect((await sql`select * from ${sql.table(name)}`.execute(db)).rows).toEqual([]);
+  });
+
+  test('former members, and nobody else, are told that they were removed or the project deleted', async () => {
+    const { owner, member, url, projectId, changesUrl, signUp } = await team();
+    const [stayer, stranger] = [await join(await signUp(), owner, projectId, 'viewer'), await signUp()];
+    const causes = () =>
+      Promise.all(
+        [member, stayer, stranger].map(async ({ call }) => {
+          const [read, written] = [
+            await call('GET', `/projects/${projectId}/snapshot`),
+            await call('POST', changesUrl, batchOf([])),
+          ];
+          expect(written.body.cause).toBe(read.body.cause);
+          return [read.status, read.body.cause];
+        }),
+      );
+    await ok(owner.call('DELETE', url));
+    expect(await causes()).toEqual([
+      [404, 'removed'],
+      [200, undefined],
+      [404, undefined],
+    ]);
+    await ok(owner.call('DELETE', `/projects/${projectId}`));
+    expect(await causes()).toEqual([
+      [404, 'removed'],
+      [404, 'deleted'],
+      [404, undefined],
+    ]);
+    expect((await stranger.call('GET', `/projects/${projectId}/snapshot`)).body).toEqual(
+      (await stranger.call('GET', '/projects/never-was/snapshot')).body,
+    );
+  });
+
+  test('an owner has a limit on projects, which a burst does not pass and a deletion makes room under', async () => {
+    const owner = await (await serverForTest()).signUp();
+    const { id } = await createProject(owner);
+    const create = () => owner.call('POST', '/projects', { name: 'Another', weekStartDay: 1, timeZone: 'UTC' });
+    const answers = await Promise.all(Array.from({ length: LIMITS.projectsPerOwner + 4 }, create));
+    expect(answers.flatMap(({ body }) => body.error ?? [])).toEqual(Array(5).fill('too_many_projects'));
+    await ok(owner.call('DELETE', `/projects/${id}`));
+    await ok(create());
   });
 });
 
@@ -72,6 +114,15 @@ describe('members', () => {
       (await owner.call('POST', `/projects/${projectId}/invites`, { role: 'lastPlanner', companyId })).status,
     ).toBe(400);
     expect((await owner.call('PATCH', url, { role: 'viewer' })).status).toBe(200);
+  });
+
+  test('planners see the email of each current member', async () => {
+    const { owner, member, url, projectId } = await team();
+    const emails = async () =>
+      (await ok(owner.call('GET', `/projects/${projectId}/members`))).members.map(({ email }: any) => email).sort();
+    expect(await emails()).toEqual([owner.email, member.email].sort());
+    await ok(owner.call('DELETE', url));
+    expect(await emails()).toEqual([owner.email]);
   });
 
   test('a former member keeps their name in the plan, and can be invited back in another role', async () => {

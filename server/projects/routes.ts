@@ -1,13 +1,22 @@
-import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@/constants/limits';
-import { cleanText } from '@/models/text';
 import { isTimeZone } from '@/models/plan/weeks';
-import { getSubscription } from '../accounts/subscriptions';
 import type { Routes } from '../context';
-import { HttpError, invalidField } from '../http/errors';
+import { HttpError, invalidField, ProjectGone } from '../http/errors';
 import { checkName } from '../http/fields';
-import { listOf, noContent, object, projectFields, projectParams, role, text, weekday } from '../http/schemas';
+import { once } from '../http/once';
+import {
+  listOf,
+  noContent,
+  object,
+  projectFields,
+  projectParams,
+  requestId,
+  role,
+  text,
+  weekday,
+} from '../http/schemas';
 import { listProjects, requireMember, withLockedProject } from './access';
+import { deleteProject, insertProject } from './projects';
 
 export const projectRoutes: Routes = (app, { db, clock, live }) => {
   app.get(
@@ -21,47 +30,32 @@ export const projectRoutes: Routes = (app, { db, clock, live }) => {
     async ({ userId }) => ({ projects: await listProjects(db, userId, clock.now()) }),
   );
 
-  app.post<{ Body: { name: string; weekStartDay: number; timeZone: string } }>(
+  app.post<{ Body: { name: string; weekStartDay: number; timeZone: string; requestId?: string } }>(
     '/projects',
     {
       schema: {
         summary: "Create a project, on one's own subscription",
-        body: object({
-          name: text,
-          weekStartDay: weekday,
-          timeZone: { ...text, description: 'Such as Europe/Madrid.' },
-        }),
+        body: object(
+          {
+            name: text,
+            weekStartDay: weekday,
+            timeZone: { ...text, description: 'Such as Europe/Madrid.' },
+          },
+          { requestId },
+        ),
         response: { 200: object(projectFields) },
       },
     },
-    async ({ userId, body: { name, weekStartDay, timeZone } }) => {
+    async (request) => {
+      const {
+        userId,
+        body: { name, weekStartDay, timeZone },
+      } = request;
       checkName('name', name, LIMITS.projectName);
       if (!isTimeZone(timeZone)) throw invalidField('timeZone', 'must be a time zone such as Europe/Madrid.');
-      const [id, now] = [randomUUID(), clock.now()];
-      if ((await getSubscription(db, userId, now)).status !== 'active') {
-        throw new HttpError(
-          'subscription_lapsed',
-          'Creating a project takes your own subscription. Choose a plan first.',
-        );
-      }
+      const [project, now] = [{ name, weekStartDay, timeZone }, clock.now()];
       return db.transaction().execute(async (trx) => {
-        await trx
-          .insertInto('projects')
-          .values({
-            id,
-            name: cleanText(name),
-            owner_id: userId,
-            week_start_day: weekStartDay,
-            week_start_days: JSON.stringify([weekStartDay]),
-            time_zone: timeZone,
-            created_at: now,
-            updated_at: now,
-          })
-          .execute();
-        await trx
-          .insertInto('memberships')
-          .values({ project_id: id, user_id: userId, role: 'planner', joined_at: now, deleted: 0 })
-          .execute();
+        const id = await once(trx, request, now, () => insertProject(trx, userId, project, now));
         return (await requireMember(trx, id, userId, now)).project;
       });
     },
@@ -73,7 +67,10 @@ export const projectRoutes: Routes = (app, { db, clock, live }) => {
     async ({ userId, params: { id } }, reply) => {
       await withLockedProject(db, id, userId, clock.now(), async (trx, { project }) => {
         if (project.ownerId !== userId) throw new HttpError('forbidden', "Only the project's owner can delete it.");
-        await trx.deleteFrom('projects').where('id', '=', id).execute();
+        await deleteProject(trx, id);
+      }).catch((error: unknown) => {
+        // A retry finds it gone already.
+        if (!(error instanceof ProjectGone && error.cause === 'deleted')) throw error;
       });
       live.announce(id);
       return reply.code(204).send();

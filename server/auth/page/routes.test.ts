@@ -77,7 +77,7 @@ test('a refused form names each problem and keeps what was typed, as text, but f
 test('a wrong password, a taken address and too many attempts are said in words', async () => {
   const { call } = await serverForTest();
   await submit(call, ANA, CREATE);
-  expect((await submit(call, ANA, CREATE)).body).toContain('already has an account');
+  expect((await submit(call, { ...ANA, displayName: 'Another' }, CREATE)).body).toContain('already has an account');
   for (let attempt = 0; attempt < 10; attempt++) {
     expect((await submit(call, { ...ANA, password: 'a guess' })).body).toContain('Wrong email or password');
   }

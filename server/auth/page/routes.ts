@@ -3,6 +3,7 @@ import formbody from '@fastify/formbody';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Routes } from '../../context';
 import { object, text, type Schema } from '../../http/schemas';
+import { rememberBrowser } from '../known-devices';
 import { isAllowedRedirect, isWebRedirect } from '../redirects';
 import { issueSignInCode } from '../sign-in-codes';
 import { renderBadLink, renderForm, type Field, type Problems } from './render';
@@ -95,6 +96,7 @@ export const signInPageRoutes: Routes = (app, context) => {
       if (typeof result !== 'string') {
         return sendForm(request, reply.code(result.status).headers(result.headers ?? {}), values, result.problems);
       }
+      await rememberBrowser(db, reply, result, clock.now());
       const target = new URL(redirectUri);
       target.searchParams.set(
         'code',

@@ -3,6 +3,7 @@ import * as accounts from './001-accounts';
 import * as plan from './002-plan';
 import * as logBodies from './003-log-bodies';
 import * as rebuilds from './004-rebuilds';
+import * as team from './005-team';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -10,4 +11,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002-plan': plan,
   '003-log-bodies': logBodies,
   '004-rebuilds': rebuilds,
+  '005-team': team,
 };

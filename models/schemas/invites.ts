@@ -1,0 +1,27 @@
+import { Type, type Static } from '@sinclair/typebox';
+import { Role } from './setup';
+import { Flag, OrNull, Text } from './values';
+
+export const Invite = Type.Object({
+  id: Text,
+  code: OrNull(Type.String({ description: 'Shown only to the planner who made the invite.' })),
+  projectId: Text,
+  role: Role,
+  companyId: OrNull(Text),
+  foremanId: OrNull(Text),
+  createdBy: Text,
+  expiresAt: Type.String({ format: 'date-time' }),
+  usedBy: OrNull(Text),
+});
+
+/** What an invite would give the person who holds its code. */
+export const Offer = Type.Object({
+  projectName: Text,
+  role: Role,
+  companyName: OrNull(Text),
+  foremanName: OrNull(Type.String({ description: 'Whose promises the caller would take over.' })),
+  isMember: { ...Flag, description: 'The caller is in the project already.' },
+});
+
+export type Invite = Static<typeof Invite>;
+export type Offer = Static<typeof Offer>;
