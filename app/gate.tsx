@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { JoinSheet } from '@/components/account/JoinSheet';
@@ -9,9 +9,10 @@ import { TopBar } from '@/components/TopBar';
 import { Banner, Button, Card, Loading, Page, showToast, Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAccount, useEntitlement } from '@/hooks/useAccount';
+import { useServerAnswer } from '@/hooks/useServerAnswer';
 import { useServerCall } from '@/hooks/useServerCall';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Entitlement, SubscriptionPlan } from '@/services/entitlements/types';
+import type { Entitlement } from '@/services/entitlements/types';
 
 /** Stands in for Projects until the user may pass, and opens by itself to subscribe or renew later. */
 export function GateScreen(): ReactElement {
@@ -22,16 +23,21 @@ export function GateScreen(): ReactElement {
   const status = useEntitlement()?.status;
   const statusText = useEntitlementText();
   const { run, busy, failure } = useServerCall();
-  const [plans, setPlans] = useState<SubscriptionPlan[] | null>(null);
   const [joining, setJoining] = useState(false);
 
-  const loadPlans = (): Promise<void> => run(async () => setPlans(await entitlements.listPlans()));
-  const loadOnOpening = useEffectEvent(loadPlans);
-  useEffect(() => void loadOnOpening(), []);
+  // The subscription is read afresh too: Renew leads here after a lapse that this device has not asked about.
+  const offer = useServerAnswer(
+    useCallback(async () => {
+      const [plans, entitlement] = await Promise.all([entitlements.listPlans(), entitlements.getStatus()]);
+      subscription.setState(entitlement, true);
+      return plans;
+    }, [entitlements, subscription]),
+  );
+  const plans = offer.answer;
 
-  const obtain = (call: () => Promise<Entitlement>): Promise<void> =>
-    run(async () => {
-      const entitlement = await call();
+  const obtain = (call: (requestId: string) => Promise<Entitlement>): Promise<void> =>
+    run(async (requestId) => {
+      const entitlement = await call(requestId);
       subscription.setState(entitlement, true);
       // Changes that waited out a lapse can go now.
       void workspace.syncAll();
@@ -46,15 +52,13 @@ export function GateScreen(): ReactElement {
         <View style={styles.intro}>
           <Text variant="title">{t('account.gate.title')}</Text>
           <Text secondary>{t('account.gate.intro')}</Text>
-          {status && status !== 'none' && <Text bold>{statusText}</Text>}
+          {plans && status !== 'none' && <Text bold>{statusText}</Text>}
+          {plans && plans.length > 0 && status === 'active' && <Text secondary>{t('account.gate.addsDays')}</Text>}
         </View>
-        {failure && (
-          <Banner
-            tone="danger"
-            message={failure}
-            action={plans ? undefined : { label: t('common.retry'), onPress: loadPlans }}
-          />
+        {offer.failure && (
+          <Banner tone="danger" message={offer.failure} action={{ label: t('common.retry'), onPress: offer.reload }} />
         )}
+        {failure && <Banner tone="danger" message={failure} />}
         {plans ? (
           <Banner
             tone="info"
@@ -62,7 +66,7 @@ export function GateScreen(): ReactElement {
             message={t(plans.length > 0 ? 'account.gate.noPayment' : 'account.gate.askOperator')}
           />
         ) : (
-          busy && <Loading />
+          !offer.failure && <Loading />
         )}
         <View style={styles.plans}>
           {plans?.map((plan) => (
@@ -70,7 +74,7 @@ export function GateScreen(): ReactElement {
               key={plan.id}
               plan={plan}
               disabled={busy}
-              onChoose={() => obtain(() => entitlements.purchase(plan.id))}
+              onChoose={() => obtain((requestId) => entitlements.purchase(plan.id, requestId))}
             />
           ))}
         </View>

@@ -4,7 +4,7 @@ import { currentLanguage } from '@/config/i18n';
 import { cleanText } from '@/models/text';
 import type { Project } from '@/models/types';
 import { isTimeZone } from '@/models/plan/weeks';
-import { createProject, deleteProject } from '@/services/api/calls';
+import { createProject, deleteProject, wasRefused } from '@/services/api/calls';
 import { fillSampleProject } from '@/services/sample';
 
 import { useAccount } from './useAccount';
@@ -13,8 +13,8 @@ export type NewProject = Pick<Project, 'name' | 'weekStartDay'>;
 
 /** Each resolves to the new project's id, and rejects with an `ApiError`. */
 interface ProjectMakers {
-  createEmpty(values: NewProject): Promise<string>;
-  createSample(name: string): Promise<string>;
+  createEmpty(values: NewProject, requestId: string): Promise<string>;
+  createSample(name: string, requestId: string): Promise<string>;
 }
 
 function deviceTimeZone(): string {
@@ -24,21 +24,22 @@ function deviceTimeZone(): string {
 
 export function useCreateProject(): ProjectMakers {
   const { api, workspace, userId, deviceId } = useAccount();
-  const create = ({ name, weekStartDay }: NewProject): Promise<Project> =>
-    createProject(api, { name: cleanText(name), weekStartDay, timeZone: deviceTimeZone() });
+  const create = ({ name, weekStartDay }: NewProject, requestId: string): Promise<Project> =>
+    createProject(api, { name: cleanText(name), weekStartDay, timeZone: deviceTimeZone(), requestId });
 
   return {
-    async createEmpty(values) {
-      const { id } = await create(values);
+    async createEmpty(values, requestId) {
+      const { id } = await create(values, requestId);
       await workspace.refreshList();
       return id;
     },
-    async createSample(name) {
-      const project = await create({ name, weekStartDay: 1 });
+    async createSample(name, requestId) {
+      const project = await create({ name, weekStartDay: 1 }, requestId);
       try {
         await fillSampleProject({ api, project, userId, deviceId, language: currentLanguage() });
       } catch (error) {
-        await deleteProject(api, project.id);
+        // Otherwise a retry finds the same project, and finishes filling it.
+        if (wasRefused(error)) await deleteProject(api, project.id);
         throw error;
       }
       await workspace.refreshList();

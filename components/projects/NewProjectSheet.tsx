@@ -23,7 +23,7 @@ export function NewProjectSheet({ onCreated, onClose }: Props): ReactElement {
   const { createEmpty } = useCreateProject();
   const { run, busy, failure } = useServerCall();
   const { control, handleSubmit } = useForm<NewProject>({ defaultValues: { name: '', weekStartDay: 1 } });
-  const submit = handleSubmit((values) => run(async () => onCreated(await createEmpty(values))));
+  const submit = handleSubmit((values) => run(async (requestId) => onCreated(await createEmpty(values, requestId))));
 
   function checkName(name: string): string | true {
     const [problem] = fieldProblems('project', { name });

@@ -45,7 +45,7 @@ export function NoProjects({ onNew, onJoin, onOpen }: Props): ReactElement {
           variant="secondary"
           label={t('account.sample.action')}
           busy={busy}
-          onPress={() => run(async () => onOpen(await createSample(t('account.sample.name'))))}
+          onPress={() => run(async (requestId) => onOpen(await createSample(t('account.sample.name'), requestId)))}
         />
       </Card>
     </Page>

@@ -9,6 +9,7 @@ import type { Assignment } from '@/services/api/calls';
 
 interface AssignmentFields {
   fields: ReactElement;
+  choice: Assignment;
   /** The choice, or null after saying what it lacks. */
   take(): Assignment | null;
 }
@@ -22,6 +23,7 @@ export function useAssignmentFields(initial: Assignment, { fixedRole = false } =
   const [tried, setTried] = useState(false);
 
   const companyId = companies.some(({ value }) => value === chosenId) ? chosenId : null;
+  const choice = { role, companyId };
   const needsCompany = role === 'lastPlanner';
   const lacksCompany = needsCompany && companyId === null;
 
@@ -61,9 +63,10 @@ export function useAssignmentFields(initial: Assignment, { fixedRole = false } =
 
   return {
     fields,
+    choice,
     take() {
       setTried(true);
-      return lacksCompany ? null : { role, companyId };
+      return lacksCompany ? null : choice;
     },
   };
 }

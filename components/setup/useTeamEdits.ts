@@ -1,24 +1,21 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { choose, confirm, showToast } from '@/components/ui';
-import { canEditWorkOf } from '@/models/plan/rights';
-import { memberOf } from '@/models/plan/setup';
-import { handOver, openCommitmentsOf, successorsFor } from '@/models/plan/team';
-import type { Activity, Invite, Member } from '@/models/types';
+import { confirm, showToast } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
+import { useOpenProject, usePlan } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { Invite } from '@/models/schemas/invites';
+import type { Member } from '@/models/types';
 import * as calls from '@/services/api/calls';
 import { ApiError } from '@/services/api/types';
-import type { Plan } from '@/services/sync/types';
 
-import { useAccount } from '@/hooks/useAccount';
-import { useActivityActions } from '../activity/useActivityActions';
-import { useOpenProject } from '@/hooks/useProject';
-import { useTranslation } from '@/hooks/useTranslation';
+import { useHandOverText } from './useHandOverText';
 
 /** All of these need a connection, and reject with an `ApiError` without one. */
 export interface TeamEdits {
-  invite(assignment: calls.Assignment): Promise<Invite>;
+  invite(invite: calls.NewInvite, requestId: string): Promise<Invite>;
   assign(member: Member, assignment: calls.Assignment): Promise<void>;
-  /** Asks who takes their open commitments. False when the user cancelled. With oneself, it leaves the project. */
+  /** False when the user cancelled. With oneself, it leaves the project. */
   remove(member: Member): Promise<boolean>;
   deleteProject(): Promise<void>;
 }
@@ -28,12 +25,10 @@ export function useTeamEdits(): TeamEdits {
   const navigation = useNavigation();
   const { api, workspace } = useAccount();
   const { sync, userId } = useOpenProject();
-  const { save } = useActivityActions();
+  const project = usePlan((plan) => plan.setup.project.name);
+  const handOverText = useHandOverText();
 
-  const plan = (): Plan => sync.state.getState().plan as Plan;
-  const projectName = (): string => plan().setup.project.name;
-
-  /** The server must know a company before it is given to anyone, and this device must know everyone's commitments. */
+  /** The server must know a company or a foreman before it is given to anyone. */
   async function catchUp(): Promise<void> {
     if (!(await sync.sync()) && sync.state.getState().pause === 'offline') throw new ApiError('unreachable');
   }
@@ -44,42 +39,24 @@ export function useTeamEdits(): TeamEdits {
     showToast({ message });
   }
 
-  /** Only those that this user may edit; the rest stay with the former member, for a planner to give away. */
-  function commitmentsToHandOver(member: Member): Activity[] {
-    const { setup } = plan();
-    if (!setup.project.subscribed) return [];
-    return openCommitmentsOf(plan().all(), member.userId, sync.state.getState().thisWeek).filter(({ companyId }) =>
-      canEditWorkOf(setup, memberOf(setup, userId), companyId),
-    );
-  }
-
-  async function agreeToRemove(member: Member): Promise<boolean> {
-    const name = member.displayName;
-    const commitments = commitmentsToHandOver(member);
-    const count = commitments.length;
-    const options = successorsFor(plan().setup, commitments, member.userId).map((value) => ({
-      value,
-      label: value.displayName,
-      detail: t(`common.role.${value.role}`),
-      icon: 'person-circle-outline' as const,
-    }));
-    const heir = count > 0 ? await choose({ title: t('setup.team.whoTakes', { count, name }), options }) : undefined;
-    if (heir === null) return false;
-
+  async function agreeToRemove({ userId: id, displayName: name }: Member): Promise<boolean> {
+    // A former member's changes are refused, so they all have to arrive first.
+    if (id === userId && sync.state.getState().queue.length > 0) {
+      showToast({ message: t('setup.leave.unsent') });
+      return false;
+    }
     const [title, message, confirmLabel] =
-      member.userId === userId
-        ? [t('setup.leave.title', { project: projectName() }), t('setup.leave.message'), t('setup.leave.action')]
+      id === userId
+        ? [t('setup.leave.title', { project }), t('setup.leave.message'), t('setup.leave.action')]
         : [t('setup.team.removeTitle', { name }), t('setup.team.removeMessage'), t('setup.team.remove')];
-    const handOverNote = heir ? `${t('setup.team.handOver', { count, heir: heir.displayName })} ` : '';
-    if (!(await confirm({ title, message: handOverNote + message, confirmLabel, destructive: true }))) return false;
-    // Read again: some may have been marked while the questions were open.
-    return !heir || save(handOver(commitmentsToHandOver(member), heir.userId));
+    const handOver = handOverText(id, { deleted: true });
+    return confirm({ title, message: `${handOver} ${message}`.trim(), confirmLabel, destructive: true });
   }
 
   return {
-    async invite(assignment) {
+    async invite(invite, requestId) {
       await catchUp();
-      return calls.createInvite(api, sync.id, assignment);
+      return calls.createInvite(api, sync.id, { ...invite, requestId });
     },
 
     async assign(member, assignment) {
@@ -89,21 +66,12 @@ export function useTeamEdits(): TeamEdits {
     },
 
     async remove(member) {
-      const leaving = member.userId === userId;
-      // A former member's changes are refused, so they all have to arrive first.
-      const wouldStrandChanges = (): boolean => {
-        const strands = leaving && sync.state.getState().queue.length > 0;
-        if (strands) showToast({ message: t('setup.leave.unsent') });
-        return strands;
-      };
       await catchUp();
-      if (wouldStrandChanges() || !(await agreeToRemove(member))) return false;
-      await catchUp();
-      if (wouldStrandChanges()) return false;
-
+      // After a lost reply, the user may find that they have left already.
+      if (sync.state.getState().pause !== 'removed' && !(await agreeToRemove(member))) return false;
       await calls.removeMember(api, sync.id, member.userId);
-      if (leaving) {
-        await exitProject(t('setup.leave.done', { project: projectName() }));
+      if (member.userId === userId) {
+        await exitProject(t('setup.leave.done', { project }));
       } else {
         await sync.sync();
         showToast({ message: t('setup.team.removed', { name: member.displayName }) });
@@ -115,7 +83,7 @@ export function useTeamEdits(): TeamEdits {
       // Changes still queued would otherwise wait on this device for a project that is gone.
       await catchUp();
       await calls.deleteProject(api, sync.id);
-      await exitProject(t('setup.delete.done', { project: projectName() }));
+      await exitProject(t('setup.delete.done', { project }));
     },
   };
 }

@@ -1,29 +1,36 @@
-import { canEditWorkOf } from './rights';
-import { live } from './setup';
-import type { Activity, Draft, Member, Setup, Week } from '../types';
+import type { Activity, Member, Setup } from '../types';
+import { peopleOf, withPresentOwners } from './owners';
+import { memberOf } from './setup';
 
-/** Promises of this week and later with no outcome yet. Past weeks keep the name of whoever made the promise. */
-export function openCommitmentsOf(activities: Iterable<Activity>, userId: string, thisWeek: Week): Activity[] {
-  return [...activities].filter(
-    ({ ownerId, status, committedWeek, deleted }) =>
-      !deleted && ownerId === userId && status === 'committed' && (committedWeek ?? '') >= thisWeek,
-  );
+export const foremenWithoutAccounts = (setup: Setup): Member[] =>
+  peopleOf(setup).filter(({ hasAccount }) => hasAccount === false);
+
+/** What becomes of somebody: a new role or company, or their removal. */
+export type SeatChange = Partial<Pick<Member, 'role' | 'companyId' | 'deleted'>>;
+
+export interface HandOver {
+  count: number;
+  heirs: Member[];
 }
 
-/** The other members who could mark all of these complete, last-planners first. */
-export function successorsFor(setup: Setup, commitments: readonly Activity[], leaverId: string): Member[] {
-  return live(setup.members)
-    .filter(
-      (member) =>
-        member.userId !== leaverId && commitments.every(({ companyId }) => canEditWorkOf(setup, member, companyId)),
-    )
-    .sort((a, b) => Number(a.role === 'planner') - Number(b.role === 'planner'));
+/** The open commitments that this person could no longer mark after the change, and whom the plan gives them to. */
+export function handOverOn(
+  setup: Setup,
+  activities: Iterable<Activity>,
+  personId: string,
+  change: SeatChange,
+): HandOver {
+  const { companyId, deleted } = change;
+  const after: Setup = {
+    ...setup,
+    members: setup.members.map((member) => (member.userId === personId ? { ...member, ...change } : member)),
+    foremen: setup.foremen?.map((row) =>
+      row.id === personId ? { ...row, companyId: companyId ?? row.companyId, deleted: deleted ?? row.deleted } : row,
+    ),
+  };
+  const heirIds = [...activities]
+    .filter(({ ownerId, status, deleted }) => ownerId === personId && status === 'committed' && !deleted)
+    .map((activity) => withPresentOwners(after, activity).ownerId)
+    .filter((ownerId) => ownerId !== personId);
+  return { count: heirIds.length, heirs: [...new Set(heirIds)].flatMap((id) => memberOf(after, id) ?? []) };
 }
-
-export const handOver = (commitments: readonly Activity[], ownerId: string): Draft[] =>
-  commitments.map(({ id, committedWeek }) => ({
-    kind: 'activity',
-    targetId: id,
-    week: committedWeek,
-    set: { ownerId },
-  }));

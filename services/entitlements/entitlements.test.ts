@@ -35,6 +35,13 @@ describe.each([
     expect(await entitlements.getStatus()).toEqual({ status: 'lapsed', expiresAt });
     expect((await entitlements.purchase('yearly')).status).toBe('active');
   });
+
+  it('adds an early renewal to the days left, once for each request', async () => {
+    const clock = manualClock();
+    const entitlements = await create(clock);
+    for (const requestId of ['a', 'b', 'b']) await entitlements.purchase('monthly', requestId);
+    expect((await entitlements.getStatus()).expiresAt).toBe(new Date(clock.time + 60 * DAY).toISOString());
+  });
 });
 
 it('offers no plans where only the operator grants them', async () => {

@@ -13,6 +13,8 @@ const PLANS: SubscriptionPlan[] = [
 
 /** Keeps the subscription in the device's own storage, for tests that have no server. */
 export function createLocalEntitlements(storage: KeyValueStore, clock: Pick<Clock, 'now'>): Entitlements {
+  const bought = new Set<string>();
+
   async function getStatus(): Promise<Entitlement> {
     const expiresAt = (await storage.getMany([EXPIRY_KEY]))[EXPIRY_KEY];
     if (!expiresAt) return { status: 'none', expiresAt: null };
@@ -22,10 +24,14 @@ export function createLocalEntitlements(storage: KeyValueStore, clock: Pick<Cloc
   return {
     getStatus,
     listPlans: async () => PLANS,
-    async purchase(planId) {
+    async purchase(planId, requestId) {
       const plan = PLANS.find(({ id }) => id === planId);
       if (!plan) throw new Error(`There is no plan called ${planId}`);
-      await storage.setItem(EXPIRY_KEY, new Date(clock.now() + plan.days * DAY_MS).toISOString());
+      const before = await getStatus();
+      if (requestId && bought.has(requestId)) return before;
+      const start = Math.max(clock.now(), before.expiresAt ? Date.parse(before.expiresAt) : 0);
+      await storage.setItem(EXPIRY_KEY, new Date(start + plan.days * DAY_MS).toISOString());
+      if (requestId) bought.add(requestId);
       return getStatus();
     },
     restore: getStatus,

@@ -13,7 +13,7 @@ export function createServerEntitlements(api: Api): Entitlements {
       });
       return offer.selfService ? offer.plans : [];
     },
-    purchase: (planId) => ask(api, { method: 'POST', path: '/subscription', body: { planId } }),
+    purchase: (planId, requestId) => ask(api, { method: 'POST', path: '/subscription', body: { planId, requestId } }),
     // The subscription belongs to the account, so there is no receipt on the device to send.
     restore: getStatus,
   };

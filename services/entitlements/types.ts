@@ -13,7 +13,8 @@ export interface Entitlements {
   getStatus(): Promise<Entitlement>;
   /** Empty when only the server's operator grants subscriptions. */
   listPlans(): Promise<SubscriptionPlan[]>;
-  purchase(planId: SubscriptionPlan['id']): Promise<Entitlement>;
+  /** Adds the plan's days to those that are left. The same `requestId` again is a retry, and adds none. */
+  purchase(planId: SubscriptionPlan['id'], requestId?: string): Promise<Entitlement>;
   /** Looks for a subscription that was taken on another device, or granted by the operator. */
   restore(): Promise<Entitlement>;
 }
