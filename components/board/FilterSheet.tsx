@@ -1,14 +1,15 @@
 import { createContext, memo, type ReactElement, type ReactNode, useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button, CheckRow, Sheet, Text, View } from '@/components/ui';
+import { SearchList } from '@/components/ui/SearchList';
 import { radius, space } from '@/constants/theme';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { inLaneOrder } from '@/models/board/order';
 import { type Filter, filterSize, NO_FILTER } from '@/models/plan/filters';
-import { live, locationChain, locationTree } from '@/models/plan/setup';
+import { live, locationChain, locationPath, locationTree } from '@/models/plan/setup';
 import type { Setup } from '@/models/types';
 
 import { joinParts } from './cardFace';
@@ -26,6 +27,8 @@ interface Entry {
   id: string;
   label: string;
   colour?: string;
+  /** A location's name with those of its parents. */
+  path?: string;
   /** Outermost first. */
   parentIds?: string[];
 }
@@ -40,7 +43,13 @@ const entriesOf = (setup: Setup): Entry[] => [
     colour,
   })),
   ...locationTree(setup).map(({ id, name, parentId }): Entry => {
-    return { list: 'locationIds', id, label: name, parentIds: locationChain(setup, parentId).map((each) => each.id) };
+    return {
+      list: 'locationIds',
+      id,
+      label: name,
+      path: locationPath(setup, id),
+      parentIds: locationChain(setup, parentId).map((each) => each.id),
+    };
   }),
   ...live(setup.workBreakdowns).map(({ id, code, title }): Entry => ({
     list: 'wbsIds',
@@ -93,18 +102,19 @@ const EntryList = memo(function EntryList({ onToggle }: { onToggle: Toggle }): R
   const { t } = useTranslation();
   const setup = useSetup();
   const entries = useMemo(() => entriesOf(setup), [setup]);
+  if (entries.length === 0) return <Text secondary>{t('board.filter.nothing')}</Text>;
   return (
-    <FlatList
-      data={entries}
-      keyExtractor={({ id }) => id}
-      initialNumToRender={16}
-      ListEmptyComponent={<Text secondary>{t('board.filter.nothing')}</Text>}
-      renderItem={({ item, index }) => (
+    <SearchList
+      items={entries}
+      keyOf={({ id }) => id}
+      textOf={({ path, label }) => path ?? label}
+      renderRow={(item, { before, searching }) => (
         <ChosenFilter.Consumer>
           {(filter) => (
             <EntryRow
               entry={item}
-              heading={entries[index - 1]?.list === item.list ? null : t(`board.filter.${HEADINGS[item.list]}`)}
+              apart={searching}
+              heading={before?.list === item.list ? null : t(`board.filter.${HEADINGS[item.list]}`)}
               checked={filter[item.list].includes(item.id)}
               included={item.parentIds?.some((id) => filter.locationIds.includes(id)) ?? false}
               onToggle={onToggle}
@@ -118,6 +128,8 @@ const EntryList = memo(function EntryList({ onToggle }: { onToggle: Toggle }): R
 
 interface RowProps {
   entry: Entry;
+  /** Its parents may not be above it, so it names them. */
+  apart: boolean;
   heading: string | null;
   checked: boolean;
   /** One of its parents is chosen, which takes it in. */
@@ -125,7 +137,14 @@ interface RowProps {
   onToggle: Toggle;
 }
 
-const EntryRow = memo(function EntryRow({ entry, heading, checked, included, onToggle }: RowProps): ReactElement {
+const EntryRow = memo(function EntryRow({
+  entry,
+  apart,
+  heading,
+  checked,
+  included,
+  onToggle,
+}: RowProps): ReactElement {
   return (
     <>
       {heading && (
@@ -134,12 +153,12 @@ const EntryRow = memo(function EntryRow({ entry, heading, checked, included, onT
         </Text>
       )}
       <CheckRow
-        label={entry.label}
+        label={(apart && entry.path) || entry.label}
         checked={checked || included}
         disabled={included}
         onChange={(next) => onToggle(entry, next)}
         leading={entry.colour && <View style={[styles.dot, { backgroundColor: entry.colour }]} />}
-        style={{ paddingLeft: space.xl * (entry.parentIds?.length ?? 0) }}
+        style={{ paddingLeft: apart ? 0 : space.xl * (entry.parentIds?.length ?? 0) }}
       />
     </>
   );

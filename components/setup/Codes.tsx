@@ -13,16 +13,21 @@ import { EntryRow } from './EntryRow';
 import { FormText } from './FormText';
 import { ListCard } from './ListCard';
 
+const labelOf = ({ code, title }: WorkBreakdown): string => [code, title].filter(Boolean).join(' · ');
+
 export function Codes(): ReactElement {
   const { t } = useTranslation();
   const setup = useSetup();
   const [openId, setOpenId] = useState<string | null>(null);
   const open = codeOf(setup, openId);
-  const rows = live(setup.workBreakdowns).map(({ id, code, title }) => (
-    <EntryRow key={id} label={[code, title].filter(Boolean).join(' · ')} onPress={() => setOpenId(id)} />
-  ));
   return (
-    <ListCard title={t('setup.codes.title')} hint={t('setup.codes.hint')} rows={rows}>
+    <ListCard
+      title={t('setup.codes.title')}
+      hint={t('setup.codes.hint')}
+      entries={live(setup.workBreakdowns)}
+      textOf={labelOf}
+      renderRow={(row) => <EntryRow label={labelOf(row)} onPress={() => setOpenId(row.id)} />}
+    >
       <AddEntry
         kind="workBreakdown"
         fields={[

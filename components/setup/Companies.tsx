@@ -26,16 +26,21 @@ export function Companies(): ReactElement {
   const sync = useProjectSync();
   const [openId, setOpenId] = useState<string | null>(null);
   const open = companyOf(setup, openId);
-  const rows = inLaneOrder(live(setup.companies)).map(({ id, name, colour }) => (
+  const renderRow = ({ id, name, colour }: Company): ReactElement => (
     <EntryRow
-      key={id}
       label={name}
       leading={<View style={[styles.dot, { backgroundColor: colour }]} />}
       onPress={() => setOpenId(id)}
     />
-  ));
+  );
   return (
-    <ListCard title={t('setup.companies.title')} hint={t('setup.companies.hint')} rows={rows}>
+    <ListCard
+      title={t('setup.companies.title')}
+      hint={t('setup.companies.hint')}
+      entries={inLaneOrder(live(setup.companies))}
+      textOf={({ name }) => name}
+      renderRow={renderRow}
+    >
       <AddEntry
         kind="company"
         fields={[{ name: 'name', label: t('setup.companies.new') }]}

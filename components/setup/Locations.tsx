@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, View } from '@/components/ui';
@@ -9,7 +9,7 @@ import { useSetupEdits } from '@/components/setup/useSetupEdits';
 import { useSetupForm } from '@/components/setup/useSetupForm';
 import { useTranslation } from '@/hooks/useTranslation';
 import { inLaneOrder } from '@/models/board/order';
-import { live, locationOf, locationPath } from '@/models/plan/setup';
+import { live, locationOf, locationPath, locationTree } from '@/models/plan/setup';
 import type { Location } from '@/models/types';
 
 import { AddEntry } from './AddEntry';
@@ -27,14 +27,19 @@ export function Locations(): ReactElement {
   const [openId, setOpenId] = useState<string | null>(null);
   const [addingInId, setAddingInId] = useState<string | null>(null);
   const open = locationOf(setup, openId);
-  const locations = inLaneOrder(live(setup.locations));
+  const locations = useMemo(() => locationTree({ ...setup, locations: inLaneOrder(setup.locations) }), [setup]);
 
-  const branch = ({ id, name, depth }: Location): ReactElement => {
+  const renderRow = ({ id, name, depth }: Location, apart: boolean): ReactElement => {
     const path = locationPath(setup, id);
     const adding = addingInId === id;
     return (
-      <Fragment key={id}>
-        <EntryRow label={name} name={path} indent={(depth - 1) * INDENT} onPress={() => setOpenId(id)}>
+      <>
+        <EntryRow
+          label={apart ? path : name}
+          name={path}
+          indent={apart ? 0 : (depth - 1) * INDENT}
+          onPress={() => setOpenId(id)}
+        >
           {depth < LIMITS.locationDepth ? (
             <IconButton
               icon={adding ? 'remove-circle-outline' : 'add-circle-outline'}
@@ -46,7 +51,6 @@ export function Locations(): ReactElement {
             <View style={styles.gap} />
           )}
         </EntryRow>
-        {branchesOf(id)}
         {adding && (
           <View style={[styles.inside, { marginLeft: depth * INDENT }]}>
             <AddEntry
@@ -58,14 +62,18 @@ export function Locations(): ReactElement {
             />
           </View>
         )}
-      </Fragment>
+      </>
     );
   };
-  const branchesOf = (parentId: string | null): ReactElement[] =>
-    locations.filter((each) => each.parentId === parentId).map(branch);
 
   return (
-    <ListCard title={t('setup.locations.title')} hint={t('setup.locations.hint')} rows={branchesOf(null)}>
+    <ListCard
+      title={t('setup.locations.title')}
+      hint={t('setup.locations.hint')}
+      entries={locations}
+      textOf={({ id }) => locationPath(setup, id)}
+      renderRow={renderRow}
+    >
       <AddEntry
         kind="location"
         fields={[{ name: 'name', label: t('setup.locations.new') }]}

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ComponentProps, type ReactElement, useDeferredValue, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { colors } from '@/constants/theme';
@@ -9,7 +9,9 @@ import { Button } from './Button';
 import { controlStyles, Field, type FieldProps, type FocusRef } from './Field';
 import { FieldButton } from './FieldButton';
 import { Icon } from './Icon';
+import { OptionSearch } from './OptionSearch';
 import { View } from './plain';
+import { LONG_LIST } from './SearchList';
 import { Sheet } from './Sheet';
 
 export interface Option<T> {
@@ -26,6 +28,8 @@ interface Props<T> extends FieldProps {
   disabled?: boolean;
   ref?: FocusRef;
 }
+
+type ControlProps = Parameters<ComponentProps<typeof Field>['children']>[0];
 
 /** Safari ignores a menu's height and padding while it draws its own arrow. */
 const NO_BROWSER_ARROW = { appearance: 'none', textOverflow: 'ellipsis' };
@@ -68,52 +72,62 @@ export function Select<T extends string | number | null>({
 
   const closeWheel = (): void => setWheelOpen(false);
   const box = [controlStyles.box, field.error ? controlStyles.invalid : null];
+  function menu(control: ControlProps): ReactElement {
+    if (Platform.OS === 'web') {
+      return (
+        <View style={styles.centre}>
+          {picker({ ...control, ref, style: [box, controlStyles.text, styles.web, NO_BROWSER_ARROW] })}
+          <View style={styles.arrow}>
+            <Icon name="chevron-down" color={colors.textSecondary} />
+          </View>
+        </View>
+      );
+    }
+    if (Platform.OS === 'android') {
+      return (
+        <View style={[box, styles.android]}>
+          {picker({ accessibilityLabel: field.label, style: controlStyles.text })}
+        </View>
+      );
+    }
+    // On iOS the picker is a wheel, too tall to sit in a form.
+    return (
+      <>
+        <FieldButton
+          {...control}
+          text={chosen?.label ?? prompt}
+          icon="chevron-down"
+          disabled={disabled}
+          onPress={() => setWheelOpen(true)}
+        />
+        <Sheet
+          visible={wheelOpen}
+          title={field.label}
+          onClose={closeWheel}
+          footer={<Button label={t('common.done')} onPress={closeWheel} />}
+        >
+          {picker({ itemStyle: controlStyles.text })}
+        </Sheet>
+      </>
+    );
+  }
+
+  const searchable = options.length > LONG_LIST && !disabled;
   return (
     <Field {...field}>
-      {(control) => {
-        if (Platform.OS === 'web') {
-          return (
-            <View style={styles.centre}>
-              {picker({ ...control, ref, style: [box, controlStyles.text, styles.web, NO_BROWSER_ARROW] })}
-              <View style={styles.arrow}>
-                <Icon name="chevron-down" color={colors.textSecondary} />
-              </View>
-            </View>
-          );
-        }
-        if (Platform.OS === 'android') {
-          return (
-            <View style={[box, styles.android]}>
-              {picker({ accessibilityLabel: field.label, style: controlStyles.text })}
-            </View>
-          );
-        }
-        // On iOS the picker is a wheel, too tall to sit in a form.
-        return (
-          <>
-            <FieldButton
-              {...control}
-              text={chosen?.label ?? prompt}
-              icon="chevron-down"
-              disabled={disabled}
-              onPress={() => setWheelOpen(true)}
-            />
-            <Sheet
-              visible={wheelOpen}
-              title={field.label}
-              onClose={closeWheel}
-              footer={<Button label={t('common.done')} onPress={closeWheel} />}
-            >
-              {picker({ itemStyle: controlStyles.text })}
-            </Sheet>
-          </>
-        );
-      }}
+      {(control) => (
+        <View style={styles.line}>
+          <View style={styles.menu}>{menu(control)}</View>
+          {searchable && <OptionSearch label={field.label} {...{ value, options, onChange }} />}
+        </View>
+      )}
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  menu: { flexGrow: 1, flexShrink: 1 },
   web: { width: '100%', paddingRight: 36, fontFamily: 'System' },
   centre: { position: 'relative', justifyContent: 'center' },
   arrow: { position: 'absolute', right: 10, pointerEvents: 'none' },

@@ -7,6 +7,7 @@ import importing from './import';
 import insights from './insights';
 import moves from './moves';
 import print from './print';
+import search from './search';
 import setup from './setup';
 import sync from './sync';
 import update from './update';
@@ -21,6 +22,7 @@ export default {
   insights,
   moves,
   print,
+  search,
   setup,
   sync,
   update,

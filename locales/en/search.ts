@@ -1,0 +1,6 @@
+export default {
+  label: 'Search',
+  choices: 'Search {{count, number}} choices',
+  all: 'Show all {{count, number}}',
+  noMatch: 'Nothing matches. Try other words.',
+};
