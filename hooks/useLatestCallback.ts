@@ -1,7 +1,9 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
 /** A handler that keeps its identity, for memoised children, and always calls the newest `handler`. */
-export function useLatestCallback<Args extends unknown[]>(handler: (...args: Args) => void): (...args: Args) => void {
+export function useLatestCallback<Args extends unknown[], Result>(
+  handler: (...args: Args) => Result,
+): (...args: Args) => Result {
   const latest = useRef(handler);
   useLayoutEffect(() => {
     latest.current = handler;

@@ -1,63 +1,93 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PpcSummary } from '@/components/board/PpcSummary';
+import { Figure, PpcSummary } from '@/components/board/PpcSummary';
+import { formatKept, keptShare } from '@/components/board/ppcWording';
+import { CompanyTable } from '@/components/charts/CompanyTable';
+import { companyName, periodName } from '@/components/charts/insightsWording';
 import { PpcChart } from '@/components/charts/PpcChart';
 import { ReasonBars } from '@/components/charts/ReasonBars';
 import { WeekList } from '@/components/charts/WeekList';
+import { PrintInsightsButton } from '@/components/print/PrintInsightsButton';
 import { Card, EmptyState, Loading, Page, Select, Text, View } from '@/components/ui';
-import { space } from '@/constants/theme';
-import { useInsights } from '@/hooks/useInsights';
+import { space, tones } from '@/constants/theme';
+import { type InsightsChoice, useInsights } from '@/hooks/useInsights';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useSetup } from '@/hooks/useProject';
-import { useTranslation } from '@/hooks/useTranslation';
-import { live } from '@/models/plan/setup';
+import { useWording } from '@/hooks/useWording';
 
 export function InsightsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const wording = useWording();
+  const { t } = wording;
   const wide = useIsWide();
-  const companies = live(useSetup().companies);
-  const [chosenId, setChosenId] = useState<string | null>(null);
-  const companyId = companies.find(({ id }) => id === chosenId)?.id ?? null;
-  const insights = useInsights(companyId);
-  if (!insights) return <Loading />;
-  const { weeks, total, reasons } = insights;
+  const [choice, setChoice] = useState<InsightsChoice>({ period: 'recent', companyId: null });
+  const shown = useInsights(choice);
+  if (!shown) return <Loading />;
+  const { period, companyId, report } = shown;
+  const { total } = report;
 
   return (
     <Page maxWidth={1280}>
       <View style={styles.top}>
-        <Select
-          hideLabel
-          label={t('activity.field.companyId')}
-          value={companyId}
-          options={[
-            { value: null, label: t('insights.allCompanies') },
-            ...companies.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          onChange={setChosenId}
-          style={styles.company}
-        />
-        <PpcSummary tally={total} name={t('insights.total')} filtered={companyId !== null} testID="insights-ppc" />
+        <View style={[styles.group, styles.choices]}>
+          <Select
+            hideLabel
+            label={t('insights.period.label')}
+            value={period}
+            options={(['recent', 'job', ...shown.months] as const).map((value) => ({
+              value,
+              label: periodName(wording, value),
+            }))}
+            onChange={(value) => setChoice({ companyId, period: value })}
+            style={styles.period}
+          />
+          <Select
+            hideLabel
+            label={t('activity.field.companyId')}
+            value={companyId}
+            options={[
+              { value: null, label: t('insights.allCompanies') },
+              ...shown.companies.map(({ id }) => ({ value: id, label: companyName(wording, id) })),
+            ]}
+            onChange={(value) => setChoice({ period, companyId: value })}
+            style={styles.choice}
+          />
+          {wide && <PrintInsightsButton shown={shown} />}
+        </View>
+        <View style={[styles.group, !wide && styles.choices]}>
+          <PpcSummary tally={total} filtered={companyId !== null} testID="insights-ppc" style={!wide && styles.whole} />
+          <Figure
+            testID="insights-kept"
+            look={tones.warning}
+            value={formatKept(total)}
+            lines={[t('insights.series.kept'), t('board.ppc.counted', keptShare(total))]}
+            style={!wide && styles.choice}
+          />
+          {!wide && <PrintInsightsButton shown={shown} />}
+        </View>
       </View>
-      {total.committed === 0 ? (
+      {total.committed === 0 && total.slipped === 0 ? (
         <EmptyState icon="stats-chart-outline" title={t('insights.empty')} message={t('insights.emptyHelp')} />
       ) : (
-        <>
-          <View style={styles.charts}>
-            <Card title={t('insights.byWeek')} style={styles.line}>
-              <PpcChart weeks={weeks} height={wide ? 380 : 220} />
-            </Card>
-            <Card title={t('insights.reasons')} style={styles.bars}>
-              <ReasonBars reasons={reasons} />
-              <Text variant="small" secondary>
-                {t(reasons.length > 0 ? 'insights.reasonsHint' : 'insights.noMisses')}
+        <View style={styles.columns}>
+          <View style={styles.main}>
+            <Card title={t('insights.byWeek')}>
+              <PpcChart weeks={report.weeks} height={wide ? 280 : 220} />
+              <Text variant="caption" secondary>
+                {t('insights.keptMeans')}
               </Text>
             </Card>
+            <Card title={t('insights.companies')}>
+              <CompanyTable companies={report.companies} />
+            </Card>
           </View>
-          <Card title={t('insights.weeks')}>
-            <WeekList weeks={weeks} />
+          <View style={styles.side}>
+            <ReasonBars kind="misses" causes={report.misses} />
+            <ReasonBars kind="slips" causes={report.slips} />
+          </View>
+          <Card title={t('insights.weeks')} style={styles.whole}>
+            <WeekList weeks={report.weeks} />
           </Card>
-        </>
+        </View>
       )}
     </Page>
   );
@@ -65,8 +95,12 @@ export function InsightsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
-  company: { flexBasis: 140, flexGrow: 1, maxWidth: 400 },
-  charts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  line: { flexBasis: 600, flexGrow: 2, flexShrink: 1 },
-  bars: { flexBasis: 320, flexGrow: 1, flexShrink: 1 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', gap: space.sm },
+  choices: { flexBasis: 560, flexGrow: 1, maxWidth: 720 },
+  period: { flexBasis: 190, flexGrow: 1 },
+  choice: { flexBasis: 160, flexGrow: 1 },
+  whole: { width: '100%' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  main: { flexBasis: 600, flexGrow: 2, flexShrink: 1, gap: space.md },
+  side: { flexBasis: 320, flexGrow: 1, flexShrink: 1, gap: space.md },
 });

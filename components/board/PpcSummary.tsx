@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Text, View } from '@/components/ui';
-import { colors, radius, size, space } from '@/constants/theme';
+import { radius, size, space, tones } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatPpc, type Tally } from '@/models/ppc/ppc';
 
-import { ppcBasis } from './ppcWording';
+import { basisParts, flatteryParts } from './ppcWording';
 
 interface Props {
   /** Null while the week is still being read: then no figure shows, not even a dash. */
@@ -23,21 +24,37 @@ interface Props {
 /** A PPC with its basis. */
 export function PpcSummary({ tally, running, filtered, name, testID = 'ppc', style }: Props): ReactElement {
   const { t } = useTranslation();
-  const heading = name ?? t(running ? 'board.ppc.soFar' : 'board.ppc.name');
+  const wide = useIsWide();
+  const named = name ?? t(running ? 'board.ppc.soFar' : 'board.ppc.name');
+  const heading = filtered ? t('board.ppc.filtered', { name: named }) : named;
+  const basis = tally ? basisParts(t, tally).join(' · ') || t('board.ppc.nothing') : t('common.loading');
+  const flattery = tally ? flatteryParts(t, tally).join(' · ') : '';
+  const lines = !flattery ? [heading, basis] : wide ? [`${heading} · ${basis}`, flattery] : [heading, basis, flattery];
+  return <Figure value={tally && formatPpc(tally)} {...{ lines, testID, style }} />;
+}
+
+interface FigureProps extends Pick<Props, 'testID' | 'style'> {
+  value: string | null;
+  lines: string[];
+  /** A tone other than PPC's blue. */
+  look?: { fill: string; mark: string };
+}
+
+/** A large figure beside a few small lines. */
+export function Figure({ value, lines, look = tones.info, testID, style }: FigureProps): ReactElement {
   return (
-    <View accessible testID={testID} style={[styles.summary, style]}>
-      {tally && (
-        <Text variant="title" role={undefined} color={colors.badgeText}>
-          {formatPpc(tally)}
+    <View accessible testID={testID} style={[styles.summary, { backgroundColor: look.fill }, style]}>
+      {value && (
+        <Text variant="title" role={undefined} color={look.mark}>
+          {value}
         </Text>
       )}
       <View style={styles.words}>
-        <Text variant="caption" color={colors.badgeText}>
-          {filtered ? t('board.ppc.filtered', { name: heading }) : heading}
-        </Text>
-        <Text variant="caption" color={colors.badgeText}>
-          {tally ? ppcBasis(t, tally) : t('common.loading')}
-        </Text>
+        {lines.map((line) => (
+          <Text key={line} variant="caption" color={look.mark} style={lines.length > 2 && styles.tight}>
+            {line}
+          </Text>
+        ))}
       </View>
     </View>
   );
@@ -51,9 +68,9 @@ const styles = StyleSheet.create({
     gap: space.sm,
     minHeight: size.target,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
     borderRadius: radius.md,
-    backgroundColor: colors.badge,
   },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, paddingVertical: 1 },
+  // Three lines take no more height than two, so the board does not shift when a promise slips.
+  tight: { lineHeight: 14 },
 });

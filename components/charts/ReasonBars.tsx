@@ -1,74 +1,92 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { REASON_ICONS } from '@/components/activity/reasonIcons';
-import { CommitmentRow } from '@/components/commitments/CommitmentRow';
-import { Icon, Sheet, Text, Touchable, View } from '@/components/ui';
-import { colors, space } from '@/constants/theme';
-import { useTranslation } from '@/hooks/useTranslation';
-import { byDueDate, commitmentKey } from '@/models/ppc/commitments';
-import type { RankedReason } from '@/models/ppc/insights';
+import { Card, Icon, Text, Touchable, View, type ViewProps } from '@/components/ui';
+import { colors, space, tones } from '@/constants/theme';
+import { useWording } from '@/hooks/useWording';
+import type { Cause } from '@/models/insights/report';
 
 import { Bar } from './Bar';
+import { CauseSheet } from './CauseSheet';
+import { type CauseKind, causeName, causeShares, firstOf } from './insightsWording';
 
-/** Commonest first. A bar opens the misses behind it, latest first. */
-export function ReasonBars({ reasons }: { reasons: RankedReason[] }): ReactElement {
-  const { t } = useTranslation();
-  const [openCategory, setOpenCategory] = useState<RankedReason['category']>();
-  const opened = reasons.find(({ category }) => category === openCategory);
-  // Once its last miss is gone, the sheet must not open by itself on the next one.
+const LOOK = {
+  misses: { color: colors.danger, testID: 'reason-bar' },
+  slips: { color: tones.warning.mark, testID: 'slip-bar' },
+};
+const NAMES_UNDER_BAR = 2;
+
+interface Props extends Pick<ViewProps, 'style'> {
+  kind: CauseKind;
+  causes: Cause[];
+}
+
+/** Commonest first, each with who and where is mostly behind it. A bar opens the rest, and its promises. */
+export function ReasonBars({ kind, causes, style }: Props): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const [openCategory, setOpenCategory] = useState<Cause['category']>();
+  const opened = causes.find(({ category }) => category === openCategory);
+  // Once its last promise is gone, the sheet must not open by itself on the next one.
   if (openCategory !== undefined && !opened) setOpenCategory(undefined);
 
-  const nameOf = ({ category }: RankedReason): string =>
-    category ? t(`common.reason.${category}`) : t('insights.noReason');
-  const counted = (reason: RankedReason): string => t('insights.bar', { reason: nameOf(reason), count: reason.count });
+  const counted = (cause: Cause): string => `${causeName(wording, kind, cause)} (${cause.commitments.length})`;
 
   return (
-    <View>
-      {reasons.map((reason) => {
-        const color = reason.category ? colors.danger : colors.textMuted;
-        return (
-          <Touchable
-            key={reason.category ?? 'none'}
-            testID="reason-bar"
-            aria-label={counted(reason)}
-            onPress={() => setOpenCategory(reason.category)}
-            style={styles.row}
-          >
-            <Icon name={reason.category ? REASON_ICONS[reason.category] : 'help-circle-outline'} size={24} />
-            <View style={styles.figure}>
-              <View style={styles.words}>
-                <Text variant="small" style={styles.name}>
-                  {nameOf(reason)}
-                </Text>
-                <Text variant="small" bold>
-                  {reason.count}
+    <Card title={t(`insights.${kind}.title`)} style={style}>
+      <View>
+        {causes.map((cause) => {
+          const { category, commitments } = cause;
+          const { companies, locations } = causeShares(wording, cause);
+          return (
+            <Touchable
+              key={category ?? 'none'}
+              testID={LOOK[kind].testID}
+              aria-label={counted(cause)}
+              onPress={() => setOpenCategory(category)}
+              style={styles.row}
+            >
+              <Icon name={category ? REASON_ICONS[category] : 'help-circle-outline'} size={24} />
+              <View style={styles.figure}>
+                <View style={styles.words}>
+                  <Text variant="small" bold style={styles.name}>
+                    {causeName(wording, kind, cause)}
+                  </Text>
+                  <Text variant="small" bold>
+                    {commitments.length}
+                  </Text>
+                </View>
+                <Bar
+                  share={commitments.length / causes[0].commitments.length}
+                  color={category ? LOOK[kind].color : colors.textMuted}
+                />
+                <Text variant="caption" secondary>
+                  {[companies, locations].map((names) => firstOf(wording, names, NAMES_UNDER_BAR)).join('\n')}
                 </Text>
               </View>
-              <Bar share={reason.count / reasons[0].count} color={color} />
-            </View>
-            <Icon name="chevron-forward" size={16} color={colors.textMuted} />
-          </Touchable>
-        );
-      })}
+              <Icon name="chevron-forward" size={16} color={colors.textMuted} />
+            </Touchable>
+          );
+        })}
+      </View>
+      <Text variant="small" secondary>
+        {t(causes.length > 0 ? `insights.${kind}.hint` : `insights.${kind}.none`)}
+      </Text>
       {opened && (
-        <Sheet large scroll={false} title={counted(opened)} onClose={() => setOpenCategory(undefined)}>
-          <FlatList
-            data={[...opened.misses].sort((a, b) => byDueDate(b, a))}
-            keyExtractor={commitmentKey}
-            renderItem={({ item }) => <CommitmentRow {...item} />}
-            contentContainerStyle={styles.misses}
-          />
-        </Sheet>
+        <CauseSheet
+          title={t(`insights.${kind}.sheet`, { reason: counted(opened) })}
+          cause={opened}
+          onClose={() => setOpenCategory(undefined)}
+        />
       )}
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
   figure: { flex: 1, gap: 3 },
   words: { flexDirection: 'row', gap: space.sm },
   name: { flex: 1 },
-  misses: { padding: 2 },
 });

@@ -1,45 +1,64 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ppcBasis } from '@/components/board/ppcWording';
-import { Text, Touchable, View } from '@/components/ui';
+import { formatKept, ppcBasis } from '@/components/board/ppcWording';
+import { Button, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
-import { useFieldText } from '@/hooks/useFieldText';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useTranslation } from '@/hooks/useTranslation';
-import type { Insights } from '@/models/ppc/insights';
+import { useWording } from '@/hooks/useWording';
+import type { Report } from '@/models/insights/report';
 import { formatPpc } from '@/models/ppc/ppc';
 
+import { SERIES } from './chartShapes';
+import { weekDates } from './insightsWording';
+
+const FIRST_SHOWN = 12;
+const SHOWN_BY_TAP = 52;
+
 /** The chart's figures with their basis, latest first. A week opens on the board. */
-export function WeekList({ weeks }: { weeks: Insights['weeks'] }): ReactElement {
-  const { t } = useTranslation();
+export function WeekList({ weeks }: { weeks: Report['weeks'] }): ReactElement {
+  const wording = useWording();
+  const { t, thisWeek } = wording;
   const navigation = useNavigation();
-  const text = useFieldText();
   const wide = useIsWide();
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  const latest = weeks.slice(-shown).reverse();
   return (
-    <View style={styles.list}>
-      {[...weeks].reverse().map((tally, index) => (
-        <Touchable
-          key={tally.week}
-          testID="ppc-week"
-          onPress={() => navigation.navigate('Board', { week: tally.week })}
-          style={[styles.week, wide ? styles.tile : styles.line]}
-        >
-          <View style={styles.words}>
-            <Text variant="small" bold>
-              {index === 0 ? `${text.week(tally.week)} · ${t('insights.soFar')}` : text.week(tally.week)}
-            </Text>
-            <Text variant="small" secondary>
-              {ppcBasis(t, tally)}
-            </Text>
-          </View>
-          <Text bold color={colors.badgeText}>
-            {formatPpc(tally)}
-          </Text>
-        </Touchable>
-      ))}
-    </View>
+    <>
+      <View style={styles.list}>
+        {latest.map(({ week, ...tally }) => (
+          <Touchable
+            key={week}
+            testID="ppc-week"
+            onPress={() => navigation.navigate('Board', { week })}
+            style={[styles.week, wide ? styles.tile : styles.line]}
+          >
+            <View style={styles.words}>
+              <Text variant="small" bold>
+                {weekDates(wording, week) + (week === thisWeek ? ` · ${t('insights.soFar')}` : '')}
+              </Text>
+              <Text variant="caption" secondary>
+                {ppcBasis(t, tally)}
+              </Text>
+            </View>
+            <View style={styles.figures}>
+              <Text bold color={colors.badgeText}>
+                {formatPpc(tally)}
+              </Text>
+              {tally.keptAsPromised !== null && (
+                <Text variant="caption" color={SERIES.kept.color}>
+                  {t('insights.keptShort', { share: formatKept(tally) })}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+        ))}
+      </View>
+      {weeks.length > shown && (
+        <Button variant="plain" label={t('insights.earlierWeeks')} onPress={() => setShown(shown + SHOWN_BY_TAP)} />
+      )}
+    </>
   );
 }
 
@@ -55,6 +74,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceAlt,
   },
   line: { width: '100%' },
-  tile: { flexBasis: 260, flexGrow: 1 },
+  tile: { flexBasis: 320, flexGrow: 1 },
   words: { flex: 1 },
+  figures: { alignItems: 'flex-end' },
 });

@@ -1,0 +1,169 @@
+import { formatKept, keptShare, ppcBasis } from '@/components/board/ppcWording';
+import { chartShapes, KEY_SIZE, keyShapes, type Shape } from '@/components/charts/chartShapes';
+import {
+  type CauseKind,
+  causeName,
+  causeShares,
+  commonestReason,
+  companyName,
+  firstOf,
+  periodName,
+  weekDates,
+} from '@/components/charts/insightsWording';
+import { colors, tones } from '@/constants/theme';
+import type { ShownInsights } from '@/hooks/useInsights';
+import type { Wording } from '@/hooks/useWording';
+import { fileName } from '@/models/export/fileName';
+import type { Cause, CompanyFigures, Report } from '@/models/insights/report';
+import { formatPpc } from '@/models/ppc/ppc';
+import { PAGE, type Printout } from '@/models/print/printout';
+import type { Instant } from '@/models/types';
+
+import { type Markup, markup } from './markup';
+import { columns, header, lineCounter, PAGE_CSS, printedAt, RULE } from './page';
+
+const GAP = 20;
+const HALF = (PAGE.width - GAP) / 2;
+/** Under the header and its figures, and above the footer. */
+const BODY_HEIGHT = PAGE.height - 90;
+/** A section's title and its table's head. */
+const SECTION_HEAD = 44;
+const FONT = 10;
+const LINE = 12;
+/** A row's padding and rule. */
+const AROUND = { x: 10, y: 5 };
+const FIGURES_HEIGHT = 50;
+const CHART = { width: 600, tallest: 260, lowest: 150 };
+const COMPANY_ROW = LINE + AROUND.y;
+const CAUSE_COLUMNS = [118, 166, 166];
+const MOST_LINES = 3;
+const MOST_PADDING = 6;
+
+const CSS = `${PAGE_CSS}
+  header p, .one { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
+  header > div { min-width: 0; }
+  aside { width: 200px; }
+  main { display: flex; border-top: 1px solid ${RULE}; }
+  main > div { flex: 1; min-width: 0; }
+  main > div + div { margin-left: ${GAP}px !important; }
+  h2 { display: flex; padding: 8px 0 3px; font-size: 13px; }
+  h2 b { flex: 1; }
+  h2 span { padding-left: 12px; font-size: ${FONT}px; font-weight: normal; }
+  h2 svg { margin-right: 4px !important; vertical-align: middle; }
+  .chart { display: block; width: 100%; }
+  .figures { display: flex; height: ${FIGURES_HEIGHT}px; padding-top: 8px; font-size: ${FONT}px; line-height: ${LINE}px; }
+  .figures > div { display: flex; flex: 1; align-items: center; }
+  .figures > div:first-child { flex: 1.5; padding-right: 8px; }
+  .figures strong { padding-right: 8px; font-size: 30px; white-space: nowrap; }
+  table, .none { font-size: ${FONT}px; line-height: ${LINE}px; }
+  th, td { padding: 2px 5px; border-bottom: 1px solid #c4c9d1; vertical-align: top; }
+  td { padding-top: var(--padding); padding-bottom: var(--padding); }
+  .number { text-align: right; }
+  .cause { display: flex; justify-content: space-between; }
+  .bar { height: 0; margin-top: 3px !important; border-top: 6px solid; }`;
+
+/** Spends the height that rows do not need on the space round their text. */
+const padded = (spare: number, rows: number): string =>
+  `--padding: ${Math.min(2 + Math.floor(Math.max(spare, 0) / (2 * Math.max(rows, 1))), MOST_PADDING)}px`;
+
+/** React names SVG's attributes in camel case. */
+const attribute = (name: string): string => name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+
+const drawn = (shapes: Shape[]): Markup[] =>
+  shapes.map(({ tag, props, text }) => {
+    const attributes = Object.entries(props).map(([name, value]) => markup` ${attribute(name)}="${value}"`);
+    return markup`<${tag}${attributes}>${text}</${tag}>`;
+  });
+
+function figures({ t }: Wording, { total }: Report): Markup {
+  const kept = t('board.ppc.counted', keptShare(total));
+  return markup`<div class="figures">
+    <div><strong>${formatPpc(total)}</strong><p><b>${t('insights.series.ppc')}</b><br>${ppcBasis(t, total)}</p></div>
+    <div><strong>${formatKept(total)}</strong><p><b>${t('insights.series.kept')}</b><br>${kept}</p></div></div>`;
+}
+
+function chart(wording: Wording, { weeks }: Report, height: number): Markup {
+  const { t } = wording;
+  const keys = (['ppc', 'kept'] as const).map(
+    (series) =>
+      markup`<span><svg width="${KEY_SIZE.width}" height="${KEY_SIZE.height}">${drawn(keyShapes(series))}</svg>${t(`insights.series.${series}`)}</span>`,
+  );
+  // Drawn larger and scaled down, which leaves twelve weeks room for their dates.
+  const drawnHeight = (height * CHART.width) / HALF;
+  const shapes = drawn(chartShapes(wording, weeks, CHART.width, drawnHeight));
+  return markup`<h2><b>${t('insights.byWeek')}</b>${keys}</h2>
+    <svg class="chart" height="${height}" viewBox="0 0 ${CHART.width} ${drawnHeight}">${shapes}</svg>`;
+}
+
+/** Where not all fit, those that promised most. */
+function companyTable(wording: Wording, companies: CompanyFigures[], room: number): Markup {
+  const { t } = wording;
+  const fitting = Math.floor(room / COMPANY_ROW);
+  const busiest = [...companies].sort((a, b) => b.committed - a.committed);
+  const left = new Set(companies.length > fitting ? busiest.slice(fitting - 1) : []);
+  const rows = companies
+    .filter((each) => !left.has(each))
+    .map(
+      (each) => markup`<tr><td class="one">${companyName(wording, each.companyId)}</td>
+        <td class="number one"><b>${formatPpc(each)}</b></td><td class="one">${each.completed}/${each.committed}</td>
+        <td class="number one"><b>${formatKept(each)}</b></td><td class="one">${commonestReason(wording, each)}</td></tr>`,
+    );
+  const rest =
+    left.size > 0 && markup`<tr><td colspan="5">${t('print.insights.others', { count: left.size })}</td></tr>`;
+  return markup`<h2>${t('insights.companies')}</h2><table style="${padded(room - companies.length * COMPANY_ROW, companies.length)}">${columns([128, 38, 52, 98, 134])}
+    <thead><tr><th>${t('insights.column.company')}</th><th class="number">${t('insights.column.ppc')}</th><th></th>
+      <th class="number one">${t('insights.column.kept')}</th><th>${t('insights.column.commonest')}</th></tr></thead>
+    <tbody>${rows}${rest}</tbody></table>`;
+}
+
+function causeTable(wording: Wording, kind: CauseKind, causes: Cause[], lines: number): Markup {
+  const { t } = wording;
+  const title = markup`<h2>${t(`insights.${kind}.title`)}</h2>`;
+  if (causes.length === 0) return markup`${title}<p class="none">${t(`insights.${kind}.none`)}</p>`;
+
+  const countLines = lineCounter(FONT);
+  function asManyAsFit(names: string[]): Markup {
+    const fits = (count: number): boolean =>
+      countLines(firstOf(wording, names, count), CAUSE_COLUMNS[1] - AROUND.x) <= lines;
+    let count = 1;
+    while (count < names.length && fits(count + 1)) count++;
+    return markup`<td><div style="max-height: ${lines * LINE}px; overflow: hidden">${firstOf(wording, names, count)}</div></td>`;
+  }
+  const rows = causes.map((cause) => {
+    const { companies, locations } = causeShares(wording, cause);
+    const count = cause.commitments.length;
+    const color = !cause.category ? colors.textMuted : kind === 'misses' ? colors.danger : tones.warning.mark;
+    return markup`<tr><td><div class="cause"><b class="one">${causeName(wording, kind, cause)}</b><b>${count}</b></div>
+      <div class="bar" style="width: ${(100 * count) / causes[0].commitments.length}%; color: ${color}"></div></td>
+      ${asManyAsFit(companies)}${asManyAsFit(locations)}</tr>`;
+  });
+  return markup`${title}<table>${columns(CAUSE_COLUMNS)}<thead><tr><th>${t('print.export.column.reason')}</th>
+    <th>${t('insights.companies')}</th><th>${t('insights.locations')}</th></tr></thead><tbody>${rows}</tbody></table>`;
+}
+
+/** Insights on one page, however much there is: the chart and the lists of names give way to the rows. */
+export function insightsPage(wording: Wording, { period, companyId, report }: ShownInsights, now: Instant): Printout {
+  const { t, setup } = wording;
+  const { weeks, companies, misses, slips } = report;
+
+  const shared = BODY_HEIGHT - FIGURES_HEIGHT - 26 - SECTION_HEAD;
+  const chartHeight = Math.min(Math.max(shared - companies.length * COMPANY_ROW, CHART.lowest), CHART.tallest);
+  const causeRow = (BODY_HEIGHT - 2 * SECTION_HEAD) / Math.max(misses.length + slips.length, 1);
+  const lines = Math.min(Math.max(Math.floor((causeRow - AROUND.y) / LINE), 1), MOST_LINES);
+
+  const title = `${t('print.insights.title')} · ${periodName(wording, period)}`;
+  const dates = weekDates(wording, weeks[0].week, weeks[weeks.length - 1].week);
+  const whose = companyId ? companyName(wording, companyId) : t('print.allCompanies');
+  const body = markup`<section class="page">
+    ${header(title, [dates, whose, setup.project.name].join(' · '), null, printedAt(wording, now))}
+    <main>
+      <div>${figures(wording, report)}${chart(wording, report, chartHeight)}${companyTable(wording, companies, shared - chartHeight)}</div>
+      <div style="${padded(causeRow - AROUND.y - lines * LINE, 1)}">${causeTable(wording, 'misses', misses, lines)}${causeTable(wording, 'slips', slips, lines)}</div>
+    </main>
+    <footer>${t('insights.keptMeans')}</footer></section>`;
+  return {
+    name: fileName(setup.project.name, t('print.insights.title'), periodName(wording, period)),
+    css: CSS,
+    body: body.text,
+  };
+}

@@ -1,0 +1,41 @@
+import { addWeeks, daysOf } from '../plan/weeks';
+import { insightWeeks } from '../ppc/insights';
+import type { Week, WeekRules } from '../types';
+
+/** `2027-01` */
+export type Month = `${number}-${number}`;
+
+/** The last 12 weeks, the whole job, or a calendar month. */
+export type Period = 'recent' | 'job' | Month;
+
+export interface Timeline {
+  /** Every week that has a promise, oldest first. */
+  promisedWeeks: readonly Week[];
+  thisWeek: Week;
+  rules: WeekRules;
+}
+
+/** A week is never divided: it belongs to the month of its middle day. */
+function monthOf(week: Week, rules: WeekRules): Month {
+  const days = daysOf(week, rules);
+  return days[Math.floor(days.length / 2)].slice(0, 7) as Month;
+}
+
+function jobWeeks({ promisedWeeks: [first], thisWeek }: Timeline): Week[] {
+  const weeks: Week[] = [];
+  for (let week = first; week && week < thisWeek; week = addWeeks(week, 1)) weeks.push(week);
+  return [...weeks, thisWeek];
+}
+
+/** This month and every earlier one that has a promise, latest first. */
+export function monthsOf({ promisedWeeks, thisWeek, rules }: Timeline): Month[] {
+  const begun = [...promisedWeeks.filter((week) => week < thisWeek), thisWeek];
+  return [...new Set(begun.map((week) => monthOf(week, rules)))].reverse();
+}
+
+/** Oldest first, never empty for a month of `monthsOf`, and never past this week. */
+export function weeksOf(period: Period, timeline: Timeline): Week[] {
+  if (period === 'recent') return insightWeeks(timeline.thisWeek);
+  const weeks = jobWeeks(timeline);
+  return period === 'job' ? weeks : weeks.filter((week) => monthOf(week, timeline.rules) === period);
+}

@@ -1,0 +1,151 @@
+import type { TFunction } from 'i18next';
+
+import { backlogOf, type PlanSource, promisesByCompany, type Selection } from '@/models/export/selection';
+import type { Cell, Table } from '@/models/export/table';
+import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';
+import { firstDayOf, lastDayOf } from '@/models/plan/weeks';
+import { tally, type Tally } from '@/models/ppc/ppc';
+import { type Commitment, missReasonOf } from '@/models/ppc/promises';
+import type { Activity, Day, Reason, Setup, Week } from '@/models/types';
+
+/** Each column's width in characters, in the order of the sheet. Import knows the headings of the plan's. */
+const PLAN_COLUMNS = {
+  week: 10,
+  title: 40,
+  company: 20,
+  location: 22,
+  code: 10,
+  owner: 18,
+  start: 12,
+  finish: 12,
+  crew: 9,
+  status: 14,
+  reason: 20,
+  note: 32,
+  slipped: 10,
+  slippedDays: 14,
+  slipReason: 20,
+  slipNote: 24,
+  addedAfter: 14,
+  description: 32,
+  reference: 12,
+  id: 38,
+};
+
+const PPC_COLUMNS = {
+  week: 10,
+  firstDay: 12,
+  lastDay: 12,
+  company: 24,
+  ppc: 8,
+  completed: 12,
+  committed: 12,
+  kept: 19,
+  open: 10,
+  withdrawn: 12,
+  unmarked: 12,
+  slipped: 10,
+  addedAfter: 14,
+};
+
+type PlanRow = Partial<Record<keyof typeof PLAN_COLUMNS, Cell>>;
+type PpcRow = Record<keyof typeof PPC_COLUMNS, Cell>;
+
+function tableOf<Column extends keyof PlanRow | keyof PpcRow>(
+  t: TFunction,
+  name: 'plan' | 'ppc',
+  widths: Record<Column, number>,
+  rows: Partial<Record<Column, Cell>>[],
+): Table {
+  const columns = Object.keys(widths) as Column[];
+  return {
+    name: t(`print.export.sheet.${name}`),
+    columns: columns.map((column: keyof PlanRow | keyof PpcRow) => ({
+      heading: t(`print.export.column.${column}`),
+      width: widths[column as Column],
+    })),
+    rows: rows.map((row) => columns.map((column) => row[column] ?? null)),
+  };
+}
+
+const dayCell = (day: Day | null): Cell => (day === null ? null : { day });
+const shareCell = (share: number | null): Cell => (share === null ? null : { share });
+
+type Planned = Pick<Activity, 'companyId' | 'ownerId' | 'plannedStart' | 'plannedFinish'>;
+
+const workCells = (setup: Setup, activity: Activity, planned: Planned): PlanRow => ({
+  title: activity.title,
+  company: companyOf(setup, planned.companyId)?.name,
+  location: locationPath(setup, activity.locationId),
+  code: codeOf(setup, activity.wbsId)?.code,
+  owner: memberOf(setup, planned.ownerId)?.displayName,
+  start: dayCell(planned.plannedStart),
+  finish: dayCell(planned.plannedFinish),
+  crew: activity.crewSize,
+  description: activity.description,
+  reference: activity.reference,
+  id: activity.id,
+});
+
+function promiseRow(t: TFunction, setup: Setup, { activity, promise, standing }: Commitment): PlanRow {
+  const named = (reason?: Reason | null): Cell => (reason ? t(`common.reason.${reason.category}`) : null);
+  const missReason = standing === 'incomplete' ? missReasonOf(promise) : null;
+  const slip = promise.slipped && {
+    slipped: t('activity.yes'),
+    slippedDays: promise.slippedDays,
+    slipReason: named(promise.slipReason),
+    slipNote: promise.slipReason?.note,
+  };
+  return {
+    ...workCells(setup, activity, promise),
+    ...slip,
+    week: promise.week,
+    status: t(`print.standing.${standing}`),
+    reason: named(missReason),
+    note: missReason?.note,
+    addedAfter: promise.addedAfter ? t('activity.yes') : null,
+  };
+}
+
+const ppcRow = ({ project }: Setup, week: Week, company: string, figures: Tally): PpcRow => ({
+  ...figures,
+  week,
+  company,
+  firstDay: dayCell(firstDayOf(week, project)),
+  lastDay: dayCell(lastDayOf(week, project)),
+  ppc: shareCell(figures.ppc),
+  kept: shareCell(figures.keptAsPromised),
+});
+
+export interface ExportTables {
+  /** A row for each promise, then one for each activity in the backlog, which has no week. */
+  plan: Table;
+  /** For each week, a row for each company and one for all of them. */
+  ppc: Table;
+}
+
+export function exportTables(
+  t: TFunction,
+  source: PlanSource,
+  weeks: readonly Week[],
+  selection: Selection,
+): ExportTables {
+  const { setup } = source;
+  const byWeek = weeks.map((week) => {
+    const companies = promisesByCompany(source, week, selection);
+    return { week, companies, all: companies.flatMap(({ commitments }) => commitments) };
+  });
+  const promises = byWeek.flatMap(({ all }) => all.map((commitment) => promiseRow(t, setup, commitment)));
+  const backlog = backlogOf(source, selection.filter).map((activity) => ({
+    ...workCells(setup, activity, activity),
+    status: t('common.status.backlog'),
+  }));
+  const figures = byWeek.flatMap(({ week, companies, all }) => [
+    ...companies.map(({ company, commitments }) => ppcRow(setup, week, company.name, tally(commitments))),
+    ...(all.length > 0 ? [ppcRow(setup, week, t('print.export.total'), tally(all))] : []),
+  ]);
+  return {
+    plan: tableOf(t, 'plan', PLAN_COLUMNS, [...promises, ...backlog]),
+    ppc: tableOf(t, 'ppc', PPC_COLUMNS, figures),
+  };
+}
