@@ -2,6 +2,8 @@ import { textOf } from './table';
 
 const BULLET = /^[-*•·▪◦] /;
 
+export const withoutBullet = (text: string): string => text.replace(BULLET, '');
+
 /** The tab-separated cells of each pasted line that has any text, without a list's bullets. */
 export const cellsOfLines = (text: string): string[][] =>
   text
@@ -9,7 +11,7 @@ export const cellsOfLines = (text: string): string[][] =>
     .map((line, _, lines) =>
       line
         .split('\t')
-        .map((cell) => (lines.length > 1 ? textOf(cell).replace(BULLET, '') : textOf(cell)))
+        .map((cell) => (lines.length > 1 ? withoutBullet(textOf(cell)) : textOf(cell)))
         .filter(Boolean),
     )
     .filter((cells) => cells.length > 0);

@@ -7,6 +7,21 @@ export const IMPORT_LIMITS = {
   rows: 25_000,
 } as const;
 
+/** The columns that a user can choose, in the order of the preview. */
+export const FIELDS = [
+  'title',
+  'company',
+  'location',
+  'start',
+  'finish',
+  'duration',
+  'crew',
+  'code',
+  'reference',
+  'owner',
+] as const;
+export type ImportField = (typeof FIELDS)[number];
+
 /** A workbook's date cells arrive as `2027-01-11`, so that no time zone ever sees them. */
 export type Cell = string | number | null | undefined;
 
@@ -24,6 +39,8 @@ export interface Table {
   merges?: readonly Merge[];
   /** Its serial numbers count from 1904, as in old Mac workbooks. */
   from1904?: boolean;
+  /** It goes on past the limit, and `rows` is only its beginning. */
+  overflows?: boolean;
   /** The text ends in the middle of its last row. */
   endsMidRow?: boolean;
 }
@@ -46,18 +63,16 @@ export class UnreadableFile extends Error {
   }
 }
 
-const PLAIN = /^[!-~]+( [!-~]+)*$/;
+/** Most cells need no cleaning: Latin letters, with single spaces between words. */
+const UNTIDY = /[^ -~\u00c0-\u00ff]|^ | $| {2}/;
 const COLOUR_CODE = /\u001b\[[\d;]*m/g;
 const UNSTORABLE = /[\0-\x08\x0e-\x1f\x7f\u200b\ufeff]|\p{Cs}/gu;
-/** Spreadsheets, and our own export, put an apostrophe before text that would otherwise be a formula. */
-const FORMULA_GUARD = /^'(?=[=+\-@])/;
 
 /** A cell as one line of storable text. */
 export function textOf(cell: Cell): string {
   if (typeof cell !== 'string') return cell == null ? '' : String(cell);
-  if (cell[0] !== "'" && PLAIN.test(cell)) return cell;
-  const text = cell.replace(COLOUR_CODE, '').replace(UNSTORABLE, '').replace(/\s+/g, ' ');
-  return cleanText(text).replace(FORMULA_GUARD, '');
+  if (!UNTIDY.test(cell)) return cell;
+  return cleanText(cell.replace(COLOUR_CODE, '').replace(UNSTORABLE, '').replace(/\s+/g, ' '));
 }
 
 export const isBlank = (cell: Cell): boolean => cell == null || (typeof cell === 'string' && cell.trim() === '');

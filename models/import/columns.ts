@@ -1,0 +1,141 @@
+import { crewOf, durationOf } from './amounts';
+import type { DateReader } from './dates';
+import type { Header } from './header';
+import { NAMED, type Role } from './headings';
+import { type Cell, type ImportField, isBlank, nameKey, type Table, textOf, valueOf } from './table';
+
+/** Which column holds what. */
+export type Columns = Partial<Record<Role, number>>;
+
+/** The project's own names, as `nameKey` gives them. They tell columns that have no heading. */
+export type KnownNames = Record<'company' | 'location', ReadonlySet<string>>;
+
+const SAMPLE_SIZE = 200;
+
+/** A column's first values. */
+export function sampleOf({ rows }: Table, { firstDataRow }: Header, column: number, size = SAMPLE_SIZE): Cell[] {
+  const sample: Cell[] = [];
+  for (let row = firstDataRow; row < rows.length && sample.length < size; row++) {
+    const cell = rows[row][column];
+    if (!isBlank(cell) && valueOf(cell) !== '') sample.push(cell);
+  }
+  return sample;
+}
+
+const shareOf = (sample: Cell[], test: (cell: Cell) => unknown): number =>
+  sample.filter(test).length / Math.max(sample.length, 1);
+const distinctShare = (sample: Cell[]): number => new Set(sample.map(textOf)).size / Math.max(sample.length, 1);
+
+const hasLetters = (cell: Cell): boolean => /\p{L}/u.test(textOf(cell));
+export const looksLikeId = (cell: Cell): boolean => /^\p{L}{0,4}[ ._-]?\d\S*$/u.test(textOf(cell));
+const isWhole = (cell: Cell): boolean => /^\d+(\.0*)?$/.test(textOf(cell));
+
+/** They change whenever a row is inserted, so they would match next week's rows to the wrong tasks. */
+function areRowNumbers(sample: Cell[]): boolean {
+  if (shareOf(sample, isWhole) < 0.8) return false;
+  const numbers = [...new Set(sample.filter(isWhole).map(Number))].sort((a, b) => a - b);
+  const unitSteps = numbers.filter((number, index) => number === numbers[index - 1] + 1).length;
+  return numbers[0] < 10 || (numbers[0] < 1000 && unitSteps >= (numbers.length - 1) / 3);
+}
+
+/** `1`, `1.1`, `1.2`: each row has its own, unlike a work breakdown code. */
+function areOutlineNumbers(sample: Cell[]): boolean {
+  const numbers = sample.map(textOf);
+  return (
+    shareOf(numbers, (number) => /^\d{1,3}(\.\d{1,3})*$/.test(number as string)) > 0.9 &&
+    distinctShare(numbers) > 0.9 &&
+    numbers.some((number, index) => numbers[index + 1]?.startsWith(`${number}.`))
+  );
+}
+
+const LASTING_ID = /^(reference|referencia|uniqueid|idexclusivo|uid)$/;
+
+/** Whether a column's values could be what its heading suggests. */
+function fitsFor(dates: DateReader): Record<Role, (sample: Cell[], label: string) => boolean> {
+  const names = (sample: Cell[]): boolean => shareOf(sample, hasLetters) > 0.5;
+  const days = (sample: Cell[]): boolean => sample.some(dates);
+  const any = (): boolean => true;
+  return {
+    activityId: any,
+    title: (sample) => names(sample) && shareOf(sample, looksLikeId) < 0.8,
+    start: days,
+    finish: days,
+    duration: (sample) => shareOf(sample, (cell) => durationOf(cell, '', 5)) >= 0.5,
+    crew: (sample) => shareOf(sample, (cell) => crewOf(cell) !== null) >= 0.5,
+    outline: areOutlineNumbers,
+    level: (sample) => sample.every(isWhole),
+    summary: (sample) => sample.every((cell) => /^(yes|no|s[ií]|true|false|verdadero|falso|0|1)$/i.test(textOf(cell))),
+    reference: (sample, label) =>
+      LASTING_ID.test(nameKey(label).replaceAll('_', '')) ||
+      (!areRowNumbers(sample) && (/id|ref|cod/i.test(label) || shareOf(sample, looksLikeId) > 0.5)),
+    company: names,
+    location: any,
+    code: any,
+    owner: names,
+    week: any,
+  };
+}
+
+const REMARKS = /note|nota|comment|coment|remark|observ|status|estado/i;
+
+/**
+ * Each role takes the likeliest free column whose values fit it. `chosen` are the user's own choices, where null is
+ * "none". What no heading names is then looked for by its values.
+ */
+export function findColumns(
+  table: Table,
+  header: Header,
+  chosen: Partial<Record<ImportField, number | null>>,
+  { dates, known }: { dates: DateReader; known?: KnownNames },
+): Columns {
+  const inGrid = new Set(header.grid?.columns.map(({ column }) => column));
+  const all = header.headings.flatMap((heading, column) =>
+    inGrid.has(column) ? [] : [{ ...heading, column, sample: sampleOf(table, header, column) }],
+  );
+  type Candidate = (typeof all)[number];
+  const columns: Columns = {};
+  for (const [field, column] of Object.entries(chosen)) if (column !== null) columns[field as Role] = column;
+  const take = (role: Role, merit: (candidate: Candidate) => number | boolean | undefined): void => {
+    if (role in chosen || role in columns) return;
+    const taken = Object.values(columns);
+    const [best] = all
+      .filter(({ column, sample }) => sample.length > 0 && !taken.includes(column))
+      .map((candidate) => ({ column: candidate.column, merit: Number(merit(candidate) ?? 0) }))
+      .sort((a, b) => b.merit - a.merit);
+    if (best?.merit > 0) columns[role] = best.column;
+  };
+
+  for (const [role, fits] of Object.entries(fitsFor(dates)) as [Role, ReturnType<typeof fitsFor>[Role]][]) {
+    take(role, ({ likelihoods, sample, label }) => likelihoods[role] && fits(sample, label) && likelihoods[role]);
+    // Titles may all look like ids, where no other column claims to hold them.
+    if (role === 'title') take(role, ({ likelihoods, sample }) => sample.some(hasLetters) && likelihoods.title);
+  }
+  if (columns.activityId === undefined) delete columns.week;
+
+  const isUnnamed = ({ likelihoods, label }: Candidate): boolean =>
+    Object.keys(likelihoods).length === 0 && !REMARKS.test(label);
+  const isBare = Object.keys(columns).every((role) => role in chosen);
+  if (isBare) {
+    for (const role of ['start', 'finish'] as const) take(role, ({ sample }) => shareOf(sample, dates) > 0.5);
+  }
+  for (const role of ['company', 'location'] as const) {
+    const isKnown = (cell: Cell): boolean | undefined => known?.[role].has(nameKey(textOf(cell)));
+    take(role, (each) => all.length > 1 && isUnnamed(each) && shareOf(each.sample, isKnown) >= 0.5);
+  }
+  const hasEmptyTitles = all.some(
+    ({ likelihoods, sample }) => (likelihoods.title ?? 0) >= NAMED && sample.length === 0,
+  );
+  take('title', (each) => {
+    const wordy = each.sample.filter((cell) => hasLetters(cell) && !dates(cell));
+    const isText = wordy.length > each.sample.length / 2 && isUnnamed(each) && !hasEmptyTitles;
+    return isText && [...new Set(wordy.map(textOf))].join('').length;
+  });
+  if (isBare) {
+    take(
+      'reference',
+      ({ sample }) =>
+        shareOf(sample, (cell) => /^\p{L}{1,4}[-.]?\d{3,}$/u.test(textOf(cell))) > 0.8 && distinctShare(sample) === 1,
+    );
+  }
+  return columns;
+}

@@ -1,0 +1,103 @@
+import { foldText } from '../text';
+import { type Columns, looksLikeId } from './columns';
+import type { SpreadRows } from './merges';
+import { type Cell, isBlank, textOf, valueOf } from './table';
+
+/** Rows that hold no work of their own. */
+export type Scaffolding = 'heading' | 'summary' | 'total' | 'footnote';
+
+/** A row that has something in it. */
+export interface Line {
+  index: number;
+  cells: readonly Cell[];
+  title: string;
+  /** It has a date, or a marked day. */
+  isDated: boolean;
+}
+
+const TOTAL_WORD = '(?:(?:grand|sub|gran)[ -]?)?total(?:s|es)?|sum|suma';
+const ONLY_TOTAL = new RegExp(`^(?:${TOTAL_WORD})(?: general| crew| manpower| personal)?:?$`, 'i');
+const WITH_TOTAL = new RegExp(`^(?:${TOTAL_WORD})\\b|\\btotal(?:s|es)?:?$`, 'i');
+const YES = /^(yes|si|true|verdadero|1)$/;
+/** One space is a slip of the hand. */
+const LEAST_INDENT = 2;
+
+const indentOf = (cell: Cell): number => (typeof cell === 'string' ? Math.max(cell.search(/\S/), 0) : 0);
+
+/** Whether the sheet says that the line at this place has others beneath it. Null for a sheet without an outline. */
+function parentTest(lines: Line[], columns: Columns): ((place: number) => boolean) | null {
+  const { summary, level, outline, title = -1, reference = -1, company = -1 } = columns;
+  if (summary !== undefined) return (place) => YES.test(foldText(textOf(lines[place].cells[summary])));
+  if (level !== undefined) return (place) => Number(lines[place + 1]?.cells[level]) > Number(lines[place].cells[level]);
+  if (outline !== undefined) {
+    const numbers = lines.map(({ cells }) => textOf(cells[outline]));
+    return (place) => numbers[place] === '0' || Boolean(numbers[place + 1]?.startsWith(`${numbers[place]}.`));
+  }
+  const indents = lines.map(({ cells }) => Math.max(indentOf(cells[title]), indentOf(cells[reference])));
+  if (indents.filter((indent) => indent >= LEAST_INDENT).length < 2) return null;
+  return (place) => indents[place + 1] - indents[place] >= LEAST_INDENT && isBlank(lines[place].cells[company]);
+}
+
+/** For each line, what it is if it is not work. */
+export function scaffoldingOf(lines: Line[], columns: Columns, { banners }: SpreadRows): (Scaffolding | null)[] {
+  const particulars = [columns.company, columns.location, columns.reference, columns.owner, columns.activityId].filter(
+    (column) => column !== undefined,
+  );
+  const isParticular = lines.map(({ cells }) => particulars.some((column) => valueOf(cells[column]) !== ''));
+  const isBare = (place: number): boolean => !isParticular[place] && !lines[place].isDated;
+  // Beneath the table, after an empty row, stand its legend and signatures.
+  const lastParticular = isParticular.lastIndexOf(true);
+  const end = lines.findIndex(
+    ({ index }, place) => place > lastParticular && lastParticular >= 0 && index > lines[place - 1].index + 1,
+  );
+  const body = end < 0 || lines.slice(end).some(({ isDated }) => isDated) ? lines : lines.slice(0, end);
+  const most = (test: (line: Line, place: number) => boolean): boolean => body.filter(test).length >= body.length / 2;
+  const mostAreParticular = most((_, place) => isParticular[place]);
+  const mostAreDated = most(({ isDated }) => isDated);
+  const isCapitals = ({ title }: Line): boolean => title === title.toUpperCase();
+  const capitalsStandOut = !most(isCapitals);
+  const isParent = parentTest(lines, columns);
+
+  function isHeading(line: Line, place: number): boolean {
+    if (!isBare(place) || columns.activityId !== undefined) return false;
+    const isSetOff = banners.has(line.index) || (capitalsStandOut && isCapitals(line)) || line.title.endsWith(':');
+    if (!mostAreParticular && !mostAreDated) return line.title.endsWith(':') && place < lines.length - 1;
+    if (isSetOff) return true;
+    if (isParent || place === lines.length - 1 || isBare(place + 1)) return false;
+    // Among tasks that have nothing but dates, one without them is more likely undated than a heading,
+    // unless the sheet begins with such a row.
+    return mostAreParticular || isBare(0) || lines[place - 1].index < line.index - 1;
+  }
+
+  return lines.map((line, place) => {
+    const { title, cells } = line;
+    if (title === '') {
+      const [first, ...others] = cells.map(textOf).filter(Boolean);
+      if (WITH_TOTAL.test(first)) return 'total';
+      // P6 writes a heading in the column of the ids.
+      const id = textOf(cells[columns.reference ?? -1]);
+      return others.length === 0 || (id !== '' && !looksLikeId(id)) ? 'heading' : null;
+    }
+    if (isParent?.(place)) return line.isDated ? 'summary' : 'heading';
+    // "Total station survey" is work.
+    const couldBeTotal =
+      !isParticular[place] && (mostAreParticular || (mostAreDated && isBlank(cells[columns.start ?? -1])));
+    if (couldBeTotal ? WITH_TOTAL.test(title) : ONLY_TOTAL.test(title) && columns.activityId === undefined)
+      return 'total';
+    if (place >= body.length && mostAreParticular) return 'footnote';
+    return isHeading(line, place) ? 'heading' : null;
+  });
+}
+
+/**
+ * Whether a column names each value once, for the rows beneath it too. That is what is left of merged cells in a CSV
+ * file or a paste. Where any value is repeated on the next row, an empty cell means none.
+ */
+export function namesGroups(values: readonly string[]): boolean {
+  const empty = values.filter((value) => value === '').length;
+  return (
+    values[0] !== '' &&
+    empty >= Math.max(values.length / 3, 2) &&
+    values.every((value, place) => value === '' || value !== values[place - 1])
+  );
+}

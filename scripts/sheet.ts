@@ -1,0 +1,61 @@
+// Prints the rows that Import finds in a file, as JSON. What it leaves out or cannot read goes to standard error.
+import { Command, Option } from 'commander';
+import { createInstance } from 'i18next';
+import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+
+import texts from '@/locales/en/import';
+import type { DateOrder } from '@/models/import/dates';
+import { likeliestSheet, readSheet } from '@/models/import/readSheet';
+import { IMPORT_LIMITS, UnreadableFile } from '@/models/import/table';
+import { dayOf } from '@/models/plan/weeks';
+import { readTables } from '@/services/import/readTables';
+
+const i18n = createInstance();
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: texts } },
+  interpolation: { escapeValue: false },
+  initAsync: false,
+});
+const text = i18n.t as (key: string, values?: object) => string;
+
+async function printRows(file: string, options: { dates?: DateOrder; sheet?: string }): Promise<void> {
+  // npm runs a script in the project's root, wherever it was called.
+  const tables = await readTables(await readFile(resolve(process.env.INIT_CWD ?? '.', file)));
+  const context = { today: dayOf(new Date()), calendar: { weekStartDay: 1 } };
+  const table = options.sheet
+    ? tables.find(({ name }) => name === options.sheet)
+    : tables[likeliestSheet(tables, context)];
+  if (!table) throw new Error(`The file has no sheet "${options.sheet}".`);
+  const { rows, skipped, badCrews, doubt, fault, fillDown, hasUnreadDays } = readSheet(
+    table,
+    { dateOrder: options.dates },
+    context,
+  );
+
+  for (const note of [...skipped, ...badCrews]) {
+    console.error(`${text('row', note)} (${note.title}): ${text(`why.${note.why}`, note)}`);
+  }
+  if (fault) throw new UnreadableFile(fault);
+  if (doubt && !options.dates) {
+    throw new Error(
+      `${text('order.question')} ${text('order.example', doubt)} Add --dates dayFirst or --dates monthFirst.`,
+    );
+  }
+  if (hasUnreadDays) console.error(text('unreadDays'));
+  if (fillDown) console.error(`${text('fillDown')}.`);
+  const printed = rows.map(({ row, activityId, week, ...fields }) => fields);
+  console.log(JSON.stringify({ rows: printed }, null, 2));
+}
+
+new Command('sheet')
+  .argument('<file>', 'an .xlsx, .xls, .csv or .txt file')
+  .addOption(new Option('--dates <order>', 'for dates that could be either').choices(['dayFirst', 'monthFirst']))
+  .option('--sheet <name>', 'another sheet than the one that looks most like a plan')
+  .action(printRows)
+  .parseAsync()
+  .catch((error: Error) => {
+    console.error(error instanceof UnreadableFile ? text(`fault.${error.fault}`, IMPORT_LIMITS) : error.message);
+    process.exitCode = 1;
+  });

@@ -1,0 +1,69 @@
+import { type BookType, type Range, utils, write } from '@e965/xlsx';
+
+import { likeliestSheet, type Reading, readSheet, type SheetChoices } from '@/models/import/readSheet';
+import { dayFromNumber, dayNumber } from '@/models/import/dates';
+import type { Day } from '@/models/types';
+
+import { readTables, type Source } from '../readTables';
+
+/** Wednesday. */
+export const TODAY = '2027-01-06';
+export const CONTEXT = { today: TODAY, calendar: { weekStartDay: 1 } };
+
+export async function read(source: Source, choices: SheetChoices = {}): Promise<Reading> {
+  const tables = await readTables(source);
+  return readSheet(tables[likeliestSheet(tables, CONTEXT)], choices, CONTEXT);
+}
+
+export const dateCell = (day: Day, time = 0, date1904 = false): object => ({
+  t: 'n',
+  v: dayNumber(day) + (date1904 ? 24_107 : 25_569) + time,
+  z: 'm/d/yy',
+});
+
+interface Options {
+  merges?: string[];
+  bookType?: BookType;
+  date1904?: boolean;
+}
+
+export function workbook(
+  sheets: Record<string, unknown[][]>,
+  { merges = [], bookType = 'xlsx', date1904 }: Options = {},
+): Uint8Array {
+  const book = utils.book_new();
+  book.Workbook = { WBProps: { date1904 } };
+  for (const [name, rows] of Object.entries(sheets)) {
+    const sheet = utils.aoa_to_sheet(rows, { dense: true });
+    sheet['!merges'] = merges.map((range): Range => utils.decode_range(range));
+    utils.book_append_sheet(book, sheet, name);
+  }
+  return new Uint8Array(write(book, { type: 'array', bookType, bookSST: true, compression: true }));
+}
+
+const TRADES = ['Peña Drywall', 'Volt Electric', 'Río Plumbing', 'Northside Concrete', 'Airflow HVAC', 'Acme Steel'];
+const WORK = ['Lay out', 'Rough in', 'Install', 'Inspect', 'Close up'];
+
+/** A made-up lookahead: a header, then tasks of one to three days over `weeks` weeks from the Monday `first`. */
+export function lookahead(
+  count: number,
+  first: Day,
+  weeks: number,
+  date: (day: Day) => unknown = dateCell,
+): unknown[][] {
+  const rows = Array.from({ length: count }, (_, index) => {
+    const start = dayNumber(first) + 7 * (Math.floor(index / TRADES.length) % weeks) + (index % 3);
+    const [startDay, finishDay] = [start, start + ((index % 7) % 3)].map(dayFromNumber);
+    const title = `${WORK[index % WORK.length]} room ${100 + index}`;
+    return [
+      `A${1000 + 10 * index}`,
+      title,
+      TRADES[index % TRADES.length],
+      `Level ${1 + (index % 4)}`,
+      date(startDay),
+      date(finishDay),
+      2 + (index % 5),
+    ];
+  });
+  return [['Activity ID', 'Activity', 'Subcontractor', 'Area', 'Start', 'Finish', 'Crew'], ...rows];
+}

@@ -1,0 +1,61 @@
+import { type CellObject, read, SSF, type WorkBook } from '@e965/xlsx';
+
+import { type Cell, IMPORT_LIMITS, onceEach, type Table, UnreadableFile } from '@/models/import/table';
+
+export const READ_OPTIONS = {
+  dense: true,
+  cellNF: true,
+  cellText: false,
+  cellHTML: false,
+  cellFormula: false,
+  // Text in a web page saved as .xls stays text: SheetJS would take its dates as month first.
+  raw: true,
+  // Past the limit, so that a longer sheet is noticed. The rest is often formatting, down to row 1,048,576.
+  sheetRows: IMPORT_LIMITS.rows + 1_000,
+} as const;
+
+/** A formula may fall a hair short of midnight. */
+const ROUNDING = 1e-7;
+/** A smaller number with a date's format is a time or a count. */
+const DAYS_A_YEAR = 366;
+
+function cellReader(date1904: boolean): (cell: CellObject | undefined) => Cell {
+  const isDate = onceEach((format: string): boolean => SSF.is_date(format));
+  const dayOf = onceEach((serial: number): Cell => {
+    const date = SSF.parse_date_code(serial, { date1904 });
+    return date ? [date.y, date.m, date.d].map((part) => String(part).padStart(2, '0')).join('-') : serial;
+  });
+  return (cell) => {
+    if (cell?.v === undefined || cell.t === 'e') return null;
+    if (typeof cell.v !== 'number') return cell.v instanceof Date ? cell.v.toISOString() : String(cell.v);
+    const format = String(cell.z ?? '');
+    if (cell.v > DAYS_A_YEAR && isDate(format)) return dayOf(Math.floor(cell.v + ROUNDING));
+    // A code such as 03 30 00 is a number, and its zeros are in the format.
+    return /^00[0\\ .-]*$/.test(format) ? SSF.format(format, cell.v) : cell.v;
+  };
+}
+
+/** The sheets that Excel shows, beginning with the one that was open when the file was saved. */
+function shownSheets({ SheetNames, Workbook }: WorkBook): string[] {
+  const views = (Workbook as { WBView?: { activeTab?: number }[] } | undefined)?.WBView;
+  const active = SheetNames[views?.[0]?.activeTab ?? 0];
+  const shown = SheetNames.filter((_, index) => !Workbook?.Sheets?.[index]?.Hidden);
+  return shown.sort((a, b) => Number(b === active) - Number(a === active));
+}
+
+export function tablesOfWorkbook(bytes: Uint8Array): Table[] {
+  const workbook = read(bytes, READ_OPTIONS);
+  const from1904 = Boolean(workbook.Workbook?.WBProps?.date1904);
+  const cellOf = cellReader(from1904);
+  return shownSheets(workbook).map((name) => {
+    // SheetJS leaves out a sheet that it cannot parse.
+    const sheet = workbook.Sheets[name];
+    if (!sheet) throw new UnreadableFile('damaged');
+    return {
+      name,
+      from1904,
+      rows: Array.from(sheet['!data'] ?? [], (row: CellObject[] = []) => Array.from(row, cellOf)),
+      merges: sheet['!merges']?.map(({ s, e }) => ({ row: s.r, lastRow: e.r, column: s.c, lastColumn: e.c })),
+    };
+  });
+}
