@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ImportOffer } from '@/components/import/ImportOffer';
 import { Codes } from '@/components/setup/Codes';
 import { Companies } from '@/components/setup/Companies';
 import { Locations } from '@/components/setup/Locations';
@@ -17,6 +18,7 @@ export function SetupScreen(): ReactElement {
     <Page maxWidth={1100}>
       <View style={[styles.stack, wide && styles.columns]}>
         <View style={[styles.stack, wide && styles.column]}>
+          <ImportOffer />
           <Companies />
           <Locations />
           <Codes />

@@ -1,6 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import { LinesField } from '@/components/import/LinesField';
+import { usePastedEntries } from '@/components/import/usePastedEntries';
 import { IconButton, Text, TextField, View } from '@/components/ui';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useProjectSync, useReadOnly } from '@/hooks/useProject';
@@ -9,7 +11,7 @@ import type { ListKind } from '@/models/plan/setupLists';
 
 interface Props {
   kind: ListKind;
-  /** Enter goes from each field to the next, and from the last one adds the row. */
+  /** Enter goes from each field to the next, and from the last one adds the row. Pasted lines add a row each. */
   fields: { name: string; label: string; flex?: number }[];
   /** The rest of the new row, read at the moment of adding. */
   more?: () => object;
@@ -23,6 +25,7 @@ type Typed = Record<string, string>;
 export function AddEntry({ kind, fields, more, buttonLabel, autoFocus }: Props): ReactElement | null {
   const sync = useProjectSync();
   const edits = useSetupEdits();
+  const pastedEntries = usePastedEntries(kind);
   const blank: Typed = Object.fromEntries(fields.map(({ name }) => [name, '']));
   const [typed, setTyped] = useState(blank);
   const [errors, setErrors] = useState<FieldErrors>({});
@@ -30,17 +33,21 @@ export function AddEntry({ kind, fields, more, buttonLabel, autoFocus }: Props):
   const lastSave = useRef(Promise.resolve(true));
   if (useReadOnly()) return null;
 
+  const [first] = fields;
+  const isPasted = /\S\s*[\n\t]\s*\S/.test(typed[first.name]);
+
   async function add(): Promise<void> {
     const targetId = sync.newId();
     const draft = (): SetupDraft => ({ kind, targetId, set: { ...typed, ...more?.() } }) as SetupDraft;
-    const found = edits.check(draft());
+    const pasted = isPasted ? pastedEntries(typed[first.name], more) : null;
+    const found = pasted ? { [first.name]: pasted.error } : edits.check(draft());
     const wrong = fields.findIndex(({ name }) => found[name]);
     setErrors(found);
     inputs.current[Math.max(wrong, 0)]?.focus();
     if (wrong >= 0) return;
     setTyped(blank);
     // The rest of a row, such as its colour, depends on the rows before it, which may still be being stored.
-    lastSave.current = lastSave.current.then(() => edits.save(draft()));
+    lastSave.current = lastSave.current.then(() => pasted?.save() ?? edits.save(draft()));
     if (!(await lastSave.current)) setTyped((now) => (Object.values(now).some(Boolean) ? now : typed));
   }
 
@@ -49,9 +56,11 @@ export function AddEntry({ kind, fields, more, buttonLabel, autoFocus }: Props):
     <View style={styles.entry}>
       <View style={styles.line}>
         {fields.map(({ name, label, flex = 1 }, index) => {
-          const isLast = index === fields.length - 1;
+          const isLast = index === fields.length - 1 || isPasted;
+          const Input = index === 0 ? LinesField : TextField;
+          if (isPasted && index > 0) return null;
           return (
-            <TextField
+            <Input
               key={name}
               ref={(input) => void (inputs.current[index] = input)}
               hideLabel
@@ -63,7 +72,7 @@ export function AddEntry({ kind, fields, more, buttonLabel, autoFocus }: Props):
               autoCorrect={false}
               returnKeyType={isLast ? 'done' : 'next'}
               value={typed[name]}
-              onChangeText={(text) => {
+              onChangeText={(text: string) => {
                 setTyped((now) => ({ ...now, [name]: text }));
                 setErrors({});
               }}
@@ -85,6 +94,6 @@ export function AddEntry({ kind, fields, more, buttonLabel, autoFocus }: Props):
 
 const styles = StyleSheet.create({
   entry: { gap: space.xs },
-  line: { flexDirection: 'row', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   add: { width: size.target, borderRadius: radius.sm, backgroundColor: colors.roundButton },
 });

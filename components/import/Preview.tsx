@@ -1,0 +1,141 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useActivityActions } from '@/components/activity/useActivityActions';
+import { Banner, Button, CheckRow, Icon, Loading, Segmented, Select, Sheet, Text, View } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { usePlan } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
+import { IMPORT_LIMITS } from '@/models/import/table';
+import type { PickedFile } from '@/services/platform/pickFile';
+import type { Plan } from '@/services/sync/types';
+
+import { ColumnChoices } from './ColumnChoices';
+import { DateOrderQuestion } from './DateOrderQuestion';
+import { FallbackQuestion } from './FallbackQuestion';
+import { NamedLists } from './NamedLists';
+import { OutcomeRows } from './OutcomeRows';
+import { useFileDrop } from './useFileDrop';
+import { usePreview } from './usePreview';
+import type { Opened } from './useSource';
+
+interface Props {
+  opened: Opened;
+  onBack(): void;
+  onClose(): void;
+  onDrop(file: PickedFile): void;
+}
+
+/** All that an import would do, and every choice about it, before anything is saved. */
+export function Preview({ opened, onBack, onClose, onDrop }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { save } = useActivityActions();
+  useFileDrop(useLatestCallback(onDrop));
+  // While it is being saved the preview stands still, or its own rows would turn it into "nothing changes".
+  const [savedOnto, setSavedOnto] = useState<Plan | null>(null);
+  const plan = usePlan((latest) => savedOnto ?? latest);
+  const { answers, answer, chooseSheet, reading, outcome, isStale, remember } = usePreview(opened, plan);
+  const count = outcome ? outcome.added.length + outcome.changed.length : 0;
+  const isSaving = useRef(false);
+
+  async function confirm(): Promise<void> {
+    if (!outcome?.drafts || isSaving.current) return;
+    isSaving.current = true;
+    setSavedOnto(plan);
+    remember();
+    if (await save(outcome.drafts, { message: t('import.done', { count }) })) return onClose();
+    isSaving.current = false;
+    setSavedOnto(null);
+  }
+
+  const missing = outcome?.drafts === null && (outcome.added.some(({ company }) => !company) ? 'company' : 'location');
+  const footer =
+    outcome && count === 0 ? (
+      <Button variant="secondary" label={t('import.nothingChanges')} onPress={confirm} />
+    ) : (
+      <Button
+        label={missing ? t(`import.ask.first.${missing}`) : outcome ? t('import.save', { count }) : t('import.open')}
+        disabled={!outcome?.drafts || isStale}
+        busy={savedOnto !== null}
+        onPress={confirm}
+      />
+    );
+
+  return (
+    <Sheet large title={t('import.open')} onClose={onClose} footer={footer}>
+      <View style={styles.source}>
+        <Icon name="document-text-outline" />
+        <Text bold numberOfLines={2} style={styles.name}>
+          {opened.name ?? t('import.choose.pasted')}
+        </Text>
+        <Button variant="plain" label={t('import.choose.another')} onPress={onBack} />
+      </View>
+      {opened.tables.length > 1 && (
+        <Select
+          label={t('import.sheet')}
+          value={answers.sheet}
+          options={opened.tables.map(({ name }, value) => ({ value, label: name }))}
+          onChange={chooseSheet}
+        />
+      )}
+      {reading.fault && <Banner tone="danger" message={t(`import.fault.${reading.fault}`, IMPORT_LIMITS)} />}
+      {reading.doubt && (
+        <DateOrderQuestion
+          doubt={reading.doubt}
+          value={answers.dateOrder}
+          onChange={(dateOrder) => answer({ dateOrder })}
+        />
+      )}
+      {reading.hasUnreadDays && <Banner message={t('import.unreadDays')} />}
+      {(['company', 'location'] as const).map(
+        (field) =>
+          outcome &&
+          outcome.unnamed[field] > 0 && (
+            <FallbackQuestion
+              key={field}
+              field={field}
+              count={outcome.unnamed[field]}
+              setup={plan.setup}
+              value={answers.fallbacks[field]}
+              onChange={(name) => answer({ fallbacks: { ...answers.fallbacks, [field]: name } })}
+            />
+          ),
+      )}
+      {reading.fault !== 'tooManyRows' && (
+        <ColumnChoices
+          key={answers.sheet}
+          table={opened.tables[answers.sheet]}
+          reading={reading}
+          onChange={(chosen) => answer({ columns: { ...answers.columns, ...chosen } })}
+        />
+      )}
+      {reading.fillDown !== null && (
+        <CheckRow
+          label={t('import.fillDown')}
+          checked={reading.fillDown}
+          onChange={(fillDown) => answer({ fillDown })}
+        />
+      )}
+      {outcome?.isLong && (
+        <Segmented
+          label={t('import.reach.label')}
+          value={answers.whole ? 'all' : 'soon'}
+          options={(['soon', 'all'] as const).map((value) => ({ value, label: t(`import.reach.${value}`) }))}
+          onChange={(reach) => answer({ whole: reach === 'all' })}
+        />
+      )}
+      {!plan.isWhole && <Loading />}
+      {(outcome || reading.skipped.length > 0) && (
+        <OutcomeRows reading={reading} outcome={outcome} setup={plan.setup}>
+          {outcome && <NamedLists named={outcome.named} />}
+        </OutcomeRows>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  source: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flex: 1 },
+});
