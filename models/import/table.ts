@@ -86,7 +86,8 @@ export function valueOf(cell: Cell): string {
 }
 
 /** Names are the same whatever their case, accents and spaces. */
-export const nameKey = (name: string): string => foldText(name).replaceAll(' ', '');
+export const nameKey = (name: string): string =>
+  (/[^ -~]/.test(name) ? foldText(name) : name.toLowerCase()).replaceAll(' ', '');
 
 /** `A` for 0, `AA` for 26. */
 export const columnLetter = (column: number): string =>
