@@ -1,21 +1,8 @@
-import { sql } from 'kysely';
 import { slicesOf } from '@/models/lists';
 import type { Instant } from '@/models/types';
-import { compiledOnce } from '../db/compiled';
 import { IDS_PER_QUERY, selectInSlices } from '../db/slices';
 import type { Db } from '../db/tables';
 import { stopWatching, watchedProjects, type LiveSocket } from './rooms';
-
-const selectEntitled = compiledOnce((db, projectId: string, now: Instant, hashes: string[]) =>
-  db
-    .selectFrom('access_tokens')
-    .innerJoin('memberships', 'memberships.user_id', 'access_tokens.user_id')
-    .select('hash')
-    .where('project_id', '=', projectId)
-    .where('deleted', '=', sql.lit(0))
-    .where('expires_at', '>', now)
-    .where('hash', 'in', hashes),
-);
 
 /** Those whose token still holds, and who are still members. */
 export async function entitledListeners(
@@ -25,7 +12,17 @@ export async function entitledListeners(
   now: Instant,
 ): Promise<LiveSocket[]> {
   const hashes = sockets.map(({ data }) => data.tokenHash);
-  const rows = await selectInSlices(hashes, (slice) => selectEntitled(db, projectId, now, slice));
+  const rows = await selectInSlices(hashes, (slice) =>
+    db
+      .selectFrom('access_tokens')
+      .innerJoin('memberships', 'memberships.user_id', 'access_tokens.user_id')
+      .select('hash')
+      .where('project_id', '=', projectId)
+      .where('deleted', '=', 0)
+      .where('expires_at', '>', now)
+      .where('hash', 'in', slice)
+      .execute(),
+  );
   const entitled = new Set(rows.map(({ hash }) => hash));
   return sockets.filter(({ data }) => entitled.has(data.tokenHash));
 }

@@ -2,33 +2,29 @@ import { idsOf, slicesOf } from '@/models/lists';
 import { Usage } from '@/models/plan/usage';
 import { lastWeekOf } from '@/models/packed/chunks';
 import type { Activity } from '@/models/types';
-import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { joinedJson, parseJoined, ROWS_PER_INSERT, selectInSlices } from '../db/slices';
 import { updateCounts, type Revision } from './promise-counts';
-import type { PlanTables } from './tables';
 
 const activitiesOf = (db: Db, projectId: string) => db.selectFrom('activities').where('project_id', '=', projectId);
-
-const selectRows = compiledOnce((db, projectId: string, ids: string[]) =>
-  activitiesOf(db, projectId).select(['id', 'seq', 'state']).where('id', 'in', ids),
-);
 
 export function readActivityRows(
   db: Db,
   projectId: string,
   ids: Iterable<string>,
 ): Promise<{ id: string; seq: number; state: string }[]> {
-  return selectInSlices(ids, (slice) => selectRows(db, projectId, slice));
+  return selectInSlices(ids, (slice) =>
+    activitiesOf(db, projectId).select(['id', 'seq', 'state']).where('id', 'in', slice).execute(),
+  );
 }
-
-const selectStates = compiledOnce((db, projectId: string, ids: string[]) =>
-  activitiesOf(db, projectId).select(joinedJson('state')).where('id', 'in', ids),
-);
 
 export async function readActivities(db: Db, projectId: string, ids: Iterable<string>): Promise<Map<string, Activity>> {
   const activities = await selectInSlices(ids, (slice) =>
-    selectStates(db, projectId, slice).then(parseJoined<Activity>),
+    activitiesOf(db, projectId)
+      .select(joinedJson('state'))
+      .where('id', 'in', slice)
+      .execute()
+      .then(parseJoined<Activity>),
   );
   return new Map(activities.map((activity) => [activity.id, activity]));
 }
@@ -36,17 +32,13 @@ export async function readActivities(db: Db, projectId: string, ids: Iterable<st
 const selectChanged = (db: Db, projectId: string, afterSeq: number) =>
   activitiesOf(db, projectId).select('id').where('seq', '>', afterSeq);
 
-const selectSomeChanged = compiledOnce((db, projectId: string, afterSeq: number, limit: number) =>
-  selectChanged(db, projectId, afterSeq).limit(limit),
-);
-
 export async function changedActivityIds(
   db: Db,
   projectId: string,
   afterSeq: number,
   limit: number,
 ): Promise<string[]> {
-  return idsOf(await selectSomeChanged(db, projectId, afterSeq, limit));
+  return idsOf(await selectChanged(db, projectId, afterSeq).limit(limit).execute());
 }
 
 /** In the order of their last weeks, so that one week lies in few of a device's chunks. */
@@ -81,23 +73,6 @@ export async function readUsage(db: Db, projectId: string): Promise<Usage> {
   return usage;
 }
 
-const upsertRows = compiledOnce((db, rows: PlanTables['activities'][]) =>
-  db
-    .insertInto('activities')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.columns(['project_id', 'id']).doUpdateSet(({ ref }) => ({
-        seq: ref('excluded.seq'),
-        last_week: ref('excluded.last_week'),
-        company_id: ref('excluded.company_id'),
-        location_id: ref('excluded.location_id'),
-        wbs_id: ref('excluded.wbs_id'),
-        deleted: ref('excluded.deleted'),
-        state: ref('excluded.state'),
-      })),
-    ),
-);
-
 export async function writeRevisions(
   db: Db,
   projectId: string,
@@ -117,6 +92,20 @@ export async function writeRevisions(
       deleted: activity.deleted ? (1 as const) : (0 as const),
       state: JSON.stringify(activity),
     }));
-    await upsertRows(db, rows);
+    await db
+      .insertInto('activities')
+      .values(rows)
+      .onConflict((conflict) =>
+        conflict.columns(['project_id', 'id']).doUpdateSet(({ ref }) => ({
+          seq: ref('excluded.seq'),
+          last_week: ref('excluded.last_week'),
+          company_id: ref('excluded.company_id'),
+          location_id: ref('excluded.location_id'),
+          wbs_id: ref('excluded.wbs_id'),
+          deleted: ref('excluded.deleted'),
+          state: ref('excluded.state'),
+        })),
+      )
+      .execute();
   }
 }

@@ -4,11 +4,9 @@ import { groupBy, slicesOf } from '@/models/lists';
 import { cursorOf, seqOf } from '@/models/changes/cursor';
 import { replay, type Replayed } from '@/models/changes/replay';
 import type { LoggedChange } from '@/models/types';
-import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
 import { joinedJson, parseJoined, ROWS_PER_INSERT, selectInSlices } from '../db/slices';
-import type { PlanTables } from './tables';
 
 /** With its first answer, which a retry gets again, and the ids of all changes that were made `together` with it. */
 export type StoredChange = LoggedChange & { rev: string; lost: boolean; group?: string[] };
@@ -30,17 +28,6 @@ const inOrderOfArrival = (a: StoredChange, b: StoredChange): number => a.seq - b
 const selectChanges = (db: Db, projectId: string) =>
   db.selectFrom('changes').select(joinedJson('body')).where('project_id', '=', projectId);
 
-const selectByTarget = compiledOnce((db, projectId: string, ids: string[]) =>
-  selectChanges(db, projectId).where('target_id', 'in', ids),
-);
-const selectById = compiledOnce((db, projectId: string, ids: string[]) =>
-  selectChanges(db, projectId).where('id', 'in', ids),
-);
-const selectTags = compiledOnce((db, projectId: string, numbers: number[]) =>
-  db.selectFrom('changes').select(['seq', 'tag']).where('project_id', '=', projectId).where('seq', 'in', numbers),
-);
-const insertRows = compiledOnce((db, rows: PlanTables['changes'][]) => db.insertInto('changes').values(rows));
-
 /** Each target's changes in order of arrival, up to a change number. Changes never alter, so this needs no lock. */
 export async function readLogs(
   db: Db,
@@ -49,7 +36,10 @@ export async function readLogs(
   upToSeq = Infinity,
 ): Promise<Logs> {
   const changes = await selectInSlices(targetIds, (ids) =>
-    selectByTarget(db, projectId, ids).then(parseJoined<StoredChange>),
+    selectChanges(db, projectId)
+      .where('target_id', 'in', ids)
+      .execute()
+      .then(parseJoined<StoredChange>),
   );
   return groupBy(changes.filter(({ seq }) => seq <= upToSeq).sort(inOrderOfArrival), ({ targetId }) => targetId);
 }
@@ -72,7 +62,10 @@ export async function readChangesById(
   ids: Iterable<string>,
 ): Promise<Map<string, StoredChange>> {
   const changes = await selectInSlices(ids, (slice) =>
-    selectById(db, projectId, slice).then(parseJoined<StoredChange>),
+    selectChanges(db, projectId)
+      .where('id', 'in', slice)
+      .execute()
+      .then(parseJoined<StoredChange>),
   );
   return new Map(changes.map((change) => [change.id, change]));
 }
@@ -85,7 +78,12 @@ export async function knownCursors(
 ): Promise<Set<string>> {
   const known = new Set([cursorOf(0, ''), cursorOf(seq, tag)]);
   const rows = await selectInSlices(cursors.filter((cursor) => !known.has(cursor)).map(seqOf), (numbers) =>
-    selectTags(db, project.id, numbers),
+    db
+      .selectFrom('changes')
+      .select(['seq', 'tag'])
+      .where('project_id', '=', project.id)
+      .where('seq', 'in', numbers)
+      .execute(),
   );
   for (const row of rows) known.add(cursorOf(row.seq, row.tag));
   return known;
@@ -121,7 +119,7 @@ export async function appendChanges(
       company_id: (change.kind === 'activity' && change.set.companyId) || null,
       body: JSON.stringify(change),
     }));
-    await insertRows(db, rows);
+    await db.insertInto('changes').values(rows).execute();
     for (const { body } of rows) bytes += Buffer.byteLength(body);
   }
   return bytes;

@@ -1,36 +1,33 @@
-import { sql } from 'kysely';
 import { groupBy, slicesOf } from '@/models/lists';
 import { LIST_BY_KIND, ROW_KINDS } from '@/models/plan/fields';
 import { listOf, withRows } from '@/models/plan/setup';
 import type { Company, Project, Setup } from '@/models/types';
-import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { listMembers } from '../projects/access';
 import { ROWS_PER_INSERT } from '../db/slices';
 
-const selectRows = compiledOnce((db, projectId: string, afterSeq: number) =>
-  db.selectFrom('setup_rows').select(['kind', 'state']).where('project_id', '=', projectId).where('seq', '>', afterSeq),
-);
-
 /** With `afterSeq`, the lists hold only the rows that changed after it. */
 export async function readSetup(db: Db, project: Project, afterSeq = 0, withMembers = true): Promise<Setup> {
-  const byKind = groupBy(await selectRows(db, project.id, afterSeq), ({ kind }) => kind);
+  const changed = await db
+    .selectFrom('setup_rows')
+    .select(['kind', 'state'])
+    .where('project_id', '=', project.id)
+    .where('seq', '>', afterSeq)
+    .execute();
+  const byKind = groupBy(changed, ({ kind }) => kind);
   const lists = [...byKind].map(([kind, rows]) => [LIST_BY_KIND[kind], rows.map(({ state }) => JSON.parse(state))]);
   const members = withMembers ? await listMembers(db, project.id) : [];
   return withRows({ project, members, companies: [], locations: [], workBreakdowns: [] }, Object.fromEntries(lists));
 }
 
-const selectDeletedCompanies = compiledOnce((db, projectId: string) =>
-  db
+export async function readDeletedCompanies(db: Db, projectId: string): Promise<Company[]> {
+  const rows = await db
     .selectFrom('setup_rows')
     .select('state')
     .where('project_id', '=', projectId)
-    .where('kind', '=', sql.lit('company'))
-    .where('deleted', '=', sql.lit(1)),
-);
-
-export async function readDeletedCompanies(db: Db, projectId: string): Promise<Company[]> {
-  const rows = await selectDeletedCompanies(db, projectId);
+    .where('kind', '=', 'company')
+    .where('deleted', '=', 1)
+    .execute();
   return rows.map((row) => JSON.parse(row.state));
 }
 
