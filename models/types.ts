@@ -95,6 +95,8 @@ export type LoggedChange<K extends Kind = Kind> = Draft<K> & {
   seenSeq: number;
   at: Instant;
   atWeek: Week;
+  /** On a change of dates: the project's day at `at`, so that a new time zone changes no figure. 0.1.0 kept none. */
+  atDay?: Day;
   receivedAt: Instant;
   by: string;
   deviceId: string;

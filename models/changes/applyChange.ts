@@ -1,4 +1,5 @@
 import { blanks, DETAIL_FIELDS } from '../plan/fields';
+import { dayAt } from '../plan/weeks';
 import { isDeletable, promiseFor } from '../ppc/promises';
 import type { Activity, ActivitySet, Calendar, LoggedChange, Reason, Reassignment, Week, WeekPromise } from '../types';
 import { firmUp, judgeDates, startFirstHour } from './firmness';
@@ -6,7 +7,7 @@ import { firmUp, judgeDates, startFirstHour } from './firmness';
 /** What one step of the replay needs of a change, whether it is on the server's log or in a device's queue. */
 export interface Step extends Pick<
   LoggedChange<'activity'>,
-  'targetId' | 'week' | 'set' | 'reason' | 'backlogOnly' | 'at' | 'atWeek' | 'by'
+  'targetId' | 'week' | 'set' | 'reason' | 'backlogOnly' | 'at' | 'atWeek' | 'atDay' | 'by'
 > {
   /** About the result of the week that it leaves: its author had not seen it, or saw one that was later undone. */
   result?: 'unseen' | 'undone';
@@ -76,7 +77,12 @@ function writeDatesAndOwner(activity: Working, step: Step, calendar: Calendar): 
   const { plannedStart, plannedFinish, ownerId } = step.set;
   const promise = promiseFor(activity, activity.committedWeek);
   if (promise && plannedStart && plannedFinish) {
-    judgeDates(promise, { plannedStart, plannedFinish }, { at: step.at, reason: reasonOf(step) }, calendar);
+    judgeDates(
+      promise,
+      { plannedStart, plannedFinish },
+      { today: step.atDay ?? dayAt(step.at, calendar.timeZone), reason: reasonOf(step) },
+      calendar,
+    );
   }
   const holder = promise ?? activity;
   if (plannedStart !== undefined) holder.plannedStart = plannedStart;

@@ -1,8 +1,8 @@
 // The part of a replay's step that shows what flatters PPC. Each function writes to the step's own copy of a promise.
-import { addDays, dayAt, daysBetween } from '../plan/weeks';
+import { addDays, daysBetween } from '../plan/weeks';
 import { countWorkingDays } from '../plan/workingDays';
 import { isFirm } from '../ppc/promises';
-import type { Calendar, Instant, Reason, Span, Week, WeekPromise } from '../types';
+import type { Calendar, Day, Instant, Reason, Span, Week, WeekPromise } from '../types';
 
 /** Long enough for a meeting to change its mind. */
 const FIRST_HOUR_MS = 3_600_000;
@@ -26,11 +26,11 @@ const lengthOf = (span: Span, calendar: Calendar): number =>
 export function judgeDates(
   promise: WeekPromise,
   dates: Span,
-  { at, reason }: { at: Instant; reason: Reason | null },
+  { today, reason }: { today: Day; reason: Reason | null },
   calendar: Calendar,
 ): void {
   if (!promise.firm) {
-    promise.addedAfter = dates.plannedFinish < dayAt(at, calendar.timeZone);
+    promise.addedAfter = dates.plannedFinish < today;
     return;
   }
   const firm = (promise.firmDates ??= { plannedStart: promise.plannedStart, plannedFinish: promise.plannedFinish });

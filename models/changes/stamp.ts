@@ -78,7 +78,7 @@ export function withTrueTimes<Logged extends LoggedChange>(log: readonly Logged[
     const index = log.indexOf(change);
     const followers = mended.slice(index + 1).filter((later) => followsFrom(later, change, log));
     const at = followers.reduce((first, later) => Math.min(first, later.at), latest) - 1;
-    mended[index] = { ...change, at, atWeek: weekAt(at, calendar), receivedAt: latest };
+    mended[index] = { ...change, at, atWeek: weekAt(at, calendar), atDay: undefined, receivedAt: latest };
   }
   return mended;
 }

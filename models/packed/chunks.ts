@@ -5,9 +5,11 @@ import { addWeeks } from '../plan/weeks';
 /** Some hundred rows to a stored value read ten times faster than a key each, and compress better. */
 export const ROWS_PER_CHUNK = 500;
 
+export const NO_WEEK = 'none';
+
 /** Sorting by this puts one week's activities in few chunks. Those never committed come last. */
 export const lastWeekOf = (activity: Activity): string =>
-  activity.promises.reduce((last, { week }) => (week > last ? week : last), '') || 'none';
+  activity.promises.reduce((last, { week }) => (week > last ? week : last), '') || NO_WEEK;
 
 /**
  * Cuts rows that are sorted by their last week. A cold start shows this week, or by then the next, so each of the two

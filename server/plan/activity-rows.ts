@@ -1,6 +1,6 @@
 import { idsOf, slicesOf } from '@/models/lists';
 import { Usage } from '@/models/plan/usage';
-import { lastWeekOf } from '@/models/packed/chunks';
+import { lastWeekOf, NO_WEEK } from '@/models/packed/chunks';
 import type { Activity } from '@/models/types';
 import type { Db } from '../db/tables';
 import { joinedJson, parseJoined, ROWS_PER_INSERT, selectInSlices } from '../db/slices';
@@ -52,6 +52,17 @@ export function activitiesByWeek(
     .orderBy('last_week')
     .orderBy('seq')
     .execute();
+}
+
+export async function activitiesPromisedAfter(db: Db, projectId: string, week: string): Promise<string[]> {
+  return idsOf(
+    await selectChanged(db, projectId, 0).where('last_week', '>', week).where('last_week', '!=', NO_WEEK).execute(),
+  );
+}
+
+/** Only for these do working days matter, in how far they have slipped. */
+export async function activitiesMovedWhenFirm(db: Db, projectId: string): Promise<string[]> {
+  return idsOf(await selectChanged(db, projectId, 0).where('state', 'like', '%"firmDates":{%').execute());
 }
 
 export async function countActivities(db: Db, projectId: string): Promise<number> {

@@ -14,7 +14,14 @@ import type { Activity, Change, Instant, Setup } from '@/models/types';
 import { toIso } from '../clock';
 import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
-import { activitiesByWeek, countActivities, readActivities, readUsage, writeRevisions } from './activity-rows';
+import {
+  activitiesMovedWhenFirm,
+  activitiesPromisedAfter,
+  countActivities,
+  readActivities,
+  readUsage,
+  writeRevisions,
+} from './activity-rows';
 import { Batch, isProblem, type BatchInput } from './batch';
 import {
   activitiesThatNamed,
@@ -128,17 +135,24 @@ async function undoFallenGroups(trx: Db, batch: Batch, replayed: Map<string, Rep
 
 /** The activities outside the batch whose replay the new setup may alter. */
 async function affectedBy(trx: Db, before: Setup, after: Setup): Promise<string[]> {
-  const calendarOf = ({ project }: Setup): string =>
-    `${project.startChanges?.length} ${project.timeZone} ${project.workingDays}`;
-  if (calendarOf(before) !== calendarOf(after)) return idsOf(await activitiesByWeek(trx, after.project.id, 0));
+  const { id, startChanges = [], workingDays } = after.project;
+  const newStarts = startChanges.slice(before.project.startChanges?.length ?? 0);
   const [was, is] = [before, after].map((setup) => rulesOf(setup).reassignments);
-  if (JSON.stringify(was) === JSON.stringify(is)) return [];
-  // A company's deletion has a place in the replay of every activity that ever named it, or one that it took over.
-  return activitiesThatNamed(
-    trx,
-    after.project.id,
-    [...was, ...is].map(({ from }) => from),
+  const isIn = (events: typeof was, { changeId }: (typeof was)[number]) =>
+    events.some((each) => each.changeId === changeId);
+  const companyIds = new Set(
+    [...was, ...is].filter((event) => isIn(was, event) !== isIn(is, event)).map(({ from }) => from),
   );
+  // A company's deletion has a place in the replay of every activity that ever named it, or one that it took over.
+  for (const companyId of companyIds) for (const { from, to } of is) if (to === companyId) companyIds.add(from);
+
+  return [
+    ...(await activitiesThatNamed(trx, id, [...companyIds])),
+    ...(newStarts.length > 0
+      ? await activitiesPromisedAfter(trx, id, newStarts.map(({ through }) => through).sort()[0])
+      : []),
+    ...(String(workingDays) === String(before.project.workingDays) ? [] : await activitiesMovedWhenFirm(trx, id)),
+  ];
 }
 
 /** Whether the batch may have hidden a location or brought one back. */
@@ -166,7 +180,7 @@ async function commit(trx: Db, batch: Batch, setupBefore: Setup, stored: Stored)
   const revisions = [...replayed].map(([id, { activity }]) => ({ before: stored.get(id), after: activity }));
   const bytes = await appendChanges(trx, projectId, tag, added);
   await writeRevisions(trx, projectId, batch.seq, revisions);
-  const others = (await affectedBy(trx, setupBefore, plan.setup)).filter((id) => !replayed.has(id));
+  const others = [...new Set(await affectedBy(trx, setupBefore, plan.setup))].filter((id) => !replayed.has(id));
   await replayAgain(trx, plan.setup, others, batch.seq);
   if (touchesHiddenLocation(batch, revisions)) {
     plan.setup = { ...plan.setup, locations: settleLocations(plan.setup, await readUsage(trx, projectId)) };

@@ -10,7 +10,7 @@ import type { WorkingPlan } from '@/models/changes/workingPlan';
 import { ROW_KINDS } from '@/models/plan/fields';
 import { listOf, live, rowOf } from '@/models/plan/setup';
 import { deletionProblem } from '@/models/plan/usage';
-import { weekAt } from '@/models/plan/weeks';
+import { dayAt, weekAt } from '@/models/plan/weeks';
 import { countsOf } from '@/models/ppc/insights';
 import type { Change, Instant, Member, SetupKind, SetupRow, Week } from '@/models/types';
 import { replayStored, type Logs, type StoredChange } from './log';
@@ -162,7 +162,10 @@ export class Batch {
       ...{ rev: cursorOf(seq, tag), lost: false },
     } as StoredChange;
     const at = stampOf(stored, Date.parse(change.at), now, log);
-    return at === null ? null : Object.assign(stored, { at, atWeek: weekAt(at, plan.setup.project) });
+    if (at === null) return null;
+    const { project } = plan.setup;
+    const atDay = 'plannedFinish' in set ? dayAt(at, project.timeZone) : undefined;
+    return Object.assign(stored, { at, atWeek: weekAt(at, project), atDay });
   }
 
   private add(change: StoredChange): void {

@@ -18,9 +18,10 @@ import { readCounts } from './promise-counts';
 import { inOneView, replayInPages, seqOfKnown } from './reading';
 import * as schemas from './schemas';
 import { readSetup } from './setup-rows';
+import { SharedDownloads } from './shared-downloads';
 
 type Params = { id: string };
-type Text = AsyncIterable<string> | string;
+type Text = AsyncIterable<string | Buffer> | string;
 
 const send = (reply: FastifyReply, type: string, body: Text): FastifyReply =>
   reply
@@ -31,12 +32,14 @@ const send = (reply: FastifyReply, type: string, body: Text): FastifyReply =>
 const LINES = 'text/plain';
 const JSON_TYPE = 'application/json';
 
-async function* startingWith(first: string, rest: AsyncIterable<string>): AsyncGenerator<string> {
+async function* startingWith(first: string, rest: AsyncIterable<Buffer>): AsyncGenerator<string | Buffer> {
   yield first;
   yield* rest;
 }
 
 export const readRoutes: Routes = (app, { db, clock, differences }) => {
+  const downloads = new SharedDownloads();
+
   app.get<{ Params: Params; Querystring: Static<typeof schemas.snapshotQuery> }>(
     '/projects/:id/snapshot',
     {
@@ -72,13 +75,16 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
         }
         const cursor = cursorAt(access);
         const setup = await readSetup(trx, access.project);
-        const rows = await activitiesByWeek(trx, params.id, query.form ? 0 : (afterSeq ?? 0));
         if (query.form) {
-          const chunks = chunksOf(rows, weekAt(now, setup.project)).map(idsOf);
-          const header: SnapshotHeader = { ...head, whole: { cursor, setup, chunks: chunks.length } };
-          return startingWith(line(header), chunkLines(db, setup, chunks, access.seq));
+          const thisWeek = weekAt(now, setup.project);
+          const { count, lines } = await downloads.get(`${params.id} ${cursor} ${thisWeek}`, async () => {
+            const chunks = chunksOf(await activitiesByWeek(trx, params.id, 0), thisWeek).map(idsOf);
+            return { count: chunks.length, lines: chunkLines(db, setup, chunks, access.seq) };
+          });
+          const header: SnapshotHeader = { ...head, whole: { cursor, setup, chunks: count } };
+          return startingWith(line(header), lines());
         }
-        const ids = idsOf(rows);
+        const ids = idsOf(await activitiesByWeek(trx, params.id, afterSeq ?? 0));
         return plainSnapshotText({
           head: { cursor, ...head },
           setup,
@@ -91,18 +97,13 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
     },
   );
 
-  /** Of one activity, or without one of all. */
-  const readForHistory = (projectId: string, userId: string, activityId?: string) =>
+  const readForHistory = (projectId: string, userId: string, activityId: string) =>
     inOneView(db, async (trx) => {
       const { project, seq } = await requireMember(trx, projectId, userId, clock.now());
-      if (activityId && (await readActivityRows(trx, projectId, [activityId])).length === 0) {
+      if ((await readActivityRows(trx, projectId, [activityId])).length === 0) {
         throw new HttpError('not_found', 'This project has no such activity.');
       }
-      return {
-        seq,
-        setup: await readSetup(trx, project),
-        ids: activityId ? [activityId] : idsOf(await activitiesByWeek(trx, projectId, 0)),
-      };
+      return { seq, setup: await readSetup(trx, project), ids: [activityId] };
     });
 
   app.get<{ Params: Params; Querystring: { form?: string } }>(
@@ -116,8 +117,14 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
     },
     async ({ userId, params, query }, reply) => {
       requireOwnForm(query.form);
-      const { setup, ids, seq } = await readForHistory(params.id, userId);
-      return send(reply, LINES, historyLines(db, setup, ids, seq));
+      const { lines } = await inOneView(db, async (trx) => {
+        const access = await requireMember(trx, params.id, userId, clock.now());
+        return downloads.get(`${params.id} ${cursorAt(access)} history`, async () => {
+          const ids = idsOf(await activitiesByWeek(trx, params.id, 0));
+          return { count: ids.length, lines: historyLines(db, await readSetup(trx, access.project), ids, access.seq) };
+        });
+      });
+      return send(reply, LINES, lines());
     },
   );
 

@@ -62,7 +62,7 @@ describe('what flatters PPC', () => {
   });
 
   test('slips and late additions lower the second figure, and not PPC', async () => {
-    const { at, maria, promise, week, activity } = await newDiary();
+    const { at, project, maria, promise, week, activity, onDevice } = await newDiary();
     for (const id of ['kept', 'later', 'shorter', 'earlier']) await promise(id, W01, 5, 6);
     at(jan(5));
     await maria.does('later', dates(7, 8), { week: W01, reason: RAIN });
@@ -72,6 +72,10 @@ describe('what flatters PPC', () => {
     for (const id of ['kept', 'later', 'shorter', 'earlier', 'added']) await maria.does(id, complete, { week: W01 });
     expect(await week(W01)).toMatchObject({ ppc: 1, slipped: 2, addedAfter: 1, keptAsPromised: 0.5 });
     expect((await activity('later')).promises).toMatchObject([{ slippedDays: 2, slipReason: RAIN }]);
+
+    await maria.does(project.id, { workingDays: [1, 2, 3, 4], timeZone: 'Pacific/Kiritimati' }, { kind: 'project' });
+    expect((await onDevice('later')).promises).toMatchObject([{ slippedDays: 1 }]);
+    expect(await week(W01)).toMatchObject({ slipped: 2, addedAfter: 1 });
   });
 });
 

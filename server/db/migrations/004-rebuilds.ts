@@ -8,6 +8,12 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await schema.alterTable('projects').addColumn('log_bytes', 'bigint', startsAs(0)).execute();
   await schema.alterTable('projects').addColumn('needs_rebuild', 'integer', startsAs(0)).execute();
   await schema.alterTable('activities').addColumn('wbs_id', 'text').execute();
+  await schema
+    .createIndex('changes_by_company')
+    .on('changes')
+    .columns(['project_id', 'company_id'])
+    .where('company_id', 'is not', null)
+    .execute();
 
   await schema.dropTable('promise_counts').execute();
   await schema
