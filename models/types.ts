@@ -51,15 +51,6 @@ export type Setup = Static<typeof setup.Setup>;
 export type WeekRules = Pick<Project, 'weekStartDay' | 'startChanges'>;
 export type Calendar = WeekRules & Pick<Project, 'timeZone' | 'workingDays'>;
 
-export interface Invite {
-  code: string;
-  projectId: string;
-  role: Role;
-  companyId: string | null;
-  expiresAt: string;
-  usedBy: string | null;
-}
-
 export type RowKind = keyof typeof setup.ROW_KINDS;
 export type RowByKind = { [Each in RowKind]: Static<(typeof setup.ROW_KINDS)[Each]['row']> };
 export type SetupRow = RowByKind[RowKind];
@@ -101,6 +92,8 @@ export type LoggedChange<K extends Kind = Kind> = Draft<K> & {
   by: string;
   deviceId: string;
   order?: number;
+  /** Its first answer, which a retry gets again. */
+  lost?: boolean;
   /** It could not apply when it arrived, and never will. */
   skipped?: boolean;
   /** On an Undo that the server itself has made: whose change forced it. */

@@ -110,7 +110,10 @@ function lostValues(standing: readonly Logged[]): SetupConflict[] {
  * wins, and a field that only undone changes wrote goes back to what it was.
  */
 export function replaySetupRow(setup: Setup, logged: readonly Logged[], rev: string): Setup {
-  const log = withTrueTimes(logged, setup.project);
+  // Release 0.1.0 marked the delete of a location in use only as lost.
+  const wasRefusedByUse = ({ kind, set, lost }: Logged): boolean => kind === 'location' && 'deleted' in set && !!lost;
+  const marked = logged.map((change) => (wasRefusedByUse(change) ? { ...change, skipped: true } : change));
+  const log = withTrueTimes(marked, setup.project);
   const weighed = weighUndos(log);
   const { standing } = weighed;
   const { kind } = log[0];

@@ -8,8 +8,8 @@ import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
 import { joinedJson, parseJoined, ROWS_PER_INSERT, selectInSlices } from '../db/slices';
 
-/** With its first answer, which a retry gets again, and the ids of all changes that were made `together` with it. */
-export type StoredChange = LoggedChange & { rev: string; lost: boolean; group?: string[] };
+/** With the ids of all changes that were made `together` with it. */
+export type StoredChange = LoggedChange & { rev: string; group?: string[] };
 export type Logs = Map<string, StoredChange[]>;
 
 export const newTag = (): string => randomBytes(4).toString('base64url');

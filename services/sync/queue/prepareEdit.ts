@@ -35,7 +35,7 @@ export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, 
   const changes: Change[] = [];
   const undo: Draft[] = [];
 
-  for (const given of drafts) {
+  for (const [index, given] of drafts.entries()) {
     const { setup, usage } = working;
     if (given.reverts && at - given.reverts.at > UNDO_WITHIN_MS) return { problem: { code: 'undo_expired' } };
     const context = { setup, member: memberOf(setup, userId), activity: working.activity(given.targetId) };
@@ -46,9 +46,13 @@ export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, 
 
     const target = targetOf(given);
     const before = target && 'unmade' in target && target.unmade ? undefined : target;
+    const id = inTimeOrder(newId(), at);
+    // A group is named after its first change, so that the next edit in the queue can never join it.
+    const joins = given.together && given.together === drafts[index - 1]?.together;
     const change: Change = {
       ...checked.draft,
-      id: inTimeOrder(newId(), at),
+      id,
+      together: joins ? changes[index - 1].together : given.together && id,
       rev: given.rev ?? target?.rev ?? null,
       at: new Date(at).toISOString(),
       creates: !before && !given.undoes,
