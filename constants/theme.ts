@@ -8,6 +8,8 @@ export const colors = {
   surfaceAlt: '#f8fafc',
   input: '#f9fafb',
   border: '#e5e7eb',
+  /** Between the board's lanes, to be seen across a room. */
+  gridLine: '#d1d5db',
   /** The edge of a field or a check box, which must be found in sunlight. */
   controlBorder: '#8b93a1',
   text: '#1f2937',

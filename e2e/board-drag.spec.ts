@@ -32,7 +32,7 @@ test('a card goes to another day and lane with its length, is not opened by the 
   project,
 }) => {
   const { today, companies } = project;
-  await project.addActivities([{ title: 'Pour deck', day: addDays(today, -1), days: 2 }]);
+  await project.addActivities([{ title: 'Pour deck', day: addDays(today, -1), days: 2, fresh: true }]);
   const hand = await open(page, project);
 
   await hand.lift(card(page, 'Pour deck'));
@@ -91,7 +91,7 @@ test('75% stays 75% after the miss is dragged to the backlog, and its card stays
   await expect(ppc(page)).toHaveText('75%PPC so far3 of 4');
   await hand.drag(card(page, 'Missed pour'), await middleOf(tray(page)));
   await stored(project, 'Missed pour').toMatchObject({ status: 'backlog', committedWeek: null });
-  await expect(card(page, 'Missed pour')).toContainText('Materials · Moved to backlog');
+  await expect(card(page, 'Missed pour')).toContainText(/Materials.*Moved to backlog/);
   await expect(ppc(page)).toHaveText('75%PPC so far3 of 4');
 });
 
@@ -119,7 +119,7 @@ test('a last-planner’s drop on another company is refused, and says why', asyn
 
 test('a card held at the edge scrolls the board to the last lane, and lands there', async ({ page, planner }) => {
   const project = await seedProject(planner, { companies: manyLanes });
-  await project.addActivities([{ title: 'Pour deck', status: 'committed' }]);
+  await project.addActivities([{ title: 'Pour deck', status: 'committed', fresh: true }]);
   const hand = await open(page, project);
   const view = await scroller(page).boundingBox();
   await hand.lift(card(page, 'Pour deck'));
@@ -127,10 +127,10 @@ test('a card held at the edge scrolls the board to the last lane, and lands ther
   await expect
     .poll(() => scroller(page).evaluate((each) => each.scrollHeight - each.clientHeight - each.scrollTop))
     .toBeLessThan(1);
-  await expect(page.getByTestId('day-6')).toBeInViewport({ ratio: 0.9 });
-  await hand.moveTo(await pointIn(page, 'Trade 30', 6));
+  await expect(page.getByTestId('day-4')).toBeInViewport({ ratio: 0.9 });
+  await hand.moveTo(await pointIn(page, 'Trade 30', 4));
   await hand.up();
-  const landed = { companyId: project.companies['Trade 30'], plannedStart: addDays(project.today, 4) };
+  const landed = { companyId: project.companies['Trade 30'], plannedStart: addDays(project.today, 2) };
   await stored(project, 'Pour deck').toMatchObject(landed);
 });
 
@@ -176,6 +176,7 @@ test('a mouse drags without waiting, also after the keyboard, and Escape puts th
   await expect(toast(page)).toHaveCount(0);
   await dragTo(4);
   await hand.up();
+  await page.getByRole('dialog', { name: 'Why is it later?' }).getByRole('button', { name: 'Weather' }).click();
   await stored(project, 'Pour deck').toMatchObject({ plannedStart: addDays(project.today, 2) });
 });
 

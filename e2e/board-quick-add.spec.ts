@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
 import { addDays } from '../models/plan/weeks';
 import { expect, expectAccessible, seedProject, signIn, test, toast } from './support';
-import { backlogCard, card, lane, openTray, ppc } from './support/board';
+import { backlogCard, card, isPhone, lane, openTray, ppc } from './support/board';
+import { tapsFor } from './support/taps';
 
 const form = (page: Page) => page.getByRole('form', { name: 'Quick add' });
 const title = (page: Page) => form(page).getByRole('textbox', { name: 'Title' });
 /** The lowest empty place of a lane on a day from 0 to 6. */
 const emptyDay = async (page: Page, laneName: string, column: number) => {
-  const day = await page.getByTestId(`day-${column}`).innerText();
+  const day = await page.getByTestId(`day-${column}`).getByTestId('day-name').innerText();
   return lane(page, laneName)
     .getByRole('button', { name: `Add to ${laneName} on ${day}` })
     .last();
@@ -49,26 +50,54 @@ test('a meeting enters 90 promises with 30 taps @desktop', async ({ page, planne
   const project = await seedProject(planner, { companies });
   await signIn(page, planner, project.path());
   await expect(lane(page, 'Paint')).toBeVisible();
-  const taps = await page.evaluateHandle(() => {
-    const counter = { count: 0 };
-    window.addEventListener('pointerdown', () => counter.count++, true);
-    return counter;
-  });
-  for (const company of companies) {
-    for (let column = 0; column < 5; column++) {
-      const day = await emptyDay(page, company, column);
-      await day.click();
-      for (const job of [1, 2, 3]) {
-        await page.keyboard.insertText(`${company} ${column}.${job}`);
-        await page.keyboard.press('Enter');
+  const taps = await tapsFor(page, async () => {
+    for (const company of companies) {
+      for (let column = 0; column < 5; column++) {
+        const day = await emptyDay(page, company, column);
+        await day.click();
+        for (const job of [1, 2, 3]) {
+          await page.keyboard.insertText(`${company} ${column}.${job}`);
+          await page.keyboard.press('Enter');
+        }
       }
     }
-  }
+  });
   await expect(ppc(page)).toContainText('90 open');
-  expect(await taps.jsonValue()).toEqual({ count: 30 });
+  expect(taps).toBe(30);
   await expect.poll(async () => (await project.snapshot()).activities.length).toBe(90);
   const fourthDay = { companyId: project.companies.Paint, plannedStart: addDays(project.today, 1) };
   expect(await project.activity('Paint 3.2')).toMatchObject(fourthDay);
+});
+
+test('quick add takes the filter’s code, an owner, a crew and pasted lines, and hands all to the full form', async ({
+  page,
+  project,
+}) => {
+  await project.addMember('Amir Khan', 'lastPlanner', 'Electrical');
+  await signIn(page, project.owner, project.path());
+  await page.getByRole('button', { name: 'Filter' }).click();
+  for (const name of ['Electrical', '03-100']) await page.getByRole('checkbox', { name }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await (await emptyDay(page, 'Electrical', 2)).click();
+  if (isPhone(page)) await form(page).getByRole('button', { name: 'Owner, code and crew' }).click();
+  await form(page).getByRole('combobox', { name: 'Owner' }).selectOption({ label: 'Maria Reyes' });
+  const crew = form(page).getByRole('textbox', { name: 'Crew' });
+  await crew.fill('four');
+  await expect(form(page).getByRole('alert')).toContainText('Crew');
+  await crew.fill('4');
+  await title(page).fill('Pull feeders↵Set panels');
+  await page.keyboard.press('Enter');
+  const held = { wbsId: project.codes['03-100'], crewSize: 4, ownerId: project.owner.id, plannedStart: project.today };
+  for (const each of ['Pull feeders', 'Set panels'])
+    await expect.poll(() => project.activity(each)).toMatchObject(held);
+
+  await title(page).fill('Terminate');
+  await form(page)
+    .getByRole('button', { name: /full form/i })
+    .click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await expect.poll(() => project.activity('Terminate')).toMatchObject({ ...held, status: 'committed' });
+  await expect(title(page)).toHaveValue('');
 });
 
 test('added in the tray it has no owner, and the search finds it', async ({ page, project }) => {

@@ -68,7 +68,7 @@ test('a past week shows what needs a reason, and the way back is one tap', async
   ]);
   await signIn(page, project.owner, project.path());
   await expect(page.getByTestId('day-2')).toBeInViewport({ ratio: 1 });
-  await expect(card(page, 'Pour deck')).toContainText(/Pour deckLevel 203-100MR/);
+  await expect(card(page, 'Pour deck')).toContainText(/Pour deckMRLevel 2 · 03-100/);
   await button(page, 'Previous week').click();
   await expect(ppc(page)).toHaveText('50%PPC1 of 2 · 1 unmarked');
   await expect(card(page, 'Forgotten')).toContainText('Needs reason');
@@ -129,7 +129,8 @@ test('the first drawing of another week has every card that is in view', async (
     const drawings: string[][] = [];
     const inView = (each: Element) => {
       const [a, b] = [each.getBoundingClientRect(), view.getBoundingClientRect()];
-      return a.bottom > b.top && a.top < b.bottom && a.right > b.left && a.left < b.right;
+      const heads = view.firstElementChild.getBoundingClientRect();
+      return a.bottom > heads.bottom && a.top < b.bottom && a.right > b.left && a.left < b.right;
     };
     const note = () => {
       const cards = [...view.querySelectorAll('[data-testid=card][aria-label^=Next]')].filter(inView);

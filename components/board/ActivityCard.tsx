@@ -1,89 +1,120 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 
 import { PressTarget, View } from '@/components/ui/plain';
-import { radius } from '@/constants/theme';
+import { colors, radius } from '@/constants/theme';
+import { END_GRIP } from '@/models/board/drop';
 import type { Box } from '@/models/board/layout';
 
 import { useBoardTools } from './BoardContext';
 import { CardContent, cardSurface } from './CardContent';
-import { type CardFace, type CardFit, joinParts } from './cardFace';
+import { type CardFace, joinParts } from './cardFace';
+import { type CardFit, frameWidth } from './cardFit';
 import { CARD } from './metrics';
 import { Pinned } from './scroll/Pinned';
 
-interface Props extends Box {
+interface Drawn {
   face: CardFace;
   fit: CardFit | null;
+  padY: number;
+}
+
+interface Props extends Box, Drawn {
   pending: boolean;
   inHand: boolean;
-  /** Its days in words, for a screen reader. A card in the backlog has none. */
-  when?: string;
-  /** For a long card on a board that scrolls sideways: how far its text may slide to stay in view. */
+  stretches: boolean;
+  /** Left out unless cards are being selected. */
+  selected?: boolean;
+  /** Its days in words, for a screen reader. */
+  when: string;
+  /** For a long card on a board that scrolls sideways: how much of it is out of view on the left, and how much in view. */
   slide?: number;
+  inView?: number;
 }
 
 export const ActivityCard = memo(function ActivityCard(props: Props): ReactElement {
-  const { face, fit, pending, inHand, when, slide, left, top, width, height } = props;
-  const { t, drag, openActivity } = useBoardTools();
-  const { title, status, note, place, code, owner } = face;
-  const textWidth = width - (slide ?? 0) - 2 * CARD.padX - (face.stripe ? CARD.stripe : 0) - (face.faded ? 2 : 0);
+  const { face, fit, padY, pending, inHand, stretches, selected, when, slide = 0, inView } = props;
+  const { left, top, width, height } = props;
+  const { t, drag, pressCard } = useBoardTools();
+  const { title, label, marks, place, code, crew, owner } = face;
+  const notes = marks.map(({ text }) => text).filter((text) => text !== label);
+  const people = crew !== null && t('board.crew', { count: crew });
+  const words = [title, label, ...notes, when, place, code, people, owner, pending && t('board.card.pending')];
+  // The company's colour slides along with the words, once the card's own edge is out of view.
+  const stripe = slide > 0 && face.stripe ? [styles.slidingStripe, { borderLeftColor: face.stripe }] : null;
   // Being pushed along by a neighbour does not redraw it.
-  const content = useMemo(() => <CardContent face={face} fit={fit} pending={pending} />, [face, fit, pending]);
+  const content = useMemo(() => <CardContent {...{ face, fit, pending, selected }} />, [face, fit, pending, selected]);
   return (
     <PressTarget
-      role="button"
-      testID={when ? 'card' : 'backlog-card'}
-      aria-label={joinParts([title, status, note, when, place, code, owner, pending && t('board.card.pending')], ', ')}
-      onPress={() => drag.isTap() && openActivity(face.id)}
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      testID="card"
+      aria-label={joinParts(words, ', ')}
+      onPress={() => drag.isTap() && pressCard(face.id)}
       style={[
-        cardStyles.card,
-        fit && cardStyles.tall,
+        styles.card,
+        fit && { paddingVertical: padY },
         cardSurface(face),
-        slide === undefined && styles.clipped,
+        inView === undefined && styles.clipped,
+        selected && styles.selected,
         inHand && styles.inHand,
         { left, top, width, height },
       ]}
     >
-      {slide !== undefined ? (
-        <Pinned x={{ from: left, room: slide, inset: CARD.padX }} style={[styles.sliding, { width: textWidth }]}>
+      {inView === undefined ? (
+        content
+      ) : (
+        <Pinned
+          x={{ from: left, room: slide, inset: CARD.padX }}
+          style={[styles.sliding, stripe, { width: inView - frameWidth(face) + (stripe ? CARD.stripe : 0) }]}
+        >
           {content}
         </Pinned>
-      ) : (
-        content
       )}
+      {stretches && ENDS}
     </PressTarget>
   );
 });
 
-/** The card in the hand. Its text starts where it can be read, although `hidden` px of it are off the screen. */
-export function LiftedCard({ face, fit, hidden = 0 }: Pick<Props, 'face' | 'fit'> & { hidden?: number }): ReactElement {
-  return (
-    <View
-      style={[
-        cardStyles.card,
-        fit && cardStyles.tall,
-        cardSurface(face),
-        { inset: 0, paddingLeft: CARD.padX + hidden },
-      ]}
-    >
-      <CardContent face={face} fit={fit} pending={false} />
-    </View>
-  );
-}
+/** The card in the hand. Its words start where they can be read, although `hidden` px of it are off the screen. */
+export const LiftedCard = ({ face, fit, padY, hidden }: Drawn & { hidden: number }): ReactElement => (
+  <View
+    style={[
+      styles.card,
+      fit && { paddingVertical: padY },
+      cardSurface(face),
+      { inset: 0, paddingLeft: CARD.padX + hidden },
+    ]}
+  >
+    <CardContent face={face} fit={fit} />
+  </View>
+);
 
-const cardStyles = StyleSheet.create({
-  card: {
-    position: 'absolute',
-    paddingHorizontal: CARD.padX,
-    borderRadius: radius.sm,
-    boxShadow: '0 1px 1px rgba(0, 0, 0, 0.1)',
-  },
-  tall: { paddingVertical: CARD.padY },
-});
+const end = {
+  position: 'absolute',
+  top: 0,
+  bottom: 0,
+  ...Platform.select({ web: { cursor: 'ew-resize' as ViewStyle['cursor'] } }),
+} as const;
 
 const styles = StyleSheet.create({
+  card: { position: 'absolute', paddingHorizontal: CARD.padX, borderRadius: radius.sm },
   // For a browser that is set to draw text larger than it was measured.
   clipped: Platform.select({ web: { overflow: 'clip' as 'hidden' }, default: {} }),
   sliding: { flex: 1 },
+  slidingStripe: { borderLeftWidth: CARD.stripe - CARD.gap, paddingLeft: CARD.gap },
+  selected: { boxShadow: `inset 0 0 0 2px ${colors.primary}, 0 0 0 1px ${colors.primary}` },
   inHand: { opacity: 0.3 },
+  start: { ...end, left: 0, width: END_GRIP.start },
+  finish: { ...end, right: 0, width: END_GRIP.finish, alignItems: 'flex-end', justifyContent: 'center' },
+  grip: { width: 2, height: 14, marginRight: 3, borderRadius: 1, backgroundColor: `${colors.text}2e` },
 });
+
+const ENDS = (
+  <>
+    <View style={styles.start} />
+    <View style={styles.finish}>
+      <View style={styles.grip} />
+    </View>
+  </>
+);

@@ -5,23 +5,25 @@ import { Icon } from '@/components/ui';
 import { Text, View } from '@/components/ui/plain';
 import { colors, radius } from '@/constants/theme';
 
-import { type CardFace, type CardFit, joinParts } from './cardFace';
+import { type CardFace, joinParts } from './cardFace';
+import type { CardFit } from './cardFit';
 import { MEASURES_EXACTLY } from './measureText';
-import { CARD, DETAIL, TITLE } from './metrics';
+import { CARD, DETAIL, PILL, TITLE } from './metrics';
 
 interface Props {
   face: CardFace;
   /** Null for a one-line card. */
   fit: CardFit | null;
-  pending: boolean;
+  pending?: boolean;
+  selected?: boolean;
 }
 
 /** Fading the fill alone keeps the text readable. */
-export function cardSurface({ fill, mark, stripe, faded, icon }: CardFace): ViewStyle {
-  if (faded) return { backgroundColor: `${fill}59`, borderColor: `${mark}80`, borderWidth: 1, borderStyle: 'dashed' };
+export function cardSurface({ fill, mark, stripe, faded, warning }: CardFace): ViewStyle {
   return {
-    backgroundColor: fill,
-    ...(!icon && { borderColor: colors.border, borderWidth: 1 }),
+    backgroundColor: faded ? `${fill}59` : fill,
+    ...(faded && { borderColor: `${mark}80`, borderWidth: 1, borderStyle: 'dashed' }),
+    ...(warning && !faded && { boxShadow: `inset 0 0 0 2px ${mark}` }),
     ...(stripe && { borderLeftColor: stripe, borderLeftWidth: CARD.stripe }),
   };
 }
@@ -29,48 +31,61 @@ export function cardSurface({ fill, mark, stripe, faded, icon }: CardFace): View
 /** Counted lines need no cutting off, and a browser works through every clipped element in each frame of a drag. */
 const limit = (lines: number): number | undefined => (MEASURES_EXACTLY ? undefined : lines);
 
-export function CardContent({ face, fit, pending }: Props): ReactElement {
-  const icon = face.icon && <Icon name={face.icon} color={face.mark} {...ICON} />;
+export function CardContent({ face, fit, pending, selected }: Props): ReactElement {
+  const icon = (
+    <Icon name={selected ? 'checkbox' : face.icon} color={selected ? colors.primary : face.mark} {...ICON} />
+  );
   const title = (
-    <Text numberOfLines={fit ? limit(fit.title) : 1} style={face.faded ? styles.fadedTitle : styles.title}>
+    <Text numberOfLines={fit ? limit(fit.titleLines) : 1} style={face.faded ? styles.fadedTitle : styles.title}>
       {face.title}
-      {!fit && <Text style={styles.aside}>{`  ${joinParts([face.note, face.place])}`}</Text>}
+      {!fit && (
+        <Text style={styles.aside}>{`  ${joinParts([...face.marks.map(({ text }) => text), face.context])}`}</Text>
+      )}
     </Text>
   );
-  const mark = pending && <Icon name="cloud-upload-outline" color={colors.textSecondary} {...ICON} />;
+  const unsent = pending && <Icon name="cloud-upload-outline" {...SMALL_ICON} />;
+  const owner = face.initials ? <Text style={styles.pill}>{face.initials}</Text> : null;
   if (!fit) {
     return (
       <View style={styles.oneLine}>
         {icon}
         {title}
-        {mark}
+        {unsent}
+        {owner}
       </View>
     );
   }
-  const noteStyle = [styles.note, { color: face.mark }];
+  const ownerBelow = !fit.ownerOnTop && owner;
   return (
     <>
       <View style={styles.head}>
         {icon}
         {title}
+        {fit.ownerOnTop && owner}
       </View>
-      <Text numberOfLines={limit(fit.place)} style={styles.detail}>
-        {face.place}
-      </Text>
-      {fit.note > 0 && (
-        <Text numberOfLines={limit(fit.note)} style={noteStyle}>
-          {face.note}
-        </Text>
-      )}
-      <View style={styles.footer}>
-        <Text numberOfLines={limit(fit.code)} style={styles.code}>
-          {face.code}
-          {fit.note === 0 && face.note ? <Text style={noteStyle}>{(face.code && '  ') + face.note}</Text> : null}
-        </Text>
-        {mark}
-        {face.initials ? (
-          <Text style={face.icon ? styles.initials : styles.initialsOnWhite}>{face.initials}</Text>
-        ) : null}
+      <View style={fit.oneRow ? styles.row : styles.rows}>
+        {fit.details.map((text, index) => (
+          <Text key={index} numberOfLines={fit.oneRow ? 1 : undefined} style={styles.detail}>
+            {text}
+          </Text>
+        ))}
+        {face.marks.map(({ text, alarming }) => (
+          <Text key={text} style={alarming ? styles.alarm : styles.pill}>
+            {text}
+          </Text>
+        ))}
+        {(unsent || face.crew !== null || ownerBelow) && (
+          <View style={styles.end}>
+            {unsent}
+            {face.crew !== null && (
+              <Text style={styles.crew}>
+                <Icon name="people-outline" {...SMALL_ICON} />
+                {` ${face.crew}`}
+              </Text>
+            )}
+            {ownerBelow}
+          </View>
+        )}
       </View>
     </>
   );
@@ -78,31 +93,35 @@ export function CardContent({ face, fit, pending }: Props): ReactElement {
 
 const title = { ...TITLE, flex: 1, minWidth: 0, fontWeight: '700', color: colors.text } as const;
 const detail = { ...DETAIL, color: colors.textSecondary } as const;
-const initials = {
-  minWidth: CARD.initials - 4,
-  paddingHorizontal: 3,
+const row = { flexDirection: 'row', columnGap: CARD.gap } as const;
+const pill = {
+  ...PILL,
+  maxWidth: '100%',
+  flexShrink: 0,
+  paddingHorizontal: CARD.pillPad,
   ...Platform.select({ native: { overflow: 'hidden' as const } }),
-  borderRadius: radius.round,
-  fontSize: 11,
-  lineHeight: CARD.footer,
+  borderRadius: radius.sm,
   fontWeight: '700',
-  textAlign: 'center',
   color: colors.text,
+  backgroundColor: colors.surface,
 } as const;
 
 const styles = StyleSheet.create({
   icon: { lineHeight: TITLE.lineHeight },
-  oneLine: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  head: { flexDirection: 'row', gap: 4 },
+  smallIcon: { lineHeight: CARD.smallIcon, verticalAlign: 'middle' },
+  oneLine: { ...row, flex: 1, alignItems: 'center' },
+  head: { ...row, alignItems: 'flex-start' },
   title,
   fadedTitle: { ...title, fontWeight: '400', color: colors.textSecondary },
-  detail,
   aside: { ...detail, fontWeight: '400' },
-  note: { ...DETAIL, fontWeight: '700' },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: CARD.footer, marginTop: 'auto' },
-  code: { ...detail, flex: 1, minWidth: 0 },
-  initials: { ...initials, backgroundColor: colors.surface },
-  initialsOnWhite: { ...initials, backgroundColor: colors.page },
+  row,
+  rows: { ...row, flexWrap: 'wrap', rowGap: CARD.rowGap },
+  detail: { ...detail, flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  pill,
+  alarm: { ...pill, color: colors.danger },
+  end: { ...row, alignItems: 'center', marginLeft: 'auto' },
+  crew: detail,
 });
 
-const ICON = { size: 16, scales: true, style: styles.icon };
+const ICON = { size: CARD.icon, scales: true, style: styles.icon };
+const SMALL_ICON = { size: CARD.smallIcon, scales: true, color: colors.textSecondary, style: styles.smallIcon };

@@ -21,8 +21,8 @@ interface Props extends Pick<LaneViewProps, 'geometry' | 'faceOf' | 'dayNames' |
 export function DrawnLanes(props: Props): ReactElement[] {
   const { layout, offset, firstView, geometry, faceOf, dayNames, addingTo, addingOn, mayAddTo, onAdd } = props;
   const inHand = useStore(useBoardTools().drag.state, ({ lifted }) => lifted?.held ?? null);
-  const { from, to, ...part } = useDrawnPart(offset, layout, firstView);
-  const heldFrom = inHand?.from?.laneId;
+  const { from, to, ...part } = useDrawnPart(offset, layout, geometry.viewWidth, firstView);
+  const heldFrom = inHand?.from?.lane.id;
   return layout.lanes
     .filter((placed) => overlaps(placed, from, to) || placed.lane.id === heldFrom)
     .map((placed) => {

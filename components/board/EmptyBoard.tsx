@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ImportButton } from '@/components/import/ImportButton';
 import { Button, EmptyState, Text, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
-import { useMe } from '@/hooks/useProject';
+import { useMe, usePlan } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { isPlanner } from '@/models/plan/rights';
 
@@ -19,7 +20,10 @@ export function SetupNeeded({ missing }: { missing: 'noCompanies' | 'noLocations
       title={t(`board.empty.${missing}`)}
       message={t(planner ? 'board.empty.setUp' : 'board.empty.askPlanner')}
     >
-      {planner && <Button label={t('board.empty.openSetup')} onPress={() => navigation.navigate('Setup')} />}
+      {planner && <ImportButton />}
+      {planner && (
+        <Button variant="secondary" label={t('board.empty.openSetup')} onPress={() => navigation.navigate('Setup')} />
+      )}
     </EmptyState>
   );
 }
@@ -27,17 +31,24 @@ export function SetupNeeded({ missing }: { missing: 'noCompanies' | 'noLocations
 /** Says why the lanes are empty, and what to do about it. */
 export function EmptyWeek({ why }: { why: 'week' | 'weekForReader' | 'filtered' }): ReactElement {
   const { t } = useTranslation();
+  const nothingWaits = usePlan((plan) => plan.isWhole && plan.backlog().length === 0);
   return (
     <View style={styles.hint}>
       <Text variant="small" secondary style={styles.text}>
         {t(`board.empty.${why}`)}
       </Text>
+      {why === 'week' && nothingWaits && <ImportButton variant="secondary" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   hint: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
     paddingVertical: space.md,
     paddingLeft: space.lg,
     // Clear of the round button.
@@ -46,5 +57,5 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.surfaceAlt,
   },
-  text: { textAlign: 'center' },
+  text: { flexShrink: 1, textAlign: 'center' },
 });

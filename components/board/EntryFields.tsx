@@ -1,34 +1,37 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Segmented, Select } from '@/components/ui';
+import { Segmented, Select, TextField } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LENGTHS } from '@/models/board/choices';
+import { inLaneOrder } from '@/models/board/order';
 import type { Entry } from '@/models/board/quickAdd';
+import { ownersFor } from '@/models/plan/owners';
 import { editableCompanies } from '@/models/plan/rights';
-import { locationPath, locationTree } from '@/models/plan/setup';
+import { live, locationPath, locationTree } from '@/models/plan/setup';
 import type { Day } from '@/models/types';
+
+import { joinParts } from './cardFace';
+import { ROOM_SCREEN } from './metrics';
 
 interface Props {
   entry: Entry;
-  days: readonly Day[];
-  onChange(values: Partial<Entry>): void;
+  onChoose(values: Partial<Entry>): void;
 }
 
 /** Quick add's company, day, location and length. */
-export function EntryFields({ entry, days, onChange }: Props): ReactElement {
+export function PlaceFields({ entry, days, onChoose }: Props & { days: readonly Day[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const wide = useIsWide();
+  const wide = useWindowDimensions().width >= ROOM_SCREEN;
   const setup = useSetup();
   const me = useMe();
   const length = {
     label: t('board.add.length'),
     value: entry.days,
-    onChange: (value: number) => onChange({ days: value }),
+    onChange: (value: number) => onChoose({ days: value }),
     options: LENGTHS.map((count) => ({
       value: count,
       label: t(wide ? 'board.add.daysShort' : 'board.add.days', { count }),
@@ -40,8 +43,8 @@ export function EntryFields({ entry, days, onChange }: Props): ReactElement {
         hideLabel
         label={t('board.add.company')}
         value={entry.companyId}
-        options={editableCompanies(setup, me).map(({ id, name }) => ({ value: id, label: name }))}
-        onChange={(companyId) => onChange({ companyId })}
+        options={inLaneOrder(editableCompanies(setup, me)).map(({ id, name }) => ({ value: id, label: name }))}
+        onChange={(companyId) => onChoose({ companyId })}
         style={styles.broad}
       />
       <Select
@@ -50,9 +53,9 @@ export function EntryFields({ entry, days, onChange }: Props): ReactElement {
         value={entry.column}
         options={[
           ...days.map((day, column) => ({ value: column, label: format.day(day, 'EEE d') })),
-          { value: null, label: t('board.backlog.title') },
+          { value: null, label: t('moves.backlog.title') },
         ]}
-        onChange={(column) => onChange({ column })}
+        onChange={(column) => onChoose({ column })}
         style={styles.slim}
       />
       <Select
@@ -60,7 +63,7 @@ export function EntryFields({ entry, days, onChange }: Props): ReactElement {
         label={t('board.add.location')}
         value={entry.locationId}
         options={locationTree(setup).map(({ id }) => ({ value: id, label: locationPath(setup, id) }))}
-        onChange={(locationId) => onChange({ locationId })}
+        onChange={(locationId) => onChoose({ locationId })}
         style={styles.broad}
       />
       {entry.column !== null &&
@@ -73,8 +76,65 @@ export function EntryFields({ entry, days, onChange }: Props): ReactElement {
   );
 }
 
+interface DetailProps extends Props {
+  crewError?: string;
+  onCrew(text: string): void;
+  onSubmit(): void;
+}
+
+/** Quick add's owner, code and crew. */
+export function DetailFields({ entry, crewError, onChoose, onCrew, onSubmit }: DetailProps): ReactElement {
+  const { t } = useTranslation();
+  const setup = useSetup();
+  const codes = live(setup.workBreakdowns);
+  return (
+    <>
+      <Select
+        hideLabel
+        label={t('board.add.owner')}
+        value={entry.ownerId}
+        options={[
+          ...(entry.column === null ? [{ value: null, label: t('board.add.noOwner') }] : []),
+          ...ownersFor(setup, entry.companyId).map(({ userId, displayName }) => ({
+            value: userId,
+            label: displayName,
+          })),
+        ]}
+        onChange={(ownerId) => onChoose({ ownerId })}
+        style={styles.broad}
+      />
+      {codes.length > 0 && (
+        <Select
+          hideLabel
+          label={t('board.add.code')}
+          value={entry.wbsId}
+          options={[
+            { value: null, label: t('board.add.noCode') },
+            ...codes.map(({ id, code, title }) => ({ value: id, label: joinParts([code, title]) })),
+          ]}
+          onChange={(wbsId) => onChoose({ wbsId })}
+          style={styles.broad}
+        />
+      )}
+      <TextField
+        hideLabel
+        icon="people-outline"
+        label={t('board.add.crew')}
+        placeholder={t('board.add.crew')}
+        inputMode="numeric"
+        value={entry.crew}
+        error={crewError}
+        onChangeText={onCrew}
+        onSubmitEditing={onSubmit}
+        style={styles.crew}
+      />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  broad: { flexGrow: 1, flexBasis: 170 },
+  broad: { flexGrow: 2, flexBasis: 140 },
   slim: { flexGrow: 1, flexBasis: 104 },
+  crew: { flexGrow: 1, flexBasis: 104, width: 104 },
   lengths: { width: 340 },
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Pressable, Text, View } from '@/components/ui/plain';
+import { Pressable, PressTarget, Text, View } from '@/components/ui/plain';
 import { colors, space } from '@/constants/theme';
 
 import { useBoardTools } from './BoardContext';
@@ -16,34 +16,46 @@ interface Props extends LaneWords {
   top: number;
   height: number;
   geometry: Geometry;
-  /** Left out where the user may add nothing. */
-  onAdd?: (laneId: string) => void;
+  /** What a tap on it does. */
+  action: 'add' | 'select' | null;
 }
 
-/** The lane's name and PPC: beside it when the week fits, else in a strip above it. Either stays in view. */
+/** The lane's name and PPC: beside it when there is room, else in a strip above it. Either stays in view. */
 export const LaneLabel = memo(function LaneLabel(props: Props): ReactElement {
-  const { id, name, figures, colour, top, height, geometry, onAdd } = props;
-  const { t } = useBoardTools();
-  const { fitted, edges, dayHead, laneHead, viewWidth, contentWidth } = geometry;
-  const stripe = { borderLeftColor: colour ?? colors.primary };
+  const { id, name, figures, colour, top, height, geometry, action } = props;
+  const { t, pressLane } = useBoardTools();
+  const { namesBeside, edges, dayHead, laneHead, viewWidth, contentWidth } = geometry;
+  const stripe = { borderLeftColor: colour ?? colors.gridLine };
   const words = (
     <>
-      <Text numberOfLines={fitted ? undefined : 1} style={styles.name}>
+      <Text numberOfLines={namesBeside ? undefined : 1} style={styles.name}>
         {name}
       </Text>
-      <Text testID="lane-ppc" numberOfLines={fitted ? undefined : 1} style={styles.figures}>
+      <Text testID="lane-ppc" numberOfLines={namesBeside ? undefined : 1} style={styles.figures}>
         {figures}
       </Text>
     </>
   );
-  if (!fitted) {
+  const verb = t(action === 'select' ? 'board.select.lane' : 'board.add.toLane', { lane: name });
+  const button = {
+    role: 'button',
+    'aria-label': joinParts([verb, figures], ', '),
+    onPress: () => pressLane(id),
+  } as const;
+  if (!namesBeside) {
     return (
       <Pinned
         x={{ from: 0, room: contentWidth - viewWidth, inset: 0 }}
         y={{ from: top, room: height - laneHead, inset: dayHead }}
         style={[styles.strip, stripe, { width: viewWidth, height: laneHead }]}
       >
-        {words}
+        {action === 'select' ? (
+          <PressTarget {...button} style={styles.inStrip}>
+            {words}
+          </PressTarget>
+        ) : (
+          <View style={styles.inStrip}>{words}</View>
+        )}
       </Pinned>
     );
   }
@@ -56,14 +68,9 @@ export const LaneLabel = memo(function LaneLabel(props: Props): ReactElement {
     </Pinned>
   );
   const side = [styles.side, stripe, { width: edges[0] }];
-  if (!onAdd) return <View style={side}>{label}</View>;
+  if (!action) return <View style={side}>{label}</View>;
   return (
-    <Pressable
-      role="button"
-      aria-label={joinParts([t('board.add.toLane', { lane: name }), figures], ', ')}
-      onPress={() => onAdd(id)}
-      style={({ pressed }) => [side, pressed && styles.pressed]}
-    >
+    <Pressable {...button} style={({ pressed }) => [side, pressed && styles.pressed]}>
       {label}
     </Pressable>
   );
@@ -71,15 +78,8 @@ export const LaneLabel = memo(function LaneLabel(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   side: { flex: 1, paddingLeft: LANE.padX, borderLeftWidth: LANE.stripe },
-  strip: {
-    zIndex: 2,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: LANE.padX,
-    borderLeftWidth: LANE.stripe,
-    backgroundColor: colors.surfaceAlt,
-  },
+  strip: { zIndex: 2, borderLeftWidth: LANE.stripe, backgroundColor: colors.surfaceAlt },
+  inStrip: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: LANE.padX },
   name: { ...TITLE, flexShrink: 1, fontWeight: '700', color: colors.text },
   figures: { ...DETAIL, color: colors.textSecondary },
   pressed: { backgroundColor: colors.badge },

@@ -1,19 +1,23 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 
-import { Button, IconButton, TextField } from '@/components/ui';
+import { handToFullForm } from '@/components/activity/fullForm';
+import { LinesField } from '@/components/import/LinesField';
+import { Button, IconButton } from '@/components/ui';
 import { NEW_ACTIVITY } from '@/config/routes';
 import { colors, radius, shadow, space } from '@/constants/theme';
-import type { QuickAdd } from '@/components/board/useQuickAdd';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useProblemText } from '@/hooks/useProblemText';
+import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Entry } from '@/models/board/quickAdd';
+import { detailsOf, type Entry, fullFormValues } from '@/models/board/quickAdd';
 import { fieldProblems } from '@/models/changes/checkFields';
+import { linesOf } from '@/models/import/lines';
 import type { Day } from '@/models/types';
 
 import { useBoardTools } from './BoardContext';
-import { EntryFields } from './EntryFields';
+import { DetailFields, PlaceFields } from './EntryFields';
+import type { QuickAdd } from './useQuickAdd';
 
 interface Props {
   quickAdd: QuickAdd;
@@ -27,23 +31,40 @@ export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement |
   const { entry, opening, change, add } = quickAdd;
   const { t } = useTranslation();
   const problemText = useProblemText();
+  const { project } = useSetup();
   const { openActivity } = useBoardTools();
   const wide = useIsWide();
   const input = useRef<TextInput>(null);
-  const [title, setTitle] = useState('');
+  const [text, setText] = useState('');
   const [error, setError] = useState<string>();
+  const [expanded, setExpanded] = useState(false);
   const byKeyboard = useRef(false);
   useEffect(() => input.current?.focus(), [opening]);
   if (!entry) return null;
 
+  const [crewProblem] = fieldProblems('activity', { crewSize: detailsOf(entry).crewSize });
+  const titleError = (titles: readonly string[]): string | undefined => {
+    for (const [index, title] of (titles.length > 0 ? titles : ['']).entries()) {
+      const problem = fieldProblems('activity', { title })
+        .map((each) => problemText(each))
+        .at(0);
+      if (problem) return titles.length > 1 ? t('board.add.inLine', { line: index + 1, problem }) : problem;
+    }
+  };
   const submit = async (): Promise<void> => {
     input.current?.focus();
-    const [problem] = fieldProblems('activity', { title });
-    setError(problem && problemText(problem));
-    if (problem) return;
+    const titles = linesOf(text);
+    const wrong = titleError(titles);
+    setError(wrong);
+    if (wrong || crewProblem) return;
     // The field is free for the next title at once, and gets this one back if it cannot be saved.
-    setTitle('');
-    if (!(await add(title))) setTitle((next) => (next ? `${title} ${next}` : title));
+    setText('');
+    if (!(await add(titles))) setText((next) => (next ? `${text}\n${next}` : text));
+  };
+  const openFullForm = (): void => {
+    const [title = '', ...others] = linesOf(text);
+    handToFullForm({ values: fullFormValues(title, entry, days, project), onSaved: () => setText(others.join('\n')) });
+    openActivity(NEW_ACTIVITY);
   };
   const close = (): void => {
     quickAdd.close();
@@ -61,46 +82,59 @@ export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement |
       if (key === 'Escape') close();
     },
   };
-  const closeButton = (
-    <IconButton icon="close" label={t('board.add.close')} color={colors.textSecondary} onPress={close} />
-  );
+  const showsDetails = wide || expanded || Boolean(crewProblem);
 
   return (
     <View role="form" aria-label={t('board.add.region')} {...(keys as object)} style={styles.bar}>
-      <View style={styles.entry}>
-        <TextField
+      <View style={styles.line}>
+        <LinesField
           ref={input}
           hideLabel
-          keepFocus
           label={t('board.add.title')}
           placeholder={t('board.add.placeholder')}
           enterKeyHint="next"
-          value={title}
+          value={text}
           error={error}
-          onChangeText={(text) => {
-            setTitle(text);
+          onChangeText={(typed) => {
+            setText(typed);
             setError(undefined);
           }}
           onSubmitEditing={submit}
           style={styles.title}
         />
         <Button label={t('common.add')} onPress={submit} />
-        {wide && (
-          <IconButton icon="expand-outline" label={t('activity.fullForm')} onPress={() => openActivity(NEW_ACTIVITY)} />
-        )}
-        {!wide && closeButton}
+        {wide && <IconButton icon="expand-outline" label={t('activity.fullForm')} onPress={openFullForm} />}
+        <IconButton icon="close" label={t('board.add.close')} color={colors.textSecondary} onPress={close} />
       </View>
-      <EntryFields entry={entry} days={days} onChange={choose} />
-      {wide && closeButton}
+      <View style={[styles.line, styles.fields]}>
+        <PlaceFields entry={entry} days={days} onChoose={choose} />
+        {!wide && (
+          <IconButton
+            icon={showsDetails ? 'chevron-up' : 'ellipsis-horizontal'}
+            label={t('board.add.more')}
+            aria-expanded={showsDetails}
+            onPress={() => setExpanded(!expanded)}
+          />
+        )}
+        {showsDetails && (
+          <DetailFields
+            entry={entry}
+            crewError={crewProblem && problemText(crewProblem)}
+            onChoose={choose}
+            onCrew={(crew) => change({ crew })}
+            onSubmit={submit}
+          />
+        )}
+        {showsDetails && !wide && (
+          <Button variant="plain" icon="expand-outline" label={t('activity.fullForm')} onPress={openFullForm} />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
     gap: 6,
     marginHorizontal: space.md,
     marginBottom: space.sm,
@@ -109,6 +143,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...shadow,
   },
-  entry: { flexGrow: 4, flexShrink: 1, flexBasis: 400, flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
+  fields: { flexWrap: 'wrap' },
   title: { flex: 1 },
 });

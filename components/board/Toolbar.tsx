@@ -1,22 +1,23 @@
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Chip, IconButton, type IconName, Text, View } from '@/components/ui';
+import { PrintButton } from '@/components/print/PrintButton';
+import { CheckRow, Chip, IconButton, type IconName, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import type { BoardChoices } from '@/hooks/board/useBoardChoices';
 import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
-import { filterSize } from '@/models/plan/filters';
 import type { Week } from '@/models/types';
 import { addWeeks } from '@/models/plan/weeks';
 
-import { FilterSheet } from './FilterSheet';
+import { FilterChip } from './FilterChip';
 
-/** From this window width the tool bar has room for all its words, and below the other not even for its icons. */
-const ROOMY = 1100;
-const CRAMPED = 360;
+/** Window widths from which the tool bar has room for a single line, the week's number, and all its words. */
+export const ONE_TOOL_ROW = 1000;
+const ROOMY = 1200;
+const ALL_IN_WORDS = 1400;
 
 interface WeekProps {
   shown: ShownWeek;
@@ -28,7 +29,7 @@ export const WeekSelector = memo(function WeekSelector({ shown, onWeek }: WeekPr
   const format = useFormat();
   const roomy = useWindowDimensions().width >= ROOMY;
   const { week, thisWeek, days } = shown;
-  const range = format.range(days[0], days[6], { year: roomy });
+  const range = format.range(days[0], days[days.length - 1], { year: roomy });
   return (
     <View style={styles.week}>
       <IconButton icon="chevron-back" label={t('board.week.previous')} onPress={() => onWeek(addWeeks(week, -1))} />
@@ -48,51 +49,56 @@ export const WeekSelector = memo(function WeekSelector({ shown, onWeek }: WeekPr
 });
 
 interface ChipsProps {
+  week: Week;
   choices: BoardChoices;
+  selecting: boolean;
   onToday(): void;
+  /** Left out for someone who may change nothing. */
+  onSelect?: () => void;
 }
 
-export const ViewChips = memo(function ViewChips({ choices, onToday }: ChipsProps): ReactElement {
+export const ViewChips = memo(function ViewChips(props: ChipsProps): ReactElement {
+  const { week, choices, selecting, onToday, onSelect } = props;
   const { t } = useTranslation();
   const wide = useIsWide();
   const { width } = useWindowDimensions();
-  const icon = (name: IconName): IconName | undefined => (width < CRAMPED ? undefined : name);
-  const [filtering, setFiltering] = useState(false);
   const { filter, grouping, oneLine, choose } = choices;
-  const count = filterSize(filter);
+  const icon = (name: IconName): IconName | undefined => (wide ? name : undefined);
   const today = <Chip label={t(wide ? 'board.week.thisWeek' : 'board.week.today')} onPress={onToday} />;
-  const oneLineSwitch = { role: 'switch', onPress: () => choose('oneLine', !oneLine) } as const;
+  const oneLineSwitch = {
+    role: 'switch',
+    icon: 'chevron-collapse-outline',
+    label: t('board.oneLine'),
+    onPress: () => choose('oneLine', !oneLine),
+  } as const;
   return (
     <View style={styles.chips}>
       {wide && today}
-      <Chip
-        icon={icon(count > 0 ? 'funnel' : 'funnel-outline')}
-        label={count > 0 ? t('board.filter.on', { count }) : t('board.filter.title')}
-        selected={count > 0}
-        onPress={() => setFiltering(true)}
-      />
+      <FilterChip withIcon={wide}>
+        {!wide && <CheckRow label={t('board.oneLine')} checked={oneLine} onChange={(on) => choose('oneLine', on)} />}
+      </FilterChip>
       <Chip
         icon={icon(grouping === 'company' ? 'business-outline' : 'location-outline')}
-        trailingIcon={width >= ROOMY ? 'swap-horizontal' : undefined}
         label={t(`board.grouping.${grouping}`)}
         accessibilityHint={t('board.grouping.hint')}
         onPress={() => choose('grouping', grouping === 'company' ? 'location' : 'company')}
       />
       {!wide && today}
-      {width >= ROOMY ? (
-        <Chip {...oneLineSwitch} icon="chevron-collapse-outline" label={t('board.oneLine')} selected={oneLine} />
-      ) : (
-        <IconButton
-          {...oneLineSwitch}
-          aria-checked={oneLine}
-          icon="chevron-collapse-outline"
-          label={t('board.oneLine')}
-          color={oneLine ? colors.onPrimary : undefined}
-          style={oneLine ? styles.switchOn : styles.pill}
-        />
+      {onSelect && (
+        <Chip icon={icon('checkbox-outline')} label={t('board.select.start')} selected={selecting} onPress={onSelect} />
       )}
-      {filtering && (
-        <FilterSheet filter={filter} onChange={(next) => choose('filter', next)} onClose={() => setFiltering(false)} />
+      <PrintButton week={week} filter={filter} compact={width < ALL_IN_WORDS} />
+      {width >= ALL_IN_WORDS ? (
+        <Chip {...oneLineSwitch} selected={oneLine} />
+      ) : (
+        wide && (
+          <IconButton
+            {...oneLineSwitch}
+            aria-checked={oneLine}
+            color={oneLine ? colors.onPrimary : undefined}
+            style={oneLine ? styles.switchOn : styles.pill}
+          />
+        )
       )}
     </View>
   );

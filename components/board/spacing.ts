@@ -2,56 +2,81 @@ import type { TFunction } from 'i18next';
 
 import { size } from '@/constants/theme';
 import type { Lane } from '@/models/board/lanes';
-import type { Spacing } from '@/models/board/layout';
+import { layOutWith, type Spacing } from '@/models/board/layout';
 import { lineCount } from '@/models/board/textFit';
 
-import { type CardFace, type CardFit, type FaceOf, fitOf } from './cardFace';
-import { DETAIL, type Geometry, LANE, TITLE, widthOf } from './metrics';
+import type { FaceOf } from './cardFace';
+import { fitOf } from './cardFit';
+import {
+  DENSITIES,
+  type Density,
+  DETAIL,
+  type Geometry,
+  geometryFor,
+  LANE,
+  type Room,
+  SELECTION_BAR,
+  TITLE,
+  widthOf,
+} from './metrics';
 import { laneFigures } from './ppcWording';
-
-/** Where the days scroll sideways, a long card's text must still fit when only its last day is in view. */
-export function fitOnBoard(face: CardFace, width: number, geometry: Geometry): CardFit | null {
-  const { oneLine, fitted, edges, gap, fontScale } = geometry;
-  return oneLine ? null : fitOf(face, fitted ? width : edges[1] - gap, fontScale);
-}
 
 export interface LaneWords {
   name: string;
   figures: string;
 }
 
-export function laneWords(lane: Lane, { fitted, oneLine }: Geometry, t: TFunction): LaneWords {
-  return {
-    name: lane.deleted ? t('board.deletedLane', { name: lane.name }) : lane.name,
-    figures: laneFigures(t, lane.tally).join(fitted && !oneLine ? '\n' : ' · '),
-  };
-}
+export const laneWords = (lane: Lane, t: TFunction): LaneWords => ({
+  name: lane.deleted ? t('board.deletedLane', { name: lane.name }) : lane.name,
+  figures: laneFigures(t, lane.tally).join(' · '),
+});
 
-export const labelPadding = ({ oneLine }: Geometry): number => (oneLine ? 4 : LANE.padY);
+export const labelPadding = ({ density }: Geometry): number => density.gap + density.padY - 2;
 
 /** The height of a lane's name and figures where they stand beside it. */
 export function labelHeight({ name, figures }: LaneWords, geometry: Geometry): number {
   const { edges, fontScale } = geometry;
   const width = (edges[0] - LANE.stripe - LANE.padX) / fontScale;
-  const figureLines = figures.split('\n').reduce((sum, line) => sum + lineCount(line, widthOf.detail, width), 0);
-  const text = lineCount(name, widthOf.title, width) * TITLE.lineHeight + figureLines * DETAIL.lineHeight;
+  const text =
+    lineCount(name, widthOf.title, width) * TITLE.lineHeight +
+    lineCount(figures, widthOf.detail, width) * DETAIL.lineHeight;
   return Math.ceil(text * fontScale) + 2 * labelPadding(geometry);
 }
 
 /** The lane that quick add is on gets a spare row, so that each of its days can be tapped however full it is. */
 export function spacingFor(geometry: Geometry, faceOf: FaceOf, t: TFunction, addingTo: string | null): Spacing {
-  const { edges, gap, laneHead, slimRow, fitted, oneLine } = geometry;
-  const emptyLane = laneHead + (oneLine ? size.target : 64);
+  const { edges, density, laneHead, slimRow, namesBeside, oneLine } = geometry;
+  const emptyLane = laneHead + size.target + (oneLine && namesBeside ? 0 : 2 * density.gap);
   return {
     edges,
-    gap,
+    gap: density.gap,
     laneHead,
-    cardHeight: ({ commitment }, width) => fitOnBoard(faceOf(commitment), width, geometry)?.height ?? slimRow,
+    cardHeight: ({ commitment }, width) => fitOf(faceOf(commitment), width, geometry)?.height ?? slimRow,
     laneHeight: (lane, cardsEnd) =>
       Math.max(
         cardsEnd + (lane.id === addingTo ? slimRow : 0),
-        emptyLane,
-        fitted ? labelHeight(laneWords(lane, geometry, t), geometry) : 0,
+        lane.rows.length === 0 ? emptyLane : 0,
+        namesBeside ? labelHeight(laneWords(lane, t), geometry) : 0,
       ),
   };
+}
+
+const LOWEST_ROW = TITLE.lineHeight + DETAIL.lineHeight;
+
+/** The loosest density at which the whole week is `height` high at most. A week far too long for that is not squeezed. */
+export function densityToFit(
+  height: number,
+  lanes: readonly Lane[],
+  room: Room,
+  faceOf: FaceOf,
+  t: TFunction,
+): Density {
+  const rows = lanes.reduce((sum, lane) => sum + Math.max(lane.rows.length, 1), 0);
+  if (rows * LOWEST_ROW > height) return DENSITIES[0];
+  const heights = DENSITIES.map(
+    (each) => layOutWith(spacingFor(geometryFor(room, each), faceOf, t, null))(lanes).height,
+  );
+  // A week that is nearly too long is squeezed one step, which leaves room for the selection's bar.
+  const loosest = heights.findIndex((each, step) => each + (step === 0 ? SELECTION_BAR.oneLine : 0) <= height);
+  return DENSITIES[loosest === -1 ? DENSITIES.length - 1 : loosest];
 }

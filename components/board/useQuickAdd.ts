@@ -1,14 +1,16 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
+import { restText } from '@/components/activity/moveText';
 import { useActivityActions } from '@/components/activity/useActivityActions';
+import { useFormat } from '@/hooks/useFormat';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { blankActivity } from '@/models/changes/applyChange';
 import { readLastEntry } from '@/models/board/choices';
-import { entryDraft, fillEntry, type Entry, type EntryRequest } from '@/models/board/quickAdd';
+import { addEntry, carriedOver, detailsOf, type Entry, type EntryRequest, fillEntry } from '@/models/board/quickAdd';
 import { type Filter, matchesFilter } from '@/models/plan/filters';
-import { cleanText } from '@/models/text';
 import type { Week } from '@/models/types';
+
+import { joinParts } from './cardFace';
 
 export interface QuickAdd {
   /** False for someone who may add nothing. */
@@ -20,12 +22,13 @@ export interface QuickAdd {
   open(request: EntryRequest): void;
   change(values: Partial<Entry>): void;
   close(): void;
-  /** False when the entry was refused. */
-  add(title: string): Promise<boolean>;
+  /** One activity for each title, with one Undo. False when they were refused. */
+  add(titles: readonly string[]): Promise<boolean>;
 }
 
-export function useQuickAdd(week: Week, filter: Filter): QuickAdd {
+export function useQuickAdd(week: Week, filter: Filter, dayCount: number): QuickAdd {
   const { t } = useTranslation();
+  const format = useFormat();
   const sync = useProjectSync();
   const setup = useSetup();
   const me = useMe();
@@ -33,13 +36,14 @@ export function useQuickAdd(week: Week, filter: Filter): QuickAdd {
   const { save } = useActivityActions();
   const stored = useProjectState(({ preferences }) => preferences.lastEntry);
   const [opened, setOpened] = useState<{ opening: object; request: EntryRequest } | null>(null);
-  const open = useCallback((request: EntryRequest) => setOpened({ opening: {}, request }), []);
 
   const last = useMemo(() => readLastEntry(stored), [stored]);
-  const filled = useMemo(
-    () => (readOnly ? null : fillEntry(opened?.request ?? { column: null }, last, setup, me, filter)),
-    [readOnly, opened, last, setup, me, filter],
-  );
+  const filled = useMemo(() => {
+    const request = opened?.request ?? { column: null };
+    // It stays open from week to week, and the next may have fewer days.
+    const column = request.column && Math.min(request.column, dayCount - 1);
+    return readOnly ? null : fillEntry({ ...request, column }, last, setup, me, filter);
+  }, [readOnly, opened, dayCount, last, setup, me, filter]);
   const entry = opened && filled;
   const remember = ({ companyId, locationId, days }: Entry): void => {
     const same = companyId === last.companyId && locationId === last.locationId && days === last.days;
@@ -50,20 +54,35 @@ export function useQuickAdd(week: Week, filter: Filter): QuickAdd {
     available: filled !== null,
     entry,
     opening: entry && opened.opening,
-    open,
+    open: (request) =>
+      setOpened({ opening: {}, request: entry ? carriedOver(opened.request, entry.companyId, request) : request }),
     change(values) {
       if (!entry) return;
-      setOpened({ ...opened, request: { ...entry, ...values } });
+      const { companyId, locationId, days } = entry;
+      const owner = values.companyId ? { ownerId: undefined } : null;
+      setOpened({ ...opened, request: { ...opened.request, companyId, locationId, days, ...owner, ...values } });
       remember({ ...entry, ...values });
     },
     close: () => setOpened(null),
-    async add(title) {
+    async add(titles) {
       if (!entry) return false;
       remember(entry);
-      const draft = entryDraft({ id: sync.newId(), title, entry, week }, setup, me.userId);
-      const shown = matchesFilter(filter, setup, { ...blankActivity(draft.targetId), ...draft.set });
-      const message = t(shown ? 'board.add.added' : 'board.add.addedHidden', { title: cleanText(title) });
-      return save([draft], { message });
+      const added = titles.map((title) => addEntry(sync.newId(), title, entry, week, setup));
+      const [{ rest }] = added;
+      const message = joinParts(
+        [
+          titles.length > 1
+            ? t('board.add.addedMany', { count: titles.length })
+            : t('board.add.added', { title: titles[0] }),
+          rest && restText(t, format, rest),
+          !matchesFilter(filter, setup, detailsOf(entry)) && t('board.add.hidden'),
+        ],
+        '. ',
+      );
+      return save(
+        added.flatMap(({ drafts }) => drafts),
+        { message },
+      );
     },
   };
 }

@@ -9,6 +9,10 @@ interface Choices {
   filter: Filter;
   grouping: Grouping;
   oneLine: boolean;
+  /** Days off are shown even while they hold no work. */
+  daysOff: boolean;
+  /** Whether the backlog is open beside the board. Null until the user has chosen. */
+  trayOpen: boolean | null;
 }
 
 export interface BoardChoices extends Choices {
@@ -22,9 +26,11 @@ export function useBoardChoices(): BoardChoices {
   const storedFilter = useProjectState(({ preferences }) => preferences.filter);
   const grouping = useProjectState(({ preferences }) => (preferences.grouping === 'location' ? 'location' : 'company'));
   const oneLine = useProjectState(({ preferences }) => preferences.oneLine === true);
+  const daysOff = useProjectState(({ preferences }) => preferences.daysOff === true);
+  const trayOpen = useProjectState(({ preferences: { trayOpen: open } }) => (typeof open === 'boolean' ? open : null));
   const filter = useMemo(() => withoutDeleted(readFilter(storedFilter), setup), [storedFilter, setup]);
   return useMemo(
-    () => ({ filter, grouping, oneLine, choose: (name, value) => sync.setPreference(name, value) }),
-    [filter, grouping, oneLine, sync],
+    () => ({ filter, grouping, oneLine, daysOff, trayOpen, choose: (name, value) => sync.setPreference(name, value) }),
+    [filter, grouping, oneLine, daysOff, trayOpen, sync],
   );
 }

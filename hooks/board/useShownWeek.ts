@@ -3,12 +3,15 @@ import { useMemo } from 'react';
 import { useProjectState, useSetup } from '@/hooks/useProject';
 import type { Day, Week } from '@/models/types';
 import { daysOf, isWeek } from '@/models/plan/weeks';
+import { isWorkingDay } from '@/models/plan/workingDays';
 
 export interface ShownWeek {
   week: Week;
   thisWeek: Week;
   today: Day;
   days: Day[];
+  /** For each day, whether it is a working day. */
+  worked: boolean[];
   /** -1 in any week but this one. */
   todayColumn: number;
 }
@@ -21,6 +24,7 @@ export function useShownWeek(asked: string | undefined): ShownWeek {
   const week = asked && isWeek(asked) ? asked : thisWeek;
   return useMemo(() => {
     const days = daysOf(week, calendar);
-    return { week, thisWeek, today, days, todayColumn: days.indexOf(today) };
+    const worked = days.map((day) => isWorkingDay(day, calendar));
+    return { week, thisWeek, today, days, worked, todayColumn: days.indexOf(today) };
   }, [week, thisWeek, calendar, today]);
 }

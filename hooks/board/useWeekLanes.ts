@@ -1,20 +1,25 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { useMe, usePlan, useSetup } from '@/hooks/useProject';
-import { laneBuilder, type WeekLanes } from '@/models/board/lanes';
+import { usePlan } from '@/hooks/useProject';
+import { laneBuilder, type LaneQuery, type WeekLanes } from '@/models/board/lanes';
+import { continues } from '@/models/moves/remainders';
 import { commitmentsIn } from '@/models/ppc/promises';
-
-import type { BoardChoices } from './useBoardChoices';
-import type { ShownWeek } from './useShownWeek';
+import type { Week } from '@/models/types';
 
 /** Null until the device has read all of the week: a part of it would give a wrong PPC. */
-export function useWeekLanes({ week, thisWeek }: ShownWeek, { grouping, filter }: BoardChoices): WeekLanes | null {
-  const setup = useSetup();
-  const me = useMe();
+export function useWeekLanes(query: LaneQuery, thisWeek: Week): WeekLanes | null {
+  const { week } = query;
   const activities = usePlan((plan) => (plan.hasWeek(week) ? plan.week(week) : null));
-  const build = useMemo(() => laneBuilder({ setup, me, week, grouping, filter }), [setup, me, week, grouping, filter]);
+  const commitments = useMemo(
+    () => activities && commitmentsIn(activities, week, thisWeek),
+    [activities, week, thisWeek],
+  );
+  // What continues lies outside this week, and can change while the week does not.
+  const continuing = usePlan(useShallow((plan) => new Set(commitments?.filter((each) => continues(each, plan)))));
+  const build = useMemo(() => laneBuilder(query), [query]);
   return useMemo(
-    () => activities && build(commitmentsIn(activities, week, thisWeek)),
-    [build, activities, week, thisWeek],
+    () => commitments && build(commitments.map((each) => (continuing.has(each) ? { ...each, continues: true } : each))),
+    [build, commitments, continuing],
   );
 }

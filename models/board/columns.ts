@@ -28,7 +28,7 @@ export function firstOpenColumn(days: readonly Day[], today: Day, calendar: Work
 
 /** Work that was withdrawn, was done in another week, or has left unfinished brings nobody. */
 function crewOf({ commitment: { activity, standing, movedOn } }: PackedCard): number {
-  const hasLeft = movedOn && standing !== 'complete';
+  const hasLeft = standing === 'done' || (movedOn && standing !== 'complete');
   return hasLeft ? 0 : (activity.crewSize ?? 0);
 }
 

@@ -1,46 +1,60 @@
-import { lengthInDays, spanFrom } from '../moves/spans';
-import type { Standing } from '../ppc/promises';
-import type { Destination } from '../moves/relocation';
+import { type Destination, hasResultIn, isFarFrom, previewMove } from '../moves/relocation';
+import { datesOf, type Split } from '../moves/spans';
 import { canEditWorkOf } from '../plan/rights';
-import type { Activity, Member, Setup, Week } from '../types';
 import { daysOf } from '../plan/weeks';
+import type { Standing } from '../ppc/promises';
+import type { Activity, Member, Setup, Span, Week } from '../types';
 import type { Grouping, Lane } from './lanes';
-import { columnAt, laneAt, type BoardLayout, type Point } from './layout';
+import { type BoardLayout, columnAt, type Edges, laneAt, type PlacedCard, type Point, shownColumns } from './layout';
 import type { ColumnSpan } from './packRows';
 
 /** A card in the hand. */
 export interface Held {
   activity: Activity;
-  days: number;
-  /** Which of its days, from 0, is under the finger. */
-  grip: number;
+  /** One of its ends, or else which of its days in view is under the finger, from 0. */
+  grip: 'start' | 'finish' | number;
   /** Null for a card from the backlog. */
-  from: { laneId: string; first: number; standing: Standing } | null;
+  from: (ColumnSpan & { lane: Lane; standing: Standing }) | null;
 }
 
-export const heldFromBacklog = (activity: Activity): Held => ({
-  activity,
-  days: lengthInDays(activity),
-  grip: 0,
-  from: null,
-});
+export const heldFromBacklog = (activity: Activity): Held => ({ activity, grip: 0, from: null });
 
-export interface DayTarget extends ColumnSpan {
+/** How much of a card's width, at each end, stretches it. */
+export const END_GRIP = { start: 12, finish: 20 } as const;
+
+/** A card of the board, taken at `x` in the layout's coordinates. Only an open promise stretches. */
+export function heldAt(x: number, card: PlacedCard, lane: Lane, edges: Edges): Held {
+  const { first, last, left, width } = card;
+  const { activity, standing } = card.commitment;
+  const from = { lane, first, last, standing };
+  if (standing === 'open' && x < left + END_GRIP.start) return { activity, from, grip: 'start' };
+  if (standing === 'open' && x >= left + width - END_GRIP.finish) return { activity, from, grip: 'finish' };
+  const shown = shownColumns(edges);
+  return { activity, from, grip: shown.indexOf(columnAt(edges, x)) - shown.indexOf(first) };
+}
+
+export const isStretching = ({ grip }: Held): boolean => typeof grip === 'string';
+
+export interface DayTarget {
   lane: Lane;
+  /** Where the card would start, or where the end that is held would come to lie. */
+  column: number;
 }
 export type DropTarget = DayTarget | 'backlog';
 
-/** `point` is in the layout's coordinates. Null below the last lane. */
-export function dayTargetAt(layout: BoardLayout, point: Point, { days, grip }: Held): DayTarget | null {
+/** `point` is in the layout's coordinates. Null below the last lane. An end stays in its lane, and on its side. */
+export function dayTargetAt(layout: BoardLayout, point: Point, { grip, from }: Held): DayTarget | null {
+  const column = columnAt(layout.edges, point.x);
+  if (grip === 'start') return from && { lane: from.lane, column: Math.min(column, from.last) };
+  if (grip === 'finish') return from && { lane: from.lane, column: Math.max(column, from.first) };
   const placed = laneAt(layout, point.y);
-  if (!placed) return null;
-  const first = Math.max(columnAt(layout.edges, point.x) - grip, 0);
-  return { lane: placed.lane, first, last: Math.min(first + days - 1, 6) };
+  const shown = shownColumns(layout.edges);
+  return placed ? { lane: placed.lane, column: shown[Math.max(shown.indexOf(column) - grip, 0)] } : null;
 }
 
 export const isSameTarget = (a: DropTarget | null, b: DropTarget | null): boolean =>
   a === b ||
-  (a !== null && b !== null && a !== 'backlog' && b !== 'backlog' && a.lane === b.lane && a.first === b.first);
+  (a !== null && b !== null && a !== 'backlog' && b !== 'backlog' && a.lane === b.lane && a.column === b.column);
 
 export interface DropContext {
   setup: Setup;
@@ -49,16 +63,22 @@ export interface DropContext {
   grouping: Grouping;
 }
 
-/** `counted`: the promise stays with the company that it counts for, so the card would spring back to its lane. */
-export type DropObstacle = 'otherCompany' | 'deletedLane' | 'counted';
+/**
+ * `counted`: the promise stays with the company that it counts for, so the card would spring back to its lane.
+ * `hasResult`: a week keeps its result, so work that came back to it would not be open again.
+ */
+export type DropObstacle = 'otherCompany' | 'deletedLane' | 'counted' | 'hasResult';
 
 export type Drop =
   | { kind: 'stay' }
   | { kind: 'refused'; obstacle: DropObstacle }
+  | { kind: 'stretch'; span: Span }
   | { kind: 'move'; to: Destination; other?: { companyId: string } | { locationId: string } };
 
-function obstacleTo({ from }: Held, lane: Lane, { setup, me, grouping }: DropContext): DropObstacle | null {
+function obstacleTo({ activity, from }: Held, lane: Lane, context: DropContext): DropObstacle | null {
+  const { setup, me, week, grouping } = context;
   if (lane.deleted) return 'deletedLane';
+  if (!from && hasResultIn(activity, week)) return 'hasResult';
   if (grouping === 'location') return null;
   if (!canEditWorkOf(setup, me, lane.id)) return 'otherCompany';
   return from && from.standing !== 'open' ? 'counted' : null;
@@ -66,18 +86,47 @@ function obstacleTo({ from }: Held, lane: Lane, { setup, me, grouping }: DropCon
 
 /** What letting go there means. */
 export function dropOn(target: DropTarget | null, held: Held, context: DropContext): Drop {
-  const { from } = held;
+  const { from, grip } = held;
   if (target === null) return { kind: 'stay' };
   if (target === 'backlog') return from ? { kind: 'move', to: null } : { kind: 'stay' };
 
-  const { lane, first } = target;
-  const { week, grouping } = context;
-  const calendar = context.setup.project;
-  const to = { week, ...spanFrom(daysOf(week, calendar)[first], held.days, week, calendar) };
-  if (lane.id === from?.laneId) return first === from.first ? { kind: 'stay' } : { kind: 'move', to };
+  const { lane, column } = target;
+  const { week, grouping, setup } = context;
+  const days = daysOf(week, setup.project);
+  const to = { week, plannedStart: days[column] };
+  if (lane.id === from?.lane.id) {
+    if (column === (grip === 'finish' ? from.last : from.first)) return { kind: 'stay' };
+    if (!isStretching(held)) return { kind: 'move', to };
+    const [first, last] = grip === 'start' ? [column, from.last] : [from.first, column];
+    return { kind: 'stretch', span: { plannedStart: days[first], plannedFinish: days[last] } };
+  }
   const obstacle = obstacleTo(held, lane, context);
   if (obstacle) return { kind: 'refused', obstacle };
   return { kind: 'move', to, other: grouping === 'company' ? { companyId: lane.id } : { locationId: lane.id } };
+}
+
+/** What the preview shows of a drop on a day. */
+export interface Landing extends Pick<Split, 'promised' | 'rest'> {
+  obstacle: DropObstacle | null;
+  /** The card's own dates, when the drop is far from them. */
+  farFrom: Span | null;
+}
+
+export function landingOn(
+  target: DayTarget,
+  held: Held,
+  context: DropContext,
+  plan: Parameters<typeof previewMove>[2],
+): Landing {
+  const { activity } = held;
+  const drop = dropOn(target, held, context);
+  const start = daysOf(context.week, context.setup.project)[target.column];
+  const own = datesOf(activity);
+  const inPlace = drop.kind === 'stretch' ? drop.span : drop.kind === 'stay' && own;
+  if (inPlace) return { promised: inPlace, rest: null, obstacle: null, farFrom: null };
+  const { promised, rest } = previewMove(activity, start, plan);
+  const obstacle = drop.kind === 'refused' ? drop.obstacle : null;
+  return { promised, rest, obstacle, farFrom: isFarFrom(activity, start) ? own : null };
 }
 
 const EDGE_ZONE = 48;

@@ -24,7 +24,7 @@ describe('the layout of any week', () => {
       const { lanes, edges } = layoutOf(activities);
       for (const lane of lanes) {
         const { cards, height } = lane;
-        const cells = freeCellsOf(lane, 0).map((cell) => ({
+        const cells = freeCellsOf(lane, 0, edges).map((cell) => ({
           ...cell,
           ...spanBox(edges, { first: cell.column, last: cell.column }),
         }));

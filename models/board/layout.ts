@@ -16,7 +16,7 @@ export interface Box extends Band {
   width: number;
 }
 
-/** Eight x positions: where each day begins, and where the last one ends. */
+/** Where each day begins, and where the last one ends. A day that is not shown has no width. */
 export type Edges = readonly number[];
 
 export function columnEdges(left: number, widths: readonly number[]): Edges {
@@ -24,6 +24,9 @@ export function columnEdges(left: number, widths: readonly number[]): Edges {
   for (const width of widths) edges.push(edges[edges.length - 1] + width);
   return edges.map(Math.round);
 }
+
+export const shownColumns = (edges: Edges): number[] =>
+  edges.flatMap((edge, column) => (edges[column + 1] > edge ? [column] : []));
 
 export const spanBox = (edges: Edges, { first, last }: ColumnSpan, inset = 0): Pick<Box, 'left' | 'width'> => ({
   left: edges[first] + inset,
@@ -63,9 +66,9 @@ export interface BoardLayout {
 const MIN_CELL_HEIGHT = 24;
 
 /** From `from`, the foot of the lane's head, down. */
-export function freeCellsOf({ cards, height }: PlacedLane, from: number): FreeCell[] {
+export function freeCellsOf({ cards, height }: PlacedLane, from: number, edges: Edges): FreeCell[] {
   const cells: FreeCell[] = [];
-  for (let column = 0; column < 7; column++) {
+  for (const column of shownColumns(edges)) {
     let top = from;
     const covering = cards.filter(({ first, last }) => first <= column && column <= last);
     for (const card of [...covering, { top: height, height: 0 }]) {
@@ -121,10 +124,10 @@ export const overlaps = (band: Band, from: number, to: number): boolean =>
 export const contains = ({ left, top, width, height }: Box, { x, y }: Point): boolean =>
   x >= left && x < left + width && y >= top && y < top + height;
 
-/** The nearest day's column, for an x beside the days. */
+/** The nearest column that is shown, for an x beside the days. */
 export function columnAt(edges: Edges, x: number): number {
-  const next = edges.findIndex((edge) => edge > x);
-  return next === -1 ? 6 : Math.max(next - 1, 0);
+  const within = Math.min(Math.max(x, edges[0]), edges[edges.length - 1] - 1);
+  return edges.findIndex((edge) => edge > within) - 1;
 }
 
 export const laneAt = (layout: BoardLayout, y: number): PlacedLane | undefined =>

@@ -3,14 +3,19 @@ import type { Commitment } from '../ppc/promises';
 import type { Week, WeekRules } from '../types';
 import { columnOf } from '../plan/weeks';
 
-/** Columns from 0 to 6, both included. */
+/** A column is a day's place in its week, from 0. Both ends are included. */
 export interface ColumnSpan {
   first: number;
   last: number;
 }
 
+export interface BoardCard extends Commitment {
+  /** The rest of its task waits in the backlog, or is promised for a later week. */
+  continues?: boolean;
+}
+
 export interface PackedCard extends ColumnSpan {
-  commitment: Commitment;
+  commitment: BoardCard;
 }
 
 /** Leaves out the status, so that marking a card never moves it, and ends on the id, so that all devices agree. */
@@ -21,7 +26,7 @@ const boardOrder = (a: PackedCard, b: PackedCard): number =>
   compareText(a.commitment.activity.id, b.commitment.activity.id);
 
 /** Puts each card in the highest row that has room. Taken by start day, this needs the fewest rows possible. */
-export function packRows(commitments: readonly Commitment[], week: Week, calendar: WeekRules): PackedCard[][] {
+export function packRows(commitments: readonly BoardCard[], week: Week, calendar: WeekRules): PackedCard[][] {
   const cards = commitments.map((commitment) => ({
     commitment,
     first: columnOf(commitment.promise.plannedStart, week, calendar),

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { NO_FILTER } from '../plan/filters';
 import { readFilter, readLastEntry } from './choices';
-import { entryDraft, fillEntry } from './quickAdd';
+import { addEntry, carriedOver, fillEntry, fullFormValues } from './quickAdd';
 import { DAYS, electrician, planner, setup, viewer, WEEK } from './testing/plan';
 
 const last = { companyId: 'Concrete', locationId: 'Roof', days: 3 };
@@ -9,7 +9,7 @@ const last = { companyId: 'Concrete', locationId: 'Roof', days: 3 };
 describe('quick add', () => {
   it('takes the lane that was tapped, and the rest from the last entry', () => {
     const entry = fillEntry({ companyId: 'Electrical', column: 2 }, last, setup, planner, NO_FILTER);
-    expect(entry).toEqual({ companyId: 'Electrical', locationId: 'Roof', column: 2, days: 3 });
+    expect(entry).toEqual({ ...last, companyId: 'Electrical', column: 2, wbsId: null, ownerId: 'Amir', crew: '' });
   });
 
   it('prefers a place that the filter shows, and offers only a company that the member may edit', () => {
@@ -21,12 +21,37 @@ describe('quick add', () => {
     expect(fillEntry({ column: 0 }, last, setup, viewer, NO_FILTER)).toBeNull();
   });
 
-  it('commits for the company’s last-planner or the author, and leaves the backlog without an owner', () => {
-    const set = (entry) =>
-      entryDraft({ id: 'id', title: 'Pour', week: WEEK, entry: { ...last, ...entry } }, setup, 'Maria').set;
-    expect(set({ column: 5 })).toMatchObject({ ownerId: 'Maria', plannedStart: DAYS[5], plannedFinish: DAYS[6] });
-    expect(set({ column: 0, companyId: 'Electrical' })).toMatchObject({ ownerId: 'Amir', committedWeek: WEEK });
-    expect(set({ column: null })).toEqual({ title: 'Pour', companyId: 'Concrete', locationId: 'Roof' });
+  const entryOf = (asked, filter = NO_FILTER) => fillEntry(asked, last, setup, planner, filter);
+
+  it('takes the filter’s code unless told otherwise, and no owner who could not mark the work', () => {
+    const filter = { ...NO_FILTER, wbsIds: ['code'] };
+    expect(entryOf({ column: 0 }, filter).wbsId).toBe('code');
+    expect(entryOf({ column: 0, wbsId: null }, filter).wbsId).toBeNull();
+    expect(entryOf({ column: 0, ownerId: 'Amir' }).ownerId).toBe('Maria');
+  });
+
+  it('keeps a code, an owner and a crew for the same company only', () => {
+    const before = { column: 0, wbsId: 'code', ownerId: 'Maria', crew: '4' };
+    expect(carriedOver(before, 'Concrete', { column: 3 })).toEqual({ ...before, column: 3 });
+    expect(carriedOver(before, 'Concrete', { column: 3, companyId: 'Electrical' })).not.toHaveProperty('crew');
+  });
+
+  it('promises what fits the week and sends the rest to the backlog, where new work has no owner', () => {
+    const sets = (asked) => addEntry('id', 'Pour', entryOf(asked), WEEK, setup).drafts.map(({ set }) => set);
+    expect(sets({ column: 4, crew: ' 6 ' })).toMatchObject([
+      { ownerId: 'Maria', committedWeek: WEEK, plannedStart: DAYS[4], plannedFinish: DAYS[4], crewSize: 6 },
+      { plannedStart: '2027-01-11', plannedFinish: '2027-01-12', crewSize: 6 },
+    ]);
+    const [waits] = sets({ column: null });
+    expect(waits).toMatchObject({ title: 'Pour', companyId: 'Concrete', locationId: 'Roof' });
+    expect([waits.ownerId ?? null, waits.committedWeek ?? null]).toEqual([null, null]);
+  });
+
+  it('hands all that it holds to the full form', () => {
+    expect(fullFormValues('Pour', entryOf({ column: 4, wbsId: 'code', crew: '6' }), DAYS, setup.project)).toEqual({
+      ...{ title: 'Pour', companyId: 'Concrete', locationId: 'Roof', wbsId: 'code', crewSize: 6, ownerId: 'Maria' },
+      ...{ status: 'committed', plannedStart: DAYS[4], plannedFinish: '2027-01-12' },
+    });
   });
 });
 

@@ -1,23 +1,40 @@
-import { matchesLocation, type Filter } from '../plan/filters';
 import { create, type ActivityDraft } from '../changes/drafts';
-import { spanFrom } from '../moves/spans';
+import { readCrewSize } from '../moves/activityForm';
+import { promiseNewWork } from '../moves/newWork';
+import { runFrom } from '../moves/spans';
+import { matchesLocation, type Filter } from '../plan/filters';
+import { defaultOwnerId, ownersFor } from '../plan/owners';
 import { editableCompanies } from '../plan/rights';
-import { defaultOwnerId } from '../plan/owners';
-import { locationTree } from '../plan/setup';
-import type { Member, Setup, Week } from '../types';
+import { codeOf, locationTree } from '../plan/setup';
 import { daysOf } from '../plan/weeks';
+import type { WorkCalendar } from '../plan/workingDays';
+import type { Activity, ActivitySet, Day, Member, Setup, Span, Week } from '../types';
 import type { LastEntry } from './choices';
+import { inLaneOrder } from './order';
 
-/** Where the next title goes. */
+/** All that quick add holds for the next title. */
 export interface Entry {
   companyId: string;
   locationId: string;
+  wbsId: string | null;
+  /** Never null on a day. */
+  ownerId: string | null;
+  /** As typed. */
+  crew: string;
   /** The day of the shown week, from 0. Null is the backlog. */
   column: number | null;
+  /** Working days. */
   days: number;
 }
 
 export type EntryRequest = Partial<Entry> & Pick<Entry, 'column'>;
+
+/** A code, an owner and a crew belong to one trade's work, so they last until the company changes. */
+export function carriedOver(before: EntryRequest, companyId: string, next: EntryRequest): EntryRequest {
+  if ((next.companyId ?? companyId) !== companyId) return next;
+  const { wbsId, ownerId, crew } = before;
+  return { wbsId, ownerId, crew, ...next };
+}
 
 /**
  * Completes what the user pointed at with the last entry, or else with something that the filter shows.
@@ -40,7 +57,7 @@ export function fillEntry(
   };
   const companyId = pick(
     'companyId',
-    editableCompanies(setup, me).map(({ id }) => id),
+    inLaneOrder(editableCompanies(setup, me)).map(({ id }) => id),
     (id) => filter.companyIds.length === 0 || filter.companyIds.includes(id),
   );
   const locationId = pick(
@@ -48,24 +65,40 @@ export function fillEntry(
     locationTree(setup).map(({ id }) => id),
     (id) => matchesLocation(filter, setup, id),
   );
-  return companyId && locationId
-    ? { companyId, locationId, column: asked.column, days: asked.days ?? last.days }
-    : null;
+  if (!companyId || !locationId) return null;
+  const { column, days = last.days, crew = '' } = asked;
+  const wbsId = codeOf(setup, asked.wbsId === undefined ? filter.wbsIds[0] : asked.wbsId)?.id ?? null;
+  const chosen = ownersFor(setup, companyId).find(({ userId }) => userId === asked.ownerId)?.userId;
+  const ownerId = chosen ?? (column === null ? null : defaultOwnerId(setup, companyId, me.userId));
+  return { companyId, locationId, wbsId, ownerId, crew, column, days };
 }
 
-interface TitledEntry {
-  id: string;
-  title: string;
-  entry: Entry;
-  week: Week;
+type Details = Pick<Activity, 'companyId' | 'locationId' | 'wbsId' | 'crewSize'>;
+
+export const detailsOf = ({ companyId, locationId, wbsId, crew }: Entry): Details => ({
+  ...{ companyId, locationId, wbsId },
+  crewSize: readCrewSize(crew),
+});
+
+/** All that quick add holds, as the full form takes it. `days` are those of the shown week. */
+export function fullFormValues(title: string, entry: Entry, days: readonly Day[], calendar: WorkCalendar): ActivitySet {
+  const values = { title, ...detailsOf(entry), ownerId: entry.ownerId };
+  if (entry.column === null) return values;
+  return { ...values, status: 'committed', ...runFrom(days[entry.column], entry.days, calendar) };
 }
 
-/** On a day it is committed, for the company's last-planner or else the author. In the backlog it has no owner. */
-export function entryDraft({ id, title, entry, week }: TitledEntry, setup: Setup, authorId: string): ActivityDraft {
-  const { companyId, locationId, column, days } = entry;
-  const details = { title, companyId, locationId };
-  if (column === null) return create(id, details);
-  const calendar = setup.project;
-  const span = spanFrom(daysOf(week, calendar)[column], days, week, calendar);
-  return create(id, details, { week, ...span, ownerId: defaultOwnerId(setup, companyId, authorId) });
+export interface Added {
+  drafts: ActivityDraft[];
+  /** The days that run past the week's end, and wait in the backlog. */
+  rest: Span | null;
+}
+
+/** On a day the work is promised. */
+export function addEntry(id: string, title: string, entry: Entry, week: Week, { project }: Setup): Added {
+  const { column, days, ownerId } = entry;
+  const details = { title, ...detailsOf(entry) };
+  if (column === null || !ownerId) return { drafts: [create(id, { ...details, ownerId })], rest: null };
+  const plannedStart = daysOf(week, project)[column];
+  const { drafts, split } = promiseNewWork(id, details, { plannedStart, days, ownerId }, project);
+  return { drafts, rest: split.rest };
 }

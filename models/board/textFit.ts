@@ -25,3 +25,15 @@ export function lineCount(text: string, widthOf: Measure, room: number): number 
   }
   return lines;
 }
+
+/** How many lines pieces of these widths take, when each goes whole to the next line unless it fits. */
+export function rowCount(widths: readonly number[], gap: number, room: number): number {
+  let rows = 0;
+  let used = Infinity;
+  for (const width of widths) {
+    const fits = used + gap + width <= room;
+    used = fits ? used + gap + width : width;
+    if (!fits) rows += 1;
+  }
+  return rows;
+}

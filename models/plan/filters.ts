@@ -31,7 +31,12 @@ export const matchesLocation = (filter: Filter, setup: Setup, locationId: string
   locationChain(setup, locationId).some((location) => filter.locationIds.includes(location.id));
 
 /** AND between categories, OR within one. With a promise, the company is the one that the promise counts for. */
-export function matchesFilter(filter: Filter, setup: Setup, activity: Activity, promise?: WeekPromise): boolean {
+export function matchesFilter(
+  filter: Filter,
+  setup: Setup,
+  activity: Pick<Activity, 'companyId' | 'locationId' | 'wbsId'>,
+  promise?: WeekPromise,
+): boolean {
   const allows = (ids: readonly string[], id: string | null): boolean =>
     ids.length === 0 || (id !== null && ids.includes(id));
   return (

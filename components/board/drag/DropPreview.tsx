@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Icon, View } from '@/components/ui';
 import { colors, radius } from '@/constants/theme';
-import { type DropContext, dropOn } from '@/models/board/drop';
+import type { DropContext } from '@/models/board/drop';
 import { type BoardLayout, spanBox } from '@/models/board/layout';
+import { columnOf } from '@/models/plan/weeks';
+import type { Day } from '@/models/types';
 
 import { useBoardTools } from '../BoardContext';
+import { useLanding } from './useLanding';
 
 interface Props {
   layout: BoardLayout;
@@ -16,25 +20,35 @@ interface Props {
 
 /** Outlines the days that the card in the hand would take: blue, or red where the drop would be refused. */
 export function DropPreview({ layout, laneHead, context }: Props): ReactElement | null {
-  const { target, lifted } = useStore(useBoardTools().drag.state);
-  if (!lifted || !target || target === 'backlog') return null;
-  const placed = layout.lanes.find(({ lane }) => lane.id === target.lane.id);
-  if (!placed) return null;
-  const refused = dropOn(target, lifted.held, context).kind === 'refused';
-  const colour = refused ? colors.danger : colors.primary;
+  const laneId = useStore(useBoardTools().drag.state, ({ target }) => target !== 'backlog' && target?.lane.id);
+  const landing = useLanding(context);
+  const placed = layout.lanes.find(({ lane }) => lane.id === laneId);
+  if (!landing || !placed) return null;
+  const { promised, rest, obstacle } = landing;
+  const column = (day: Day): number => columnOf(day, context.week, context.setup.project);
+  const colour = obstacle ? colors.danger : colors.primary;
   const box = {
-    ...spanBox(layout.edges, target),
+    ...spanBox(layout.edges, { first: column(promised.plannedStart), last: column(promised.plannedFinish) }),
     top: placed.top + laneHead + 1,
     height: placed.height - laneHead - 3,
   };
   return (
     <View
-      testID={refused ? 'drop-refused' : 'drop-preview'}
-      style={[styles.preview, box, { borderColor: colour, backgroundColor: `${colour}24` }]}
-    />
+      testID={obstacle ? 'drop-refused' : 'drop-preview'}
+      style={[styles.preview, { borderColor: colour, backgroundColor: `${colour}24` }, box]}
+    >
+      {rest && !obstacle && <Icon name="arrow-forward" />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { position: 'absolute', borderWidth: 2, borderRadius: radius.sm, pointerEvents: 'none' },
+  preview: {
+    position: 'absolute',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: radius.sm,
+    pointerEvents: 'none',
+  },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type DropTarget, type Held, isSameTarget } from '@/models/board/drop';
+import { type DropTarget, type Held, isSameTarget, isStretching } from '@/models/board/drop';
 import { type Box, contains, type Point } from '@/models/board/layout';
 
 export interface Lifted {
@@ -10,6 +10,11 @@ export interface Lifted {
   drawing: ReactNode;
   /** Where the card lies in its pane. */
   box: Box;
+}
+
+export interface InHand extends Lifted {
+  /** Where the finger is on the card. */
+  grip: Point;
 }
 
 /** A part of the screen that cards come from and go to. Points count from its top left corner. */
@@ -28,7 +33,7 @@ export interface MountedPane {
 }
 
 interface DragState {
-  lifted: Lifted | null;
+  lifted: InHand | null;
   target: DropTarget | null;
 }
 
@@ -70,15 +75,16 @@ export function createDrag(): Drag {
   let listener: DragListener | undefined;
   let pressed: Point = { x: 0, y: 0 };
   let pointer = pressed;
-  let grip = pressed;
+  let source: MountedPane | undefined;
   let moved = false;
   let swallowsTap = false;
   let frameRequest = 0;
 
   /** Panes may lie inside one another, so the first one there that has an answer gives it. */
-  function askPanes<Answer>(point: Point, ask: (pane: Pane, local: Point) => Answer | null): Answer | null {
-    for (const { frame, pane } of panes) {
-      const answer = frame && contains(frame, point) && ask(pane(), within(frame, point));
+  function askPanes<Answer>(point: Point, ask: (pane: MountedPane, local: Point) => Answer | null): Answer | null {
+    for (const mounted of panes) {
+      const { frame } = mounted;
+      const answer = frame && contains(frame, point) && ask(mounted, within(frame, point));
       if (answer) return answer;
     }
     return null;
@@ -87,7 +93,12 @@ export function createDrag(): Drag {
   function aim(): void {
     const { lifted, target } = state.getState();
     if (!lifted) return;
-    const next = askPanes(pointer, (pane, local) => pane.targetAt(local, lifted.held));
+    const targetIn = ({ pane }: MountedPane, local: Point): DropTarget | null => pane().targetAt(local, lifted.held);
+    // An end that is pulled past the last day stays on it, and does not go to the backlog.
+    const next =
+      isStretching(lifted.held) && source?.frame
+        ? targetIn(source, within(source.frame, pointer))
+        : askPanes(pointer, targetIn);
     if (!isSameTarget(next, target)) state.setState({ target: next });
   }
 
@@ -122,16 +133,16 @@ export function createDrag(): Drag {
     },
     lift() {
       if (state.getState().lifted) return;
-      const lifted = askPanes(pressed, (pane, local) => {
-        const card = pane.cardAt(local);
-        if (card) grip = within(card.box, local);
-        return card;
+      const lifted = askPanes(pressed, (mounted, local) => {
+        const card = mounted.pane().cardAt(local);
+        source = mounted;
+        return card && { ...card, grip: within(card.box, local) };
       });
       if (!lifted) return;
       pointer = pressed;
       moved = false;
       swallowsTap = true;
-      corner.setState({ x: pointer.x - grip.x, y: pointer.y - grip.y });
+      corner.setState({ x: pointer.x - lifted.grip.x, y: pointer.y - lifted.grip.y });
       state.setState({ lifted });
       aim();
       listener?.onLift();
@@ -140,7 +151,8 @@ export function createDrag(): Drag {
     move(point) {
       pointer = point;
       moved ||= Math.hypot(point.x - pressed.x, point.y - pressed.y) > STILL_PX;
-      corner.setState({ x: point.x - grip.x, y: point.y - grip.y });
+      const grip = state.getState().lifted?.grip;
+      if (grip) corner.setState({ x: point.x - grip.x, y: point.y - grip.y });
       aim();
     },
     drop() {

@@ -1,13 +1,13 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { dayTargetAt, edgeSpeed } from '@/models/board/drop';
-import { type BoardLayout, cardAt, columnAt, laneAt, type Point } from '@/models/board/layout';
+import { dayTargetAt, edgeSpeed, heldAt } from '@/models/board/drop';
+import { type BoardLayout, cardAt, laneAt, type Point } from '@/models/board/layout';
 import type { Activity } from '@/models/types';
 
 import { LiftedCard } from '../ActivityCard';
 import type { FaceOf } from '../cardFace';
+import { fitOf } from '../cardFit';
 import type { Geometry } from '../metrics';
-import { fitOnBoard } from '../spacing';
 import type { Pane } from './createDrag';
 
 interface Parts {
@@ -21,7 +21,7 @@ interface Parts {
 
 /** The lanes as a pane of the drag. */
 export function gridPane({ layout, geometry, offset, scrollTo, faceOf, mayMove }: Parts): Pane {
-  const { dayHead, fitted } = geometry;
+  const { dayHead, sideways, density } = geometry;
   // Over the day heads, the lane just below them is meant.
   const inLayout = ({ x, y }: Point): Point => ({
     x: x + offset.getState().x,
@@ -33,28 +33,19 @@ export function gridPane({ layout, geometry, offset, scrollTo, faceOf, mayMove }
       const placed = local.y > dayHead ? laneAt(layout, point.y) : undefined;
       const card = placed && cardAt(placed, point);
       if (!card || card.commitment.movedOn || !mayMove(card.commitment.activity)) return null;
-      const { first, last, left, top, width, height, commitment } = card;
-      const face = faceOf(commitment);
+      const { left, top, width, height } = card;
+      const { x, y } = offset.getState();
+      const face = faceOf(card.commitment);
+      const fit = fitOf(face, width, geometry);
       return {
-        drawing: (
-          <LiftedCard
-            face={face}
-            fit={fitOnBoard(face, width, geometry)}
-            hidden={Math.max(offset.getState().x - left, 0)}
-          />
-        ),
-        box: { left: left - offset.getState().x, top: dayHead + placed.top + top - offset.getState().y, width, height },
-        held: {
-          activity: commitment.activity,
-          days: last - first + 1,
-          grip: columnAt(layout.edges, point.x) - first,
-          from: { laneId: placed.lane.id, first, standing: commitment.standing },
-        },
+        drawing: <LiftedCard face={face} fit={fit} padY={density.padY} hidden={Math.max(x - left, 0)} />,
+        box: { left: left - x, top: dayHead + placed.top + top - y, width, height },
+        held: heldAt(point.x, card, placed.lane, layout.edges),
       };
     },
     targetAt: (local, held) => dayTargetAt(layout, inLayout(local), held),
     scrollNear({ x, y }, { width, height }, ms) {
-      const across = fitted ? 0 : edgeSpeed(x, 0, width);
+      const across = sideways ? edgeSpeed(x, 0, width) : 0;
       const down = edgeSpeed(y, dayHead, height);
       if (ms > 0 && (across || down)) {
         const onward = (from: number, speed: number): number =>

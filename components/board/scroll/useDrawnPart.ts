@@ -18,17 +18,24 @@ export interface DrawnPart {
   /** The days to draw. */
   firstDay: number;
   lastDay: number;
-  /** How many days have scrolled out of view on the left, wholly or partly. */
-  hiddenDays: number;
+  /** Where the days that are wholly in view begin and end. */
+  wholeFrom: number;
+  wholeTo: number;
   /** False while only the first view is drawn. */
   settled: boolean;
 }
 
-export function useDrawnPart(offset: StoreApi<Point>, layout: BoardLayout, firstView: Box | null): DrawnPart {
+export function useDrawnPart(
+  offset: StoreApi<Point>,
+  layout: BoardLayout,
+  viewWidth: number,
+  firstView: Box | null,
+): DrawnPart {
   const { edges } = layout;
-  const hiddenDays = useStore(offset, ({ x }) => {
-    const left = (firstView?.left ?? x) - CARD.padX;
-    return left > 0 ? columnAt(edges, left) + 1 : 0;
+  const wholeFrom = useStore(offset, ({ x }) => edges.find((edge) => edge >= (firstView?.left ?? x) - CARD.padX) ?? 0);
+  const wholeTo = useStore(offset, ({ x }) => {
+    const right = (firstView?.left ?? x) + viewWidth + CARD.padX;
+    return Math.max(...edges.filter((edge) => edge <= right));
   });
   const [step, setStep] = useState(0);
   useEffect(
@@ -48,8 +55,9 @@ export function useDrawnPart(offset: StoreApi<Point>, layout: BoardLayout, first
       from: from - DRAWN_AHEAD,
       to: to + STEP + DRAWN_AHEAD,
       firstDay: 0,
-      lastDay: 6,
-      hiddenDays,
+      lastDay: Infinity,
+      wholeFrom,
+      wholeTo,
       settled: true,
     };
   }
@@ -59,7 +67,8 @@ export function useDrawnPart(offset: StoreApi<Point>, layout: BoardLayout, first
     to,
     firstDay: columnAt(edges, left),
     lastDay: columnAt(edges, left + width),
-    hiddenDays,
+    wholeFrom,
+    wholeTo,
     settled: false,
   };
 }
