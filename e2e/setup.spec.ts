@@ -166,6 +166,32 @@ test('the name, week start and time zone are edited offline and arrive later @ph
     .toMatchObject({ name: 'Clínica <b>Norte</b>', weekStartDay: 0, timeZone: 'America/Lima' });
 });
 
+test('a new start day shows its weeks first, and working days are chosen @phone', async ({
+  page,
+  context,
+  planner,
+  project,
+}) => {
+  await project.addActivities([{ title: 'Pour deck', status: 'committed' }]);
+  await signIn(page, planner, project.path('setup'));
+  const weekStartDay = (project.weekStartDay + 1) % 7;
+  await page.getByRole('combobox', { name: 'Week start day' }).selectOption(String(weekStartDay));
+  const days = page.getByRole('group', { name: 'Working days' }).getByRole('checkbox');
+  for (const day of await days.all()) await day.uncheck();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Choose at least one working day')).toBeVisible();
+  await days.nth(5).check();
+
+  await context.setOffline(true);
+  await button(page, 'Save').click();
+  await expect(dialog(page)).toContainText(/keep their days.*This week: .*\(7 days\).*Next week: .*\((8|1) days?\)/s);
+  await button(page, 'Change the start day').click();
+  await expect(page.getByText('This takes effect when it reaches the server')).toBeVisible();
+  await context.setOffline(false);
+  await expect.poll(async () => (await project.snapshot()).project).toMatchObject({ weekStartDay, workingDays: [6] });
+  await expect(page.getByText('This takes effect when it reaches the server')).toBeHidden();
+});
+
 test('a deleted code leaves its activities with none @desktop', async ({ page, planner, project }) => {
   await project.addActivities([{ title: 'Pour deck', code: '03-100' }]);
   await signIn(page, planner, project.path('setup'));

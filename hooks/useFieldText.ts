@@ -10,7 +10,7 @@ import { type Format, useFormat } from './useFormat';
 import { useSetup } from './useProject';
 import { useTranslation } from './useTranslation';
 
-type Value = string | number | boolean | null | undefined;
+type Value = string | number | boolean | readonly number[] | null | undefined;
 
 export interface FieldText {
   /** The label of a history field, or of any key of a change's `set`. */
@@ -50,13 +50,26 @@ export function fieldText(t: TFunction, format: Format, setup: Setup): FieldText
       case 'plannedFinish':
         return isDay(text) ? format.day(text) : text;
       case 'committedWeek':
+      case 'dismissedMiss':
         return week(text);
       case 'status':
         return t(`common.status.${text as Status}`);
       case 'reason':
+      case 'slipReason':
         return t(`common.reason.${text as ReasonCategory}`);
       case 'weekStartDay':
         return format.weekday(Number(text));
+      case 'workingDays':
+        return text
+          .split(',')
+          .map((day) => format.weekday(Number(day)))
+          .join(', ');
+      case 'cutShort':
+        return text === 'true' ? t('activity.yes') : t(`common.reason.${text as ReasonCategory}`);
+      case 'undone':
+        return format.instant(Date.parse(text), setup.project.timeZone);
+      case 'continues':
+        return t('activity.yes');
       case 'deleted':
         return t(text === 'true' ? 'activity.yes' : 'activity.no');
       default:

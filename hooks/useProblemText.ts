@@ -3,17 +3,16 @@ import { useCallback } from 'react';
 
 import { LIMITS } from '@/constants/limits';
 import type { Problem, ProblemCode } from '@/models/changes/problems';
+import { type DetailField, FIELD_RULES } from '@/models/plan/fields';
 
 import { fieldName } from './useFieldText';
 import { useTranslation } from './useTranslation';
 
 const FIELD_LIMITS: Record<string, number | undefined> = {
-  title: LIMITS.title,
-  description: LIMITS.longText,
+  ...Object.fromEntries(Object.entries(FIELD_RULES).map(([field, rule]) => [field, rule.maxLength ?? rule.maximum])),
   note: LIMITS.longText,
   name: LIMITS.name,
   code: LIMITS.code,
-  crewSize: LIMITS.crewSize,
   weekStartDay: 6,
 };
 const PLAN_LIMITS: Partial<Record<ProblemCode, number>> = {
@@ -22,9 +21,13 @@ const PLAN_LIMITS: Partial<Record<ProblemCode, number>> = {
   too_many_rows: LIMITS.rowsPerList,
 };
 
+const ruleOf = (field: string | undefined): (typeof FIELD_RULES)[DetailField] | undefined =>
+  FIELD_RULES[field as DetailField];
+
 /** The schemas call `2.5` and `30 February` just invalid; the message says what the field takes. */
-function wordingOf({ code, field }: Problem): ProblemCode | 'invalid_date' {
-  if (code === 'invalid' && field === 'crewSize') return 'out_of_range';
+function wordingOf({ code, field }: Problem): ProblemCode | 'invalid_date' | 'no_working_day' {
+  if (field === 'workingDays') return 'no_working_day';
+  if (code === 'invalid' && ruleOf(field)?.type.includes('integer')) return 'out_of_range';
   if (code === 'invalid' && (field === 'plannedStart' || field === 'plannedFinish')) return 'invalid_date';
   const namesLimit = code === 'too_long' || code === 'out_of_range';
   return namesLimit && !FIELD_LIMITS[field ?? ''] ? 'invalid' : code;
@@ -32,7 +35,11 @@ function wordingOf({ code, field }: Problem): ProblemCode | 'invalid_date' {
 
 export function problemText(t: TFunction, problem: Problem, label = fieldName(t, problem.field)): string {
   const limit = PLAN_LIMITS[problem.code] ?? FIELD_LIMITS[problem.field ?? ''] ?? 0;
-  return t(`activity.problem.${wordingOf(problem)}`, { field: label, limit });
+  return t(`activity.problem.${wordingOf(problem)}`, {
+    field: label,
+    least: ruleOf(problem.field)?.minimum ?? 0,
+    limit,
+  });
 }
 
 /** A problem in plain words. `label` names the field when the form calls it something else. Needs no open project. */

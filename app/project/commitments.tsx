@@ -27,7 +27,8 @@ export function CommitmentsScreen(): ReactElement {
   const scopes = scopesFor(useMe());
   const { view, setView, scope, setScope, isFiltered, showAll, agenda, hold } = useCommitments();
   const { height } = useWindowDimensions();
-  const rowHeight = useIsWide() ? LEAST_ROW.wide : LEAST_ROW.narrow;
+  const wide = useIsWide();
+  const rowHeight = wide ? LEAST_ROW.wide : LEAST_ROW.narrow;
   if (!agenda) return <Loading />;
   const { sections, tally, elsewhere } = agenda;
 
@@ -63,7 +64,13 @@ export function CommitmentsScreen(): ReactElement {
               style={styles.scope}
             />
           )}
-          <PpcSummary running tally={tally} filtered={isFiltered || scope !== 'everyone'} testID="commitments-ppc" />
+          <PpcSummary
+            running
+            tally={tally}
+            filtered={isFiltered || scope !== 'everyone'}
+            testID="commitments-ppc"
+            style={!wide && styles.ownLine}
+          />
         </View>
       }
       ListFooterComponent={<AgendaFooter {...{ sections, elsewhere }} onShowAll={showAll} />}
@@ -84,5 +91,7 @@ const styles = StyleSheet.create({
   list: { alignSelf: 'center', width: '100%', maxWidth: size.page + 160, padding: space.md, paddingBottom: TOAST_ROOM },
   top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
   choices: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm, width: '100%' },
+  // Beside the choices it would wrap as its words grow, and push every row down under the finger.
+  ownLine: { width: '100%' },
   scope: { flexGrow: 1, flexShrink: 1, maxWidth: 400 },
 });

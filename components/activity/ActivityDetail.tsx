@@ -1,6 +1,6 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
-import { Banner, Sheet } from '@/components/ui';
+import { Banner, Sheet, Text } from '@/components/ui';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useActivityForm } from '@/components/activity/useActivityForm';
 import { useFieldText } from '@/hooks/useFieldText';
@@ -43,7 +43,7 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
   // An untouched form follows the plan. From the first keystroke it keeps the activity as the user saw it.
   const [seen, setSeen] = useState(activity);
   const target = { seen, latest: activity };
-  const { form, submit } = useActivityForm(target, formValuesOf(seen));
+  const { form, submit, followCompany } = useActivityForm(target, formValuesOf(seen));
   const { isDirty } = form.formState;
   if (!isDirty && seen !== activity) setSeen(activity);
   const leave = useLatestCallback(useLeaveGuard(isDirty));
@@ -61,7 +61,7 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
   // Whatever was typed is saved first, so that an owner just chosen counts for Commit.
   const run: RunAction = useLatestCallback(async (action) => (await submit()) && action());
   const save = useLatestCallback(() => submit(t('activity.done.saved')));
-  const commit = (destination: NonNullable<Destination>): void =>
+  const commit = (destination: NonNullable<Destination>): unknown =>
     run(async () => (await actions.moveTo(activity, destination)) && onShowWeek(destination.week));
   const bringBack = (): Promise<boolean> =>
     actions.save([restore(activity)], { message: t('activity.done.restored', { title: activity.title }) });
@@ -97,7 +97,16 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
         <BacklogPanel {...{ activity, shownWeek }} control={form.control} onCommit={canEdit ? commit : undefined} />
       )}
       {canEdit && <MoreActions {...{ activity, shownWeek, run, onShowWeek }} onDeleted={leave} />}
-      {showsForm ? <ActivityFields control={form.control} onSubmit={save} /> : <ActivityFacts activity={activity} />}
+      {showsForm ? (
+        <ActivityFields control={form.control} onCompanyChosen={followCompany} onSubmit={save} />
+      ) : (
+        <ActivityFacts activity={activity} />
+      )}
+      {activity.reference ? (
+        <Text selectable variant="small" secondary>
+          {t('activity.history.set', { field: text.name('reference'), to: activity.reference })}
+        </Text>
+      ) : null}
       <HistoryLog activity={forHistory} />
     </Sheet>
   );

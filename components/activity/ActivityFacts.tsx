@@ -5,10 +5,11 @@ import { Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useSetup } from '@/hooks/useProject';
+import { FORM_FIELDS } from '@/models/moves/activityForm';
 import { codeOf } from '@/models/plan/setup';
 import type { Activity } from '@/models/types';
 
-const FIELDS = ['plannedStart', 'plannedFinish', 'ownerId', 'companyId', 'locationId', 'wbsId', 'crewSize'] as const;
+const FIELDS = FORM_FIELDS.filter((field) => field !== 'title' && field !== 'description');
 
 /** The fields for someone who may not edit them. */
 export function ActivityFacts({ activity }: { activity: Activity }): ReactElement {

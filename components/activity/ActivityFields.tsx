@@ -5,22 +5,27 @@ import { StyleSheet } from 'react-native';
 import { DateField, Select, TextField, type TextFieldProps, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { FormField, FormValues } from '@/models/moves/activityForm';
+import { type FormField, type FormValues, isWholeNumber } from '@/models/moves/activityForm';
 
 import { type ChosenField, useOptions } from './useOptions';
 
 interface Props {
   control: Control<FormValues>;
+  onCompanyChosen: (companyId: string) => void;
   onSubmit: () => void;
 }
 
 /** One column on a phone, two on a wide screen. */
-export const ActivityFields = memo(function ActivityFields({ control, onSubmit }: Props): ReactElement {
+export const ActivityFields = memo(function ActivityFields({
+  control,
+  onCompanyChosen,
+  onSubmit,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [companyId, ownerId] = useWatch({ control, name: ['companyId', 'ownerId'] });
   const options = useOptions(companyId, ownerId);
 
-  const typed = (name: FormField, props: Partial<TextFieldProps>): ReactElement => (
+  const typed = (name: FormField, props: Partial<TextFieldProps> = {}): ReactElement => (
     <Controller
       control={control}
       name={name}
@@ -30,6 +35,8 @@ export const ActivityFields = memo(function ActivityFields({ control, onSubmit }
           label={t(`activity.field.${name}`)}
           value={field.value}
           onChangeText={field.onChange}
+          inputMode={isWholeNumber(name) ? 'numeric' : undefined}
+          keepFocus={!props.multiline}
           onSubmitEditing={props.multiline ? undefined : onSubmit}
           error={fieldState.error?.message}
           {...props}
@@ -48,7 +55,10 @@ export const ActivityFields = memo(function ActivityFields({ control, onSubmit }
           label={t(`activity.field.${name}`)}
           value={field.value}
           options={options[name]}
-          onChange={field.onChange}
+          onChange={(id) => {
+            if (name === 'companyId') onCompanyChosen(id);
+            field.onChange(id);
+          }}
           placeholder={name === 'wbsId' ? t('common.none') : undefined}
           error={fieldState.error?.message}
           style={styles.half}
@@ -77,11 +87,11 @@ export const ActivityFields = memo(function ActivityFields({ control, onSubmit }
 
   return (
     <View style={styles.fields}>
-      {typed('title', { keepFocus: true })}
+      {typed('title')}
       <View style={styles.row}>
         {dated('plannedStart')}
         {dated('plannedFinish')}
-        {typed('crewSize', { inputMode: 'numeric', keepFocus: true, style: styles.short })}
+        {typed('crewSize', { style: styles.short })}
       </View>
       <View style={styles.row}>
         {chosen('ownerId')}

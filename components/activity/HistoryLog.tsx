@@ -65,14 +65,15 @@ const Entry = memo(function Entry({ event }: { event: HistoryEvent }): ReactElem
           <Text variant="caption" color={colors.textMuted}>
             {format.instant(event.at, timeZone)}
           </Text>
+          {event.undone && <Badge tone="neutral" icon="arrow-undo-outline" label={t('activity.history.undone')} />}
           {event.seq === null && <Badge icon="cloud-upload-outline" label={t('board.card.pending')} />}
         </View>
         {historyLines(t, text, event).map((line, index) => (
           <View key={index} style={styles.line}>
-            <Text selectable variant="small" secondary style={styles.sentence}>
+            <Text selectable variant="small" secondary style={[styles.sentence, event.undone && styles.undone]}>
               {line.text}
             </Text>
-            {line.lost && <Badge tone="warning" icon="git-compare-outline" label={t('activity.history.lost')} />}
+            {line.warning ? <Badge tone="warning" icon="git-compare-outline" label={line.warning} /> : null}
           </View>
         ))}
         {event.arrivedAt !== null && (
@@ -98,5 +99,6 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  undone: { textDecorationLine: 'line-through' },
   sentence: { flexShrink: 1 },
 });

@@ -6,8 +6,7 @@ import { useLeaveGuard } from '@/components/activity/useLeaveGuard';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formValuesOf } from '@/models/moves/activityForm';
-import { blankActivity } from '@/models/changes/applyChange';
-import { suggestSpan } from '@/models/moves/spans';
+import { suggestStart } from '@/models/moves/spans';
 import { editableCompanies } from '@/models/plan/rights';
 import { defaultOwnerId } from '@/models/plan/owners';
 import { live } from '@/models/plan/setup';
@@ -43,7 +42,7 @@ export function NewActivity({ week, onClose }: { week: Week | undefined; onClose
     handed?.values.status === 'committed' ? 'committed' : 'backlog',
   );
   const target = { newId, committed: status === 'committed', calendar };
-  const { form, submit } = useActivityForm(target, blank);
+  const { form, submit, followCompany } = useActivityForm(target, blank);
   const { isDirty, isSubmitting } = form.formState;
   const leave = useLeaveGuard(isDirty);
 
@@ -52,7 +51,8 @@ export function NewActivity({ week, onClose }: { week: Week | undefined; onClose
     if (chosen === 'backlog') return form.clearErrors(['plannedStart', 'plannedFinish', 'ownerId']);
     const typed = form.getValues();
     const start =
-      typed.plannedStart || suggestSpan(blankActivity(newId), week ?? thisWeek, calendar, today).plannedStart;
+      typed.plannedStart ||
+      suggestStart({ plannedStart: null, committedWeek: null }, week ?? thisWeek, calendar, today);
     const fill = { shouldDirty: true };
     form.setValue('plannedStart', start, fill);
     form.setValue('plannedFinish', typed.plannedFinish || start, fill);
@@ -87,7 +87,7 @@ export function NewActivity({ week, onClose }: { week: Week | undefined; onClose
             }))}
             onChange={chooseStatus}
           />
-          <ActivityFields control={form.control} onSubmit={save} />
+          <ActivityFields control={form.control} onCompanyChosen={followCompany} onSubmit={save} />
         </>
       ) : (
         <EmptyState

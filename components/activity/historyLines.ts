@@ -5,7 +5,8 @@ import type { FieldEdit, HistoryEvent } from '@/models/types';
 
 export interface HistoryLine {
   text: string;
-  lost: boolean;
+  /** Says that it did not take effect. */
+  warning: string | null;
 }
 
 const MARKINGS = { complete: 'complete', incomplete: 'incomplete', committed: 'reopened' } as const;
@@ -18,6 +19,7 @@ function sentence(t: TFunction, text: FieldText, event: HistoryEvent, edit: Fiel
     to: text.value(edit.field, edit.to),
   };
   if (edit.field === 'created') return t('activity.history.created', values);
+  if (edit.field === 'undone') return t('activity.history.undid', { at: values.to });
   if (edit.field === 'deleted') return t(edit.to === 'true' ? 'activity.history.deleted' : 'activity.history.restored');
   if (edit.field === 'committedWeek') {
     return t(`activity.history.${!edit.to ? 'toBacklog' : edit.from ? 'replanned' : 'committed'}`, values);
@@ -35,6 +37,7 @@ function sentence(t: TFunction, text: FieldText, event: HistoryEvent, edit: Fiel
 export function historyLines(t: TFunction, text: FieldText, event: HistoryEvent): HistoryLine[] {
   return event.edits.flatMap((edit) => {
     const worded = sentence(t, text, event, edit);
-    return worded ? { text: worded, lost: edit.lost } : [];
+    const warning = edit.lost ? t(`activity.history.${edit.field === 'undone' ? 'undoLost' : 'lost'}`) : null;
+    return worded ? { text: worded, warning } : [];
   });
 }

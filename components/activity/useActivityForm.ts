@@ -1,11 +1,14 @@
 import { type UseFormReturn, useForm } from 'react-hook-form';
 
 import { UNREADABLE_DATE } from '@/components/ui';
-import { formDraft, formProblems, type FormTarget, type FormValues } from '@/models/moves/activityForm';
+import { formEdit, formProblems, type FormTarget, type FormValues, ownerForCompany } from '@/models/moves/activityForm';
 import type { Problem } from '@/models/changes/problems';
 
+import { restText, sentences } from './moveText';
 import { useActivityActions } from './useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
+import { useFormat } from '@/hooks/useFormat';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -14,16 +17,19 @@ export interface ActivityForm {
   form: UseFormReturn<FormValues>;
   /** True once what was typed is stored, or when nothing was changed. Otherwise the form keeps it and says why. */
   submit: (message?: string) => Promise<boolean>;
+  /** Hands the work to someone who can mark it for the company just chosen. */
+  followCompany: (companyId: string) => void;
 }
 
 /** The form is filled again whenever `values` changes. */
 export function useActivityForm(target: FormTarget, values: FormValues): ActivityForm {
   const { t } = useTranslation();
+  const format = useFormat();
   const setup = useSetup();
   const member = useMe();
   const text = useFieldText();
   const problemText = useProblemText();
-  const { save } = useActivityActions();
+  const { save, askSlipReason } = useActivityActions();
   const activity = 'seen' in target ? target.latest : undefined;
 
   function worded(problem: Problem, typed: string): string {
@@ -48,19 +54,35 @@ export function useActivityForm(target: FormTarget, values: FormValues): Activit
     },
   });
 
+  // The plan goes on changing while the reason is asked for.
+  const editNow = useLatestCallback(() => formEdit(target, form.getValues()));
+
+  async function store(message?: string): Promise<boolean> {
+    const finish = editNow().drafts.at(0)?.set.plannedFinish;
+    const slip = activity && finish ? await askSlipReason(activity, finish) : { reason: null };
+    if (!slip) return false;
+    const { drafts, rest } = editNow();
+    return save(
+      drafts.map((draft) => (slip.reason ? { ...draft, reason: slip.reason } : draft)),
+      { message: sentences([message, rest && restText(t, format, rest)]) },
+    );
+  }
+
   async function submit(message?: string): Promise<boolean> {
-    if (!formDraft(target, form.getValues())) {
+    if (editNow().drafts.length === 0) {
       if (form.formState.isDirty) form.reset();
       return true;
     }
     let saved = false;
-    await form.handleSubmit(async (typed) => {
-      const draft = formDraft(target, typed);
-      saved = await save(draft ? [draft] : [], { message });
-    })();
+    await form.handleSubmit(async () => (saved = await store(message)))();
     if (saved) form.reset(form.getValues());
     return saved;
   }
 
-  return { form, submit };
+  const followCompany = useLatestCallback((companyId: string) => {
+    const ownerId = ownerForCompany(setup, { companyId, ownerId: form.getValues('ownerId') }, activity, member.userId);
+    form.setValue('ownerId', ownerId, { shouldDirty: true });
+  });
+
+  return { form, submit, followCompany };
 }

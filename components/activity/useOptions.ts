@@ -4,13 +4,13 @@ import type { Option } from '@/components/ui';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { ownerCandidates } from '@/models/moves/relocation';
+import { ownersFor } from '@/models/plan/owners';
 import { editableCompanies } from '@/models/plan/rights';
 import { live, locationTree, memberOf } from '@/models/plan/setup';
 
 export type ChosenField = 'companyId' | 'locationId' | 'wbsId' | 'ownerId';
 
-/** What each list offers. A former member stays on offer while they are the owner. */
+/** What each list offers. Someone who cannot mark the work is listed only while they are its owner. */
 export function useOptions(companyId: string, ownerId: string | null): Record<ChosenField, Option<string>[]> {
   const { t } = useTranslation();
   const setup = useSetup();
@@ -20,10 +20,11 @@ export function useOptions(companyId: string, ownerId: string | null): Record<Ch
     const named = (field: ChosenField, rows: { id: string }[]): Option<string>[] =>
       rows.map(({ id }) => ({ value: id, label: text.value(field, id) }));
     const none = { value: '', label: t('common.none') };
-    const owners = ownerCandidates(setup, companyId).map((each) => ({ value: each.userId, label: each.displayName }));
+    const owners = ownersFor(setup, companyId).map((each) => ({ value: each.userId, label: each.displayName }));
     const owner = memberOf(setup, ownerId);
-    if (owner?.deleted) {
-      owners.push({ value: owner.userId, label: t('activity.formerMember', { name: owner.displayName }) });
+    if (owner && !owners.some(({ value }) => value === ownerId)) {
+      const name = owner.displayName;
+      owners.push({ value: ownerId as string, label: owner.deleted ? t('activity.formerMember', { name }) : name });
     }
     return {
       companyId: named('companyId', editableCompanies(setup, me)),

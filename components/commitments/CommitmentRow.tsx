@@ -7,11 +7,12 @@ import { standingLook } from '@/components/activity/standingLook';
 import { joinParts } from '@/components/board/cardFace';
 import { Badge, Icon, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
+import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useCanEditWorkOf, useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Commitment } from '@/models/ppc/promises';
+import { type Commitment, missReasonOf } from '@/models/ppc/promises';
 import { companyOf, locationPath, memberOf } from '@/models/plan/setup';
 
 interface Props extends Commitment {
@@ -25,6 +26,7 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const text = useFieldText();
   const setup = useSetup();
   const wide = useIsWide();
   const canEdit = useCanEditWorkOf(activity.companyId);
@@ -32,7 +34,7 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
   const pending = useProjectState((state) => state.pendingIds.has(activity.id));
   const look = standingLook(t, commitment, today);
   const company = companyOf(setup, promise.companyId);
-  const { reason } = promise;
+  const reason = missReasonOf(promise);
 
   return (
     <View testID="commitment" style={[styles.row, { backgroundColor: look.fill }, look.warning ? styles.late : null]}>
@@ -74,6 +76,11 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
               movedOn && t('commitments.movedOn'),
             ])}
           </Text>
+          {promise.doneIn ? (
+            <Text variant="small" bold>
+              {t('commitments.doneIn', { week: text.week(promise.doneIn) })}
+            </Text>
+          ) : null}
           {reason && (
             <Text variant="small" numberOfLines={3}>
               <Text variant="small" bold color={look.mark}>

@@ -7,8 +7,11 @@ import { useFormat } from '@/hooks/useFormat';
 import { useReadOnly, useSetup } from '@/hooks/useProject';
 import { useSetupForm } from '@/components/setup/useSetupForm';
 import { useTranslation } from '@/hooks/useTranslation';
+import { workingDaysOf } from '@/models/plan/workingDays';
 
 import { FormText } from './FormText';
+import { useWeekStart } from './useWeekStart';
+import { WEEKDAYS, WorkingDays } from './WorkingDays';
 
 /** `New York (America)`: with the city first, typing its name finds it. Hermes cannot list zones itself. */
 function zoneOptions(current: string): Option<string>[] {
@@ -24,14 +27,17 @@ export function ProjectCard(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const readOnly = useReadOnly();
-  const { id, name, weekStartDay, timeZone } = useSetup().project;
+  const { project } = useSetup();
+  const { id, name, timeZone } = project;
+  const weekStart = useWeekStart();
   const { control, formState, submit, reset } = useSetupForm(
     { kind: 'project', targetId: id },
-    { name, weekStartDay, timeZone },
+    { name, weekStartDay: weekStart.day, workingDays: [...workingDaysOf(project)].sort(), timeZone },
     () => showToast({ message: t('setup.project.saved') }),
+    ({ weekStartDay }) => weekStartDay === undefined || weekStart.confirmChange(weekStartDay),
   );
   const zones = useMemo(() => zoneOptions(timeZone), [timeZone]);
-  const weekdays = [1, 2, 3, 4, 5, 6, 0].map((value) => ({ value, label: format.weekday(value) }));
+  const weekdays = WEEKDAYS.map((value) => ({ value, label: format.weekday(value) }));
 
   return (
     <Card title={t('setup.project.title')}>
@@ -48,10 +54,28 @@ export function ProjectCard(): ReactElement {
         render={({ field, fieldState }) => (
           <Select
             label={t('activity.field.weekStartDay')}
-            hint={fieldState.isDirty ? t('setup.project.weekStartHint') : undefined}
+            hint={
+              fieldState.isDirty
+                ? weekStart.preview(field.value)
+                : weekStart.isWaiting
+                  ? t('activity.calendar.waiting')
+                  : undefined
+            }
             options={weekdays}
             value={field.value}
             onChange={field.onChange}
+            disabled={readOnly}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="workingDays"
+        render={({ field, fieldState }) => (
+          <WorkingDays
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
             disabled={readOnly}
           />
         )}

@@ -27,6 +27,9 @@ test('bad input is named beside its field, and the form keeps what was typed', a
   await expect(field(detail, 'Planned finish')).toHaveAccessibleDescription(/inside the committed week/);
   await field(detail, 'Planned finish').fill(addDays(project.today, 1));
   await button(detail, 'Save').click();
+  // The finish is later than was promised.
+  await button(page, 'Weather').click();
+  await expect(detail.getByTestId('history')).toContainText('Reason for the slip: Weather');
   await expect
     .poll(onServer(project, 'Pour deck'))
     .toMatchObject({ crewSize: 6, description: 'Pump at six', plannedFinish: addDays(project.today, 1) });
@@ -145,10 +148,7 @@ test('a date that is none is refused in view, and the stored one stays', async (
   const dates = { plannedStart: '2027-03-01', plannedFinish: '2027-03-02' };
   const { detail } = await openSeeded(page, project, { title: 'Pour deck', set: dates });
   const start = field(detail, 'Planned start');
-  // The 30th of a month 02, whichever of the two comes first.
-  await start.fill('2027-01-30');
-  const monthIsFirst = await start.press('ArrowUp').then(async () => (await start.inputValue()) === '');
-  if (!monthIsFirst) await start.pressSequentially('3002');
+  await start.pressSequentially('0230');
   await field(detail, 'Description').fill('Pump at six');
   await detail.getByTestId('history').scrollIntoViewIfNeeded();
   await button(detail, 'Save').click();
@@ -183,9 +183,10 @@ test('a form says what changed under it, and drops nothing that it calls saved @
   await field(form, 'Planned finish').fill(day);
   await button(form, 'Save').click();
   await expect.poll(onServer(project, 'Pour east deck')).toMatchObject({ ...moved, plannedStart: addDays(day, -1) });
+  await expect(page.getByTestId('history')).toContainText('Title: Pour deck → Pour slabReplaced by another change');
 });
 
-test('a note is edited and saved, and deleted work is restored @phone', async ({ page, project }) => {
+test('a note is edited, saved and undone, and deleted work is restored @phone', async ({ page, project }) => {
   const { detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'incomplete' });
   await button(detail, 'Edit note').click();
   await field(reasonPicker(page), 'Note (optional)').fill('No rebar');
@@ -194,9 +195,29 @@ test('a note is edited and saved, and deleted work is restored @phone', async ({
     .poll(onServer(project, 'Pour deck'))
     .toMatchObject({ promises: [{ reason: { category: 'materials', note: 'No rebar' } }] });
 
-  const [id] = await project.addActivities([{ title: 'Strip forms' }]);
+  await button(toast(page), 'Undo').click();
+  await expect(detail.getByTestId('history')).toContainText(/Undid the change made .*Undone.*Note: No rebar/);
+
+  const [id] = await project.addActivities([{ title: 'Strip forms', set: { reference: 'A1020' } }]);
   await project.send([{ kind: 'activity', targetId: id, set: { deleted: true } }]);
   await page.goto(project.path(`activities/${id}`));
+  await expect(page.getByText('Reference: A1020')).toBeVisible();
   await button(sheet(page, 'Strip forms'), 'Restore').click();
   await expect.poll(onServer(project, 'Strip forms')).toMatchObject({ deleted: false });
+});
+
+test('the owner list offers those who can mark the work, and follows the company @desktop', async ({
+  page,
+  project,
+}) => {
+  const owner = await project.addMember('Juan Ortiz', 'lastPlanner', 'Concrete');
+  const ana = await project.addMember('Ana Kim', 'lastPlanner', 'Electrical');
+  await project.addMember('Vic Lee', 'viewer');
+  const { detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'committed', owner });
+  const offered = field(detail, 'Owner').locator('option');
+  await expect(offered).toHaveText(['None', 'Juan Ortiz', 'Maria Reyes']);
+  await field(detail, 'Company').selectOption({ label: 'Electrical' });
+  await expect(offered).toHaveText(['None', 'Ana Kim', 'Maria Reyes']);
+  await button(detail, 'Save').click();
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ ownerId: ana.id });
 });

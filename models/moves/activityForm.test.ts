@@ -1,8 +1,17 @@
 import { describe, expect, it } from 'vitest';
-import { changedMeanwhile, formDraft, formProblems, type FormValues, formValuesOf } from './activityForm';
-import { DAYS, planner, promised, setup, WEEK } from '../board/testing/plan';
+import {
+  changedMeanwhile,
+  formEdit,
+  formProblems,
+  type FormTarget,
+  type FormValues,
+  formValuesOf,
+  ownerForCompany,
+} from './activityForm';
+import { DAYS, electrician, planner, promised, setup, WEEK } from '../board/testing/plan';
 import { addDays, addWeeks } from '../plan/weeks';
 
+const formDraft = (target: FormTarget, values: FormValues) => formEdit(target, values).drafts[0] ?? null;
 const seen = promised('Café slab', 1, 2, { crewSize: 0 });
 const unchanged = { seen, latest: seen };
 const typed = (values: Partial<FormValues>) => ({ ...formValuesOf(seen), ...values });
@@ -58,9 +67,31 @@ describe('a form whose activity changed meanwhile', () => {
     ]);
   });
 
+  it('sends the revision that it was filled from only when it replaces something', () => {
+    const target = { seen: { ...seen, rev: 'old' }, latest: { ...seen, title: 'Slab', rev: 'new' } };
+    expect(formDraft(target, typed({ title: 'East slab' })).rev).toBe('old');
+    expect(formDraft(target, typed({ crewSize: '3' })).rev).toBeUndefined();
+  });
+
   it('writes to the week that the work is in now', () => {
     const latest = { ...seen, committedWeek: addWeeks(WEEK, 1) };
     expect(formDraft({ seen, latest }, typed({ ownerId: 'other' }))).toMatchObject({ week: latest.committedWeek });
+  });
+});
+
+describe('the owner, when another company is chosen', () => {
+  const saved = { ...seen, companyId: 'Electrical', ownerId: electrician.userId };
+  const ownerAt = (companyId: string, ownerId: string, activity = saved) =>
+    ownerForCompany(setup, { companyId, ownerId }, activity, planner.userId);
+
+  it('is someone who can mark the work, and the first one again on going back', () => {
+    expect(ownerAt('Concrete', electrician.userId)).toBe(planner.userId);
+    expect(ownerAt('Electrical', planner.userId)).toBe(electrician.userId);
+  });
+
+  it('stays unchosen, and stays on a promise that has its result', () => {
+    expect(ownerAt('Concrete', '')).toBe('');
+    expect(ownerAt('Concrete', electrician.userId, { ...saved, status: 'complete' })).toBe(electrician.userId);
   });
 });
 
@@ -70,6 +101,12 @@ describe('a new activity', () => {
   it('is committed to the week of its start date, or else waits in the backlog', () => {
     expect(formDraft(target, typed({}))?.set).toMatchObject({ status: 'committed', committedWeek: WEEK });
     expect(formDraft({ ...target, committed: false }, typed({}))?.set).not.toHaveProperty('committedWeek');
+  });
+
+  it('is split when it runs past its week', () => {
+    const { drafts, rest } = formEdit(target, typed({ plannedStart: DAYS[3], plannedFinish: addDays(DAYS[2], 7) }));
+    expect(rest).toEqual({ plannedStart: addDays(DAYS[0], 7), plannedFinish: addDays(DAYS[2], 7) });
+    expect(drafts.map(({ set }) => set)).toMatchObject([{ committedWeek: WEEK, plannedFinish: DAYS[4] }, rest]);
   });
 
   it('is not put in the backlog for want of a date', () => {

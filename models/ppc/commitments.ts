@@ -44,7 +44,9 @@ export interface AgendaQuery {
 export const isShown = (commitment: Commitment, { member, scope, filter, setup }: AgendaQuery): boolean =>
   isInScope(commitment, scope, member) && matchesFilter(filter, setup, commitment.activity, commitment.promise);
 
-export const awaitsMark = ({ standing }: Commitment): boolean => standing === 'open' || standing === 'unmarked';
+/** A promise that was cut short is a miss already, but the part that stayed is still to be done. */
+export const awaitsMark = ({ standing, promise, movedOn }: Commitment): boolean =>
+  standing === 'open' || standing === 'unmarked' || (standing === 'incomplete' && !promise.outcome && !movedOn);
 
 /** By finish date. Ties go by title and id, so that rows never change places between edits. */
 export const byDueDate = (a: Commitment, b: Commitment): number =>
@@ -105,7 +107,12 @@ function pastRows(plan: WeekLists, query: AgendaQuery, held: Held): { week: Week
   const heldWeeks = new Set([...held.keys()].map((key) => key.split('/')[0]));
   return pastWeeks(plan, query.thisWeek).map((week) => {
     const rows = (heldWeeks.has(week) ? promisedIn : unmarkedIn)(plan, week, query.thisWeek);
-    return { week, data: rows.filter((each) => isListedAsOpen(each, held) && isShown(each, query)) };
+    return {
+      week,
+      data: rows.filter(
+        (each) => (each.standing === 'unmarked' || held.has(commitmentKey(each))) && isShown(each, query),
+      ),
+    };
   });
 }
 
@@ -154,6 +161,6 @@ export function leftElsewhere(plan: WeekLists, query: AgendaQuery, sections: Age
     ...pastWeeks(plan, thisWeek).flatMap((week) => unmarkedIn(plan, week, thisWeek)),
     ...promisedIn(plan, thisWeek, thisWeek),
   ].filter((each) => awaitsMark(each) && !listed.has(each.promise) && isInScope(each, widestScope(member), member));
-  const open = left.filter(({ standing }) => standing === 'open').length;
-  return { needingReason: left.length - open, open };
+  const needingReason = left.filter(({ standing }) => standing === 'unmarked').length;
+  return { needingReason, open: left.length - needingReason };
 }
