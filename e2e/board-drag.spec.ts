@@ -139,7 +139,9 @@ test('a swipe that starts on a card scrolls, with day heads and lane names in vi
   planner,
 }) => {
   const project = await seedProject(planner, { companies: manyLanes });
-  await project.addActivities([{ title: 'Frame corridor walls', company: 'Trade 4', day: project.today, days: 5 }]);
+  await project.addActivities([
+    { title: 'Frame corridor walls', company: 'Trade 4', day: addDays(project.today, -1), days: 4 },
+  ]);
   const hand = await open(page, project);
   const swipe = async (x: number, y: number) =>
     hand.swipe({ x: 300, y: (await gripOf(card(page, 'Frame corridor walls'))).y }, { x, y });
@@ -147,12 +149,12 @@ test('a swipe that starts on a card scrolls, with day heads and lane names in vi
   expect((await scrolled(page)).y).toBeGreaterThan(100);
   await swipe(-280, 0);
   await swipe(-280, 0);
-  await expect(page.getByTestId('day-2')).not.toBeInViewport();
-  await expect(page.getByTestId('day-5')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('day-1')).not.toBeInViewport();
+  await expect(page.getByTestId('day-4')).toBeInViewport({ ratio: 1 });
   await expect(lane(page, 'Trade 4').getByText('Trade 4')).toBeInViewport({ ratio: 1 });
   await expect(page.getByText('Frame corridor walls')).toBeInViewport({ ratio: 1 });
   await expect(page).toHaveURL(/\/board$/);
-  expect(await project.activity('Frame corridor walls')).toMatchObject({ plannedStart: project.today });
+  expect(await project.activity('Frame corridor walls')).toMatchObject({ plannedStart: addDays(project.today, -1) });
 });
 
 test('a mouse drags without waiting, also after the keyboard, and Escape puts the card back @desktop', async ({

@@ -128,3 +128,12 @@ it('filters from the sheet', async () => {
   press('Done');
   expect(screen.getByTestId('card')).toHaveTextContent(/Wire/);
 });
+
+it('selects a day and completes its cards together', async () => {
+  await showBoard([promised('Pour', 2), promised('Wire', 1, 3, { companyId: 'Electrical' }), promised('Strip', 3)]);
+  press('Wed 6');
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+  await act(async () => press('Complete'));
+  expect(screen.getByTestId('ppc')).toHaveTextContent('100%PPC so far2 of 2 · 1 open');
+  expect(screen.queryByRole('checkbox')).toBeNull();
+});
