@@ -33,19 +33,26 @@ async function showBoard(activities, { loaded = true } = {}) {
   const plan = (isWhole: boolean) => ({
     ...{ setup, isWhole, hasWeek: () => isWhole, activity: (id) => index.byId.get(id) },
     ...{ week: (week) => index.week(week), backlog: () => index.backlog() },
+    ...{ weeks: () => index.weeks(), deleted: () => index.deleted() },
   });
   const state = createStore(() => ({
     ...{ plan: plan(loaded), today: DAYS[2], thisWeek: WEEK, pendingIds: new Set(), preferences: {} },
   }));
   const sync = {
     state,
+    now: () => 1,
     newId: () => `new-${index.byId.size}`,
     setPreference: (name, value) =>
       state.setState(({ preferences }) => ({ preferences: { ...preferences, [name]: value } })),
-    async edit([draft]) {
-      const before = index.byId.get(draft.targetId) ?? blankActivity(draft.targetId);
-      index.set(draft.targetId, applyChange(before, { ...draft, at: 1, atWeek: WEEK, by: 'Maria' }, RULES));
-      state.setState(({ pendingIds }) => ({ plan: plan(true), pendingIds: new Set([...pendingIds, draft.targetId]) }));
+    async edit(drafts) {
+      for (const draft of drafts) {
+        const before = index.byId.get(draft.targetId) ?? blankActivity(draft.targetId);
+        index.set(draft.targetId, applyChange(before, { ...draft, at: 1, atWeek: WEEK, by: 'Maria' }, RULES));
+        state.setState(({ pendingIds }) => ({
+          plan: plan(true),
+          pendingIds: new Set([...pendingIds, draft.targetId]),
+        }));
+      }
       return { saved: true, undo: [] };
     },
   };

@@ -1,5 +1,5 @@
 import { create, type ActivityDraft } from '../changes/drafts';
-import { readCrewSize } from '../moves/activityForm';
+import { readWholeNumber } from '../moves/activityForm';
 import { promiseNewWork } from '../moves/newWork';
 import { runFrom } from '../moves/spans';
 import { matchesLocation, type Filter } from '../plan/filters';
@@ -77,7 +77,7 @@ type Details = Pick<Activity, 'companyId' | 'locationId' | 'wbsId' | 'crewSize'>
 
 export const detailsOf = ({ companyId, locationId, wbsId, crew }: Entry): Details => ({
   ...{ companyId, locationId, wbsId },
-  crewSize: readCrewSize(crew),
+  crewSize: readWholeNumber(crew),
 });
 
 /** All that quick add holds, as the full form takes it. `days` are those of the shown week. */
