@@ -22,7 +22,6 @@ export function ProjectsScreen(): ReactElement {
   const wide = useIsWide();
   const { workspace } = useAccount();
   const projects = useWorkspaceState((state) => state.projects);
-  const offline = useWorkspaceState((state) => state.offline);
   const entitlement = useEntitlement();
   const [sheet, setSheet] = useState<'new' | 'join' | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -57,7 +56,6 @@ export function ProjectsScreen(): ReactElement {
                 <ProjectTile
                   key={project.id}
                   project={project}
-                  offline={offline}
                   width={wide ? '50%' : '100%'}
                   onOpen={() => open(project.id)}
                 />

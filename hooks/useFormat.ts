@@ -6,7 +6,7 @@ import { es } from 'date-fns/locale/es';
 
 import { remembered } from '@/models/remembered';
 import type { Day, Instant } from '@/models/types';
-import { dateOf, dayAt } from '@/models/plan/weeks';
+import { dateOf, dayAt, isTimeZone } from '@/models/plan/weeks';
 
 import { useTranslation } from './useTranslation';
 
@@ -15,13 +15,16 @@ export interface Format {
   day: (day: Day, pattern?: string) => string;
   /** `4–10 Jan`, `28 Dec – 3 Jan`, or `6 Jan` when both are the same day; `year` adds the last day's year. */
   range: (first: Day, last: Day, options?: { year?: boolean }) => string;
-  /** `6 Jan 2027, 14:05`, in `timeZone` or else the device's. */
+  /** `6 Jan 2027, 14:05`, in `timeZone` if the device knows it, or else the device's. */
   instant: (at: Instant, timeZone?: string) => string;
   /** `5 minutes ago`. */
   ago: (at: Instant, now: Instant) => string;
   /** `Monday` for 1. */
   weekday: (index: number) => string;
 }
+
+const zones = remembered<boolean>();
+const isKnownZone = (timeZone: string): boolean => zones(timeZone, () => isTimeZone(timeZone));
 
 const clocks = remembered<Intl.DateTimeFormat>();
 const clockIn = (timeZone: string): Intl.DateTimeFormat =>
@@ -39,7 +42,7 @@ function createFormat(locale: Locale): Format {
       return first.slice(0, 7) === last.slice(0, 7) ? `${day(first, 'd')}–${end}` : `${day(first, 'd MMM')} – ${end}`;
     },
     instant(at, timeZone) {
-      if (!timeZone) return format(at, 'd MMM yyyy, HH:mm', { locale });
+      if (!timeZone || !isKnownZone(timeZone)) return format(at, 'd MMM yyyy, HH:mm', { locale });
       const time = clockIn(timeZone).format(at);
       return `${day(dayAt(at, timeZone), 'd MMM yyyy')}, ${time}`;
     },

@@ -4,7 +4,8 @@ import { canEditWorkOf } from '@/models/plan/rights';
 import { memberOf } from '@/models/plan/setup';
 import type { Member, Setup } from '@/models/types';
 import type { ProjectSync } from '@/services/sync/contracts';
-import type { Plan, ProjectState } from '@/services/sync/types';
+import type { Pause, Plan, ProjectState } from '@/services/sync/types';
+import { useWorkspaceState } from './useAccount';
 
 export interface OpenProject {
   sync: ProjectSync;
@@ -26,6 +27,12 @@ export const useProjectSync = (): ProjectSync => useOpenProject().sync;
 export const useProjectState = <Value>(select: (state: ProjectState) => Value): Value =>
   useStore(useProjectSync().state, select);
 
+/** Why the queue waits. Any call that has just gone unanswered counts, not only this project's. */
+export function usePause(): Pause | null {
+  const offline = useWorkspaceState((state) => state.offline);
+  return useProjectState((state) => state.pause) ?? (offline ? 'offline' : null);
+}
+
 /** For screens, which are mounted only once there is a plan. A plan that has been there never goes away. */
 export const usePlan = <Value>(select: (plan: Plan) => Value): Value =>
   useProjectState((state) => select(state.plan as Plan));
@@ -38,9 +45,9 @@ export function useMe(): Member {
   return usePlan((plan) => memberOf(plan.setup, userId) as Member);
 }
 
-/** True after a lapse, or once the user has been removed: the plan stays visible and takes no edits. */
+/** True after a lapse, or while the server has forgotten the project: the plan stays visible and takes no edits. */
 export const useReadOnly = (): boolean =>
-  useProjectState((state) => !state.plan?.setup.project.subscribed || state.pause === 'removed');
+  useProjectState((state) => !state.plan?.setup.project.subscribed || state.absence !== null);
 
 /** Whether to show edit controls on that company's work. */
 export function useCanEditWorkOf(companyId: string): boolean {

@@ -205,7 +205,7 @@ describe('the queue', () => {
     expect(JSON.parse(phone.tab.project!.exportQueue()).changes).toHaveLength(3);
 
     await seat({ role: 'planner' });
-    await world.timeline.finish(phone.tab.project!.retryChange(queue[0].change.id));
+    await world.timeline.finish(phone.tab.project!.retryChanges([queue[0].change.id]));
     expect([phone.tab.state!.queue, phone.tab.plan.activity('b')!.status]).toEqual([[], 'complete']);
   });
 
@@ -237,7 +237,8 @@ describe('the queue', () => {
     phone.faultFor = ({ path, body }) => void (path.endsWith('/changes') && batches.push((body as any).changes.length));
     phone.online = true;
     await world.timeline.finish(phone.tab.workspace!.syncAll());
-    expect(batches).toEqual([300]);
+    // The empty one measures the clock.
+    expect(batches).toEqual([0, 300]);
   });
 
   test('a change heard of while the server asks for a pause is sent when that ends', async () => {

@@ -16,7 +16,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     wrong: '(a.seq ?? a.event.seq) - (b.seq ?? b.event.seq)',
   },
   "the device's clock is trusted": {
-    file: 'services/sync/serverClock.ts',
+    file: 'services/sync/clock/serverClock.ts',
     right: 'this.device.now() + this.offset',
     wrong: 'this.device.now()',
   },

@@ -135,13 +135,19 @@ test("full storage gives up another project's snapshot, never a queue, and then 
   expect((await phone.restart()).plan.activity('a')!.crewSize).toBe(saved);
 });
 
-test.each(['/head/', '/queue/'])('a newer format under %s is kept, and the app asks for an update', async (part) => {
+test.each([
+  ['/head/', 'format'],
+  ['/queue/', 'format'],
+  ['/chunk/', 'version'],
+])('a newer value under %s is kept, and the app asks for an update', async (part, mark) => {
   const { world, phone } = await startJob(site);
   phone.online = false;
   await phone.tab.edit(moves.edit(phone.tab.plan.activity('a')!, { crewSize: 1 }));
   const [key] = phone.disk.keys(part);
-  phone.disk.set(key, '{"format":2,"shape":"unknown"}');
-  const stored = () => phone.disk.keys(world.project.id).map((each) => [each, phone.disk.get(each)]);
+  phone.disk.set(key, JSON.stringify({ [mark]: 9, shape: 'unknown' }));
+  // Chunks are read after the queue has been sent.
+  const stored = () =>
+    phone.disk.keys(part === '/chunk/' ? part : world.project.id).map((each) => [each, phone.disk.get(each)]);
   const before = stored();
   phone.online = true;
   await phone.restart();
@@ -169,7 +175,7 @@ test('a malformed snapshot never stops the app or jams the queue', async () => {
       await phone.tab.edit(moves.edit(phone.tab.plan.activity('a')!, { title: 'Mine' }));
       const [key] = phone.disk.keys(part);
       const value = JSON.parse(phone.disk.get(key)!);
-      const places = paths(value).filter((path) => path.length > 0 && path[0] !== 'format');
+      const places = paths(value).filter((path) => path.length > 0 && !['format', 'version'].includes(path.at(-1)));
       const path = places[place % places.length];
       path.slice(0, -1).reduce((inner, step) => inner[step], value)[path.at(-1)] = wrong;
       phone.disk.set(key, JSON.stringify(value));

@@ -4,7 +4,7 @@ import { type DimensionValue, StyleSheet } from 'react-native';
 import { syncLook } from '@/components/sync/syncLook';
 import { Badge, Icon, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount, useWorkspaceState } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -13,17 +13,20 @@ import type { ProjectSummary } from '@/services/sync/types';
 
 interface Props {
   project: ProjectSummary;
-  offline: boolean;
   width: DimensionValue;
   onOpen: () => void;
 }
 
-export function ProjectTile({ project, offline, width, onOpen }: Props): ReactElement {
+export function ProjectTile({ project, width, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow(useAccount().workspace.project(project.id));
   const { name, listing, syncedAt } = project;
-  const { label, tone, icon } = syncLook(t, { ...project, offline });
+  // A closed project is not asked again and again, so the latest call of any kind says whether there is signal.
+  const offline = useWorkspaceState((state) => state.offline);
+  const listFailure = useWorkspaceState((state) => state.listFailure);
+  const pause = offline ? 'offline' : ([project.pause, listFailure].find((each) => each && each !== 'offline') ?? null);
+  const look = syncLook(t, { ...project, pause }, now);
 
   return (
     <View style={[styles.cell, { width }]}>
@@ -35,13 +38,17 @@ export function ProjectTile({ project, offline, width, onOpen }: Props): ReactEl
           <View style={styles.words}>
             <Text bold>{name || t('account.projects.unnamed')}</Text>
             <Text variant="small" color={colors.textMuted}>
-              {listing ? t(`common.role.${listing.role}`) : t('account.projects.formerMember')}
+              {listing
+                ? t(`common.role.${listing.role}`)
+                : t(project.absence === 'forgotten' ? 'sync.readOnly' : 'account.projects.formerMember')}
             </Text>
           </View>
           <Icon name="chevron-forward-outline" color={colors.textMuted} />
         </View>
         <View style={styles.badges}>
-          {(syncedAt !== null || tone !== 'success') && <Badge label={label} tone={tone} icon={icon} />}
+          {look && (syncedAt !== null || look.tone !== 'success') && (
+            <Badge label={look.label} tone={look.tone} icon={look.icon} />
+          )}
           <Badge
             icon="time-outline"
             tone={isStale(syncedAt, now) ? 'warning' : 'neutral'}

@@ -5,55 +5,82 @@ import { Button, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
-import { useCanEditWorkOf, useProjectSync, useSetup } from '@/hooks/useProject';
+import { useCanEditWorkOf, useMe, useProjectSync, useReadOnly } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { contestedFields, putBack } from '@/models/changes/conflicts';
-import { memberOf } from '@/models/plan/setup';
-import type { Activity, Conflict } from '@/models/types';
+import { type ContestedField, contestedFields, putBack } from '@/models/changes/conflicts';
+import type { Draft } from '@/models/types';
+import type { Notice } from '@/services/sync/types';
 
-export function ConflictCard({ activity, conflict }: { activity: Activity; conflict: Conflict }): ReactElement {
+import { useNoticeText } from './useNoticeText';
+
+/** Both values of each field that differs, and the edit that would make the lost one stand. */
+function contestOf(notice: Notice): { rows: ContestedField[]; draft: Draft } {
+  if (notice.activity) {
+    return {
+      rows: contestedFields(notice.activity, notice.conflict),
+      draft: putBack(notice.activity, notice.conflict),
+    };
+  }
+  const { kind, row, conflict } = notice;
+  const rows = Object.entries(conflict.set)
+    .filter(([field]) => field !== 'reassignTo')
+    .map(([field, mine]) => ({ field, mine, current: row[field as keyof typeof row] }) as ContestedField)
+    .filter(({ mine, current }) => String(mine) !== String(current));
+  return { rows, draft: { kind, targetId: row.id, set: conflict.set } as Draft };
+}
+
+export function ConflictCard({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();
   const project = useProjectSync();
   const { save } = useActivityActions();
   const text = useFieldText();
-  const mayEdit = useCanEditWorkOf(activity.companyId);
-  const name = memberOf(useSetup(), conflict.lostTo)?.displayName ?? t('sync.conflict.someone');
-  const rows = contestedFields(activity, conflict);
+  const { subject, winner, intro } = useNoticeText()(notice);
+  const { activity, conflict } = notice;
+  const isPlanner = useMe().role === 'planner';
+  const mayEditWork = useCanEditWorkOf(activity?.companyId ?? '');
+  const mayEdit = !useReadOnly() && (activity ? mayEditWork : isPlanner);
+  const { rows, draft } = contestOf(notice);
+  const canPutBack = mayEdit && rows.length > 0 && !conflict.isUndo;
   const dismiss = (): void => project.dismissNotice(conflict.changeId);
 
   async function restore(): Promise<void> {
-    if (await save([putBack(activity, conflict)], { message: t('sync.conflict.putBackDone') })) dismiss();
+    if (await save([draft], { message: t('sync.conflict.putBackDone') })) dismiss();
   }
 
   return (
-    <View role="group" aria-label={activity.title} style={styles.card}>
-      <Text bold>{activity.title}</Text>
+    <View role="group" aria-label={subject} style={styles.card}>
+      <Text bold>{subject}</Text>
       <Text variant="small" secondary>
-        {t('sync.conflict.intro', { name })}
+        {intro}
       </Text>
+      {!conflict.isUndo && (
+        <View style={styles.pair}>
+          {(['mine', 'current'] as const).map((side) => (
+            <View key={side} testID={`conflict-${side}`} style={[styles.side, side === 'mine' && styles.mine]}>
+              <Text variant="small" bold>
+                {t(`sync.conflict.${side}`)}
+              </Text>
+              {rows.length === 0 && <Text>{t('sync.conflict.same')}</Text>}
+              {rows.map((row) => (
+                <View key={row.field}>
+                  <Text variant="caption" secondary>
+                    {text.name(row.field)}
+                  </Text>
+                  <Text>{text.value(row.field, row[side])}</Text>
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+      )}
       <View style={styles.pair}>
-        {(['mine', 'current'] as const).map((side) => (
-          <View key={side} testID={`conflict-${side}`} style={[styles.side, side === 'mine' && styles.mine]}>
-            <Text variant="small" bold>
-              {t(`sync.conflict.${side}`)}
-            </Text>
-            {rows.length === 0 && <Text>{t('sync.conflict.same')}</Text>}
-            {rows.map((row) => (
-              <View key={row.field}>
-                <Text variant="caption" secondary>
-                  {text.name(row.field)}
-                </Text>
-                <Text>{text.value(row.field, row[side])}</Text>
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
-      <View style={styles.pair}>
-        {mayEdit && rows.length > 0 && (
-          <Button label={t('sync.conflict.putBack')} style={styles.button} onPress={restore} />
-        )}
-        <Button variant="secondary" label={t('sync.conflict.keep')} style={styles.button} onPress={dismiss} />
+        {canPutBack && <Button label={t('sync.conflict.putBack')} style={styles.button} onPress={restore} />}
+        <Button
+          variant="secondary"
+          label={t(conflict.isUndo ? 'sync.conflict.understood' : `sync.conflict.${winner}.keep`)}
+          style={styles.button}
+          onPress={dismiss}
+        />
       </View>
     </View>
   );

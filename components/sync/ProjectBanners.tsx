@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
@@ -10,9 +9,10 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { memberOf } from '@/models/plan/setup';
 import { isStale } from '@/models/plan/snapshotAge';
 
+import { bannerStyles } from './bannerStyles';
+import { StorageRiskBanner, useIsAtRisk } from './StorageRisk';
 import { useSyncNow } from './useSyncNow';
-
-export const bannerStyles = StyleSheet.create({ strip: { borderRadius: 0 } });
+import { useUpdateOffer } from './useUpdateOffer';
 
 /** Says why the plan takes no edits, or may be out of date. */
 export function ProjectBanners(): ReactElement {
@@ -23,13 +23,15 @@ export function ProjectBanners(): ReactElement {
   const pause = useProjectState((state) => state.pause);
   const staleSince = useProjectState(({ syncedAt }) => (isStale(syncedAt, now) ? syncedAt : null));
   const subscribed = usePlan((plan) => plan.setup.project.subscribed);
+  const isForgotten = useProjectState((state) => state.absence !== null);
+  const isAtRisk = useIsAtRisk();
 
-  if (pause === 'removed') {
-    return <Banner tone="danger" icon="lock-closed-outline" message={t('sync.removed')} style={bannerStyles.strip} />;
-  }
+  if (isForgotten) return <ForgottenBanner />;
   return (
     <>
       {!subscribed && <LapsedBanner />}
+      {pause === 'updateNeeded' && <UpdateBanner />}
+      {isAtRisk && <StorageRiskBanner />}
       {pause === 'storageFull' && (
         <Banner tone="danger" message={t('sync.pause.storageFull')} style={bannerStyles.strip} />
       )}
@@ -43,6 +45,25 @@ export function ProjectBanners(): ReactElement {
       )}
     </>
   );
+}
+
+function ForgottenBanner(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const action = { label: t('sync.lastCopy.open'), onPress: () => navigation.navigate('Tabs', { screen: 'Offline' }) };
+  return (
+    <Banner
+      tone="danger"
+      icon="lock-closed-outline"
+      message={t('sync.forgotten')}
+      action={action}
+      style={bannerStyles.strip}
+    />
+  );
+}
+
+function UpdateBanner(): ReactElement {
+  return <Banner icon="arrow-up-circle-outline" {...useUpdateOffer()} style={bannerStyles.strip} />;
 }
 
 function LapsedBanner(): ReactElement {

@@ -7,12 +7,13 @@ import { Badge, IconButton, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useIsDragging } from '@/hooks/useIsDragging';
 import { useIsWide } from '@/hooks/useIsWide';
-import { usePlan, useProjectState } from '@/hooks/useProject';
+import { useNow } from '@/hooks/useNow';
+import { usePause, usePlan, useProjectState, useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { ConflictNotice } from './ConflictNotice';
 import { ProjectBanners } from './ProjectBanners';
-import { syncLook } from './syncLook';
+import { type SyncLook, syncLook } from './syncLook';
 import { useSyncNow } from './useSyncNow';
 
 /** What stands above every tab of a project: its name, the state of its sync, and any notices. */
@@ -49,10 +50,20 @@ function SyncIndicator(): ReactElement {
   const syncNow = useSyncNow();
   const queue = useProjectState((state) => state.queue);
   const damaged = useProjectState((state) => state.damagedEntries);
-  const offline = useProjectState((state) => state.pause === 'offline');
+  const absence = useProjectState((state) => state.absence);
+  const confirmedAt = useProjectState((state) => state.confirmedAt);
+  const pause = usePause();
+  const now = useNow(useProjectSync());
   const pending = queue.filter((item) => item.state === 'pending').length;
   const needsAttention = queue.length - pending + damaged;
-  const { label, shortLabel, tone, icon } = syncLook(t, { pending, needsAttention, offline });
+  const syncing: SyncLook = {
+    label: t('sync.syncing'),
+    shortLabel: t('sync.syncing'),
+    tone: 'neutral',
+    icon: 'sync-outline',
+  };
+  const { label, shortLabel, tone, icon } =
+    syncLook(t, { pending, needsAttention, pause, absence, confirmedAt }, now) ?? syncing;
 
   return (
     <>

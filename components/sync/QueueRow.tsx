@@ -5,11 +5,14 @@ import { Button, confirm, Icon, Text, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
-import { useProjectState, useProjectSync } from '@/hooks/useProject';
+import { usePlan, useProjectState, useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
+import { companyOf } from '@/models/plan/setup';
 import type { QueueItem } from '@/services/sync/types';
 
 import { useChangeText } from './useChangeText';
+
+const QUOTED_LENGTH = 300;
 
 /** One queued change in plain words, with what the user can do about it. */
 export function QueueRow({ item: { change, state, problem } }: { item: QueueItem }): ReactElement {
@@ -17,18 +20,27 @@ export function QueueRow({ item: { change, state, problem } }: { item: QueueItem
   const format = useFormat();
   const project = useProjectSync();
   const problemText = useProblemText();
-  const removed = useProjectState(({ pause }) => pause === 'removed');
-  const { subject, action } = useChangeText()(change);
+  const removed = useProjectState(({ absence }) => absence !== null);
   const waiting = state === 'pending';
+  // What the server has not taken shows nowhere else, so all that was typed is given.
+  const { subject, action } = useChangeText()(change, !waiting);
+  const owner = usePlan(({ setup }) => companyOf(setup, problem?.companyId)?.name);
+  const cause = owner ? t('sync.queue.belongsTo', { company: owner }) : problem && problemText(problem);
 
   async function discard(): Promise<void> {
     const agreed = await confirm({
       title: t('sync.queue.discardTitle'),
-      message: `${subject}\n${action}\n\n${t('sync.queue.discardWarning')}`,
+      message: [
+        `${subject}\n${action.slice(0, QUOTED_LENGTH)}`,
+        change.together && t('sync.queue.tied'),
+        t('sync.queue.discardWarning'),
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: t('sync.queue.discard'),
       destructive: true,
     });
-    if (agreed) await project.discardChange(change.id);
+    if (agreed) await project.discardChanges([change.id]);
   }
 
   return (
@@ -39,7 +51,7 @@ export function QueueRow({ item: { change, state, problem } }: { item: QueueItem
       />
       <View style={styles.words}>
         <Text bold>{subject}</Text>
-        <Text variant="small" numberOfLines={4}>
+        <Text variant="small" numberOfLines={waiting ? 4 : undefined} selectable>
           {action}
         </Text>
         <Text variant="caption" color={colors.textMuted}>
@@ -47,7 +59,7 @@ export function QueueRow({ item: { change, state, problem } }: { item: QueueItem
         </Text>
         {!waiting && (
           <Text variant="small" bold color={colors.danger}>
-            {state === 'refused' && problem ? problemText(problem) : t('sync.queue.held')}
+            {cause ?? t('sync.queue.held')}
           </Text>
         )}
         {(!waiting || removed) && (
@@ -57,7 +69,7 @@ export function QueueRow({ item: { change, state, problem } }: { item: QueueItem
                 variant="secondary"
                 label={t('common.retry')}
                 aria-label={t('sync.queue.retryChange', { name: subject })}
-                onPress={() => project.retryChange(change.id)}
+                onPress={() => project.retryChanges([change.id])}
               />
             )}
             <Button

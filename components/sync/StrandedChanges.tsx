@@ -4,13 +4,13 @@ import { Button, Card, confirm, Text } from '@/components/ui';
 import { useProjectState, useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 
-import { SaveQueueButton } from './SaveQueueButton';
+import { SaveQueueButton } from './SaveButtons';
 
 /** Unsent changes of a project whose plan is not on this device, so that they cannot be listed by name. */
 export function StrandedChanges(): ReactElement | null {
   const { t } = useTranslation();
   const project = useProjectSync();
-  const { queue, damagedEntries, pause } = useProjectState((state) => state);
+  const { queue, damagedEntries, absence } = useProjectState((state) => state);
   const count = queue.length + damagedEntries;
   if (count === 0) return null;
 
@@ -21,14 +21,14 @@ export function StrandedChanges(): ReactElement | null {
       confirmLabel: t('sync.queue.discard'),
       destructive: true,
     });
-    if (agreed) for (const { change } of queue) await project.discardChange(change.id);
+    if (agreed) await project.discardChanges(queue.map(({ change }) => change.id));
   }
 
   return (
     <Card title={t('sync.queue.title', { count })}>
-      <Text secondary>{t(pause === 'removed' ? 'sync.queue.keptForReturn' : 'sync.queue.kept')}</Text>
+      <Text secondary>{t(absence ? 'sync.queue.keptForReturn' : 'sync.queue.kept')}</Text>
       <SaveQueueButton />
-      {pause === 'removed' && queue.length > 0 && (
+      {absence && queue.length > 0 && (
         <Button variant="danger" label={t('sync.queue.discardAll')} onPress={discardAll} />
       )}
     </Card>

@@ -3,7 +3,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePlan, useProjectState } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { isMove, writesOutcome } from '@/models/changes/applyChange';
-import { rowOf } from '@/models/plan/setup';
+import { setupRowOf } from '@/models/changes/applySetupChange';
 import type { ActivitySet, Change } from '@/models/types';
 import type { Plan } from '@/services/sync/types';
 
@@ -14,12 +14,10 @@ export interface ChangeText {
   action: string;
 }
 
-function nameInPlan({ kind, targetId }: Change, plan: Plan): string | undefined {
-  const { setup } = plan;
-  if (kind === 'activity') return plan.activity(targetId)?.title;
-  if (kind === 'workBreakdown') return rowOf(setup.workBreakdowns, targetId)?.code;
-  if (kind === 'project') return setup.project.name;
-  return rowOf<{ id: string; name: string }>(kind === 'company' ? setup.companies : setup.locations, targetId)?.name;
+function nameInPlan(change: Change, plan: Plan): string | undefined {
+  if (change.kind === 'activity') return plan.activity(change.targetId)?.title;
+  const row = setupRowOf(plan.setup, change);
+  return row && ('code' in row ? row.code : row.name);
 }
 
 function nameGiven({ set }: Change): string | undefined {
@@ -27,8 +25,11 @@ function nameGiven({ set }: Change): string | undefined {
   return code ?? title ?? name;
 }
 
-/** Words a queued change. */
-export function useChangeText(): (change: Change) => ChangeText {
+const withoutBlanks = (set: object): object =>
+  Object.fromEntries(Object.entries(set).filter(([, value]) => value !== null));
+
+/** Words a queued change. `inFull` adds what a new thing was given, and a reason's note. */
+export function useChangeText(): (change: Change, inFull: boolean) => ChangeText {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useFieldText();
@@ -40,34 +41,38 @@ export function useChangeText(): (change: Change) => ChangeText {
   const fields = (set: object): string[] =>
     Object.entries(set).map(([field, value]) => `${text.name(field)}: ${text.value(field, value)}`);
 
-  function activityActions({ set, reason }: Change<'activity'>, isNew: boolean): string[] {
+  function activityActions({ set, reason }: Change<'activity'>, isNew: boolean, inFull: boolean): string[] {
     const { status, committedWeek, plannedStart, plannedFinish, ...others }: ActivitySet = set;
     const dates = plannedStart && plannedFinish ? format.range(plannedStart, plannedFinish) : null;
-    const rest = isNew ? [] : fields(others);
+    const details = isNew && !inFull ? [] : fields(isNew ? withoutBlanks(others) : others);
+    const rest = inFull && reason?.note ? [...details, ...fields({ reasonNote: reason.note })] : details;
     if (isMove(set)) {
-      return committedWeek ? [t('sync.change.committed', { dates }), ...rest] : [t('sync.change.toBacklog')];
+      return committedWeek
+        ? [t('sync.change.committed', { dates }), ...rest]
+        : [t('sync.change.toBacklog'), ...(inFull ? rest : [])];
     }
     if (writesOutcome(set)) {
       const outcome = t(`sync.change.${status === 'complete' || status === 'incomplete' ? status : 'reopened'}`);
       return [reason ? `${outcome}: ${text.value('reason', reason.category)}` : outcome, ...rest];
     }
-    if (plannedStart === undefined || isNew) return rest;
+    if (plannedStart === undefined || (isNew && !(inFull && dates))) return rest;
     return [...(dates ? [t('sync.change.moved', { dates })] : fields({ plannedStart, plannedFinish })), ...rest];
   }
 
-  function actions(change: Change): string[] {
+  function actions(change: Change, inFull: boolean): string[] {
+    if (change.undoes) return [t('sync.change.undone')];
     if ('deleted' in change.set) return [t(change.set.deleted ? 'sync.change.deleted' : 'sync.change.restored')];
     const isNew = !change.rev && change.kind !== 'project' && firstFor(change.targetId)?.id === change.id;
     const added = isNew ? [t('sync.change.created')] : [];
-    if (change.kind === 'activity') return [...added, ...activityActions(change, isNew)];
-    return isNew ? added : fields(change.set);
+    if (change.kind === 'activity') return [...added, ...activityActions(change, isNew, inFull)];
+    return [...added, ...(isNew && !inFull ? [] : fields(change.set))];
   }
 
-  return (change) => {
+  return (change, inFull) => {
     // Something whose creation was refused is not in the plan, so its name comes from the queue.
     const name = nameInPlan(change, plan) ?? nameGiven(firstFor(change.targetId) ?? change);
     const kind = t(`sync.change.kind.${change.kind}`);
     const subject = name && change.kind !== 'activity' ? `${kind}: ${name}` : (name ?? kind);
-    return { subject, action: actions(change).join(' · ') };
+    return { subject, action: actions(change, inFull).join(' · ') };
   };
 }

@@ -2,14 +2,23 @@ import { showToast } from '@/components/ui';
 import { useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 
+import { OUTAGE } from './useOutageToast';
+
 /** A sync, or a fresh download, that the user asked for. Unlike one in the background, it always says how it went. */
 export function useSyncNow(action: 'sync' | 'download' = 'sync'): () => Promise<void> {
   const { t } = useTranslation();
   const project = useProjectSync();
 
   return async function syncNow() {
-    if (await project[action]()) return showToast({ message: t(`sync.done.${action}`) });
-    const pause = project.state.getState().pause ?? 'offline';
-    showToast({ message: t(`sync.pause.${pause}`), action: { label: t('common.retry'), onPress: syncNow } });
+    const succeeded = await project[action]();
+    const { pause, queue, damagedEntries } = project.state.getState();
+    const count = queue.filter(({ state }) => state !== 'pending').length + damagedEntries;
+    const message = count > 0 ? t('sync.done.butRefused', { count }) : t(`sync.done.${action}`);
+    if (succeeded) return showToast({ message });
+    showToast({
+      topic: pause === 'offline' ? OUTAGE : undefined,
+      message: t(pause ? `sync.pause.${pause}` : 'sync.done.withoutHistory'),
+      action: { label: t('common.retry'), onPress: syncNow },
+    });
   };
 }

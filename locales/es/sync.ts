@@ -2,7 +2,21 @@ import type en from '../en/sync';
 
 export default {
   synced: 'Al día',
-  offline: 'Sin conexión',
+  syncing: 'Sincronizando…',
+  state: {
+    offline: 'Sin conexión',
+    signedOut: 'Sin sesión',
+    removed: 'Sin acceso',
+    forgotten: 'Solo aquí',
+    updateNeeded: 'Hay que actualizar',
+    serverFault: 'Error del servidor',
+    serverBusy: 'Servidor ocupado',
+    rejected: 'Envío rechazado',
+    badData: 'Respuesta ilegible',
+    appFault: 'Error de la app',
+    storageFull: 'Sin espacio',
+    storageFault: 'Error al guardar',
+  },
   pending: '{{count}} sin enviar',
   attentionCount_one: '1 por revisar',
   attentionCount_other: '{{count}} por revisar',
@@ -13,15 +27,53 @@ export default {
   refresh: 'Actualizar',
   download: 'Descargar copia',
   downloading: 'Descargando… {{kilobytes}} kB',
-  done: { sync: 'Todo está al día', download: 'Copia descargada' },
+  done: {
+    sync: 'Todo está al día',
+    download: 'Copia descargada',
+    butRefused_one: 'El plan está al día, pero 1 de tus cambios requiere atención.',
+    butRefused_other: 'El plan está al día, pero {{count}} de tus cambios requieren atención.',
+    withoutHistory: 'Se descargó el plan, pero no su historial.',
+  },
   outage: 'No hay conexión con el servidor. Tus cambios se guardan en este dispositivo.',
   stale: 'Esta copia tiene más de 7 días: se sincronizó {{ago}}.',
   lapsed: 'Solo lectura: la suscripción venció. Los cambios sin enviar se guardan hasta que {{name}} la renueve.',
   lapsedMine: 'Solo lectura: tu suscripción venció. Los cambios sin enviar se guardan hasta que la renueves.',
-  removed: 'Solo lectura: ya no eres miembro de este proyecto, o se eliminó. Los cambios sin enviar se conservan.',
+  forgotten: 'Solo lectura: el servidor ya no conoce este proyecto, o a ti en él. Puede ser la última copia.',
+  saveFailures: 'Guardar el registro de fallos',
+  update: { now: 'Actualizar ahora', fromStore: 'Actualízala desde donde la instalaste.' },
+  lastCopy: {
+    open: 'Guardarla',
+    title: 'Puede ser la última copia',
+    message:
+      'Quizá el servidor se restauró desde un respaldo anterior. Pide otra invitación a un planificador o consulta a quien administra el servidor. Mientras tanto, el plan sigue en este dispositivo.',
+    save: 'Guardar el plan en un archivo',
+    remove: 'Quitar de este dispositivo',
+    removeTitle: '¿Quitar esta copia del plan?',
+  },
+  risk: {
+    title: 'Este navegador puede borrar tus cambios sin enviar',
+    protect: 'Proteger',
+    message:
+      'No ha aceptado conservar los datos de Weekboard. Instala la aplicación o guarda los cambios en un archivo hasta que se envíen.',
+    install: 'Instalar la aplicación',
+    howToInstall:
+      'Para instalarla, elige «Instalar» o «Añadir a pantalla de inicio» en el menú del navegador. En un iPhone o iPad la aplicación instalada empieza vacía, así que envía estos cambios desde aquí.',
+  },
   pause: {
     offline: 'No hay conexión con el servidor. Los cambios se enviarán en cuanto responda.',
     storageFull: 'El almacenamiento del dispositivo está lleno. Libera espacio para mantener el plan al día.',
+    storageFault:
+      'El almacenamiento del dispositivo no respondió. No se borró nada y la aplicación sigue intentándolo.',
+    serverFault: 'El servidor respondió con un error. Tus cambios se conservan y la aplicación sigue intentándolo.',
+    serverBusy: 'El servidor pidió esperar. Tus cambios se conservan y se enviarán en un momento.',
+    rejected:
+      'El servidor rechazó la solicitud. Tus cambios se conservan. Si continúa, guarda el registro de fallos para quien administra el servidor.',
+    badData: 'No se pudo leer la respuesta del servidor. Tus cambios se conservan y la aplicación sigue intentándolo.',
+    appFault:
+      'Weekboard ha fallado. Tus cambios se conservan. Si continúa, guarda el registro de fallos para quien administra el servidor.',
+    updateNeeded:
+      'Esta versión de Weekboard es demasiado antigua para sincronizar. Tus cambios se conservan y se enviarán tras actualizar.',
+    forgotten: 'Los cambios esperan aquí hasta que el servidor vuelva a conocer este proyecto, y a ti en él.',
     lapsed: 'Los cambios esperan aquí hasta que se renueve la suscripción.',
     signedOut: 'Los cambios esperan aquí hasta que vuelvas a iniciar sesión.',
     removed: 'Los cambios no se pueden enviar porque ya no eres miembro de este proyecto.',
@@ -43,16 +95,15 @@ export default {
       title: 'Este proyecto no está disponible',
       message: 'Se eliminó o no eres miembro. Un planificador puede enviarte una invitación.',
     },
-    needsUpdate: {
-      title: 'Actualiza Weekboard para abrir este proyecto',
-      message:
-        'Una versión más nueva lo guardó en este dispositivo y se ha dejado intacto. En un navegador, cierra todas las pestañas de Weekboard y vuelve a abrirlo.',
-    },
   },
   snapshot: {
     title: 'Copia sin conexión',
     time: 'Sincronizada {{ago}} ({{time}})',
     stored: 'Este proyecto está guardado en el dispositivo y funciona sin señal.',
+    storedWithoutApp:
+      'Este proyecto está guardado en el dispositivo, pero los archivos de la aplicación no. Sin señal, deja esta página abierta.',
+    unknownZone:
+      'Este dispositivo no conoce la zona horaria del proyecto ({{timeZone}}) y muestra los días según la suya. Sincroniza como siempre.',
     notStored: 'Este proyecto aún no está guardado en el dispositivo.',
     partial: 'No hay espacio para el historial antiguo. Sigue en el servidor y se muestra cuando hay conexión.',
     coming: 'El plan ya está aquí. Su historial viene en camino.',
@@ -64,6 +115,13 @@ export default {
     showMore: 'Mostrar más ({{count}})',
     attention: 'Requiere atención',
     attentionIntro: 'El servidor no aceptó estos cambios. No forman parte del plan y se quedan aquí hasta que decidas.',
+    belongsTo: 'Ahora pertenece a {{company}}.',
+    retryAll: 'Reintentar todo',
+    tied: 'Las demás partes del mismo movimiento se descartan con él.',
+    refusedAtSignOut_one:
+      '1 cambio requiere atención y no se enviará tal como está. Se queda en este dispositivo hasta que decidas.',
+    refusedAtSignOut_other:
+      '{{count}} cambios requieren atención y no se enviarán tal como están. Se quedan en este dispositivo hasta que decidas.',
     held: 'Espera a un cambio anterior.',
     damaged_one: 'El almacenamiento del dispositivo dañó 1 cambio. Guarda en un archivo lo que queda de él.',
     damaged_other:
@@ -91,6 +149,7 @@ export default {
     },
     created: 'Se añadió',
     deleted: 'Se eliminó',
+    undone: 'Deshacer',
     restored: 'Se restauró',
     complete: 'Marcada como completada',
     incomplete: 'Marcada como no completada',
@@ -100,17 +159,35 @@ export default {
     toBacklog: 'Movida a Por planificar',
   },
   conflict: {
-    title: 'Actualizado por otro miembro del equipo',
-    one: 'Actualizado por otro miembro del equipo: {{title}}',
-    many: 'Actualizado por otro miembro del equipo: {{count}} de tus cambios',
+    other: {
+      title: 'Actualizado por otro miembro del equipo',
+      intro: '{{name}} también lo cambió y su cambio es el que vale.',
+      undo: 'No se pudo deshacer, porque {{name}} hizo un cambio que depende del tuyo.',
+      done: 'Cuenta como completada. {{name}} movió el trabajo sin verlo, y esa promesa no cuenta.',
+      keep: 'Dejar el suyo',
+    },
+    self: {
+      title: 'Cambiado en tu otro dispositivo',
+      intro: 'También lo cambiaste en otro dispositivo, y ese cambio es el que vale.',
+      undo: 'No se pudo deshacer, porque un cambio de tu otro dispositivo depende de este.',
+      done: 'Cuenta como completada. Moviste el trabajo desde otro dispositivo, y esa promesa no cuenta.',
+      keep: 'Dejar ese',
+    },
+    nobody: {
+      title: 'No se aplicó',
+      intro: 'Ya no se podía hacer cuando llegó al servidor.',
+      undo: 'Ya no se podía deshacer cuando llegó al servidor.',
+      done: 'Cuenta como completada, y la promesa posterior no cuenta.',
+      keep: 'Dejarlo así',
+    },
+    many: '{{count}} de tus cambios',
+    understood: 'Entendido',
     review: 'Revisar',
-    intro: '{{name}} también lo cambió y su cambio es el que vale. Ambos están en el historial.',
     someone: 'Otro miembro del equipo',
     mine: 'Tuyo',
     same: 'Ya son iguales',
     current: 'Ahora',
     putBack: 'Restaurar el mío',
-    keep: 'Dejar el suyo',
     putBackDone: 'Se restauró tu cambio',
   },
 } satisfies typeof en;

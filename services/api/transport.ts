@@ -23,18 +23,40 @@ export function parseAnswer<Answer>(text: string): Answer {
   }
 }
 
-function refusalIn({ status, text, retryAfter }: Reply): ApiError {
-  // A reverse proxy refuses a large body with a page of its own. Waiting would not help there; sending less does.
-  if (status === 413) return new ApiError('too_large', status);
-  const body = parseAnswer<{ error?: unknown; message?: unknown } | null>(text);
-  if (typeof body?.error !== 'string' || typeof body.message !== 'string') return unreachable();
-  return new ApiError(body.error, status, body.message, (Number(retryAfter) || 0) * 1000);
+function errorBodyIn(text: string): { error: string; message: string; cause?: unknown } | undefined {
+  try {
+    const body = JSON.parse(text);
+    return typeof body.error === 'string' && typeof body.message === 'string' ? body : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
-/** Resolves to the text of our server's answer. A Wi-Fi portal's page is `unreachable`, whatever its status. */
+/** What a reverse proxy means when it answers with a page of its own. Any other status may be a Wi-Fi portal's. */
+const PROXY_CODES: Record<number, string | undefined> = {
+  400: 'invalid_request',
+  413: 'too_large',
+  429: 'rate_limited',
+  500: 'server_error',
+  502: 'unavailable',
+  503: 'unavailable',
+  504: 'unavailable',
+};
+
+function errorIn({ status, text, retryAfter }: Reply): ApiError {
+  const body = errorBodyIn(text);
+  const code = body?.error ?? PROXY_CODES[status];
+  if (!code) return unreachable();
+  return new ApiError(code, status, body?.message, (Number(retryAfter) || 0) * 1000, body?.cause);
+}
+
+/** Resolves to the text of our server's answer. A Wi-Fi portal's page is `unreachable`. */
 export async function send(transport: Transport, request: ApiRequest, accessToken?: string): Promise<string> {
-  const reply = await transport(request, accessToken).catch(() => Promise.reject(unreachable()));
-  if (reply.status >= 300) throw refusalIn(reply);
+  const reply = await transport(request, accessToken).catch((error: unknown) => {
+    // No network fails like this: it is a fault of our own.
+    throw error instanceof TypeError ? error : unreachable();
+  });
+  if (reply.status >= 300) throw errorIn(reply);
   if (reply.status !== 204 && !reply.text.startsWith('{')) throw unreachable();
   return reply.text;
 }

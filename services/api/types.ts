@@ -22,7 +22,10 @@ export class ApiError extends Error {
     readonly status: number = 0,
     message: string = code,
     readonly retryAfterMs: number = 0,
+    /** Beside `not_found`, when the server knows for certain: `removed` or `deleted`. */
+    cause?: unknown,
   ) {
     super(message);
+    this.cause = cause;
   }
 }

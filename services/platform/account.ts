@@ -9,9 +9,11 @@ import { createWorkspace } from '../sync/workspace';
 import { clock } from './clock';
 import { onChanceToSync } from './connection';
 import type { Device } from './device';
+import { noteFailure } from './failures';
 import { newId } from './ids';
 import { createLiveUpdates } from './liveUpdates';
-import { askToKeepStorage, storage } from './storage';
+import { storage } from './storage';
+import { askToKeepStorage } from './storageSafety';
 import { createTabs } from './tabs';
 
 /** Everything that belongs to the signed-in user. */
@@ -39,7 +41,7 @@ export function createAccount({ id: deviceId, server, session }: Device, userId:
     deviceId,
     api,
     session,
-    workspace: createWorkspace({ server, userId, deviceId, api, storage, clock, tabs, watch, newId }),
+    workspace: createWorkspace({ server, userId, deviceId, api, storage, clock, tabs, watch, newId, noteFailure }),
     entitlements: createServerEntitlements(api),
     subscription: createStore<Entitlement | 'asking' | 'unknown'>(() => 'asking'),
   };
@@ -58,7 +60,7 @@ export async function checkAccount({ api, session, entitlements, subscription }:
 /** Keeps the user's projects in step with the server until the returned function is called. */
 export function runAccount(account: Account): () => void {
   const { server, workspace } = account;
-  askToKeepStorage();
+  void askToKeepStorage();
   void workspace.start();
   void checkAccount(account);
   const stopListening = onChanceToSync(server, () => {

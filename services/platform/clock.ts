@@ -1,7 +1,8 @@
-import type { Clock } from '../sync/types';
+import type { DeviceClock } from '../sync/types';
 
-export const clock: Clock = {
+export const clock: DeviceClock = {
   now: () => Date.now(),
+  elapsed: () => performance.now(),
   after(ms, task) {
     const timer = setTimeout(task, ms);
     return () => clearTimeout(timer);

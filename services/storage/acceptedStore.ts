@@ -1,18 +1,18 @@
 import * as validators from '@/models/generated/validators';
 import type { Instant } from '@/models/types';
 import { parseStored, serialise, unlessMalformed } from './format';
-import { keysUnder, padded, splitKey, type ProjectKeys } from './keys';
+import { keysUnder, padded, type ProjectKeys } from './keys';
 import type { Entry } from './queueStore';
 import type { ScopedStorage } from './scopedStorage';
 
 const DAY_MS = 24 * 3_600_000;
-export const KEEP_MS = 30 * DAY_MS;
+/** Counted in days on which something was accepted, so that no clock, however wrong, can empty the store. */
+const DAYS_KEPT = 30;
 
 /** A day's changes share a key up to about this length, which keeps the list of keys short. */
 const SHARED_LENGTH = 12_000;
 
 interface AcceptedChanges {
-  /** The server had all of these by this cursor. */
   cursor: string;
   entries: Entry[];
 }
@@ -25,12 +25,9 @@ const numbersOf = (key: string): number[] =>
     .map(Number);
 
 const read = (text: string | null): AcceptedChanges | undefined =>
-  unlessMalformed(() => parseStored<AcceptedChanges>(text, validators.storedKept));
+  unlessMalformed(() => parseStored(text, validators.storedKept) as AcceptedChanges);
 
-export const isExpiredKey = (key: string, now: Instant): boolean =>
-  splitKey(key)?.folder === 'kept' && (numbersOf(key)[1] + 1) * DAY_MS < now - KEEP_MS;
-
-/** Accepted changes, kept for 30 days to refill a server that is restored from a backup. */
+/** Accepted changes, kept to refill a server that is restored from a backup. */
 export class AcceptedStore {
   /** Oldest first. */
   private stored: string[] = [];
@@ -59,15 +56,23 @@ export class AcceptedStore {
     const key = shared && lastKey ? lastKey : `${this.keys.accepted}${padded(number + 1)}-${today}`;
     await this.storage.write(key, serialise({ cursor, entries: [...(shared?.entries ?? []), ...entries] }));
     if (key !== lastKey) this.stored.push(key);
+    if (day !== today) await this.dropOldest();
   }
 
   /** The last key goes last, so that after a kill its cursor still tells of the restore. */
-  async handOver(take: (entry: Entry) => Promise<void>): Promise<void> {
+  async handOver(take: (entries: Entry[]) => Promise<void>): Promise<void> {
     while (this.stored.length > 0) {
       const [text] = await this.storage.read([this.stored[0]]);
-      for (const entry of read(text)?.entries ?? []) await take(entry);
+      await take(read(text)?.entries ?? []);
       await this.storage.remove(this.stored.slice(0, 1));
       this.stored.shift();
     }
+  }
+
+  private async dropOldest(): Promise<void> {
+    const days = new Set<number>();
+    const old = [...this.stored].reverse().filter((key) => days.add(numbersOf(key)[1]).size > DAYS_KEPT);
+    await this.storage.remove(old);
+    this.stored = this.stored.slice(old.length);
   }
 }

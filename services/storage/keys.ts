@@ -13,12 +13,16 @@ export interface ProjectKeys {
   root: string;
   /** One key for each change that the server has not yet accepted. */
   queue: string;
+  /** A mark for each edit of several changes that is still being written. */
+  unfinished: string;
   /** Why the server refused a change, by its id. */
   refusals: string;
   /** Accepted changes, in case the server is restored from a backup. */
   accepted: string;
   snapshot: string;
   preferences: string;
+  /** Holds one key, `removed` or `forgotten`, while the server does not have this user in the project. */
+  absence: string;
 }
 
 export function projectKeys(server: string, userId: string, projectId: string): ProjectKeys {
@@ -27,10 +31,12 @@ export function projectKeys(server: string, userId: string, projectId: string): 
   return {
     root,
     queue: folder('queue'),
+    unfinished: folder('unfinished'),
     refusals: folder('refusal'),
     accepted: folder('kept'),
     snapshot: folder('snapshot'),
     preferences: folder('preference'),
+    absence: folder('absence'),
   };
 }
 
@@ -46,6 +52,9 @@ export function splitKey(key: string): KeyParts | null {
   const match = /^(plan\/[^/]+\/[^/]+\/([^/]+)\/)([^/]+)\/(.+)$/.exec(key);
   return match && { root: match[1], projectId: decodeURIComponent(match[2]), folder: match[3], rest: match[4] };
 }
+
+/** The server does not know this project, so the snapshot may be the last copy of its plan. */
+export const isLastCopy = (root: string, keys: readonly string[]): boolean => keys.includes(`${root}absence/forgotten`);
 
 export const keysUnder = (keys: readonly string[], prefix: string): string[] =>
   keys.filter((key) => key.startsWith(prefix)).sort();

@@ -1,9 +1,12 @@
+import { slicesOf } from '@/models/lists';
 import { StorageFull, Unreadable } from './format';
-import { splitKey } from './keys';
-import type { KeyValueStore } from './types';
+import { isLastCopy, splitKey } from './keys';
+import type { BulkStore } from './types';
 
 /** Android writes a value over 2 MB that it then cannot read. A character is at most three bytes. */
 const PART_LENGTH = 600_000;
+/** Between two writes the screen gets its turn. */
+const VALUES_PER_WRITE = 1_000;
 
 function partsOf(text: string): string[] {
   const parts: string[] = [];
@@ -22,10 +25,16 @@ const unreadable = (cause: unknown): never => {
   throw new Unreadable('Storage did not answer', { cause });
 };
 
+const succeeds = (write: Promise<void>): Promise<boolean> =>
+  write.then(
+    () => true,
+    () => false,
+  );
+
 /** One project's access to storage: long values in parts, and room made when it is full. */
 export class ScopedStorage {
   constructor(
-    private readonly storage: KeyValueStore,
+    private readonly storage: BulkStore,
     private readonly root: string,
   ) {}
 
@@ -54,21 +63,29 @@ export class ScopedStorage {
 
   /** For what is worth no other data's room. False when storage refused it. */
   writeIfRoom(key: string, text: string): Promise<boolean> {
-    return this.put(key, text).then(
-      () => true,
-      () => false,
-    );
+    return succeeds(this.put(key, text));
   }
 
-  /** Gives up history, then other projects' snapshots, until the value fits. Never touches a queue. */
-  async write(key: string, text: string): Promise<void> {
+  write(key: string, text: string): Promise<void> {
+    return this.makingRoom(() => this.put(key, text));
+  }
+
+  /** For short values. A kill or a failure may leave any of them written. */
+  async writeMany(values: readonly [key: string, text: string][]): Promise<void> {
+    for (const slice of slicesOf(values, VALUES_PER_WRITE)) {
+      await this.makingRoom(() => this.storage.setMany(Object.fromEntries(slice)));
+    }
+  }
+
+  /** Gives up history, then other projects' snapshots, until the write fits. Never touches a queue or a last copy. */
+  private async makingRoom(write: () => Promise<void>): Promise<void> {
     // The second try keeps a passing fault from costing a snapshot.
-    if ((await this.writeIfRoom(key, text)) || (await this.writeIfRoom(key, text))) return;
+    if ((await succeeds(write())) || (await succeeds(write()))) return;
     for (const keys of await this.dispensable()) {
       await this.remove(keys);
-      if (await this.writeIfRoom(key, text)) return;
+      if (await succeeds(write())) return;
     }
-    throw new StorageFull();
+    throw new StorageFull('Storage is full');
   }
 
   /** A long value appears all at once, when its own key is written after its parts. */
@@ -83,9 +100,10 @@ export class ScopedStorage {
   private async dispensable(): Promise<string[][]> {
     const history: string[][] = [];
     const others = new Map<string, [heads: string[], rest: string[]]>();
-    for (const key of [...(await this.storage.getAllKeys().catch(unreadable))].sort()) {
+    const keys = [...(await this.storage.getAllKeys().catch(unreadable))].sort();
+    for (const key of keys) {
       const parts = splitKey(key);
-      if (parts?.folder !== 'snapshot') continue;
+      if (parts?.folder !== 'snapshot' || isLastCopy(parts.root, keys)) continue;
       if (/^(history\/|reserve)/.test(parts.rest)) history.push([key]);
       else if (parts.root !== this.root) {
         if (!others.has(parts.root)) others.set(parts.root, [[], []]);

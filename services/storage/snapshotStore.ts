@@ -1,36 +1,15 @@
 import * as validators from '@/models/generated/validators';
-import { unpackActivities, type PackedActivities } from '@/models/packed/activities';
+import { unpackActivities } from '@/models/packed/activities';
 import { MalformedData } from '@/models/packed/dictionary';
 import { indexHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
-import type { Activity, Instant, Setup, Week } from '@/models/types';
-import { parse, parseStored, serialise, unlessMalformed } from './format';
+import type { Activity, Instant } from '@/models/types';
+import { parseStored, serialise, unlessMalformed, type Valid } from './format';
 import { keysUnder, padded } from './keys';
 import { wholeKeyOf, type ScopedStorage } from './scopedStorage';
 
-export interface ChunkRef {
-  name: string;
-  /** Every week for which the chunk holds a promise. */
-  weeks: Week[];
-}
-
-/** Names a snapshot's chunks. Writing it is the one step that makes them the snapshot. */
-export interface Head {
-  cursor: string;
-  setup: Setup;
-  chunks: ChunkRef[];
-  history: 'coming' | 'complete' | 'partial';
-}
-
-/** A difference, stored after the head that it follows. */
-export interface JournalEntry {
-  cursor: string;
-  /** The whole setup, when any of it changed. */
-  setup?: Setup;
-  activities: PackedActivities;
-  histories: PackedHistories;
-  /** Queued changes that this difference includes. After a kill their entries may still be in the queue. */
-  settled: string[];
-}
+export type Head = Valid<typeof validators.storedHead>;
+export type ChunkRef = Head['chunks'][number];
+export type JournalEntry = Valid<typeof validators.storedJournalEntry>;
 
 /** History leaves this much room free for the queue and the journal. */
 const RESERVE_LENGTH = 1024 * 1024;
@@ -57,7 +36,7 @@ export class SnapshotStore {
 
   async readHead(name: string, listing: readonly string[]): Promise<Head> {
     const [text] = await this.storage.read([`${this.folder}head/${name}`]);
-    const head = parseStored<Head>(text, validators.storedHead);
+    const head = parseStored(text, validators.storedHead);
     const listed = new Set(listing);
     if (!head.chunks.every((chunk) => listed.has(this.chunkKey(chunk)))) throw new MalformedData('A chunk is missing');
     return head;
@@ -81,7 +60,7 @@ export class SnapshotStore {
 
   async readChunks(chunks: readonly ChunkRef[]): Promise<Activity[][]> {
     const texts = await this.storage.read(chunks.map((chunk) => this.chunkKey(chunk)));
-    return texts.map((text) => unpackActivities(parse<PackedActivities>(text, validators.packedActivities)));
+    return texts.map((text) => unpackActivities(parseStored(text, validators.packedActivities)));
   }
 
   writeChunk(chunk: ChunkRef, text: string): Promise<void> {
@@ -93,7 +72,7 @@ export class SnapshotStore {
     const stored = keysUnder(listing, `${this.folder}journal/${name}/`).filter((key) => key === wholeKeyOf(key));
     const keys = stored.slice(from).map((_, index) => this.journalKey(name, from + index));
     const texts = await this.storage.read(keys);
-    return texts.map((text) => [parseStored<JournalEntry>(text, validators.storedJournalEntry), text?.length ?? 0]);
+    return texts.map((text) => [parseStored(text, validators.storedJournalEntry), text?.length ?? 0]);
   }
 
   /** Returns the stored length. */
@@ -111,7 +90,7 @@ export class SnapshotStore {
   /** Empty when it was never stored, was given up for room, or is damaged. */
   async readHistories(chunk: ChunkRef): Promise<Map<string, LazyHistory>> {
     const [text] = await this.storage.read([this.historyKey(chunk)]);
-    return new Map(unlessMalformed(() => indexHistories(parse<PackedHistories>(text, validators.packedHistories))));
+    return new Map(unlessMalformed(() => indexHistories(parseStored(text, validators.packedHistories))));
   }
 
   removeHistories(chunks: readonly ChunkRef[]): Promise<void> {

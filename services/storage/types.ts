@@ -5,3 +5,8 @@ export interface KeyValueStore {
   setItem(key: string, value: string): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }
+
+export interface BulkStore extends KeyValueStore {
+  /** Far quicker than one at a time. After a kill or a failure, any of the values may have been written. */
+  setMany(values: Record<string, string>): Promise<void>;
+}

@@ -8,8 +8,10 @@ export interface ProjectSync {
   readonly state: StoreApi<ProjectState>;
   /** Loads the plan, `week` first, downloads it if need be, and keeps it current until the returned function is called. */
   open(week?: Week): () => void;
-  /** Checks the drafts and queues all of them or none. Resolves once they are stored and part of the plan. */
+  /** Checks the drafts and queues all or none, even if the app is killed. Resolves once they are stored and part of the plan. */
   edit(drafts: readonly Draft[]): Promise<EditResult>;
+  /** The exact Undo of the user's own recent edit that gave that week's result, while this run of the app knows it. */
+  undoOf(activityId: string, week: Week): Draft[] | undefined;
   newId(): string;
   /** The device's time, corrected by the error measured at the last sync. */
   now(): Instant;
@@ -19,11 +21,14 @@ export interface ProjectSync {
   download(): Promise<boolean>;
   /** Oldest first, queued changes included. `whole` is false when older events are on a server that is out of reach. */
   historyOf(activityId: string): Promise<{ events: HistoryEvent[]; whole: boolean }>;
-  retryChange(changeId: string): Promise<void>;
-  /** For refused and held changes only, and for all of them once the user has been removed from the project. */
-  discardChange(changeId: string): Promise<void>;
+  /** This and `discardChanges` also take the changes that stand or fall with these. */
+  retryChanges(changeIds: readonly string[]): Promise<void>;
+  /** For refused and held changes only, and for all of them during an `absence`. */
+  discardChanges(changeIds: readonly string[]): Promise<void>;
   /** The queue as JSON text, to save to a file. */
   exportQueue(): string;
+  /** For a user who has no more need of a copy that the server has forgotten. */
+  removeSnapshot(): Promise<void>;
   dismissNotice(changeId: string): void;
   setPreference(name: string, value: unknown): void;
 }
@@ -39,6 +44,6 @@ export interface Workspace {
   /** The list, and every project with a snapshot or a queue. Call it on reconnect and on return to the foreground. */
   syncAll(): Promise<boolean>;
   project(id: string): ProjectSync;
-  /** For sign-out: stops, and removes this user's snapshots. Queued changes stay. */
+  /** For sign-out: stops, and removes this user's snapshots. Queued changes and last copies stay. */
   forgetSnapshots(): Promise<void>;
 }

@@ -2,15 +2,19 @@ import type { StoreApi } from 'zustand/vanilla';
 import { needsUsage } from '@/models/plan/usage';
 import type { Draft, HistoryEvent, Instant, Week } from '@/models/types';
 import { weekAt } from '@/models/plan/weeks';
-import { NewerFormat } from '../storage/format';
+import { NewerFormat, Unreadable } from '../storage/format';
 import type { ProjectSync } from './contracts';
 import { PlanApi } from './exchange/planApi';
-import { prepareEdit } from './queue/prepareEdit';
+import { wireForm } from './queue/batches';
+import { Editor } from './queue/editor';
+import type { QueuedEntry } from './queue/queueItems';
+import { withTheirRuns } from './queue/refusals';
 import { ProjectData } from './projectData';
 import { ProjectView } from './view/projectView';
-import type { ServerClock } from './serverClock';
+import type { RoundResult } from './exchange/exchange';
+import type { Redate, ServerClock } from './clock/serverClock';
 import { SyncLoop } from './exchange/syncLoop';
-import type { DataEvents, EditResult, Pause, ProjectState, SyncEnvironment } from './types';
+import type { DataEvents, EditResult, ProjectState, SyncEnvironment } from './types';
 import { SnapshotMaintenance } from './snapshot/maintenance';
 
 /** How soon an open board notices that the project's day or week has ended. */
@@ -23,7 +27,7 @@ export class DeviceProject implements ProjectSync {
   private readonly api: PlanApi;
   private readonly loop: SyncLoop;
   private readonly maintenance: SnapshotMaintenance;
-  private edits: Promise<unknown> = Promise.resolve();
+  private readonly editor: Editor;
   private stopWatching: (() => void) | undefined;
   private stopTicking: (() => void) | undefined;
 
@@ -31,24 +35,37 @@ export class DeviceProject implements ProjectSync {
     private readonly env: SyncEnvironment,
     private readonly clock: ServerClock,
     readonly id: string,
-    onSynced: (pause: Pause | null) => void,
+    onSynced: (result: RoundResult) => void,
   ) {
     const data = (this.data = new ProjectData(env, id));
-    const view = (this.view = new ProjectView(data, clock, env.userId));
+    const view = (this.view = new ProjectView(data, clock));
     const api = (this.api = new PlanApi(env, clock, id));
     const events: DataEvents = {
       onChange: () => this.changed(),
       onProgress: (downloadedBytes) => view.show({ downloadedBytes }),
     };
-    const onDone = (pause: Pause | null): void => {
-      onSynced(pause);
-      if (!pause) this.maintenance.afterSync();
+    const onDone = (result: RoundResult): void => {
+      onSynced(result);
+      if (!result.pause) this.maintenance.afterSync();
       // Storage answers again, or another tab stored the plan that this one was waiting for.
       if (this.isOpen && !this.state.getState().plan?.isWhole) void this.read();
     };
     this.state = view.state;
     this.maintenance = new SnapshotMaintenance(data, api, env.clock, events);
     this.loop = new SyncLoop({ data, view, api, clock, timers: env.clock, ...events, onDone });
+    this.editor = new Editor({
+      env,
+      data,
+      stateFor: async (drafts) => {
+        if (drafts.some(needsUsage)) await this.read();
+        return this.state.getState();
+      },
+      onQueued: () => {
+        this.changed();
+        this.loop.nudge();
+        return this.state.getState();
+      },
+    });
   }
 
   get isOpen(): boolean {
@@ -57,6 +74,11 @@ export class DeviceProject implements ProjectSync {
 
   get hasPending(): boolean {
     return this.view.hasPending;
+  }
+
+  /** As the snapshot has it, whether or not the project is open. */
+  get storedName(): string | undefined {
+    return this.data.snapshot.stored && this.data.snapshot.replica.setup?.project.name;
   }
 
   open(week?: Week): () => void {
@@ -90,17 +112,21 @@ export class DeviceProject implements ProjectSync {
         await snapshot.load();
       });
     } catch (error) {
-      view.noteRead(error instanceof NewerFormat ? 'needsUpdate' : 'unreadable');
+      this.data.noteFailure('opening a project', error);
+      view.noteRead(
+        error instanceof NewerFormat ? 'needsUpdate' : error instanceof Unreadable ? 'unreadable' : 'appFault',
+      );
     }
     view.publish();
   }
 
   edit(drafts: readonly Draft[]): Promise<EditResult> {
-    const at = this.now();
-    // One at a time, so that each is checked against those before it and no later one is stored first.
-    const result = this.edits.then(() => this.queueEdit(drafts, at));
-    this.edits = result;
-    return result;
+    return this.editor.edit(drafts, this.now());
+  }
+
+  undoOf(activityId: string, week: Week): Draft[] | undefined {
+    const activity = this.state.getState().plan?.activity(activityId);
+    return activity && this.editor.recent.undoOf(activity, week, this.now());
   }
 
   newId(): string {
@@ -111,8 +137,12 @@ export class DeviceProject implements ProjectSync {
     return this.clock.now();
   }
 
+  redate(redate: Redate): void {
+    this.data.queue.redate(redate);
+  }
+
   async sync(): Promise<boolean> {
-    if (this.state.getState().status === 'unreadable') await this.read();
+    if (['unreadable', 'appFault'].includes(this.state.getState().status)) await this.read();
     return this.loop.run();
   }
 
@@ -140,18 +170,17 @@ export class DeviceProject implements ProjectSync {
     return { events: [...(stored ?? []), ...this.view.localPlan.pendingHistory(activityId)], whole: Boolean(stored) };
   }
 
-  async retryChange(changeId: string): Promise<void> {
-    await this.amendQueue(() => this.data.queue.clearRefusals([changeId]));
+  async retryChanges(changeIds: readonly string[]): Promise<void> {
+    await this.amendQueue(changeIds, (items) => this.data.queue.clearRefusals(items.map(({ change }) => change.id)));
     await this.loop.run();
   }
 
-  async discardChange(changeId: string): Promise<void> {
-    const removed = this.state.getState().pause === 'removed';
-    await this.amendQueue(() => {
-      const items = this.data
-        .items()
-        .filter(({ change, state }) => change.id === changeId && (removed || state !== 'pending'));
-      return this.data.queue.remove(items.map(({ entry }) => entry));
+  async discardChanges(changeIds: readonly string[]): Promise<void> {
+    await this.amendQueue(changeIds, (items) => {
+      const discardable = items.filter(({ state }) => this.data.absence || state !== 'pending');
+      const ids = new Set<unknown>(discardable.map(({ change }) => change.id));
+      const undos = this.data.items().filter(({ change }) => ids.has(change.undoes));
+      return this.data.queue.remove([...undos, ...discardable].map(({ entry }) => entry));
     });
     this.loop.nudge();
   }
@@ -159,7 +188,7 @@ export class DeviceProject implements ProjectSync {
   exportQueue(): string {
     const { server, deviceId } = this.env;
     const items = this.data.items();
-    const changes = items.map(({ change }) => change);
+    const changes = items.map(({ entry }) => wireForm(entry));
     const refused = items.flatMap(({ change, problem }) => (problem ? { id: change.id, ...problem } : []));
     const damaged = [...this.data.queue.damaged.values()];
     return JSON.stringify({ server, projectId: this.id, deviceId, changes, refused, damaged }, null, 2);
@@ -184,8 +213,8 @@ export class DeviceProject implements ProjectSync {
   }
 
   async removeSnapshot(): Promise<void> {
-    await this.data.removeSnapshot().catch(() => undefined);
-    this.view.publish();
+    await this.data.removeSnapshot().catch((error: unknown) => this.data.noteFailure('removing a snapshot', error));
+    this.changed();
   }
 
   stop(): void {
@@ -195,29 +224,15 @@ export class DeviceProject implements ProjectSync {
     this.rest();
   }
 
-  private async queueEdit(drafts: readonly Draft[], at: Instant): Promise<EditResult> {
-    try {
-      if (drafts.some(needsUsage)) await this.read();
-      const { plan, pause, status } = this.state.getState();
-      if (!plan || status !== 'ready') return { saved: false, problem: { code: 'not_saved' } };
-      const isReadOnly = !plan.setup.project.subscribed || pause === 'removed';
-      if (isReadOnly) return { saved: false, problem: { code: 'read_only' } };
-      const edit = prepareEdit(drafts, plan, { userId: this.env.userId, at, newId: this.env.newId });
-      if (edit.problem) return { saved: false, problem: edit.problem };
-      const { queue } = this.data;
-      await queue.add(edit.changes.map((change) => ({ change: { ...change, order: queue.nextOrder(at) } })));
-      this.changed();
-      this.loop.nudge();
-      return { saved: true, undo: edit.undo };
-    } catch {
-      this.changed();
-      return { saved: false, problem: { code: 'not_saved' } };
-    }
-  }
-
   /** When storage refuses, the change stays listed as it was, which is the answer. */
-  private async amendQueue(amend: () => Promise<void>): Promise<void> {
-    await this.data.locked(() => this.data.refresh().then(amend)).catch(() => undefined);
+  private async amendQueue(
+    changeIds: readonly string[],
+    amend: (items: QueuedEntry[]) => Promise<void>,
+  ): Promise<void> {
+    const { data } = this;
+    await data
+      .locked(() => data.refresh().then(() => amend(withTheirRuns(data.items(), changeIds))))
+      .catch((error: unknown) => this.data.noteFailure('changing the queue', error));
     this.changed();
   }
 

@@ -1,13 +1,32 @@
 import type { Problem } from '@/models/changes/problems';
-import type { Activity, Change, Conflict, Day, Draft, Instant, ProjectListing, Setup, Week } from '@/models/types';
+import type {
+  Activity,
+  Change,
+  Conflict,
+  Day,
+  Draft,
+  Instant,
+  Project,
+  ProjectListing,
+  Setup,
+  SetupConflict,
+  SetupKind,
+  SetupRow,
+  Week,
+} from '@/models/types';
 import type { Api } from '../api/types';
-import type { KeyValueStore } from '../storage/types';
+import type { BulkStore } from '../storage/types';
 
 export interface Clock {
   /** The device's own time, which may be wrong. */
   now(): Instant;
   /** Returns a function that cancels the task. */
   after(ms: number, task: () => void): () => void;
+}
+
+export interface DeviceClock extends Clock {
+  /** Milliseconds by a counter that nobody can set. It may stand still while the device sleeps. */
+  elapsed(): number;
 }
 
 /** What the tabs of one browser share. A phone has one "tab". */
@@ -35,11 +54,13 @@ export interface SyncEnvironment {
   /** The same for every tab and every start of the app on this device. */
   deviceId: string;
   api: Api;
-  storage: KeyValueStore;
-  clock: Clock;
+  storage: BulkStore;
+  clock: DeviceClock;
   tabs: Tabs;
   watch: WatchProject;
   newId(): string;
+  /** Adds to the device's log of failures. */
+  noteFailure(where: string, error: unknown): void;
 }
 
 /** How the parts that write a project's data tell the rest. */
@@ -75,15 +96,41 @@ export interface QueueItem {
   problem?: Problem;
 }
 
-/** Why the queue waits. None of these drops a change. */
-export type Pause = 'offline' | 'storageFull' | 'lapsed' | 'signedOut' | 'removed';
+/**
+ * `removed`: the server has said outright that the user was removed or the project deleted, and the snapshot is gone.
+ * `forgotten`: it just does not know them, as after a restore, and the snapshot stays.
+ */
+export type Absence = 'removed' | 'forgotten';
+
+/** Why the queue waits. None of these drops a change. Only `offline` means that no answer came. */
+export type Pause =
+  | Absence
+  | 'offline'
+  | 'lapsed'
+  | 'signedOut'
+  | 'updateNeeded'
+  | 'serverFault'
+  | 'serverBusy'
+  | 'rejected'
+  | 'badData'
+  | 'appFault'
+  | 'storageFull'
+  | 'storageFault';
+
+export type SetupTarget = SetupRow | Project;
+
+/** A lost change, with its target as that now stands. */
+export type Notice =
+  | { activity: Activity; conflict: Conflict }
+  | { activity?: undefined; kind: SetupKind; row: SetupTarget; conflict: SetupConflict };
 
 export interface ProjectState {
   /**
    * `ready` has a plan. `missing`: no snapshot here yet; see `syncing` and `pause`.
    * `unreadable`: storage would not answer; offer `retry`. `needsUpdate`: a newer app wrote this project's data.
+   * `appFault`: the app failed to read it.
    */
-  status: 'opening' | 'missing' | 'ready' | 'unreadable' | 'needsUpdate';
+  status: 'opening' | 'missing' | 'ready' | 'unreadable' | 'needsUpdate' | 'appFault';
   plan: Plan | null;
   /** In the project's zone, by the corrected clock. Empty while there is no plan. */
   today: Day;
@@ -94,10 +141,14 @@ export interface ProjectState {
   damagedEntries: number;
   /** The targets of pending changes. */
   pendingIds: ReadonlySet<string>;
-  /** This user's lost changes of the last 30 days that they have not dismissed. */
-  notices: readonly { activity: Activity; conflict: Conflict }[];
+  /** The lost changes that this user made here in the last 30 days, and has not dismissed. */
+  notices: readonly Notice[];
   syncing: boolean;
   pause: Pause | null;
+  /** Outlasts the signal and a restart. The plan then takes no edits. */
+  absence: Absence | null;
+  /** When the last attempt heard from the server. Null if it failed, or none has ended since the app started. */
+  confirmedAt: Instant | null;
   /** The last successful sync. Null without a stored snapshot. */
   syncedAt: Instant | null;
   /** Bytes received, while a whole plan or its history is being downloaded. */
@@ -113,12 +164,14 @@ export type EditResult = { saved: true; undo: Draft[] } | { saved: false; proble
 export interface ProjectSummary {
   id: string;
   name: string;
-  /** Null for a project that the user no longer belongs to, listed because changes for it are still on this device. */
+  /** Null for a project that the user no longer belongs to, listed because changes or a last copy are on this device. */
   listing: ProjectListing | null;
   pending: number;
   needsAttention: number;
   syncedAt: Instant | null;
+  confirmedAt: Instant | null;
   pause: Pause | null;
+  absence: Absence | null;
 }
 
 export interface WorkspaceState {
@@ -126,6 +179,8 @@ export interface WorkspaceState {
   /** False until the server has given this device the list once. */
   listed: boolean;
   projects: readonly ProjectSummary[];
+  /** Why the last call for the list failed. */
+  listFailure: Pause | null;
   /** True from a call that got no answer until one that did. */
   offline: boolean;
 }

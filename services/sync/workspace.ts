@@ -4,15 +4,15 @@ import { sameItems } from '@/models/lists';
 import * as validators from '@/models/generated/validators';
 import type { ProjectListing } from '@/models/types';
 import { NewerFormat, parse, parseStored, serialise, unlessMalformed } from '../storage/format';
-import { isExpiredKey } from '../storage/acceptedStore';
-import { clockKey, splitKey, userPrefix } from '../storage/keys';
+import { clockKey, isLastCopy, splitKey, userPrefix } from '../storage/keys';
 import { ScopedStorage } from '../storage/scopedStorage';
 import type { Workspace } from './contracts';
 import { DeviceProject } from './deviceProject';
 import { Scheduler, type Attempt } from './scheduler';
-import { ServerClock } from './serverClock';
-import { pauseFor } from './exchange/syncLoop';
+import { ServerClock } from './clock/serverClock';
+import { pauseFor } from './exchange/pause';
 import type { ProjectSummary, SyncEnvironment, WorkspaceState } from './types';
+import { UNREAD } from './view/projectView';
 
 interface StoredList {
   projects: ProjectListing[];
@@ -25,6 +25,7 @@ class DeviceWorkspace implements Workspace {
     status: 'opening',
     listed: false,
     projects: [],
+    listFailure: null,
     offline: false,
   }));
   private readonly prefix: string;
@@ -39,7 +40,9 @@ class DeviceWorkspace implements Workspace {
   constructor(private readonly env: SyncEnvironment) {
     this.prefix = userPrefix(env.server, env.userId);
     this.storage = new ScopedStorage(env.storage, this.prefix);
-    this.clock = new ServerClock(env.clock, this.storage, clockKey(env.server));
+    this.clock = new ServerClock(env.clock, this.storage, clockKey(env.server), (redate) =>
+      this.projects.forEach((project) => project.redate(redate)),
+    );
     this.lister = new Scheduler(env.clock, () => this.fetchList());
   }
 
@@ -49,7 +52,8 @@ class DeviceWorkspace implements Workspace {
       const list = this.readList(text);
       this.list = list ?? this.list;
       this.publish({ status: 'ready', listed: Boolean(list) });
-    } catch {
+    } catch (error) {
+      this.env.noteFailure('starting', error);
       return this.publish({ status: 'unreadable' });
     }
     if (this.stopped) return;
@@ -70,14 +74,16 @@ class DeviceWorkspace implements Workspace {
 
   async syncAll(): Promise<boolean> {
     const sync = async (project: DeviceProject): Promise<boolean> =>
-      (await project.syncOnNewConnection()) || project.state.getState().pause === 'removed';
+      (await project.syncOnNewConnection()) || project.state.getState().absence !== null;
     // An open project goes first, with any queue that is known to wait: the signal may not last.
     const first = [...this.projects.values()].filter((project) => project.isOpen || project.hasPending);
     const listing = this.state.getState().listed ? undefined : this.refreshList();
     const syncedFirst = await Promise.all(first.map(sync));
     const keys = await this.storage.list().catch(() => undefined);
     if (!keys) return false;
-    const stored = keys.flatMap((key) => splitKey(key) ?? []).filter(({ folder }) => folder !== 'preference');
+    const stored = keys
+      .flatMap((key) => splitKey(key) ?? [])
+      .filter(({ folder }) => folder !== 'preference' && folder !== 'absence');
     const others = [...new Set(stored.map(({ projectId }) => this.project(projectId)))].filter(
       (project) => !first.includes(project),
     );
@@ -89,18 +95,16 @@ class DeviceWorkspace implements Workspace {
         return sync(project);
       }),
     ]);
-    await this.storage.remove(keys.filter((key) => isExpiredKey(key, this.clock.now()))).catch(() => undefined);
     return synced.every(Boolean);
   }
 
   project(id: string): DeviceProject {
     const known = this.projects.get(id);
     if (known) return known;
-    const project: DeviceProject = new DeviceProject(this.env, this.clock, id, (pause) => {
-      this.publish({ offline: pause === 'offline' });
-      if (pause !== 'removed') return;
-      if (this.list.projects.some((listing) => listing.id === id)) void this.refreshList();
-      if (!project.isOpen) void project.removeSnapshot();
+    const project: DeviceProject = new DeviceProject(this.env, this.clock, id, ({ pause, heard }) => {
+      if (pause || heard) this.publish({ offline: pause === 'offline' });
+      const isAbsent = pause === 'removed' || pause === 'forgotten';
+      if (isAbsent && this.isListed(id)) void this.refreshList();
     });
     this.projects.set(id, project);
     project.state.subscribe(() => this.publish());
@@ -110,11 +114,15 @@ class DeviceWorkspace implements Workspace {
 
   async forgetSnapshots(): Promise<void> {
     this.stop();
-    for (const key of await this.storage.list().catch(() => [])) {
-      const parts = splitKey(key);
-      if (parts?.folder === 'snapshot') this.project(parts.projectId);
-    }
-    await Promise.all([...this.projects.values()].map((project) => project.removeSnapshot()));
+    const keys = await this.storage.list().catch(() => []);
+    const stored = keys.flatMap((key) => splitKey(key) ?? []).filter(({ folder }) => folder === 'snapshot');
+    const lastCopies = new Set(stored.filter(({ root }) => isLastCopy(root, keys)).map(({ projectId }) => projectId));
+    const ids = new Set([...stored.map(({ projectId }) => projectId), ...this.projects.keys()]);
+    await Promise.all([...ids].filter((id) => !lastCopies.has(id)).map((id) => this.project(id).removeSnapshot()));
+  }
+
+  private isListed(projectId: string): boolean {
+    return this.list.projects.some(({ id }) => id === projectId);
   }
 
   private get listKey(): string {
@@ -124,7 +132,7 @@ class DeviceWorkspace implements Workspace {
   /** The list is only a copy of the server's, so one that this app cannot read is fetched again. */
   private readList(text: string | null): StoredList | undefined {
     try {
-      return unlessMalformed(() => parseStored<StoredList>(text, validators.projectList));
+      return unlessMalformed(() => parseStored(text, validators.projectList));
     } catch (error) {
       if (!(error instanceof NewerFormat)) throw error;
     }
@@ -133,42 +141,45 @@ class DeviceWorkspace implements Workspace {
   private async fetchList(): Promise<Attempt> {
     try {
       const text = await this.env.api({ method: 'GET', path: '/projects' });
-      const { projects } = parse<StoredList>(text, validators.projectList);
+      const { projects } = parse(text, validators.projectList);
       const names = this.list.projects.map(({ id, name }) => [id, name]);
       const formerNames = Object.fromEntries(
         [...Object.entries(this.list.formerNames ?? {}), ...names].filter(
           ([id]) => this.projects.has(id) && !projects.some((listing) => listing.id === id),
         ),
       );
+      const listedBefore = this.list.projects;
       this.list = { projects, formerNames };
-      this.publish({ listed: true, offline: false });
+      this.publish({ listed: true, listFailure: null, offline: false });
+      // Only the project's own answer says whether its copy must go or stay.
+      for (const { id } of listedBefore) if (!this.isListed(id)) void this.projects.get(id)?.sync();
       await this.storage.writeIfRoom(this.listKey, serialise(this.list));
       return { succeeded: true, againInMs: null };
     } catch (error) {
-      this.publish({ offline: pauseFor(error) === 'offline' });
+      this.env.noteFailure('listing projects', error);
+      this.publish({ listFailure: pauseFor(error), offline: pauseFor(error) === 'offline' });
       return { succeeded: false, againInMs: 0 };
     }
   }
 
   private summaryOf(id: string, listing: ProjectListing | null): ProjectSummary {
-    const {
-      plan,
-      queue = [],
-      damagedEntries = 0,
-      syncedAt = null,
-      pause = null,
-    } = this.projects.get(id)?.state.getState() ?? {};
+    const project = this.projects.get(id);
+    const { plan, queue, damagedEntries, syncedAt, confirmedAt, pause, absence } = project?.state.getState() ?? UNREAD;
     const pending = queue.filter(({ state }) => state === 'pending').length;
-    const name = plan?.setup.project.name ?? listing?.name ?? this.list.formerNames?.[id] ?? '';
-    return { id, name, listing, pending, needsAttention: queue.length - pending + damagedEntries, syncedAt, pause };
+    const needsAttention = queue.length - pending + damagedEntries;
+    const name = plan?.setup.project.name ?? listing?.name ?? project?.storedName ?? this.list.formerNames?.[id] ?? '';
+    return { id, name, listing, pending, needsAttention, syncedAt, confirmedAt, pause, absence };
   }
 
   private publish(extra?: Partial<WorkspaceState>): void {
     const listed = this.list.projects.map((listing) => this.summaryOf(listing.id, listing));
     const left = [...this.projects.keys()]
-      .filter((id) => !listed.some((summary) => summary.id === id))
+      .filter((id) => !this.isListed(id))
       .map((id) => this.summaryOf(id, null))
-      .filter(({ pending, needsAttention }) => pending + needsAttention > 0);
+      .filter(
+        ({ id, pending, needsAttention, absence }) =>
+          pending + needsAttention > 0 || (absence && this.project(id).storedName),
+      );
     const old = this.state.getState().projects;
     const projects = [...listed, ...left];
     const same = sameItems(projects, old, shallow);

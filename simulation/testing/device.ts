@@ -14,6 +14,7 @@ export class Device {
   refreshToken: string | undefined;
   clockError = 0;
   online = true;
+  readonly failures: unknown[] = [];
   /** Decides each request's fate while the device is online. */
   faultFor: (request: ApiRequest) => NetworkFault | undefined = () => undefined;
   /** Counts down with each step of a write. At 0 the tab that is writing dies. */

@@ -1,5 +1,5 @@
 import * as moves from '@/models/changes/drafts';
-import { spanFrom } from '@/models/moves/spans';
+import { splitFrom } from '@/models/moves/spans';
 import { editableCompanies } from '@/models/plan/rights';
 import { live, memberOf } from '@/models/plan/setup';
 import { REASON_CATEGORIES, type Draft } from '@/models/types';
@@ -17,7 +17,7 @@ export function someEdit(tab: Tab): (Draft | null | undefined)[] {
   const companies = editableCompanies(setup, memberOf(setup, tab.userId));
   const placement = (week = addWeeks(thisWeek, random.pick([-1, 0, 0, 0, 1]))) => {
     const start = random.pick(daysOf(week, setup.project));
-    const span = spanFrom(start, random.between(1, 3), week, setup.project);
+    const span = splitFrom(start, random.between(1, 3), setup.project).promised;
     return { week, ownerId: random.pick(setup.members).userId, ...span };
   };
 
@@ -57,7 +57,21 @@ export function someEdit(tab: Tab): (Draft | null | undefined)[] {
   }
   const week = random.pick(activity.promises)?.week;
   const reason = { category: random.pick(REASON_CATEGORIES) };
-  return random.pick([
+  const lost = notices.at(0);
+  const slip = () => {
+    const move = moves.place(activity, placement(activity.committedWeek ?? undefined));
+    return move && activity.committedWeek ? { ...move, reason } : move;
+  };
+  const split = () => {
+    const { title, companyId, locationId, id, committedWeek } = activity;
+    const cut: Draft = { kind: 'activity', targetId: id, week: committedWeek, set: { cutShort: true }, reason };
+    const together = random.id();
+    const rest = moves.create(random.id(), { title, companyId, locationId, continues: id });
+    return committedWeek ? [cut, rest].map((draft) => ({ ...draft, together })) : [];
+  };
+  return random.pick<() => (Draft | null)[]>([
+    () => [slip()],
+    split,
     () => [moves.edit(activity, { title: name() })],
     () => [moves.edit(activity, { title: name(), crewSize: random.between(0, 9) })],
     () => [moves.edit(activity, { companyId: someId(companies), locationId: someId(setup.locations) })],
@@ -70,6 +84,6 @@ export function someEdit(tab: Tab): (Draft | null | undefined)[] {
     () => [moves.reopen(activity, week)],
     () => [moves.toBacklog(activity)],
     () => [moves.remove(activity)],
-    () => [notices[0] && putBack(notices[0].activity, notices[0].conflict)],
+    () => [lost?.activity && !lost.conflict.isUndo ? putBack(lost.activity, lost.conflict) : null],
   ])();
 }

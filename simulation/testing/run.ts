@@ -16,19 +16,29 @@ export interface SavedEdit {
   userId: string;
   /** By the true clock. */
   madeAt: number;
+  undoes?: string;
 }
 
 /** One seed: people edit while faults are drawn at random, then the faults stop. */
 export class Run {
   readonly saved: SavedEdit[] = [];
+  /** The changes that somebody tried to undo. A kill may have kept them from hearing that the Undo was saved. */
+  readonly undone = new Set<string | undefined>();
   readonly faults = new Set<string>();
   readonly usersOf = new Map<Device, TestUser[]>();
+  /** Those whose edits may be dated wrongly: a kill can come between a clock's change and the next measurement. */
+  readonly misledDevices = new Set<Device>();
+  private isPlaying = true;
   private restore: (() => Promise<void>) | undefined;
 
-  constructor(readonly world: World) {}
+  constructor(
+    readonly world: World,
+    private readonly clocksGoWrong: boolean,
+  ) {}
 
   static async start(site: Site, seed: number) {
-    const run = new Run(await site.newWorld(seed, { weekStartDay: seed % 7, timeZone: ZONES[seed % ZONES.length] }));
+    const world = await site.newWorld(seed, { weekStartDay: seed % 7, timeZone: ZONES[seed % ZONES.length] });
+    const run = new Run(world, seed % 3 === 0);
     await run.setUp();
     return run;
   }
@@ -46,6 +56,7 @@ export class Run {
   /** Ends every fault, and makes no further edit. */
   async calm() {
     const { world } = this;
+    this.isPlaying = false;
     await world.setSubscribed(true);
     const { members } = await world.snapshot();
     for (const user of world.site.users)
@@ -88,18 +99,23 @@ export class Run {
     const { userId, project } = tab;
     const save = async (drafts: Draft[]) => {
       const madeAt = timeline.time;
+      for (const { undoes } of drafts) this.undone.add(undoes);
       const result = await project!.edit(drafts);
       const isNew = (id: string) => tab.hasMade(id) && !this.saved.some((edit) => edit.id === id);
-      const ids = project!.state
+      const changes = project!.state
         .getState()
-        .queue.map(({ change }) => change.id)
-        .filter(isNew);
-      if (result.saved && ids.length !== drafts.length) throw new Error('An edit was shown as saved but is not queued');
-      if (result.saved) this.saved.push(...ids.map((id) => ({ id, device, userId, madeAt })));
+        .queue.map(({ change }) => change)
+        .filter(({ id }) => isNew(id));
+      if (result.saved && changes.length !== drafts.length)
+        throw new Error('An edit was shown as saved but is not queued');
+      if (result.saved) this.saved.push(...changes.map(({ id, undoes }) => ({ id, undoes, device, userId, madeAt })));
       return result;
     };
-    const undoes = random.chance(0.1);
-    void save(someEdit(tab).filter(Boolean) as Draft[]).then((result) => undoes && result.saved && save(result.undo));
+    const undoAfter = random.chance(0.2) ? random.pick([0, 300, 5 * SECOND]) : undefined;
+    void save(someEdit(tab).filter(Boolean) as Draft[]).then((result) => {
+      if (undoAfter !== undefined && result.saved)
+        timeline.after(undoAfter, () => void (tab.alive && this.isPlaying && save(result.undo)));
+    });
   }
 
   private async fault(device: Device) {
@@ -149,10 +165,35 @@ export class Run {
       backup: [2, async () => (this.restore = await site.database.backUp())],
       restore: [2, () => this.restore!()],
       'server restart': [0.2, () => site.restart()],
+      ...(this.clocksGoWrong && this.clockFaults(device)),
     };
     let ticket = random.next() * Object.values(faults).reduce((sum, [weight]) => sum + weight, 0);
     const [name, [, cause]] = Object.entries(faults).find(([, [weight]]) => (ticket -= weight) <= 0)!;
     this.faults.add(name);
     await cause();
+  }
+
+  private clockFaults(device: Device): Record<string, [weight: number, () => unknown]> {
+    const { world, misledDevices } = this;
+    const { random, timeline } = world;
+    const setClock = (by: number) => misledDevices.add(device) && (device.clockError += by);
+    const startAhead = async () => {
+      for (const tab of device.tabs) tab.kill();
+      setClock(40 * DAY);
+      Object.assign(device, { online: false }).launch();
+      await timeline.runFor(SECOND);
+    };
+    const runAhead = async () => {
+      for (const each of world.devices) misledDevices.add(each);
+      world.serverClockError = random.pick([HOUR, DAY, 8 * DAY]);
+      this.use(device);
+      await timeline.runFor(2 * SECOND);
+      world.serverClockError = 0;
+    };
+    return {
+      "the device's clock is set": [5, () => setClock(random.pick([-DAY, -HOUR, HOUR, 40 * DAY]))],
+      'an offline start 40 days ahead': [3, startAhead],
+      "the server's clock runs ahead": [2, runAhead],
+    };
   }
 }

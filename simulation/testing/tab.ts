@@ -1,9 +1,9 @@
 import type { Draft } from '@/models/types';
 import type { Transport } from '@/services/api/transport';
 import { createSession } from '@/services/session/session';
-import type { KeyValueStore } from '@/services/storage/types';
+import type { BulkStore } from '@/services/storage/types';
 import type { Workspace } from '@/services/sync/contracts';
-import type { Clock, LiveListener, Tabs } from '@/services/sync/types';
+import type { DeviceClock, LiveListener, Tabs } from '@/services/sync/types';
 import { createWorkspace } from '@/services/sync/workspace';
 import type { Device } from './device';
 import { carry } from './network';
@@ -102,6 +102,7 @@ export class Tab {
         this.madeIds.add(randomEndOf(id));
         return id;
       },
+      noteFailure: (_, error) => void this.device.failures.push(error),
       watch: (projectId, listener) => {
         this.watchers.set(projectId, listener);
         this.clock.after(50, () => this.hasSocket && listener.onListening(true));
@@ -110,8 +111,9 @@ export class Tab {
     });
   }
 
-  private readonly clock: Clock = {
+  private readonly clock: DeviceClock = {
     now: () => this.device.world.timeline.time + this.device.clockError,
+    elapsed: () => this.device.world.timeline.awake,
     after: (ms, task) => this.device.world.timeline.after(ms, () => void (this.alive && task())),
   };
 
@@ -153,11 +155,15 @@ export class Tab {
     survives();
   }
 
-  private readonly storage: KeyValueStore = {
+  private readonly storage: BulkStore = {
     getAllKeys: () => this.onDisk(() => this.disk.read(() => this.disk.keys())),
     getMany: (keys) =>
       this.onDisk(() => this.disk.read(() => Object.fromEntries(keys.map((key) => [key, this.disk.get(key)])))),
     setItem: (key, value) => this.onDisk(() => this.changeKey(() => this.disk.set(key, value))),
+    setMany: (values) =>
+      this.onDisk(() =>
+        Object.entries(values).forEach(([key, value]) => this.changeKey(() => this.disk.set(key, value))),
+      ),
     removeMany: (keys) => this.onDisk(() => keys.forEach((key) => this.changeKey(() => this.disk.values.delete(key)))),
   };
 

@@ -10,8 +10,14 @@ type Event = { at: number; task: () => unknown };
 /** Simulated time. Every write, packet and timer is an event here, run one at a time, so a seed fixes their order. */
 export class Timeline {
   private events: Event[] = [];
+  private slept = 0;
 
   constructor(public time: number) {}
+
+  /** As a device's counter has it, which stands still in sleep. */
+  get awake() {
+    return this.time - this.slept;
+  }
 
   after(ms: number, task: () => unknown) {
     const event = { at: this.time + Math.round(ms), task };
@@ -22,6 +28,7 @@ export class Timeline {
   /** Time passes with every device asleep. */
   skip(ms: number) {
     this.time += ms;
+    this.slept += ms;
   }
 
   async runFor(ms: number) {

@@ -10,7 +10,10 @@ const START = Date.parse('2026-12-30T09:00:00Z');
 
 /** One server and database for many runs, since starting them takes longer than a run. */
 export async function startSite() {
-  const clock = { world: undefined as World | undefined, now: () => clock.world?.timeline.time ?? START };
+  const clock = {
+    world: undefined as World | undefined,
+    now: () => (clock.world ? clock.world.timeline.time + clock.world.serverClockError : START),
+  };
   const database = await createTestDatabase();
   async function start() {
     const server = await startTestServer({ clock, database });
@@ -50,6 +53,7 @@ export class World {
   readonly random: Random;
   readonly devices: Device[] = [];
   project!: Project;
+  serverClockError = 0;
 
   constructor(
     readonly site: Site,

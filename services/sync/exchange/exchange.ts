@@ -1,19 +1,14 @@
 import type { LiveDifference, BatchAnswer } from '@/models/packed/messages';
-import type { ProblemCode } from '@/models/changes/problems';
-import { ApiError } from '../../api/types';
 import type { Entry } from '../../storage/queueStore';
 import { requeueAccepted, storeResults, storeWholePlan } from './storeAnswer';
 import type { PlanApi } from './planApi';
 import type { ProjectData } from '../projectData';
-import type { ServerClock } from '../serverClock';
+import type { ServerClock } from '../clock/serverClock';
+import { firstBatch } from '../queue/batches';
+import { mayPassNow, undoneInVain, withTheirRuns } from '../queue/refusals';
 import type { DataEvents, Pause } from '../types';
 
 const MAX_BATCH = 1_000;
-/** At three bytes a character this stays under 1 MB, which is all that some proxies take. */
-const MAX_BATCH_LENGTH = 330_000;
-
-/** What a refused change lacked may come from another device, when all of them refill a restored server. */
-const MAY_PASS_LATER: ProblemCode[] = ['unknown_id', 'no_promise'];
 
 export interface Round {
   /** Whether to download the plan if none is stored. */
@@ -24,8 +19,19 @@ export interface Round {
   live?: LiveDifference;
 }
 
-/** What a round has learnt so far: what the server now holds, and whether the subscription has lapsed. */
-type Progress = Round & { isCurrent: boolean; lapsed: boolean };
+interface Progress extends Round {
+  /** The round has heard what the server now holds. */
+  isCurrent: boolean;
+  hasCheckedClock?: boolean;
+  lapsed?: boolean;
+}
+
+export interface RoundResult {
+  /** Why the queue still waits, if it does. */
+  pause: Pause | null;
+  /** False for a round that had nothing to ask. */
+  heard: boolean;
+}
 
 /** Sends one project's queue and takes in what changed. The caller is the project's sender. */
 export class Exchange {
@@ -44,20 +50,22 @@ export class Exchange {
     this.batchSize = MAX_BATCH;
   }
 
-  /** Resolves to why the queue still waits, if it does. Rejects when the server or storage failed. */
-  async run(asked: Round): Promise<Pause | null> {
+  /** Rejects when the server or storage failed. */
+  async run(asked: Round): Promise<RoundResult> {
     const { snapshot } = this.data;
-    const round = { ...asked, isCurrent: await this.data.locked(() => this.catchUp(asked.live)), lapsed: false };
+    const round: Progress = { ...asked, isCurrent: await this.data.locked(() => this.catchUp(asked.live)) };
     if ((round.needsPlan && !snapshot.cursor) || this.isReadOnly(round)) await this.download(round);
     // Each step says whether it found work. The queue goes first: the signal may not last, and its answer brings the news.
     while (
+      (await this.checkClock(round)) ||
       (await this.sendQueue(round)) ||
       (await this.fetchNews(round)) ||
       (await this.askAboutRestore(round)) ||
+      (await this.dropUndone()) ||
       (await this.retryRefused())
     );
-    if (this.isReadOnly(round)) return 'lapsed';
-    return round.needsPlan && !snapshot.stored ? 'storageFull' : null;
+    const pause = this.isReadOnly(round) ? 'lapsed' : round.needsPlan && !snapshot.stored ? 'storageFull' : null;
+    return { pause, heard: Boolean(round.isCurrent || round.lapsed) };
   }
 
   /** Takes in what is stored, and then the socket's difference if it follows from that. True if it did. */
@@ -72,9 +80,17 @@ export class Exchange {
     return true;
   }
 
+  /** The server keeps the time with which a change first arrives, so an empty batch measures a doubtful clock first. */
+  private async checkClock(round: Progress): Promise<boolean> {
+    if (round.hasCheckedClock || this.isReadOnly(round)) return false;
+    if (!this.pending().some(({ change }) => this.clock.doubts(Date.parse(change.at)))) return false;
+    round.lapsed = (await this.api.send([], undefined)) === 'lapsed';
+    return (round.hasCheckedClock = true);
+  }
+
   private async sendQueue(round: Progress): Promise<boolean> {
     const { snapshot } = this.data;
-    const batch = this.isReadOnly(round) ? [] : this.nextBatch();
+    const batch = this.isReadOnly(round) ? [] : firstBatch(this.pending(), this.batchSize);
     if (batch.length === 0) return false;
     const answer = await this.send(batch);
     if (answer === 'lapsed') Object.assign(round, { lapsed: true, isCurrent: false });
@@ -103,14 +119,21 @@ export class Exchange {
     return (round.isCurrent = true);
   }
 
+  private async dropUndone(): Promise<boolean> {
+    const entries = undoneInVain(this.data.items());
+    if (entries.length > 0) await this.store(() => this.data.queue.remove(entries));
+    return entries.length > 0;
+  }
+
   private async retryRefused(): Promise<boolean> {
-    const { queue } = this.data;
-    const { cursor } = this.data.snapshot;
-    const ids = [...queue.refusals]
-      .filter(([, refusal]) => cursor && refusal.cursor !== cursor && MAY_PASS_LATER.includes(refusal.problem.code))
-      .map(([id]) => id);
-    if (ids.length > 0) await this.store(() => queue.clearRefusals(ids));
-    return ids.length > 0;
+    const { queue, snapshot, env } = this.data;
+    const ids = queue.entries.flatMap((entry) => {
+      const refusal = queue.refusals.get(entry.change.id);
+      return refusal && mayPassNow(entry, refusal, snapshot.replica, env.userId) ? entry.change.id : [];
+    });
+    const items = ids.length > 0 ? withTheirRuns(this.data.items(), ids) : [];
+    if (items.length > 0) await this.store(() => queue.clearRefusals(items.map(({ change }) => change.id)));
+    return items.length > 0;
   }
 
   private isReadOnly({ lapsed }: Progress): boolean {
@@ -118,16 +141,8 @@ export class Exchange {
     return lapsed || Boolean(cursor && !replica.setup?.project.subscribed);
   }
 
-  private nextBatch(): Entry[] {
-    const batch: Entry[] = [];
-    let length = 0;
-    for (const { entry, state } of this.data.items()) {
-      if (state !== 'pending') continue;
-      length += JSON.stringify(entry.change).length;
-      if (batch.length >= this.batchSize || (batch.length > 0 && length > MAX_BATCH_LENGTH)) break;
-      batch.push(entry);
-    }
-    return batch;
+  private pending(): Entry[] {
+    return this.data.items().flatMap(({ entry, state }) => (state === 'pending' ? entry : []));
   }
 
   private async since(): Promise<string | undefined> {
@@ -140,7 +155,6 @@ export class Exchange {
       this.batchSize = Math.min(MAX_BATCH, this.batchSize * 4);
       return answer;
     } catch (error) {
-      if (error instanceof ApiError && error.code === 'subscription_lapsed') return 'lapsed';
       this.batchSize = Math.max(25, Math.floor(this.batchSize / 2));
       throw error;
     }

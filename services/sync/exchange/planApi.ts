@@ -1,20 +1,15 @@
 import * as validators from '@/models/generated/validators';
-import { unpackActivities, type PackedActivities } from '@/models/packed/activities';
+import { unpackActivities } from '@/models/packed/activities';
 import { MalformedData } from '@/models/packed/dictionary';
-import { indexHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
-import {
-  PACKED_FORM,
-  type LiveDifference,
-  type BatchAnswer,
-  type Difference,
-  type SnapshotHeader,
-} from '@/models/packed/messages';
+import { indexHistories, type LazyHistory } from '@/models/packed/histories';
+import { PACKED_FORM, type LiveDifference, type BatchAnswer, type Difference } from '@/models/packed/messages';
 import type { Activity, Setup, Week } from '@/models/types';
-import { isTimeZone } from '@/models/plan/weeks';
+import { hasCode } from '../../api/transport';
 import type { ApiRequest } from '../../api/types';
 import { checked, parse, unlessMalformed } from '../../storage/format';
 import type { Entry } from '../../storage/queueStore';
-import type { ServerClock } from '../serverClock';
+import type { ServerClock } from '../clock/serverClock';
+import { wireForm } from '../queue/batches';
 import type { SyncEnvironment } from '../types';
 
 export interface WholePlan {
@@ -29,15 +24,13 @@ type Download = { reset: boolean } & ({ difference: Difference; whole?: undefine
 type OnProgress = ApiRequest['onProgress'];
 
 /** Catches what would pass the schema and then break every screen. */
-function checkSetup({ project, members }: Setup, userId: string, isDifference = false): void {
+function checkSetup({ members }: Setup, userId: string, isDifference = false): void {
   const hasUser = (isDifference && members.length === 0) || members.some((member) => member.userId === userId);
-  if (!isTimeZone(project.timeZone) || !hasUser) {
-    throw new MalformedData('The setup is not usable');
-  }
+  if (!hasUser) throw new MalformedData('The setup lacks this user');
 }
 
 function readChunk(text: string): WholePlan['chunks'][number] {
-  const packed = parse<PackedActivities>(text, validators.packedActivities);
+  const packed = parse(text, validators.packedActivities);
   const activities = unpackActivities(packed);
   if (activities.length === 0) throw new MalformedData('A chunk is empty');
   return { text, weeks: packed.weeks, activities };
@@ -55,21 +48,21 @@ export class PlanApi {
     this.path = `/projects/${encodeURIComponent(projectId)}`;
   }
 
-  send(batch: readonly Entry[], since: string | undefined): Promise<BatchAnswer> {
+  send(batch: readonly Entry[], since: string | undefined): Promise<BatchAnswer | 'lapsed'> {
     const { api, deviceId, userId } = this.env;
-    const changes = batch.map(({ change }) => change);
-    return this.clock.measure(async () => {
+    const changes = batch.map(wireForm);
+    const answered = this.clock.measure(async () => {
       const body = { deviceId, userId, changes, since, form: PACKED_FORM };
-      const answer = parse<BatchAnswer>(
-        await api({ method: 'POST', path: `${this.path}/changes`, body }),
-        validators.batchAnswer,
-      );
+      const answer = parse(await api({ method: 'POST', path: `${this.path}/changes`, body }), validators.batchAnswer);
       if (!answer.reset && !changes.every(({ id }, index) => answer.results[index]?.id === id)) {
         throw new MalformedData('The answer is for other changes');
       }
       if (answer.difference) checkSetup(answer.difference, userId, true);
       return answer;
     });
+    return answered.catch((error: unknown) =>
+      hasCode(error, 'subscription_lapsed') ? 'lapsed' : Promise.reject(error),
+    );
   }
 
   /** With `whole`, `since` only asks whether the server still knows that cursor. */
@@ -80,7 +73,7 @@ export class PlanApi {
         { since, whole: whole ? 'true' : undefined },
         onProgress,
       );
-      const header = parse<SnapshotHeader>(first, validators.snapshotHeader);
+      const header = parse(first, validators.snapshotHeader);
       const { now, reset, difference } = header;
       if (difference) {
         checkSetup(difference, this.env.userId, true);
@@ -95,7 +88,7 @@ export class PlanApi {
   /** What the socket brought, if it is usable. */
   readLiveDifference(heard: unknown): LiveDifference | undefined {
     return unlessMalformed(() => {
-      const live = checked<LiveDifference>(heard, validators.liveDifference);
+      const live = checked(heard, validators.liveDifference);
       checkSetup(live.difference, this.env.userId, true);
       return live;
     });
@@ -104,9 +97,7 @@ export class PlanApi {
   /** Of every activity, or of one. The answer's last line is empty of rows, which shows that it is whole. */
   async histories(activityId?: string, onProgress?: OnProgress): Promise<Map<string, LazyHistory>> {
     const path = activityId ? `/activities/${encodeURIComponent(activityId)}/history` : '/history';
-    const pages = (await this.getLines(path, {}, onProgress)).map((line) =>
-      parse<PackedHistories>(line, validators.packedHistories),
-    );
+    const pages = (await this.getLines(path, {}, onProgress)).map((line) => parse(line, validators.packedHistories));
     if (pages.at(-1)?.events.length !== 0) throw new MalformedData('The download was cut off');
     return new Map(pages.flatMap(indexHistories));
   }

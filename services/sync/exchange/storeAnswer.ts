@@ -2,9 +2,10 @@
 import type { BatchAnswer } from '@/models/packed/messages';
 import type { Instant } from '@/models/types';
 import { StorageFull } from '../../storage/format';
-import { nameOf, type Entry } from '../../storage/queueStore';
+import { nameOf, type Entry, type StoredRefusal } from '../../storage/queueStore';
 import type { WholePlan } from './planApi';
 import type { ProjectData } from '../projectData';
+import { rightsIn } from '../queue/refusals';
 
 /** An entry leaves the queue last: once it is among the accepted changes, and a download that includes it is stored. */
 export async function storeResults(
@@ -22,11 +23,16 @@ export async function storeResults(
   }
   const record = async (): Promise<void> => {
     if (accepted.length > 0) await data.accepted.add(accepted, cursor, now);
-    for (const [index, { change }] of batch.entries()) {
-      const { outcome, error = 'invalid', field } = results[index];
-      if (outcome === 'refused') await queue.refuse(change.id, { problem: { code: error, field }, cursor });
-    }
     if (difference) await snapshot.append(difference, accepted.map(nameOf));
+    const rights = rightsIn(snapshot.replica, data.env.userId);
+    await queue.refuse(
+      batch.flatMap(({ change }, index): [string, StoredRefusal][] => {
+        const { outcome, error = 'invalid', field, companyId } = results[index];
+        return outcome === 'refused'
+          ? [[change.id, { problem: { code: error, field, companyId }, cursor, rights }]]
+          : [];
+      }),
+    );
   };
   try {
     await record();
@@ -55,10 +61,7 @@ export async function storeWholePlan(data: ProjectData, whole: WholePlan, reset:
 
 /** For a server that has been restored from a backup. */
 export async function requeueAccepted(data: ProjectData): Promise<void> {
-  const { queue } = data;
   const queued = new Set(data.items().map(({ change }) => change.id));
-  await data.accepted.handOver(async (entry) => {
-    if (!queued.has(entry.change.id)) await queue.put({ ...entry, resent: (entry.resent ?? 0) + 1 });
-    queued.add(entry.change.id);
-  });
+  const isNew = ({ change }: Entry): boolean => !queued.has(change.id) && Boolean(queued.add(change.id));
+  await data.accepted.handOver((entries) => data.queue.addAgain(entries.filter(isNew)));
 }

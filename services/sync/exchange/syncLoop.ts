@@ -1,34 +1,34 @@
 import { seqOf } from '@/models/changes/cursor';
 import type { LiveDifference } from '@/models/packed/messages';
 import { ApiError } from '../../api/types';
-import { NewerFormat, StorageFull, Unreadable } from '../../storage/format';
-import { Exchange } from './exchange';
+import { NewerFormat } from '../../storage/format';
+import { Exchange, type Round, type RoundResult } from './exchange';
+import { pauseFor } from './pause';
 import type { PlanApi } from './planApi';
 import type { ProjectData } from '../projectData';
 import type { ProjectView } from '../view/projectView';
 import { Scheduler, type Attempt } from '../scheduler';
-import type { ServerClock } from '../serverClock';
-import type { Clock, DataEvents, LiveListener, Pause } from '../types';
+import type { ServerClock } from '../clock/serverClock';
+import type { DataEvents, DeviceClock, LiveListener, Pause } from '../types';
 
 const POLL_MS = 5_000;
 /** With a socket, a rare poll still covers a message that got lost. It also notices a renewed subscription. */
 const SLOW_POLL_MS = 60_000;
 
-export function pauseFor(error: unknown): Pause {
-  if (error instanceof StorageFull || error instanceof Unreadable) return 'storageFull';
-  if (error instanceof ApiError && error.code === 'unauthorized') return 'signedOut';
-  return error instanceof ApiError && error.code === 'not_found' ? 'removed' : 'offline';
-}
+/** Trying again soon is of no use while these last. */
+const WAITS_FOR_PEOPLE: Pause[] = ['lapsed', 'removed', 'forgotten', 'updateNeeded'];
 
 export interface SyncLoopParts extends DataEvents {
   data: ProjectData;
   view: ProjectView;
   api: PlanApi;
   clock: ServerClock;
-  timers: Clock;
-  /** After each attempt, with why the queue waits. */
-  onDone(pause: Pause | null): void;
+  timers: DeviceClock;
+  /** After each attempt. */
+  onDone(result: RoundResult): void;
 }
+
+type Outcome = RoundResult & { retryAfterMs?: number };
 
 /** Decides when a project syncs, and shows how it went. */
 export class SyncLoop implements LiveListener {
@@ -42,7 +42,7 @@ export class SyncLoop implements LiveListener {
   private live: LiveDifference | undefined;
   /** By the device's own clock: when the last attempt began that asked the server and succeeded. */
   private askedAt = -Infinity;
-  private quietUntil = 0;
+  private quietUntil = -Infinity;
 
   constructor(private readonly parts: SyncLoopParts) {
     this.exchange = new Exchange(parts.data, parts.api, parts.clock, parts);
@@ -60,7 +60,7 @@ export class SyncLoop implements LiveListener {
 
   /** A sync that nobody asked for in person, which therefore respects the server's Retry-After. */
   nudge(): void {
-    const wait = this.quietUntil - this.parts.timers.now();
+    const wait = this.quietUntil - this.parts.timers.elapsed();
     if (wait > 0) this.scheduler.runIn(wait);
     else void this.run();
   }
@@ -100,26 +100,41 @@ export class SyncLoop implements LiveListener {
     this.afresh = false;
     this.announcedSeq = 0;
     view.show({ syncing: true });
-    let pause: Pause | null;
-    let retryAfterMs = 0;
-    try {
-      pause = await data.asSender(() => this.exchange.run(round));
-      await data.locked(() => data.snapshot.noteSynced(clock.now(), data.listing));
-    } catch (error) {
-      if (error instanceof NewerFormat) view.noteRead('needsUpdate');
-      pause = pauseFor(error);
-      if (error instanceof ApiError) retryAfterMs = error.retryAfterMs;
-    }
+    const {
+      pause,
+      heard,
+      retryAfterMs = 0,
+    } = await data.asSender(() => this.exchangeOnce(round)).catch((error: unknown) => this.outcomeOf(error));
     if (pause || !live) this.askedAt = pause ? -Infinity : startedAt;
-    this.quietUntil = retryAfterMs && timers.now() + retryAfterMs;
-    view.publish({ syncing: false, downloadedBytes: null, pause });
-    onDone(pause);
+    this.quietUntil = timers.elapsed() + retryAfterMs;
+    view.publish({ syncing: false, downloadedBytes: null, pause, confirmedAt: heard ? clock.now() : null });
+    onDone({ pause, heard });
 
     const wanted = (view.isOpen || view.hasPending) && view.state.getState().status !== 'needsUpdate';
     if (!wanted) return { succeeded: !pause, againInMs: null };
-    const waitsForPeople = pause === 'lapsed' || pause === 'removed';
-    if (pause) return { succeeded: false, againInMs: waitsForPeople ? SLOW_POLL_MS / 4 : retryAfterMs };
+    if (pause)
+      return { succeeded: false, againInMs: WAITS_FOR_PEOPLE.includes(pause) ? SLOW_POLL_MS / 4 : retryAfterMs };
     if (this.announcedSeq > seqOf(data.snapshot.cursor)) this.nudge();
     return { succeeded: true, againInMs: this.listening ? SLOW_POLL_MS : POLL_MS };
+  }
+
+  private async exchangeOnce(round: Round): Promise<Outcome> {
+    const { data, clock } = this.parts;
+    const result = await this.exchange.run(round).catch((error: unknown) => this.outcomeOf(error));
+    const absence = result.pause === 'removed' || result.pause === 'forgotten' ? result.pause : null;
+    if (!result.heard && !absence) return result;
+    const isNews = absence !== data.absence;
+    await data.locked(async () => {
+      await data.noteAbsence(absence);
+      if (!absence) await data.snapshot.noteSynced(clock.now(), data.listing);
+    });
+    if (isNews) this.parts.onChange();
+    return result;
+  }
+
+  private outcomeOf(error: unknown): Outcome {
+    if (error instanceof NewerFormat) this.parts.view.noteRead('needsUpdate');
+    this.parts.data.noteFailure('syncing', error);
+    return { pause: pauseFor(error), heard: false, retryAfterMs: error instanceof ApiError ? error.retryAfterMs : 0 };
   }
 }

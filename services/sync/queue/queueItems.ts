@@ -1,13 +1,14 @@
 import { writesToPromise } from '@/models/changes/applyChange';
+import type { Change } from '@/models/types';
 import type { Entry, StoredRefusal } from '../../storage/queueStore';
 import type { QueueItem } from '../types';
 
 export type QueuedEntry = QueueItem & { entry: Entry };
 
-/** What would not exist without this change: its target, or its activity's promise for a week. */
+/** What would not exist without this change: itself, its target, or its activity's promise for a week. */
 function provides({ change }: Entry): string[] {
   const week = change.kind === 'activity' && change.set.committedWeek;
-  return [...(change.creates ? [change.targetId] : []), ...(week ? [`${change.targetId}/${week}`] : [])];
+  return [change.id, ...(change.creates ? [change.targetId] : []), ...(week ? [`${change.targetId}/${week}`] : [])];
 }
 
 function needs({ change }: Entry): unknown[] {
@@ -15,6 +16,7 @@ function needs({ change }: Entry): unknown[] {
   const writesPromise = change.kind === 'activity' && writesToPromise(change);
   return [
     change.targetId,
+    change.undoes,
     companyId,
     locationId,
     wbsId,
@@ -24,17 +26,31 @@ function needs({ change }: Entry): unknown[] {
   ];
 }
 
-/** A refused change holds back only the changes that depend on it. */
+/** Neighbours with the same `together` stand or fall as one. Every other change is a run by itself. */
+export function* runsOf<Item extends { change: Change }>(items: readonly Item[]): Generator<Item[]> {
+  for (let start = 0, end = 1; start < items.length; start = end++) {
+    const { together } = items[start].change;
+    while (together && items[end]?.change.together === together) end++;
+    yield items.slice(start, end);
+  }
+}
+
+/** A refused change holds back only its run, and the changes that depend on that. */
 export function classify(entries: readonly Entry[], refusals: ReadonlyMap<string, StoredRefusal>): QueuedEntry[] {
   const blocked = new Set<unknown>();
-  return entries.map((entry) => {
-    const { change } = entry;
-    const problem = refusals.get(change.id)?.problem;
-    const held = blocked.size > 0 && needs(entry).some((need) => blocked.has(need));
-    if (held || problem) for (const name of provides(entry)) blocked.add(name);
-    // A later commit to the same week makes the promise after all.
-    else if (blocked.size > 0) for (const name of provides(entry)) blocked.delete(name);
-    if (held) return { entry, change, state: 'held' };
-    return problem ? { entry, change, state: 'refused', problem } : { entry, change, state: 'pending' };
-  });
+  const items: QueuedEntry[] = [];
+  for (const run of runsOf(entries)) {
+    const held = blocked.size > 0 && run.some((entry) => needs(entry).some((need) => blocked.has(need)));
+    const problems = run.flatMap(({ change }) => refusals.get(change.id)?.problem ?? []);
+    const problem = problems.find(({ code }) => code !== 'split_refused') ?? problems.at(0);
+    for (const entry of run) {
+      const { change } = entry;
+      if (held || problem) for (const name of provides(entry)) blocked.add(name);
+      // A later commit to the same week makes the promise after all.
+      else if (blocked.size > 0) for (const name of provides(entry)) blocked.delete(name);
+      if (held) items.push({ entry, change, state: 'held' });
+      else items.push(problem ? { entry, change, state: 'refused', problem } : { entry, change, state: 'pending' });
+    }
+  }
+  return items;
 }

@@ -55,7 +55,8 @@ export class SnapshotMaintenance {
         }),
       );
       return { succeeded: true, againInMs: this.wantsHistory ? 0 : null };
-    } catch {
+    } catch (error) {
+      data.noteFailure('storing history', error);
       return { succeeded: false, againInMs: HISTORY_RETRY_MS };
     } finally {
       events.onProgress(null);

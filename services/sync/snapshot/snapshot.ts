@@ -9,7 +9,7 @@ import { SnapshotStore, type ChunkRef, type Head, type JournalEntry } from '../.
 import { chunkName, compact, historiesFor } from './compaction';
 import type { WholePlan } from '../exchange/planApi';
 import { Replica } from './replica';
-import type { ProjectState } from '../types';
+import type { ProjectState, SyncEnvironment } from '../types';
 
 /** A cold start reads the whole journal, so it is folded into the chunks past either size. */
 const JOURNAL_ENTRIES = 100;
@@ -41,7 +41,7 @@ export class Snapshot {
 
   constructor(
     private readonly store: SnapshotStore,
-    private readonly newId: () => string,
+    private readonly env: Pick<SyncEnvironment, 'newId' | 'noteFailure'>,
   ) {}
 
   get cursor(): string | undefined {
@@ -208,7 +208,7 @@ export class Snapshot {
   }
 
   private nextName(): string {
-    return SnapshotStore.nameAfter(this.stored?.name, this.newId());
+    return SnapshotStore.nameAfter(this.stored?.name, this.env.newId());
   }
 
   private countJournalEntry(length: number): void {
@@ -223,6 +223,7 @@ export class Snapshot {
       await read();
     } catch (error) {
       if (!(error instanceof MalformedData)) throw error;
+      this.env.noteFailure('reading the snapshot', error);
       await this.remove();
     }
   }

@@ -19,7 +19,7 @@ export class Preferences {
     const keys = keysUnder(listing, this.folder);
     const stored = (await this.storage.read(keys)).map((text, index) => [
       keys[index].slice(this.folder.length),
-      unlessMalformed(() => parseStored<{ value?: unknown }>(text, validators.storedPreference))?.value,
+      unlessMalformed(() => parseStored(text, validators.storedPreference))?.value,
     ]);
     this.values = { ...Object.fromEntries(stored), ...this.values };
     this.isLoaded = true;

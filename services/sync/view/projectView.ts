@@ -1,20 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { sameItems } from '@/models/lists';
-import type { Instant } from '@/models/types';
 import { dayAt, weekAt } from '@/models/plan/weeks';
-import { KEEP_MS } from '../../storage/acceptedStore';
 import { LocalPlan } from './localPlan';
+import { noticesIn } from './notices';
 import { Preferences } from './preferences';
 import type { ProjectData } from '../projectData';
-import type { ServerClock } from '../serverClock';
-import type { ProjectState, QueueItem } from '../types';
+import type { ServerClock } from '../clock/serverClock';
+import type { Notice, Plan, ProjectState, QueueItem } from '../types';
 
 type ReadStatus = Exclude<ProjectState['status'], 'ready'>;
 
 const DISMISSED = 'dismissedNotices';
 
-const INITIAL: ProjectState = {
+export const UNREAD: ProjectState = {
   status: 'opening',
   plan: null,
   today: '',
@@ -25,6 +24,8 @@ const INITIAL: ProjectState = {
   notices: [],
   syncing: false,
   pause: null,
+  absence: null,
+  confirmedAt: null,
   syncedAt: null,
   downloadedBytes: null,
   history: 'complete',
@@ -38,7 +39,7 @@ function keepIfSame<Item>(old: readonly Item[], next: Item[], same: (a: Item, b:
 
 /** Turns a project's data into the state that screens read. */
 export class ProjectView {
-  readonly state = createStore<ProjectState>(() => INITIAL);
+  readonly state = createStore<ProjectState>(() => UNREAD);
   readonly localPlan: LocalPlan;
   readonly preferences: Preferences;
   private openCount = 0;
@@ -48,9 +49,8 @@ export class ProjectView {
   constructor(
     private readonly data: ProjectData,
     private readonly clock: ServerClock,
-    private readonly userId: string,
   ) {
-    this.localPlan = new LocalPlan(data.snapshot.replica, userId);
+    this.localPlan = new LocalPlan(data.snapshot.replica, data.env.userId);
     this.preferences = new Preferences(data.storage, data.keys.preferences);
   }
 
@@ -77,32 +77,43 @@ export class ProjectView {
     this.state.setState(activity);
   }
 
+  /** Never throws: a fault here must not stop the queue from being sent. */
   publish(extra?: Partial<ProjectState>): void {
+    try {
+      this.state.setState({ ...this.derive(), ...extra });
+    } catch (error) {
+      this.data.noteFailure('showing the plan', error);
+      this.state.setState({ ...extra, status: 'appFault', pause: 'appFault', confirmedAt: null });
+    }
+  }
+
+  private derive(): Partial<ProjectState> {
     const old = this.state.getState();
-    const { snapshot } = this.data;
+    const { snapshot, absence } = this.data;
     const items = this.data.items().map(({ change, state, problem }): QueueItem => ({ change, state, problem }));
     const queue = keepIfSame(old.queue, items, (a, b) => a.change === b.change && a.state === b.state);
     const pending = queue.filter(({ state }) => state === 'pending').map(({ change }) => change);
     const plan = this.canShowPlan(old) ? this.localPlan.update(pending) : null;
     const now = this.clock.now();
-    this.state.setState({
-      status: plan && this.statusWithoutPlan !== 'needsUpdate' ? 'ready' : this.statusWithoutPlan,
+    const isWithdrawn = (absence && !snapshot.stored) || this.statusWithoutPlan === 'needsUpdate';
+    return {
+      status: plan && !isWithdrawn ? 'ready' : this.statusWithoutPlan,
       plan,
+      absence,
       today: plan ? dayAt(now, plan.setup.project.timeZone) : '',
       thisWeek: plan ? weekAt(now, plan.setup.project) : '',
       queue,
       damagedEntries: this.data.queue.damaged.size,
       pendingIds: queue === old.queue ? old.pendingIds : new Set(pending.map(({ targetId }) => targetId)),
-      notices: keepIfSame(old.notices, this.notices(now), shallow),
+      notices: keepIfSame(old.notices, this.notices(plan), shallow),
       syncedAt: snapshot.stored ? snapshot.syncedAt : null,
       history: snapshot.history,
       preferences: this.preferences.values,
-      ...extra,
-    });
+    };
   }
 
   dismissNotice(changeId: string): void {
-    const current = new Set(this.recentLosses(this.clock.now()).map(({ conflict }) => conflict.changeId));
+    const current = new Set(this.recentLosses(this.state.getState().plan).map(({ conflict }) => conflict.changeId));
     const stillNeeded = this.dismissed().filter((id) => current.has(id) || !this.data.snapshot.replica.isWhole);
     this.preferences.set(DISMISSED, [...stillNeeded, changeId]);
     this.publish();
@@ -120,18 +131,12 @@ export class ProjectView {
     return Array.isArray(ids) ? ids : [];
   }
 
-  private recentLosses(now: Instant): ProjectState['notices'][number][] {
-    return [...this.localPlan.index.withConflicts].flatMap((activity) =>
-      activity.conflicts
-        .filter(({ by, arisenAt }) => by === this.userId && arisenAt > now - KEEP_MS)
-        .map((conflict) => ({ activity, conflict })),
-    );
+  private recentLosses(plan: Plan | null): Notice[] {
+    return plan ? noticesIn(this.localPlan.index.withConflicts, plan.setup, this.data.env, this.clock.now()) : [];
   }
 
-  private notices(now: Instant): ProjectState['notices'][number][] {
+  private notices(plan: Plan | null): Notice[] {
     const dismissed = new Set(this.dismissed());
-    return this.recentLosses(now)
-      .filter(({ conflict }) => !dismissed.has(conflict.changeId))
-      .sort((a, b) => a.conflict.arisenAt - b.conflict.arisenAt);
+    return this.recentLosses(plan).filter(({ conflict }) => !dismissed.has(conflict.changeId));
   }
 }

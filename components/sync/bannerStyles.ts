@@ -1,0 +1,3 @@
+import { StyleSheet } from 'react-native';
+
+export const bannerStyles = StyleSheet.create({ strip: { borderRadius: 0 } });
