@@ -1,6 +1,7 @@
-import { chromium } from '@playwright/test';
+import { chromium, type Route } from '@playwright/test';
 import { expect, expectAccessible, launchOptions, openTab, test, toast, waitUntilInstalled } from './support';
 import { button, card, complete, expectIndicator, openSynced, shown, statusOf, WORK } from './support/account';
+import { savedBy } from './support/savedFile';
 
 test.beforeEach(({ project }) => project.addActivities(WORK));
 
@@ -144,4 +145,45 @@ test('an outage gives one toast, and after 7 days a warning banner @phone', asyn
   await expect(shown(page, 'more than 7 days old')).toBeVisible();
   await page.context().setOffline(false);
   await expect(shown(page, 'more than 7 days old')).toHaveCount(0);
+});
+
+test('each failure has its own words, and a browser that may clear the queue says so @phone', async ({
+  page,
+  planner,
+  project,
+}) => {
+  await page.addInitScript(() => Object.defineProperty(navigator, 'storage', { value: undefined }));
+  await openSynced(page, planner, project);
+  let answer: { status: number; json: object } | undefined;
+  const hanging: Route[] = [];
+  await page.route(/\/(changes|snapshot)\b/, (route) => (answer ? route.fulfill(answer) : void hanging.push(route)));
+  await page.reload();
+  await expect.poll(() => hanging.length).toBe(1);
+  await expectIndicator(page, 'Syncing…');
+
+  answer = { status: 500, json: { error: 'server_error', message: 'Out of luck' } };
+  await hanging[0].fulfill(answer);
+  await complete(page, 'Pour deck');
+  await expectIndicator(page, 'Server error · 1 pending');
+  await button(page, 'Protect').click();
+  expect((await savedBy(page, 'Save to file')).changes).toHaveLength(1);
+
+  for (const [label, status, json] of [
+    ['Sync refused', 400, { error: 'invalid_request', message: 'No' }],
+    ['Bad answer', 200, { now: 7 }],
+    ['Update needed', 409, { error: 'update_needed', message: 'Old' }],
+  ] as const) {
+    answer = { status, json };
+    await button(page, 'Sync now').click();
+    await expectIndicator(page, `${label} · 1 pending`);
+  }
+  await expect(button(page, 'Update now')).toBeVisible();
+  await expectAccessible(page);
+  const { failures } = await savedBy(page, 'Save the log of failures');
+  expect(failures.map(({ kind }) => kind)).toEqual(['serverFault', 'rejected', 'badData', 'updateNeeded']);
+
+  await page.unrouteAll();
+  await button(page, 'Sync now').click();
+  await expectIndicator(page, 'Synced');
+  expect(await statusOf(project, 'Pour deck')).toBe('complete');
 });

@@ -12,6 +12,7 @@ import {
   statusOf,
   WORK,
 } from './support/account';
+import { savedBy } from './support/savedFile';
 
 test.beforeEach(({ project }) => project.addActivities(WORK));
 
@@ -53,6 +54,7 @@ test('sign-out keeps unsent changes for their author, and the next user neither 
   await complete(page, 'Pour deck');
   await chooseFromMenu(page, 'Sign out');
   await expect(shown(page, '1 change has not been synced')).toBeVisible();
+  await expect(shown(page, 'signing in again needs a connection')).toBeVisible();
   await button(page, 'Sign out anyway').click();
   await expect(shown(page, '1 unsent change is waiting on this device')).toBeVisible();
 
@@ -91,17 +93,24 @@ test('a refused change needs attention: it gives its cause, and can be saved, re
 
   await expectIndicator(page, '2 need attention');
   await page.getByTestId('sync-indicator').click();
-  await expect(page.getByTestId('queued-change').first()).toContainText('Your role in this project does not allow');
+  await expect(page.getByTestId('queued-change').first()).toContainText('This now belongs to Concrete');
+  await button(page, 'Sync now').click();
+  await expect(toast(page)).toContainText('2 of your changes need attention');
+  const retried = page.waitForResponse(/changes$/);
+  await button(page, 'Retry all').click();
+  expect((await (await retried).json()).cursor).toBeTruthy();
+  await expectIndicator(page, '2 need attention');
   await expectAccessible(page);
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Save to file').click()]);
-  const saved = Buffer.concat(await (await download.createReadStream()).toArray()).toString();
+  const saved = JSON.stringify(await savedBy(page, 'Save to file'));
   expect(saved).toContain((await project.activity('Strip forms')).id);
 
   await button(page, 'Discard: Strip forms').click();
   await button(page, 'Discard').click();
   await expectIndicator(page, '1 needs attention');
+  await chooseFromMenu(page, 'Sign out');
+  await expect(shown(page, 'will not be sent as it is')).toBeVisible();
+  await button(page, 'Stay signed in').click();
   await assign('Concrete');
-  await button(page, 'Retry: Pour deck').click();
   await expectIndicator(page, 'Synced');
   expect([await statusOf(project, 'Pour deck'), await statusOf(project, 'Strip forms')]).toEqual([
     'complete',
@@ -136,21 +145,22 @@ test('pending changes are listed in plain words @desktop', async ({ page, planne
   ]);
 });
 
-test('a removed member keeps their unsent changes @phone', async ({ page, planner, project }) => {
+test('a removed member loses the plan at once, and keeps their unsent changes @phone', async ({
+  page,
+  planner,
+  project,
+}) => {
   const foreman = await project.addMember('Tom Novak', 'lastPlanner', 'Concrete');
   await openSynced(page, foreman, project);
   await page.context().setOffline(true);
   await complete(page, 'Pour deck');
   await planner.api('DELETE', `/projects/${project.id}/members/${foreman.id}`);
   await page.context().setOffline(false);
-  await expect(shown(page, 'you are no longer a member of this project')).toBeVisible();
+  await expect(shown(page, 'This project is not available')).toBeVisible();
+  await expect(card(page, 'Strip forms')).toHaveCount(0);
 
-  await openTab(page, 'Offline');
-  await expect(page.getByTestId('queued-change')).toContainText('Marked complete');
-
-  // The plan goes once it is no longer on screen. The changes stay.
   await page.goto('/app/projects');
-  await card(page, /Riverside Clinic.*No longer a member.*1 pending.*Not downloaded/).click();
+  await card(page, /Riverside Clinic.*No longer a member.*No access · 1 pending.*Not downloaded/).click();
   await expect(shown(page, 'Pending changes: 1')).toBeVisible();
   await expect(button(page, 'Save to file')).toBeVisible();
   await button(page, 'Discard all').click();

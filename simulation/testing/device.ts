@@ -1,4 +1,5 @@
 import { PASSWORD, type TestUser } from '@/server/testing/client';
+import type { Reply } from '@/services/api/transport';
 import type { ApiRequest } from '@/services/api/types';
 import { Disk } from './disk';
 import type { NetworkFault } from './network';
@@ -17,6 +18,9 @@ export class Device {
   readonly failures: unknown[] = [];
   /** Decides each request's fate while the device is online. */
   faultFor: (request: ApiRequest) => NetworkFault | undefined = () => undefined;
+  /** Takes the place of every answer. */
+  forcedAnswer: Reply | Error | undefined;
+  alterAnswer = (text: string) => text;
   /** Counts down with each step of a write. At 0 the tab that is writing dies. */
   stepsUntilKill = Infinity;
   private readonly locks = new Map<string, Waiter[]>();

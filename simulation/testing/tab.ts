@@ -121,13 +121,17 @@ export class Tab {
     new Promise((resolve, reject) => {
       if (!this.alive) return;
       const { device } = this;
+      const { forcedAnswer: forced } = device;
+      if (forced) return void this.clock.after(20, () => (forced instanceof Error ? reject(forced) : resolve(forced)));
       const fault = device.online ? device.faultFor(request) : 'lost request';
       carry(
         device.world,
         request,
         token,
         fault,
-        (reply) => this.alive && (reply ? resolve(reply) : reject(new Error('Timed out'))),
+        (reply) =>
+          this.alive &&
+          (reply ? resolve({ ...reply, text: device.alterAnswer(reply.text) }) : reject(new Error('Timed out'))),
       );
     });
 

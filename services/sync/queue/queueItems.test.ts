@@ -1,0 +1,47 @@
+import { expect, test } from 'vitest';
+import type { ProblemCode } from '@/models/changes/problems';
+import type { Entry } from '../../storage/queueStore';
+import { entryOf } from '../../storage/testing/memory';
+import { firstBatch, wireForm } from './batches';
+import { classify } from './queueItems';
+import { undoneInVain, withTheirRuns } from './refusals';
+
+const idsOf = (items: readonly { change: { id: string } }[]) => items.map(({ change }) => change.id).join(' ');
+const refused = (entries: Entry[], codes: Record<string, ProblemCode>) =>
+  classify(entries, new Map(Object.entries(codes).map(([id, code]) => [id, { problem: { code }, cursor: '1.a' }])));
+
+const split = [entryOf('a'), entryOf('b', { together: 's' }), entryOf('c', { together: 's' }), entryOf('d')];
+
+test.each([
+  [1, 'a'],
+  [2, 'a'],
+  [3, 'a b c'],
+])('a batch of at most %i does not part a split', (size, ids) => {
+  expect(idsOf(firstBatch(split, size))).toBe(ids);
+  expect(idsOf(firstBatch(split.slice(1), 1))).toBe('b c');
+});
+
+test('a split is refused for its true cause, and retried or discarded whole', () => {
+  const items = refused(split, { b: 'split_refused', c: 'forbidden' });
+  expect(items.map(({ problem }) => problem?.code)).toEqual([undefined, 'forbidden', 'forbidden', undefined]);
+  expect(idsOf(withTheirRuns(items, ['c']))).toBe('b c');
+});
+
+test('a split waits whole when one part needs a refused change', () => {
+  const items = refused([entryOf('made', { targetId: 'c', creates: true }), ...split], { made: 'forbidden' });
+  expect(items.map(({ state }) => state)).toEqual(['refused', 'pending', 'held', 'held', 'pending']);
+});
+
+test('an Undo is held by its refused change, and then both go', () => {
+  const entries = [entryOf('a'), entryOf('b'), entryOf('undo', { targetId: 'a', undoes: 'a', set: {} })];
+  const items = refused(entries, { a: 'forbidden', b: 'forbidden' });
+  expect(items[2].state).toBe('held');
+  expect(idsOf(undoneInVain(items))).toBe('a undo');
+  expect(undoneInVain(refused(entries, { undo: 'undo_expired' }))).toEqual([]);
+  const resent = entries.map((entry) => ({ ...entry, resent: 1 }));
+  expect(undoneInVain(refused(resent, { a: 'unknown_id' }))).toEqual([]);
+});
+
+test('what only the device needs is not sent', () => {
+  expect(wireForm(entryOf('undo', { reverts: { at: 1, fields: {} } }))).toEqual(entryOf('undo').change);
+});
