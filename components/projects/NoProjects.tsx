@@ -17,16 +17,17 @@ export function NoProjects({ onNew, onJoin, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const { workspace, subscription } = useAccount();
   const listed = useWorkspaceState((state) => state.listed);
-  const offline = useWorkspaceState((state) => state.offline);
+  const listFailure = useWorkspaceState((state) => state.listFailure);
   const gateUndecided = useStore(subscription) === 'asking';
   const { createSample } = useCreateProject();
   const { run, busy, failure } = useServerCall();
 
   // A list that never arrived is not an empty list.
-  if (!listed && offline) {
+  if (!listed && listFailure) {
+    const message = t(listFailure === 'offline' ? 'account.projects.notListed' : `sync.pause.${listFailure}`);
     return (
       <Page maxWidth={440}>
-        <EmptyState icon="cloud-offline-outline" message={t('account.projects.notListed')} />
+        <EmptyState icon="cloud-offline-outline" message={message} />
         <Button label={t('common.retry')} onPress={() => workspace.refreshList()} />
       </Page>
     );

@@ -86,7 +86,9 @@ describe('staying signed in', () => {
     const { user, device, session, api } = await signedIn();
     letAccessTokensExpire();
     device.network = async (path, deliver) => (path === '/auth/refresh' ? reply : deliver());
-    await expect(fetchAccount(api)).rejects.toMatchObject({ code: 'unreachable' });
+    await expect(fetchAccount(api)).rejects.toMatchObject({
+      code: reply.status === 502 ? 'unavailable' : 'unreachable',
+    });
     expect(session.state.getState().user?.id).toBe(user.id);
     device.network = working;
     expect((await fetchAccount(api)).id).toBe(user.id);
