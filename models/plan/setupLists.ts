@@ -1,6 +1,7 @@
-import { live, locationOf } from './setup';
+import { peopleOf } from './owners';
+import { live, locationOf, memberOf } from './setup';
 import { foldText } from '../text';
-import type { Draft, Setup } from '../types';
+import type { Draft, RowKind, Setup } from '../types';
 
 export type ListKind = 'company' | 'location' | 'workBreakdown';
 
@@ -28,10 +29,11 @@ export function nextCompanyColour(setup: Setup): string {
 }
 
 /**
- * Whether the draft gives its row a name or code that another live row has; for a location, one with the same parent.
+ * Whether the draft gives its row a name or code that another live row has; for a location, one with the same parent,
+ * and for a foreman, anybody of the same company.
  * Only forms ask: two devices that each add "Roof" offline must both be accepted.
  */
-export function repeatsEntry(setup: Setup, draft: Draft<ListKind>): boolean {
+export function repeatsEntry(setup: Setup, draft: Draft<RowKind>): boolean {
   const repeats = <Row extends { id: string; deleted: boolean }>(
     rows: readonly Row[],
     textOf: (row: Row) => string,
@@ -42,6 +44,14 @@ export function repeatsEntry(setup: Setup, draft: Draft<ListKind>): boolean {
 
   if (draft.kind === 'company') return repeats(setup.companies, (row) => row.name, draft.set.name);
   if (draft.kind === 'workBreakdown') return repeats(setup.workBreakdowns, (row) => row.code, draft.set.code);
+  if (draft.kind === 'foreman') {
+    const before = memberOf(setup, draft.targetId);
+    const { name = before?.displayName, companyId = before?.companyId } = draft.set;
+    const colleagues = peopleOf(setup).flatMap((each) =>
+      each.companyId === companyId ? { ...each, id: each.userId } : [],
+    );
+    return repeats(colleagues, (row) => row.displayName, name);
+  }
   const parentId = locationOf(setup, draft.targetId)?.parentId ?? draft.set.parentId ?? null;
   return repeats(
     setup.locations.filter((row) => row.parentId === parentId),
