@@ -87,7 +87,7 @@ export async function buildServer({ db, settings, clock = Date, bcryptCost }: Se
   for (const group of [PUBLIC_ROUTES, [signInPageRoutes], [requireAccessToken, ...SIGNED_IN_ROUTES]]) {
     app.register(async (scope) => {
       scope.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
-      for (const routes of group) routes(scope, context);
+      for (const routes of group) routes(scope.withTypeProvider(), context);
     });
   }
   return app;

@@ -1,8 +1,10 @@
-import type { FastifyInstance } from 'fastify';
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import type { GuessLimits } from './auth/guess-limits';
 import type { Passwords } from './auth/passwords';
 import type { Clock } from './clock';
 import type { Db } from './db/tables';
+import type { TypeBoxProvider } from './http/schemas';
 import type { Live } from './live/live';
 import type { RecentDifferences } from './plan/recent-differences';
 import type { Settings } from './settings';
@@ -18,4 +20,5 @@ export interface Context {
   differences: RecentDifferences;
 }
 
-export type Routes = (app: FastifyInstance, context: Context) => void;
+type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, TypeBoxProvider>;
+export type Routes = (app: App, context: Context) => void;

@@ -2,7 +2,7 @@ import { Type, type Static } from '@sinclair/typebox';
 import { Role } from './setup';
 import { Flag, OrNull, Text } from './values';
 
-export const Invite = Type.Object({
+export const inviteSchema = Type.Object({
   id: Text,
   code: OrNull(Type.String({ description: 'Shown only to the planner who made the invite.' })),
   projectId: Text,
@@ -15,7 +15,7 @@ export const Invite = Type.Object({
 });
 
 /** What an invite would give the person who holds its code. */
-export const Offer = Type.Object({
+export const offerSchema = Type.Object({
   projectName: Text,
   role: Role,
   companyName: OrNull(Text),
@@ -23,5 +23,5 @@ export const Offer = Type.Object({
   isMember: { ...Flag, description: 'The caller is in the project already.' },
 });
 
-export type Invite = Static<typeof Invite>;
-export type Offer = Static<typeof Offer>;
+export type Invite = Static<typeof inviteSchema>;
+export type Offer = Static<typeof offerSchema>;

@@ -1,13 +1,16 @@
+import { Type } from '@sinclair/typebox';
+import { User } from '@/models/schemas/setup';
+import { Text } from '@/models/schemas/values';
 import { cleanText } from '@/models/text';
 import { matchCredentials } from '../auth/credentials';
 import type { Routes } from '../context';
 import { HttpError } from '../http/errors';
 import { checkName, checkPassword } from '../http/fields';
-import { noContent, object, text, userSchema } from '../http/schemas';
+import { noContent } from '../http/schemas';
 import { listProjects, noteTeamChange } from '../projects/access';
 import { getUser, hasSetPassword, replacePassword } from './users';
 
-const response = { 200: object({ user: userSchema }) };
+const response = { 200: Type.Object({ user: User }) };
 
 export const accountRoutes: Routes = (app, context) => {
   const { db, clock, live, passwords, guesses } = context;
@@ -16,9 +19,9 @@ export const accountRoutes: Routes = (app, context) => {
     user: await getUser(db, userId),
   }));
 
-  app.patch<{ Body: { displayName: string } }>(
+  app.patch(
     '/account',
-    { schema: { summary: "Change one's name", body: object({ displayName: text }), response } },
+    { schema: { summary: "Change one's name", body: Type.Object({ displayName: Text }), response } },
     async ({ userId, body }) => {
       checkName('displayName', body.displayName);
       const projects = await db.transaction().execute(async (trx) => {
@@ -36,12 +39,12 @@ export const accountRoutes: Routes = (app, context) => {
     },
   );
 
-  app.post<{ Body: { currentPassword: string; newPassword: string } }>(
+  app.post(
     '/account/password',
     {
       schema: {
         summary: "Change one's password and end all other sessions",
-        body: object({ currentPassword: text, newPassword: text }),
+        body: Type.Object({ currentPassword: Text, newPassword: Text }),
         response: noContent,
       },
     },

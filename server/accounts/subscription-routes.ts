@@ -1,25 +1,23 @@
+import { Type } from '@sinclair/typebox';
+import { Flag, List, OneOf } from '@/models/schemas/values';
 import type { Routes } from '../context';
 import type { Db } from '../db/tables';
 import { HttpError } from '../http/errors';
 import { once } from '../http/once';
-import { flag, instant, listOf, object, requestId } from '../http/schemas';
+import { requestId } from '../http/schemas';
 import {
   endSubscription,
   extendSubscription,
   getSubscription,
   PLAN_DAYS,
-  type PlanId,
+  PLAN_IDS,
+  subscriptionSchema,
   type Subscription,
 } from './subscriptions';
 
-const planId = { type: 'string', enum: Object.keys(PLAN_DAYS) };
-const plans = Object.entries(PLAN_DAYS).map(([id, days]) => ({ id, days }));
-const response = {
-  200: object({
-    status: { type: 'string', enum: ['active', 'lapsed', 'none'] },
-    expiresAt: { ...instant, type: ['string', 'null'] },
-  }),
-};
+const planId = OneOf(PLAN_IDS);
+const plans = PLAN_IDS.map((id) => ({ id, days: PLAN_DAYS[id] }));
+const response = { 200: subscriptionSchema };
 
 export const subscriptionRoutes: Routes = (app, { db, settings, clock, live }) => {
   async function changeOwn(userId: string, change: () => Promise<void>): Promise<Subscription> {
@@ -41,19 +39,19 @@ export const subscriptionRoutes: Routes = (app, { db, settings, clock, live }) =
       schema: {
         summary: 'List the plans',
         response: {
-          200: object({ plans: listOf(object({ id: planId, days: { type: 'integer' } })), selfService: flag }),
+          200: Type.Object({ plans: List(Type.Object({ id: planId, days: Type.Integer() })), selfService: Flag }),
         },
       },
     },
     async () => ({ plans, selfService: settings.selfService }),
   );
 
-  app.post<{ Body: { planId: PlanId; requestId?: string } }>(
+  app.post(
     '/subscription',
     {
       schema: {
         summary: 'Start a subscription, or add to its days; no payment is taken',
-        body: object({ planId }, { requestId }),
+        body: Type.Object({ planId, requestId }),
         response,
       },
     },

@@ -1,17 +1,20 @@
+import { Type, type Static } from '@sinclair/typebox';
 import { sql } from 'kysely';
+import { OneOf, OrNull } from '@/models/schemas/values';
 import type { Instant } from '@/models/types';
 import { DAY, toIso } from '../clock';
 import type { Db } from '../db/tables';
 
-export const PLAN_DAYS = { monthly: 30, yearly: 365 } as const;
+export const PLAN_IDS = ['monthly', 'yearly'] as const;
+export const PLAN_DAYS = { monthly: 30, yearly: 365 };
 /** How far ahead a subscription can run. */
 export const MAX_DAYS = 36_500;
-export type PlanId = keyof typeof PLAN_DAYS;
 
-export interface Subscription {
-  status: 'active' | 'lapsed' | 'none';
-  expiresAt: string | null;
-}
+export const subscriptionSchema = Type.Object({
+  status: OneOf(['active', 'lapsed', 'none']),
+  expiresAt: OrNull(Type.String({ format: 'date-time' })),
+});
+export type Subscription = Static<typeof subscriptionSchema>;
 
 export const isActive = (until: Instant | null, now: Instant): boolean => until !== null && until > now;
 

@@ -1,9 +1,11 @@
 import type { FastifyReply } from 'fastify';
-import type { User } from '@/models/types';
-import { getUser, type NewAccount } from '../accounts/users';
+import { Type, type Static } from '@sinclair/typebox';
+import { User } from '@/models/schemas/setup';
+import { Text } from '@/models/schemas/values';
+import { getUser } from '../accounts/users';
 import type { Routes } from '../context';
 import { HttpError, invalidField } from '../http/errors';
-import { noContent, object, text, userSchema } from '../http/schemas';
+import { noContent } from '../http/schemas';
 import { checkCredentials, signUp, type Credentials } from './credentials';
 import { rememberAddress, rememberBrowser } from './known-devices';
 import { isWebRedirect } from './redirects';
@@ -11,18 +13,13 @@ import { clearRefreshCookie, readRefreshCookie, requireOwnOrigin, setRefreshCook
 import { endSession, refreshSession, startSession, type Tokens } from './sessions';
 import { spendSignInCode, type CodeGrant } from './sign-in-codes';
 
-interface SessionAnswer {
-  accessToken: string;
-  refreshToken?: string;
-  user: User;
-}
-type WithRefreshToken = { Body: { refreshToken?: string } };
+const sessionSchema = Type.Object({ accessToken: Text, user: User, refreshToken: Type.Optional(Text) });
+type SessionAnswer = Static<typeof sessionSchema>;
 
-const sessionResponse = { 200: object({ accessToken: text, user: userSchema }, { refreshToken: text }) };
-const refreshBody = object(
-  {},
-  { refreshToken: { ...text, description: 'Left out by the web app, which has it in a cookie.' } },
-);
+const sessionResponse = { 200: sessionSchema };
+const refreshBody = Type.Object({
+  refreshToken: Type.Optional(Type.String({ description: 'Left out by the web app, which has it in a cookie.' })),
+});
 
 export const authRoutes: Routes = (app, context) => {
   const { db, settings, clock, live } = context;
@@ -55,16 +52,18 @@ export const authRoutes: Routes = (app, context) => {
     return answer(await startSession(db, userId, clock.now()), reply);
   }
 
-  app.post<{ Body: NewAccount & { invite?: string } }>(
+  app.post(
     '/auth/sign-up',
     {
       schema: {
         summary: 'Create an account',
         security: [],
-        body: object(
-          { email: text, password: text, displayName: text },
-          { invite: { ...text, description: 'Needed, and spent, only where sign-up is by invite.' } },
-        ),
+        body: Type.Object({
+          email: Text,
+          password: Text,
+          displayName: Text,
+          invite: Type.Optional(Type.String({ description: 'Needed, and spent, only where sign-up is by invite.' })),
+        }),
         response: sessionResponse,
       },
     },
@@ -72,27 +71,30 @@ export const authRoutes: Routes = (app, context) => {
       answer(await startSession(db, await signUp(context, request, request.body), clock.now()), reply),
   );
 
-  app.post<{ Body: Partial<Credentials & CodeGrant> }>(
+  app.post(
     '/auth/sign-in',
     {
       schema: {
         summary: 'Sign in with email and password, or with a code from the sign-in page',
         security: [],
-        body: {
-          ...object({}, { email: text, password: text, code: text, codeVerifier: text, redirectUri: text }),
-          dependencies: { email: ['password'], code: ['codeVerifier', 'redirectUri'] },
-        },
+        body: Type.Partial(
+          Type.Object({ email: Text, password: Text, code: Text, codeVerifier: Text, redirectUri: Text }),
+          {
+            dependencies: { email: ['password'], code: ['codeVerifier', 'redirectUri'] },
+          },
+        ),
         response: sessionResponse,
       },
     },
     async (request, reply) => {
-      if (request.body.code !== undefined) return signInWithCode(request.body as CodeGrant, reply);
-      if (request.body.email !== undefined) return signInWithPassword(request.body as Credentials, reply);
+      const { email, password = '', code, codeVerifier = '', redirectUri = '' } = request.body;
+      if (code !== undefined) return signInWithCode({ code, codeVerifier, redirectUri }, reply);
+      if (email !== undefined) return signInWithPassword({ email, password }, reply);
       throw invalidField('email', 'and password, or code, codeVerifier and redirectUri, are required.');
     },
   );
 
-  app.post<WithRefreshToken>(
+  app.post(
     '/auth/refresh',
     {
       schema: {
@@ -111,7 +113,7 @@ export const authRoutes: Routes = (app, context) => {
     },
   );
 
-  app.post<WithRefreshToken>(
+  app.post(
     '/auth/sign-out',
     { schema: { summary: 'End a session', security: [], body: refreshBody, response: noContent } },
     async (request, reply) => {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import { Type } from '@sinclair/typebox';
+import { Text } from '@/models/schemas/values';
 import type { Routes } from '../context';
-import { object, text } from './schemas';
 
 export const healthRoutes: Routes = (app, { db }) => {
   app.get(
@@ -9,7 +10,7 @@ export const healthRoutes: Routes = (app, { db }) => {
       schema: {
         summary: 'Check that the server can reach its database',
         security: [],
-        response: { 200: object({ status: text }) },
+        response: { 200: Type.Object({ status: Text }) },
       },
     },
     async () => {

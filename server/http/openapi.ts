@@ -1,18 +1,15 @@
 import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
+import { Type } from '@sinclair/typebox';
+import { OneOf, Text } from '@/models/schemas/values';
 import { version } from '@/package.json';
 import { GONE_CAUSES } from './errors';
-import { object, text, type Schema } from './schemas';
 
-const cause = {
-  type: 'string',
-  enum: GONE_CAUSES,
-  description: "With `not_found`, for a project that was the caller's.",
-};
-const errorSchema = {
-  ...object({ error: text, message: text }, { cause }),
-  description: 'An error, and what to do about it.',
-};
+const cause = { ...OneOf(GONE_CAUSES), description: "With `not_found`, for a project that was the caller's." };
+const errorSchema = Type.Object(
+  { error: Text, message: Text, cause: Type.Optional(cause) },
+  { description: 'An error, and what to do about it.' },
+);
 
 /** Must come before the routes that it describes. */
 export async function registerOpenApi(app: FastifyInstance): Promise<void> {
@@ -25,7 +22,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
     },
     transform: ({ schema, url }) => ({
       url,
-      schema: { ...schema, response: { ...(schema?.response as Schema), default: errorSchema } },
+      schema: { ...schema, response: { ...(schema?.response as object), default: errorSchema } },
     }),
   });
   app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());

@@ -1,10 +1,12 @@
 import type { FastifyRequest } from 'fastify';
-import { Invite, Offer } from '@/models/schemas/invites';
+import { Type } from '@sinclair/typebox';
+import { List, OrNull, Text } from '@/models/schemas/values';
+import { inviteSchema, offerSchema } from '@/models/schemas/invites';
 import { isStorableText } from '@/models/text';
-import type { Role } from '@/models/types';
+import { Role } from '@/models/schemas/setup';
 import type { Routes } from '../context';
 import { once } from '../http/once';
-import { listOf, noContent, object, optionalText, projectParams, requestId, role, text } from '../http/schemas';
+import { noContent, projectParams, requestId } from '../http/schemas';
 import { readSetup } from '../plan/setup-rows';
 import { requireMember, requirePlanner, withLockedProject } from './access';
 import { cancelInvite, createInvite, listInvites } from './invites';
@@ -12,7 +14,8 @@ import { admit, describeAdmission, findAdmission, inviteInvalid, lockAdmission, 
 import { checkInviteSeat } from './seats';
 
 // A code travels in a body, never in an address, which proxies log.
-const codeBody = object({ code: text });
+const codeBody = Type.Object({ code: Text });
+const optionalId = (description: string) => Type.Optional(OrNull(Type.String({ description })));
 
 export const inviteRoutes: Routes = (app, { db, clock, live, guesses }) => {
   async function requireAdmission(request: FastifyRequest, code: string): Promise<Admission> {
@@ -24,13 +27,13 @@ export const inviteRoutes: Routes = (app, { db, clock, live, guesses }) => {
     return found;
   }
 
-  app.get<{ Params: { id: string } }>(
+  app.get(
     '/projects/:id/invites',
     {
       schema: {
         summary: 'List the invites that can still be used, newest first (planners only)',
         params: projectParams,
-        response: { 200: object({ invites: listOf(Invite) }) },
+        response: { 200: Type.Object({ invites: List(inviteSchema) }) },
       },
     },
     async ({ userId, params }) => {
@@ -40,24 +43,19 @@ export const inviteRoutes: Routes = (app, { db, clock, live, guesses }) => {
     },
   );
 
-  app.post<{
-    Params: { id: string };
-    Body: { role: Role; companyId?: string | null; foremanId?: string | null; requestId?: string };
-  }>(
+  app.post(
     '/projects/:id/invites',
     {
       schema: {
         summary: 'Make an invite code, good once and for 7 days (planners only)',
         params: projectParams,
-        body: object(
-          { role },
-          {
-            companyId: { ...optionalText, description: 'Needed for a lastPlanner.' },
-            foremanId: { ...optionalText, description: 'The foreman without an account whose promises it hands over.' },
-            requestId,
-          },
-        ),
-        response: { 200: Invite },
+        body: Type.Object({
+          role: Role,
+          companyId: optionalId('Needed for a lastPlanner.'),
+          foremanId: optionalId('The foreman without an account whose promises it hands over.'),
+          requestId,
+        }),
+        response: { 200: inviteSchema },
       },
     },
     async (request) => {
@@ -74,12 +72,12 @@ export const inviteRoutes: Routes = (app, { db, clock, live, guesses }) => {
     },
   );
 
-  app.delete<{ Params: { id: string; inviteId: string } }>(
+  app.delete(
     '/projects/:id/invites/:inviteId',
     {
       schema: {
         summary: 'Cancel an invite (planners only)',
-        params: object({ id: text, inviteId: text }),
+        params: Type.Object({ id: Text, inviteId: Text }),
         response: noContent,
       },
     },
@@ -93,13 +91,13 @@ export const inviteRoutes: Routes = (app, { db, clock, live, guesses }) => {
     },
   );
 
-  app.post<{ Body: { code: string } }>(
+  app.post(
     '/invites/preview',
     {
       schema: {
         summary: 'Say what a code would give, without joining',
         body: codeBody,
-        response: { 200: Offer },
+        response: { 200: offerSchema },
       },
     },
     async (request) => {
@@ -110,9 +108,9 @@ export const inviteRoutes: Routes = (app, { db, clock, live, guesses }) => {
     },
   );
 
-  app.post<{ Body: { code: string } }>(
+  app.post(
     '/invites/redeem',
-    { schema: { summary: 'Join a project', body: codeBody, response: { 200: object({ projectId: text }) } } },
+    { schema: { summary: 'Join a project', body: codeBody, response: { 200: Type.Object({ projectId: Text }) } } },
     async (request) => {
       const found = await requireAdmission(request, request.body.code);
       const { projectId } = found.invite;

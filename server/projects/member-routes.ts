@@ -1,46 +1,36 @@
-import type { Member } from '@/models/types';
+import { Type, type Static } from '@sinclair/typebox';
+import { Member } from '@/models/schemas/setup';
+import { List, Text } from '@/models/schemas/values';
 import type { Routes } from '../context';
 import type { Db } from '../db/tables';
 import { HttpError, ProjectGone } from '../http/errors';
-import {
-  listOf,
-  memberFields,
-  memberSchema,
-  projectParams,
-  noContent,
-  object,
-  optionalText,
-  role,
-  text,
-} from '../http/schemas';
+import { noContent, projectParams } from '../http/schemas';
 import { readSetup } from '../plan/setup-rows';
 import { listMembers, requireMember, requirePlanner, withLockedProject } from './access';
 import { revokeInvitesKnownTo } from './invites';
-import { checkSeat, type Seat } from './seats';
+import { checkSeat } from './seats';
 import { listMembersWithEmail, removeMember, updateMember } from './team';
 
-type Params = { id: string; userId: string };
-
 const URL_PATTERN = '/projects/:id/members/:userId';
-const params = object({ id: text, userId: text });
+const params = Type.Object({ id: Text, userId: Text });
 
 const notAMember = (): HttpError => new HttpError('not_found', 'This person is not a member of the project.');
 
 /** A former member too. */
-async function getMember(trx: Db, { id, userId }: Params): Promise<Member> {
+async function getMember(trx: Db, { id, userId }: Static<typeof params>): Promise<Static<typeof Member>> {
   const member = (await listMembers(trx, id)).find((each) => each.userId === userId);
   if (!member) throw notAMember();
   return member;
 }
 
 export const memberRoutes: Routes = (app, { db, clock, live }) => {
-  app.get<{ Params: { id: string } }>(
+  app.get(
     '/projects/:id/members',
     {
       schema: {
         summary: 'List the members with their email addresses (planners only)',
         params: projectParams,
-        response: { 200: object({ members: listOf(object({ ...memberFields, email: text })) }) },
+        response: { 200: Type.Object({ members: List(Type.Object({ ...Member.properties, email: Text })) }) },
       },
     },
     async ({ userId, params }) => {
@@ -49,14 +39,14 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
     },
   );
 
-  app.patch<{ Params: Params; Body: Partial<Seat> }>(
+  app.patch(
     URL_PATTERN,
     {
       schema: {
         summary: "Change a member's role or company (planners only)",
         params,
-        body: object({}, { role, companyId: optionalText }),
-        response: { 200: memberSchema },
+        body: Type.Partial(Type.Pick(Member, ['role', 'companyId'])),
+        response: { 200: Member },
       },
     },
     async ({ userId, params, body }) => {
@@ -80,7 +70,7 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
     },
   );
 
-  app.delete<{ Params: Params }>(
+  app.delete(
     URL_PATTERN,
     { schema: { summary: 'Remove a member (planners only), or leave', params, response: noContent } },
     async ({ userId, params }, reply) => {

@@ -1,20 +1,13 @@
+import { Type } from '@sinclair/typebox';
+import { Project, ProjectListing } from '@/models/schemas/setup';
+import { List, Text, Weekday } from '@/models/schemas/values';
 import { LIMITS } from '@/constants/limits';
 import { isTimeZone } from '@/models/plan/weeks';
 import type { Routes } from '../context';
 import { HttpError, invalidField, ProjectGone } from '../http/errors';
 import { checkName } from '../http/fields';
 import { once } from '../http/once';
-import {
-  listOf,
-  noContent,
-  object,
-  projectFields,
-  projectParams,
-  requestId,
-  role,
-  text,
-  weekday,
-} from '../http/schemas';
+import { noContent, projectParams, requestId } from '../http/schemas';
 import { listProjects, requireMember, withLockedProject } from './access';
 import { deleteProject, insertProject } from './projects';
 
@@ -24,26 +17,24 @@ export const projectRoutes: Routes = (app, { db, clock, live }) => {
     {
       schema: {
         summary: "List one's projects",
-        response: { 200: object({ projects: listOf(object({ ...projectFields, role })) }) },
+        response: { 200: Type.Object({ projects: List(ProjectListing) }) },
       },
     },
     async ({ userId }) => ({ projects: await listProjects(db, userId, clock.now()) }),
   );
 
-  app.post<{ Body: { name: string; weekStartDay: number; timeZone: string; requestId?: string } }>(
+  app.post(
     '/projects',
     {
       schema: {
         summary: "Create a project, on one's own subscription",
-        body: object(
-          {
-            name: text,
-            weekStartDay: weekday,
-            timeZone: { ...text, description: 'Such as Europe/Madrid.' },
-          },
-          { requestId },
-        ),
-        response: { 200: object(projectFields) },
+        body: Type.Object({
+          name: Text,
+          weekStartDay: Weekday,
+          timeZone: Type.String({ description: 'Such as Europe/Madrid.' }),
+          requestId,
+        }),
+        response: { 200: Project },
       },
     },
     async (request) => {
@@ -61,7 +52,7 @@ export const projectRoutes: Routes = (app, { db, clock, live }) => {
     },
   );
 
-  app.delete<{ Params: { id: string } }>(
+  app.delete(
     '/projects/:id',
     { schema: { summary: 'Delete a project for good (its owner only)', params: projectParams, response: noContent } },
     async ({ userId, params: { id } }, reply) => {

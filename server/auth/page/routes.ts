@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import formbody from '@fastify/formbody';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { Type, type Static } from '@sinclair/typebox';
+import { OneOf, Text } from '@/models/schemas/values';
 import type { Routes } from '../../context';
-import { object, text, type Schema } from '../../http/schemas';
 import { rememberBrowser } from '../known-devices';
 import { isAllowedRedirect, isWebRedirect } from '../redirects';
 import { issueSignInCode } from '../sign-in-codes';
@@ -12,27 +13,18 @@ import { STYLE } from './style';
 import { submitForm, type Values } from './submit';
 import { pickLanguage, type Language } from './texts';
 
-type Query = {
-  redirect_uri: string;
-  code_challenge: string;
-  state?: string;
-  ui_locales?: string;
-  prompt?: string;
-};
-type PageRoute = { Querystring: Query; Body: Partial<Values> };
-type PageRequest = FastifyRequest<PageRoute>;
+const querystring = Type.Object({
+  client_id: OneOf(['weekboard']),
+  response_type: OneOf(['code']),
+  redirect_uri: Text,
+  code_challenge: Type.String({ pattern: '^[A-Za-z0-9_-]{43}$' }),
+  code_challenge_method: OneOf(['S256']),
+  state: Type.Optional(Text),
+  ui_locales: Type.Optional(Text),
+  prompt: Type.Optional(Type.String({ description: '`create` opens "Create account".' })),
+});
+type PageRequest = FastifyRequest<{ Querystring: Static<typeof querystring> }>;
 
-const only = (value: string): Schema => ({ type: 'string', enum: [value] });
-const querystring = object(
-  {
-    client_id: only('weekboard'),
-    response_type: only('code'),
-    redirect_uri: text,
-    code_challenge: { type: 'string', pattern: '^[A-Za-z0-9_-]{43}$' },
-    code_challenge_method: only('S256'),
-  },
-  { state: text, ui_locales: text, prompt: { ...text, description: '`create` opens "Create account".' } },
-);
 const sourceOf = (code: string): string => `'sha256-${createHash('sha256').update(code).digest('base64')}'`;
 const SOURCES = `style-src ${sourceOf(STYLE)}; script-src ${sourceOf(SCRIPT)}`;
 
@@ -71,22 +63,22 @@ export const signInPageRoutes: Routes = (app, context) => {
   }
 
   const shared = { attachValidation: true, preHandler: refuseBadLink };
-  const page = { description: 'The page.', content: { 'text/html': { schema: text } } };
+  const page = { description: 'The page.', content: { 'text/html': { schema: Text } } };
 
-  app.get<PageRoute>(
+  app.get(
     '/auth/authorize',
     { ...shared, schema: { summary: 'Show the sign-in page', security: [], querystring, response: { 200: page } } },
     async (request, reply) => sendForm(request, reply, {}, {}),
   );
 
-  app.post<PageRoute>(
+  app.post(
     '/auth/authorize',
     {
       ...shared,
       schema: {
         hide: true,
         querystring,
-        body: object({}, { displayName: text, email: text, password: text, invite: text }),
+        body: Type.Partial(Type.Object({ displayName: Text, email: Text, password: Text, invite: Text })),
       },
     },
     async (request, reply) => {
