@@ -74,7 +74,9 @@ test('an invited foreman passes the gate with a code, however it is typed', asyn
   await expect(button(page, /Riverside Clinic.*Last-planner/)).toBeVisible();
 });
 
-test('an invite link leads through a new account to the project, on a closed server @phone', async ({ page }) => {
+test('an invite link of the first release leads through a new account to the project, on a closed server @phone', async ({
+  page,
+}) => {
   const open = await Server.launch();
   const project = await seedProject(await signUp(open.url, 'Maria Reyes', { subscribed: true }));
   const code = await project.invite('viewer');
@@ -83,9 +85,9 @@ test('an invite link leads through a new account to the project, on a closed ser
     await page.goto(`${open.url}/app/join/${code}`);
     await expect(shown(page, 'You have been invited')).toBeVisible();
     await createAccount(page, 'Lee Soto');
-    await expect(shown(page, 'You will join as Lee Soto')).toBeVisible();
+    await expect(shown(page, 'Signed in as Lee Soto')).toBeVisible();
     await expectAccessible(page);
-    await button(page, 'Join').click();
+    await button(page, 'Open project').click();
     await page.waitForURL(open.url + project.path());
     await expectIndicator(page, 'Synced');
   } finally {

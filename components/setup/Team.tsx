@@ -6,6 +6,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { companyOf, live, memberOf } from '@/models/plan/setup';
 import type { Member } from '@/models/types';
 
+import { Foremen } from './Foremen';
 import { InviteList } from './Invites';
 import { MemberSheet } from './MemberSheet';
 import { NewInviteSheet } from './NewInviteSheet';
@@ -65,6 +66,7 @@ export function Team(): ReactElement {
           />
         )}
       </Card>
+      <Foremen onInvite={(foremanId) => setInviting({ foremanId })} />
       {inviting && <NewInviteSheet {...inviting} onChange={roster.reload} onClose={() => setInviting(null)} />}
       {open?.deleted === false && (
         <MemberSheet member={open} email={emails?.get(open.userId)} onClose={() => setOpenId(null)} />

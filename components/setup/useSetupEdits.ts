@@ -1,9 +1,10 @@
 import { choose, confirm, showToast } from '@/components/ui';
 import { fieldProblems } from '@/models/changes/checkFields';
+import { peopleOf } from '@/models/plan/owners';
 import { live } from '@/models/plan/setup';
 import { Usage } from '@/models/plan/usage';
-import { type ListKind, repeatsEntry } from '@/models/plan/setupLists';
-import type { Activity, Company, Draft, Location, WorkBreakdown } from '@/models/types';
+import { repeatsEntry } from '@/models/plan/setupLists';
+import type { Activity, Company, Draft, Location, SetupKind, WorkBreakdown } from '@/models/types';
 import type { Plan } from '@/services/sync/types';
 
 import { useActivityActions } from '../activity/useActivityActions';
@@ -11,7 +12,7 @@ import { useProblemText } from '@/hooks/useProblemText';
 import { useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 
-export type SetupDraft = Draft<ListKind | 'project'>;
+export type SetupDraft = Draft<SetupKind>;
 export type FieldErrors = Record<string, string | undefined>;
 
 export interface SetupEdits {
@@ -56,7 +57,7 @@ export function useSetupEdits(): SetupEdits {
     async deleteCompany({ id, name }) {
       const count = countWhere((activity) => activity.companyId === id);
       const others = live(plan().setup.companies).filter((company) => company.id !== id);
-      const hasForemen = live(plan().setup.members).some(
+      const hasForemen = peopleOf(plan().setup).some(
         (member) => member.role === 'lastPlanner' && member.companyId === id,
       );
       const foremen = hasForemen ? t('setup.companies.foremenLoseIt') : '';

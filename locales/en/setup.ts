@@ -6,7 +6,6 @@ export default {
     title: 'Project',
     name: 'Project name',
     saved: 'Project saved',
-    weekStartHint: 'Every commitment keeps its week.',
     timeZoneHint: 'Days and weeks end at midnight here, for everyone.',
   },
   companies: {
@@ -86,6 +85,7 @@ export default {
     add: 'Add a foreman',
     edit: 'Edit foreman',
     save: 'Add foreman',
+    nameRequired: 'Enter the foreman’s name',
     companyRequired: 'Choose the foreman’s company',
     noCompany: 'No company',
     invite: 'Invite {{name}}',

@@ -8,7 +8,6 @@ export default {
     title: 'Proyecto',
     name: 'Nombre del proyecto',
     saved: 'Proyecto guardado',
-    weekStartHint: 'Cada compromiso conserva su semana.',
     timeZoneHint: 'Los días y las semanas terminan a la medianoche de esta zona, para todos.',
   },
   companies: {
@@ -88,6 +87,7 @@ export default {
     add: 'Añadir un encargado',
     edit: 'Editar encargado',
     save: 'Añadir encargado',
+    nameRequired: 'Escribe el nombre del encargado',
     companyRequired: 'Elige la empresa del encargado',
     noCompany: 'Sin empresa',
     invite: 'Invitar a {{name}}',

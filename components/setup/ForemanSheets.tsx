@@ -1,0 +1,123 @@
+import type { ReactElement } from 'react';
+import { type Control, useController, useWatch } from 'react-hook-form';
+
+import { askDiscard } from '@/components/activity/questions';
+import { Banner, Button, confirm, Select, Sheet, TextField } from '@/components/ui';
+import { useSetup } from '@/hooks/useProject';
+import { useTranslation } from '@/hooks/useTranslation';
+import { live } from '@/models/plan/setup';
+import type { Member } from '@/models/types';
+
+import { EditSheet } from './EditSheet';
+import { useHandOverText } from './useHandOverText';
+import { useSetupEdits } from './useSetupEdits';
+import { useSetupForm } from './useSetupForm';
+
+type Values = { name: string; companyId: string };
+
+export function NewForemanSheet({ id, onClose }: { id: string; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { control, formState, submit } = useSetupForm(
+    { kind: 'foreman', targetId: id },
+    { name: '', companyId: '' },
+    onClose,
+  );
+  const { isDirty } = formState;
+  return (
+    <Sheet
+      title={t('setup.foremen.add')}
+      onClose={async () => (!isDirty || (await askDiscard(t))) && onClose()}
+      footer={<Button label={t('setup.foremen.save')} onPress={submit} />}
+    >
+      <ForemanFields autoFocus control={control} onSubmit={submit} />
+    </Sheet>
+  );
+}
+
+interface EditProps {
+  foreman: Member;
+  onInvite: () => void;
+  onClose: () => void;
+}
+
+export function EditForemanSheet({ foreman, onInvite, onClose }: EditProps): ReactElement {
+  const { t } = useTranslation();
+  const { save } = useSetupEdits();
+  const handOverText = useHandOverText();
+  const { userId: targetId, displayName: name } = foreman;
+  const { control, formState, submit } = useSetupForm(
+    { kind: 'foreman', targetId },
+    { name, companyId: foreman.companyId ?? '' },
+    onClose,
+  );
+  const handOver = handOverText(targetId, { companyId: useWatch({ control, name: 'companyId' }) });
+
+  async function remove(): Promise<boolean> {
+    const agreed = await confirm({
+      title: t('setup.team.removeTitle', { name }),
+      message: `${handOverText(targetId, { deleted: true })} ${t('setup.foremen.removeMessage')}`.trim(),
+      confirmLabel: t('setup.team.remove'),
+      destructive: true,
+    });
+    return agreed && save({ kind: 'foreman', targetId, set: { deleted: true } });
+  }
+
+  return (
+    <EditSheet
+      title={t('setup.foremen.edit')}
+      dirty={formState.isDirty}
+      onSave={submit}
+      onDelete={remove}
+      onClose={onClose}
+    >
+      <ForemanFields control={control} onSubmit={submit} />
+      {handOver !== '' && <Banner tone="info" icon="swap-horizontal-outline" message={handOver} />}
+      <Button
+        variant="secondary"
+        icon="person-add-outline"
+        label={t('setup.foremen.invite', { name })}
+        disabled={formState.isDirty}
+        onPress={onInvite}
+      />
+    </EditSheet>
+  );
+}
+
+interface FieldsProps {
+  control: Control<Values>;
+  autoFocus?: boolean;
+  onSubmit: () => void;
+}
+
+function ForemanFields({ control, autoFocus, onSubmit }: FieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const companies = live(useSetup().companies).map(({ id, name }) => ({ value: id, label: name }));
+  const name = useController({ control, name: 'name', rules: { required: t('setup.foremen.nameRequired') } });
+  const company = useController({
+    control,
+    name: 'companyId',
+    rules: { required: t(companies.length > 0 ? 'setup.foremen.companyRequired' : 'setup.team.addCompanyFirst') },
+  });
+  return (
+    <>
+      <TextField
+        ref={name.field.ref}
+        value={name.field.value}
+        onChangeText={name.field.onChange}
+        error={name.fieldState.error?.message}
+        label={t('account.settings.name')}
+        autoFocus={autoFocus}
+        autoCapitalize="words"
+        autoCorrect={false}
+        onSubmitEditing={onSubmit}
+      />
+      <Select
+        label={t('activity.field.companyId')}
+        value={company.field.value}
+        options={companies}
+        onChange={company.field.onChange}
+        error={company.fieldState.error?.message}
+      />
+    </>
+  );
+}
