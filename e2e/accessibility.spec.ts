@@ -118,6 +118,11 @@ for (const [locale, words] of Object.entries({ en, es })) {
         await check(page, tab);
       }
 
+      await openTab(page, common.tabs.Commitments);
+      await openTab(page, commitments.view.huddle);
+      await check(page, 'huddle');
+      await openTab(page, common.tabs.Setup);
+
       const edit = (name: string) => press(page, setup.edit.replace('{{name}}', name));
       await edit('Concrete');
       await checkSheet(page, 'company');

@@ -6,7 +6,6 @@ import {
   agendaOf,
   type AgendaSection,
   type AgendaView,
-  awaitsMark,
   commitmentKey,
   countNeedingReason,
   type Held,
@@ -14,6 +13,7 @@ import {
   isShown,
   leftElsewhere,
   type LeftToMark,
+  placeOf,
   type Scope,
   scopeOf,
   widestScope,
@@ -70,7 +70,7 @@ export function useCommitments(): Commitments {
   const [held, setHeld] = useState(NONE);
   const hold = useCallback((row: Commitment) => {
     const key = commitmentKey(row);
-    setHeld((rows) => (rows.has(key) ? rows : new Map(rows).set(key, awaitsMark(row))));
+    setHeld((rows) => (rows.has(key) ? rows : new Map(rows).set(key, placeOf(row))));
   }, []);
   useFocusEffect(useCallback(() => () => setHeld(NONE), []));
 

@@ -12,9 +12,11 @@ export function EditNotice({ companyId }: { companyId?: string }): ReactElement 
   const setup = useSetup();
   const me = useMe();
   const readOnly = useReadOnly();
-  const removed = useProjectState((state) => state.pause === 'removed');
+  const isForgotten = useProjectState((state) => state.absence !== null);
   if (readOnly) {
-    return <Banner icon="lock-closed-outline" message={t(`activity.detail.${removed ? 'removed' : 'readOnly'}`)} />;
+    return (
+      <Banner icon="lock-closed-outline" message={t(isForgotten ? 'sync.forgotten' : 'activity.detail.readOnly')} />
+    );
   }
   if (!companyId || me.role !== 'lastPlanner' || canEditWorkOf(setup, me, companyId)) return null;
   const message = t('activity.detail.otherCompany', { company: companyOf(setup, companyId)?.name });

@@ -3,16 +3,16 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MarkButtons } from '@/components/activity/MarkButtons';
+import { PromiseNotes } from '@/components/activity/PromiseNotes';
 import { standingLook } from '@/components/activity/standingLook';
 import { joinParts } from '@/components/board/cardFace';
 import { Badge, Icon, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
-import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useCanEditWorkOf, useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { type Commitment, missReasonOf } from '@/models/ppc/promises';
+import type { Commitment } from '@/models/ppc/promises';
 import { companyOf, locationPath, memberOf } from '@/models/plan/setup';
 
 interface Props extends Commitment {
@@ -26,7 +26,6 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const text = useFieldText();
   const setup = useSetup();
   const wide = useIsWide();
   const canEdit = useCanEditWorkOf(activity.companyId);
@@ -34,7 +33,7 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
   const pending = useProjectState((state) => state.pendingIds.has(activity.id));
   const look = standingLook(t, commitment, today);
   const company = companyOf(setup, promise.companyId);
-  const reason = missReasonOf(promise);
+  const { reason } = promise;
 
   return (
     <View testID="commitment" style={[styles.row, { backgroundColor: look.fill }, look.warning ? styles.late : null]}>
@@ -76,11 +75,7 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
               movedOn && t('commitments.movedOn'),
             ])}
           </Text>
-          {promise.doneIn ? (
-            <Text variant="small" bold>
-              {t('commitments.doneIn', { week: text.week(promise.doneIn) })}
-            </Text>
-          ) : null}
+          <PromiseNotes commitment={commitment} />
           {reason && (
             <Text variant="small" numberOfLines={3}>
               <Text variant="small" bold color={look.mark}>

@@ -126,3 +126,29 @@ test('the huddle lists today’s and overdue work by company, and every view tak
   await button(page, 'Show all').click();
   await expect(rows).toHaveText([/Set panels/, /Pour deck/, /Pull wire/, /Test circuits/]);
 });
+
+test('a row shows work that is already done, and its Undo never hides a miss @phone', async ({ page, project }) => {
+  const foreman = await project.addMember('Juan Ortiz', 'lastPlanner', 'Concrete');
+  const week = addWeeks(project.thisWeek, -1);
+  const [id] = await project.addActivities([
+    { title: 'Strip forms', week },
+    { title: 'Pour deck', status: 'incomplete' },
+  ]);
+  const moved = { committedWeek: project.thisWeek, plannedStart: project.today, plannedFinish: project.today };
+  await project.send([{ kind: 'activity', targetId: id, week, set: { status: 'complete' } }], foreman);
+  await project.send([{ kind: 'activity', targetId: id, week, set: moved }]);
+  await signIn(page, project.owner, project.path('commitments'));
+  const ppc = page.getByTestId('commitments-ppc');
+  await expect(row(page, 'Strip forms')).toContainText(/already/i);
+  await expect(ppc).toHaveText(/0 of 1$/);
+  await row(page, 'Strip forms')
+    .getByRole('button', { name: /: Strip forms$/ })
+    .click();
+  await expect.poll(onServer(project, 'Strip forms')).toMatchObject({ committedWeek: week, status: 'complete' });
+
+  await button(page, 'Re-plan next week: Pour deck').click();
+  await expect(row(page, 'Pour deck')).toContainText('Has moved on');
+  await button(page, 'Undo: Pour deck').click();
+  await expect(row(page, 'Pour deck')).toContainText('Needs reason');
+  await expect(ppc).toContainText('0 of 1');
+});

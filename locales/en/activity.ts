@@ -129,7 +129,6 @@ export default {
     deleted: 'This activity has been deleted.',
     deletedMeanwhile: 'This activity has been deleted. Saving brings it back.',
     readOnly: 'Read-only: edits are off until the subscription is renewed.',
-    removed: 'Read-only: you are no longer a member of this project.',
     otherCompany: 'Only {{company}} and the planners can change this activity.',
     cannotCreate: 'You cannot add activities here',
     cannotCreateHelp: 'It takes a planner or a last-planner, and a project with a company and a location.',

@@ -5,7 +5,6 @@ export default {
   due: 'Due {{day}}',
   dueToday: 'Due today',
   marked: 'Marked this week',
-  doneIn: 'Already done in {{week}}. It counts as nothing here.',
   movedOn: 'Has moved on',
   empty: {
     mine: 'You have no commitments this week',

@@ -131,7 +131,6 @@ export default {
     deleted: 'Esta actividad se ha eliminado.',
     deletedMeanwhile: 'Esta actividad se ha eliminado. Al guardar se recupera.',
     readOnly: 'Solo lectura: no se puede editar hasta que se renueve la suscripción.',
-    removed: 'Solo lectura: ya no eres miembro de este proyecto.',
     otherCompany: 'Solo {{company}} y los planificadores pueden cambiar esta actividad.',
     cannotCreate: 'No puedes añadir actividades aquí',
     cannotCreateHelp: 'Hace falta ser planificador o último planificador, y que el proyecto tenga empresa y ubicación.',

@@ -7,7 +7,6 @@ export default {
   due: 'Para el {{day}}',
   dueToday: 'Para hoy',
   marked: 'Marcadas esta semana',
-  doneIn: 'Ya se hizo en {{week}}. Aquí no cuenta.',
   movedOn: 'Ya se movió',
   empty: {
     mine: 'No tienes compromisos esta semana',

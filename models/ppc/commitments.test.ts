@@ -6,6 +6,7 @@ import {
   countNeedingReason,
   huddleOf,
   leftElsewhere,
+  placeOf,
   scopeOf,
   scopesFor,
 } from './commitments';
@@ -35,7 +36,7 @@ const query: AgendaQuery = {
 const outline = (
   activities: Activity[],
   other: Partial<AgendaQuery> = {},
-  held: Record<string, boolean> = {},
+  held: Record<string, ReturnType<typeof placeOf>> = {},
   list = agendaOf,
 ) =>
   list(planOf(activities), { ...query, ...other }, new Map(Object.entries(held))).map(({ key, data }) => [
@@ -71,6 +72,16 @@ describe('the agenda', () => {
     expect(outline([moved])).toEqual([[LAST, 'Moved']]);
   });
 
+  it('asks for a reason in the running week too, where a result was taken back after the work had left', () => {
+    const left = promised('Left', 2, 2, { committedWeek: null }, { resultCleared: true });
+    const cut = promised('Cut short', 2, 2, {}, { cutShort: { category: 'weather' } });
+    expect(outline([left, cut])).toEqual([
+      [WEEK, 'Left'],
+      [DAYS[2], 'Cut short'],
+    ]);
+    expect(countNeedingReason(planOf([left, cut]), query)).toBe(1);
+  });
+
   it('calls work overdue only from the day after its finish', () => {
     const sections = agendaOf(planOf([promised('Late', 1), promised('Today', 0, 2)]), query, new Map());
     expect(sections.map(({ data }) => isOverdue(data[0], query.today))).toEqual([true, false]);
@@ -83,7 +94,11 @@ describe('the agenda', () => {
       promised('Reopened', 2),
     ];
     expect(
-      outline(activities, {}, { [`${LAST}/Old`]: true, [`${WEEK}/New`]: true, [`${WEEK}/Reopened`]: false }),
+      outline(
+        activities,
+        {},
+        { [`${LAST}/Old`]: 'needsReason', [`${WEEK}/New`]: 'due', [`${WEEK}/Reopened`]: 'marked' },
+      ),
     ).toEqual([
       [LAST, 'Old'],
       [DAYS[2], 'New'],

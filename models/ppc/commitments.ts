@@ -1,3 +1,4 @@
+import { inLaneOrder } from '../board/order';
 import { compareText, groupBy } from '../lists';
 import { commitmentsIn, type Commitment } from './promises';
 import { type Filter, matchesFilter } from '../plan/filters';
@@ -74,17 +75,15 @@ function sortedOnce(keep: (commitment: Commitment) => boolean): WeekRows {
 const unmarkedIn = sortedOnce(({ standing }) => standing === 'unmarked');
 const promisedIn = sortedOnce(({ standing }) => standing !== 'withdrawn');
 
-const pastWeeks = (plan: WeekLists, thisWeek: Week): Week[] => plan.weeks().filter((week) => week < thisWeek);
+/** Mostly of past weeks. A result that is taken back after the work has left leaves one in any week. */
+const allUnmarked = (plan: WeekLists, thisWeek: Week): Commitment[] =>
+  plan.weeks().flatMap((week) => unmarkedIn(plan, week, thisWeek));
 
 export function countNeedingReason(
   plan: WeekLists,
   { member, scope, thisWeek }: Pick<AgendaQuery, 'member' | 'scope' | 'thisWeek'>,
 ): number {
-  let count = 0;
-  for (const week of pastWeeks(plan, thisWeek)) {
-    count += unmarkedIn(plan, week, thisWeek).filter((each) => isInScope(each, scope, member)).length;
-  }
-  return count;
+  return allUnmarked(plan, thisWeek).filter((each) => isInScope(each, scope, member)).length;
 }
 
 export type AgendaHeading =
@@ -96,23 +95,27 @@ export type AgendaHeading =
 
 export type AgendaSection = AgendaHeading & { key: string; data: Commitment[] };
 
-/** The rows that the user has pressed, by key, and whether each awaited its mark then. They keep that place. */
-export type Held = ReadonlyMap<string, boolean>;
+type Place = AgendaHeading['kind'];
 
-const isListedAsOpen = (commitment: Commitment, held: Held): boolean =>
-  (held.size > 0 ? held.get(commitmentKey(commitment)) : undefined) ?? awaitsMark(commitment);
+export const placeOf = (commitment: Commitment): Place =>
+  commitment.standing === 'unmarked' ? 'needsReason' : awaitsMark(commitment) ? 'due' : 'marked';
 
-/** What needs a reason, oldest week first. */
-function pastRows(plan: WeekLists, query: AgendaQuery, held: Held): { week: Week; data: Commitment[] }[] {
+/** The rows that the user has pressed, by key, and where each was then. They stay there. */
+export type Held = ReadonlyMap<string, Place>;
+
+const isListedUnder =
+  (place: Place, held: Held) =>
+  (commitment: Commitment): boolean =>
+    (held.get(commitmentKey(commitment)) ?? placeOf(commitment)) === place;
+
+/** Oldest week first. */
+function rowsNeedingReason(plan: WeekLists, query: AgendaQuery, held: Held): { week: Week; data: Commitment[] }[] {
   const heldWeeks = new Set([...held.keys()].map((key) => key.split('/')[0]));
-  return pastWeeks(plan, query.thisWeek).map((week) => {
-    const rows = (heldWeeks.has(week) ? promisedIn : unmarkedIn)(plan, week, query.thisWeek);
-    return {
-      week,
-      data: rows.filter(
-        (each) => (each.standing === 'unmarked' || held.has(commitmentKey(each))) && isShown(each, query),
-      ),
-    };
+  return plan.weeks().map((week) => {
+    const rows = heldWeeks.has(week)
+      ? promisedIn(plan, week, query.thisWeek).filter(isListedUnder('needsReason', held))
+      : unmarkedIn(plan, week, query.thisWeek);
+    return { week, data: rows.filter((each) => isShown(each, query)) };
   });
 }
 
@@ -121,28 +124,29 @@ const runningRows = (plan: WeekLists, query: AgendaQuery): Commitment[] =>
 
 /** What needs a reason (latest week first), this week's open work by finish date, then what is marked already. */
 export function agendaOf(plan: WeekLists, query: AgendaQuery, held: Held): AgendaSection[] {
-  const sections: AgendaSection[] = pastRows(plan, query, held)
+  const sections: AgendaSection[] = rowsNeedingReason(plan, query, held)
     .reverse()
     .map((rows) => ({ kind: 'needsReason', key: rows.week, ...rows }));
   const running = runningRows(plan, query);
-  const open = running.filter((each) => isListedAsOpen(each, held));
+  const open = running.filter(isListedUnder('due', held));
   for (const [day, data] of groupBy(open, ({ promise }) => promise.plannedFinish)) {
     sections.push({ kind: 'due', key: day, day, data });
   }
-  sections.push({ kind: 'marked', key: 'marked', data: running.filter((each) => !isListedAsOpen(each, held)) });
+  sections.push({ kind: 'marked', key: 'marked', data: running.filter(isListedUnder('marked', held)) });
   return sections.filter(({ data }) => data.length > 0);
 }
 
 /** Each company's overdue work and today's, in the order of the lanes. Today's stays listed once it is marked. */
 export function huddleOf(plan: WeekLists, query: AgendaQuery, held: Held): AgendaSection[] {
   const { today, setup } = query;
+  const [isDue, isMarked] = [isListedUnder('due', held), isListedUnder('marked', held)];
   const begun = runningRows(plan, query).filter(({ promise }) => promise.plannedStart <= today);
   const rows = [
-    ...pastRows(plan, query, held).flatMap(({ data }) => data),
-    ...begun.filter((each) => each.promise.plannedFinish >= today || isListedAsOpen(each, held)),
+    ...rowsNeedingReason(plan, query, held).flatMap(({ data }) => data),
+    ...begun.filter((each) => isDue(each) || (isMarked(each) && each.promise.plannedFinish >= today)),
   ];
   const byCompany = groupBy(rows, ({ promise }) => promise.companyId);
-  return setup.companies.flatMap(({ id }) => {
+  return inLaneOrder(setup.companies).flatMap(({ id }) => {
     const data = byCompany.get(id);
     return data ? { kind: 'company', key: id, companyId: id, data } : [];
   });
@@ -157,10 +161,10 @@ export interface LeftToMark {
 export function leftElsewhere(plan: WeekLists, query: AgendaQuery, sections: AgendaSection[]): LeftToMark {
   const { member, thisWeek } = query;
   const listed = new Set(sections.flatMap(({ data }) => data.map(({ promise }) => promise)));
-  const left = [
-    ...pastWeeks(plan, thisWeek).flatMap((week) => unmarkedIn(plan, week, thisWeek)),
-    ...promisedIn(plan, thisWeek, thisWeek),
-  ].filter((each) => awaitsMark(each) && !listed.has(each.promise) && isInScope(each, widestScope(member), member));
-  const needingReason = left.filter(({ standing }) => standing === 'unmarked').length;
-  return { needingReason, open: left.length - needingReason };
+  const countLeft = (rows: Commitment[]): number =>
+    rows.filter((each) => !listed.has(each.promise) && isInScope(each, widestScope(member), member)).length;
+  return {
+    needingReason: countLeft(allUnmarked(plan, thisWeek)),
+    open: countLeft(promisedIn(plan, thisWeek, thisWeek).filter((each) => placeOf(each) === 'due')),
+  };
 }

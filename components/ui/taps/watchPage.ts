@@ -89,35 +89,37 @@ class TapWatch {
 }
 
 let last: TapWatch | undefined;
-/** Of the finger that is down. Null when its tap is refused. */
-let touch: TapWatch | null | undefined;
+/** The finger that is down. */
+let touch: { tap: Tap; watch: TapWatch; isRefused: boolean } | undefined;
 
 function forget(): void {
   last?.end();
   last = touch = undefined;
 }
 
-function swallowIfRefused(event: Event): void {
-  if (touch !== null) return;
-  event.preventDefault();
-  event.stopPropagation();
-}
-
 function onTouch(event: PointerEvent): void {
   const [tap, target] = [tapOf(event), targetOf(event.target as Element)];
-  if (last?.refuses(tap, target)) {
-    touch = null;
-    return;
-  }
-  forget();
-  touch = new TapWatch(tap, target);
+  touch = { tap, watch: new TapWatch(tap, target), isRefused: last?.refuses(tap, target) ?? false };
+}
+
+/** Asks again, since the first tap's effect may arrive while the second finger is down. */
+function swallowIfRefused(event: Event): void {
+  if (!touch) return;
+  touch.isRefused ||= last?.refuses(touch.tap, targetOf(event.target as Element)) ?? false;
+  if (!touch.isRefused) return;
+  event.preventDefault();
+  event.stopPropagation();
 }
 
 function onClick(event: MouseEvent): void {
   // A keyboard or a screen reader clicks with no finger.
   if (event.detail === 0) return;
   swallowIfRefused(event);
-  if (touch) (last = touch).start(tapOf(event));
+  if (touch && !touch.isRefused) {
+    last?.end();
+    last = touch.watch;
+    last.start(tapOf(event));
+  }
   touch = undefined;
 }
 
