@@ -2,7 +2,7 @@ import { crewOf, durationOf } from './amounts';
 import type { DateReader } from './dates';
 import type { Header } from './header';
 import { NAMED, type Role } from './headings';
-import { type Cell, type ImportField, isBlank, nameKey, type Table, textOf, valueOf } from './table';
+import { type Cell, FIELDS, type ImportField, isBlank, nameKey, type Table, textOf, valueOf } from './table';
 
 /** Which column holds what. */
 export type Columns = Partial<Record<Role, number>>;
@@ -72,10 +72,11 @@ function fitsFor(dates: DateReader): Record<Role, (sample: Cell[], label: string
     location: any,
     code: any,
     owner: names,
-    week: any,
+    week: () => false,
   };
 }
 
+const EXPORTED: readonly Role[] = [...FIELDS, 'week'];
 const REMARKS = /note|nota|comment|coment|remark|observ|status|estado/i;
 
 /**
@@ -106,11 +107,17 @@ export function findColumns(
   };
 
   for (const [role, fits] of Object.entries(fitsFor(dates)) as [Role, ReturnType<typeof fitsFor>[Role]][]) {
+    // Our own export says what its columns hold, whatever their values look like.
+    if (columns.activityId !== undefined) {
+      if (EXPORTED.includes(role))
+        take(role, ({ likelihoods: { [role]: likelihood = 0 } }) => likelihood >= NAMED && likelihood);
+      continue;
+    }
     take(role, ({ likelihoods, sample, label }) => likelihoods[role] && fits(sample, label) && likelihoods[role]);
     // Titles may all look like ids, where no other column claims to hold them.
     if (role === 'title') take(role, ({ likelihoods, sample }) => sample.some(hasLetters) && likelihoods.title);
   }
-  if (columns.activityId === undefined) delete columns.week;
+  if (columns.activityId !== undefined) return columns;
 
   const isUnnamed = ({ likelihoods, label }: Candidate): boolean =>
     Object.keys(likelihoods).length === 0 && !REMARKS.test(label);

@@ -43,6 +43,8 @@ function keysOf({ headings }: Header): string[] {
 
 /** The corrections that apply: those for the same finding, whose chosen column this sheet has, wherever it now stands. */
 export function recall({ corrections }: Remembered, { header, columns }: Layout): NonNullable<SheetChoices['columns']> {
+  // Our own export has its columns right, whatever other sheets with such headings needed.
+  if (columns.activityId !== undefined) return {};
   const keys = keysOf(header);
   return Object.fromEntries(
     corrections
