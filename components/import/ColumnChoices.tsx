@@ -8,6 +8,8 @@ import { useTranslation } from '@/hooks/useTranslation';
 import type { Reading, SheetChoices } from '@/models/import/readSheet';
 import { columnLetter, FIELDS, type ImportField, isBlank, type Table, textOf } from '@/models/import/table';
 
+import { rangeText } from './rowWording';
+
 interface Props {
   table: Table;
   reading: Reading;
@@ -27,8 +29,7 @@ export function ColumnChoices({ table, reading, onChange }: Props): ReactElement
     headings[column].label || t('import.columns.unnamed', { letter: columnLetter(column) });
   const gridDays = grid?.columns.map(({ day }) => day).sort();
   const marked =
-    gridDays &&
-    t('import.columns.grid', { range: format.range(gridDays[0], gridDays[gridDays.length - 1], { year: true }) });
+    gridDays && t('import.columns.grid', { range: rangeText(format, gridDays[0], gridDays[gridDays.length - 1]) });
   const isByGrid = columns.start === undefined && columns.finish === undefined;
   const summary = FIELDS.flatMap((field) => {
     const column = columns[field];

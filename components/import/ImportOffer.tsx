@@ -1,20 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Card, Text } from '@/components/ui';
-import { usePlan, useReadOnly } from '@/hooks/useProject';
+import { Button, Card, Text, View } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { usePlan, useProjectSync, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
+import { weekOf } from '@/models/plan/weeks';
 
-import { ImportButton } from './ImportButton';
+import { useImport } from './useImport';
 
 /** A new project opens in Setup, whose lists a spreadsheet fills by itself. Gone once there is any work. */
 export function ImportOffer(): ReactElement | null {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sync = useProjectSync();
+  const { project } = useSetup();
   const isEmpty = usePlan((plan) => plan.isWhole && plan.weeks().length === 0 && plan.backlog().length === 0);
-  if (useReadOnly() || !isEmpty) return null;
+  // What comes next is to commit the first week that has work.
+  const importing = useImport(({ added }) => {
+    const { today } = sync.state.getState();
+    const [first] = added.flatMap(({ start, finish }) => (start && finish && finish >= today ? start : [])).sort();
+    navigation.navigate('Board', { week: weekOf(first > today ? first : today, project) });
+  });
+  if (!importing) return null;
   return (
-    <Card>
-      <Text secondary>{t('import.offer')}</Text>
-      <ImportButton />
-    </Card>
+    <>
+      {isEmpty && (
+        <Card title={t('import.openLong')}>
+          <Text secondary>{t('import.offer')}</Text>
+          <View style={styles.buttons}>
+            <Button icon="document-attach-outline" label={t('import.choose.file')} onPress={importing.pick} />
+            <Button variant="secondary" label={t('import.pasteCells')} onPress={importing.start} />
+          </View>
+        </Card>
+      )}
+      {importing.sheet}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

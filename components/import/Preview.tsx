@@ -7,6 +7,7 @@ import { space } from '@/constants/theme';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { usePlan } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
+import type { ImportPlan } from '@/models/import/planImport';
 import { IMPORT_LIMITS } from '@/models/import/table';
 import type { PickedFile } from '@/services/platform/pickFile';
 import type { Plan } from '@/services/sync/types';
@@ -25,10 +26,11 @@ interface Props {
   onBack(): void;
   onClose(): void;
   onDrop(file: PickedFile): void;
+  onImported?(outcome: ImportPlan): void;
 }
 
 /** All that an import would do, and every choice about it, before anything is saved. */
-export function Preview({ opened, onBack, onClose, onDrop }: Props): ReactElement {
+export function Preview({ opened, onBack, onClose, onDrop, onImported }: Props): ReactElement {
   const { t } = useTranslation();
   const { save } = useActivityActions();
   useFileDrop(useLatestCallback(onDrop));
@@ -44,7 +46,10 @@ export function Preview({ opened, onBack, onClose, onDrop }: Props): ReactElemen
     isSaving.current = true;
     setSavedOnto(plan);
     remember();
-    if (await save(outcome.drafts, { message: t('import.done', { count }) })) return onClose();
+    if (await save(outcome.drafts, { message: t('import.done', { count }) })) {
+      onClose();
+      return onImported?.(outcome);
+    }
     isSaving.current = false;
     setSavedOnto(null);
   }

@@ -19,7 +19,7 @@ const breaksIn = (text: string): number => text.match(/[\n\t]/g)?.length ?? 0;
 export function SourceSheet({ step, start, close, pick, read }: Props): ReactElement {
   const { t } = useTranslation();
   const isOver = useFileDrop(useLatestCallback(read));
-  const takesDrops = useIsWide() && Platform.OS === 'web';
+  const isDesktop = useIsWide() && Platform.OS === 'web';
   const [typed, setTyped] = useState('');
 
   function type(text: string): void {
@@ -50,13 +50,14 @@ export function SourceSheet({ step, start, close, pick, read }: Props): ReactEle
       <View style={[styles.zone, isOver && styles.zoneUnderFile]}>
         <Icon name="document-attach-outline" size={32} />
         <Button label={t('import.choose.file')} onPress={pick} />
-        {takesDrops && <Text secondary>{t('import.choose.drop')}</Text>}
+        {isDesktop && <Text secondary>{t('import.choose.drop')}</Text>}
         <Text variant="small" secondary style={styles.centred}>
           {t('import.choose.kinds')}
         </Text>
       </View>
       <TextField
         multiline
+        autoFocus={isDesktop}
         label={t('import.choose.paste')}
         placeholder={t('import.choose.pasteHint')}
         autoCorrect={false}

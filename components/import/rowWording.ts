@@ -22,18 +22,21 @@ export interface RowWording {
   note(note: Note): RowText;
 }
 
+/** With the year, since a wrong one is the likeliest misreading. */
+export function rangeText(format: Format, first: Day, last: Day): string {
+  if (first.slice(0, 4) === last.slice(0, 4)) return format.range(first, last, { year: true });
+  return [first, last].map((day) => format.day(day, 'd MMM yyyy')).join(' – ');
+}
+
 export function rowWording(t: TFunction, format: Format, setup: Setup): RowWording {
   const dates = (start: Day | null, finish: Day | null): string => {
     const first = start ?? finish;
-    if (!first) return t('import.undated');
-    const last = finish ?? first;
-    if (first.slice(0, 4) === last.slice(0, 4)) return format.range(first, last, { year: true });
-    return [first, last].map((day) => format.day(day, 'd MMM yyyy')).join(' – ');
+    return first ? rangeText(format, first, finish ?? first) : t('import.undated');
   };
 
   return {
     entry({ row, title, company, location, code }) {
-      const crew = row.crew !== null && `${t('import.field.crew')} ${row.crew}`;
+      const crew = row.crew !== null && `${t('import.field.crew')}\u00a0${row.crew}`;
       const facts = [dates(row.start, row.finish), company?.name, location?.name, code?.name, crew];
       return { row: row.row, title, detail: facts.filter(Boolean).join(' · ') };
     },

@@ -3,6 +3,7 @@ export default {
   open: 'Import',
   openLong: 'Import a spreadsheet',
   offer: 'Is the plan in Excel already? Its companies, locations and codes come in with it.',
+  pasteCells: 'Paste cells',
   choose: {
     file: 'Choose a file',
     drop: 'or drop it here',
@@ -67,7 +68,7 @@ export default {
     location_other: 'Location for the {{count, number}} rows without one',
     ownLocation_one: 'Location for the row without a known one',
     ownLocation_other: 'Location for the {{count, number}} rows without a known one',
-    first: { company: 'Name a company first', location: 'Name a location first' },
+    first: { company: 'Choose a company first', location: 'Choose a location first' },
     other: 'A new one…',
     companyName: 'New company',
     locationName: 'New location',

@@ -5,6 +5,7 @@ export default {
   open: 'Importar',
   openLong: 'Importar una hoja de cálculo',
   offer: '¿Ya tienes el plan en Excel? Sus empresas, ubicaciones y partidas entran con él.',
+  pasteCells: 'Pegar celdas',
   choose: {
     file: 'Elegir un archivo',
     drop: 'o suéltalo aquí',
