@@ -19,21 +19,27 @@ test('Move takes a card to any week, day and lane, and Undo brings it back', asy
   await button(detail, 'Move').click();
   const move = sheet(page, 'Move activity');
   await field(move, 'Week').selectOption(to);
-  await move.getByRole('radiogroup', { name: 'Start day' }).getByRole('radio').nth(5).click();
-  await expect(move.getByRole('radio', { name: '2 days' })).toBeChecked();
+  await move.getByRole('radiogroup', { name: 'Start day' }).getByRole('radio').nth(3).click();
+  await expect(move.getByRole('radio', { name: '3 days' })).toBeChecked();
+  await expect(move).toContainText(/Continues .* in the backlog/);
   await field(move, 'Company').selectOption({ label: 'Electrical' });
   await expectAccessible(page);
   await move.getByRole('button', { name: /^Move to/ }).click();
 
-  const [plannedStart, plannedFinish] = daysOf(to, project).slice(5);
+  const [plannedStart, plannedFinish] = daysOf(to, project).slice(3);
   await expect(toast(page)).toContainText('now with Ana Kim');
   await expect
-    .poll(onServer(project, 'Set sleeves'))
-    .toMatchObject({ committedWeek: to, plannedStart, plannedFinish, ownerId: electrician.id });
+    .poll(copiesOf(project, 'Set sleeves'))
+    .toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ committedWeek: to, plannedStart, plannedFinish, ownerId: electrician.id }),
+        expect.objectContaining({ status: 'backlog', plannedStart: addDays(plannedStart, 4), ownerId: electrician.id }),
+      ]),
+    );
   await button(toast(page), 'Undo').click();
   await expect
-    .poll(onServer(project, 'Set sleeves'))
-    .toMatchObject({ committedWeek: from, companyId: project.companies.Concrete, ownerId: owner.id });
+    .poll(copiesOf(project, 'Set sleeves'))
+    .toMatchObject([{ committedWeek: from, companyId: project.companies.Concrete, ownerId: owner.id }]);
 });
 
 test('Duplicate adds an open copy at another location and week', async ({ page, project }) => {
@@ -88,6 +94,14 @@ test.describe('leaving a running week', () => {
     await expect(detail.getByTestId('backlog-status')).toBeVisible();
     await button(detail, 'Close').click();
     await expect(page.getByTestId('ppc')).toContainText(/—.*1 withdrawn/);
+  });
+
+  test('a promise that is not yet firm leaves with no question and no trace @phone', async ({ page, project }) => {
+    const { detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'committed', fresh: true });
+    await button(detail, 'To backlog').click();
+    await expect(detail.getByTestId('backlog-status')).toBeVisible();
+    await button(detail, 'Close').click();
+    await expect(page.getByTestId('ppc')).toContainText('No promises');
   });
 
   test('a last-planner cannot withdraw work that is already late @phone', async ({ page, project }) => {

@@ -1,4 +1,4 @@
-import { addWeeks } from '../../models/plan/weeks';
+import { addDays, addWeeks } from '../../models/plan/weeks';
 import { expect, expectAccessible, signIn, test, toast } from '../support';
 import { button, field, onServer, openSeeded, reasonPicker, sheet } from './steps';
 
@@ -137,7 +137,7 @@ test('Undo takes back a wrong tap, from the toast and from the activity', async 
   await button(toast(page), 'Dismiss').click();
   await button(detail, 'Undo').click();
   await expect(status).toHaveText('Committed');
-  await expect(detail.getByTestId('history').getByText(/^Reopened it/)).toHaveCount(2);
+  await expect(detail.getByTestId('history').getByText(/^Undid/)).toHaveCount(2);
   await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ promises: [{ outcome: null, reason: null }] });
 });
 
@@ -158,4 +158,47 @@ test('on a faded card the status buttons act on that card’s week', async ({ pa
   });
   await button(detail, 'Show that week').click();
   await expect(detail.getByTestId('status')).toHaveText('Committed');
+});
+
+test('Undo on a faded card leaves a miss, and gives back what Complete took @desktop', async ({ page, project }) => {
+  const nextWeek = addWeeks(project.thisWeek, 1);
+  const { id, detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'incomplete' });
+  await button(detail, 'Re-plan next week').click();
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ committedWeek: nextWeek });
+
+  await page.goto(project.path(`activities/${id}?week=${project.thisWeek}`));
+  await button(detail, 'Undo').click();
+  await expect(toast(page)).toContainText('Now a miss that needs a reason');
+  await button(detail, 'Complete').click();
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ committedWeek: project.thisWeek });
+  await button(toast(page), 'Dismiss').click();
+  await button(detail, 'Undo').click();
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ committedWeek: nextWeek, status: 'committed' });
+  await button(detail, 'Close').click();
+  await expect(page.getByTestId('ppc')).toContainText(/0%.*0 of 1/);
+});
+
+test('work moved by somebody who had not seen it completed is already done, and one tap takes it back @phone', async ({
+  page,
+  project,
+}) => {
+  const foreman = await project.addMember('Juan Ortiz', 'lastPlanner', 'Concrete');
+  const { id, detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'committed', owner: foreman });
+  const nextWeek = addWeeks(project.thisWeek, 1);
+  const day = addDays(project.today, 7);
+  await project.send(
+    [{ kind: 'activity', targetId: id, week: project.thisWeek, set: { status: 'complete' } }],
+    foreman,
+  );
+  const move = { committedWeek: nextWeek, plannedStart: day, plannedFinish: day };
+  await project.send([{ kind: 'activity', targetId: id, week: project.thisWeek, set: move }]);
+
+  await page.goto(project.path(`activities/${id}?week=${nextWeek}`));
+  await expect(detail).toContainText(/Already done in .*, so it counts as nothing here/);
+  await expect(button(detail, 'Incomplete')).toBeHidden();
+  await button(detail, 'Take back').click();
+  await expect(detail.getByTestId('status')).toHaveText('Complete');
+  await expect
+    .poll(onServer(project, 'Pour deck'))
+    .toMatchObject({ committedWeek: project.thisWeek, status: 'complete' });
 });
