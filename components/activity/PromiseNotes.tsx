@@ -20,7 +20,7 @@ export function PromiseNotes({ commitment }: { commitment: Commitment }): ReactE
   const slip = slippedDays > 0 ? t('moves.note.slipped', { count: slippedDays }) : t('moves.note.shortened');
   const notes = [
     commitment.standing === 'done' && doneIn && t('moves.note.done', { week: text.week(doneIn) }),
-    cutShort ? because(t('moves.note.cutShort'), cutShort) : slipped && because(slip, slipReason),
+    cutShort ? t('moves.note.cutShort') : slipped && because(slip, slipReason),
     addedAfter && t('moves.note.addedAfter'),
     goesOn && t('moves.note.continues'),
   ];

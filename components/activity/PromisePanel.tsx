@@ -7,10 +7,10 @@ import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState } from '@/hooks/useProject';
+import { askReason } from '@/hooks/useReasonQuestion';
 import { useTranslation } from '@/hooks/useTranslation';
-import { incomplete } from '@/models/changes/drafts';
-import type { Commitment } from '@/models/ppc/promises';
-import { REASON_CATEGORIES, type ReasonCategory } from '@/models/types';
+import { type Commitment, missReasonOf } from '@/models/ppc/promises';
+import { REASON_CATEGORIES, type Reason } from '@/models/types';
 
 import { MarkButtons, type RunAction } from './MarkButtons';
 import { PromiseNotes } from './PromiseNotes';
@@ -31,14 +31,12 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
   const actions = useActivityActions();
   const today = useProjectState((state) => state.today);
   const { activity, promise } = commitment;
-  const { week, reason } = promise;
+  const { week } = promise;
+  const reason = missReasonOf(promise);
   const dates = format.range(promise.plannedStart, promise.plannedFinish);
   const when = t('activity.weekLabel', { dates, number: week.slice(-2) });
 
-  const correct = (category: ReasonCategory): void =>
-    void actions.save([incomplete(activity, week, { ...reason, category })], {
-      message: t('activity.done.incomplete', { reason: text.value('reason', category) }),
-    });
+  const correct = (next: Reason): Promise<boolean> => actions.correctReason(activity, week, next);
 
   return (
     <StatusPanel
@@ -54,14 +52,14 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
             label={text.name('reason')}
             value={reason.category}
             options={REASON_CATEGORIES.map((value) => ({ value, label: text.value('reason', value) }))}
-            onChange={correct}
+            onChange={(category) => correct({ ...reason, category })}
             style={styles.category}
           />
           <Button
             variant="danger"
             icon="create-outline"
             label={t('activity.action.editReason')}
-            onPress={() => actions.markIncomplete(activity, week)}
+            onPress={() => askReason({ title: activity.title, given: reason, accept: correct })}
           />
         </View>
       )}

@@ -6,7 +6,7 @@ import type { Move } from './moveTypes';
 import { promiseNewWork } from './newWork';
 import type { Destination, LaneChange } from './relocation';
 import { continues, remainderId } from './remainders';
-import { reopenDrafts } from './takingBack';
+import { reasonDraft, reopenDrafts } from './corrections';
 import { jan, on, Site, span } from './testing/site';
 
 const [LAST, WEEK, NEXT] = ['2026-W53', '2027-W01', '2027-W02'];
@@ -114,6 +114,12 @@ describe('a push', () => {
       { standing: 'incomplete', promise: { reason }, movedOn: true },
     ]);
     expect(site.plan.backlog()).toMatchObject([span(11), span(11)]);
+  });
+
+  it('can have its reason corrected, which leaves the part that stayed open', () => {
+    site.move([push(site.promise('a', span(7, 8)).id)], { reason });
+    site.save([reasonDraft(site.get('a'), WEEK, { category: 'labour' })]);
+    expect(site.get('a').promises).toMatchObject([{ outcome: null, cutShort: { category: 'labour' } }]);
   });
 
   it('leaves out a card that somebody marked while the reason was being chosen', () => {

@@ -62,18 +62,6 @@ export function addShowcase<Crew extends { companyId: string; ownerId: string }>
     return activity;
   }
 
-  // Work that was done, though not as promised: the gap between the two lines of Insights.
-  for (let back = weeks - 1; back > 0; back--) {
-    const week = addWeeks(thisWeek, -back);
-    const [, tuesday, wednesday, thursday] = daysIn(week);
-    if (back % 3 > 0) {
-      const slipped = slip(between(tuesday), between(wednesday), tuesday, { category: 'prerequisiteWork' });
-      make(wednesday, moves.complete(slipped, week));
-    }
-    if (back % 2 > 0) make(thursday, moves.complete(promise(between(tuesday), thursday), week));
-  }
-
-  turn = 0;
   const [, , wednesday, thursday, friday] = daysIn(thisWeek);
   const longJob = nextCrew();
   const longWork = { ...newWork(longJob), ownerId: longJob.ownerId };
@@ -81,8 +69,8 @@ export function addShowcase<Crew extends { companyId: string; ownerId: string }>
     make(meetingFor(thisWeek), draft);
   }
   const yesterday = addWorkingDays(today, -1, project);
-  const overdue = between(yesterday);
-  promise(overdue);
+  // Left open, so that it is overdue.
+  promise(between(yesterday));
   const added = promise(between(yesterday), today);
   make(today, moves.complete(added, added.committedWeek));
   slip(between(wednesday, thursday), between(thursday, friday), today, { category: 'materials' });
@@ -95,6 +83,17 @@ export function addShowcase<Crew extends { companyId: string; ownerId: string }>
   for (const [index, category] of (['materials', 'inspection'] as const).entries()) {
     const day = daysIn(lastWeek)[3 + index];
     make(day, moves.incomplete(promise(between(day)), lastWeek, { category }));
+  }
+
+  // Work that was done, though not as promised: the gap between the two lines of Insights.
+  for (let back = weeks - 1; back > 0; back--) {
+    const week = addWeeks(thisWeek, -back);
+    const [, due, late, afterwards] = daysIn(week);
+    if (back % 3 > 0) {
+      const slipped = slip(between(due), between(late), due, { category: 'prerequisiteWork' });
+      make(late, moves.complete(slipped, week));
+    }
+    if (back % 2 > 0) make(afterwards, moves.complete(promise(between(due), afterwards), week));
   }
 
   for (let number = 0; number < 24; number++) {

@@ -53,7 +53,9 @@ export function batchActions(tools: Tools): BatchActions {
     completeAll: batch('complete', (current, chosen) => {
       const cards = current();
       const drafts = cards.map(({ activity, promise }) => moves.complete(activity, promise.week));
-      return saveEach(drafts, chosen, t('activity.done.complete', { title: nameOf(t, activitiesOf(cards)) }));
+      const count = cards.filter(({ promise }) => promise.cutShort).length;
+      const said = t('activity.done.complete', { title: nameOf(t, activitiesOf(cards)) });
+      return saveEach(drafts, chosen, sentences([said, count > 0 && t('moves.many.missed', { count })]));
     }),
     incompleteAll: batch('incomplete', (current, chosen) =>
       askReason({

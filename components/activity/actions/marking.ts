@@ -1,8 +1,8 @@
 import { askReason } from '@/hooks/useReasonQuestion';
 import * as moves from '@/models/changes/drafts';
-import { reopenDrafts } from '@/models/moves/takingBack';
+import { reasonDraft, reopenDrafts } from '@/models/moves/corrections';
 import { commitmentsIn, promiseFor } from '@/models/ppc/promises';
-import type { Activity, Week } from '@/models/types';
+import type { Activity, Reason, Week } from '@/models/types';
 
 import { sentences } from '../moveText';
 import type { MoveActions } from './moving';
@@ -12,6 +12,8 @@ import type { Tools } from './tools';
 export interface MarkActions {
   markComplete(activity: Activity, week: Week): Promise<boolean>;
   markIncomplete(activity: Activity, week: Week): Promise<boolean>;
+  /** For a miss that has a reason already. */
+  correctReason(activity: Activity, week: Week, reason: Reason): Promise<boolean>;
   /** Takes back that week's result, and says what stands in its place. */
   reopen(activity: Activity, week: Week): Promise<boolean>;
   /** For work that is already done: takes it back to the week in which it was completed. */
@@ -40,12 +42,16 @@ export function markActions(tools: Tools, { replanAction }: MoveActions): MarkAc
     markIncomplete: (activity, week) =>
       askReason({
         title: latest(activity).title,
-        given: promiseFor(latest(activity), week)?.reason ?? null,
+        given: null,
         accept: (reason) =>
           save([moves.incomplete(activity, week, reason)], {
             message: t('activity.done.incomplete', { reason: t(`common.reason.${reason.category}`) }),
             offer: latest(activity).committedWeek === week ? replanAction(activity, week) : undefined,
           }),
+      }),
+    correctReason: (activity, week, reason) =>
+      save([reasonDraft(latest(activity), week, reason)], {
+        message: t('activity.done.incomplete', { reason: t(`common.reason.${reason.category}`) }),
       }),
     reopen: (activity, week) =>
       save(reopenDrafts(latest(activity), week), {

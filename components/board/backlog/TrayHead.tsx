@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ImportButton } from '@/components/import/ImportButton';
 import { Badge, Icon, IconButton, Text, Touchable, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 
@@ -27,41 +28,51 @@ export function TrayHead({ count, open, beside, aimedAt, onToggle }: Props): Rea
     </Text>
   );
 
-  if (!beside) {
-    return (
-      <Touchable aria-expanded={open} onPress={onToggle} style={styles.bar}>
-        <Icon name="file-tray-outline" />
-        {title}
-        {badge}
-        <Icon name={open ? 'chevron-down' : 'chevron-up'} color={colors.text} />
-      </Touchable>
-    );
-  }
-  if (!open) {
-    return (
-      <Touchable aria-label={t('moves.backlog.unfold')} aria-expanded={false} onPress={onToggle} style={styles.rail}>
-        <Icon name="chevron-back" size={24} />
-        <Icon name="file-tray-outline" size={24} />
-        {badge}
-      </Touchable>
-    );
-  }
+  const isRail = beside && !open;
+
   return (
-    <View style={styles.head}>
-      <View style={styles.name}>
-        {title}
-        {badge}
-      </View>
-      <IconButton icon="chevron-forward" label={t('moves.backlog.fold')} aria-expanded onPress={onToggle} />
+    <View style={isRail ? styles.fill : [styles.head, beside && styles.headBeside]}>
+      {isRail ? (
+        <Touchable aria-label={t('moves.backlog.unfold')} aria-expanded={false} onPress={onToggle} style={styles.rail}>
+          <Icon name="chevron-back" size={24} />
+          <Icon name="file-tray-outline" size={24} />
+          {badge}
+        </Touchable>
+      ) : beside ? (
+        <View style={styles.name}>
+          {title}
+          {badge}
+        </View>
+      ) : (
+        <Touchable aria-expanded={open} onPress={onToggle} style={[styles.name, styles.bar]}>
+          <Icon name="file-tray-outline" />
+          {title}
+          {badge}
+          <Icon name={open ? 'chevron-down' : 'chevron-up'} color={colors.text} />
+        </Touchable>
+      )}
+      {/* Mounted while hidden, since it also takes a file that is dropped on the board. */}
+      <ImportButton
+        variant="secondary"
+        style={[styles.import, !beside && styles.last, (!open || aimedAt) && styles.hidden]}
+      />
+      {beside && open && (
+        <IconButton icon="chevron-forward" label={t('moves.backlog.fold')} aria-expanded onPress={onToggle} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TRAY.bar, paddingHorizontal: space.lg },
+  fill: { flex: 1 },
+  head: { flexDirection: 'row', alignItems: 'center' },
+  headBeside: { minHeight: 56, paddingLeft: TRAY.pad },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  bar: { minHeight: TRAY.bar, paddingHorizontal: space.lg },
   rail: { flex: 1, alignItems: 'center', gap: space.md, paddingTop: space.md },
-  head: { flexDirection: 'row', alignItems: 'center', minHeight: 54, paddingLeft: TRAY.pad },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  import: { gap: space.xs, paddingHorizontal: space.sm },
+  last: { marginVertical: space.xs, marginRight: TRAY.pad },
+  hidden: { display: 'none' },
   badge: { paddingHorizontal: 6 },
   shrink: { flexShrink: 1 },
 });

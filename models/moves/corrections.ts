@@ -1,7 +1,7 @@
 import * as moves from '../changes/drafts';
 import type { ActivityDraft } from '../changes/drafts';
 import { promiseFor } from '../ppc/promises';
-import type { Activity, Week } from '../types';
+import type { Activity, Reason, Week } from '../types';
 import { spanOf } from './spans';
 
 /**
@@ -13,4 +13,10 @@ export function reopenDrafts(activity: Activity, week: Week): ActivityDraft[] {
   const later = promiseFor(activity, from);
   const back = later && moves.place(activity, { week: later.week, ...spanOf(later), ownerId: later.ownerId });
   return [...(back ? [back] : []), moves.reopen(activity, week)];
+}
+
+/** Another reason for a miss. One that was cut short takes it without being marked, since its part may yet be done. */
+export function reasonDraft(activity: Activity, week: Week, reason: Reason): ActivityDraft {
+  const marked = moves.incomplete(activity, week, reason);
+  return promiseFor(activity, week)?.reason ? marked : { ...marked, set: { cutShort: true } };
 }
