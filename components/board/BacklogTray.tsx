@@ -21,12 +21,12 @@ import { TRAY } from './metrics';
 interface Props {
   filter: Filter;
   /** The week that the board shows. */
-  week?: Week;
+  week: Week;
   width: number;
   /** Beside the board, or else below it. */
-  beside?: boolean;
+  beside: boolean;
   open: boolean;
-  onToggle?: () => void;
+  onToggle: () => void;
   /** Left out for someone who may add nothing. */
   onAdd?: () => void;
 }
@@ -36,11 +36,11 @@ type OpenGroups = Record<BacklogGroup, boolean>;
 const isEmpty = (groups: GroupedBacklog): boolean => BACKLOG_GROUPS.every((group) => groups[group].length === 0);
 
 export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement {
-  const thisWeek = useProjectState((state) => state.thisWeek);
-  const { filter, week = thisWeek, width, beside = !props.onToggle, open, onToggle = () => {}, onAdd } = props;
+  const { filter, week, width, beside, open, onToggle, onAdd } = props;
   const { t, drag } = useBoardTools();
   const dragging = useStore(drag.state, ({ lifted }) => lifted !== null);
   const aimedAt = useStore(drag.state, ({ target, lifted }) => target === 'backlog' && Boolean(lifted?.held.from));
+  const thisWeek = useProjectState((state) => state.thisWeek);
   const plan = useHeldStill(
     usePlan((whole) => whole),
     dragging,
