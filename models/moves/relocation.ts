@@ -67,5 +67,3 @@ export function commitWeek(activity: Activity, shownWeek: Week, thisWeek: Week, 
   while (hasResultIn(activity, week)) week = replanWeek(week, thisWeek);
   return week;
 }
-
-export { ownersFor as ownerCandidates } from '../plan/owners';

@@ -21,7 +21,7 @@ export interface MarkActions {
 }
 
 export function markActions(tools: Tools, { replanAction }: MoveActions): MarkActions {
-  const { t, save, latest, context, text } = tools;
+  const { t, sync, save, latest, context, text } = tools;
 
   function reopenedText(activity: Activity, week: Week): string {
     const { title } = activity;
@@ -54,7 +54,7 @@ export function markActions(tools: Tools, { replanAction }: MoveActions): MarkAc
         message: t('activity.done.incomplete', { reason: t(`common.reason.${reason.category}`) }),
       }),
     reopen: (activity, week) =>
-      save(reopenDrafts(latest(activity), week), {
+      save(sync.undoOf(activity.id, week) ?? reopenDrafts(latest(activity), week), {
         message: () => reopenedText(activity, week),
       }),
     takeBack(activity) {
