@@ -16,18 +16,21 @@ export function openPool(url: string, max: number = 10, silenceLimit: number = S
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: SILENCE_LIMIT,
-    // The database never hears that we gave a connection up, and would keep its project locked.
-    idle_in_transaction_session_timeout: 2 * silenceLimit,
+    onConnect(client) {
+      // A database restart must not end the process. The query that it interrupts reports the error.
+      endWhenSilent(client.on('error', ignore), silenceLimit);
+      // The database never hears that we gave a connection up, and would keep its project locked.
+      return client.query(`set idle_in_transaction_session_timeout = ${2 * silenceLimit}`);
+    },
   });
-  // A database restart must not end the process. The query that it interrupts reports the error.
-  return pool.on('error', ignore).on('connect', (client) => endWhenSilent(client.on('error', ignore), silenceLimit));
+  return pool.on('error', ignore);
 }
 
 function ignore(): void {}
 
 /** pg's own `query_timeout` would fail the query and then hand its dead connection to the next one. */
-function endWhenSilent(client: pg.PoolClient, limit: number): void {
-  const { connection } = client as pg.PoolClient & Pick<pg.Client, 'connection'>;
+function endWhenSilent(client: pg.ClientBase, limit: number): void {
+  const { connection } = client as pg.Client;
   const socket = connection.stream as Socket;
   socket.setTimeout(limit).on('timeout', () => {
     // A connection that only listens has to ask, to tell a quiet database from a lost one.
