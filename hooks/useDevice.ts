@@ -18,7 +18,7 @@ export const useDevice = create<DeviceState>(() => ({ device: 'opening', signInE
 const failSignIn = (signInError: unknown): void => useDevice.setState({ signInError });
 
 async function finishReturningSignIn({ session }: Device): Promise<void> {
-  const credentials = takeReturnedCredentials();
+  const credentials = await takeReturnedCredentials();
   if (credentials) await session.signIn(credentials);
 }
 

@@ -4,15 +4,16 @@ import { resolve } from 'node:path';
 
 export const ROOT = resolve(import.meta.dirname, '..');
 
-/** Expo needs no account and no service of its own to bundle or to serve this app. */
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+/** Not `EXPO_OFFLINE`, which hides the account that Expo Go on an iPhone asks the CLI to be signed in to. */
+export const EXPO_ENV = { EXPO_NO_TELEMETRY: '1', EXPO_NO_DEPENDENCY_VALIDATION: '1' };
 
 /**
  * Runs a fixed command line in the project's folder, and exits if it fails. Its output goes to stderr, so that
  * `npm pack` prints only the name of its file.
  */
 export function run(command) {
-  const env = { ...process.env, ...EXPO_ENV };
+  // Building needs no account and no service of Expo's.
+  const env = { ...process.env, ...EXPO_ENV, EXPO_OFFLINE: '1' };
   const { status } = spawnSync(command, { cwd: ROOT, env, shell: true, stdio: ['ignore', 2, 2] });
   if (status === 0) return;
   console.error(`"${command}" failed.`);

@@ -8,7 +8,15 @@ export interface PageOptions {
   invite?: string;
 }
 
-export const CLIENT_ID = 'weekboard';
+/** What the app must remember while the page is shown, in case it starts afresh with the answer. */
+export interface Visit {
+  state: string;
+  codeVerifier?: string;
+  /** The address that was asked for before signing in. It starts with `/app`. */
+  returnTo: string | null;
+}
+
+const CLIENT_ID = 'weekboard';
 
 export const discoveryOf = (server: string): { authorizationEndpoint: string } => ({
   authorizationEndpoint: `${server}/auth/authorize`,
@@ -33,4 +41,11 @@ export function credentialsFrom(result: AuthSessionResult, request: AuthRequest)
   if (result.type === 'error') throw result.error;
   if (result.type !== 'success') return null;
   return { code: result.params.code, codeVerifier: request.codeVerifier as string, redirectUri: request.redirectUri };
+}
+
+/** Without a visit the request gets a new random state, which no answer matches. */
+export function credentialsInReturn(url: string, redirectUri: string, visit: Visit | null): Credentials | null {
+  const request = new AuthRequest({ clientId: CLIENT_ID, redirectUri, state: visit?.state });
+  request.codeVerifier = visit?.codeVerifier;
+  return credentialsFrom(request.parseReturnUrl(url), request);
 }

@@ -1,17 +1,9 @@
-import { AuthRequest } from 'expo-auth-session';
 import type { Credentials } from '../session/types';
-import { CLIENT_ID, credentialsFrom, newAuthRequest, type PageOptions, pageUrlOf } from './authRequest';
+import { credentialsInReturn, newAuthRequest, type PageOptions, pageUrlOf, type Visit } from './authRequest';
 import { askedLink, askForLink } from './links';
 
 const CALLBACK_PATH = '/app/callback';
 const VISIT_KEY = 'weekboard/signIn';
-
-/** What this tab needs to know when it comes back. */
-interface Visit {
-  state: string;
-  codeVerifier?: string;
-  returnTo: string | null;
-}
 
 const redirectUri = (): string => window.location.origin + CALLBACK_PATH;
 
@@ -26,15 +18,11 @@ export async function visitSignInPage(options: PageOptions): Promise<Credentials
 }
 
 /** Reads what the sign-in page sent back, if this start came from there, and restores the address first asked for. */
-export function takeReturnedCredentials(): Credentials | null {
+export async function takeReturnedCredentials(): Promise<Credentials | null> {
   const { pathname, href } = window.location;
   if (pathname !== CALLBACK_PATH) return null;
   const visit = JSON.parse(sessionStorage.getItem(VISIT_KEY) ?? 'null') as Visit | null;
   sessionStorage.removeItem(VISIT_KEY);
   askForLink(visit?.returnTo ?? '/app/');
-
-  // Without a visit the request gets a new random state, which no answer matches.
-  const request = new AuthRequest({ clientId: CLIENT_ID, redirectUri: redirectUri(), state: visit?.state });
-  request.codeVerifier = visit?.codeVerifier;
-  return credentialsFrom(request.parseReturnUrl(href), request);
+  return credentialsInReturn(href, redirectUri(), visit);
 }
