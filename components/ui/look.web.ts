@@ -1,5 +1,6 @@
 import type { CSSProperties } from 'react';
-import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
+import type { StyleProp, TextStyle } from 'react-native';
+import { unstable_createElement } from 'react-native-web';
 
 export type Style = StyleProp<TextStyle>;
 
@@ -7,9 +8,6 @@ interface Look {
   className: string;
   style?: CSSProperties;
 }
-
-/** On the web, StyleSheet is also the function that turns styles into classes and inline rules. It remembers nothing. */
-const resolve = StyleSheet as unknown as (styles: Style[]) => [string, CSSProperties | undefined];
 
 /** A tree of the lists of styles seen so far, with a branch for each style's text. */
 interface Known {
@@ -40,8 +38,9 @@ function knownLook(kind: string, style: Style): Look {
   if (knownCount > MOST_KNOWN) [known, knownCount] = [{}, 0];
   const entry = follow(branch(known, kind), style);
   if (!entry.look) {
-    const [classes, inline] = resolve([style]);
-    entry.look = { className: `${kind} ${classes}`, style: inline };
+    // This turns styles into classes and inline rules, and remembers nothing.
+    const { className = '', style: inline } = unstable_createElement('div', { style }).props;
+    entry.look = { className: `${kind} ${className}`, style: inline };
     knownCount += 1;
   }
   return entry.look;

@@ -1,10 +1,7 @@
-// The parts that screens are made of. On the web they have lighter twins, so each takes only the props that both know.
+// The parts that a screen has hundreds of. On the web they have lighter twins, so each takes only the props that both know.
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import {
   type AccessibilityProps,
-  KeyboardAvoidingView,
-  ScrollView,
-  type ScrollViewProps,
   type StyleProp,
   StyleSheet,
   Text as NativeText,
@@ -14,7 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { Pressable } from './taps/Pressable';
+import { Pressable as GuardedPressable } from './taps/Pressable';
 
 type Shared = Extract<keyof AccessibilityProps, `aria-${string}`> | 'role' | 'id' | 'testID' | 'style' | 'children';
 
@@ -32,19 +29,28 @@ export interface PressTargetProps extends Omit<ViewProps, 'style' | 'accessible'
   children?: ReactNode;
 }
 
+export interface Touch {
+  pressed: boolean;
+  /** Only a mouse hovers. */
+  hovered?: boolean;
+}
+
+export interface PressableProps extends Omit<PressTargetProps, 'style' | 'children'> {
+  tabIndex?: 0 | -1;
+  style: (touch: Touch) => StyleProp<ViewStyle>;
+  children: ReactNode | ((touch: Touch) => ReactNode);
+}
+
 /** For the web's sake, give `position: 'relative'` to one whose children are placed absolutely. */
 export const View: ComponentType<ViewProps> = NativeView;
 export const Text: ComponentType<TextProps> = NativeText;
-export { KeyboardAvoidingView, Pressable };
-
-/** Scrolls up and down. A tap on a control in it counts although the keyboard is open. */
-export const ScrollBody = (
-  props: Pick<ScrollViewProps, 'contentContainerStyle' | 'automaticallyAdjustKeyboardInsets' | 'children'>,
-): ReactElement => <ScrollView keyboardShouldPersistTaps="handled" {...props} />;
+export const Pressable: ComponentType<PressableProps> = GuardedPressable;
+export { KeyboardAvoidingView } from 'react-native';
+export { ScrollBody } from './ScrollBody';
 
 /** Dimmed while pressed, unless its style has an opacity. */
 export const PressTarget = ({ style, onPress, ...rest }: PressTargetProps): ReactElement => (
-  <Pressable {...rest} onPress={() => onPress()} style={({ pressed }) => [pressed && styles.pressed, style]} />
+  <GuardedPressable {...rest} onPress={() => onPress()} style={({ pressed }) => [pressed && styles.pressed, style]} />
 );
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
