@@ -12,7 +12,7 @@ config.resolver.resolveRequest = (context, name, platform) =>
     : context.resolveRequest(context, name, platform);
 
 // In a browser, a module is evaluated when it is first used, so the start does not pay for screens that it does not
-// show. Below the navigators a screen is evaluated whole, which lets `useReadied` do that ahead of the first tap.
+// show. Below the navigators a screen is evaluated whole, which lets `ActivityPreloader` do that ahead of the first tap.
 // Metro does this for named imports only, so screens have no default exports.
 const filesIn = (folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name));
 const evaluatedWhole = ['app', 'components', 'hooks', 'models']
