@@ -1,3 +1,5 @@
+const expo = require('jest-expo/jest-preset');
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/app', '<rootDir>/components', '<rootDir>/hooks', '<rootDir>/testing'],
@@ -6,9 +8,16 @@ const project = (platform) => ({
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      {
+        presets: ['babel-preset-expo'],
+        // Metro turns `import()` into a call of its own. Jest needs it as a `require`.
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
     ],
   },
+  // The preset's list of packages that ship ES modules, and one more.
+  transformIgnorePatterns: expo.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(iconv-lite|')),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.ts'],
 });

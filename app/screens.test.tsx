@@ -1,85 +1,18 @@
-// The whole app as a phone runs it, against the real server. Only native modules and the network's wire are replaced.
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { runInThisContext } from 'node:vm';
+// Every screen, as a phone draws it.
+import { layOut, open, PATIENT, press, shows, site } from '@/testing/phoneApp';
 
-import { hideToast } from '@/components/ui';
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { seedBusyWeek } from '@/e2e/support/busyWeek';
-import { Server } from '@/e2e/support/server';
 import { signUp, type TestUser } from '@/e2e/support/user';
-import { useDevice } from '@/hooks/useDevice';
-import { keepServer, openDevice } from '@/services/platform/device';
-import { askForLink } from '@/services/platform/links';
 
-import { Weekboard } from './_layout';
-
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => void keychain.set(key, value),
-    deleteItemAsync: async (key) => void keychain.delete(key),
-  };
-});
-jest.mock('@/services/platform/liveUpdates', () => ({ createLiveUpdates: () => () => () => {} }));
-jest.mock('@/services/api/axiosTransport', () => ({
-  createAxiosTransport:
-    (server) =>
-    async ({ method, path, query = {}, body }, token) => {
-      const search = new URLSearchParams(JSON.parse(JSON.stringify(query)));
-      const response = await fetch(`${server}${path}?${search}`, {
-        method,
-        headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) },
-        body: JSON.stringify(body),
-      });
-      return { status: response.status, text: await response.text() };
-    },
-}));
-
-let server: Server;
 let planner: TestUser;
 let seeded: Awaited<ReturnType<typeof seedBusyWeek>>;
 
 beforeAll(async () => {
-  // Expo's own fetch needs a phone; Node's lies outside Jest's sandbox.
-  globalThis.fetch = runInThisContext('fetch');
-  server = await Server.launch();
-  planner = await signUp(server.url, 'Maria Reyes', { subscribed: true });
+  planner = await signUp(site.server.url, 'Maria Reyes', { subscribed: true });
   seeded = await seedBusyWeek(planner);
 });
-// The server answers in its own time, outside any act().
-beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
-afterEach(() => act(hideToast));
-afterAll(() => server.dispose());
-
-async function open(user: TestUser | null, path: string) {
-  await AsyncStorage.clear();
-  await keepServer(server.url);
-  if (user) {
-    const { session } = await openDevice();
-    await session.signIn({ email: user.email, password: user.password });
-    session.stop();
-  }
-  useDevice.setState(useDevice.getInitialState());
-  askForLink(path);
-  render(<Weekboard />);
-}
-
-const PATIENT = { timeout: 30_000 };
-const shows = async (text: string | RegExp) =>
-  expect(await screen.findAllByText(text, {}, PATIENT)).not.toHaveLength(0);
-async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name }, PATIENT)).at(-1));
-}
-
-/** Nothing is measured under Jest, and the board and the charts draw only what fits their size. */
-function layOut() {
-  const layout = { x: 0, y: 0, width: 750, height: 1000 };
-  for (const view of screen.UNSAFE_root.findAll(({ type, props }) => typeof type === 'string' && props.onLayout)) {
-    fireEvent(view, 'layout', { nativeEvent: { layout }, persist() {} });
-  }
-}
 
 test('Sign-in', async () => {
   await open(null, '/app/projects');
@@ -87,7 +20,7 @@ test('Sign-in', async () => {
 });
 
 test('Subscription gate', async () => {
-  await open(await signUp(server.url, 'Tom Ng'), '/app/projects');
+  await open(await signUp(site.server.url, 'Tom Ng'), '/app/projects');
   await shows('Choose monthly');
 });
 
@@ -99,8 +32,8 @@ test('Projects, and a new project', async () => {
 });
 
 test('An invite link', async () => {
-  await open(planner, '/app/join/ABCD2345');
-  await shows('You have been invited to a project');
+  await open(await signUp(site.server.url, 'Tom Ng'), `/app/join#${await seeded.project.invite('viewer')}`);
+  await shows(/Riverside Clinic/);
 });
 
 test('Settings', async () => {
