@@ -1,5 +1,3 @@
-const expo = require('jest-expo/jest-preset');
-
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/app', '<rootDir>/components', '<rootDir>/hooks', '<rootDir>/testing'],
@@ -16,8 +14,6 @@ const project = (platform) => ({
       },
     ],
   },
-  // The preset's list of packages that ship ES modules, and one more.
-  transformIgnorePatterns: expo.transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(iconv-lite|')),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.ts'],
 });
