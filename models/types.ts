@@ -105,12 +105,12 @@ export type LoggedChange<K extends Kind = Kind> = Draft<K> & {
 export type HistoryField = (typeof HISTORY_FIELDS)[number];
 
 /** One field of one change. Values are text, and empty for "none". `created` has the first title as `to`. */
-export interface FieldEdit {
+export type FieldEdit = {
   field: HistoryField;
   from: string;
   to: string;
   lost: boolean;
-}
+};
 
 /** What one change did to an activity. */
 export interface HistoryEvent {

@@ -18,6 +18,7 @@ const ajv = new Ajv({
   allErrors: true,
   inlineRefs: false,
   messages: false,
+  validateFormats: false,
   strictTuples: false,
   allowUnionTypes: true,
 });

@@ -1,6 +1,6 @@
 /**
- * A cursor or a `rev` is `<number>.<tag>`: a change's number in its project, and the random tag of the batch that wrote
- * it. After a restore from a backup the same numbers are given out again, but never with the same tags.
+ * A cursor or a `rev` is `<number>.<tag>`: a change's number in its project, and a random tag from the process that
+ * wrote it. After a restore from a backup the same numbers are given out again, but never with the same tags.
  */
 export const cursorOf = (seq: number, tag: string): string => (seq === 0 ? '0' : `${seq}.${tag}`);
 

@@ -158,7 +158,9 @@ describe('any story', () => {
       const { activity, history } = replay(tell(actions).story.log, RULES);
       const overTheWire = (value) => JSON.parse(JSON.stringify(value));
       expect(unpackActivities(overTheWire(packActivities([activity])))).toEqual([activity]);
-      expect(indexHistories(overTheWire(packHistories([['a', history]])))[0][1]()).toEqual(history);
+      expect(
+        indexHistories(overTheWire(packHistories([['a', { from: 0, read: () => history }]])))[0][1].read(),
+      ).toEqual(history);
     });
     fc.assert(property, seeded);
   });

@@ -1,16 +1,3 @@
-/** Gives each distinct text a small number. 0 stands for none. */
-export class Dictionary {
-  readonly words: string[] = [];
-  private readonly numbers = new Map<string, number>();
-
-  numberOf = (word: string | null): number => {
-    if (word === null) return 0;
-    let number = this.numbers.get(word);
-    if (number === undefined) this.numbers.set(word, (number = this.words.push(word)));
-    return number;
-  };
-}
-
 /** Data that is cut off, is not ours, or does not fit its schema. */
 export class MalformedData extends Error {}
 

@@ -3,13 +3,13 @@ import type { Static } from '@sinclair/typebox';
 import { mirrorPromise } from '../changes/applyChange';
 import { cursorOf } from '../changes/cursor';
 import { blanks } from '../plan/fields';
-import type { FirstChunk } from '../schemas/packed';
-import { REASON_CATEGORIES, type Activity, type WeekPromise } from '../types';
+import type { FirstChunk, FirstHistories } from '../schemas/packed';
+import { REASON_CATEGORIES, type Activity, type HistoryEvent, type HistoryField, type WeekPromise } from '../types';
 import { ColumnReader } from './columns';
 import { MalformedData, wordAt, wordOrNull } from './dictionary';
 import { unpackIds } from './ids';
 
-export const FIRST_HISTORY_FIELDS = `created title description companyId locationId wbsId crewSize committedWeek
+const HISTORY_FIELDS = `created title description companyId locationId wbsId crewSize committedWeek
   plannedStart plannedFinish ownerId status reason reasonNote deleted`.split(/\s+/);
 
 const COLUMNS = `rarities tag updatedBy promiseCount week enteredIn flags owner wbs company seq outcome text crewSize
@@ -87,4 +87,25 @@ export function unpackFirstVersion(packed: Static<typeof FirstChunk>): Activity[
   });
   if (!COLUMNS.every((name) => columns[name].isAtEnd)) throw new MalformedData('Columns differ in length');
   return activities;
+}
+
+export function readFirstHistory(
+  { events: columns, words }: Static<typeof FirstHistories>,
+  row: number,
+): HistoryEvent[] {
+  const column = new ColumnReader(columns[row] ?? '');
+  const events: HistoryEvent[] = [];
+  while (!column.isAtEnd) {
+    const [seq, at, delay] = [column.nextNear(0), column.nextNear(1), column.next()];
+    const [by, week] = [wordAt(words, column.next()), wordOrNull(words, column.next())];
+    const edits: HistoryEvent['edits'] = [];
+    for (let left = column.next(); left > 0; left--) {
+      // Negative for a value that lost.
+      const field = column.nextSigned();
+      const [from, to] = [column.next(), column.next()].map((number) => wordOrNull(words, number) ?? '');
+      edits.push({ field: wordAt(HISTORY_FIELDS, Math.abs(field)) as HistoryField, from, to, lost: field < 0 });
+    }
+    events.push({ seq, at, by, arrivedAt: delay ? at + delay : null, week, edits });
+  }
+  return events;
 }

@@ -1,79 +1,98 @@
 import type { Static } from '@sinclair/typebox';
+import { groupBy } from '../lists';
 import type * as packed from '../schemas/packed';
-import type { FieldEdit, HistoryEvent, HistoryField } from '../types';
-import { ColumnReader, ColumnWriter } from './columns';
-import { Dictionary, MalformedData, wordAt, wordOrNull } from './dictionary';
-import { FIRST_HISTORY_FIELDS } from './firstVersion';
+import type { HistoryEvent, HistoryField } from '../types';
+import { MalformedData } from './dictionary';
+import { readFirstHistory } from './firstVersion';
 import { packIds, unpackIds } from './ids';
+import { packTable, unpackTable, type Columns, type Row } from './table';
 
 export type PackedHistories = Static<typeof packed.PackedHistories>;
 
-/** Keys of the numbers that are written as steps. */
-const [SEQ, AT] = [0, 1];
-
-function packEvents(events: readonly HistoryEvent[], { numberOf }: Dictionary, fields: Dictionary): string {
-  const column = new ColumnWriter();
-  for (const { seq, at, by, arrivedAt, week, edits, undone } of events) {
-    column.addNear(seq ?? 0, SEQ);
-    column.addNear(at, AT);
-    column.add(arrivedAt === null ? 0 : arrivedAt - at);
-    column.add(numberOf(by));
-    column.add(numberOf(week));
-    column.addSigned(undone ? -edits.length : edits.length);
-    for (const { field, from, to, lost } of edits) {
-      column.addSigned(fields.numberOf(field) * (lost ? -1 : 1));
-      column.add(numberOf(from || null));
-      column.add(numberOf(to || null));
-    }
-  }
-  return column.text;
+/** One activity's events. They are unpacked when read, since most are never looked at. */
+export interface LazyHistory {
+  /** How many events come before these. With 0 the history is whole. */
+  from: number;
+  read(): HistoryEvent[];
 }
 
-export function packHistories(
-  histories: readonly (readonly [id: string, events: readonly HistoryEvent[]])[],
-): PackedHistories {
-  const [dictionary, fields] = [new Dictionary(), new Dictionary()];
+const BLANK_HISTORY = { from: 0, events: 0 };
+const BLANK_EVENT = { seq: 0, at: 0, delay: 0, by: '', week: null as string | null, undone: false, edits: 0 };
+const BLANK_EDIT = { field: '' as HistoryField, from: '', to: '', lost: false };
+
+export function packHistories(histories: readonly (readonly [id: string, LazyHistory])[]): PackedHistories {
+  const lists = histories.map(([, { read }]) => read());
+  const events = lists.flat().map(({ seq, at, arrivedAt, by, week, undone = false, edits }) => {
+    return { seq: seq ?? 0, at, delay: (arrivedAt ?? at) - at, by, week, undone, edits: edits.length };
+  });
+  const counts = histories.map(([, { from }], row) => ({ from, events: lists[row].length }));
+  const edits = lists.flat().flatMap((event) => event.edits);
   return {
     version: 2,
-    fields: fields.words,
-    words: dictionary.words,
-    events: histories.map(([, events]) => packEvents(events, dictionary, fields)),
     ids: packIds(histories.map(([id]) => id)),
+    histories: packTable(counts, () => BLANK_HISTORY, {}),
+    events: packTable(events, () => BLANK_EVENT, {}),
+    edits: packTable(edits, () => BLANK_EDIT, { to: 'field' }),
   };
 }
 
-function unpackEvents(
-  text: string,
-  { version, words, fields = FIRST_HISTORY_FIELDS }: PackedHistories,
-): HistoryEvent[] {
-  const column = new ColumnReader(text);
-  const events: HistoryEvent[] = [];
-  while (!column.isAtEnd) {
-    const [seq, at, delay] = [column.nextNear(SEQ), column.nextNear(AT), column.next()];
-    const [by, week] = [wordAt(words, column.next()), wordOrNull(words, column.next())];
-    const edits: FieldEdit[] = [];
-    // Negative for a change that was undone.
-    const count = version ? column.nextSigned() : column.next();
-    for (let left = Math.abs(count); left > 0; left--) {
-      const field = column.nextSigned();
-      edits.push({
-        field: wordAt(fields, Math.abs(field)) as HistoryField,
-        from: wordOrNull(words, column.next()) ?? '',
-        to: wordOrNull(words, column.next()) ?? '',
-        lost: field < 0,
-      });
-    }
-    events.push({ seq, at, by, arrivedAt: delay ? at + delay : null, week, edits, ...(count < 0 && { undone: true }) });
-  }
-  return events;
+/** Far more than a chunk or a difference holds. It keeps a damaged count from filling memory. */
+const MOST_ROWS = 5_000_000;
+
+/** A list of rows for each count. */
+function unpackLists<Blank extends object>(columns: Columns, blank: Blank, counts: readonly number[]): Blank[][] {
+  if (counts.reduce((sum, count) => sum + count, 0) > MOST_ROWS) throw new MalformedData('Too many rows');
+  const lists = counts.map((length) => Array.from({ length }, () => ({ ...blank })));
+  unpackTable(columns, lists.flat() as Row[]);
+  return lists;
 }
 
-/** Reads one activity's events when called, since most are never looked at. */
-export type LazyHistory = () => HistoryEvent[];
+export function indexHistories(packed: PackedHistories): [id: string, LazyHistory][] {
+  const ids = unpackIds(packed.ids);
+  if (packed.version !== 2) return ids.map((id, row) => [id, { from: 0, read: () => readFirstHistory(packed, row) }]);
 
-export function indexHistories(histories: PackedHistories): [id: string, LazyHistory][] {
-  const { ids, events } = histories;
-  const activityIds = unpackIds(ids);
-  if (activityIds.length !== events.length) throw new MalformedData('Columns differ in length');
-  return activityIds.map((id, row) => [id, () => unpackEvents(events[row], histories)]);
+  const [histories] = unpackLists(packed.histories, BLANK_HISTORY, [ids.length]);
+  let lists: HistoryEvent[][] | undefined;
+  const unpackAll = (): HistoryEvent[][] => {
+    const events = unpackLists(
+      packed.events,
+      BLANK_EVENT,
+      histories.map((history) => history.events),
+    );
+    const edits = unpackLists(
+      packed.edits,
+      BLANK_EDIT,
+      events.flat().map((event) => event.edits),
+    );
+    let next = 0;
+    return events.map((list) =>
+      list.map(({ delay, undone, ...event }) => {
+        return {
+          ...event,
+          arrivedAt: delay ? event.at + delay : null,
+          edits: edits[next++],
+          ...(undone && { undone }),
+        };
+      }),
+    );
+  };
+  return ids.map((id, row) => [id, { from: histories[row].from, read: () => (lists ??= unpackAll())[row] }]);
+}
+
+/** How many activities' histories it holds. */
+export const countHistories = ({ ids }: PackedHistories): number => ids.kinds.length;
+
+/** A history with what a later difference has sent of it. */
+export function continued(earlier: LazyHistory | undefined, later: LazyHistory): LazyHistory {
+  if (!earlier || earlier.from >= later.from) return later;
+  return { from: earlier.from, read: () => [...earlier.read().slice(0, later.from - earlier.from), ...later.read()] };
+}
+
+/** A whole plan's history goes to a device that has the ids already, so it names them by their first characters. */
+export const shortIdOf = (id: string): string => id.slice(0, 6);
+
+/** The name of each of those ids: its short one, unless another id shares that. */
+export function shortIdsOf(ids: readonly string[]): (id: string) => string {
+  const byShortId = groupBy(ids, shortIdOf);
+  return (id) => (byShortId.get(shortIdOf(id))?.length === 1 ? shortIdOf(id) : id);
 }

@@ -68,15 +68,33 @@ export const FirstChunk = Type.Object({
 /** Activities by columns: the form in which they travel and are stored. */
 export const PackedActivities = Type.Union([Chunk, FirstChunk]);
 
-/** The history of some activities. Version 1, which release 0.1.0 stored, names neither itself nor its fields. */
-export const PackedHistories = Type.Object({
-  version: Type.Optional(Type.Literal(2)),
-  fields: Type.Optional(Texts),
+/** As release 0.1.0 stored them: a column for each activity. */
+export const FirstHistories = Type.Object({
+  version: Type.Optional(Type.Literal(1)),
   words: Texts,
-  /** A column for each activity. Texts are numbers in `words`, and a lost field is negative. */
   events: List(Type.String({ pattern: '^[\\w-]*$' })),
   ids: PackedIds,
 });
+
+/** The history of some activities, as three tables. A row of one counts its rows in the next. */
+export const PackedHistories = Type.Union([
+  Type.Object({
+    version: Type.Literal(2),
+    ids: PackedIds,
+    histories: columnsOf({ from: Count, events: Count }),
+    events: columnsOf({
+      seq: Count,
+      at: Count,
+      delay: Count,
+      by: Text,
+      week: OrNull(Week),
+      undone: Flag,
+      edits: Count,
+    }),
+    edits: columnsOf({ field: Text, from: Text, to: Text, lost: Flag }),
+  }),
+  FirstHistories,
+]);
 
 /** What changed after a cursor. The project comes whole, the members all or none, the other lists' changed rows only. */
 export const Difference = Type.Object({

@@ -2,9 +2,8 @@ import { Type, type TProperties } from '@sinclair/typebox';
 import { LIMITS } from '../../constants/limits';
 import { ROLES } from '../types';
 import { conflictWith } from './activity';
-import { CLOSED, Count, Flag, Id, Line, List, OneOf, OrNull, Rev, Text, Week, Weekday } from './values';
+import { CLOSED, Count, Flag, Id, Line, List, OneOf, OrNull, Rev, Text, Timestamp, Week, Weekday } from './values';
 
-const Timestamp = Type.String({ description: 'ISO 8601.' });
 const Values = Type.Unsafe<Readonly<Record<string, unknown>>>({ type: 'object' });
 
 export const SetupConflict = conflictWith(Values);

@@ -7,6 +7,7 @@ export const Count = Type.Integer({ minimum: 0, maximum: 8e15 });
 export const Id = Type.String({ pattern: '^[A-Za-z0-9_-]{1,64}$' });
 export const Day = Type.String({ pattern: '^2\\d{3}-\\d\\d-\\d\\d$' });
 export const Week = Type.String({ pattern: '^2\\d{3}-W\\d\\d$' });
+export const Timestamp = Type.String({ format: 'date-time' });
 export const Rev = Type.String({ maxLength: 128 });
 export const Weekday = Type.Integer({ minimum: 0, maximum: 6, description: '0 is Sunday.' });
 

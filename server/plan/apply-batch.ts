@@ -2,7 +2,6 @@ import { LIMITS } from '@/constants/limits';
 import { rulesOf, setupRowOf } from '@/models/changes/applySetupChange';
 import { schemaProblems } from '@/models/changes/checkFields';
 import type { Problem } from '@/models/changes/problems';
-import type { Replayed } from '@/models/changes/replay';
 import { WorkingPlan } from '@/models/changes/workingPlan';
 import * as validators from '@/models/generated/validators';
 import { idsOf } from '@/models/lists';
@@ -27,11 +26,12 @@ import {
   activitiesThatNamed,
   appendChanges,
   knownCursors,
-  newTag,
+  tagAfter,
   readChangesById,
   readLogs,
   replayStored,
   type Logs,
+  type ReplayedLog,
 } from './log';
 import { firstPromisedWeek, type Revision } from './promise-counts';
 import { replayAgain } from './rebuild';
@@ -43,7 +43,7 @@ export interface AppliedBatch {
   /** The project as the batch leaves it. */
   access: Access;
   /** The batch's own activities, so that its answer need not read and replay them again. */
-  replayed: Map<string, Replayed>;
+  replayed: Map<string, ReplayedLog>;
 }
 
 /** The stored activities that the batch has read. */
@@ -89,7 +89,7 @@ async function readInput(trx: Db, access: Access, changes: Change[], stored: Sto
   return {
     member,
     seq,
-    tag: newTag(),
+    tag: tagAfter(access),
     plan: new WorkingPlan(setup, (id) => stored.get(id), removesRows ? await readUsage(trx, project.id) : undefined),
     logs,
     answered: await readChangesById(trx, project.id, idsOf(changes)),
@@ -107,13 +107,18 @@ function believable(now: Instant, { project }: Access, logs: Logs): Instant {
   return [...logs.values()].flat().reduce((latest, { receivedAt }) => Math.max(latest, receivedAt), createdAt);
 }
 
-function replayChanged({ added, input: { logs, plan } }: Batch): Map<string, Replayed> {
+function replayChanged({ added, input: { logs, plan } }: Batch): Map<string, ReplayedLog> {
   const ids = new Set(added.filter(({ kind }) => kind === 'activity').map(({ targetId }) => targetId));
   return new Map([...ids].map((id) => [id, replayStored(logs.get(id) ?? [], plan.rules)]));
 }
 
 /** Changes that were made together fall together: when one has lost its dates, or is an Undo that lost. */
-async function undoFallenGroups(trx: Db, batch: Batch, replayed: Map<string, Replayed>, stored: Stored): Promise<void> {
+async function undoFallenGroups(
+  trx: Db,
+  batch: Batch,
+  replayed: Map<string, ReplayedLog>,
+  stored: Stored,
+): Promise<void> {
   const { logs, plan } = batch.input;
   const projectId = plan.setup.project.id;
   const fallen = new Map<string, string>();
@@ -206,7 +211,7 @@ export async function applyBatch(
   const setupBefore = plan.setup;
   const taken = groups.flatMap((group) => batch.takeTogether(group));
   const changed = batch.added.length > 0;
-  const replayed = changed ? await commit(trx, batch, setupBefore, stored) : new Map<string, Replayed>();
+  const replayed = changed ? await commit(trx, batch, setupBefore, stored) : new Map<string, ReplayedLog>();
 
   const results = taken.map((change, index): ChangeResult => {
     if (isProblem(change)) return refusal(given[index], change);

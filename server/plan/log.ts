@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { Fifo } from 'toad-cache';
 import type { Rules } from '@/models/changes/applyChange';
 import { groupBy, slicesOf } from '@/models/lists';
 import { cursorOf, seqOf } from '@/models/changes/cursor';
@@ -10,16 +11,25 @@ import { joinedJson, parseJoined, ROWS_PER_INSERT, selectInSlices } from '../db/
 
 /** With the ids of all changes that were made `together` with it. */
 export type StoredChange = LoggedChange & { rev: string; group?: string[] };
+export type ReplayedLog = Replayed & { log: readonly StoredChange[] };
 export type Logs = Map<string, StoredChange[]>;
 
-export const newTag = (): string => randomBytes(4).toString('base64url');
+/** The cursor at which this process last left each project. */
+const lastWritten = new Fifo<string>(10_000);
+
+/**
+ * No number may be given out twice with one tag, also after a restore. So a tag is kept only by a process that goes on
+ * from just where it stopped. Tags that repeat take no room in a download.
+ */
+export const tagAfter = (access: Access): string =>
+  lastWritten.get(access.project.id) === cursorAt(access) ? access.tag : randomBytes(4).toString('base64url');
 
 export const cursorAt = ({ seq, tag }: Access): string => cursorOf(seq, tag);
 
-export function replayStored(log: readonly StoredChange[], rules: Rules): Replayed {
+export function replayStored(log: readonly StoredChange[], rules: Rules): ReplayedLog {
   const replayed = replay(log as readonly LoggedChange<'activity'>[], rules);
   replayed.activity.rev = log[log.length - 1].rev;
-  return replayed;
+  return { ...replayed, log };
 }
 
 const CHANGES_PER_PAGE = 2_000;
@@ -122,5 +132,6 @@ export async function appendChanges(
     await db.insertInto('changes').values(rows).execute();
     for (const { body } of rows) bytes += Buffer.byteLength(body);
   }
+  lastWritten.set(projectId, changes[changes.length - 1].rev);
   return bytes;
 }

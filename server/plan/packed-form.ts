@@ -1,8 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import type { Rules } from '@/models/changes/applyChange';
 import { idsOf } from '@/models/lists';
 import { rulesOf } from '@/models/changes/applySetupChange';
 import { packActivities } from '@/models/packed/activities';
-import { packHistories } from '@/models/packed/histories';
+import { packHistories, shortIdsOf, type LazyHistory } from '@/models/packed/histories';
 import { HttpError } from '../http/errors';
 import { PACKED_FORM, type Difference } from '@/models/packed/messages';
 import type { Replayed } from '@/models/changes/replay';
@@ -10,7 +12,7 @@ import type { Activity, Setup } from '@/models/types';
 import type { Db } from '../db/tables';
 import { knowsTeam, type Access } from '../projects/access';
 import { changedActivityIds, readActivityRows } from './activity-rows';
-import { cursorAt, readLogs, replayStored } from './log';
+import { cursorAt, readLogs, replayStored, type ReplayedLog } from './log';
 import { replayInPages } from './reading';
 import { readDeletedCompanies, readSetup } from './setup-rows';
 
@@ -25,15 +27,26 @@ export function requireOwnForm(form: string | undefined): void {
 
 export const line = (value: object): string => `${JSON.stringify(value)}\n`;
 
-const historiesOf = (page: readonly Replayed[]) =>
-  packHistories(page.map(({ activity, history }) => [activity.id, history]));
+const wholeHistory = ({ history }: Replayed): LazyHistory => ({ from: 0, read: () => history });
+
+/** Up to this many events, a history is sent whole: finding what is new in it takes a second replay. */
+const SHORT_HISTORY = 6;
+
+/** From the first event that a device at `afterSeq` lacks, or has otherwise: a late change can alter earlier ones. */
+function newHistory({ history, log }: ReplayedLog, afterSeq: number, rules: Rules): LazyHistory {
+  const earlier = history.length > SHORT_HISTORY ? log.filter(({ seq }) => seq <= afterSeq) : [];
+  const known = earlier.length > 0 ? replayStored(earlier, rules).history : [];
+  const differs = known.findIndex((event, index) => !isDeepStrictEqual(event, history[index]));
+  const from = differs < 0 ? known.length : differs;
+  return { from, read: () => history.slice(from) };
+}
 
 /** Undefined when too much has changed. `ready` are activities that the caller has just replayed. */
 export async function readDifference(
   trx: Db,
   access: Access,
   afterSeq: number,
-  ready: ReadonlyMap<string, Replayed> = new Map(),
+  ready: ReadonlyMap<string, ReplayedLog> = new Map(),
 ): Promise<Difference | undefined> {
   const projectId = access.project.id;
   const ids =
@@ -44,14 +57,18 @@ export async function readDifference(
     projectId,
     ids.filter((id) => !ready.has(id)),
   );
-  const companies = logs.size > 0 ? await readDeletedCompanies(trx, projectId) : [];
+  const companies = ids.length > 0 ? await readDeletedCompanies(trx, projectId) : [];
   const rules = rulesOf({ project: access.project, companies });
   const changed = ids.map((id) => ready.get(id) ?? replayStored(logs.get(id) ?? [], rules));
+  // A change of the setup, or a rebuild, may have altered any event.
+  const onlyTheseChanged =
+    changed.flatMap(({ log }) => log.filter(({ seq }) => seq > afterSeq)).length === access.seq - afterSeq;
+  const historyOf = (each: ReplayedLog) => (onlyTheseChanged ? newHistory(each, afterSeq, rules) : wholeHistory(each));
   return {
     ...(await readSetup(trx, access.project, afterSeq, !knowsTeam(access, afterSeq))),
     cursor: cursorAt(access),
     activities: packActivities(changed.map(({ activity }) => activity)),
-    histories: historiesOf(changed),
+    histories: packHistories(changed.map((each) => [each.activity.id, historyOf(each)])),
   };
 }
 
@@ -79,6 +96,9 @@ export async function* chunkLines(
 
 /** The last line has no rows, which tells a device that nothing was cut off. */
 export async function* historyLines(db: Db, setup: Setup, ids: readonly string[], seq: number): AsyncGenerator<string> {
-  for await (const page of replayInPages(db, setup, ids, seq)) yield line(historiesOf(page));
+  const nameOf = shortIdsOf(ids);
+  for await (const page of replayInPages(db, setup, ids, seq)) {
+    yield line(packHistories(page.map((each) => [nameOf(each.activity.id), wholeHistory(each)])));
+  }
   yield line(packHistories([]));
 }

@@ -11,7 +11,7 @@ import { IDS_PER_QUERY } from '../db/slices';
 import type { Db } from '../db/tables';
 import { lockProject, requireMember } from '../projects/access';
 import { readActivities, readUsage, writeRevisions } from './activity-rows';
-import { appendChanges, logInPages, newTag, readLogs, replayStored, type StoredChange } from './log';
+import { appendChanges, logInPages, tagAfter, readLogs, replayStored, type StoredChange } from './log';
 import { writeSetup } from './setup-rows';
 
 export type OnProgress = (project: string, done: number, total: number) => void;
@@ -53,7 +53,8 @@ async function readPlan(trx: Db, empty: Setup): Promise<{ setup: Setup; activity
 
 async function rebuildProject(trx: Db, id: string, ownerId: string, now: Instant, onProgress?: OnProgress) {
   await lockProject(trx, id);
-  const { project, seq: lastSeq } = await requireMember(trx, id, ownerId, now);
+  const access = await requireMember(trx, id, ownerId, now);
+  const { project, seq: lastSeq } = access;
   for (const table of ['activities', 'setup_rows', 'promise_counts'] as const) {
     await trx.deleteFrom(table).where('project_id', '=', id).execute();
   }
@@ -61,7 +62,7 @@ async function rebuildProject(trx: Db, id: string, ownerId: string, now: Instant
   const { setup, activityIds } = await readPlan(trx, empty);
 
   // A change that sets nothing moves the cursor on, so every device finds the rebuilt rows in its next difference.
-  const [seq, tag] = [lastSeq + 1, newTag()];
+  const [seq, tag] = [lastSeq + 1, tagAfter(access)];
   const marker: StoredChange = {
     ...{ id: randomUUID(), kind: 'project', targetId: id, set: {}, seq, seenSeq: lastSeq, rev: cursorOf(seq, tag) },
     ...{ at: now, atWeek: weekAt(now, project), receivedAt: now, by: ownerId, deviceId: 'rebuild', lost: false },

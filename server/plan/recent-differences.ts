@@ -1,12 +1,13 @@
 import { Fifo } from 'toad-cache';
 import { seqOf } from '@/models/changes/cursor';
+import { countHistories } from '@/models/packed/histories';
 import type { Difference } from '@/models/packed/messages';
 import { knowsTeam, type Access } from '../projects/access';
 import { cursorAt } from './log';
 
 /** Small enough to send to devices that have not asked. */
 export const isSmall = (difference: Difference): boolean =>
-  difference.histories.events.length <= 20 && JSON.stringify(difference).length <= 16_000;
+  countHistories(difference.histories) <= 20 && JSON.stringify(difference).length <= 16_000;
 
 const keyOf = (access: Access, since: string): string => `${access.project.id} ${cursorAt(access)} ${since}`;
 

@@ -5,10 +5,9 @@ import { HISTORY_FIELDS } from '@/models/plan/fields';
 import { ActivityFields, Reason, WeekPromise } from '@/models/schemas/activity';
 import { ChangeResult } from '@/models/schemas/packed';
 import { Member, Project, ROW_KINDS } from '@/models/schemas/setup';
-import { Count, Flag, Id, Line, List, OneOf, OrNull, Rev, Text, Week } from '@/models/schemas/values';
+import { Count, Flag, Id, Line, List, OneOf, OrNull, Rev, Text, Timestamp, Week } from '@/models/schemas/values';
 import { REASON_CATEGORIES } from '@/models/types';
 
-const Timestamp = Type.String({ format: 'date-time' });
 const Share = OrNull(Type.Number({ minimum: 0, maximum: 1 }));
 
 const form = Type.Optional(

@@ -7,7 +7,7 @@ export interface PlanTables {
     project_id: string;
     seq: number;
     id: string;
-    /** Random, and shared by the changes of one batch. */
+    /** Random, and shared by changes that one process wrote in a row. */
     tag: string;
     target_id: string;
     /** The company that the change gives an activity: finds those to replay when that company is deleted. */

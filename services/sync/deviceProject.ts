@@ -164,7 +164,7 @@ export class DeviceProject implements ProjectSync {
     if (snapshot.replica.activities.has(activityId)) {
       stored = await this.data
         .locked(() => snapshot.historyOf(activityId))
-        .then(async (history) => (history ?? (await this.api.histories(activityId)).get(activityId))?.())
+        .then(async (history) => (history ?? [...(await this.api.histories(activityId)).values()].at(0))?.read())
         .catch(() => undefined);
     }
     return { events: [...(stored ?? []), ...this.view.localPlan.pendingHistory(activityId)], whole: Boolean(stored) };

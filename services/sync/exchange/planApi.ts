@@ -1,7 +1,7 @@
 import * as validators from '@/models/generated/validators';
 import { unpackActivities } from '@/models/packed/activities';
 import { MalformedData } from '@/models/packed/dictionary';
-import { indexHistories, type LazyHistory } from '@/models/packed/histories';
+import { countHistories, indexHistories, type LazyHistory } from '@/models/packed/histories';
 import { PACKED_FORM, type LiveDifference, type BatchAnswer, type Difference } from '@/models/packed/messages';
 import type { Activity, Setup, Week } from '@/models/types';
 import { hasCode } from '../../api/transport';
@@ -98,7 +98,7 @@ export class PlanApi {
   async histories(activityId?: string, onProgress?: OnProgress): Promise<Map<string, LazyHistory>> {
     const path = activityId ? `/activities/${encodeURIComponent(activityId)}/history` : '/history';
     const pages = (await this.getLines(path, {}, onProgress)).map((line) => parse(line, validators.packedHistories));
-    if (pages.at(-1)?.events.length !== 0) throw new MalformedData('The download was cut off');
+    if (countHistories(pages[pages.length - 1]) > 0) throw new MalformedData('The download was cut off');
     return new Map(pages.flatMap(indexHistories));
   }
 

@@ -1,19 +1,20 @@
 import { compareText, idsOf } from '@/models/lists';
 import { packActivities } from '@/models/packed/activities';
 import { chunksOf, lastWeekOf, ROWS_PER_CHUNK } from '@/models/packed/chunks';
-import { packHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
+import { continued, packHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
 import type { Activity, Week } from '@/models/types';
 import type { ChunkRef, Head, SnapshotStore } from '../../storage/snapshotStore';
 import type { Replica } from './replica';
 
+/** Of those that are whole. */
 export const historiesFor = (
   ids: readonly string[],
-  histories: ReadonlyMap<string, LazyHistory | undefined>,
+  historyOf: (id: string) => LazyHistory | undefined,
 ): PackedHistories =>
   packHistories(
     ids.flatMap((id) => {
-      const history = histories.get(id);
-      return history ? [[id, history()] as const] : [];
+      const history = historyOf(id);
+      return history?.from === 0 ? [[id, history] as const] : [];
     }),
   );
 
@@ -63,11 +64,13 @@ export async function compact(
 
   const histories = new Map<string, LazyHistory | undefined>();
   for (const chunk of stale) for (const [id, history] of await store.readHistories(chunk)) histories.set(id, history);
-  for (const [id, history] of replica.journaled) histories.set(id, history);
-  const hadAll = rows.every(({ activity }) => histories.get(activity.id));
+  for (const [id, history] of replica.journaled) histories.set(id, history && continued(histories.get(id), history));
+  const hadAll = rows.every(({ activity }) => histories.get(activity.id)?.from === 0);
   // On a full phone the old history must go before the new fits. A kill here costs history, which the server has.
   await store.removeHistories(stale);
-  const fits = await store.writeHistories(written, (chunk) => historiesFor(chunkIds.get(chunk.name) ?? [], histories));
+  const fits = await store.writeHistories(written, (chunk) =>
+    historiesFor(chunkIds.get(chunk.name) ?? [], (id) => histories.get(id)),
+  );
 
   const chunks = [...untouched, ...written].sort((a, b) => compareText(a.name, b.name));
   return { chunks, chunkIds, historyFits: hadAll && fits };

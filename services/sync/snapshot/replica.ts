@@ -1,6 +1,6 @@
 import { idsOf } from '@/models/lists';
 import { unpackActivities } from '@/models/packed/activities';
-import { indexHistories, type LazyHistory } from '@/models/packed/histories';
+import { continued, indexHistories, type LazyHistory } from '@/models/packed/histories';
 import type { Activity, Setup, Week } from '@/models/types';
 import type { ChunkRef, Head, JournalEntry } from '../../storage/snapshotStore';
 
@@ -13,7 +13,7 @@ export class Replica {
   readonly activities = new Map<string, Activity>();
   /** The ids in each chunk that has been read, by chunk name. */
   readonly chunkIds = new Map<string, string[]>();
-  /** The activities that the journal has replaced or added, with their history. */
+  /** The activities that the journal has replaced or added, with what it holds of their history. */
   readonly journaled = new Map<string, LazyHistory | undefined>();
   /** Queued changes that the journal already includes. */
   readonly settled = new Set<string>();
@@ -68,7 +68,8 @@ export class Replica {
       this.setup = entry.setup ?? this.setup;
       for (const id of entry.settled) this.settled.add(id);
       for (const activity of activities) {
-        this.journaled.set(activity.id, histories.get(activity.id));
+        const history = histories.get(activity.id);
+        this.journaled.set(activity.id, history && continued(this.journaled.get(activity.id), history));
         this.put(activity);
       }
     };

@@ -1,7 +1,7 @@
 import { slicesOf } from '@/models/lists';
 import { mergeSetup } from '@/models/plan/setup';
 import { MalformedData } from '@/models/packed/dictionary';
-import type { LazyHistory } from '@/models/packed/histories';
+import { continued, shortIdOf, type LazyHistory } from '@/models/packed/histories';
 import type { Difference } from '@/models/packed/messages';
 import type { Activity, Instant, Setup, Week } from '@/models/types';
 import { weekAt } from '@/models/plan/weeks';
@@ -140,7 +140,11 @@ export class Snapshot {
     if (!stored || !replica.setup || !replica.cursor) return;
     let { history } = stored.head;
     if (downloaded) {
-      const historiesOf = (chunk: ChunkRef) => historiesFor(replica.chunkIds.get(chunk.name) ?? [], downloaded);
+      const historiesOf = (chunk: ChunkRef) =>
+        historiesFor(
+          replica.chunkIds.get(chunk.name) ?? [],
+          (id) => downloaded.get(id) ?? downloaded.get(shortIdOf(id)),
+        );
       this.hasAllHistory = await store.writeHistories(stored.head.chunks, historiesOf);
       history = 'complete';
     }
@@ -166,9 +170,11 @@ export class Snapshot {
   /** Undefined when this device has no history for the activity. */
   async historyOf(activityId: string): Promise<LazyHistory | undefined> {
     const { replica } = this;
-    if (replica.journaled.has(activityId)) return replica.journaled.get(activityId);
+    const newest = replica.journaled.get(activityId);
+    if (newest?.from === 0) return newest;
     const chunk = this.stored?.head.chunks.find(({ name }) => replica.chunkIds.get(name)?.includes(activityId));
-    return chunk && (await this.store.readHistories(chunk)).get(activityId);
+    const stored = chunk && (await this.store.readHistories(chunk)).get(activityId);
+    return stored && (newest ? continued(stored, newest) : stored);
   }
 
   async readSyncedAt(): Promise<void> {
