@@ -20,12 +20,11 @@ import { PAGE, type Printout } from '@/models/print/printout';
 import type { Instant } from '@/models/types';
 
 import { type Markup, markup } from './markup';
-import { columns, header, lineCounter, PAGE_CSS, printedAt, RULE } from './page';
+import { columns, header, HEADER_HEIGHT, lineCounter, PAGE_CSS, printedAt, RULE } from './page';
 
 const GAP = 20;
 const HALF = (PAGE.width - GAP) / 2;
-/** Under the header and its figures, and above the footer. */
-const BODY_HEIGHT = PAGE.height - 90;
+const BODY_HEIGHT = PAGE.height - HEADER_HEIGHT - 1;
 /** A section's title and its table's head. */
 const SECTION_HEAD = 44;
 const FONT = 10;
@@ -33,10 +32,13 @@ const LINE = 12;
 /** A row's padding and rule. */
 const AROUND = { x: 10, y: 5 };
 const FIGURES_HEIGHT = 50;
+const CHART_TITLE = 26;
+const FOOTER_HEIGHT = 36;
 const CHART = { width: 600, tallest: 260, lowest: 150 };
 const COMPANY_ROW = LINE + AROUND.y;
 const CAUSE_COLUMNS = [118, 166, 166];
-const MOST_LINES = 3;
+/** A reason's name and bar take two lines, which all 18 possible rows have room for. */
+const LINES = { least: 2, most: 3 };
 const MOST_PADDING = 6;
 
 const CSS = `${PAGE_CSS}
@@ -58,6 +60,7 @@ const CSS = `${PAGE_CSS}
   table, .none { font-size: ${FONT}px; line-height: ${LINE}px; }
   th, td { padding: 2px 5px; border-bottom: 1px solid #c4c9d1; vertical-align: top; }
   td { padding-top: var(--padding); padding-bottom: var(--padding); }
+  .clamped { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden; }
   .number { text-align: right; }
   .cause { display: flex; justify-content: space-between; }
   .bar { height: 0; margin-top: 3px !important; border-top: 6px solid; }`;
@@ -127,7 +130,7 @@ function causeTable(wording: Wording, kind: CauseKind, causes: Cause[], lines: n
       countLines(firstOf(wording, names, count), CAUSE_COLUMNS[1] - AROUND.x) <= lines;
     let count = 1;
     while (count < names.length && fits(count + 1)) count++;
-    return markup`<td><div style="max-height: ${lines * LINE}px; overflow: hidden">${firstOf(wording, names, count)}</div></td>`;
+    return markup`<td><div class="clamped" style="-webkit-line-clamp: ${lines}">${firstOf(wording, names, count)}</div></td>`;
   }
   const rows = causes.map((cause) => {
     const { companies, locations } = causeShares(wording, cause);
@@ -146,10 +149,10 @@ export function insightsPage(wording: Wording, { period, companyId, report }: Sh
   const { t, setup } = wording;
   const { weeks, companies, misses, slips } = report;
 
-  const shared = BODY_HEIGHT - FIGURES_HEIGHT - 26 - SECTION_HEAD;
+  const shared = BODY_HEIGHT - FIGURES_HEIGHT - CHART_TITLE - SECTION_HEAD - FOOTER_HEIGHT;
   const chartHeight = Math.min(Math.max(shared - companies.length * COMPANY_ROW, CHART.lowest), CHART.tallest);
   const causeRow = (BODY_HEIGHT - 2 * SECTION_HEAD) / Math.max(misses.length + slips.length, 1);
-  const lines = Math.min(Math.max(Math.floor((causeRow - AROUND.y) / LINE), 1), MOST_LINES);
+  const lines = Math.min(Math.max(Math.floor((causeRow - AROUND.y) / LINE), LINES.least), LINES.most);
 
   const title = `${t('print.insights.title')} · ${periodName(wording, period)}`;
   const dates = weekDates(wording, weeks[0].week, weeks[weeks.length - 1].week);
@@ -157,10 +160,10 @@ export function insightsPage(wording: Wording, { period, companyId, report }: Sh
   const body = markup`<section class="page">
     ${header(title, [dates, whose, setup.project.name].join(' · '), null, printedAt(wording, now))}
     <main>
-      <div>${figures(wording, report)}${chart(wording, report, chartHeight)}${companyTable(wording, companies, shared - chartHeight)}</div>
+      <div>${figures(wording, report)}${chart(wording, report, chartHeight)}${companyTable(wording, companies, shared - chartHeight)}
+        <footer>${t('insights.keptMeans')}</footer></div>
       <div style="${padded(causeRow - AROUND.y - lines * LINE, 1)}">${causeTable(wording, 'misses', misses, lines)}${causeTable(wording, 'slips', slips, lines)}</div>
-    </main>
-    <footer>${t('insights.keptMeans')}</footer></section>`;
+    </main></section>`;
   return {
     name: fileName(setup.project.name, t('print.insights.title'), periodName(wording, period)),
     css: CSS,

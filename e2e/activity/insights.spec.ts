@@ -1,4 +1,4 @@
-import { addWeeks } from '../../models/plan/weeks';
+import { addDays, addWeeks, daysOf } from '../../models/plan/weeks';
 import { expect, expectAccessible, openTab, signIn, test } from '../support';
 import { button, field, sheet } from './steps';
 
@@ -62,4 +62,55 @@ test('with nothing counted, Insights says what to do', async ({ page, project })
   await expect(page.getByText('Nothing to count yet')).toBeVisible();
   await expect(page.getByTestId('insights-ppc')).toContainText('—');
   await expectAccessible(page);
+});
+
+test('a deleted company can be picked, and a month shows only its weeks @desktop', async ({ page, project }) => {
+  const longAgo = addWeeks(project.thisWeek, -20);
+  await project.addActivities([
+    missed('Set panels', 'labour', { company: 'Electrical', location: 'Level 2', week: longAgo }),
+    { title: 'Pour deck', status: 'complete' },
+  ]);
+  const { Concrete, Electrical } = project.companies;
+  await project.send([{ kind: 'company', targetId: Electrical, set: { deleted: true, reassignTo: Concrete } }]);
+  await signIn(page, project.owner, project.path('insights'));
+  const total = page.getByTestId('insights-ppc');
+  await expect(total).toContainText(/100%.*1 of 1/);
+
+  await field(page, 'Period').selectOption({ label: 'Whole job' });
+  await expect(page.getByTestId('company-figures')).toHaveText([
+    /Concrete.*100%/,
+    /Electrical \(deleted\).*0%.*Labour/,
+  ]);
+  await expect(page.getByTestId('reason-bar')).toContainText(/Electrical \(deleted\)\s\(1\)\s+Level 2\s\(1\)/);
+  await field(page, 'Company').selectOption({ label: 'Electrical (deleted)' });
+  await expect(total).toContainText(/0%.*0 of 1/);
+
+  await field(page, 'Company').selectOption({ label: 'All companies' });
+  await field(page, 'Period').selectOption(daysOf(longAgo, project)[3].slice(0, 7));
+  await expect(total).toContainText(/0%.*0 of 1/);
+});
+
+test('a slip shows in the basis, lowers kept as promised, and has a reason apart from misses @phone', async ({
+  page,
+  project,
+}) => {
+  const [id] = await project.addActivities([
+    { title: 'Pour deck', status: 'complete' },
+    { title: 'Place rebar', status: 'complete' },
+    { title: 'Strip forms', status: 'complete', day: addDays(project.today, -1), fresh: true },
+  ]);
+  const tomorrow = addDays(project.today, 1);
+  const set = { plannedStart: tomorrow, plannedFinish: tomorrow };
+  await project.send([
+    { kind: 'activity', targetId: id, week: project.thisWeek, set, reason: { category: 'weather' } },
+  ]);
+  await signIn(page, project.owner, project.path());
+  await expect(page.getByTestId('ppc')).toContainText(/100%.*3 of 3.*1 slipped · 1 added after/);
+
+  await openTab(page, 'Insights');
+  await expect(page.getByTestId('insights-kept')).toContainText(/50%.*1 of 2/);
+  await expect(page.getByTestId('kept-point')).toHaveCount(1);
+  await expect(page.getByTestId('reason-bar')).toHaveCount(0);
+  await page.getByTestId('slip-bar').click();
+  await expect(page.getByRole('dialog').getByTestId('commitment')).toContainText('Pour deck');
 });

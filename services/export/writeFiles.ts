@@ -7,9 +7,12 @@ const DAY_MS = 86_400_000;
 /** The day from which spreadsheets count. */
 const EPOCH = Date.UTC(1899, 11, 30);
 
+/** A workbook reads `_x0041_` as `A`, and the library writes it as it comes. */
+const LOOKS_ESCAPED = /_(?=x[\dA-Fa-f]{4}_)/g;
+
 function sheetCell(cell: Cell): CellObject | null {
   if (cell === null) return null;
-  if (typeof cell === 'string') return { t: 's', v: cell };
+  if (typeof cell === 'string') return { t: 's', v: cell.replace(LOOKS_ESCAPED, '_x005F_') };
   if (typeof cell === 'number') return { t: 'n', v: cell };
   if ('share' in cell) return { t: 'n', v: cell.share, z: '0%' };
   // A serial number and not a `Date`, which the library would shift by the device's zone.
