@@ -17,13 +17,21 @@ export interface LazyHistory {
 }
 
 const BLANK_HISTORY = { from: 0, events: 0 };
-const BLANK_EVENT = { seq: 0, at: 0, delay: 0, by: '', week: null as string | null, undone: false, edits: 0 };
+const BLANK_EVENT = {
+  seq: 0,
+  at: 0,
+  arrivedAt: null as number | null,
+  by: '',
+  week: null as string | null,
+  undone: false,
+  edits: 0,
+};
 const BLANK_EDIT = { field: '' as HistoryField, from: '', to: '', lost: false };
 
 export function packHistories(histories: readonly (readonly [id: string, LazyHistory])[]): PackedHistories {
   const lists = histories.map(([, { read }]) => read());
   const events = lists.flat().map(({ seq, at, arrivedAt, by, week, undone = false, edits }) => {
-    return { seq: seq ?? 0, at, delay: (arrivedAt ?? at) - at, by, week, undone, edits: edits.length };
+    return { seq: seq ?? 0, at, arrivedAt, by, week, undone, edits: edits.length };
   });
   const counts = histories.map(([, { from }], row) => ({ from, events: lists[row].length }));
   const edits = lists.flat().flatMap((event) => event.edits);
@@ -66,14 +74,7 @@ export function indexHistories(packed: PackedHistories): [id: string, LazyHistor
     );
     let next = 0;
     return events.map((list) =>
-      list.map(({ delay, undone, ...event }) => {
-        return {
-          ...event,
-          arrivedAt: delay ? event.at + delay : null,
-          edits: edits[next++],
-          ...(undone && { undone }),
-        };
-      }),
+      list.map(({ undone, ...event }) => ({ ...event, edits: edits[next++], ...(undone && { undone }) })),
     );
   };
   return ids.map((id, row) => [id, { from: histories[row].from, read: () => (lists ??= unpackAll())[row] }]);

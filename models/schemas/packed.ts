@@ -85,7 +85,7 @@ export const PackedHistories = Type.Union([
     events: columnsOf({
       seq: Count,
       at: Count,
-      delay: Count,
+      arrivedAt: OrNull(Count),
       by: Text,
       week: OrNull(Week),
       undone: Flag,

@@ -179,7 +179,7 @@ async function commit(trx: Db, batch: Batch, setupBefore: Setup, stored: Stored)
   for (const change of added) {
     const target =
       change.kind === 'activity' ? replayed.get(change.targetId)?.activity : setupRowOf(plan.setup, change);
-    change.lost ||= Boolean(target?.conflicts?.some(({ changeId }) => changeId === change.id));
+    if (target?.conflicts?.some(({ changeId }) => changeId === change.id)) change.lost = true;
   }
 
   const revisions = [...replayed].map(([id, { activity }]) => ({ before: stored.get(id), after: activity }));

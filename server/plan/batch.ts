@@ -37,6 +37,8 @@ export type Taken = StoredChange | Problem;
 // Not `'code' in value`: a sender may add any key to a change.
 export const isProblem = (value: Problem | { kind: string }): value is Problem => !('kind' in value);
 
+const hasUndo = (log: readonly StoredChange[]): boolean => log.some(({ undoes }) => undoes);
+
 /** Takes a batch's changes in memory: checks each, gives it its place in time, and logs it. */
 export class Batch {
   readonly added: StoredChange[] = [];
@@ -100,13 +102,10 @@ export class Batch {
       return { code: 'unknown_id', field: 'targetId' };
 
     const activity = plan.activity(change.targetId);
-    const undoneWeeks = log.flatMap(({ set }) => ('committedWeek' in set && set.committedWeek) || []);
-    const checked = checkChange(change, {
-      setup,
-      member,
-      activity,
-      undoneWeeks: log.some(({ undoes }) => undoes) ? undoneWeeks : [],
-    });
+    const undoneWeeks = hasUndo(log)
+      ? log.flatMap(({ set }) => ('committedWeek' in set && set.committedWeek) || [])
+      : [];
+    const checked = checkChange(change, { setup, member, activity, undoneWeeks });
     if (checked.problem) return checked.problem;
     const stored = this.stamp(checked.draft, log);
     if (!stored) return { code: 'no_promise', field: 'week' };
@@ -156,10 +155,23 @@ export class Batch {
     const { member, deviceId, now, tag, plan, knownRevs } = this.input;
     const { id, kind, targetId, week, set, reason, undoes, backlogOnly, rev, order } = change;
     const seq = this.seq + 1;
+    const seenSeq = rev && knownRevs.has(rev) ? seqOf(rev) : 0;
     const stored = {
-      ...{ id, kind, targetId, week, set, reason, undoes, backlogOnly, order, seq, deviceId },
-      ...{ seenSeq: rev && knownRevs.has(rev) ? seqOf(rev) : 0, by: member.userId, receivedAt: now },
-      ...{ rev: cursorOf(seq, tag), lost: false },
+      id,
+      kind,
+      targetId,
+      week,
+      set,
+      reason,
+      undoes,
+      backlogOnly,
+      order,
+      seq,
+      seenSeq,
+      by: member.userId,
+      deviceId,
+      receivedAt: now,
+      rev: cursorOf(seq, tag),
     } as StoredChange;
     const at = stampOf(stored, Date.parse(change.at), now, log);
     if (at === null) return null;
@@ -177,7 +189,7 @@ export class Batch {
 
     if (change.kind !== 'activity') this.addToSetup(change, log);
     // On top is enough to check the changes after it, unless an Undo is in play. The true order comes at the end.
-    else if (log.some(({ undoes }) => undoes)) this.replay(change.targetId);
+    else if (hasUndo(log)) this.replay(change.targetId);
     else if (!change.skipped) plan.lay(change);
   }
 

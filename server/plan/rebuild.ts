@@ -65,7 +65,7 @@ async function rebuildProject(trx: Db, id: string, ownerId: string, now: Instant
   const [seq, tag] = [lastSeq + 1, tagAfter(access)];
   const marker: StoredChange = {
     ...{ id: randomUUID(), kind: 'project', targetId: id, set: {}, seq, seenSeq: lastSeq, rev: cursorOf(seq, tag) },
-    ...{ at: now, atWeek: weekAt(now, project), receivedAt: now, by: ownerId, deviceId: 'rebuild', lost: false },
+    ...{ at: now, atWeek: weekAt(now, project), receivedAt: now, by: ownerId, deviceId: 'rebuild' },
   };
   await appendChanges(trx, id, tag, [marker]);
   await replayAgain(trx, setup, activityIds, seq, (done) => onProgress?.(project.name, done, activityIds.length));
