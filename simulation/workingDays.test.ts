@@ -1,11 +1,13 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import * as moves from '@/models/changes/drafts';
-import type { Answers, Move, MoveContext } from '@/models/moves/moveTypes';
+import type { Answers, Move } from '@/models/moves/moveTypes';
 import { planMoves } from '@/models/moves/planMoves';
+import { remainderId } from '@/models/moves/remainders';
 import { memberOf } from '@/models/plan/setup';
 import { addDays, daysFrom, weekdayOf, weekOf } from '@/models/plan/weeks';
 import type { Activity, Day, Draft, Member } from '@/models/types';
 import { Random } from '@/services/sample/random';
+import type { Device } from './testing/device';
 import { startJob } from './testing/job';
 import { HOUR, MINUTE } from './testing/timeline';
 import { startSite, type Site } from './testing/world';
@@ -28,7 +30,10 @@ function daysPlanned(activities: Iterable<Activity>, isWorked: (day: Day) => boo
 }
 
 /** Answers as any user might, but never with a copy, which is more work by design. */
-function planAnswering(wanted: Move[], context: MoveContext, random: Random) {
+function planAnswering(wanted: Move[], { tab }: Device, random: Random) {
+  const { today, thisWeek } = tab.state!;
+  const me = memberOf(tab.plan.setup, site.users[1].id) as Member;
+  const context = { plan: tab.plan, me, today, thisWeek, now: tab.project!.now(), newId: () => random.id() };
   const answers: Answers = {};
   for (;;) {
     const planned = planMoves(wanted, answers, context);
@@ -82,11 +87,8 @@ test.each([
       expect(await tab.edit(...undos.pop()!)).toMatchObject({ saved: true });
       seen.undos++;
     } else {
-      const { today, thisWeek } = tab.state!;
-      const me = memberOf(tab.plan.setup, site.users[1].id) as Member;
-      const context = { plan: tab.plan, me, today, thisWeek, now: tab.project!.now(), newId: () => random.id() };
       const chosen = [...tab.plan.all()].filter(({ deleted }) => !deleted && random.chance(0.3));
-      const { drafts, moved } = planAnswering(chosen.map(anyMove), context, random);
+      const { drafts, moved } = planAnswering(chosen.map(anyMove), phone, random);
       if (drafts.length === 0) continue;
       const result = await tab.edit(...drafts);
       expect(result).toMatchObject({ saved: true });
@@ -102,4 +104,43 @@ test.each([
   expect(daysPlanned((await world.snapshot()).activities, isWorked)).toEqual(planned);
   expect(seen.splits).toBeGreaterThan(3);
   expect(seen.undos).toBeGreaterThan(3);
+});
+
+test.each([
+  ['waits in the backlog', false],
+  ['was promised by the first meanwhile', true],
+])('two devices that split one task offline make one remainder, which %s', async (_, isPromised) => {
+  const { world, phone, office } = await startJob(site);
+  const random = new Random(1);
+  const move = async (device: Device, id: string, plannedStart: Day) => {
+    const to = { week: weekOf(plannedStart, device.tab.plan.setup.project), plannedStart };
+    const wanted: Move = { kind: 'place', activity: device.tab.plan.activity(id)!, to };
+    await device.tab.edit(...planAnswering([wanted], device, random).drafts);
+    await world.timeline.runFor(MINUTE);
+  };
+  const details = { title: 'Frame', companyId: 'concrete', locationId: 'level' };
+  await office.tab.edit(moves.create('b', { ...details, plannedStart: '2027-01-07', plannedFinish: '2027-01-12' }));
+  await world.timeline.runFor(MINUTE);
+
+  phone.online = office.online = false;
+  const rest = remainderId('b', '2027-W01');
+  await move(office, 'b', '2027-01-07');
+  if (isPromised) await move(office, rest, '2027-01-13');
+  await move(phone, 'b', '2027-01-07');
+  for (const device of [office, phone]) {
+    device.online = true;
+    await device.tab.sync();
+  }
+
+  const { activities } = await world.snapshot();
+  const dates = isPromised ? ['committed', '2027-01-13', '2027-01-14'] : ['backlog', '2027-01-11', '2027-01-12'];
+  expect(
+    activities
+      .filter(({ title, deleted }) => title === 'Frame' && !deleted)
+      .map(({ id, status, plannedStart, plannedFinish }) => [id, status, plannedStart, plannedFinish])
+      .sort(),
+  ).toEqual([
+    ['b', 'committed', '2027-01-07', '2027-01-08'],
+    [rest, ...dates],
+  ]);
 });

@@ -5,7 +5,7 @@ import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFormat } from '@/hooks/useFormat';
 import { usePlan, useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { type Destination, type LaneChange, previewMove } from '@/models/moves/relocation';
+import { type Destination, type LaneChange, wholeFrom } from '@/models/moves/relocation';
 import { shiftedTo, splitAtWeekEnd, suggestStart } from '@/models/moves/spans';
 import type { Activity, Span, Week } from '@/models/types';
 
@@ -35,9 +35,7 @@ export function PlaceSheet({ mode, activity, week, onClose, onMoved }: Props): R
   const plan = usePlan((whole) => whole);
   const [span, setSpan] = useState((): Span => {
     const start = suggestStart(activity, week, calendar, today);
-    if (!moving) return shiftedTo(start, activity, calendar);
-    const { promised, rest } = previewMove(activity, start, plan);
-    return { plannedStart: start, plannedFinish: (rest ?? promised).plannedFinish };
+    return moving ? wholeFrom(start, activity, plan) : shiftedTo(start, activity, calendar);
   });
   const split = splitAtWeekEnd(span, calendar);
   const [where, setWhere] = useState<'week' | 'backlog'>(moving || activity.committedWeek ? 'week' : 'backlog');

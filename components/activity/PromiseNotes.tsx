@@ -13,7 +13,7 @@ export function PromiseNotes({ commitment }: { commitment: Commitment }): ReactE
   const { t } = useTranslation();
   const text = useFieldText();
   const goesOn = usePlan((plan) => continues(commitment, plan));
-  const { doneIn, cutShort, slipped, slippedDays, slipReason, addedAfter } = commitment.promise;
+  const { outcome, doneIn, cutShort, slipped, slippedDays, slipReason, addedAfter } = commitment.promise;
   const because = (said: string, reason: Reason | null): string =>
     [said, reason && text.value('reason', reason.category), reason?.note].filter(Boolean).join(' · ');
 
@@ -21,6 +21,7 @@ export function PromiseNotes({ commitment }: { commitment: Commitment }): ReactE
   const notes = [
     commitment.standing === 'done' && doneIn && t('moves.note.done', { week: text.week(doneIn) }),
     cutShort ? t('moves.note.cutShort') : slipped && because(slip, slipReason),
+    cutShort && outcome === 'complete' && t('moves.note.partComplete'),
     addedAfter && t('moves.note.addedAfter'),
     goesOn && t('moves.note.continues'),
   ];

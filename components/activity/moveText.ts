@@ -77,10 +77,10 @@ export function reasonWords(
 ): { title: string; heading?: string } {
   const name = nameOf(t, about);
   if (choseMissed) return { title: name };
-  if (need === 'unmarked') return { title: sentences([name, t('moves.reason.unmarked', { count: about.length })]) };
+  if (need === 'unmarked') return { title: `${name} · ${t('moves.reason.unmarked', { count: about.length })}` };
   const missed = about.length === 1 ? t('moves.reason.cutShort') : t('moves.reason.someCutShort', { count: misses });
   return {
     heading: t('moves.reason.heading', { count: about.length }),
-    title: sentences([name, need === 'miss' ? missed : t('moves.reason.slips', { count: about.length })]),
+    title: `${name} · ${need === 'miss' ? missed : t('moves.reason.slips', { count: about.length })}`,
   };
 }

@@ -79,6 +79,7 @@ export default {
     cutShort: 'Ran past its week’s end, so it counts as missed',
     slipped_one: 'Slipped {{count}} day',
     slipped_other: 'Slipped {{count}} days',
+    partComplete: 'The part that stayed in the week is complete',
     shortened: 'Slipped: shorter than promised',
     addedAfter: 'Added after its finish day had ended',
     continues: 'The rest of this work continues after this week',

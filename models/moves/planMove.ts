@@ -9,9 +9,9 @@ import type { Activity, Day, Span, Week } from '../types';
 import { type LeaveChoice, leaveChoices, promiseAtStake, slipsTo } from './leaving';
 import type { Answers, Move, MoveContext, Moved, Obstacle, OwnerAnswer, ReasonNeed } from './moveTypes';
 import { promiseNewSplit } from './newWork';
-import { type Destination, hasResultIn, type LaneChange, previewMove, wholeLengthOf } from './relocation';
+import { type Destination, hasResultIn, type LaneChange, previewMove, wholeFrom } from './relocation';
 import { adjustDrafts, asOne, joinedRemainder, overflowDrafts, rejoinDrafts } from './remainders';
-import { lengthOf, runFrom, shiftedTo, type Split, splitAtWeekEnd } from './spans';
+import { lengthOf, shiftedTo, type Split, splitAtWeekEnd } from './spans';
 
 /** One card's share of a batch: what it writes, given the answers so far, and what it needs to have asked. */
 export interface MovePlan {
@@ -100,19 +100,12 @@ function withinWeek(split: Split, rest: ActivityDraft[], it: Case): MovePlan | O
 function backlogDrafts(dates: Span | null, it: Case): [own: ActivityDraft[], rest: ActivityDraft[]] {
   const { activity, lane, plan } = it;
   const joined = joinedRemainder(activity, plan);
-  const whole = joined && wholeOf(activity.plannedStart as Day, it);
+  const whole = joined && wholeFrom(activity.plannedStart as Day, activity, plan);
   const own = present([
     activity.committedWeek !== null && moves.toBacklog({ ...activity, ...(dates ?? whole) }),
     moves.edit({ ...activity, committedWeek: null }, { ...lane, ...(lane.companyId && { ownerId: ownerOf(it) }) }),
   ]);
   return [own, joined ? rejoinDrafts(joined) : []];
-}
-
-/** The card and its joined remainder as one stretch from that day. */
-function wholeOf(start: Day, { activity, plan }: Case): Span {
-  const calendar = plan.setup.project;
-  if (!joinedRemainder(activity, plan)) return shiftedTo(start, activity, calendar);
-  return runFrom(start, wholeLengthOf(activity, plan), calendar);
 }
 
 /** To another week or the backlog. With a `reasonNeed`, the week that it leaves is marked as missed. */
@@ -157,7 +150,7 @@ function push(it: Case): MovePlan | Obstacle {
   const start = addWorkingDays(activity.plannedStart as Day, 1, plan.setup.project);
   const split = previewMove(activity, start, plan);
   if (split.week === activity.committedWeek) return withinWeek(split, restDrafts(split, it), it);
-  return outOfWeek(null, promiseAtStake(activity, it) && 'miss', it, wholeOf(start, it));
+  return outOfWeek(null, promiseAtStake(activity, it) && 'miss', it, wholeFrom(start, activity, plan));
 }
 
 function stretch(span: Span, it: Case): MovePlan | Obstacle {

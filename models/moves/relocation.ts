@@ -3,7 +3,7 @@ import type { WorkCalendar } from '../plan/workingDays';
 import { promiseFor } from '../ppc/promises';
 import type { Activity, Day, Span, Week } from '../types';
 import { joinedRemainder, type PlanView } from './remainders';
-import { lengthOf, shiftedTo, spanOf, type Split, splitAtWeekEnd, splitFrom, suggestStart } from './spans';
+import { lengthOf, runFrom, shiftedTo, spanOf, type Split, splitAtWeekEnd, suggestStart } from './spans';
 
 /**
  * Where work is to start; null is the backlog. Without a finish it keeps its length. Either way it takes along the
@@ -12,19 +12,18 @@ import { lengthOf, shiftedTo, spanOf, type Split, splitAtWeekEnd, splitFrom, sug
 export type Destination = { week: Week; plannedStart: Day; plannedFinish?: Day } | null;
 export type LaneChange = Partial<Pick<Activity, 'companyId' | 'locationId'>>;
 
-/** In days of work, with the remainder that moves along. */
-export function wholeLengthOf(activity: Activity, plan: PlanView): number {
+/** The card and the remainder that is joined to it, as one stretch from that day. */
+export function wholeFrom(start: Day, activity: Activity, plan: PlanView): Span {
   const calendar = plan.setup.project;
   const remainder = joinedRemainder(activity, plan);
-  return lengthOf(activity, calendar) + (remainder ? lengthOf(remainder, calendar) : 0);
+  if (!remainder) return shiftedTo(start, activity, calendar);
+  return runFrom(start, lengthOf(activity, calendar) + lengthOf(remainder, calendar), calendar);
 }
 
-/** The days that the work would take from that start. */
+/** The days that the work would take from that start. From its own, as in a change of lane, they stay as they are. */
 export function previewMove(activity: Activity, plannedStart: Day, plan: PlanView): Split {
-  const calendar = plan.setup.project;
-  const remainder = joinedRemainder(activity, plan);
-  if (!remainder) return splitAtWeekEnd(shiftedTo(plannedStart, activity, calendar), calendar);
-  if (plannedStart !== activity.plannedStart) return splitFrom(plannedStart, wholeLengthOf(activity, plan), calendar);
+  const remainder = plannedStart === activity.plannedStart && joinedRemainder(activity, plan);
+  if (!remainder) return splitAtWeekEnd(wholeFrom(plannedStart, activity, plan), plan.setup.project);
   return { week: activity.committedWeek as Week, promised: spanOf(activity as Span), rest: spanOf(remainder) };
 }
 

@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
   title: { ...TITLE, flex: 1 },
   dates: { ...DETAIL, lineHeight: TITLE.lineHeight },
   place: { ...DETAIL, flexShrink: 1 },
-  note: { ...DETAIL, maxWidth: '70%' },
+  note: { ...DETAIL, flexShrink: 0, maxWidth: '70%' },
   side: { width: size.target, borderRadius: 0 },
 });
