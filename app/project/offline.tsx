@@ -29,7 +29,6 @@ export function OfflineScreen(): ReactElement {
     <Page>
       {isForgotten && <LastCopyCard />}
       <SnapshotCard />
-      {isAtRisk && <StorageRiskCard />}
       {needsAttention && (
         <Card title={t('sync.queue.attention')}>
           {setAside.length > 0 && <Text secondary>{t('sync.queue.attentionIntro')}</Text>}
@@ -46,6 +45,7 @@ export function OfflineScreen(): ReactElement {
           {!isAtRisk && <SaveQueueButton />}
         </Card>
       )}
+      {isAtRisk && <StorageRiskCard />}
       <Card title={t('sync.queue.title', { count: pending.length })}>
         {pending.length === 0 ? (
           <Text secondary>{t(needsAttention ? 'sync.queue.noOthers' : 'sync.queue.none')}</Text>

@@ -68,7 +68,7 @@ export default {
     badData: 'The server’s answer could not be read. Your changes are kept, and the app keeps trying.',
     appFault:
       'Weekboard itself has failed. Your changes are kept. If this lasts, save the log of failures for whoever runs the server.',
-    updateNeeded: 'This version of Weekboard is too old to sync. Your changes are kept, and are sent after the update.',
+    updateNeeded: 'Weekboard needs an update to sync. Your changes are kept.',
     forgotten: 'Changes wait here until the server knows this project, and you in it, again.',
     lapsed: 'Changes wait here until the subscription is renewed.',
     signedOut: 'Changes wait here until you sign in again.',

@@ -71,8 +71,7 @@ export default {
     badData: 'No se pudo leer la respuesta del servidor. Tus cambios se conservan y la aplicación sigue intentándolo.',
     appFault:
       'Weekboard ha fallado. Tus cambios se conservan. Si continúa, guarda el registro de fallos para quien administra el servidor.',
-    updateNeeded:
-      'Esta versión de Weekboard es demasiado antigua para sincronizar. Tus cambios se conservan y se enviarán tras actualizar.',
+    updateNeeded: 'Actualiza la aplicación para sincronizar. Tus cambios se conservan.',
     forgotten: 'Los cambios esperan aquí hasta que el servidor vuelva a conocer este proyecto, y a ti en él.',
     lapsed: 'Los cambios esperan aquí hasta que se renueve la suscripción.',
     signedOut: 'Los cambios esperan aquí hasta que vuelvas a iniciar sesión.',
