@@ -8,6 +8,7 @@ import { useFieldText } from '@/hooks/useFieldText';
 import { useCanEditWorkOf, useMe, useProjectSync, useReadOnly } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type ContestedField, contestedFields, putBack } from '@/models/changes/conflicts';
+import { contestedSetupFields, putSetupBack } from '@/models/changes/setupConflicts';
 import type { Draft } from '@/models/types';
 import type { Notice } from '@/services/sync/types';
 
@@ -22,11 +23,7 @@ function contestOf(notice: Notice): { rows: ContestedField[]; draft: Draft } {
     };
   }
   const { kind, row, conflict } = notice;
-  const rows = Object.entries(conflict.set)
-    .filter(([field]) => field !== 'reassignTo')
-    .map(([field, mine]) => ({ field, mine, current: row[field as keyof typeof row] }) as ContestedField)
-    .filter(({ mine, current }) => String(mine) !== String(current));
-  return { rows, draft: { kind, targetId: row.id, set: conflict.set } as Draft };
+  return { rows: contestedSetupFields(row, conflict), draft: putSetupBack(kind, row, conflict) };
 }
 
 export function ConflictCard({ notice }: { notice: Notice }): ReactElement {
