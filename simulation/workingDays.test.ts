@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import * as moves from '@/models/changes/drafts';
 import type { Answers, Move } from '@/models/moves/moveTypes';
 import { planMoves } from '@/models/moves/planMoves';
@@ -106,41 +106,59 @@ test.each([
   expect(seen.undos).toBeGreaterThan(3);
 });
 
-test.each([
-  ['waits in the backlog', false],
-  ['was promised by the first meanwhile', true],
-])('two devices that split one task offline make one remainder, which %s', async (_, isPromised) => {
+/** Four days of work from Thursday 7 January, in the backlog of two devices that have lost their signal. */
+async function startApart() {
   const { world, phone, office } = await startJob(site);
   const random = new Random(1);
-  const move = async (device: Device, id: string, plannedStart: Day) => {
+  const details = { title: 'Frame', companyId: 'concrete', locationId: 'level' };
+  await office.tab.edit(moves.create('b', { ...details, plannedStart: '2027-01-07', plannedFinish: '2027-01-12' }));
+  await world.timeline.runFor(MINUTE);
+  phone.online = office.online = false;
+
+  async function move(device: Device, id: string, date: number) {
+    const plannedStart = addDays('2026-12-31', date);
     const to = { week: weekOf(plannedStart, device.tab.plan.setup.project), plannedStart };
     const wanted: Move = { kind: 'place', activity: device.tab.plan.activity(id)!, to };
     await device.tab.edit(...planAnswering([wanted], device, random).drafts);
     await world.timeline.runFor(MINUTE);
-  };
-  const details = { title: 'Frame', companyId: 'concrete', locationId: 'level' };
-  await office.tab.edit(moves.create('b', { ...details, plannedStart: '2027-01-07', plannedFinish: '2027-01-12' }));
-  await world.timeline.runFor(MINUTE);
-
-  phone.online = office.online = false;
-  const rest = remainderId('b', '2027-W01');
-  await move(office, 'b', '2027-01-07');
-  if (isPromised) await move(office, rest, '2027-01-13');
-  await move(phone, 'b', '2027-01-07');
-  for (const device of [office, phone]) {
-    device.online = true;
-    await device.tab.sync();
   }
 
-  const { activities } = await world.snapshot();
-  const dates = isPromised ? ['committed', '2027-01-13', '2027-01-14'] : ['backlog', '2027-01-11', '2027-01-12'];
-  expect(
-    activities
+  /** The task's parts on the server, once these devices have synced in turn. */
+  async function partsAfter(devices: Device[]) {
+    for (const device of devices) {
+      device.online = true;
+      await device.tab.sync();
+    }
+    const { activities } = await world.snapshot();
+    return activities
       .filter(({ title, deleted }) => title === 'Frame' && !deleted)
-      .map(({ id, status, plannedStart, plannedFinish }) => [id, status, plannedStart, plannedFinish])
-      .sort(),
-  ).toEqual([
-    ['b', 'committed', '2027-01-07', '2027-01-08'],
-    [rest, ...dates],
-  ]);
+      .map(({ status, plannedStart, plannedFinish }) => `${plannedStart.slice(8)}-${plannedFinish.slice(8)} ${status}`)
+      .sort();
+  }
+
+  return { phone, office, move, partsAfter };
+}
+
+describe.each(['first', 'last'])('two devices split one task offline, and the later split arrives %s', (arrival) => {
+  const inTurn = (earlier: Device, later: Device) => (arrival === 'first' ? [later, earlier] : [earlier, later]);
+
+  test.each([
+    [7, ['07-08 committed', '11-12 backlog']],
+    [8, ['08-08 committed', '11-13 backlog']],
+    [4, ['04-07 committed']],
+    [14, ['14-15 committed', '18-19 backlog']],
+  ])('from day %i it leaves %j', async (date, parts) => {
+    const { phone, office, move, partsAfter } = await startApart();
+    await move(office, 'b', 7);
+    await move(phone, 'b', date);
+    expect(await partsAfter(inTurn(office, phone))).toEqual(parts);
+  });
+
+  test('a remainder that was promised meanwhile stays as it is', async () => {
+    const { phone, office, move, partsAfter } = await startApart();
+    await move(office, 'b', 7);
+    await move(office, remainderId('b', '2027-W01'), 13);
+    await move(phone, 'b', 7);
+    expect(await partsAfter(inTurn(office, phone))).toEqual(['07-08 committed', '13-14 committed']);
+  });
 });
