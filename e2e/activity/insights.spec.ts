@@ -102,7 +102,13 @@ test('a slip shows in the basis, lowers kept as promised, and has a reason apart
   const tomorrow = addDays(project.today, 1);
   const set = { plannedStart: tomorrow, plannedFinish: tomorrow };
   await project.send([
-    { kind: 'activity', targetId: id, week: project.thisWeek, set, reason: { category: 'weather' } },
+    {
+      kind: 'activity',
+      targetId: id,
+      week: project.thisWeek,
+      set,
+      reason: { category: 'weather', note: 'Frost until noon' },
+    },
   ]);
   await signIn(page, project.owner, project.path());
   await expect(page.getByTestId('ppc')).toContainText(/100%.*3 of 3.*1 slipped · 1 added after/);
@@ -112,5 +118,5 @@ test('a slip shows in the basis, lowers kept as promised, and has a reason apart
   await expect(page.getByTestId('kept-point')).toHaveCount(1);
   await expect(page.getByTestId('reason-bar')).toHaveCount(0);
   await page.getByTestId('slip-bar').click();
-  await expect(page.getByRole('dialog').getByTestId('commitment')).toContainText('Pour deck');
+  await expect(page.getByRole('dialog')).toContainText(/Concrete.*Level 1.*Pour deck.*Frost until noon/s);
 });
