@@ -10,5 +10,3 @@ export async function saveFile(name: string, type: FileType, content: FileConten
   file.write(content);
   await shareAsync(file.uri, FILE_TYPES[type]);
 }
-
-export const saveJsonFile = (name: string, text: string): Promise<void> => saveFile(name, 'json', text);

@@ -8,5 +8,3 @@ export async function saveFile(name: string, type: FileType, content: FileConten
   // Safari reads the address some time after the click.
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }
-
-export const saveJsonFile = (name: string, text: string): Promise<void> => saveFile(name, 'json', text);
