@@ -9,7 +9,7 @@ export interface Step extends Pick<
   LoggedChange<'activity'>,
   'targetId' | 'week' | 'set' | 'reason' | 'backlogOnly' | 'at' | 'atWeek' | 'atDay' | 'by'
 > {
-  /** About the result of the week that it leaves: its author had not seen it, or saw one that was later undone. */
+  /** Its author had not seen the result of the week that it leaves: they saw none, or one that was later undone. */
   result?: 'unseen' | 'undone';
 }
 
@@ -43,7 +43,7 @@ type Working = Activity & { promises: WeekPromise[] };
 function leaveWeek(activity: Working, { atWeek, result }: Step): void {
   const promise = promiseFor(activity, activity.committedWeek);
   if (!promise || promise.doneIn) return;
-  if (result === 'unseen' && promise.outcome === 'complete') activity.doneIn = promise.week;
+  if (result && promise.outcome === 'complete') activity.doneIn = promise.week;
   if (result === 'undone' && !promise.outcome) promise.resultCleared = true;
   if (atWeek === promise.week && promise.firm) promise.withdrawn = true;
   // Work that was dropped on a week already past was not in it when it ended.

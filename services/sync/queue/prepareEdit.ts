@@ -2,7 +2,7 @@ import { applySetupChange, setupRowOf } from '@/models/changes/applySetupChange'
 import { checkChange } from '@/models/changes/checkChange';
 import type { Problem } from '@/models/changes/problems';
 import { undoOf } from '@/models/changes/undo';
-import { UNDO_WITHIN_MS } from '@/models/changes/undone';
+import { canMake, UNDO_WITHIN_MS } from '@/models/changes/undone';
 import { WorkingPlan } from '@/models/changes/workingPlan';
 import { memberOf } from '@/models/plan/setup';
 import { deletionProblem, needsUsage, Usage } from '@/models/plan/usage';
@@ -55,7 +55,7 @@ export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, 
       together: joins ? changes[index - 1].together : given.together && id,
       rev: given.rev ?? target?.rev ?? null,
       at: new Date(at).toISOString(),
-      creates: !before && !given.undoes,
+      creates: !before && canMake(given),
     };
     if (change.kind === 'activity') working.lay(stepOf(change, setup, userId));
     else working.setup = applySetupChange(setup, stepOf(change, setup, userId));
