@@ -92,7 +92,10 @@ interface FieldsProps {
 function ForemanFields({ control, autoFocus, onSubmit }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   const companies = live(useSetup().companies).map(({ id, name }) => ({ value: id, label: name }));
-  const name = useController({ control, name: 'name', rules: { required: t('setup.foremen.nameRequired') } });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'name', rules: { required: t('setup.foremen.nameRequired') } });
   const company = useController({
     control,
     name: 'companyId',
@@ -101,10 +104,10 @@ function ForemanFields({ control, autoFocus, onSubmit }: FieldsProps): ReactElem
   return (
     <>
       <TextField
-        ref={name.field.ref}
-        value={name.field.value}
-        onChangeText={name.field.onChange}
-        error={name.fieldState.error?.message}
+        ref={ref}
+        value={value}
+        onChangeText={onChange}
+        error={fieldState.error?.message}
         label={t('account.settings.name')}
         autoFocus={autoFocus}
         autoCapitalize="words"

@@ -1,6 +1,6 @@
 import { Type, type Static } from '@sinclair/typebox';
 import { Role } from './setup';
-import { Flag, OrNull, Text } from './values';
+import { Flag, OrNull, Text, Timestamp } from './values';
 
 export const inviteSchema = Type.Object({
   id: Text,
@@ -10,7 +10,7 @@ export const inviteSchema = Type.Object({
   companyId: OrNull(Text),
   foremanId: OrNull(Text),
   createdBy: Text,
-  expiresAt: Type.String({ format: 'date-time' }),
+  expiresAt: Timestamp,
   usedBy: OrNull(Text),
 });
 

@@ -1,6 +1,6 @@
 import { Type, type Static } from '@sinclair/typebox';
 import { sql } from 'kysely';
-import { OneOf, OrNull } from '@/models/schemas/values';
+import { OneOf, OrNull, Timestamp } from '@/models/schemas/values';
 import type { Instant } from '@/models/types';
 import { DAY, toIso } from '../clock';
 import type { Db } from '../db/tables';
@@ -12,7 +12,7 @@ export const MAX_DAYS = 36_500;
 
 export const subscriptionSchema = Type.Object({
   status: OneOf(['active', 'lapsed', 'none']),
-  expiresAt: OrNull(Type.String({ format: 'date-time' })),
+  expiresAt: OrNull(Timestamp),
 });
 export type Subscription = Static<typeof subscriptionSchema>;
 

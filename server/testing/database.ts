@@ -47,7 +47,7 @@ export async function createTestDatabase({ inMemory = !TEST_DATABASE_URL } = {})
 }
 
 /** The tables that others refer to, in the order in which they can be filled. */
-const PARENT_TABLES = ['users', 'sessions', 'projects'];
+const PARENT_TABLES = ['users', 'sessions', 'projects', 'invites'];
 
 async function backUp(db: Db) {
   const others = (await db.introspection.getTables())
