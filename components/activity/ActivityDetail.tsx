@@ -80,8 +80,12 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
       {activity.deleted && (
         <Banner
           icon="trash-outline"
-          message={t(`activity.detail.${isDirty ? 'deletedMeanwhile' : 'deleted'}`)}
-          action={hasRight && !isDirty ? { label: t('activity.action.restore'), onPress: bringBack } : undefined}
+          message={t(`activity.detail.${isDirty ? 'deletedMeanwhile' : activity.unmade ? 'unmade' : 'deleted'}`)}
+          action={
+            hasRight && !isDirty && !activity.unmade
+              ? { label: t('activity.action.restore'), onPress: bringBack }
+              : undefined
+          }
         />
       )}
       {commitment && <PromisePanel commitment={commitment} run={canEdit ? run : undefined} />}

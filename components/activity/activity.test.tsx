@@ -18,7 +18,7 @@ const [commitment] = commitmentsIn([activity], WEEK, WEEK);
 function renderInProject(element, answers) {
   const state = createStore(() => ({ plan: { setup, activity: () => activity }, today: DAYS[2], thisWeek: WEEK }));
   return renderOnPhone(
-    <ProjectContext value={{ sync: { state, ...answers }, userId: planner.userId }}>
+    <ProjectContext value={{ sync: { state, now: Date.now, ...answers }, userId: planner.userId }}>
       {element}
       <ReasonPickerHost />
     </ProjectContext>,

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { renderOnPhone } from '@/testing/render';
 import { confirm, DateField, hideToast, Select, Sheet, showToast } from '.';
 
@@ -47,4 +47,10 @@ test('a date field shows its calendar day, and can be cleared', async () => {
   expect(screen.getByText('Wed 6 Jan')).toBeTruthy();
   press('Clear Start');
   expect(onChange).toHaveBeenCalledWith(null);
+});
+
+test('a sheet puts away a keyboard that was open before it', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await renderOnPhone(<Sheet title="Filter" onClose={() => {}} />);
+  expect(dismiss).toHaveBeenCalledTimes(1);
 });

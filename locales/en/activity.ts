@@ -98,7 +98,6 @@ export default {
     deleted: 'Deleted: {{title}}',
     restored: 'Restored: {{title}}',
     undone: 'Undone',
-    overtaken: 'Not moved: this activity changed while you were answering. Look at it again',
   },
   owner: { question: 'Who promises “{{title}}”?' },
   leave: {
@@ -127,6 +126,7 @@ export default {
     missing: 'This activity is not in the plan',
     missingHelp: 'Check the link. If it is new, it may not have reached this device yet.',
     deleted: 'This activity has been deleted.',
+    unmade: 'Adding this activity was undone.',
     deletedMeanwhile: 'This activity has been deleted. Saving brings it back.',
     readOnly: 'Read-only: edits are off until the subscription is renewed.',
     otherCompany: 'Only {{company}} and the planners can change this activity.',
@@ -144,7 +144,6 @@ export default {
     where: 'Where to',
     aWeek: 'A week',
     start: 'Start day',
-    length: 'Length in days',
     moveTo: 'Move to {{dates}}',
     moveToBacklog: 'Move to the backlog',
     copyTo: 'Add a copy on {{dates}}',

@@ -100,7 +100,6 @@ export default {
     deleted: 'Eliminada: {{title}}',
     restored: 'Recuperada: {{title}}',
     undone: 'Deshecho',
-    overtaken: 'No se movió: la actividad cambió mientras respondías. Revísala de nuevo',
   },
   owner: { question: '¿Quién se compromete con «{{title}}»?' },
   leave: {
@@ -129,6 +128,7 @@ export default {
     missing: 'Esta actividad no está en el plan',
     missingHelp: 'Revisa el enlace. Si es nueva, puede que aún no haya llegado a este dispositivo.',
     deleted: 'Esta actividad se ha eliminado.',
+    unmade: 'Se deshizo la creación de esta actividad.',
     deletedMeanwhile: 'Esta actividad se ha eliminado. Al guardar se recupera.',
     readOnly: 'Solo lectura: no se puede editar hasta que se renueve la suscripción.',
     otherCompany: 'Solo {{company}} y los planificadores pueden cambiar esta actividad.',
@@ -146,7 +146,6 @@ export default {
     where: 'Destino',
     aWeek: 'Una semana',
     start: 'Día de inicio',
-    length: 'Duración en días',
     moveTo: 'Mover al {{dates}}',
     moveToBacklog: 'Mover a «Por planificar»',
     copyTo: 'Añadir una copia el {{dates}}',

@@ -73,6 +73,11 @@ describe('a form whose activity changed meanwhile', () => {
     expect(formDraft(target, typed({ crewSize: '3' })).rev).toBeUndefined();
   });
 
+  it('makes it again when its making was undone', () => {
+    const target = { seen, latest: { ...seen, deleted: true, unmade: true } };
+    expect(formDraft(target, typed({ crewSize: '3' })).set).toMatchObject({ title: seen.title, crewSize: 3 });
+  });
+
   it('writes to the week that the work is in now', () => {
     const latest = { ...seen, committedWeek: addWeeks(WEEK, 1) };
     expect(formDraft({ seen, latest }, typed({ ownerId: 'other' }))).toMatchObject({ week: latest.committedWeek });

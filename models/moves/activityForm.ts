@@ -99,6 +99,8 @@ export function formEdit(target: FormTarget, values: FormValues): FormEdit {
   if ('seen' in target) {
     const draft = editDraft(target, values);
     if (!draft) return { drafts: [] };
+    // An edit restores what was deleted, but what was never made has to be made.
+    if (target.latest.unmade) return { drafts: [moves.create(draft.targetId, readForm(values))] };
     // With the revision that the form was filled from, whoever wrote a newer value is told that it was replaced.
     return { drafts: [changedMeanwhile(target, values).length > 0 ? { ...draft, rev: target.seen.rev } : draft] };
   }
