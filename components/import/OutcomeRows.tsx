@@ -15,7 +15,7 @@ interface Props {
   reading: Reading;
   outcome: ImportPlan | null;
   setup: Setup;
-  /** Stands between the counts and the rows. */
+  /** Stands between the counts and the rows that are shown first. */
   children: ReactNode;
 }
 
@@ -54,7 +54,8 @@ export function OutcomeRows({ reading, outcome, setup, children }: Props): React
     remarks: listOf(remarks, wording.note),
   };
   const [asked, setAsked] = useState<{ kind?: keyof typeof lists; rows: number }>({ rows: FIRST_ROWS });
-  const kind = asked.kind ?? COUNTS.find((each) => lists[each].length > 0) ?? 'new';
+  const firstKind = COUNTS.find((each) => lists[each].length > 0) ?? 'new';
+  const kind = asked.kind ?? firstKind;
   const open = (chosen: keyof typeof lists): void => setAsked({ kind: chosen, rows: FIRST_ROWS });
   const faults = leftOut.filter(isFault).length;
   const hidden = lists[kind].length - asked.rows;
@@ -96,7 +97,7 @@ export function OutcomeRows({ reading, outcome, setup, children }: Props): React
       </View>
       {faults > 0 && notice('leftOut', t('import.faults', { count: faults }))}
       {remarks.length > 0 && notice('remarks', t('import.remarks', { count: remarks.length }))}
-      {(kind === 'new' || kind === 'changed') && children}
+      {kind === firstKind && children}
       {lists[kind].length === 0 ? (
         <Text secondary>{t('import.noneOfKind')}</Text>
       ) : (

@@ -56,7 +56,7 @@ export function rowWording(t: TFunction, format: Format, setup: Setup): RowWordi
       const detail = changes
         .filter(([changed]) => changed in values)
         .map(([, field, from, to]) => t('import.was', { field: t(`import.field.${field}`), from: from ?? '—', to }))
-        .join(' · ');
+        .join('\n');
       return { row: entry.row.row, title: entry.title, detail };
     },
 
