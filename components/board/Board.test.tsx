@@ -36,7 +36,7 @@ async function showBoard(activities, { loaded = true } = {}) {
     ...{ weeks: () => index.weeks(), deleted: () => index.deleted() },
   });
   const state = createStore(() => ({
-    ...{ plan: plan(loaded), today: DAYS[2], thisWeek: WEEK, pendingIds: new Set(), preferences: {} },
+    ...{ plan: plan(loaded), today: DAYS[2], thisWeek: WEEK, pendingIds: new Set(), preferences: {}, absence: null },
   }));
   const sync = {
     state,
@@ -119,13 +119,13 @@ it('adds a promise to a tapped day, and opens it', async () => {
 it('moves a card to the day on which the long press ends', async () => {
   // Jest lays nothing out, so the lanes are said to fill the window.
   View.prototype.getBoundingClientRect = () => ({ left: 0, top: 0, width: 2000, height: 2000 });
-  await showBoard([promised('Pour', 0)]);
+  await showBoard([promised('Pour', 3)]);
   const over = (column: number) => ({
     absoluteX: StyleSheet.flatten(screen.getByTestId(`day-${column}`).props.style).left + 20,
     absoluteY: 150,
   });
-  await act(async () => fireGestureHandler(getByGestureTestId('drag'), [over(0), over(0), over(1), over(3)]));
-  expect(screen.getByLabelText(/^Pour, Committed, Thu 7/)).toBeTruthy();
+  await act(async () => fireGestureHandler(getByGestureTestId('drag'), [over(3), over(3), over(1), over(2)]));
+  expect(screen.getByLabelText(/^Pour, Committed, Wed 6/)).toBeTruthy();
 });
 
 it('filters from the sheet', async () => {

@@ -14,8 +14,9 @@ import { addWeeks } from '@/models/plan/weeks';
 
 import { FilterChip } from './FilterChip';
 
-/** Window widths from which the tool bar has room for a single line, the week's number, and all its words. */
-export const ONE_TOOL_ROW = 1000;
+/** Window widths from which the tool bar has room for a single line, icons, the week's number, and all its words. */
+export const ONE_TOOL_ROW = 820;
+const WITH_ICONS = 1000;
 const ROOMY = 1200;
 const ALL_IN_WORDS = 1400;
 
@@ -63,7 +64,7 @@ export const ViewChips = memo(function ViewChips(props: ChipsProps): ReactElemen
   const wide = useIsWide();
   const { width } = useWindowDimensions();
   const { filter, grouping, oneLine, choose } = choices;
-  const icon = (name: IconName): IconName | undefined => (wide ? name : undefined);
+  const icon = (name: IconName): IconName | undefined => (width >= WITH_ICONS ? name : undefined);
   const today = <Chip label={t(wide ? 'board.week.thisWeek' : 'board.week.today')} onPress={onToday} />;
   const oneLineSwitch = {
     role: 'switch',
@@ -74,7 +75,7 @@ export const ViewChips = memo(function ViewChips(props: ChipsProps): ReactElemen
   return (
     <View style={styles.chips}>
       {wide && today}
-      <FilterChip withIcon={wide}>
+      <FilterChip withIcon={width >= WITH_ICONS}>
         {!wide && <CheckRow label={t('board.oneLine')} checked={oneLine} onChange={(on) => choose('oneLine', on)} />}
       </FilterChip>
       <Chip
