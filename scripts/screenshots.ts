@@ -9,7 +9,7 @@ import { signUp, type TestUser } from '../e2e/support/user';
 import { madeUpChanges } from '../services/sample/madeUpChanges';
 
 const FOLDER = join(__dirname, '../docs/images');
-const FOREMEN = ['Juan Ortiz', 'Ana Kim', 'Tom Novak', 'Lena Silva', 'Dev Patel', 'Omar Haddad'];
+const FOREMEN = ['Juan Ortiz', 'Ana Kim', 'Tom Novak', 'Lena Silva', 'Dev Patel', 'Sam Haddad'];
 const WIDE = { viewport: { width: 1440, height: 860 } };
 const PHONE = { viewport: { width: 390, height: 800 }, hasTouch: true, isMobile: true };
 
@@ -31,12 +31,20 @@ async function makeSample(serverUrl: string): Promise<Sample> {
     await foreman.api('POST', '/invites/redeem', { code });
     ownerIds.push(foreman.id);
   }
-  const changes = madeUpChanges({ seed: 7, project, ownerIds, now: Date.now() });
-  await planner.api('POST', `${route}/changes`, { deviceId: randomUUID(), changes });
-  const companyIds = changes.filter(({ kind }) => kind === 'company').map(({ targetId }) => targetId);
+  const changes = madeUpChanges({ seed: 7, project, ownerIds, now: Date.now(), showcase: true });
+  const deviceId = randomUUID();
+  const send = (some: typeof changes): Promise<unknown> =>
+    planner.api('POST', `${route}/changes`, { deviceId, changes: some });
+  // A promise stays with its owner only if he can mark it, so the foremen get their companies first.
+  const companies = changes.filter(({ kind }) => kind === 'company');
+  await send(companies);
   for (const [index, userId] of ownerIds.entries()) {
-    await planner.api('PATCH', `${route}/members/${userId}`, { role: 'lastPlanner', companyId: companyIds[index] });
+    await planner.api('PATCH', `${route}/members/${userId}`, {
+      role: 'lastPlanner',
+      companyId: companies[index].targetId,
+    });
   }
+  await send(changes.filter(({ kind }) => kind !== 'company'));
   return { planner, path: `/app${route}/board` };
 }
 
@@ -55,6 +63,10 @@ async function shootWide(page: Page): Promise<void> {
 
 async function shootPhone(page: Page): Promise<void> {
   await shoot(page, 'board-phone');
+  await page.getByTestId('day-name').nth(2).click();
+  await page.getByRole('toolbar').waitFor();
+  await shoot(page, 'board-select');
+  await page.keyboard.press('Escape');
   await openTab(page, 'Commitments');
   await page.getByRole('radio', { name: 'Everyone' }).click();
   const row = page.getByTestId('commitment').first();
