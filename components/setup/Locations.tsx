@@ -27,7 +27,7 @@ export function Locations(): ReactElement {
   const [openId, setOpenId] = useState<string | null>(null);
   const [addingInId, setAddingInId] = useState<string | null>(null);
   const open = locationOf(setup, openId);
-  const locations = useMemo(() => locationTree({ ...setup, locations: inLaneOrder(setup.locations) }), [setup]);
+  const locations = useMemo(() => locationTree(setup), [setup]);
 
   const renderRow = ({ id, name, depth }: Location, apart: boolean): ReactElement => {
     const path = locationPath(setup, id);
