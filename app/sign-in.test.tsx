@@ -102,7 +102,7 @@ it('takes the server from a pasted invite link, signs in with PKCE, and keeps th
   expect([page.search.includes('ABCD2345'), page.hash]).toEqual([false, '#invite=ABCD2345']);
   expect(await askedLink()).toBe('weekboard://app/join#ABCD2345');
 
-  const [key, token] = jest.mocked(SecureStore.setItemAsync).mock.calls[0];
+  const [key, token] = jest.mocked(SecureStore.setItemAsync).mock.lastCall!;
   expect([key, token]).toEqual([expect.stringMatching(/^[\w.-]+$/), 'refresh-secret']);
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain('refresh-secret');
 });
