@@ -1,6 +1,6 @@
 import { addDays, daysBetween, daysOf, lastDayOf, weekdayOf, weekOf } from '../plan/weeks';
 import { addWorkingDays, countWorkingDays, isWorkingDay, type WorkCalendar, workingDaysIn } from '../plan/workingDays';
-import type { Activity, Day, Span, Week, WeekRules } from '../types';
+import type { Activity, Day, Span, Week } from '../types';
 
 /** The dates of an activity, which in the backlog may lack either. */
 export type Dates = Pick<Activity, keyof Span>;
