@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { SessionBoundary } from '@/components/account/SessionBoundary';
+import { BreakdownBoundary } from '@/components/BreakdownBoundary';
 import { Startup } from '@/components/Startup';
 import { DialogHost, ToastHost } from '@/components/ui';
 import { linking, type RootParams } from '@/config/routes';
@@ -37,7 +38,10 @@ function ProjectsOrGate(): ReactElement | null {
 
 function Screens(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <BreakdownBoundary name={route.name}>{children}</BreakdownBoundary>}
+    >
       <Stack.Screen name="Projects" component={ProjectsOrGate} />
       <Stack.Screen name="Project" component={ProjectLayout} getId={({ params }) => params.projectId} />
       <Stack.Screen name="Join" getComponent={() => JoinScreen} />
@@ -55,12 +59,14 @@ export function Weekboard(): ReactElement {
       <SafeAreaProvider>
         <StatusBar style="dark" />
         <Startup>
-          <SessionBoundary signIn={(device) => <SignInScreen device={device} />}>
-            <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
-              <Screens />
-            </NavigationContainer>
-          </SessionBoundary>
-          <DialogHost />
+          <BreakdownBoundary name="the app">
+            <SessionBoundary signIn={(device) => <SignInScreen device={device} />}>
+              <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+                <Screens />
+              </NavigationContainer>
+            </SessionBoundary>
+            <DialogHost />
+          </BreakdownBoundary>
           <ToastHost />
         </Startup>
       </SafeAreaProvider>

@@ -72,3 +72,26 @@ test('the browser’s back button takes a tab’s sheet away with it, and forwar
   await page.goForward();
   await expect(name).toHaveValue('Structures');
 });
+
+test('a screen that throws says so and logs it, while the others go on working @phone', async ({ page, project }) => {
+  await project.addActivities([{ title: 'Pour deck', status: 'complete' }]);
+  await signIn(page, project.owner, project.path());
+  await expect(page.getByTestId('card')).toBeVisible();
+  // Only the chart draws SVG.
+  await page.evaluate(() => {
+    document.createElementNS = () => {
+      throw new TypeError('No SVG today');
+    };
+  });
+  await openTab(page, 'Insights');
+  await expect(page.getByRole('heading', { name: 'This screen could not be shown' })).toBeVisible();
+  const [log] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name: /^Save/ }).click()]);
+  expect(readFileSync(await log.path(), 'utf8')).toMatch(/drawing Insights.*No SVG today/s);
+
+  await openTab(page, 'Board');
+  await expect(page.getByTestId('card')).toBeVisible();
+  await openTab(page, 'Insights');
+  await page.evaluate(() => Reflect.deleteProperty(document, 'createElementNS'));
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByTestId('ppc-point')).toHaveCount(1);
+});

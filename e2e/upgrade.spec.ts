@@ -87,7 +87,7 @@ test('what 0.1.0 stored opens with no signal after the upgrade, and its queue dr
       await expect(badge).toHaveAccessibleName(deviceAfterSync.queue.length > 0 ? '1 needs attention' : 'Synced');
       await expectPpc(page, addressOf(id), deviceAfterSync);
       const [snapshot, insights] = [await read(`/projects/${id}/snapshot`), await read(`/projects/${id}/insights`)];
-      expect({ snapshot, insights }).toMatchObject({ ...lasting(serverAfterSync) });
+      expect(lasting({ snapshot, insights })).toMatchObject({ ...lasting(serverAfterSync) });
     }
   } finally {
     await server.dispose();

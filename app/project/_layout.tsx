@@ -4,6 +4,7 @@ import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-
 import { Activity as Pausable, type ReactElement, type ReactNode, useEffect } from 'react';
 
 import { ReasonPickerHost } from '@/components/activity/ReasonPicker';
+import { BreakdownBoundary } from '@/components/BreakdownBoundary';
 import { ProjectHeader } from '@/components/sync/ProjectHeader';
 import { ProjectProvider } from '@/components/sync/ProjectProvider';
 import { TabBar } from '@/components/TabBar';
@@ -54,7 +55,11 @@ function Tabs(): ReactElement {
       <Tab.Navigator
         tabBar={(props) => <CountedTabBar {...props} />}
         screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => <PausedBehind routeKey={route.key}>{children}</PausedBehind>}
+        screenLayout={({ route, children }) => (
+          <PausedBehind routeKey={route.key}>
+            <BreakdownBoundary name={route.name}>{children}</BreakdownBoundary>
+          </PausedBehind>
+        )}
       >
         <Tab.Screen name="Board" component={BoardScreen} />
         <Tab.Screen name="Commitments" getComponent={() => CommitmentsScreen} />
