@@ -1,3 +1,4 @@
+import { LIMITS } from '../../constants/limits';
 import { crewOf, durationOf } from './amounts';
 import type { DateReader } from './dates';
 import type { Header } from './header';
@@ -70,7 +71,8 @@ function fitsFor(dates: DateReader): Record<Role, (sample: Cell[], label: string
       (!areRowNumbers(sample) && (/id|ref|cod/i.test(label) || shareOf(sample, looksLikeId) > 0.5)),
     company: names,
     location: any,
-    code: any,
+    // P6's WBS paths are mostly too long for a code, and a few of them would be of no use.
+    code: (sample) => shareOf(sample, (cell) => textOf(cell).split(' ')[0].length > LIMITS.code) < 0.5,
     owner: names,
     week: () => false,
   };

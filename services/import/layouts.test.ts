@@ -59,6 +59,11 @@ describe('exports', () => {
     expect(reading.rows[0]).toMatchObject({ reference: null, code: null });
   });
 
+  test('WBS paths that are too long are not codes', async () => {
+    const { rows } = await read(lines('WBS Code,Activity Name', 'HS.1.3.1.2.2.1.2.2.4.15,Set forms'));
+    expect(rows).toMatchObject([{ title: 'Set forms', code: null }]);
+  });
+
   test('a header on two rows takes the planned dates, not the actual ones', async () => {
     const reading = await read(
       lines(
