@@ -81,6 +81,7 @@ function rowKind<Fields extends TProperties, Derived extends TProperties, Comman
     rev: OrNull(Rev),
   };
   return {
+    fields,
     row: Type.Object({ ...everyRow, ...fields, ...derived }),
     set: Type.Partial(Type.Object({ ...fields, ...commands, deleted: Type.Literal(true) }), CLOSED),
   };

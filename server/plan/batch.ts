@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '@/constants/limits';
 import { replaySetupRow } from '@/models/changes/applySetupChange';
 import { checkChange } from '@/models/changes/checkChange';
 import { cursorOf, seqOf } from '@/models/changes/cursor';

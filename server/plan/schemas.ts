@@ -38,7 +38,13 @@ export const batchBody = Type.Object({
 export const batchAnswer = Type.Object({
   now: Timestamp,
   cursor: Text,
-  results: List(Type.Object({ ...ChangeResult.properties, error: Type.Optional(OneOf(PROBLEM_CODES)) })),
+  results: List(
+    Type.Object({
+      ...ChangeResult.properties,
+      at: Type.Optional(Timestamp),
+      error: Type.Optional(OneOf(PROBLEM_CODES)),
+    }),
+  ),
 });
 
 const rowsOf = (fields: TProperties) =>
@@ -66,10 +72,10 @@ export const snapshotAnswer = Type.Object({
   now: Timestamp,
   project: Project,
   members: List(Member),
-  companies: rowsOf(ROW_KINDS.company.set.properties),
-  locations: rowsOf({ ...ROW_KINDS.location.set.properties, depth: Count }),
-  workBreakdowns: rowsOf(ROW_KINDS.workBreakdown.set.properties),
-  foremen: rowsOf(ROW_KINDS.foreman.set.properties),
+  companies: rowsOf({ ...ROW_KINDS.company.fields, reassignTo: OrNull(Id) }),
+  locations: rowsOf({ ...ROW_KINDS.location.fields, depth: Count }),
+  workBreakdowns: rowsOf(ROW_KINDS.workBreakdown.fields),
+  foremen: rowsOf(ROW_KINDS.foreman.fields),
   activities: rowsOf({
     ...ActivityFields.properties,
     promises: List(WeekPromise),
@@ -81,7 +87,7 @@ export const snapshotAnswer = Type.Object({
       id: Text,
       activityId: Text,
       week: Week,
-      ...Reason.properties,
+      ...Type.Required(Reason).properties,
       createdAt: Timestamp,
       createdBy: Text,
     }),
