@@ -35,6 +35,7 @@ test('in WebKit a week is planned, marked with no signal, synced and counted', a
 
   const width = await browser.run('return document.querySelector("[data-testid=card]").offsetWidth');
   await browser.drag(card('Pour deck'), width, 0);
+  await browser.click(button('Skip'));
   await eventually(async () => {
     assert.equal((await project.activity('Pour deck')).plannedStart, addDays(project.today, 1));
   });
