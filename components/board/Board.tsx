@@ -41,12 +41,16 @@ interface Props {
   onOpen(activityId: string): void;
 }
 
+/** Above this font scale a phone has no room for the PPC beside the week. */
+const LARGE_TEXT = 1.2;
+
 export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const { week, thisWeek, today, days, worked } = shown;
   const { t } = useTranslation();
   const wide = useIsWide();
   const { left, right } = useSafeAreaInsets();
-  const width = useWindowDimensions().width - left - right;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth - left - right;
   const setup = useSetup();
   const me = useMe();
   const choices = useBoardChoices();
@@ -113,7 +117,8 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const hasCards = lanes.some(({ rows }) => rows.length > 0);
   const missing =
     live(setup.companies).length === 0 ? 'noCompanies' : live(setup.locations).length === 0 ? 'noLocations' : null;
-  const oneToolRow = width >= ONE_TOOL_ROW;
+  const oneToolRow = width >= ONE_TOOL_ROW * fontScale;
+  const largeText = fontScale > LARGE_TEXT;
   const chips = (
     <ViewChips
       {...{ week, choices, selecting }}
@@ -125,14 +130,14 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
     <BoardContext value={tools}>
       <View style={[styles.board, { marginLeft: left, marginRight: right }]}>
         <View style={styles.toolbar}>
-          <View style={styles.toolRow}>
+          <View style={[styles.toolRow, largeText && styles.wrapping]}>
             <WeekSelector shown={shown} onWeek={showWeek} />
             {oneToolRow && chips}
             <PpcSummary
               tally={weekLanes?.tally ?? null}
               running={week === thisWeek}
               filtered={filtered}
-              style={[styles.ppc, oneToolRow && styles.ppcBesideChips]}
+              style={[styles.ppc, oneToolRow ? styles.ppcBesideChips : largeText && !wide && styles.ppcBelow]}
             />
           </View>
           {!oneToolRow && <View style={entry && !wide && styles.hidden}>{chips}</View>}
@@ -198,6 +203,8 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   toolbar: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: 10 },
   toolRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  wrapping: { flexWrap: 'wrap' },
+  ppcBelow: { width: '100%' },
   ppc: { marginLeft: 'auto' },
   ppcBesideChips: { flexShrink: 0, maxWidth: '28%' },
   besideTray: { flex: 1, flexDirection: 'row', gap: space.md, paddingHorizontal: space.md, paddingBottom: space.md },

@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Chip } from '@/components/ui';
 import { useBoardChoices } from '@/hooks/board/useBoardChoices';
@@ -9,12 +10,13 @@ import { FilterSheet } from './FilterSheet';
 
 interface Props {
   withIcon?: boolean;
+  style?: StyleProp<ViewStyle>;
   /** Further choices, for the foot of its sheet. */
   children?: ReactNode;
 }
 
 /** Shows and changes the project's one filter on this device. */
-export function FilterChip({ withIcon = true, children }: Props): ReactElement {
+export function FilterChip({ withIcon = true, style, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { filter, choose } = useBoardChoices();
   const [open, setOpen] = useState(false);
@@ -26,6 +28,7 @@ export function FilterChip({ withIcon = true, children }: Props): ReactElement {
         icon={withIcon ? icon : undefined}
         label={count > 0 ? t('board.filter.on', { count }) : t('board.filter.title')}
         selected={count > 0}
+        style={style}
         onPress={() => setOpen(true)}
       />
       {open && (

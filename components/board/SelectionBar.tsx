@@ -21,8 +21,9 @@ const ACTIONS = {
 type ActionName = keyof typeof ACTIONS;
 const [, ...LESSER] = Object.keys(ACTIONS) as ActionName[];
 
-/** From this width all its buttons share one line. */
-const ONE_LINE = 1060;
+/** From this width all its buttons share one line, and from the other their words stand at full size. */
+const ONE_LINE = 720;
+const FULL_WORDS = 1060;
 export const selectionBarHeight = (width: number): number =>
   width >= ONE_LINE ? SELECTION_BAR.oneLine : SELECTION_BAR.twoLines;
 
@@ -37,7 +38,7 @@ export function SelectionBar({ selection, width }: { selection: Selection; width
 
   const button = (name: ActionName): ReactElement => {
     const main = name === 'push';
-    const stacked = !main && !oneLine;
+    const stacked = !main && width < FULL_WORDS;
     const color = main ? colors.onPrimary : colors.primaryText;
     return (
       <Touchable

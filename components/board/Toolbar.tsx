@@ -65,7 +65,8 @@ export const ViewChips = memo(function ViewChips(props: ChipsProps): ReactElemen
   const { width } = useWindowDimensions();
   const { filter, grouping, oneLine, choose } = choices;
   const icon = (name: IconName): IconName | undefined => (width >= WITH_ICONS ? name : undefined);
-  const today = <Chip label={t(wide ? 'board.week.thisWeek' : 'board.week.today')} onPress={onToday} />;
+  const snug = !wide && styles.snug;
+  const today = <Chip style={snug} label={t(wide ? 'board.week.thisWeek' : 'board.week.today')} onPress={onToday} />;
   const oneLineSwitch = {
     role: 'switch',
     icon: 'chevron-collapse-outline',
@@ -73,20 +74,27 @@ export const ViewChips = memo(function ViewChips(props: ChipsProps): ReactElemen
     onPress: () => choose('oneLine', !oneLine),
   } as const;
   return (
-    <View style={styles.chips}>
+    <View style={[styles.chips, !wide && styles.snugChips]}>
       {wide && today}
-      <FilterChip withIcon={width >= WITH_ICONS}>
+      <FilterChip style={snug} withIcon={width >= WITH_ICONS}>
         {!wide && <CheckRow label={t('board.oneLine')} checked={oneLine} onChange={(on) => choose('oneLine', on)} />}
       </FilterChip>
       <Chip
         icon={icon(grouping === 'company' ? 'business-outline' : 'location-outline')}
         label={t(`board.grouping.${grouping}`)}
+        style={snug}
         accessibilityHint={t('board.grouping.hint')}
         onPress={() => choose('grouping', grouping === 'company' ? 'location' : 'company')}
       />
       {!wide && today}
       {onSelect && (
-        <Chip icon={icon('checkbox-outline')} label={t('board.select.start')} selected={selecting} onPress={onSelect} />
+        <Chip
+          icon={icon('checkbox-outline')}
+          label={t('board.select.start')}
+          selected={selecting}
+          style={snug}
+          onPress={onSelect}
+        />
       )}
       <PrintButton week={week} filter={filter} compact={width < ALL_IN_WORDS} />
       {width >= ALL_IN_WORDS ? (
@@ -118,5 +126,8 @@ const styles = StyleSheet.create({
   // As wide as the longest range, so that the arrow stays under the mouse from week to week.
   range: { minWidth: 176, textAlign: 'center' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6, rowGap: space.sm },
+  // A phone's chips share one line.
+  snugChips: { columnGap: space.xs },
+  snug: { flexGrow: 1, paddingHorizontal: 6 },
   switchOn: { backgroundColor: colors.primary },
 });
