@@ -115,7 +115,7 @@ test('no title is cut, in any script', async ({ page, project }) => {
 });
 
 test('the first drawing of another week has every card that is in view', async ({ page, planner }) => {
-  const companies = Array.from({ length: 12 }, (_, index) => `Trade ${index + 1}`);
+  const companies = Array.from({ length: 24 }, (_, index) => `Trade ${index + 1}`);
   const project = await seedProject(planner, { companies });
   const days = daysOf(addWeeks(project.thisWeek, 1), { weekStartDay: 1 });
   await project.addActivities([

@@ -41,11 +41,9 @@ test('a first week, by the screens alone: set up, invite, plan, work offline, re
     await button(page, 'Invite a member').click();
     await page.getByRole('combobox', { name: 'Company' }).selectOption({ label: company });
     await button(page, 'Create invite').click();
-    await page
-      .getByRole('group', { name: 'Invite code' })
-      .filter({ hasText: company })
-      .getByRole('button', { name: 'Copy link' })
-      .click();
+    await expect(page.getByRole('group', { name: 'Invite code' })).toContainText(company);
+    await button(page, 'Copy link').click();
+    await page.keyboard.press('Escape');
     const phone = await newDevice(PHONE);
     await phone.goto(await page.evaluate(() => navigator.clipboard.readText()));
     await createAccount(phone, name);
