@@ -63,15 +63,17 @@ export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', justifyContent: 'flex-end', gap: space.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
   button: { minHeight: 52, paddingHorizontal: space.sm, backgroundColor: colors.surface, ...shadow },
   fill: { flex: 1 },
+  // A single word cannot wrap, so in large type these two stack.
+  whole: { flexGrow: 1 },
   undo: { minWidth: 120 },
 });
 
 const LOOKS = {
-  complete: { icon: 'checkmark-circle', variant: 'success', style: styles.fill },
-  incomplete: { icon: 'close-circle', variant: 'danger', style: styles.fill },
+  complete: { icon: 'checkmark-circle', variant: 'success', style: styles.whole },
+  incomplete: { icon: 'close-circle', variant: 'danger', style: styles.whole },
   replan: { icon: 'arrow-redo-outline', variant: 'secondary', style: styles.fill },
   undo: { icon: 'arrow-undo-outline', variant: 'secondary', style: styles.undo },
 } as const;
