@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { idsOf } from '@/models/lists';
 import type { Instant } from '@/models/types';
 import { DAY, HOUR } from '../clock';
-import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 import { digest, newSecret } from './secrets';
 
@@ -22,16 +21,13 @@ export interface Tokens {
 }
 
 export async function findCaller(db: Db, accessToken: string, now: Instant): Promise<Caller | undefined> {
-  return (await readCallers(db, digest(accessToken), now))[0];
-}
-
-const readCallers = compiledOnce((db, hash: string, now: Instant) =>
-  db
+  return db
     .selectFrom('access_tokens')
     .select(['user_id as userId', 'session_id as sessionId'])
-    .where('hash', '=', hash)
-    .where('expires_at', '>', now),
-);
+    .where('hash', '=', digest(accessToken))
+    .where('expires_at', '>', now)
+    .executeTakeFirst();
+}
 
 export function startSession(db: Db, userId: string, now: Instant): Promise<Tokens> {
   return db.transaction().execute(async (trx) => {

@@ -3,7 +3,6 @@ import { isStorableText } from '@/models/text';
 import type { Instant, Member, Project, ProjectListing } from '@/models/types';
 import { isActive } from '../accounts/subscriptions';
 import { toIso } from '../clock';
-import { compiledOnce } from '../db/compiled';
 import type { Db, MembershipsTable, ProjectsTable } from '../db/tables';
 import { HttpError, ProjectGone } from '../http/errors';
 
@@ -24,13 +23,9 @@ type AccessRow = Selectable<ProjectsTable> & MemberRow & { subscribed_until: Ins
 const noSuchProject = (): HttpError =>
   new HttpError('not_found', 'This project does not exist, or you are not a member of it.');
 
-const readAccess = compiledOnce((db, userId: string, projectId: string) =>
-  selectAccess(db, userId).where('memberships.project_id', '=', projectId),
-);
-
 export async function findAccess(db: Db, projectId: string, userId: string, now: Instant): Promise<Access | undefined> {
   if (!isStorableText(projectId) || !isStorableText(userId)) return undefined;
-  const [row] = await readAccess(db, userId, projectId);
+  const row = await selectAccess(db, userId).where('memberships.project_id', '=', projectId).executeTakeFirst();
   return (
     row && {
       project: toProject(row, now),
@@ -74,20 +69,17 @@ export function requirePlanner({ member }: Access): void {
   if (member.role !== 'planner') throw new HttpError('forbidden', 'Only a planner can do this. Ask one.');
 }
 
-const touchProject = compiledOnce((trx, projectId: string) =>
-  trx
-    .updateTable('projects')
-    .set((row) => ({ seq: row.ref('seq') }))
-    .where('id', '=', projectId),
-);
-
 /**
  * Makes the project's writers take turns until the transaction ends. Call it first: as a write, it takes the row lock
  * in PostgreSQL and the write lock in SQLite, which refuses to upgrade a read that another process has overtaken.
  */
 export async function lockProject(trx: Db, projectId: string): Promise<void> {
   if (!isStorableText(projectId)) throw noSuchProject();
-  await touchProject(trx, projectId);
+  await trx
+    .updateTable('projects')
+    .set((row) => ({ seq: row.ref('seq') }))
+    .where('id', '=', projectId)
+    .execute();
 }
 
 /** Call it in the transaction that changes a member, so that each device's next difference carries the members. */
@@ -125,20 +117,17 @@ export async function listProjects(db: Db, userId: string, now: Instant): Promis
   return rows.map((row) => ({ ...toProject(row, now), role: row.role }));
 }
 
-const selectMembers = compiledOnce((db, projectId: string) =>
-  db
+/** Former members too, marked `deleted`. */
+export async function listMembers(db: Db, projectId: string): Promise<Member[]> {
+  const rows = await db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.user_id')
     .selectAll('memberships')
     .select('users.display_name')
     .where('project_id', '=', projectId)
     .orderBy('joined_at')
-    .orderBy('user_id'),
-);
-
-/** Former members too, marked `deleted`. */
-export async function listMembers(db: Db, projectId: string): Promise<Member[]> {
-  const rows = await selectMembers(db, projectId);
+    .orderBy('user_id')
+    .execute();
   return rows.map(toMember);
 }
 
@@ -151,7 +140,7 @@ function selectAccess(db: Db, userId: string) {
     .selectAll(['memberships', 'projects'])
     .select(['users.display_name', 'owners.subscribed_until'])
     .where('memberships.user_id', '=', userId)
-    .where('memberships.deleted', '=', sql.lit(0));
+    .where('memberships.deleted', '=', 0);
 }
 
 function toProject(row: AccessRow, now: Instant): Project {
