@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { HOUR } from '@/server/clock';
 import { manualClock, PASSWORD, startTestServer, type TestServer } from '@/server/testing/server';
+import { Unreadable } from '../storage/format';
 import { fetchAccount, renameAccount } from '../api/calls';
 import { noSignal, testDevice, working } from './testing/device';
 
@@ -98,7 +99,7 @@ describe('staying signed in', () => {
     const { user, device, api } = await signedIn();
     letAccessTokensExpire();
     vi.spyOn(device.tokens, 'present').mockRejectedValueOnce(new Error('The keychain is locked'));
-    await expect(fetchAccount(api)).rejects.toMatchObject({ code: 'unreachable' });
+    await expect(fetchAccount(api)).rejects.toBeInstanceOf(Unreadable);
     expect((await fetchAccount(api)).id).toBe(user.id);
   });
 

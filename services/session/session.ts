@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { User } from '@/models/types';
 import { hasCode, parseAnswer, send, unreachable } from '../api/transport';
 import { ApiError } from '../api/types';
+import { Unreadable } from '../storage/format';
 import { createAccess, signedOut } from './access';
 import { createSessionMemory, isUser } from './memory';
 import type { Session, SessionEnvironment, SessionState } from './types';
@@ -144,9 +145,11 @@ export function createSession({ server, transport, tokens, storage, tabs, clock 
         isSignedIn: () => isCurrent(userId),
         current: () => accessToken,
         refresh: () =>
-          // A locked keychain or a failed read is a reason to wait, like no signal.
+          // A locked keychain or a failed read is a reason to wait, but is no lack of signal.
           inTurn(() => refresh(userId)).catch((error: unknown) =>
-            Promise.reject(error instanceof ApiError ? error : unreachable()),
+            Promise.reject(
+              error instanceof ApiError ? error : new Unreadable('The token could not be read', { cause: error }),
+            ),
           ),
       }),
   };
