@@ -3,6 +3,7 @@ import type { Db } from '../db/tables';
 import { OperatorError } from '../operator-error';
 import { listMembers, listProjects, lockProject } from '../projects/access';
 import { deleteProject } from '../projects/projects';
+import { purgeDeletedProjects } from '../projects/purge';
 import { removeMember } from '../projects/team';
 import type { Settings } from '../settings';
 import { withUser } from './accounts';
@@ -27,6 +28,7 @@ export function removeProjectCommand(settings: Settings, id: string, options: Op
       await lockProject(trx, id.trim());
       await deleteProject(trx, id.trim());
     });
+    await purgeDeletedProjects(db);
     console.log(`Removed "${printable(project.name)}".`);
   });
 }
@@ -38,6 +40,7 @@ export function removeUserCommand(settings: Settings, email: string, options: Op
       owned.length > 0 ? `${email} and their projects: ${owned.map(({ name }) => `"${name}"`).join(', ')}` : email;
     requireYes(options, what);
     await db.transaction().execute((trx) => removeUser(trx, id));
+    await purgeDeletedProjects(db);
     console.log(`Removed ${printable(what)}.`);
   });
 }

@@ -1,6 +1,7 @@
 import { Migrator, sql } from 'kysely';
 import { OperatorError } from '../operator-error';
 import { rebuildMarked, type OnProgress } from '../plan/rebuild';
+import { purgeDeletedProjects } from '../projects/purge';
 import { MIGRATIONS } from './migrations';
 import type { Db } from './tables';
 
@@ -14,8 +15,12 @@ export const reportRebuild: OnProgress = (project, done, total) => {
 export async function migrate(db: Db): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
-  // After the last migration, since a rebuild is today's code and needs today's tables.
-  if (!error) return void (await rebuildMarked(db, Date.now(), reportRebuild));
+  if (!error) {
+    // After the last migration, since these are today's code and need today's tables.
+    await purgeDeletedProjects(db);
+    await rebuildMarked(db, Date.now(), reportRebuild);
+    return;
+  }
   const applied = await sql<{ name: string }>`select name from kysely_migration`.execute(db).catch(() => undefined);
   refuseNewerDatabase(applied?.rows.map(({ name }) => name) ?? []);
   throw error;

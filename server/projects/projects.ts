@@ -54,7 +54,10 @@ async function requireRoom(trx: Db, ownerId: string, now: Instant): Promise<void
     );
 }
 
-/** Leaves a tombstone for each member, so that their devices can tell this from a project that a restore has lost. */
+/**
+ * Leaves a tombstone for each member, so that their devices can tell this from a project that a restore has lost.
+ * Nobody can then reach the plan. Call `purgeDeletedProjects` after the transaction.
+ */
 export async function deleteProject(trx: Db, projectId: string): Promise<void> {
   for (const { userId, deleted } of await listMembers(trx, projectId)) {
     await trx
@@ -62,5 +65,6 @@ export async function deleteProject(trx: Db, projectId: string): Promise<void> {
       .values({ user_id: userId, project_id: projectId, cause: deleted ? 'removed' : 'deleted' })
       .execute();
   }
-  await trx.deleteFrom('projects').where('id', '=', projectId).execute();
+  for (const table of ['invites', 'memberships'] as const)
+    await trx.deleteFrom(table).where('project_id', '=', projectId).execute();
 }

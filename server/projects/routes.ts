@@ -10,6 +10,7 @@ import { once } from '../http/once';
 import { noContent, projectParams, requestId } from '../http/schemas';
 import { listProjects, requireMember, withLockedProject } from './access';
 import { deleteProject, insertProject } from './projects';
+import { purgeDeletedProjects } from './purge';
 
 export const projectRoutes: Routes = (app, { db, clock, live }) => {
   app.get(
@@ -64,6 +65,7 @@ export const projectRoutes: Routes = (app, { db, clock, live }) => {
         if (!(error instanceof ProjectGone && error.cause === 'deleted')) throw error;
       });
       live.announce(id);
+      await purgeDeletedProjects(db);
       return reply.code(204).send();
     },
   );
