@@ -12,12 +12,12 @@ config.resolver.resolveRequest = (context, name, platform) =>
     : context.resolveRequest(context, name, platform);
 
 // In a browser, a module is evaluated when it is first used, so the start does not pay for screens that it does not
-// show. Below the navigators a screen is evaluated whole, which lets `ActivityPreloader` do that ahead of the first tap.
-// Metro does this for named imports only, so screens have no default exports.
+// show. Metro does this for named imports only, so screens have no default exports. The activity's sheet is evaluated
+// whole, which lets `ActivityPreloader` do that ahead of the first tap, and so are the rules, whose loops are hot.
 const filesIn = (folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name));
-const evaluatedWhole = ['app', 'components', 'hooks', 'models']
+const evaluatedWhole = ['components/activity', 'components/ui', 'hooks', 'models']
   .flatMap((folder) => filesIn(join(__dirname, folder)))
-  .filter((file) => !file.endsWith('_layout.tsx'));
+  .concat(join(__dirname, 'app/project/activity.tsx'));
 const blockList = Object.fromEntries(evaluatedWhole.map((file) => [file, true]));
 
 config.transformer.getTransformOptions = async (_, { platform }) => ({

@@ -1,4 +1,3 @@
-import { Picker } from '@react-native-picker/picker';
 import { type ComponentProps, type ReactElement, useDeferredValue, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -10,6 +9,7 @@ import { controlStyles, Field, type FieldProps, type FocusRef } from './Field';
 import { FieldButton } from './FieldButton';
 import { Icon } from './Icon';
 import { OptionSearch } from './OptionSearch';
+import { Picker } from './Picker';
 import { View } from './plain';
 import { LONG_LIST } from './SearchList';
 import { Sheet } from './Sheet';
@@ -52,22 +52,21 @@ export function Select<T extends string | number | null>({
   const listed = useDeferredValue(true, Platform.OS !== 'web');
 
   // The web's picker hands back strings, so values travel as text everywhere.
+  const items = [
+    ...(chosen ? [] : [{ value: '', label: prompt }]),
+    ...options.filter((each) => listed || each === chosen),
+  ].map((option) => ({ value: String(option.value), label: option.label }));
   const picker = (props: object): ReactElement => (
     <Picker
       {...props}
+      items={items}
       enabled={!disabled}
       selectedValue={chosen ? String(value) : ''}
       onValueChange={(picked) => {
         const option = options.find((each) => String(each.value) === picked);
         if (option) onChange(option.value);
       }}
-    >
-      {[...(chosen ? [] : [{ value: '', label: prompt }]), ...options.filter((each) => listed || each === chosen)].map(
-        (option) => (
-          <Picker.Item key={String(option.value)} value={String(option.value)} label={option.label} />
-        ),
-      )}
-    </Picker>
+    />
   );
 
   const closeWheel = (): void => setWheelOpen(false);
