@@ -9,7 +9,7 @@ import { PpcChart } from '@/components/charts/PpcChart';
 import { ReasonBars } from '@/components/charts/ReasonBars';
 import { WeekList } from '@/components/charts/WeekList';
 import { PrintInsightsButton } from '@/components/print/PrintInsightsButton';
-import { Card, EmptyState, Loading, Page, Select, Text, View } from '@/components/ui';
+import { BelowTheFold, Card, EmptyState, Loading, Page, Select, Text, View } from '@/components/ui';
 import { space, tones } from '@/constants/theme';
 import { type InsightsChoice, useInsights } from '@/hooks/useInsights';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -76,17 +76,21 @@ export function InsightsScreen(): ReactElement {
                 {t('insights.keptMeans')}
               </Text>
             </Card>
-            <Card title={t('insights.companies')}>
-              <CompanyTable companies={report.companies} />
+            <BelowTheFold>
+              <Card title={t('insights.companies')}>
+                <CompanyTable companies={report.companies} />
+              </Card>
+            </BelowTheFold>
+          </View>
+          <BelowTheFold>
+            <View style={styles.side}>
+              <ReasonBars kind="misses" causes={report.misses} />
+              <ReasonBars kind="slips" causes={report.slips} />
+            </View>
+            <Card title={t('insights.weeks')} style={styles.whole}>
+              <WeekList weeks={report.weeks} />
             </Card>
-          </View>
-          <View style={styles.side}>
-            <ReasonBars kind="misses" causes={report.misses} />
-            <ReasonBars kind="slips" causes={report.slips} />
-          </View>
-          <Card title={t('insights.weeks')} style={styles.whole}>
-            <WeekList weeks={report.weeks} />
-          </Card>
+          </BelowTheFold>
         </View>
       )}
     </Page>

@@ -8,7 +8,7 @@ import { Locations } from '@/components/setup/Locations';
 import { ProjectCard } from '@/components/setup/ProjectCard';
 import { DeleteProject } from '@/components/setup/DeleteProject';
 import { Team } from '@/components/setup/Team';
-import { Page, View } from '@/components/ui';
+import { BelowTheFold, Page, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 
@@ -20,13 +20,17 @@ export function SetupScreen(): ReactElement {
         <View style={[styles.stack, wide && styles.column]}>
           <ImportOffer />
           <Companies />
-          <Locations />
-          <Codes />
+          <BelowTheFold>
+            <Locations />
+            <Codes />
+          </BelowTheFold>
         </View>
         <View style={[styles.stack, wide && styles.column]}>
-          <Team />
-          <ProjectCard />
-          <DeleteProject />
+          <BelowTheFold>
+            <Team />
+            <ProjectCard />
+            <DeleteProject />
+          </BelowTheFold>
         </View>
       </View>
     </Page>

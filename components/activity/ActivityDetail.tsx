@@ -1,6 +1,6 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 
-import { Banner, Sheet, Text } from '@/components/ui';
+import { Banner, BelowTheFold, Sheet, Text } from '@/components/ui';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useActivityForm } from '@/components/activity/useActivityForm';
 import { useFieldText } from '@/hooks/useFieldText';
@@ -101,17 +101,19 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
         <BacklogPanel {...{ activity, shownWeek }} control={form.control} onCommit={canEdit ? commit : undefined} />
       )}
       {canEdit && <MoreActions {...{ activity, shownWeek, run, onShowWeek }} onDeleted={leave} />}
-      {showsForm ? (
-        <ActivityFields control={form.control} onCompanyChosen={followCompany} onSubmit={save} />
-      ) : (
-        <ActivityFacts activity={activity} />
-      )}
-      {activity.reference ? (
-        <Text selectable variant="small" secondary>
-          {t('activity.history.set', { field: text.name('reference'), to: activity.reference })}
-        </Text>
-      ) : null}
-      <HistoryLog activity={forHistory} />
+      <BelowTheFold>
+        {showsForm ? (
+          <ActivityFields control={form.control} onCompanyChosen={followCompany} onSubmit={save} />
+        ) : (
+          <ActivityFacts activity={activity} />
+        )}
+        {activity.reference ? (
+          <Text selectable variant="small" secondary>
+            {t('activity.history.set', { field: text.name('reference'), to: activity.reference })}
+          </Text>
+        ) : null}
+        <HistoryLog activity={forHistory} />
+      </BelowTheFold>
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 export { Badge } from './Badge';
 export { type Action, Banner } from './Banner';
+export { BelowTheFold } from './BelowTheFold';
 export { Button, type ButtonVariant, IconButton, RoundButton } from './Button';
 export { Card } from './Card';
 export { Chip } from './Chip';

@@ -1,4 +1,4 @@
-import { addWeeks, daysOf } from '../plan/weeks';
+import { addWeeks, daysOf, lastDayOf } from '../plan/weeks';
 import { insightWeeks } from '../ppc/insights';
 import type { Week, WeekRules } from '../types';
 
@@ -17,7 +17,9 @@ export interface Timeline {
 
 /** A week is never divided: it belongs to the month of its middle day. */
 function monthOf(week: Week, rules: WeekRules): Month {
-  const days = daysOf(week, rules);
+  const last = lastDayOf(week, rules);
+  // Listing the days of a whole job is slow, and even of 13 days the middle one is only six before the last.
+  const days = Number(last.slice(8)) > 6 ? [last] : daysOf(week, rules);
   return days[Math.floor(days.length / 2)].slice(0, 7) as Month;
 }
 
