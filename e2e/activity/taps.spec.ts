@@ -1,32 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
 import { addWeeks } from '../../models/plan/weeks';
 import { expect, openTab, signIn, test, toast } from '../support';
-import { isPhone, middleOf } from '../support/board';
+import { doubleTap } from '../support/doubleTap';
 import { button, field, onServer, reasonPicker, row, sheet } from './steps';
-
-/**
- * Taps, waits for `effect`, and taps the same spot again. The second tap is stamped `gapMs` after the first, so that
- * a busy machine cannot make it a deliberate one.
- */
-async function doubleTap(page: Page, target: Locator, gapMs: number, effect?: () => Promise<unknown>) {
-  await target.click({ trial: true });
-  const { x, y } = await middleOf(target);
-  const cdp = await page.context().newCDPSession(page);
-  async function tap(timestamp: number) {
-    if (isPhone(page)) {
-      await cdp.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }], timestamp });
-      await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
-      return;
-    }
-    for (const type of ['mousePressed', 'mouseReleased'] as const) {
-      await cdp.send('Input.dispatchMouseEvent', { type, x, y, button: 'left', clickCount: 1, timestamp });
-    }
-  }
-  const first = Date.now();
-  await tap(first / 1000);
-  await Promise.all([effect?.(), page.waitForTimeout(gapMs)]);
-  await tap((first + gapMs) / 1000);
-}
 
 test('a second tap acts on nothing that the first put there', async ({ page, project }) => {
   const titles = ['A', 'B', 'C', 'D'].map((letter) => `Pour ${letter}`);
