@@ -1,19 +1,19 @@
-import type { Static } from '@sinclair/typebox';
 import { LIMITS } from '@/constants/limits';
 import type { BatchAnswer } from '@/models/packed/messages';
 import { toIso } from '../clock';
 import type { Routes } from '../context';
 import { HttpError } from '../http/errors';
+import { projectParams } from '../http/schemas';
 import { withLockedProject } from '../projects/access';
 import { applyBatch } from './apply-batch';
 import { cursorAt } from './log';
 import { readDifference, requireOwnForm } from './packed-form';
 import { seqOfKnown } from './reading';
 import { isSmall } from './recent-differences';
-import { batchAnswer, batchBody, projectParams } from './schemas';
+import { batchAnswer, batchBody } from './schemas';
 
 export const changeRoutes: Routes = (app, { db, clock, live, differences }) => {
-  app.post<{ Params: { id: string }; Body: Static<typeof batchBody> }>(
+  app.post(
     '/projects/:id/changes',
     {
       bodyLimit: LIMITS.bytesPerBatch,

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { Type, type Static } from '@sinclair/typebox';
+import { Type } from '@sinclair/typebox';
 import type { FastifyReply } from 'fastify';
 import { insightWeeks, summarise } from '@/models/ppc/insights';
 import { idsOf } from '@/models/lists';
@@ -9,6 +9,7 @@ import { isWeek, weekAt } from '@/models/plan/weeks';
 import { toIso } from '../clock';
 import type { Routes } from '../context';
 import { HttpError, invalidField } from '../http/errors';
+import { projectParams } from '../http/schemas';
 import { requireMember } from '../projects/access';
 import { activitiesByWeek, readActivityRows } from './activity-rows';
 import { cursorAt } from './log';
@@ -20,7 +21,6 @@ import * as schemas from './schemas';
 import { readSetup } from './setup-rows';
 import { SharedDownloads } from './shared-downloads';
 
-type Params = { id: string };
 type Text = AsyncIterable<string | Buffer> | string;
 
 const send = (reply: FastifyReply, type: string, body: Text): FastifyReply =>
@@ -40,12 +40,12 @@ async function* startingWith(first: string, rest: AsyncIterable<Buffer>): AsyncG
 export const readRoutes: Routes = (app, { db, clock, differences }) => {
   const downloads = new SharedDownloads();
 
-  app.get<{ Params: Params; Querystring: Static<typeof schemas.snapshotQuery> }>(
+  app.get(
     '/projects/:id/snapshot',
     {
       schema: {
         summary: 'The whole plan, or what changed after a cursor',
-        params: schemas.projectParams,
+        params: projectParams,
         querystring: schemas.snapshotQuery,
         response: { 200: schemas.snapshotAnswer },
       },
@@ -106,12 +106,12 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
       return { seq, setup: await readSetup(trx, project), ids: [activityId] };
     });
 
-  app.get<{ Params: Params; Querystring: { form?: string } }>(
+  app.get(
     '/projects/:id/history',
     {
       schema: {
         summary: "Every activity's history, in the app's compact form",
-        params: schemas.projectParams,
+        params: projectParams,
         querystring: schemas.formQuery,
       },
     },
@@ -128,7 +128,7 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
     },
   );
 
-  app.get<{ Params: Params & { activityId: string }; Querystring: { form?: string } }>(
+  app.get(
     '/projects/:id/activities/:activityId/history',
     {
       schema: {
@@ -147,12 +147,12 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
     },
   );
 
-  app.get<{ Params: Params; Querystring: Static<typeof schemas.insightsQuery> }>(
+  app.get(
     '/projects/:id/insights',
     {
       schema: {
         summary: 'PPC for 12 weeks, and the reasons for misses',
-        params: schemas.projectParams,
+        params: projectParams,
         querystring: schemas.insightsQuery,
         response: { 200: schemas.insightsAnswer },
       },

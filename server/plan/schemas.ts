@@ -15,7 +15,6 @@ const form = Type.Optional(
 );
 const since = Type.Optional(Type.String({ ...Rev, description: 'A cursor from an earlier answer.' }));
 
-export const projectParams = Type.Object({ id: Text });
 export const activityParams = Type.Object({ id: Text, activityId: Id });
 export const formQuery = Type.Object({ form });
 export const snapshotQuery = Type.Object({ since, form, whole: Type.Optional(OneOf(['true'])) });
