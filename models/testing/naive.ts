@@ -29,7 +29,8 @@ const makes = ({ set }) => set.title && set.companyId && set.locationId;
 /** The Undo that has taken this change back, if one has. */
 function undoOf(change, log) {
   const hasUndo = (each) => log.some(({ undoes }) => undoes === each.id);
-  const undo = log.find(({ undoes }) => undoes === change.id);
+  // The server takes back an Undo whose fellows have lost, as when the rest of a split has been promised.
+  const undo = log.find((each) => each.undoes === change.id && !undoOf(each, log));
   const before = (other) => log.slice(0, log.indexOf(other)).filter((each) => !hasUndo(each));
   const week = change.set.committedWeek;
   const needsIt = (other) =>
@@ -39,7 +40,8 @@ function undoOf(change, log) {
       !isMove(other) &&
       ['status', 'plannedStart', 'ownerId', 'cutShort'].some((field) => field in other.set) &&
       !before(other).some(({ set }) => set.committedWeek === week));
-  const others = log.slice(log.indexOf(change) + 1).filter((other) => other.by !== change.by && !other.undoes);
+  const later = log.slice(log.indexOf(change) + 1).filter(({ undoes }) => !undoes);
+  const others = later.filter(({ by }) => by !== change.by || undo?.forcedBy);
   return undo && !others.some((other) => needsIt(other) && !undoOf(other, log)) ? undo : undefined;
 }
 
