@@ -31,6 +31,8 @@ const BLANK_EDIT = { field: '' as HistoryField, from: '', to: '', lost: false };
 export function packHistories(histories: readonly (readonly [id: string, LazyHistory])[]): PackedHistories {
   const lists = histories.map(([, { read }]) => read());
   const events = lists.flat().map(({ seq, at, arrivedAt, by, week, undone = false, edits }) => {
+    // The app shows it to the minute, and events that arrived in one minute then share a word.
+    arrivedAt &&= arrivedAt - (arrivedAt % 60_000);
     return { seq: seq ?? 0, at, arrivedAt, by, week, undone, edits: edits.length };
   });
   const counts = histories.map(([, { from }], row) => ({ from, events: lists[row].length }));
