@@ -19,6 +19,7 @@ export const schemas = {
   liveDifference: packed.LiveDifference,
   snapshotHeader: packed.SnapshotHeader,
   batchAnswer: packed.BatchAnswer,
+  unchangedProjects: packed.UnchangedProjects,
   projectList: packed.ProjectList,
   ...storedSchemas,
 };

@@ -4,13 +4,13 @@ import type { FastifyReply } from 'fastify';
 import { insightWeeks, summarise } from '@/models/ppc/insights';
 import { idsOf } from '@/models/lists';
 import { chunksOf } from '@/models/packed/chunks';
-import type { SnapshotHeader } from '@/models/packed/messages';
+import type { LiveDifference, SnapshotHeader } from '@/models/packed/messages';
 import { isWeek, weekAt } from '@/models/plan/weeks';
 import { toIso } from '../clock';
 import type { Routes } from '../context';
 import { HttpError, invalidField } from '../http/errors';
 import { projectParams } from '../http/schemas';
-import { requireMember } from '../projects/access';
+import { listAccess, requireMember } from '../projects/access';
 import { activitiesByWeek, readActivityRows } from './activity-rows';
 import { cursorAt } from './log';
 import { chunkLines, historyLines, line, readDifference, requireOwnForm } from './packed-form';
@@ -94,6 +94,30 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
         });
       });
       return send(reply, query.form ? LINES : JSON_TYPE, body);
+    },
+  );
+
+  app.post(
+    '/projects/unchanged',
+    {
+      schema: {
+        summary: "Which of these projects are still at their cursors, in the app's compact form",
+        body: schemas.unchangedBody,
+      },
+    },
+    async ({ userId, body }) => {
+      requireOwnForm(body.form);
+      const cursors = new Map(body.projects.map(({ id, cursor }) => [id, cursor]));
+      return inOneView(db, async (trx) => {
+        const unchanged: LiveDifference[] = [];
+        for (const access of await listAccess(trx, userId, clock.now())) {
+          const after = cursorAt(access);
+          const difference =
+            cursors.get(access.project.id) === after && (await readDifference(trx, access, access.seq));
+          if (difference) unchanged.push({ after, difference });
+        }
+        return { unchanged };
+      });
     },
   );
 

@@ -26,16 +26,7 @@ const noSuchProject = (): HttpError =>
 export async function findAccess(db: Db, projectId: string, userId: string, now: Instant): Promise<Access | undefined> {
   if (!isStorableText(projectId) || !isStorableText(userId)) return undefined;
   const row = await selectAccess(db, userId).where('memberships.project_id', '=', projectId).executeTakeFirst();
-  return (
-    row && {
-      project: toProject(row, now),
-      member: toMember(row),
-      seq: row.seq,
-      tag: row.tag,
-      teamSeq: row.team_seq,
-      logBytes: row.log_bytes,
-    }
-  );
+  return row && toAccess(row, now);
 }
 
 /** One query. Throws 404 unless the user is a current member. */
@@ -112,9 +103,14 @@ export function withLockedProject<Result>(
   });
 }
 
-export async function listProjects(db: Db, userId: string, now: Instant): Promise<ProjectListing[]> {
+/** To each of the user's projects, oldest first. */
+export async function listAccess(db: Db, userId: string, now: Instant): Promise<Access[]> {
   const rows = await selectAccess(db, userId).orderBy('projects.created_at').orderBy('projects.id').execute();
-  return rows.map((row) => ({ ...toProject(row, now), role: row.role }));
+  return rows.map((row) => toAccess(row, now));
+}
+
+export async function listProjects(db: Db, userId: string, now: Instant): Promise<ProjectListing[]> {
+  return (await listAccess(db, userId, now)).map(({ project, member }) => ({ ...project, role: member.role }));
 }
 
 /** Former members too, marked `deleted`. */
@@ -141,6 +137,11 @@ function selectAccess(db: Db, userId: string) {
     .select(['users.display_name', 'owners.subscribed_until'])
     .where('memberships.user_id', '=', userId)
     .where('memberships.deleted', '=', 0);
+}
+
+function toAccess(row: AccessRow, now: Instant): Access {
+  const { seq, tag, team_seq: teamSeq, log_bytes: logBytes } = row;
+  return { project: toProject(row, now), member: toMember(row), seq, tag, teamSeq, logBytes };
 }
 
 function toProject(row: AccessRow, now: Instant): Project {

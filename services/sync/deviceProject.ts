@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { LiveDifference } from '@/models/packed/messages';
 import { needsUsage } from '@/models/plan/usage';
 import type { Draft, HistoryEvent, Instant, Week } from '@/models/types';
 import { weekAt } from '@/models/plan/weeks';
@@ -76,6 +77,10 @@ export class DeviceProject implements ProjectSync {
     return this.view.hasPending;
   }
 
+  get cursor(): string | undefined {
+    return this.data.snapshot.cursor;
+  }
+
   /** As the snapshot has it, whether or not the project is open. */
   get storedName(): string | undefined {
     return this.data.snapshot.stored && this.data.snapshot.replica.setup?.project.name;
@@ -141,19 +146,18 @@ export class DeviceProject implements ProjectSync {
     this.data.queue.redate(redate);
   }
 
-  async sync(): Promise<boolean> {
-    if (['unreadable', 'appFault'].includes(this.state.getState().status)) await this.read();
-    return this.loop.run();
+  sync(): Promise<boolean> {
+    return this.syncWith(undefined);
   }
 
   /** After a spell offline the whole queue goes in one batch, not in the small ones that its failures left. */
-  syncOnNewConnection(): Promise<boolean> {
+  syncOnNewConnection(news?: LiveDifference): Promise<boolean> {
     this.loop.forgetFailures();
-    return this.sync();
+    return this.syncWith(news && this.api.readLiveDifference(news));
   }
 
   async download(): Promise<boolean> {
-    await this.loop.run(true);
+    await this.loop.run({ afresh: true });
     const { pause } = this.state.getState();
     return (pause === null || pause === 'lapsed') && this.maintenance.run();
   }
@@ -222,6 +226,11 @@ export class DeviceProject implements ProjectSync {
     this.loop.stop();
     this.maintenance.stop();
     this.rest();
+  }
+
+  private async syncWith(live: LiveDifference | undefined): Promise<boolean> {
+    if (['unreadable', 'appFault'].includes(this.state.getState().status)) await this.read();
+    return this.loop.run({ live });
   }
 
   /** When storage refuses, the change stays listed as it was, which is the answer. */

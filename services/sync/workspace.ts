@@ -11,6 +11,7 @@ import { DeviceProject } from './deviceProject';
 import { Scheduler, type Attempt } from './scheduler';
 import { ServerClock } from './clock/serverClock';
 import { pauseFor } from './exchange/pause';
+import { syncProject, syncStored } from './storedProjects';
 import type { ProjectSummary, SyncEnvironment, WorkspaceState } from './types';
 import { UNREAD } from './view/projectView';
 
@@ -73,12 +74,10 @@ class DeviceWorkspace implements Workspace {
   }
 
   async syncAll(): Promise<boolean> {
-    const sync = async (project: DeviceProject): Promise<boolean> =>
-      (await project.syncOnNewConnection()) || project.state.getState().absence !== null;
     // An open project goes first, with any queue that is known to wait: the signal may not last.
     const first = [...this.projects.values()].filter((project) => project.isOpen || project.hasPending);
     const listing = this.state.getState().listed ? undefined : this.refreshList();
-    const syncedFirst = await Promise.all(first.map(sync));
+    const syncedFirst = await Promise.all(first.map((project) => syncProject(project)));
     const keys = await this.storage.list().catch(() => undefined);
     if (!keys) return false;
     const stored = keys
@@ -87,14 +86,7 @@ class DeviceWorkspace implements Workspace {
     const others = [...new Set(stored.map(({ projectId }) => this.project(projectId)))].filter(
       (project) => !first.includes(project),
     );
-    const synced = await Promise.all([
-      listing ?? this.refreshList(),
-      ...syncedFirst,
-      ...others.map(async (project) => {
-        if (!project.isOpen) await project.read();
-        return sync(project);
-      }),
-    ]);
+    const synced = await Promise.all([listing ?? this.refreshList(), ...syncedFirst, syncStored(this.env, others)]);
     return synced.every(Boolean);
   }
 

@@ -15,7 +15,7 @@ export interface Round {
   needsPlan: boolean;
   /** Whether the whole plan has yet to be downloaded, though one is stored. */
   afresh: boolean;
-  /** What the socket brought. It takes the place of a call, if it is just what the device lacks. */
+  /** What the socket brought, or one call for many projects. It takes the place of a call, if it is just what the device lacks. */
   live?: LiveDifference;
 }
 
@@ -42,7 +42,7 @@ export class Exchange {
     private readonly data: ProjectData,
     private readonly api: PlanApi,
     private readonly clock: ServerClock,
-    private readonly events: DataEvents,
+    private readonly events: DataEvents & { onConfirmed(): void },
   ) {}
 
   /** Calls that failed for want of any signal say nothing about the connection that has come. */
@@ -54,7 +54,8 @@ export class Exchange {
   async run(asked: Round): Promise<RoundResult> {
     const { snapshot } = this.data;
     const round: Progress = { ...asked, isCurrent: await this.data.locked(() => this.catchUp(asked.live)) };
-    if ((round.needsPlan && !snapshot.cursor) || this.isReadOnly(round)) await this.download(round);
+    if ((round.needsPlan && !snapshot.cursor) || (this.isReadOnly(round) && !round.isCurrent))
+      await this.download(round);
     // Each step says whether it found work. The queue goes first: the signal may not last, and its answer brings the news.
     while (
       (await this.checkClock(round)) ||
@@ -98,7 +99,7 @@ export class Exchange {
     // A restored server, or too far behind: the whole plan comes first, and the batch goes again.
     else if (snapshot.cursor && !answer.difference) await this.download(round);
     else {
-      await this.store(() => storeResults(this.data, batch, answer, this.clock.now()));
+      await this.store(() => storeResults(this.data, batch, answer, this.clock.now(), this.events.onConfirmed));
       round.isCurrent = true;
     }
     return true;

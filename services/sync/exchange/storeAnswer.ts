@@ -7,12 +7,16 @@ import type { WholePlan } from './planApi';
 import type { ProjectData } from '../projectData';
 import { rightsIn } from '../queue/refusals';
 
-/** An entry leaves the queue last: once it is among the accepted changes, and a download that includes it is stored. */
+/**
+ * An entry leaves the queue last: once it is among the accepted changes, and a download that includes it is stored.
+ * `onStored` comes before that, since all is safe by then, and removing a long queue's keys is slow.
+ */
 export async function storeResults(
   data: ProjectData,
   batch: readonly Entry[],
   { results, cursor, difference }: BatchAnswer,
   now: Instant,
+  onStored: () => void,
 ): Promise<void> {
   const { queue, snapshot } = data;
   const accepted: Entry[] = [];
@@ -42,6 +46,7 @@ export async function storeResults(
     await snapshot.remove({ staysInMemory: true });
     await record();
   }
+  if (snapshot.stored) onStored();
   await queue.remove(accepted);
 }
 

@@ -45,7 +45,8 @@ export class SyncLoop implements LiveListener {
   private quietUntil = -Infinity;
 
   constructor(private readonly parts: SyncLoopParts) {
-    this.exchange = new Exchange(parts.data, parts.api, parts.clock, parts);
+    const onConfirmed = (): void => parts.view.publish({ pause: null, confirmedAt: parts.clock.now() });
+    this.exchange = new Exchange(parts.data, parts.api, parts.clock, { ...parts, onConfirmed });
     this.scheduler = new Scheduler(parts.timers, () => this.attempt());
   }
 
@@ -53,16 +54,20 @@ export class SyncLoop implements LiveListener {
     return this.scheduler.isIdle;
   }
 
-  run(afresh = false): Promise<boolean> {
+  /** `live` is used only if the attempt can start at once, and so cannot have grown stale. */
+  run({ afresh = false, live }: Partial<Round> = {}): Promise<boolean> {
     this.afresh ||= afresh;
-    return this.scheduler.run();
+    this.live = live;
+    const attempt = this.scheduler.run();
+    this.live = undefined;
+    return attempt;
   }
 
   /** A sync that nobody asked for in person, which therefore respects the server's Retry-After. */
-  nudge(): void {
+  nudge(live?: LiveDifference): void {
     const wait = this.quietUntil - this.parts.timers.elapsed();
     if (wait > 0) this.scheduler.runIn(wait);
-    else void this.run();
+    else void this.run({ live });
   }
 
   forgetFailures(): void {
@@ -80,9 +85,7 @@ export class SyncLoop implements LiveListener {
     } else if (!cursor || cursor !== this.parts.data.snapshot.cursor) {
       // Only a call measures the clock's error, so even a steady stream of differences has one now and then.
       const askedLately = Math.abs(this.parts.timers.now() - this.askedAt) < SLOW_POLL_MS;
-      this.live = live && askedLately ? this.parts.api.readLiveDifference(live) : undefined;
-      this.nudge();
-      this.live = undefined;
+      this.nudge(live && askedLately ? this.parts.api.readLiveDifference(live) : undefined);
     }
   }
 
