@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceAlt,
   },
   given: { borderColor: tones.danger.mark, backgroundColor: tones.danger.fill },
-  label: { textAlign: 'center' },
+  label: { maxWidth: '100%', textAlign: 'center' },
 });
