@@ -1,6 +1,16 @@
 import { defineConfig } from 'vitest/config';
 
+const ALL = ['{simulation,models,services,server,scripts,locales}/**/*.test.ts'];
+/** `npm test` leaves these to `npm run test:slow`. */
+const SLOW = ['simulation/seeds.test.ts', 'scripts/prebuild.test.ts'];
+
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
-  test: { include: ['{simulation,models,services,server,scripts,locales}/**/*.test.ts'], testTimeout: 60_000 },
+  test: {
+    testTimeout: 60_000,
+    projects: [
+      { extends: true, test: { name: 'quick', include: ALL, exclude: SLOW } },
+      { extends: true, test: { name: 'slow', include: SLOW } },
+    ],
+  },
 });
