@@ -1,5 +1,6 @@
 // Runs the simulation once for each planted bug, swapped in as the code is loaded. No file is changed.
 import { createVitest } from 'vitest/node';
+import config from '../vitest.config.mjs';
 import { PLANTED_BUGS } from './planted-bugs.mjs';
 
 async function firstFailingSeed({ file, right, wrong }: (typeof PLANTED_BUGS)[string]): Promise<string | undefined> {
@@ -11,8 +12,9 @@ async function firstFailingSeed({ file, right, wrong }: (typeof PLANTED_BUGS)[st
   };
   const vitest = await createVitest(
     'test',
-    { watch: false, bail: 1, reporters: [{}] },
-    { plugins: [{ name: 'plant', enforce: 'pre', transform }] },
+    // Vitest hands no plugin on to the projects of a config file.
+    { config: false, watch: false, bail: 1, reporters: [{}], testTimeout: config.test?.testTimeout },
+    { resolve: config.resolve, plugins: [{ name: 'plant', enforce: 'pre', transform }] },
   );
   const { testModules } = await vitest.start(['simulation/seeds']);
   await vitest.close();
