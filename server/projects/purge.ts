@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Db } from '../db/tables';
 
 /** Some tens of milliseconds of work, after which other people's edits get their turn. */
-const ROWS_PER_DELETE = 1_000;
+const ROWS_PER_DELETE = 250;
 
 /** Removes what is left of deleted projects, which are those without members. An interrupted run goes on at the next. */
 export async function purgeDeletedProjects(db: Db): Promise<void> {
