@@ -146,14 +146,15 @@ export class DeviceProject implements ProjectSync {
     this.data.queue.redate(redate);
   }
 
-  sync(): Promise<boolean> {
-    return this.syncWith(undefined);
+  async sync(live?: LiveDifference): Promise<boolean> {
+    if (['unreadable', 'appFault'].includes(this.state.getState().status)) await this.read();
+    return this.loop.run({ live });
   }
 
   /** After a spell offline the whole queue goes in one batch, not in the small ones that its failures left. */
   syncOnNewConnection(news?: LiveDifference): Promise<boolean> {
     this.loop.forgetFailures();
-    return this.syncWith(news && this.api.readLiveDifference(news));
+    return this.sync(news && this.api.readLiveDifference(news));
   }
 
   async download(): Promise<boolean> {
@@ -226,11 +227,6 @@ export class DeviceProject implements ProjectSync {
     this.loop.stop();
     this.maintenance.stop();
     this.rest();
-  }
-
-  private async syncWith(live: LiveDifference | undefined): Promise<boolean> {
-    if (['unreadable', 'appFault'].includes(this.state.getState().status)) await this.read();
-    return this.loop.run({ live });
   }
 
   /** When storage refuses, the change stays listed as it was, which is the answer. */
