@@ -4,16 +4,16 @@ import { idsOf } from '../lists';
 import { blanks } from '../plan/fields';
 import type * as packed from '../schemas/packed';
 import type { Activity, WeekPromise } from '../types';
+import { inBrief, usualPromise, type BriefActivity } from './brief';
 import { MalformedData } from './dictionary';
 import { unpackFirstVersion } from './firstVersion';
 import { packIds, unpackIds } from './ids';
-import { packTable, unpackTable } from './table';
+import { packTable, tableOf, unpackTable } from './table';
 
 export type PackedActivities = Static<typeof packed.PackedActivities>;
 
-/** An activity as a row of the table: its promises are counted, and its `rev` is a number and a tag. */
-type ActivityRow = Omit<Activity, 'promises'> & { promises: number; seq: number };
-const BLANK_ROW: ActivityRow = { ...blanks.activity, promises: 0, seq: 0 };
+/** In the table, an activity's promises are counted, and its `rev` is cut into this number and a tag. */
+const BLANK_COUNTS = { promises: 0, seq: 0 };
 
 /** Work with one title mostly has one company and one code, and a company has one foreman. */
 const NEAR = {
@@ -27,32 +27,35 @@ const NEAR = {
   enteredIn: '',
 };
 
-/** Most promises are their activity's only one, which mirrors them. */
-const expectedPromise = (activity: Omit<Activity, 'promises'>): WeekPromise => ({
-  ...blanks.promise,
-  week: activity.committedWeek ?? '',
-  plannedStart: activity.plannedStart ?? '',
-  plannedFinish: activity.plannedFinish ?? '',
-  ownerId: activity.ownerId ?? '',
-  companyId: activity.companyId,
-  outcome: activity.status === 'complete' || activity.status === 'incomplete' ? activity.status : null,
-});
-
-export function packActivities(activities: readonly Activity[]): Static<typeof packed.Chunk> {
-  const rows = activities.map((activity): ActivityRow => {
-    const { promises, rev } = activity;
-    return { ...activity, id: '', promises: promises.length, seq: seqOf(rev), rev: tagOf(rev) };
-  });
+export function packBriefs(activities: readonly BriefActivity[]): Static<typeof packed.Chunk> {
+  const columnOf = (valueOf: (activity: BriefActivity) => unknown): unknown[] => activities.map(valueOf);
+  const table = tableOf(activities)
+    .set(
+      'promises',
+      columnOf(({ promises }) => promises.length),
+    )
+    .set(
+      'seq',
+      columnOf(({ rev }) => seqOf(rev)),
+    )
+    .set(
+      'rev',
+      columnOf(({ rev }) => rev && tagOf(rev)),
+    );
+  table.delete('id');
   const promises = activities.flatMap((activity) => activity.promises);
-  const holders = activities.flatMap((activity) => activity.promises.map(() => activity));
+  const weeks = activities.flatMap((activity) => activity.promises.map(({ week }) => week ?? activity.committedWeek!));
   return {
     version: 2,
-    weeks: [...new Set(promises.map(({ week }) => week))],
-    columns: packTable(rows, () => BLANK_ROW, NEAR),
-    promiseColumns: packTable(promises, (row) => expectedPromise(holders[row]), NEAR),
+    weeks: [...new Set(weeks)],
+    columns: packTable(table, { ...blanks.activity, ...BLANK_COUNTS }, NEAR),
+    promiseColumns: packTable(tableOf(promises), blanks.promise, NEAR),
     ids: packIds(idsOf(activities)),
   };
 }
+
+export const packActivities = (activities: readonly Activity[]): Static<typeof packed.Chunk> =>
+  packBriefs(activities.map(inBrief));
 
 /** More than the weeks of any job. It keeps a damaged count from filling memory. */
 const MOST_PROMISES = 60_000;
@@ -60,16 +63,20 @@ const MOST_PROMISES = 60_000;
 /** Takes data that has passed its schema, and throws `MalformedData` for what a schema cannot see. */
 export function unpackActivities(chunk: PackedActivities): Activity[] {
   if (chunk.version !== 2) return unpackFirstVersion(chunk);
-  const rows = unpackIds(chunk.ids).map((id) => ({ ...BLANK_ROW, id }));
-  unpackTable(chunk.columns, rows);
-  if (rows.some((row) => row.promises > MOST_PROMISES)) throw new MalformedData('Too many promises');
+  const { promises: promiseCounts, seq, ...columns } = chunk.columns;
+  const activities = unpackIds(chunk.ids).map((id): Activity => ({ ...blanks.activity, id }));
+  const counts = activities.map(() => ({ ...BLANK_COUNTS }));
+  unpackTable(columns, activities);
+  unpackTable({ ...(promiseCounts && { promises: promiseCounts }), ...(seq && { seq }) }, counts);
+  if (counts.some((count) => count.promises > MOST_PROMISES)) throw new MalformedData('Too many promises');
 
-  const activities = rows.map(({ seq, ...row }) => ({
-    ...row,
-    promises: Array.from({ length: row.promises }, () => expectedPromise(row)),
-    rev: row.rev === null ? null : cursorOf(seq, row.rev),
-  }));
-  const promises = activities.flatMap((activity) => activity.promises);
+  const promises: WeekPromise[] = [];
+  activities.forEach((activity, row) => {
+    const first = promises.length;
+    while (promises.length < first + counts[row].promises) promises.push(usualPromise(activity));
+    activity.promises = promises.slice(first);
+    if (activity.rev !== null) activity.rev = cursorOf(counts[row].seq, activity.rev);
+  });
   unpackTable(chunk.promiseColumns, promises);
   if (!promises.every(({ week, plannedStart, plannedFinish }) => week && plannedStart && plannedFinish)) {
     throw new MalformedData('A promise has no dates');

@@ -5,7 +5,7 @@ import type { HistoryEvent, HistoryField } from '../types';
 import { MalformedData } from './dictionary';
 import { readFirstHistory } from './firstVersion';
 import { packIds, unpackIds } from './ids';
-import { packTable, unpackTable, type Columns, type Row } from './table';
+import { packTable, tableOf, unpackTable, type Columns, type Row } from './table';
 
 export type PackedHistories = Static<typeof packed.PackedHistories>;
 
@@ -40,9 +40,9 @@ export function packHistories(histories: readonly (readonly [id: string, LazyHis
   return {
     version: 2,
     ids: packIds(histories.map(([id]) => id)),
-    histories: packTable(counts, () => BLANK_HISTORY, {}),
-    events: packTable(events, () => BLANK_EVENT, {}),
-    edits: packTable(edits, () => BLANK_EDIT, { to: 'field' }),
+    histories: packTable(tableOf(counts, BLANK_HISTORY), BLANK_HISTORY),
+    events: packTable(tableOf(events, BLANK_EVENT), BLANK_EVENT),
+    edits: packTable(tableOf(edits, BLANK_EDIT), BLANK_EDIT, { to: 'field' }),
   };
 }
 

@@ -7,41 +7,53 @@ import { MalformedData, wordAt } from './dictionary';
 export type Row = Record<string, unknown>;
 export type Columns = Record<string, Static<typeof Column>>;
 
+/** Each column's value for each row. Undefined where the row has the usual one. */
+export type Table = Map<string, unknown[]>;
+
 const isWholeNumber = (value: unknown): value is number => Number.isSafeInteger(value) && (value as number) >= 0;
 const isEmptyList = (value: unknown): boolean => Array.isArray(value) && value.length === 0;
 
-/** Sorted, so that chunks number their words alike and compress better together. Undefined is 0. */
-function numberWords(values: readonly unknown[]): { words: unknown[]; numbers: number[] } {
-  const keys = values.map((value) => (typeof value === 'object' && value ? `\0${JSON.stringify(value)}` : value));
-  const wordByKey = new Map<unknown, unknown>();
-  keys.forEach((key, row) => key !== undefined && wordByKey.set(key, values[row]));
-  const sorted = [...wordByKey.keys()].sort();
-  const numberByKey = new Map(sorted.map((key, index) => [key, index + 1]));
-  return { words: sorted.map((key) => wordByKey.get(key)), numbers: keys.map((key) => numberByKey.get(key) ?? 0) };
-}
+export const isUsual = (value: unknown, usual: unknown): boolean =>
+  value === usual || (isEmptyList(value) && isEmptyList(usual));
 
-/**
- * Only what differs from each row's `expected` values is written. `near` names columns that mostly go with an earlier
- * one, or with '' those that mostly repeat the row above.
- */
-export function packTable(rows: readonly Row[], expected: (row: number) => Row, near: Record<string, string>): Columns {
-  const valuesByName = new Map<string, unknown[]>();
+export function tableOf(rows: readonly Row[], usual?: Row): Table {
+  const table: Table = new Map();
   rows.forEach((row, index) => {
-    const usual = expected(index);
     for (const name in row) {
       const value = row[name];
-      if (value === usual[name] || (isEmptyList(value) && isEmptyList(usual[name]))) continue;
-      if (!valuesByName.has(name)) valuesByName.set(name, new Array(rows.length).fill(undefined));
-      valuesByName.get(name)![index] = value;
+      if (value === undefined || (usual && isUsual(value, usual[name]))) continue;
+      let values = table.get(name);
+      if (!values) table.set(name, (values = new Array(rows.length).fill(undefined)));
+      values[index] = value;
     }
   });
+  return table;
+}
 
+/** Sorted, so that chunks number their words alike and compress better together. Undefined is 0. */
+function numberWords(values: readonly unknown[]): { words: unknown[]; numbers: number[] } {
+  const entryByKey = new Map<unknown, { word: unknown; number: number }>();
+  const entries = values.map((word) => {
+    if (word === undefined) return undefined;
+    const key = typeof word === 'object' && word ? `\0${JSON.stringify(word)}` : word;
+    let entry = entryByKey.get(key);
+    if (!entry) entryByKey.set(key, (entry = { word, number: 0 }));
+    return entry;
+  });
+  const sorted = [...entryByKey.keys()].sort().map((key) => entryByKey.get(key)!);
+  sorted.forEach((entry, index) => (entry.number = index + 1));
+  return { words: sorted.map(({ word }) => word), numbers: entries.map((entry) => entry?.number ?? 0) };
+}
+
+/** `near` names columns that mostly go with an earlier one, or with '' those that mostly repeat the row above. */
+export function packTable(table: Table, blank: Row, near: Record<string, string> = {}): Columns {
   const columns: Columns = {};
   const wordNumbers = new Map<string, number[]>();
-  for (const [name, values] of valuesByName) {
+  for (const [name, values] of table) {
     const column = new ColumnWriter();
-    if (rows.every((row) => isWholeNumber(row[name])) && isWholeNumber(expected(0)[name])) {
-      for (const row of rows) column.addNear(row[name] as number);
+    const usual = blank[name];
+    if (isWholeNumber(usual) && values.every((value) => value === undefined || isWholeNumber(value))) {
+      for (const value of values) column.addNear((value ?? usual) as number);
       columns[name] = { numbers: column.text };
       continue;
     }
@@ -55,7 +67,7 @@ export function packTable(rows: readonly Row[], expected: (row: number) => Row, 
   return columns;
 }
 
-/** Writes the columns' values into `rows`, which come with their expected values. */
+/** Writes the columns' values into `rows`, which come with their usual values. */
 export function unpackTable(columns: Columns, rows: readonly Row[]): void {
   const wordNumbers = new Map<string | undefined, number[]>();
   for (const [name, { words, numbers: text, near }] of Object.entries(columns)) {

@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { idsOf, slicesOf } from '@/models/lists';
 import { Usage } from '@/models/plan/usage';
+import { inBrief, inFull, type BriefActivity } from '@/models/packed/brief';
 import { lastWeekOf, NO_WEEK } from '@/models/packed/chunks';
 import type { Activity } from '@/models/types';
 import type { Db } from '../db/tables';
@@ -8,25 +10,28 @@ import { updateCounts, type Revision } from './promise-counts';
 
 const activitiesOf = (db: Db, projectId: string) => db.selectFrom('activities').where('project_id', '=', projectId);
 
-export function readActivityRows(
+/** Leaves out those that have changed after `upToSeq`. */
+export async function readBriefs(
   db: Db,
   projectId: string,
   ids: Iterable<string>,
-): Promise<{ id: string; seq: number; state: string }[]> {
-  return selectInSlices(ids, (slice) =>
-    activitiesOf(db, projectId).select(['id', 'seq', 'state']).where('id', 'in', slice).execute(),
+  upToSeq?: number,
+): Promise<Map<string, BriefActivity>> {
+  const all = activitiesOf(db, projectId).select(joinedJson('state'));
+  // With "+ 0", SQLite finds the rows by their ids, and does not walk the index of all change numbers.
+  const unchanged = upToSeq === undefined ? all : all.where(sql`seq + 0`, '<=', upToSeq);
+  const briefs = await selectInSlices(ids, (slice) =>
+    unchanged
+      .where('id', 'in', slice)
+      .execute()
+      .then(parseJoined<BriefActivity>),
   );
+  return new Map(briefs.map((brief) => [brief.id, brief]));
 }
 
 export async function readActivities(db: Db, projectId: string, ids: Iterable<string>): Promise<Map<string, Activity>> {
-  const activities = await selectInSlices(ids, (slice) =>
-    activitiesOf(db, projectId)
-      .select(joinedJson('state'))
-      .where('id', 'in', slice)
-      .execute()
-      .then(parseJoined<Activity>),
-  );
-  return new Map(activities.map((activity) => [activity.id, activity]));
+  const briefs = await readBriefs(db, projectId, ids);
+  return new Map([...briefs.values()].map((brief) => [brief.id, inFull(brief)]));
 }
 
 const selectChanged = (db: Db, projectId: string, afterSeq: number) =>
@@ -42,16 +47,18 @@ export async function changedActivityIds(
 }
 
 /** In the order of their last weeks, so that one week lies in few of a device's chunks. */
-export function activitiesByWeek(
+export async function activitiesByWeek(
   db: Db,
   projectId: string,
   afterSeq: number,
 ): Promise<{ id: string; lastWeek: string }[]> {
-  return selectChanged(db, projectId, afterSeq)
-    .select('last_week as lastWeek')
+  const weeks = await activitiesOf(db, projectId)
+    .select(['last_week as lastWeek', sql<string>`string_agg(id, ' ' order by seq)`.as('ids')])
+    .where('seq', '>', afterSeq)
+    .groupBy('last_week')
     .orderBy('last_week')
-    .orderBy('seq')
     .execute();
+  return weeks.flatMap(({ lastWeek, ids }) => ids.split(' ').map((id) => ({ id, lastWeek })));
 }
 
 export async function activitiesPromisedAfter(db: Db, projectId: string, week: string): Promise<string[]> {
@@ -101,7 +108,7 @@ export async function writeRevisions(
       location_id: activity.locationId,
       wbs_id: activity.wbsId,
       deleted: activity.deleted ? (1 as const) : (0 as const),
-      state: JSON.stringify(activity),
+      state: JSON.stringify(inBrief(activity)),
     }));
     await db
       .insertInto('activities')

@@ -1,18 +1,17 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
-import type { Rules } from '@/models/changes/applyChange';
-import { idsOf } from '@/models/lists';
 import { rulesOf } from '@/models/changes/applySetupChange';
-import { packActivities } from '@/models/packed/activities';
+import { packActivities, packBriefs } from '@/models/packed/activities';
+import { inBrief } from '@/models/packed/brief';
 import { packHistories, shortIdsOf, type LazyHistory } from '@/models/packed/histories';
 import { HttpError } from '../http/errors';
 import { PACKED_FORM, type Difference } from '@/models/packed/messages';
 import type { Replayed } from '@/models/changes/replay';
-import type { Activity, Setup } from '@/models/types';
+import type { Setup } from '@/models/types';
 import type { Db } from '../db/tables';
 import { knowsTeam, type Access } from '../projects/access';
-import { changedActivityIds, readActivityRows } from './activity-rows';
+import { changedActivityIds, readBriefs } from './activity-rows';
 import { cursorAt, readLogs, replayStored, type ReplayedLog } from './log';
+import { newHistory } from './new-history';
 import { replayInPages } from './reading';
 import { readDeletedCompanies, readSetup } from './setup-rows';
 
@@ -28,18 +27,6 @@ export function requireOwnForm(form: string | undefined): void {
 export const line = (value: object): string => `${JSON.stringify(value)}\n`;
 
 const wholeHistory = ({ history }: Replayed): LazyHistory => ({ from: 0, read: () => history });
-
-/** Up to this many events, a history is sent whole: finding what is new in it takes a second replay. */
-const SHORT_HISTORY = 6;
-
-/** From the first event that a device at `afterSeq` lacks, or has otherwise: a late change can alter earlier ones. */
-function newHistory({ history, log }: ReplayedLog, afterSeq: number, rules: Rules): LazyHistory {
-  const earlier = history.length > SHORT_HISTORY ? log.filter(({ seq }) => seq <= afterSeq) : [];
-  const known = earlier.length > 0 ? replayStored(earlier, rules).history : [];
-  const differs = known.findIndex((event, index) => !isDeepStrictEqual(event, history[index]));
-  const from = differs < 0 ? known.length : differs;
-  return { from, read: () => history.slice(from) };
-}
 
 /** Undefined when too much has changed. `ready` are activities that the caller has just replayed. */
 export async function readDifference(
@@ -81,15 +68,13 @@ export async function* chunkLines(
 ): AsyncGenerator<string> {
   const projectId = setup.project.id;
   for (const page of chunks) {
-    const rows = await readActivityRows(db, projectId, page);
+    const briefs = await readBriefs(db, projectId, page, seq);
     // The few that were edited since the download began are replayed as they were then.
-    const logs = await readLogs(db, projectId, idsOf(rows.filter((row) => row.seq > seq)), seq);
-    const byId = new Map(rows.map((row) => [row.id, row.state]));
-    const activities = page.map((id): Activity => {
-      const log = logs.get(id);
-      return log ? replayStored(log, rulesOf(setup)).activity : JSON.parse(byId.get(id) as string);
-    });
-    yield line(packActivities(activities));
+    const edited = page.filter((id) => !briefs.has(id));
+    for (const [id, log] of await readLogs(db, projectId, edited, seq)) {
+      briefs.set(id, inBrief(replayStored(log, rulesOf(setup)).activity));
+    }
+    yield line(packBriefs(page.map((id) => briefs.get(id)!)));
     await nextTurn();
   }
 }

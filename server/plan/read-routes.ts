@@ -11,7 +11,7 @@ import type { Routes } from '../context';
 import { HttpError, invalidField } from '../http/errors';
 import { projectParams } from '../http/schemas';
 import { listAccess, requireMember } from '../projects/access';
-import { activitiesByWeek, readActivityRows } from './activity-rows';
+import { activitiesByWeek, readBriefs } from './activity-rows';
 import { cursorAt } from './log';
 import { chunkLines, historyLines, line, readDifference, requireOwnForm } from './packed-form';
 import { plainHistory, plainSnapshotText } from './plain-form';
@@ -124,7 +124,7 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
   const readForHistory = (projectId: string, userId: string, activityId: string) =>
     inOneView(db, async (trx) => {
       const { project, seq } = await requireMember(trx, projectId, userId, clock.now());
-      if ((await readActivityRows(trx, projectId, [activityId])).length === 0) {
+      if ((await readBriefs(trx, projectId, [activityId])).size === 0) {
         throw new HttpError('not_found', 'This project has no such activity.');
       }
       return { seq, setup: await readSetup(trx, project), ids: [activityId] };

@@ -1,21 +1,21 @@
-import { groupBy, slicesOf } from '@/models/lists';
+import { slicesOf } from '@/models/lists';
 import { LIST_BY_KIND, ROW_KINDS } from '@/models/plan/fields';
 import { listOf, withRows } from '@/models/plan/setup';
 import type { Company, Project, Setup } from '@/models/types';
 import type { Db } from '../db/tables';
 import { listMembers } from '../projects/access';
-import { ROWS_PER_INSERT } from '../db/slices';
+import { joinedJson, parseJoined, ROWS_PER_INSERT } from '../db/slices';
 
 /** With `afterSeq`, the lists hold only the rows that changed after it. */
 export async function readSetup(db: Db, project: Project, afterSeq = 0, withMembers = true): Promise<Setup> {
   const changed = await db
     .selectFrom('setup_rows')
-    .select(['kind', 'state'])
+    .select(['kind', joinedJson('state')])
     .where('project_id', '=', project.id)
     .where('seq', '>', afterSeq)
+    .groupBy('kind')
     .execute();
-  const byKind = groupBy(changed, ({ kind }) => kind);
-  const lists = [...byKind].map(([kind, rows]) => [LIST_BY_KIND[kind], rows.map(({ state }) => JSON.parse(state))]);
+  const lists = changed.map((list) => [LIST_BY_KIND[list.kind], parseJoined([list])]);
   const members = withMembers ? await listMembers(db, project.id) : [];
   return withRows({ project, members, companies: [], locations: [], workBreakdowns: [] }, Object.fromEntries(lists));
 }

@@ -25,7 +25,7 @@ export interface PlanTables {
     location_id: string;
     wbs_id: string | null;
     deleted: Flag;
-    /** JSON: an `Activity`. */
+    /** JSON: a `BriefActivity`. */
     state: string;
   };
   setup_rows: {
