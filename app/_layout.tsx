@@ -12,8 +12,9 @@ import { Startup } from '@/components/Startup';
 import { DialogHost, ToastHost } from '@/components/ui';
 import { linking, type RootParams } from '@/config/routes';
 import { colors } from '@/constants/theme';
-import { useIsStoppedAtGate } from '@/hooks/useAccount';
+import { useAccount, useIsStoppedAtGate } from '@/hooks/useAccount';
 import { startDevice } from '@/hooks/useDevice';
+import { keepInStep } from '@/services/platform/account';
 
 import { GateScreen } from './gate';
 import { JoinScreen } from './join';
@@ -37,6 +38,9 @@ function ProjectsOrGate(): ReactElement | null {
 }
 
 function Screens(): ReactElement {
+  const account = useAccount();
+  // After the screens' own effects, so that the project in the address is open by now, and is shown before any call.
+  useEffect(() => keepInStep(account), [account]);
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}

@@ -6,7 +6,8 @@ import { useOutageToast } from '@/components/sync/useOutageToast';
 import { Loading } from '@/components/ui';
 import { AccountContext } from '@/hooks/useAccount';
 import { startDevice, useDevice } from '@/hooks/useDevice';
-import { createAccount, runAccount } from '@/services/platform/account';
+import { createAccount, openAccount } from '@/services/platform/account';
+import { clock } from '@/services/platform/clock';
 import type { Device } from '@/services/platform/device';
 
 interface Props {
@@ -14,10 +15,19 @@ interface Props {
   children: ReactNode;
 }
 
+const SPINNER_AFTER_MS = 400;
+
+/** Storage mostly answers in less time than a spinner takes to draw. */
+function Opening(): ReactNode {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => clock.after(SPINNER_AFTER_MS, () => setSlow(true)), []);
+  return isSlow && <Loading />;
+}
+
 /** Shows its children to a signed-in user, and otherwise `signIn`. The address that was asked for waits meanwhile. */
 export function SessionBoundary(props: Props): ReactElement {
   const device = useDevice((state) => state.device);
-  if (device === 'opening') return <Loading />;
+  if (device === 'opening') return <Opening />;
   if (device === 'unreadable') return <StorageUnreadable onRetry={startDevice} />;
   return <UserSwitch device={device} {...props} />;
 }
@@ -36,10 +46,10 @@ function UserSwitch({ device, signIn, children }: Props & { device: Device }): R
 function AccountProvider(props: { device: Device; userId: string; children: ReactNode }): ReactNode {
   const [account] = useState(() => createAccount(props.device, props.userId));
   const status = useStore(account.workspace.state, (state) => state.status);
-  useEffect(() => runAccount(account), [account]);
+  useEffect(() => openAccount(account), [account]);
   useOutageToast(account.workspace);
 
-  if (status === 'opening') return <Loading />;
+  if (status === 'opening') return <Opening />;
   if (status === 'unreadable') return <StorageUnreadable onRetry={() => account.workspace.start()} />;
   return <AccountContext value={account}>{props.children}</AccountContext>;
 }

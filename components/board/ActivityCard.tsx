@@ -3,11 +3,11 @@ import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 
 import { PressTarget, View } from '@/components/ui/plain';
 import { colors, radius } from '@/constants/theme';
-import { END_GRIP } from '@/models/board/drop';
 import type { Box } from '@/models/board/layout';
 
 import { useBoardTools } from './BoardContext';
 import { CardContent, cardSurface } from './CardContent';
+import { CardEnds, withEnds } from './CardEnds';
 import { type CardFace, joinParts } from './cardFace';
 import { type CardFit, frameWidth } from './cardFit';
 import { CARD } from './metrics';
@@ -56,6 +56,7 @@ export const ActivityCard = memo(function ActivityCard(props: Props): ReactEleme
         fit && { paddingVertical: padY },
         cardSurface(face),
         inView === undefined && styles.clipped,
+        stretches && withEnds,
         selected && styles.selected,
         inHand && styles.inHand,
         { left, top, width, height },
@@ -71,7 +72,7 @@ export const ActivityCard = memo(function ActivityCard(props: Props): ReactEleme
           {content}
         </Pinned>
       )}
-      {stretches && ENDS}
+      {stretches && <CardEnds />}
     </PressTarget>
   );
 });
@@ -90,13 +91,6 @@ export const LiftedCard = ({ face, fit, padY, hidden }: Drawn & { hidden: number
   </View>
 );
 
-const end = {
-  position: 'absolute',
-  top: 0,
-  bottom: 0,
-  ...Platform.select({ web: { cursor: 'ew-resize' as ViewStyle['cursor'] } }),
-} as const;
-
 const styles = StyleSheet.create({
   card: { position: 'absolute', paddingHorizontal: CARD.padX, borderRadius: radius.sm },
   // For a browser that is set to draw text larger than it was measured.
@@ -105,16 +99,4 @@ const styles = StyleSheet.create({
   slidingStripe: { borderLeftWidth: CARD.stripe - CARD.gap, paddingLeft: CARD.gap },
   selected: { boxShadow: `inset 0 0 0 2px ${colors.primary}, 0 0 0 1px ${colors.primary}` },
   inHand: { opacity: 0.3 },
-  start: { ...end, left: 0, width: END_GRIP.start },
-  finish: { ...end, right: 0, width: END_GRIP.finish, alignItems: 'flex-end', justifyContent: 'center' },
-  grip: { width: 2, height: 14, marginRight: 3, borderRadius: 1, backgroundColor: `${colors.text}2e` },
 });
-
-const ENDS = (
-  <>
-    <View style={styles.start} />
-    <View style={styles.finish}>
-      <View style={styles.grip} />
-    </View>
-  </>
-);

@@ -62,7 +62,9 @@ export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement
   // Below the board a keyboard would cover the search, so the tray rises over the lanes until they are needed again.
   const [searching, setSearching] = useState(false);
   if (searching && (dragging || !open || beside)) setSearching(false);
-  useLayoutEffect(() => drag.panes.forEach((pane) => pane.measure()), [drag, searching]);
+  useLayoutEffect(() => {
+    if (drag.state.getState().lifted) for (const pane of drag.panes) pane.measure();
+  }, [drag, searching]);
   useEffect(() => (searching ? Keyboard.dismiss : undefined), [searching]);
 
   function add(): void {

@@ -1,4 +1,4 @@
-import { fontSize, size, space } from '@/constants/theme';
+import { colors, fontSize, size, space } from '@/constants/theme';
 import { columnEdges, type Edges } from '@/models/board/layout';
 
 import { measureText } from './measureText';
@@ -12,6 +12,7 @@ export const widthOf = {
   detail: measureText(DETAIL.fontSize, 'normal'),
   pill: measureText(PILL.fontSize, 'bold'),
 };
+export const GRIP = { width: 2, height: 14, inset: 3, colour: `${colors.text}2e` };
 export const CARD = { padX: space.sm, gap: 4, rowGap: 2, icon: 16, smallIcon: 14, pillPad: 6, stripe: 10 } as const;
 export const LANE = { stripe: 6, padX: 8 } as const;
 export const TRAY = { width: 296, rail: 48, bar: 48, pad: 10, gap: space.sm } as const;

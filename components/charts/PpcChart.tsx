@@ -1,41 +1,13 @@
-import { type ElementType, type ReactElement, useLayoutEffect, useRef, useState } from 'react';
-import { Platform, StyleSheet, View as NativeView } from 'react-native';
-import Svg, { Circle, G, Line, Polygon, Rect, Text as SvgText } from 'react-native-svg';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View as NativeView } from 'react-native';
 
 import { Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useWording } from '@/hooks/useWording';
 import type { Report } from '@/models/insights/report';
 
-import { chartShapes, KEY_SIZE, keyShapes, type Shape } from './chartShapes';
-
-// A browser's default face for SVG text is a serif.
-const FONT = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' });
-
-const ELEMENTS: Record<Shape['tag'], ElementType> = {
-  line: Line,
-  polygon: Polygon,
-  circle: Circle,
-  rect: Rect,
-  text: SvgText,
-};
-
-function Drawing({ shapes, width, height }: { shapes: Shape[]; width: number; height: number }): ReactElement {
-  return (
-    <Svg aria-hidden width={width} height={height}>
-      <G fontFamily={FONT}>
-        {shapes.map(({ tag, props, text, testID }, index) => {
-          const Element = ELEMENTS[tag];
-          return (
-            <Element key={index} testID={testID} {...props}>
-              {text}
-            </Element>
-          );
-        })}
-      </G>
-    </Svg>
-  );
-}
+import { chartShapes, KEY_SIZE, keyShapes } from './chartShapes';
+import { Drawing } from './Drawing';
 
 /** PPC and "kept as promised" by week, with their legend. */
 export function PpcChart({ weeks, height }: { weeks: Report['weeks']; height: number }): ReactElement {

@@ -10,6 +10,12 @@
     min-height: 0;
     border: 0 solid black;
   }
+  .scrolling {
+    position: relative;
+    flex: 1 1 auto;
+    overflow: hidden auto;
+    will-change: scroll-position;
+  }
   .button {
     position: relative;
     align-items: stretch;

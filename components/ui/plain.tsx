@@ -2,6 +2,10 @@
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
 import {
   type AccessibilityProps,
+  KeyboardAvoidingView as NativeKeyboardAvoidingView,
+  type KeyboardAvoidingViewProps,
+  ScrollView,
+  type ScrollViewProps,
   type StyleProp,
   StyleSheet,
   Text as NativeText,
@@ -41,12 +45,26 @@ export interface PressableProps extends Omit<PressTargetProps, 'style' | 'childr
   children: ReactNode | ((touch: Touch) => ReactNode);
 }
 
+type KeyboardRoomProps = Pick<
+  KeyboardAvoidingViewProps,
+  'behavior' | 'enabled' | 'keyboardVerticalOffset' | 'style' | 'children'
+>;
+
 /** For the web's sake, give `position: 'relative'` to one whose children are placed absolutely. */
 export const View: ComponentType<ViewProps> = NativeView;
 export const Text: ComponentType<TextProps> = NativeText;
 export const Pressable: ComponentType<PressableProps> = GuardedPressable;
-export { KeyboardAvoidingView } from 'react-native';
-export { ScrollBody } from './ScrollBody';
+export const KeyboardAvoidingView: ComponentType<KeyboardRoomProps> = NativeKeyboardAvoidingView;
+
+export type ScrollBodyProps = Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'automaticallyAdjustKeyboardInsets' | 'children'
+>;
+
+/** Scrolls up and down. A tap on a control in it counts although the phone's keyboard is open. */
+export const ScrollBody = (props: ScrollBodyProps): ReactElement => (
+  <ScrollView keyboardShouldPersistTaps="handled" {...props} />
+);
 
 /** Dimmed while pressed, unless its style has an opacity. */
 export const PressTarget = ({ style, onPress, ...rest }: PressTargetProps): ReactElement => (

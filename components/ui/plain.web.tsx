@@ -7,16 +7,22 @@ import './watchBack';
 import { createElement, type PointerEvent, type ReactElement, useState } from 'react';
 
 import { lookOf, type Style } from './look.web';
-import type { PressableProps, PressTargetProps, TextProps, Touch, ViewProps } from './plain';
-
-export { KeyboardAvoidingView } from 'react-native';
-export { ScrollBody } from './ScrollBody';
+import type { PressableProps, PressTargetProps, ScrollBodyProps, TextProps, Touch, ViewProps } from './plain';
 
 // Each takes the phone's own props out, and gives the rest to its element.
 
 export function View({ testID, style, accessible, collapsable, ...rest }: ViewProps): ReactElement {
   return createElement('div', { 'data-testid': testID, ...lookOf('view', style), ...rest });
 }
+
+/** The browser makes room for its keyboard itself. */
+export const KeyboardAvoidingView = ({ style, children }: ViewProps): ReactElement => View({ style, children });
+
+export const ScrollBody = ({ contentContainerStyle: style, children }: ScrollBodyProps): ReactElement => (
+  <div className="view scrolling" tabIndex={0}>
+    {View({ style, children })}
+  </div>
+);
 
 export function Text(props: TextProps): ReactElement {
   const { testID, style, numberOfLines, selectable, maxFontSizeMultiplier, allowFontScaling, ...rest } = props;

@@ -9,7 +9,7 @@ export interface ShownWeek {
   week: Week;
   thisWeek: Week;
   today: Day;
-  days: Day[];
+  days: readonly Day[];
   /** For each day, whether it is a working day. */
   worked: boolean[];
   /** -1 in any week but this one. */

@@ -3,7 +3,7 @@ import { wasRejoined } from '../moves/remainders';
 import { datesOf } from '../moves/spans';
 import { canEditWorkOf } from '../plan/rights';
 import { lastDayOf } from '../plan/weeks';
-import { type Commitment, promiseFor, standingOf } from '../ppc/promises';
+import { type Commitment, isMiss, promiseFor, standingOf } from '../ppc/promises';
 import type { Activity, Day, Member, Setup, Week, WeekPromise, WeekRules } from '../types';
 
 export const BACKLOG_GROUPS = ['missed', 'planned', 'later', 'undated', 'dismissed', 'deleted'] as const;
@@ -29,8 +29,7 @@ function missAt(activity: Activity, promise: WeekPromise, thisWeek: Week): Commi
   const movedOn = activity.committedWeek !== promise.week;
   // A promise that was cut short is a miss at once, but the part that stayed may be done, or still under way.
   const isLeftUndone = promise.outcome ? promise.outcome === 'incomplete' : movedOn || promise.week < thisWeek;
-  const isMiss = standing === 'incomplete' || standing === 'unmarked';
-  return isMiss && isLeftUndone ? { activity, promise, standing, movedOn } : undefined;
+  return standing && isMiss(standing) && isLeftUndone ? { activity, promise, standing, movedOn } : undefined;
 }
 
 /** Work in the backlog is still a miss to re-plan until somebody gives it dates after the week of its last miss. */

@@ -1,7 +1,7 @@
 import { groupBy } from '../lists';
-import { type Insights, insightsOf, type InsightsQuery } from '../ppc/insights';
+import { commitmentsFor, countOf, type Insights, type InsightsQuery, summarise } from '../ppc/insights';
 import { tally, type Tally } from '../ppc/ppc';
-import { type Commitment, commitmentsIn } from '../ppc/promises';
+import { type Commitment, isMiss } from '../ppc/promises';
 import { type Activity, REASON_CATEGORIES, type ReasonCategory, type Week } from '../types';
 
 /** So many promises of one company, or in one location. */
@@ -65,11 +65,13 @@ function commonestOf(companyId: string, misses: Cause[]): CompanyFigures['common
 
 /** `activitiesOf` gives at least every activity that has a promise for the week. */
 export function reportOf(activitiesOf: (week: Week) => Iterable<Activity>, query: InsightsQuery): Report {
-  const { weeks, total, reasons } = insightsOf(activitiesOf, query);
-  const commitments = query.weeks
-    .flatMap((week) => commitmentsIn(activitiesOf(week), week, query.thisWeek))
-    .filter(({ promise }) => !query.companyId || promise.companyId === query.companyId);
-  const misses = reasons.map((reason) => causeOf(reason.category, reason.misses));
+  const commitments = commitmentsFor(activitiesOf, query);
+  const { weeks, total, reasons } = summarise(commitments.map(countOf), query);
+  const missed = groupBy(
+    commitments.filter(({ standing }) => isMiss(standing)),
+    (miss) => countOf(miss).category,
+  );
+  const misses = reasons.map(({ category }) => causeOf(category, missed.get(category) ?? []));
   const companies = [...groupBy(commitments, ({ promise }) => promise.companyId)]
     .map(([companyId, own]) => ({ companyId, ...tally(own), commonest: commonestOf(companyId, misses) }))
     .sort((a, b) => (b.ppc ?? -1) - (a.ppc ?? -1) || b.committed - a.committed || (a.companyId < b.companyId ? -1 : 1));

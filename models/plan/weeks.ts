@@ -9,7 +9,7 @@ import { remembered } from '../remembered';
 import type { Calendar, Day, Instant, Week, WeekRules } from '../types';
 
 /** Noon on the device's clock, which no clock change moves to another date. For calendar sums and display only. */
-export const dateOf = (day: Day): Date => parseISO(`${day}T12:00`);
+export const dateOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 export const dayOf = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 
 const sums = remembered<Day>();
@@ -22,7 +22,7 @@ export const weekdayOf = (day: Day): number => dateOf(day).getDay();
 
 const validDays = remembered<boolean>();
 export const isDay = (text: string): boolean =>
-  /^2\d{3}-\d\d-\d\d$/.test(text) && validDays(text, () => isValid(dateOf(text)));
+  /^2\d{3}-\d\d-\d\d$/.test(text) && validDays(text, () => isValid(parseISO(text)));
 
 const weeks = remembered<Week>();
 
@@ -60,8 +60,12 @@ export function daysFrom(first: Day, last: Day): Day[] {
   return days;
 }
 
-export const daysOf = (week: Week, rules: WeekRules): Day[] =>
-  daysFrom(firstDayOf(week, rules), lastDayOf(week, rules));
+const dayLists = new WeakMap<WeekRules, ReturnType<typeof remembered<readonly Day[]>>>();
+
+export function daysOf(week: Week, rules: WeekRules): readonly Day[] {
+  if (!dayLists.has(rules)) dayLists.set(rules, remembered());
+  return dayLists.get(rules)!(week, () => daysFrom(firstDayOf(week, rules), lastDayOf(week, rules)));
+}
 
 /**
  * The rules after a change of the start day. The weeks up to `thisWeek` keep their days; without it every week changes.

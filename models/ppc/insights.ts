@@ -1,6 +1,6 @@
 import { groupBy } from '../lists';
 import { tally, type Counted, type Tally } from './ppc';
-import { commitmentsIn, lastingStanding, missReasonOf, standingNow, type Commitment } from './promises';
+import { commitmentsIn, isMiss, lastingStanding, missReasonOf, standingNow, type Commitment } from './promises';
 import { REASON_CATEGORIES, type Activity, type ReasonCategory, type Week } from '../types';
 import { addWeeks } from '../plan/weeks';
 
@@ -13,16 +13,12 @@ export interface PromiseCount extends Counted {
   count: number;
 }
 
-export interface RankedReason extends Pick<PromiseCount, 'category' | 'count'> {
-  misses: Commitment[];
-}
-
-export interface Insights<Reason = RankedReason> {
+export interface Insights {
   /** Oldest first. */
   weeks: (Tally & { week: Week })[];
   total: Tally;
   /** Commonest first. */
-  reasons: Reason[];
+  reasons: Pick<PromiseCount, 'category' | 'count'>[];
 }
 
 export interface InsightsQuery {
@@ -35,7 +31,7 @@ export interface InsightsQuery {
 export const insightWeeks = (lastWeek: Week): Week[] =>
   Array.from({ length: 12 }, (_, index) => addWeeks(lastWeek, index - 11));
 
-const countOf = ({ promise, standing }: Pick<Commitment, 'promise' | 'standing'>): PromiseCount => ({
+export const countOf = ({ promise, standing }: Pick<Commitment, 'promise' | 'standing'>): PromiseCount => ({
   week: promise.week,
   companyId: promise.companyId,
   standing,
@@ -52,18 +48,15 @@ export const countsOf = (activity: Activity): PromiseCount[] =>
   });
 
 /** Insights, for the server and the screen alike. `counts` are those of the query's weeks. */
-export function summarise<Count extends PromiseCount>(
-  counts: readonly Count[],
-  { weeks, thisWeek, companyId }: InsightsQuery,
-): Insights<Pick<PromiseCount, 'category' | 'count'> & { parts: Count[] }> {
+export function summarise(counts: readonly PromiseCount[], { weeks, thisWeek, companyId }: InsightsQuery): Insights {
   const counted = counts
     .filter((each) => !companyId || each.companyId === companyId)
-    .map((each) => ({ ...each, standing: standingNow(each.standing, each.week, thisWeek) }));
-  const missed = counted.filter(({ standing }) => standing === 'incomplete' || standing === 'unmarked');
-  const reasons = [...REASON_CATEGORIES, null].map((category) => {
-    const parts = missed.filter((each) => each.category === category);
-    return { category, count: tally(parts).committed, parts };
-  });
+    .map((each) => (each.standing === 'open' ? { ...each, standing: standingNow('open', each.week, thisWeek) } : each));
+  const missed = counted.filter(({ standing }) => isMiss(standing));
+  const reasons = [...REASON_CATEGORIES, null].map((category) => ({
+    category,
+    count: tally(missed.filter((each) => each.category === category)).committed,
+  }));
   const byWeek = groupBy(counted, ({ week }) => week);
   return {
     weeks: weeks.map((week) => ({ week, ...tally(byWeek.get(week) ?? []) })),
@@ -72,14 +65,11 @@ export function summarise<Count extends PromiseCount>(
   };
 }
 
-/** With the misses behind each reason. `activitiesOf` gives at least every activity that has a promise for the week. */
-export function insightsOf(activitiesOf: (week: Week) => Iterable<Activity>, query: InsightsQuery): Insights {
-  const counts = query.weeks
-    .flatMap((week) => commitmentsIn(activitiesOf(week), week, query.thisWeek))
-    .map((commitment) => ({ ...countOf(commitment), commitment }));
-  const { reasons, ...tallies } = summarise(counts, query);
-  return {
-    ...tallies,
-    reasons: reasons.map(({ parts, ...reason }) => ({ ...reason, misses: parts.map((part) => part.commitment) })),
-  };
-}
+/** The query's own. `activitiesOf` gives at least every activity that has a promise for the week. */
+export const commitmentsFor = (
+  activitiesOf: (week: Week) => Iterable<Activity>,
+  { weeks, thisWeek, companyId }: InsightsQuery,
+): Commitment[] =>
+  weeks
+    .flatMap((week) => commitmentsIn(activitiesOf(week), week, thisWeek))
+    .filter(({ promise }) => !companyId || promise.companyId === companyId);

@@ -9,6 +9,8 @@ export const promiseFor = (activity: Activity, week: Week | null | undefined): W
  */
 export type Standing = 'complete' | 'incomplete' | 'unmarked' | 'open' | 'withdrawn' | 'done';
 
+export const isMiss = (standing: Standing): boolean => standing === 'incomplete' || standing === 'unmarked';
+
 /** Until it is firm, a promise moves or leaves with no question and no trace. */
 export const isFirm = (promise: WeekPromise, now: Instant, thisWeek: Week): boolean =>
   promise.firm || promise.outcome !== null || (now >= promise.firmAt && thisWeek >= promise.week);

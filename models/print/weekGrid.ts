@@ -21,7 +21,7 @@ export function weekGrid(shown: readonly Commitment[], week: Week, calendar: Wor
   const cards = new Map(rows.flat().map((card) => [card.commitment, card]));
   const cardOf = (commitment: Commitment): PackedCard => cards.get(commitment) as PackedCard;
   const idle = idleColumns(weekDays, [{ rows }], calendar);
-  const printed = <Item>(items: Item[]): Item[] => items.filter((_, column) => !idle.includes(column));
+  const printed = <Item>(items: readonly Item[]): Item[] => items.filter((_, column) => !idle.includes(column));
   const worked = weekDays.map((day) => isWorkingDay(day, calendar));
   return {
     days: printed(weekDays),

@@ -57,18 +57,22 @@ export async function checkAccount({ api, session, entitlements, subscription }:
   }
 }
 
-/** Keeps the user's projects in step with the server until the returned function is called. */
-export function runAccount(account: Account): () => void {
-  const { server, workspace } = account;
+/** Reads what the device stores for the user. The returned function closes it. */
+export function openAccount({ workspace }: Account): () => void {
   void askToKeepStorage();
   void workspace.start();
-  void checkAccount(account);
-  const stopListening = onChanceToSync(server, () => {
-    void workspace.syncAll();
-    void checkAccount(account);
-  });
-  return () => {
-    stopListening();
-    workspace.stop();
-  };
+  return () => workspace.stop();
+}
+
+/** Keeps the user's projects in step with the server until the returned function is called. */
+export function keepInStep(account: Account): () => void {
+  const { workspace } = account;
+  async function catchUp(): Promise<void> {
+    const synced = workspace.syncAll();
+    // Plans go first. Only somebody who has none waits for the subscription, which decides their first screen.
+    if (workspace.state.getState().projects.length > 0) await synced;
+    await checkAccount(account);
+  }
+  void catchUp();
+  return onChanceToSync(account.server, catchUp);
 }

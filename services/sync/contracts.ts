@@ -36,7 +36,7 @@ export interface ProjectSync {
 /** One user's projects from one server. */
 export interface Workspace {
   readonly state: StoreApi<WorkspaceState>;
-  /** Reads storage, then syncs in the background. Call it again to retry after `unreadable`. */
+  /** Reads storage, and makes no call. Call it again to retry after `unreadable`. */
   start(): Promise<void>;
   stop(): void;
   /** Fetches the project list; false if that failed. Call it after creating, joining, leaving or subscribing. */

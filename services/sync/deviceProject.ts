@@ -87,11 +87,12 @@ export class DeviceProject implements ProjectSync {
   }
 
   open(week?: Week): () => void {
-    if (this.view.countScreen(1) === 1) {
-      this.stopWatching = this.env.watch(this.id, this.loop);
-      this.tick();
-    }
-    void this.read(week).then(() => this.loop.nudge());
+    if (this.view.countScreen(1) === 1) this.tick();
+    // The network comes second, so that it does not hold up the stored plan.
+    void this.read(week).then(() => {
+      if (this.isOpen && !this.data.isStopped) this.stopWatching ??= this.env.watch(this.id, this.loop);
+      this.loop.nudge();
+    });
     return () => {
       if (this.view.countScreen(-1) === 0) this.rest();
     };

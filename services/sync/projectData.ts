@@ -21,7 +21,7 @@ export class ProjectData {
   /** The project's keys at the last refresh. */
   listing: readonly string[] = [];
   absence: Absence | null = null;
-  private stopped = false;
+  isStopped = false;
 
   constructor(
     readonly env: SyncEnvironment,
@@ -56,7 +56,7 @@ export class ProjectData {
   /** Keeps readers from seeing a sender's writes half done. Never held over the network. */
   locked<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.env.tabs.exclusive(`${this.keys.root}storage`, () =>
-      this.stopped ? Promise.reject(new Stopped()) : task(),
+      this.isStopped ? Promise.reject(new Stopped()) : task(),
     );
   }
 
@@ -86,7 +86,7 @@ export class ProjectData {
   }
 
   stop(): void {
-    this.stopped = true;
+    this.isStopped = true;
   }
 
   /** Works after `stop` too, since sign-out stops first. */

@@ -59,7 +59,6 @@ class DeviceWorkspace implements Workspace {
     }
     if (this.stopped) return;
     this.stopHearing ??= this.env.tabs.onAnnounce((projectId) => void this.project(projectId).hearFromTab());
-    void this.syncAll();
   }
 
   stop(): void {

@@ -85,7 +85,11 @@ export class Tab {
     this.workspace?.stop();
     this.userId = userId;
     const workspace = (this.workspace = userId ? this.createWorkspace(userId) : undefined);
-    void workspace?.start().then(() => this.opensProject && workspace === this.workspace && this.project!.open());
+    void workspace?.start().then(() => {
+      if (workspace !== this.workspace) return;
+      if (this.opensProject) this.project!.open();
+      if (workspace.state.getState().status === 'ready') void workspace.syncAll();
+    });
   }
 
   private createWorkspace(userId: string) {

@@ -1,7 +1,8 @@
 import { expect } from 'vitest';
 import { withTrueTimes } from '@/models/changes/stamp';
 import { groupBy } from '@/models/lists';
-import { insightsOf, insightWeeks } from '@/models/ppc/insights';
+import { reportOf } from '@/models/insights/report';
+import { insightWeeks } from '@/models/ppc/insights';
 import { codeOf, live } from '@/models/plan/setup';
 import { naiveCount, naiveTitle, naiveWeekAt } from '@/models/testing/naive';
 import { addWeeks } from '@/models/plan/weeks';
@@ -79,7 +80,9 @@ async function expectRightPpc(world: World, log) {
   const { weeks, reasons } = await ok((await world.owner()).call('GET', `${world.path}/insights?week=${lastWeek}`));
   expect(weeks).toMatchObject(weeks.map(({ week }) => naiveCount(changes, week, thisWeek, world.project.timeZone)));
   for (const { tab } of world.devices) {
-    expect(insightsOf(tab.plan.week, { weeks: insightWeeks(lastWeek), thisWeek })).toMatchObject({ weeks, reasons });
+    const report = reportOf(tab.plan.week, { weeks: insightWeeks(lastWeek), thisWeek });
+    const counted = report.misses.map(({ category, commitments }) => ({ category, count: commitments.length }));
+    expect({ weeks: report.weeks, reasons: counted }).toMatchObject({ weeks, reasons });
   }
 }
 

@@ -42,7 +42,7 @@ export interface DragListener {
   onDrop(target: DropTarget | null, held: Held): void;
 }
 
-/** Points are in the window. Only lifting, a new target and letting go change `state`; each move changes `corner`. */
+/** Points are in the window. Only lifting, a new target and letting go change `state`; each frame changes `corner`. */
 export interface Drag {
   state: StoreApi<DragState>;
   /** The top left corner of the card in the hand. */
@@ -102,15 +102,21 @@ export function createDrag(): Drag {
     if (!isSameTarget(next, target)) state.setState({ target: next });
   }
 
-  function scrollAtEdges(before: number, dwelt: number): void {
+  /** Once a frame, and scrolling first: a browser lays the page out again for a scroll that follows any change to it. */
+  function followPointer(before: number, dwelt: number): void {
     frameRequest = requestAnimationFrame((now) => {
       const ms = before ? Math.min(now - before, 50) : 0;
       const scrolls = ({ frame, pane }: MountedPane): boolean | null | undefined =>
         frame && pane().scrollNear?.(within(frame, pointer), frame, dwelt < EDGE_DWELL_MS ? 0 : ms);
       const atEdge = moved && state.getState().target !== 'backlog' && [...panes].some(scrolls);
-      if (atEdge) aim();
-      scrollAtEdges(now, atEdge ? dwelt + ms : 0);
+      placeCard();
+      aim();
+      followPointer(now, atEdge ? dwelt + ms : 0);
     });
+  }
+
+  function placeCard(grip = state.getState().lifted?.grip): void {
+    if (grip) corner.setState({ x: pointer.x - grip.x, y: pointer.y - grip.y });
   }
 
   function cancel(): void {
@@ -142,20 +148,18 @@ export function createDrag(): Drag {
       pointer = pressed;
       moved = false;
       swallowsTap = true;
-      corner.setState({ x: pointer.x - lifted.grip.x, y: pointer.y - lifted.grip.y });
+      placeCard(lifted.grip);
       state.setState({ lifted });
       aim();
       listener?.onLift();
-      scrollAtEdges(0, 0);
+      followPointer(0, 0);
     },
     move(point) {
       pointer = point;
       moved ||= Math.hypot(point.x - pressed.x, point.y - pressed.y) > STILL_PX;
-      const grip = state.getState().lifted?.grip;
-      if (grip) corner.setState({ x: point.x - grip.x, y: point.y - grip.y });
-      aim();
     },
     drop() {
+      aim();
       const { lifted, target } = state.getState();
       cancel();
       if (lifted) listener?.onDrop(target, lifted.held);

@@ -14,8 +14,13 @@ export class ActivityIndex {
   readonly byId = new Map<string, Activity>();
   readonly withConflicts = new Set<Activity>();
   private readonly groups = new Map<string, Group>();
-  readonly usage = new Usage();
+  private counted: Usage | undefined;
   private weekList: readonly Week[] | null = null;
+
+  /** Few plans ever need it, so it is counted when first asked for. */
+  get usage(): Usage {
+    return (this.counted ??= Usage.of(this.byId.values()));
+  }
 
   set(id: string, activity: Activity | undefined): void {
     const previous = this.byId.get(id);
@@ -53,7 +58,7 @@ export class ActivityIndex {
   private file(activity: Activity, present: boolean): void {
     if (!present) this.withConflicts.delete(activity);
     else if (activity.conflicts.length > 0) this.withConflicts.add(activity);
-    this.usage.add(activity, present ? 1 : -1);
+    this.counted?.add(activity, present ? 1 : -1);
     if (activity.deleted && !activity.unmade) this.fileUnder(DELETED, activity, present);
     if (activity.deleted) return;
     if (activity.committedWeek === null) this.fileUnder(BACKLOG, activity, present);
