@@ -1,12 +1,13 @@
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 
-import { Button, Card, Sheet, Text, View } from '@/components/ui';
+import { BelowTheFold, Button, Card, Sheet, Text, View } from '@/components/ui';
 import { SearchList } from '@/components/ui/SearchList';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** A longer list would bury the cards under it. */
 const MOST_IN_CARD = 30;
 const FIRST_OF_MANY = 10;
+const FILL_A_PHONE = 14;
 
 interface Props<Entry> {
   title: string;
@@ -40,7 +41,14 @@ export function ListCard<Entry extends { id: string }>(props: Props<Entry>): Rea
           {hint}
         </Text>
       ) : (
-        !open && <View>{[...rows(first, false), ...rows(added.slice(-FIRST_OF_MANY), true)]}</View>
+        !open && (
+          <View>
+            {rows(first.slice(0, FILL_A_PHONE), false)}
+            <BelowTheFold>
+              {[...rows(first.slice(FILL_A_PHONE), false), ...rows(added.slice(-FIRST_OF_MANY), true)]}
+            </BelowTheFold>
+          </View>
+        )
       )}
       {long && (
         <Button

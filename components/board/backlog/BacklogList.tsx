@@ -4,6 +4,7 @@ import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { View } from '@/components/ui';
 import { size } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useMe, useProjectState, useReadOnly, useSetup } from '@/hooks/useProject';
 import { type BacklogGroup, type GroupedBacklog, promisableIn } from '@/models/board/backlogGroups';
@@ -30,6 +31,7 @@ interface Props {
 
 /** How many more rows the list takes on each time its end comes near. */
 const PAGE = 40;
+const ROWS_IN_VIEW = { beside: 14, below: 5 };
 const keyOf = ({ key }: BacklogRow): string => key;
 
 export const BacklogList = memo(function BacklogList({
@@ -41,6 +43,7 @@ export const BacklogList = memo(function BacklogList({
 }: Props): ReactElement {
   const { t } = useBoardTools();
   const actions = useActivityActions();
+  const wide = useIsWide();
   const setup = useSetup();
   const me = useMe();
   const readOnly = useReadOnly();
@@ -108,7 +111,7 @@ export const BacklogList = memo(function BacklogList({
           keyExtractor={keyOf}
           renderItem={drawRow}
           getItemLayout={(_, index) => ({ index, offset: rows[index].top, length: rows[index].length })}
-          initialNumToRender={14}
+          initialNumToRender={wide ? ROWS_IN_VIEW.beside : ROWS_IN_VIEW.below}
           maxToRenderPerBatch={6}
           windowSize={3}
           onEndReached={() => rows.length >= limit && setLimit(limit + PAGE)}
