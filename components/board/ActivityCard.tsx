@@ -1,5 +1,5 @@
 import { memo, type ReactElement, useMemo } from 'react';
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { PressTarget, View } from '@/components/ui/plain';
 import { colors, radius } from '@/constants/theme';

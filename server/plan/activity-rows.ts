@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
-import { idsOf, slicesOf } from '@/models/lists';
+import { idsOf } from '@/models/lists';
 import { Usage } from '@/models/plan/usage';
-import { inBrief, inFull, type BriefActivity } from '@/models/packed/brief';
-import { lastWeekOf, NO_WEEK } from '@/models/packed/chunks';
+import { inFull, type BriefActivity } from '@/models/packed/brief';
+import { NO_WEEK } from '@/models/packed/chunks';
 import type { Activity } from '@/models/types';
 import type { Db } from '../db/tables';
-import { joinedJson, parseJoined, ROWS_PER_INSERT, selectInSlices } from '../db/slices';
-import { updateCounts, type Revision } from './promise-counts';
+import { joinedJson, parseJoined, selectInSlices } from '../db/slices';
 
 const activitiesOf = (db: Db, projectId: string) => db.selectFrom('activities').where('project_id', '=', projectId);
 
@@ -89,41 +88,4 @@ export async function readUsage(db: Db, projectId: string): Promise<Usage> {
   const usage = new Usage();
   for (const row of rows) usage.add({ ...row, deleted: false }, row.count);
   return usage;
-}
-
-export async function writeRevisions(
-  db: Db,
-  projectId: string,
-  seq: number,
-  revisions: readonly Revision[],
-): Promise<void> {
-  await updateCounts(db, projectId, revisions);
-  for (const slice of slicesOf(revisions, ROWS_PER_INSERT)) {
-    const rows = slice.map(({ after: activity }) => ({
-      project_id: projectId,
-      id: activity.id,
-      seq,
-      last_week: lastWeekOf(activity),
-      company_id: activity.companyId,
-      location_id: activity.locationId,
-      wbs_id: activity.wbsId,
-      deleted: activity.deleted ? (1 as const) : (0 as const),
-      state: JSON.stringify(inBrief(activity)),
-    }));
-    await db
-      .insertInto('activities')
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict.columns(['project_id', 'id']).doUpdateSet(({ ref }) => ({
-          seq: ref('excluded.seq'),
-          last_week: ref('excluded.last_week'),
-          company_id: ref('excluded.company_id'),
-          location_id: ref('excluded.location_id'),
-          wbs_id: ref('excluded.wbs_id'),
-          deleted: ref('excluded.deleted'),
-          state: ref('excluded.state'),
-        })),
-      )
-      .execute();
-  }
 }

@@ -1,225 +1,89 @@
-import { LIMITS } from '@/constants/limits';
-import { rulesOf, setupRowOf } from '@/models/changes/applySetupChange';
-import { schemaProblems } from '@/models/changes/checkFields';
-import type { Problem } from '@/models/changes/problems';
-import { WorkingPlan } from '@/models/changes/workingPlan';
-import * as validators from '@/models/generated/validators';
-import { idsOf } from '@/models/lists';
-import type { ChangeResult } from '@/models/packed/messages';
-import { ROW_KINDS } from '@/models/plan/fields';
-import { listOf, locationOf, settleLocations } from '@/models/plan/setup';
-import { needsUsage } from '@/models/plan/usage';
-import type { Activity, Change, Instant, Setup } from '@/models/types';
-import { toIso } from '../clock';
+import { isDeepStrictEqual } from 'node:util';
+import type { Difference } from '@/models/packed/messages';
+import { settleLocations } from '@/models/plan/setup';
+import type { Change, Instant } from '@/models/types';
+import type { Context } from '../context';
 import type { Db } from '../db/tables';
-import type { Access } from '../projects/access';
-import {
-  activitiesMovedWhenFirm,
-  activitiesPromisedAfter,
-  countActivities,
-  readActivities,
-  readUsage,
-  writeRevisions,
-} from './activity-rows';
-import { Batch, isProblem, type BatchInput } from './batch';
-import {
-  activitiesThatNamed,
-  appendChanges,
-  knownCursors,
-  tagAfter,
-  readChangesById,
-  readLogs,
-  replayStored,
-  type Logs,
-  type ReplayedLog,
-} from './log';
-import { firstPromisedWeek, type Revision } from './promise-counts';
-import { replayAgain } from './rebuild';
-import { refusal } from './refusals';
-import { readSetup, writeSetup } from './setup-rows';
+import { HttpError } from '../http/errors';
+import { listMembers, requireMember, withLockedProject, type Access } from '../projects/access';
+import { readUsage } from './activity-rows';
+import { findChanged, packDifference } from './difference';
+import { appendChanges } from './log';
+import { prepareBatch, type BatchWrites, type PreparedBatch } from './prepare-batch';
+import { ROWS_PER_PAGE, seqOfKnown } from './reading';
+import { writeSetup } from './setup-rows';
+
+export interface BatchRequest {
+  projectId: string;
+  userId: string;
+  deviceId: string;
+  changes: unknown[];
+  /** The cursor from which the sender wants a difference. */
+  since?: string;
+}
 
 export interface AppliedBatch {
-  results: ChangeResult[];
-  /** The project as the batch leaves it. */
-  access: Access;
-  /** The batch's own activities, so that its answer need not read and replay them again. */
-  replayed: Map<string, ReplayedLog>;
+  now: Instant;
+  /** The project as the batch found it. */
+  before: Access;
+  /** Left out when `since` is unknown, and so nothing was applied. */
+  batch?: PreparedBatch;
+  difference?: Difference;
 }
 
-/** The stored activities that the batch has read. */
-type Stored = Map<string, Activity>;
+type Prepared = Omit<AppliedBatch, 'difference'> & { afterSeq?: number };
 
-function readChange(change: unknown): Change | Problem {
-  if (!validators.change(change)) return schemaProblems(validators.change.errors)[0];
-  if (Number.isNaN(Date.parse(change.at))) return { code: 'invalid', field: 'at' };
-  // A company's `reassignTo` may stand in `set` or beside it.
-  if (change.kind === 'company' && 'reassignTo' in change) {
-    return { ...change, set: { reassignTo: change.reassignTo as string, ...change.set } };
+/** A change to a company or to the project may alter thousands of activities. */
+const mayTakeLong = (changes: readonly unknown[]): boolean =>
+  changes.length > ROWS_PER_PAGE || changes.some((each) => ['company', 'project'].includes((each as Change)?.kind));
+
+async function prepare(db: Db, before: Access, request: BatchRequest, now: Instant): Promise<Prepared> {
+  if (!before.project.subscribed) {
+    throw new HttpError(
+      'subscription_lapsed',
+      "The plan is read-only until the project's owner renews the subscription.",
+    );
   }
-  return change.undoes || Object.keys(change.set).length > 0 ? change : { code: 'invalid', field: 'set' };
+  const { deviceId, changes, since } = request;
+  const afterSeq = since ? await seqOfKnown(db, before, since) : undefined;
+  if (since && afterSeq === undefined) return { now, before };
+  return { now, before, afterSeq, batch: await prepareBatch(db, before, deviceId, changes, now) };
 }
 
-/** Runs of changes with the same `together`. One that is malformed is refused with its run. */
-function inGroups(given: readonly unknown[]): (Change | Problem)[][] {
-  const groups: (Change | Problem)[][] = [];
-  const togetherOf = (change: unknown): unknown => (change as Change | null | undefined)?.together;
-  given.forEach((change, index) => {
-    if (!togetherOf(change) || togetherOf(change) !== togetherOf(given[index - 1])) groups.push([]);
-    groups[groups.length - 1].push(readChange(change));
-  });
-  return groups;
+/** All that a batch reads changes only with the project's own row, which holds its cursor, or with its members. */
+const stillHolds = async (trx: Db, { before, batch }: Prepared, access: Access): Promise<boolean> =>
+  isDeepStrictEqual(before, access) && isDeepStrictEqual(batch?.members, await listMembers(trx, access.project.id));
+
+async function write(trx: Db, { project, seq, tag }: Access, writes: BatchWrites): Promise<void> {
+  const { changes, activities, setupBefore, setup, touchesHiddenLocation } = writes;
+  const bytes = await appendChanges(trx, project.id, tag, changes);
+  await activities.write(trx);
+  const locations = touchesHiddenLocation ? settleLocations(setup, await readUsage(trx, project.id)) : setup.locations;
+  await writeSetup(trx, setupBefore, { ...setup, locations }, { seq, tag, bytes });
 }
 
-async function readInput(trx: Db, access: Access, changes: Change[], stored: Stored) {
-  const { project, member, seq } = access;
-  const setup = await readSetup(trx, project);
-  // A change may bring back a row whose making was undone.
-  const unmade = ROW_KINDS.flatMap((kind) => idsOf(listOf(setup, kind).filter((row) => row.unmade)));
-  const logs = await readLogs(trx, project.id, [...changes.map(({ targetId }) => targetId), ...unmade]);
-  for (const [id, activity] of await readActivities(trx, project.id, logs.keys())) stored.set(id, activity);
-
-  const revs = new Set([...logs.values()].flatMap((log) => log.map(({ rev }) => rev)));
-  const otherRevs = changes.flatMap(({ rev }) => (rev && !revs.has(rev) ? rev : []));
-  for (const rev of await knownCursors(trx, access, otherRevs)) revs.add(rev);
-
-  // Each activity took at least one change to make, so most projects need no count.
-  const mayPassLimit = seq + changes.length > LIMITS.activitiesPerProject;
-  const removesRows = changes.some((change) => needsUsage(change) || (change.undoes && change.kind !== 'activity'));
-  const changesProject = changes.some(({ kind }) => kind === 'project');
-  return {
-    member,
-    seq,
-    tag: tagAfter(access),
-    plan: new WorkingPlan(setup, (id) => stored.get(id), removesRows ? await readUsage(trx, project.id) : undefined),
-    logs,
-    answered: await readChangesById(trx, project.id, idsOf(changes)),
-    knownRevs: revs,
-    roomForActivities: LIMITS.activitiesPerProject - (mayPassLimit ? await countActivities(trx, project.id) : 0),
-    roomForBytes: LIMITS.bytesPerProject - access.logBytes,
-    firstPromisedWeek: changesProject ? await firstPromisedWeek(trx, project.id) : null,
-  } satisfies Partial<BatchInput>;
-}
-
-/** A clock that shows a time before the project was made has been reset, and must not pull earlier changes back. */
-function believable(now: Instant, { project }: Access, logs: Logs): Instant {
-  const createdAt = Date.parse(project.createdAt);
-  if (now >= createdAt) return now;
-  return [...logs.values()].flat().reduce((latest, { receivedAt }) => Math.max(latest, receivedAt), createdAt);
-}
-
-function replayChanged({ added, input: { logs, plan } }: Batch): Map<string, ReplayedLog> {
-  const ids = new Set(added.filter(({ kind }) => kind === 'activity').map(({ targetId }) => targetId));
-  return new Map([...ids].map((id) => [id, replayStored(logs.get(id) ?? [], plan.rules)]));
-}
-
-/** Changes that were made together fall together: when one has lost its dates, or is an Undo that lost. */
-async function undoFallenGroups(
-  trx: Db,
-  batch: Batch,
-  replayed: Map<string, ReplayedLog>,
-  stored: Stored,
-): Promise<void> {
-  const { logs, plan } = batch.input;
-  const projectId = plan.setup.project.id;
-  const fallen = new Map<string, string>();
-  for (const [id, { activity }] of replayed) {
-    for (const { changeId, lostTo, set, isUndo } of activity.conflicts) {
-      const group = (isUndo || 'plannedStart' in set) && logs.get(id)?.find((change) => change.id === changeId)?.group;
-      for (const memberId of group || []) if (!(isUndo && memberId === changeId)) fallen.set(memberId, lostTo);
-    }
-  }
-  if (fallen.size === 0) return;
-
-  const members = [...(await readChangesById(trx, projectId, fallen.keys())).values(), ...batch.added];
-  const unread = members.map(({ targetId }) => targetId).filter((id) => !logs.has(id));
-  for (const [id, log] of await readLogs(trx, projectId, unread)) logs.set(id, log);
-  for (const [id, activity] of await readActivities(trx, projectId, unread)) stored.set(id, activity);
-  for (const member of members) if (fallen.has(member.id)) batch.force(member, fallen.get(member.id) ?? '');
-  for (const [id, again] of replayChanged(batch)) replayed.set(id, again);
-}
-
-/** The activities outside the batch whose replay the new setup may alter. */
-async function affectedBy(trx: Db, before: Setup, after: Setup): Promise<string[]> {
-  const { id, startChanges = [], workingDays } = after.project;
-  const newStarts = startChanges.slice(before.project.startChanges?.length ?? 0);
-  const [was, is] = [before, after].map((setup) => rulesOf(setup).reassignments);
-  const isIn = (events: typeof was, { changeId }: (typeof was)[number]) =>
-    events.some((each) => each.changeId === changeId);
-  const companyIds = new Set(
-    [...was, ...is].filter((event) => isIn(was, event) !== isIn(is, event)).map(({ from }) => from),
-  );
-  // A company's deletion has a place in the replay of every activity that ever named it, or one that it took over.
-  for (const companyId of companyIds) for (const { from, to } of is) if (to === companyId) companyIds.add(from);
-
-  return [
-    ...(await activitiesThatNamed(trx, id, [...companyIds])),
-    ...(newStarts.length > 0
-      ? await activitiesPromisedAfter(trx, id, newStarts.map(({ through }) => through).sort()[0])
-      : []),
-    ...(String(workingDays) === String(before.project.workingDays) ? [] : await activitiesMovedWhenFirm(trx, id)),
-  ];
-}
-
-/** Whether the batch may have hidden a location or brought one back. */
-function touchesHiddenLocation({ added, input: { plan } }: Batch, revisions: readonly Revision[]): boolean {
-  if (!plan.setup.locations.some(({ hidden }) => hidden)) return false;
-  const isHidden = (activity?: Activity): boolean => Boolean(locationOf(plan.setup, activity?.locationId)?.hidden);
-  return (
-    added.some(({ kind }) => kind === 'location') ||
-    revisions.some(({ before, after }) => isHidden(before) || isHidden(after))
-  );
-}
-
-async function commit(trx: Db, batch: Batch, setupBefore: Setup, stored: Stored): Promise<AppliedBatch['replayed']> {
-  const { added, input } = batch;
-  const { plan, tag } = input;
-  const projectId = plan.setup.project.id;
-  const replayed = replayChanged(batch);
-  await undoFallenGroups(trx, batch, replayed, stored);
-  for (const change of added) {
-    const target =
-      change.kind === 'activity' ? replayed.get(change.targetId)?.activity : setupRowOf(plan.setup, change);
-    if (target?.conflicts?.some(({ changeId }) => changeId === change.id)) change.lost = true;
-  }
-
-  const revisions = [...replayed].map(([id, { activity }]) => ({ before: stored.get(id), after: activity }));
-  const bytes = await appendChanges(trx, projectId, tag, added);
-  await writeRevisions(trx, projectId, batch.seq, revisions);
-  const others = [...new Set(await affectedBy(trx, setupBefore, plan.setup))].filter((id) => !replayed.has(id));
-  await replayAgain(trx, plan.setup, others, batch.seq);
-  if (touchesHiddenLocation(batch, revisions)) {
-    plan.setup = { ...plan.setup, locations: settleLocations(plan.setup, await readUsage(trx, projectId)) };
-  }
-  await writeSetup(trx, setupBefore, plan.setup, { seq: batch.seq, tag, bytes });
-  return replayed;
-}
-
-/** Applies a batch inside the caller's transaction, which holds the project's lock. A bad change is refused alone. */
+/**
+ * Applies a batch in one transaction. SQLite has one writer for all projects, so a long batch is worked out before the
+ * transaction begins, and again inside it only if the project has changed meanwhile.
+ */
 export async function applyBatch(
-  trx: Db,
-  access: Access,
-  deviceId: string,
-  given: unknown[],
-  now: Instant,
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
+  request: BatchRequest,
 ): Promise<AppliedBatch> {
-  const groups = inGroups(given);
-  const stored: Stored = new Map();
-  const changes = groups.flat().filter((change): change is Change => !isProblem(change));
-  const input = await readInput(trx, access, changes, stored);
-  const batch = new Batch({ ...input, deviceId, now: believable(now, access, input.logs) });
-  const { plan, tag } = batch.input;
-  const setupBefore = plan.setup;
-  const taken = groups.flatMap((group) => batch.takeTogether(group));
-  const changed = batch.added.length > 0;
-  const replayed = changed ? await commit(trx, batch, setupBefore, stored) : new Map<string, ReplayedLog>();
+  const { projectId, userId, changes } = request;
+  const early =
+    mayTakeLong(changes) &&
+    (await prepare(db, await requireMember(db, projectId, userId, clock.now()), request, clock.now()));
 
-  const results = taken.map((change, index): ChangeResult => {
-    if (isProblem(change)) return refusal(given[index], change);
-    return { id: change.id, outcome: change.lost ? 'lost' : 'applied', rev: change.rev, at: toIso(change.at) };
+  const [prepared, changed] = await withLockedProject(db, projectId, userId, clock.now(), async (trx, access) => {
+    const current =
+      early && (await stillHolds(trx, early, access)) ? early : await prepare(trx, access, request, clock.now());
+    const { batch, afterSeq } = current;
+    if (batch?.writes) await write(trx, batch.access, batch.writes);
+    return [
+      current,
+      batch && afterSeq !== undefined ? await findChanged(trx, batch.access, afterSeq) : undefined,
+    ] as const;
   });
-  return {
-    results,
-    replayed,
-    access: changed ? { ...access, project: plan.setup.project, seq: batch.seq, tag } : access,
-  };
+  return { ...prepared, difference: changed && (await packDifference(db, changed, prepared.batch?.replayed)) };
 }

@@ -1,18 +1,21 @@
 import { LIMITS } from '@/constants/limits';
 import type { BatchAnswer } from '@/models/packed/messages';
+import { createTurns } from '@/models/turns';
 import { toIso } from '../clock';
 import type { Routes } from '../context';
 import { HttpError } from '../http/errors';
 import { projectParams } from '../http/schemas';
-import { withLockedProject } from '../projects/access';
 import { applyBatch } from './apply-batch';
 import { cursorAt } from './log';
-import { readDifference, requireOwnForm } from './packed-form';
-import { seqOfKnown } from './reading';
+import { requireOwnForm } from './packed-form';
 import { isSmall } from './recent-differences';
 import { batchAnswer, batchBody } from './schemas';
 
-export const changeRoutes: Routes = (app, { db, clock, live, differences }) => {
+export const changeRoutes: Routes = (app, context) => {
+  const { live, differences } = context;
+  // A batch that overtook a long one of the same project would make it start again.
+  const inTurn = createTurns();
+
   app.post(
     '/projects/:id/changes',
     {
@@ -29,34 +32,15 @@ export const changeRoutes: Routes = (app, { db, clock, live, differences }) => {
       if (body.userId !== undefined && body.userId !== userId) {
         throw new HttpError('unauthorized', 'These changes were queued by another user. Sign in as that user.');
       }
-      let cursorBefore = '';
-      const answer = await withLockedProject(
-        db,
-        params.id,
-        userId,
-        clock.now(),
-        async (trx, access): Promise<BatchAnswer> => {
-          if (!access.project.subscribed) {
-            throw new HttpError(
-              'subscription_lapsed',
-              "The plan is read-only until the project's owner renews the subscription.",
-            );
-          }
-          const now = clock.now();
-          cursorBefore = cursorAt(access);
-          const since = body.form && body.since;
-          const afterSeq = since ? await seqOfKnown(trx, access, since) : undefined;
-          if (since && afterSeq === undefined)
-            return { now: toIso(now), cursor: cursorBefore, results: [], reset: true };
-
-          const batch = await applyBatch(trx, access, body.deviceId, body.changes, now);
-          const difference =
-            afterSeq === undefined ? undefined : await readDifference(trx, batch.access, afterSeq, batch.replayed);
-          if (since && difference) differences.keep(batch.access, since, difference);
-          return { now: toIso(now), cursor: cursorAt(batch.access), results: batch.results, difference };
-        },
-      );
-      const { cursor, difference } = answer;
+      const { deviceId, changes } = body;
+      const since = body.form && body.since;
+      const request = { projectId: params.id, userId, deviceId, changes, since };
+      const { now, before, batch, difference } = await inTurn(params.id, () => applyBatch(context, request));
+      const [cursorBefore, cursor] = [before, batch?.access ?? before].map(cursorAt);
+      const answer: BatchAnswer = batch
+        ? { now: toIso(now), cursor, results: batch.results, difference }
+        : { now: toIso(now), cursor, results: [], reset: true };
+      if (batch && since && difference) differences.keep(batch.access, since, difference);
       // The sender's difference starts at or before the batch, so it serves whoever had everything until then.
       const liveDifference = difference && isSmall(difference) ? { after: cursorBefore, difference } : undefined;
       if (cursor !== cursorBefore) live.announce(params.id, cursor, liveDifference);

@@ -6,34 +6,33 @@ import { ROWS_PER_INSERT } from '../db/slices';
 import type { Db } from '../db/tables';
 import type { PlanTables } from './tables';
 
-export type Revision = { before: Activity | undefined; after: Activity };
-
 /** Insights reads these counts, so its cost does not grow with the plan. They change in the batch's transaction. */
-export async function updateCounts(db: Db, projectId: string, revisions: readonly Revision[]): Promise<void> {
-  const rows = new Map<string, PlanTables['promise_counts']>();
-  const add = (activity: Activity | undefined, amount: number): void => {
-    for (const { week, companyId, standing, category, promise } of activity ? countsOf(activity) : []) {
+export class CountWrites {
+  private readonly rows = new Map<string, PlanTables['promise_counts']>();
+
+  constructor(private readonly projectId: string) {}
+
+  add(activity: Activity, amount: number): void {
+    for (const { week, companyId, standing, category, promise } of countsOf(activity)) {
       const kind = JSON.stringify([companyId, standing, category, promise.slipped, promise.addedAfter]);
-      const count = (rows.get(week + kind)?.count ?? 0) + amount;
-      rows.set(week + kind, { project_id: projectId, week, kind, count });
+      const count = (this.rows.get(week + kind)?.count ?? 0) + amount;
+      this.rows.set(week + kind, { project_id: this.projectId, week, kind, count });
     }
-  };
-  for (const { before, after } of revisions) {
-    add(before, -1);
-    add(after, 1);
   }
 
-  const changed = [...rows.values()].filter(({ count }) => count !== 0);
-  for (const slice of slicesOf(changed, ROWS_PER_INSERT)) {
-    await db
-      .insertInto('promise_counts')
-      .values(slice)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['project_id', 'week', 'kind'])
-          .doUpdateSet((row) => ({ count: row('promise_counts.count', '+', row.ref('excluded.count')) })),
-      )
-      .execute();
+  async write(trx: Db): Promise<void> {
+    const changed = [...this.rows.values()].filter(({ count }) => count !== 0);
+    for (const slice of slicesOf(changed, ROWS_PER_INSERT)) {
+      await trx
+        .insertInto('promise_counts')
+        .values(slice)
+        .onConflict((conflict) =>
+          conflict
+            .columns(['project_id', 'week', 'kind'])
+            .doUpdateSet((row) => ({ count: row('promise_counts.count', '+', row.ref('excluded.count')) })),
+        )
+        .execute();
+    }
   }
 }
 

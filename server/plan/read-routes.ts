@@ -12,8 +12,9 @@ import { HttpError, invalidField } from '../http/errors';
 import { projectParams } from '../http/schemas';
 import { listAccess, requireMember } from '../projects/access';
 import { activitiesByWeek, readBriefs } from './activity-rows';
+import { findChanged, packDifference } from './difference';
 import { cursorAt } from './log';
-import { chunkLines, historyLines, line, readDifference, requireOwnForm } from './packed-form';
+import { chunkLines, historyLines, line, requireOwnForm } from './packed-form';
 import { plainHistory, plainSnapshotText } from './plain-form';
 import { readCounts } from './promise-counts';
 import { inOneView, replayInPages, seqOfKnown } from './reading';
@@ -40,6 +41,20 @@ async function* startingWith(first: string, rest: AsyncIterable<Buffer>): AsyncG
 export const readRoutes: Routes = (app, { db, clock, differences }) => {
   const downloads = new SharedDownloads();
 
+  /** Undefined when the device needs the whole plan. */
+  async function readNews(projectId: string, userId: string, since: string): Promise<SnapshotHeader | undefined> {
+    const now = clock.now();
+    const { recent, changed } = await inOneView(db, async (trx) => {
+      const access = await requireMember(trx, projectId, userId, now);
+      const recent = differences.find(access, since);
+      const afterSeq = recent ? undefined : await seqOfKnown(trx, access, since);
+      return { recent, changed: afterSeq === undefined ? undefined : await findChanged(trx, access, afterSeq) };
+    });
+    const difference = recent ?? (changed && (await packDifference(db, changed)));
+    if (changed && difference) differences.keep(changed.access, since, difference);
+    return difference && { now: toIso(now), reset: false, difference };
+  }
+
   app.get(
     '/projects/:id/snapshot',
     {
@@ -53,26 +68,15 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
     async ({ userId, params, query }, reply) => {
       requireOwnForm(query.form);
       const since = query.form && !query.whole && query.since;
-      const recent = since && differences.find(await requireMember(db, params.id, userId, clock.now()), since);
-      if (recent) {
-        return send(
-          reply,
-          LINES,
-          line({ now: toIso(clock.now()), reset: false, difference: recent } satisfies SnapshotHeader),
-        );
-      }
+      const news = since && (await readNews(params.id, userId, since));
+      if (news) return send(reply, LINES, line(news));
+
       const body = await inOneView(db, async (trx): Promise<Text> => {
         const now = clock.now();
         const access = await requireMember(trx, params.id, userId, now);
         const sinceSeq = query.since ? await seqOfKnown(trx, access, query.since) : undefined;
         const head = { now: toIso(now), reset: Boolean(query.since) && sinceSeq === undefined };
         const afterSeq = query.whole ? undefined : sinceSeq;
-
-        const difference = since && afterSeq !== undefined && (await readDifference(trx, access, afterSeq));
-        if (difference) {
-          differences.keep(access, since, difference);
-          return line({ ...head, difference } satisfies SnapshotHeader);
-        }
         const cursor = cursorAt(access);
         const setup = await readSetup(trx, access.project);
         if (query.form) {
@@ -112,9 +116,8 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
         const unchanged: LiveDifference[] = [];
         for (const access of await listAccess(trx, userId, clock.now())) {
           const after = cursorAt(access);
-          const difference =
-            cursors.get(access.project.id) === after && (await readDifference(trx, access, access.seq));
-          if (difference) unchanged.push({ after, difference });
+          const nothing = cursors.get(access.project.id) === after && (await findChanged(trx, access, access.seq));
+          if (nothing) unchanged.push({ after, difference: await packDifference(trx, nothing) });
         }
         return { unchanged };
       });

@@ -2,14 +2,20 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { slicesOf } from '@/models/lists';
 import { rulesOf } from '@/models/changes/applySetupChange';
 import { seqOf } from '@/models/changes/cursor';
-import type { Replayed } from '@/models/changes/replay';
 import type { Setup } from '@/models/types';
 import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
-import { knownCursors, readLogs, replayStored } from './log';
+import { knownCursors, readLogs, replayStored, type ReplayedLog } from './log';
 
-/** A page takes some milliseconds, after which other people's edits get their turn. */
-const ACTIVITIES_PER_PAGE = 250;
+export const ROWS_PER_PAGE = 250;
+
+/** A page takes some milliseconds. In a list of several, other people's requests get their turn after each. */
+export async function* inPages<Item>(items: readonly Item[]): AsyncGenerator<Item[]> {
+  for (const page of slicesOf(items, ROWS_PER_PAGE)) {
+    yield page;
+    if (items.length > ROWS_PER_PAGE) await nextTurn();
+  }
+}
 
 /** Runs reads that must agree with each other. */
 export const inOneView = <Result>(db: Db, read: (trx: Db) => Promise<Result>): Promise<Result> =>
@@ -26,14 +32,13 @@ export async function seqOfKnown(db: Db, access: Access, cursor: string): Promis
  */
 export async function* replayInPages(
   db: Db,
-  setup: Setup,
+  setup: Pick<Setup, 'project' | 'companies'>,
   ids: readonly string[],
   seq: number,
-): AsyncGenerator<Replayed[]> {
+): AsyncGenerator<ReplayedLog[]> {
   const rules = rulesOf(setup);
-  for (const page of slicesOf(ids, ACTIVITIES_PER_PAGE)) {
+  for await (const page of inPages(ids)) {
     const logs = await readLogs(db, setup.project.id, page, seq);
     yield page.map((id) => replayStored(logs.get(id) ?? [], rules));
-    await nextTurn();
   }
 }

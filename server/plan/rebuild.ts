@@ -10,31 +10,20 @@ import type { Instant, Setup, SetupKind } from '@/models/types';
 import { IDS_PER_QUERY } from '../db/slices';
 import type { Db } from '../db/tables';
 import { lockProject, requireMember } from '../projects/access';
-import { readActivities, readUsage, writeRevisions } from './activity-rows';
+import { readActivities, readUsage } from './activity-rows';
+import { ActivityWrites, type Revision } from './activity-writes';
 import { appendChanges, logInPages, tagAfter, readLogs, replayStored, type StoredChange } from './log';
 import { writeSetup } from './setup-rows';
 
 export type OnProgress = (project: string, done: number, total: number) => void;
 
-/** Replays those activities a page at a time, and stores each that comes out otherwise than it is stored. */
-export async function replayAgain(
-  trx: Db,
-  setup: Setup,
-  ids: readonly string[],
-  seq: number,
-  onPage?: (done: number) => void,
-): Promise<void> {
-  const projectId = setup.project.id;
+/** Replays those activities, and gives each that comes out otherwise than it is stored. */
+export async function replayAgain(db: Db, setup: Setup, ids: readonly string[]): Promise<Revision[]> {
   const rules = rulesOf(setup);
-  let done = 0;
-  for (const page of slicesOf(ids, IDS_PER_QUERY)) {
-    const stored = await readActivities(trx, projectId, page);
-    const revisions = [...(await readLogs(trx, projectId, page))]
-      .map(([id, log]) => ({ before: stored.get(id), after: replayStored(log, rules).activity }))
-      .filter(({ before, after }) => JSON.stringify(before) !== JSON.stringify(after));
-    await writeRevisions(trx, projectId, seq, revisions);
-    onPage?.((done += page.length));
-  }
+  const stored = await readActivities(db, setup.project.id, ids);
+  return [...(await readLogs(db, setup.project.id, ids))]
+    .map(([id, log]) => ({ before: stored.get(id), after: replayStored(log, rules).activity }))
+    .filter(({ before, after }) => JSON.stringify(before) !== JSON.stringify(after));
 }
 
 /** One pass over the log. The project's own fields are not rebuilt: their first values are in no change. */
@@ -68,7 +57,11 @@ async function rebuildProject(trx: Db, id: string, ownerId: string, now: Instant
     ...{ at: now, atWeek: weekAt(now, project), receivedAt: now, by: ownerId, deviceId: 'rebuild' },
   };
   await appendChanges(trx, id, tag, [marker]);
-  await replayAgain(trx, setup, activityIds, seq, (done) => onProgress?.(project.name, done, activityIds.length));
+  let done = 0;
+  for (const page of slicesOf(activityIds, IDS_PER_QUERY)) {
+    await new ActivityWrites(id, seq).add(await replayAgain(trx, setup, page)).write(trx);
+    onProgress?.(project.name, (done += page.length), activityIds.length);
+  }
   const locations = settleLocations(setup, await readUsage(trx, id));
   await writeSetup(trx, empty, { ...setup, locations }, { seq, tag, bytes: 0 });
 

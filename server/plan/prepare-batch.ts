@@ -1,0 +1,258 @@
+import { LIMITS } from '@/constants/limits';
+import { rulesOf, setupRowOf } from '@/models/changes/applySetupChange';
+import { schemaProblems } from '@/models/changes/checkFields';
+import type { Problem } from '@/models/changes/problems';
+import { WorkingPlan } from '@/models/changes/workingPlan';
+import * as validators from '@/models/generated/validators';
+import { idsOf } from '@/models/lists';
+import type { ChangeResult } from '@/models/packed/messages';
+import { ROW_KINDS } from '@/models/plan/fields';
+import { listOf, locationOf } from '@/models/plan/setup';
+import { needsUsage } from '@/models/plan/usage';
+import type { Activity, Change, Instant, Setup } from '@/models/types';
+import { toIso } from '../clock';
+import type { Db } from '../db/tables';
+import type { Access } from '../projects/access';
+import {
+  activitiesMovedWhenFirm,
+  activitiesPromisedAfter,
+  countActivities,
+  readActivities,
+  readUsage,
+} from './activity-rows';
+import { ActivityWrites, type Revision } from './activity-writes';
+import { Batch, isProblem, type BatchInput, type Taken } from './batch';
+import {
+  activitiesThatNamed,
+  knownCursors,
+  tagAfter,
+  readChangesById,
+  readLogs,
+  replayStored,
+  type Logs,
+  type ReplayedLog,
+  type StoredChange,
+} from './log';
+import { firstPromisedWeek } from './promise-counts';
+import { inPages } from './reading';
+import { replayAgain } from './rebuild';
+import { refusal } from './refusals';
+import { readSetup } from './setup-rows';
+
+export interface BatchWrites {
+  changes: StoredChange[];
+  activities: ActivityWrites;
+  setupBefore: Setup;
+  setup: Setup;
+  touchesHiddenLocation: boolean;
+}
+
+export interface PreparedBatch {
+  results: ChangeResult[];
+  /** The project as the batch leaves it. */
+  access: Access;
+  /** Those against whom it was checked. */
+  members: Setup['members'];
+  /** The batch's own activities, so that its answer need not read and replay them again. */
+  replayed: Map<string, ReplayedLog>;
+  /** Left out when it adds no change. */
+  writes?: BatchWrites;
+}
+
+/** The stored activities that the batch has read. */
+type Stored = Map<string, Activity>;
+
+function readChange(change: unknown): Change | Problem {
+  if (!validators.change(change)) return schemaProblems(validators.change.errors)[0];
+  if (Number.isNaN(Date.parse(change.at))) return { code: 'invalid', field: 'at' };
+  // A company's `reassignTo` may stand in `set` or beside it.
+  if (change.kind === 'company' && 'reassignTo' in change) {
+    return { ...change, set: { reassignTo: change.reassignTo as string, ...change.set } };
+  }
+  return change.undoes || Object.keys(change.set).length > 0 ? change : { code: 'invalid', field: 'set' };
+}
+
+/** Runs of changes with the same `together`. One that is malformed is refused with its run. */
+function inGroups(given: readonly unknown[]): (Change | Problem)[][] {
+  const groups: (Change | Problem)[][] = [];
+  const togetherOf = (change: unknown): unknown => (change as Change | null | undefined)?.together;
+  given.forEach((change, index) => {
+    if (!togetherOf(change) || togetherOf(change) !== togetherOf(given[index - 1])) groups.push([]);
+    groups[groups.length - 1].push(readChange(change));
+  });
+  return groups;
+}
+
+/** Adds their logs to `logs`, and those that are activities to `stored`. */
+async function readTargets(db: Db, projectId: string, ids: string[], logs: Logs, stored: Stored): Promise<void> {
+  for await (const page of inPages([...new Set(ids)])) {
+    const found = await readLogs(db, projectId, page);
+    for (const [id, log] of found) logs.set(id, log);
+    for (const [id, activity] of await readActivities(db, projectId, found.keys())) stored.set(id, activity);
+  }
+}
+
+async function readInput(db: Db, access: Access, changes: Change[], stored: Stored) {
+  const { project, member, seq } = access;
+  const setup = await readSetup(db, project);
+  // A change may bring back a row whose making was undone.
+  const unmade = ROW_KINDS.flatMap((kind) => idsOf(listOf(setup, kind).filter((row) => row.unmade)));
+  const logs: Logs = new Map();
+  await readTargets(db, project.id, [...changes.map(({ targetId }) => targetId), ...unmade], logs, stored);
+
+  const revs = new Set([...logs.values()].flatMap((log) => log.map(({ rev }) => rev)));
+  const otherRevs = changes.flatMap(({ rev }) => (rev && !revs.has(rev) ? rev : []));
+  for (const rev of await knownCursors(db, access, otherRevs)) revs.add(rev);
+
+  // Each activity took at least one change to make, so most projects need no count.
+  const mayPassLimit = seq + changes.length > LIMITS.activitiesPerProject;
+  const removesRows = changes.some((change) => needsUsage(change) || (change.undoes && change.kind !== 'activity'));
+  const changesProject = changes.some(({ kind }) => kind === 'project');
+  return {
+    member,
+    seq,
+    tag: tagAfter(access),
+    plan: new WorkingPlan(setup, (id) => stored.get(id), removesRows ? await readUsage(db, project.id) : undefined),
+    logs,
+    answered: await readChangesById(db, project.id, idsOf(changes)),
+    knownRevs: revs,
+    roomForActivities: LIMITS.activitiesPerProject - (mayPassLimit ? await countActivities(db, project.id) : 0),
+    roomForBytes: LIMITS.bytesPerProject - access.logBytes,
+    firstPromisedWeek: changesProject ? await firstPromisedWeek(db, project.id) : null,
+  } satisfies Partial<BatchInput>;
+}
+
+/** A clock that shows a time before the project was made has been reset, and must not pull earlier changes back. */
+function believable(now: Instant, { project }: Access, logs: Logs): Instant {
+  const createdAt = Date.parse(project.createdAt);
+  if (now >= createdAt) return now;
+  return [...logs.values()].flat().reduce((latest, { receivedAt }) => Math.max(latest, receivedAt), createdAt);
+}
+
+async function replayChanged({ added, input: { logs, plan } }: Batch): Promise<Map<string, ReplayedLog>> {
+  const ids = new Set(added.filter(({ kind }) => kind === 'activity').map(({ targetId }) => targetId));
+  const replayed = new Map<string, ReplayedLog>();
+  for await (const page of inPages([...ids])) {
+    for (const id of page) replayed.set(id, replayStored(logs.get(id) ?? [], plan.rules));
+  }
+  return replayed;
+}
+
+/** Changes that were made together fall together: when one has lost its dates, or is an Undo that lost. */
+async function undoFallenGroups(
+  db: Db,
+  batch: Batch,
+  replayed: Map<string, ReplayedLog>,
+  stored: Stored,
+): Promise<void> {
+  const { logs, plan } = batch.input;
+  const projectId = plan.setup.project.id;
+  const fallen = new Map<string, string>();
+  for (const [id, { activity }] of replayed) {
+    for (const { changeId, lostTo, set, isUndo } of activity.conflicts) {
+      const group = (isUndo || 'plannedStart' in set) && logs.get(id)?.find((change) => change.id === changeId)?.group;
+      for (const memberId of group || []) if (!(isUndo && memberId === changeId)) fallen.set(memberId, lostTo);
+    }
+  }
+  if (fallen.size === 0) return;
+
+  const members = [...(await readChangesById(db, projectId, fallen.keys())).values(), ...batch.added];
+  const unread = members.map(({ targetId }) => targetId).filter((id) => !logs.has(id));
+  await readTargets(db, projectId, unread, logs, stored);
+  for (const member of members) if (fallen.has(member.id)) batch.force(member, fallen.get(member.id) ?? '');
+  for (const [id, again] of await replayChanged(batch)) replayed.set(id, again);
+}
+
+/** The activities outside the batch whose replay the new setup may alter. */
+async function affectedBy(db: Db, before: Setup, after: Setup): Promise<string[]> {
+  const { id, startChanges = [], workingDays } = after.project;
+  const newStarts = startChanges.slice(before.project.startChanges?.length ?? 0);
+  const [was, is] = [before, after].map((setup) => rulesOf(setup).reassignments);
+  const isIn = (events: typeof was, { changeId }: (typeof was)[number]) =>
+    events.some((each) => each.changeId === changeId);
+  const companyIds = new Set(
+    [...was, ...is].filter((event) => isIn(was, event) !== isIn(is, event)).map(({ from }) => from),
+  );
+  // A company's deletion has a place in the replay of every activity that ever named it, or one that it took over.
+  for (const companyId of companyIds) for (const { from, to } of is) if (to === companyId) companyIds.add(from);
+
+  return [
+    ...(await activitiesThatNamed(db, id, [...companyIds])),
+    ...(newStarts.length > 0
+      ? await activitiesPromisedAfter(db, id, newStarts.map(({ through }) => through).sort()[0])
+      : []),
+    ...(String(workingDays) === String(before.project.workingDays) ? [] : await activitiesMovedWhenFirm(db, id)),
+  ];
+}
+
+/** Whether the batch may have hidden a location or brought one back. */
+function touchesHiddenLocation({ added, input: { plan } }: Batch, revisions: readonly Revision[]): boolean {
+  if (!plan.setup.locations.some(({ hidden }) => hidden)) return false;
+  const isHidden = (activity?: Activity): boolean => Boolean(locationOf(plan.setup, activity?.locationId)?.hidden);
+  return (
+    added.some(({ kind }) => kind === 'location') ||
+    revisions.some(({ before, after }) => isHidden(before) || isHidden(after))
+  );
+}
+
+async function writesOf(
+  db: Db,
+  batch: Batch,
+  replayed: Map<string, ReplayedLog>,
+  setupBefore: Setup,
+  stored: Stored,
+): Promise<BatchWrites> {
+  const { added, seq } = batch;
+  const { setup } = batch.input.plan;
+  for (const change of added) {
+    const target = change.kind === 'activity' ? replayed.get(change.targetId)?.activity : setupRowOf(setup, change);
+    if (target?.conflicts?.some(({ changeId }) => changeId === change.id)) change.lost = true;
+  }
+
+  const revisions = [...replayed].map(([id, { activity }]) => ({ before: stored.get(id), after: activity }));
+  const activities = new ActivityWrites(setup.project.id, seq);
+  for await (const page of inPages(revisions)) activities.add(page);
+  const others = [...new Set(await affectedBy(db, setupBefore, setup))].filter((id) => !replayed.has(id));
+  for await (const page of inPages(others)) activities.add(await replayAgain(db, setup, page));
+  return {
+    changes: added,
+    activities,
+    setupBefore,
+    setup,
+    touchesHiddenLocation: touchesHiddenLocation(batch, revisions),
+  };
+}
+
+/** Works out all that a batch would do, and writes nothing. A bad change is refused alone. */
+export async function prepareBatch(
+  db: Db,
+  access: Access,
+  deviceId: string,
+  given: unknown[],
+  now: Instant,
+): Promise<PreparedBatch> {
+  const groups = inGroups(given);
+  const stored: Stored = new Map();
+  const changes = groups.flat().filter((change): change is Change => !isProblem(change));
+  const input = await readInput(db, access, changes, stored);
+  const batch = new Batch({ ...input, deviceId, now: believable(now, access, input.logs) });
+  const { plan, tag } = batch.input;
+  const setupBefore = plan.setup;
+  const taken: Taken[] = [];
+  for await (const page of inPages(groups)) taken.push(...page.flatMap((group) => batch.takeTogether(group)));
+  const replayed = await replayChanged(batch);
+  await undoFallenGroups(db, batch, replayed, stored);
+  const writes = batch.added.length > 0 ? await writesOf(db, batch, replayed, setupBefore, stored) : undefined;
+
+  const results = taken.map((change, index): ChangeResult => {
+    if (isProblem(change)) return refusal(given[index], change);
+    return { id: change.id, outcome: change.lost ? 'lost' : 'applied', rev: change.rev, at: toIso(change.at) };
+  });
+  return {
+    results,
+    replayed,
+    writes,
+    members: setupBefore.members,
+    access: writes ? { ...access, project: plan.setup.project, seq: batch.seq, tag } : access,
+  };
+}
