@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import type { Difference } from '@/models/packed/messages';
 import { settleLocations } from '@/models/plan/setup';
@@ -85,5 +86,7 @@ export async function applyBatch(
       batch && afterSeq !== undefined ? await findChanged(trx, batch.access, afterSeq) : undefined,
     ] as const;
   });
+  // Those who waited for the transaction go before the answer is packed.
+  if (early) await nextTurn();
   return { ...prepared, difference: changed && (await packDifference(db, changed, prepared.batch?.replayed)) };
 }
