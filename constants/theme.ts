@@ -60,3 +60,6 @@ export const size = {
   wide: 768,
   page: 760,
 } as const;
+
+/** Above this font scale, what shares a line on a phone needs one of its own. */
+export const LARGE_TEXT = 1.2;

@@ -1,8 +1,8 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, Icon, Sheet, Text, TextField, Touchable, View } from '@/components/ui';
-import { colors, radius, space, tones } from '@/constants/theme';
+import { colors, LARGE_TEXT, radius, space, tones } from '@/constants/theme';
 import { useProblemText } from '@/hooks/useProblemText';
 import { type OpenReasonQuestion, useReasonQuestion } from '@/hooks/useReasonQuestion';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -39,6 +39,7 @@ function ReasonPicker({ title, heading, given, accept, skip, close }: OpenReason
     if (!problem) await answer(() => accept({ category, note }));
   }
 
+  const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT;
   const isEdited = note !== (given?.note ?? null);
   const saveNote = (): unknown => given && (isEdited ? pick(given.category) : close(false));
   const mayDropNote = async (): Promise<boolean> => !isEdited || askDiscard(t);
@@ -68,7 +69,11 @@ function ReasonPicker({ title, heading, given, accept, skip, close }: OpenReason
         {REASON_CATEGORIES.map((category) => {
           const isGiven = category === given?.category;
           return (
-            <Touchable key={category} onPress={() => pick(category)} style={[styles.tile, isGiven && styles.given]}>
+            <Touchable
+              key={category}
+              onPress={() => pick(category)}
+              style={[styles.tile, hasLargeText && styles.ownRow, isGiven && styles.given]}
+            >
               <Icon name={REASON_ICONS[category]} size={24} color={isGiven ? tones.danger.mark : colors.primary} />
               <Text variant="small" bold style={styles.label}>
                 {t(`common.reason.${category}`)}
@@ -104,6 +109,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surfaceAlt,
   },
+  ownRow: { flexBasis: '100%' },
   given: { borderColor: tones.danger.mark, backgroundColor: tones.danger.fill },
   label: { maxWidth: '100%', textAlign: 'center' },
 });

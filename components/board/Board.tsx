@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Loading, RoundButton, showToast, useToastAtTop, useToastClearance, View } from '@/components/ui';
-import { colors, radius, shadow, space } from '@/constants/theme';
+import { colors, LARGE_TEXT, radius, shadow, space } from '@/constants/theme';
 import { useBoardChoices } from '@/hooks/board/useBoardChoices';
 import { useHeldStill } from '@/hooks/board/useHeldStill';
 import { useSelection } from '@/hooks/board/useSelection';
@@ -40,9 +40,6 @@ interface Props {
   onWeek(week?: Week): void;
   onOpen(activityId: string): void;
 }
-
-/** Above this font scale a phone has no room for the PPC beside the week. */
-const LARGE_TEXT = 1.2;
 
 export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const { week, thisWeek, today, days, worked } = shown;
