@@ -110,12 +110,12 @@ describe('clocks', () => {
 });
 
 describe('refused and losing changes', () => {
-  async function refusedJob() {
+  async function refusedJob(makeEdit = (phone: Device) => rename(phone, 'Mine')) {
     const job = await startJob(site);
     await job.office.tab.edit({ kind: 'company', targetId: 'steel', set: { name: 'Steel' } });
     await job.office.tab.sync();
     job.phone.online = false;
-    const edit = await rename(job.phone, 'Mine');
+    const edit = await makeEdit(job.phone);
     await seat(job.world, { role: 'lastPlanner', companyId: 'steel' });
     return { ...job, undo: edit.saved ? edit.undo : [] };
   }
@@ -139,6 +139,34 @@ describe('refused and losing changes', () => {
     await phone.tab.edit(...undo);
     phone.online = true;
     await phone.tab.sync();
+    expect([await titles(world), phone.tab.state!.queue]).toEqual([['Pour deck'], []]);
+  });
+
+  test.each([
+    { way: 'a late copy', hasPlan: true },
+    { way: 'a late copy', hasPlan: false },
+    { way: 'a retry of it alone', hasPlan: true },
+    { way: 'a retry of it alone', hasPlan: false },
+  ])('an Undo follows a refused change that $way gets through (plan stored: $hasPlan)', async ({ way, hasPlan }) => {
+    const { world, phone, undo } = await refusedJob(({ tab }) => tab.edit(moves.create('b', details)));
+    const lateCopy = JSON.parse(phone.tab.project!.exportQueue());
+    const [{ id }] = lateCopy.changes;
+    await phone.tab.edit(...undo);
+    phone.online = true;
+    void phone.tab.project!.sync();
+    await world.timeline.runUntil(() => phone.disk.keys('/refusal/').length === 2);
+    phone.tab.kill();
+    const remove = (part: string) => phone.disk.keys(part).forEach((key) => phone.disk.values.delete(key));
+
+    await seat(world, { role: 'planner' });
+    if (way === 'a late copy') await ok(site.users[1].call('POST', `${world.path}/changes`, lateCopy));
+    // As a kill leaves it, between clearing one refusal and the other.
+    else remove(`/refusal/${id}`);
+    if (!hasPlan) remove('/snapshot/');
+    phone.launch().opensProject = false;
+    await world.timeline.runFor(MINUTE);
+    await (await phone.restart()).sync();
+    expect((await world.log()).slice(-2)).toMatchObject([{ id }, { undoes: id }]);
     expect([await titles(world), phone.tab.state!.queue]).toEqual([['Pour deck'], []]);
   });
 

@@ -15,7 +15,7 @@ import type { Change, Instant, Member, SetupKind, SetupRow, Week } from '@/model
 import { replayStored, type Logs, type StoredChange } from './log';
 import { takeProjectChange } from './project-changes';
 
-/** What was read for a batch, under the project's lock. The batch adds its own changes to `plan`, `logs` and `answered`. */
+/** What was read for a batch. The batch adds its own changes to `plan`, `logs` and `answered`. */
 export interface BatchInput {
   member: Member;
   deviceId: string;

@@ -62,8 +62,8 @@ export class Exchange {
       (await this.sendQueue(round)) ||
       (await this.fetchNews(round)) ||
       (await this.askAboutRestore(round)) ||
-      (await this.dropUndone()) ||
-      (await this.retryRefused())
+      (await this.retryRefused()) ||
+      (await this.dropUndone())
     );
     const pause = this.isReadOnly(round) ? 'lapsed' : round.needsPlan && !snapshot.stored ? 'storageFull' : null;
     return { pause, heard: Boolean(round.isCurrent || round.lapsed) };
@@ -120,12 +120,6 @@ export class Exchange {
     return (round.isCurrent = true);
   }
 
-  private async dropUndone(): Promise<boolean> {
-    const entries = undoneInVain(this.data.items());
-    if (entries.length > 0) await this.store(() => this.data.queue.remove(entries));
-    return entries.length > 0;
-  }
-
   private async retryRefused(): Promise<boolean> {
     const { queue, snapshot, env } = this.data;
     const ids = queue.entries.flatMap((entry) => {
@@ -135,6 +129,13 @@ export class Exchange {
     const items = ids.length > 0 ? withTheirRuns(this.data.items(), ids) : [];
     if (items.length > 0) await this.store(() => queue.clearRefusals(items.map(({ change }) => change.id)));
     return items.length > 0;
+  }
+
+  /** The server may have taken the change since it refused it. Only `retryRefused` finds that out, and it needs the plan. */
+  private async dropUndone(): Promise<boolean> {
+    const entries = this.data.snapshot.cursor ? undoneInVain(this.data.items()) : [];
+    if (entries.length > 0) await this.store(() => this.data.queue.remove(entries));
+    return entries.length > 0;
   }
 
   private isReadOnly({ lapsed }: Progress): boolean {
