@@ -134,11 +134,14 @@ describe('refused and losing changes', () => {
     expect([await titles(world), phone.tab.state!.queue]).toEqual([['Mine'], []]);
   });
 
-  test('a refused change that its author undid needs no attention', async () => {
+  test.each([Infinity, 1, 3, 5, 7, 9, 11])('an undone refusal goes, with a kill at step %d', async (step) => {
     const { world, phone, undo } = await refusedJob();
     await phone.tab.edit(...undo);
-    phone.online = true;
-    await phone.tab.sync();
+    Object.assign(phone, { online: true, stepsUntilKill: step });
+    void phone.tab.project!.sync();
+    await world.timeline.runFor(MINUTE);
+    phone.stepsUntilKill = Infinity;
+    await (await phone.restart()).sync();
     expect([await titles(world), phone.tab.state!.queue]).toEqual([['Pour deck'], []]);
   });
 

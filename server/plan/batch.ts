@@ -99,6 +99,9 @@ export class Batch {
     if (kindOfTarget !== change.kind) return { code: 'invalid', field: 'kind' };
     if (change.creates === false && change.kind !== 'project' && log.length === 0)
       return { code: 'unknown_id', field: 'targetId' };
+    // Before the rights are checked: this answer lets a device drop an Undo that has nothing to undo.
+    const undone = change.undoes && log.find(({ id }) => id === change.undoes);
+    if (change.undoes && !undone) return { code: 'unknown_id', field: 'undoes' };
 
     const activity = plan.activity(change.targetId);
     const undoneWeeks = hasUndo(log)
@@ -108,7 +111,7 @@ export class Batch {
     if (checked.problem) return checked.problem;
     const stored = this.stamp(checked.draft, log);
     if (!stored) return { code: 'no_promise', field: 'week' };
-    const problem = (stored.undoes && undoProblem(stored, log)) || this.roomProblem(stored, log);
+    const problem = (undone && undoProblem(stored, undone)) || this.roomProblem(stored, log);
     if (problem) return problem;
 
     const inUse = plan.usage && deletionProblem(change, setup, plan.usage);
@@ -215,9 +218,7 @@ export class Batch {
   }
 }
 
-function undoProblem(undo: StoredChange, log: readonly StoredChange[]): Problem | undefined {
-  const target = log.find(({ id }) => id === undo.undoes);
-  if (!target) return { code: 'unknown_id', field: 'undoes' };
+function undoProblem(undo: StoredChange, target: StoredChange): Problem | undefined {
   if (target.by !== undo.by) return { code: 'forbidden', field: 'undoes' };
   if (target.undoes) return { code: 'invalid', field: 'undoes' };
   if (undo.at - target.at > UNDO_WITHIN_MS) return { code: 'undo_expired', field: 'undoes' };
