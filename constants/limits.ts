@@ -8,6 +8,8 @@ export const LIMITS = {
   /** A description or a note. */
   longText: 4_000,
   crewSize: 999,
+  /** From a task's first day to its last. */
+  daysPerTask: 3_660,
   locationDepth: 3,
   projectsPerOwner: 200,
   openInvitesPerProject: 500,

@@ -1,5 +1,6 @@
 // Fields are declared in `models/schemas`, which also says what each means.
 import type { Static } from '@sinclair/typebox';
+import type { Converted } from './changes/converted';
 import type { Revert } from './changes/undo';
 import type { HISTORY_FIELDS } from './plan/fields';
 import type * as activity from './schemas/activity';
@@ -86,17 +87,23 @@ export type LoggedChange<K extends Kind = Kind> = Draft<K> & {
   seenSeq: number;
   at: Instant;
   atWeek: Week;
-  /** On a change of dates: the project's day at `at`, so that a new time zone changes no figure. 0.1.0 kept none. */
+  /** The project's day at `at`, so that a new time zone changes no figure. */
   atDay?: Day;
   receivedAt: Instant;
   by: string;
   deviceId: string;
   order?: number;
+  /** Its author meant it to make its target. */
+  creates?: boolean;
+  /** On a last-planner's result: their company. */
+  forCompany?: string;
+  /** On a change that an earlier release took: what it did then. */
+  converted?: Converted;
   /** Its first answer, which a retry gets again. */
   lost?: boolean;
-  /** It could not apply when it arrived, and never will. */
+  /** A change of the setup that could not apply when it arrived, and never will. */
   skipped?: boolean;
-  /** On an Undo that the server itself has made: whose change forced it. */
+  /** On the server's own Undo, which brings back a row of the setup: whose change needs the row. */
   forcedBy?: string;
   /** On a change of the project, whose first values are in no change: what it replaced. */
   replaced?: SetByKind['project'];

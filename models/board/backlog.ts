@@ -28,8 +28,8 @@ export function searchBacklog(groups: GroupedBacklog, setup: Setup, filter: Filt
 }
 
 /** What waits to be promised, without what has been put aside. */
-export const countWaiting = ({ missed, planned, later, undated }: GroupedBacklog): number =>
-  missed.length + planned.length + later.length + undated.length;
+export const countWaiting = ({ missed, planned, earlier, later, undated }: GroupedBacklog): number =>
+  missed.length + planned.length + earlier.length + later.length + undated.length;
 
 /** A group this short hides nothing else. */
 const FEW = 5;

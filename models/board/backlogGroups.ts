@@ -1,71 +1,83 @@
 import { compareText } from '../lists';
-import { wasRejoined } from '../moves/remainders';
-import { datesOf } from '../moves/spans';
+import { daysIn, type Days } from '../plan/days';
 import { canEditWorkOf } from '../plan/rights';
-import { lastDayOf } from '../plan/weeks';
-import { type Commitment, isMiss, promiseFor, standingOf } from '../ppc/promises';
-import type { Activity, Day, Member, Setup, Week, WeekPromise, WeekRules } from '../types';
+import { taskDaysOf } from '../plan/taskDays';
+import { firstDayOf, weekOf } from '../plan/weeks';
+import { type Commitment, commitmentOf, lastingStanding } from '../ppc/promises';
+import type { Activity, Member, Setup, Week, WeekRules } from '../types';
 
-export const BACKLOG_GROUPS = ['missed', 'planned', 'later', 'undated', 'dismissed', 'deleted'] as const;
+/** `earlier` is unfinished work with no day from the shown week on. It moves only when asked. */
+export const BACKLOG_GROUPS = ['missed', 'planned', 'earlier', 'later', 'undated', 'dismissed', 'deleted'] as const;
 export type BacklogGroup = (typeof BACKLOG_GROUPS)[number];
 
+/** A task with a miss and unpromised days has a row for each. */
 export interface BacklogEntry {
+  group: BacklogGroup;
   activity: Activity;
-  /** The miss that nobody has re-planned. */
+  /** The days that the row stands for. */
+  days: Days;
+  /** The latest promise whose days are left over. It may have been withdrawn. */
   miss?: Commitment;
+  /** Earlier days of the task are promised or done. */
+  continues?: boolean;
 }
 
 export type GroupedBacklog = Record<BacklogGroup, BacklogEntry[]>;
 
 export interface BacklogSource {
-  weeks(): readonly Week[];
-  week(week: Week): readonly Activity[];
+  /** Every task that `mayNeedPlanning`. */
   backlog(): readonly Activity[];
   deleted(): readonly Activity[];
 }
 
-function missAt(activity: Activity, promise: WeekPromise, thisWeek: Week): Commitment | undefined {
-  const standing = standingOf(activity, promise, thisWeek);
-  const movedOn = activity.committedWeek !== promise.week;
-  // A promise that was cut short is a miss at once, but the part that stayed may be done, or still under way.
-  const isLeftUndone = promise.outcome ? promise.outcome === 'incomplete' : movedOn || promise.week < thisWeek;
-  return standing && isMiss(standing) && isLeftUndone ? { activity, promise, standing, movedOn } : undefined;
+function entriesOf(activity: Activity, week: Week, thisWeek: Week, calendar: WeekRules): BacklogEntry[] {
+  const { leftOver, dismissed, planned, promised, passed, stayed } = taskDaysOf(activity, thisWeek, calendar);
+  const missIn = (days: Days): Commitment | undefined =>
+    commitmentOf(activity, weekOf(days[days.length - 1], calendar), thisWeek);
+  const entries: BacklogEntry[] = [];
+
+  const miss = leftOver.length > 0 && !activity.finished ? missIn(leftOver) : undefined;
+  // A miss of the shown week is a card on its board, unless it was sent to the backlog.
+  if (miss && (miss.promise.week < week || activity.status === 'backlog')) {
+    entries.push({ group: 'missed', activity, days: leftOver, miss });
+  }
+  if (planned.length > 0) {
+    const ahead = planned.filter((day) => day >= firstDayOf(week, calendar));
+    const group = ahead.length === 0 ? 'earlier' : daysIn(ahead, week, calendar).length > 0 ? 'planned' : 'later';
+    const days = ahead.length > 0 ? ahead : planned;
+    const continues = activity.promises.some(
+      (each) => lastingStanding(each) && each.plannedStart < days[0] && !each.left,
+    );
+    entries.push({ group, activity, days, continues });
+  }
+  if (miss || promised.length > 0) return entries;
+
+  const last = activity.days.at(-1);
+  const isPutAside =
+    last !== undefined && planned.length === 0 && weekOf(last, calendar) <= (activity.dismissedMiss ?? '');
+  if (dismissed.length > 0 || isPutAside) {
+    const days = dismissed.length > 0 ? dismissed : activity.days;
+    return [...entries, { group: 'dismissed', activity, days, miss: missIn(days) }];
+  }
+  if (planned.length > 0) return entries;
+  const days = [passed, stayed, activity.days].find(({ length }) => length > 0) ?? [];
+  return [{ group: last ? 'earlier' : 'undated', activity, days }];
 }
 
-/** Work in the backlog is still a miss to re-plan until somebody gives it dates after the week of its last miss. */
-function missInBacklog(activity: Activity, thisWeek: Week, calendar: WeekRules): Commitment | undefined {
-  if (activity.promises.length === 0) return;
-  const [last] = activity.promises
-    .flatMap((promise) => missAt(activity, promise, thisWeek) ?? [])
-    .sort((a, b) => compareText(b.promise.week, a.promise.week));
-  const start = datesOf(activity)?.plannedStart;
-  return last && !(start && start > lastDayOf(last.promise.week, calendar)) ? last : undefined;
+const known = new WeakMap<Activity, { key: string; calendar: WeekRules; entries: BacklogEntry[] }>();
+
+/** An activity is never changed in place, so an edit works out only its own rows again. */
+function rememberedEntriesOf(activity: Activity, week: Week, thisWeek: Week, calendar: WeekRules): BacklogEntry[] {
+  const key = week + thisWeek;
+  let rows = known.get(activity);
+  if (rows?.key !== key || rows.calendar !== calendar) {
+    known.set(activity, (rows = { key, calendar, entries: entriesOf(activity, week, thisWeek, calendar) }));
+  }
+  return rows.entries;
 }
-
-/** The plan's lists keep their identity until something in them changes, so an edit redoes only its own. */
-function oncePerList<Value>(): (list: readonly Activity[], key: string, make: () => Value) => Value {
-  const known = new WeakMap<readonly Activity[], { key: string; value: Value }>();
-  return (list, key, make) => {
-    let entry = known.get(list);
-    if (entry?.key !== key) known.set(list, (entry = { key, value: make() }));
-    return entry.value;
-  };
-}
-
-const weekMisses = oncePerList<Commitment[]>();
-
-const missesLeftIn = (week: Week, activities: readonly Activity[], thisWeek: Week): Commitment[] =>
-  weekMisses(activities, `${week}/${thisWeek}`, () =>
-    activities
-      .filter(({ committedWeek }) => committedWeek === week)
-      .flatMap((activity) => missAt(activity, promiseFor(activity, week) as WeekPromise, thisWeek) ?? []),
-  );
-
-const startOf = ({ activity, miss }: BacklogEntry): string =>
-  (miss?.promise ?? activity).plannedStart ?? activity.plannedFinish ?? '';
 
 const earliestFirst = (a: BacklogEntry, b: BacklogEntry): number =>
-  compareText(startOf(a), startOf(b)) ||
+  compareText(a.days[0], b.days[0]) ||
   compareText(a.activity.title, b.activity.title) ||
   compareText(a.activity.id, b.activity.id);
 
@@ -73,49 +85,26 @@ const earliestFirst = (a: BacklogEntry, b: BacklogEntry): number =>
 const latestFirst = ({ activity: a }: BacklogEntry, { activity: b }: BacklogEntry): number =>
   b.updatedAt - a.updatedAt || compareText(a.id, b.id);
 
-type Waiting = Pick<GroupedBacklog, 'planned' | 'later' | 'undated'> & { misses: Commitment[] };
-const waitingGroups = oncePerList<Waiting>();
-
-function groupWaiting(backlog: readonly Activity[], lastDay: Day, thisWeek: Week, calendar: WeekRules): Waiting {
-  const groups: Waiting = { misses: [], planned: [], later: [], undated: [] };
-  for (const activity of backlog) {
-    const miss = missInBacklog(activity, thisWeek, calendar);
-    const start = startOf({ activity });
-    if (miss) groups.misses.push(miss);
-    else groups[!start ? 'undated' : start <= lastDay ? 'planned' : 'later'].push({ activity });
-  }
-  groups.planned.sort(earliestFirst);
-  groups.later.sort(earliestFirst);
-  groups.undated.sort(latestFirst);
-  return groups;
-}
-
-const isDismissed = ({ activity, miss }: BacklogEntry): boolean => activity.dismissedMiss === miss?.promise.week;
+const BY_LATEST: readonly BacklogGroup[] = ['undated', 'dismissed', 'deleted'];
 
 /** Everything that a meeting for `week` could promise, and what has been put aside. */
 export function groupBacklog(plan: BacklogSource, week: Week, thisWeek: Week, calendar: WeekRules): GroupedBacklog {
-  const backlog = plan.backlog();
-  const lastDay = lastDayOf(week, calendar);
-  const { misses, ...waiting } = waitingGroups(backlog, `${lastDay}/${thisWeek}`, () =>
-    groupWaiting(backlog, lastDay, thisWeek, calendar),
-  );
-  const missed = plan
-    .weeks()
-    .flatMap((earlier) => (earlier < week ? missesLeftIn(earlier, plan.week(earlier), thisWeek) : []))
-    .concat(misses)
-    .map((miss) => ({ activity: miss.activity, miss }));
-  const deleted = plan.deleted().filter((activity) => !wasRejoined(activity));
-  return {
-    ...waiting,
-    missed: missed.filter((entry) => !isDismissed(entry)).sort(earliestFirst),
-    dismissed: missed.filter(isDismissed).sort(latestFirst),
-    deleted: deleted.map((activity) => ({ activity })).sort(latestFirst),
-  };
+  const groups = Object.fromEntries(BACKLOG_GROUPS.map((group) => [group, [] as BacklogEntry[]])) as GroupedBacklog;
+  for (const activity of plan.backlog()) {
+    for (const entry of rememberedEntriesOf(activity, week, thisWeek, calendar)) groups[entry.group].push(entry);
+  }
+  groups.deleted = plan.deleted().map((activity) => ({ group: 'deleted', activity, days: activity.days }));
+  for (const group of BACKLOG_GROUPS) groups[group].sort(BY_LATEST.includes(group) ? latestFirst : earliestFirst);
+  return groups;
 }
+
+/** The value of `dismissedMiss` that puts the row aside. */
+export const weekToDismiss = ({ days }: BacklogEntry, calendar: WeekRules): Week =>
+  weekOf(days[days.length - 1], calendar);
 
 /** What a group's "Carry all" or "Commit all" takes to `week`. A miss of that same week has to wait for a later one. */
 export const promisableIn = (entries: readonly BacklogEntry[], week: Week, setup: Setup, me: Member): Activity[] =>
   entries
     .filter(({ miss }) => !miss || miss.promise.week < week)
-    .filter(({ activity }) => !activity.doneIn && canEditWorkOf(setup, me, activity.companyId))
+    .filter(({ activity }) => canEditWorkOf(setup, me, activity.companyId))
     .map(({ activity }) => activity);

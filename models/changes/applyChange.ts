@@ -1,161 +1,84 @@
+import { daysAfter } from '../plan/days';
 import { blanks, DETAIL_FIELDS } from '../plan/fields';
-import { dayAt } from '../plan/weeks';
-import { isDeletable, promiseFor } from '../ppc/promises';
-import type { Activity, ActivitySet, Calendar, LoggedChange, Reason, Reassignment, Week, WeekPromise } from '../types';
-import { firmUp, judgeDates, startFirstHour } from './firmness';
-
-/** What one step of the replay needs of a change, whether it is on the server's log or in a device's queue. */
-export interface Step extends Pick<
-  LoggedChange<'activity'>,
-  'targetId' | 'week' | 'set' | 'reason' | 'backlogOnly' | 'at' | 'atWeek' | 'atDay' | 'by'
-> {
-  /** Its author had not seen the result of the week that it leaves: they saw none, or one that was later undone. */
-  result?: 'unseen' | 'undone';
-}
-
-/** What the replay of an activity needs from its project. */
-export interface Rules {
-  calendar: Calendar;
-  reassignments: readonly Reassignment[];
-}
-
-export const isMove = (set: ActivitySet): boolean => set.committedWeek !== undefined;
-export const writesOutcome = (set: ActivitySet): boolean => set.status !== undefined && !isMove(set);
-
-/** Whether a change needs a promise to be there already: it gives an outcome, or edits dates or owner in a week. */
-export const writesToPromise = ({ set, week }: Pick<Step, 'set' | 'week'>): boolean =>
-  writesOutcome(set) ||
-  set.cutShort === true ||
-  (!isMove(set) && Boolean(week) && (set.plannedStart !== undefined || set.ownerId !== undefined));
-
-/** The week whose promise a change writes to; null is the backlog. */
-export const weekWritten = ({ set, week }: Pick<Step, 'set' | 'week'>): Week | null =>
-  (isMove(set) ? set.committedWeek : week) ?? null;
-
-/** Complete moves too: done work belongs where it was done. */
-export const setsWeek = (set: ActivitySet): boolean => isMove(set) || set.status === 'complete';
+import { isCutShort, isDeletable, isOpen, promiseFor } from '../ppc/promises';
+import type { Activity, Calendar, Reassignment } from '../types';
+import { inPresentWeeks } from './newWeekStart';
+import { applyMove, overruleMove } from './steps/applyMove';
+import { applyResult } from './steps/applyResult';
+import { firmUp } from './steps/firmness';
+import { withMirror } from './steps/mirror';
+import { obstacleTo, type StepObstacle } from './steps/obstacles';
+import { isMove, reasonOf, successorOf, workingCopyOf, writesOutcome } from './steps/step';
+import type { Rules, Step, Working } from './steps/step';
+import { withAllDays } from './steps/twoDates';
 
 export const blankActivity = (id: string): Activity => ({ ...blanks.activity, id });
 
-/** A copy that the step may write to, promises included. */
-type Working = Activity & { promises: WeekPromise[] };
-
-function leaveWeek(activity: Working, { atWeek, result }: Step): void {
-  const promise = promiseFor(activity, activity.committedWeek);
-  if (!promise || promise.doneIn) return;
-  if (result && promise.outcome === 'complete') activity.doneIn = promise.week;
-  if (result === 'undone' && !promise.outcome) promise.resultCleared = true;
-  if (atWeek === promise.week && promise.firm) promise.withdrawn = true;
-  // Work that was dropped on a week already past was not in it when it ended.
-  if (atWeek > promise.week && promise.enteredIn <= promise.week) promise.heldAtEnd = true;
-}
-
-function enterWeek(activity: Working, week: Week | null, step: Step): void {
-  const left = activity.committedWeek;
-  activity.committedWeek = week;
-  if (week === null) return;
-  let promise = promiseFor(activity, week);
-  if (!promise) activity.promises.push((promise = { ...blanks.promise, week, companyId: activity.companyId }));
-  if (activity.doneIn === week) activity.doneIn = null;
-  if (!promise.outcome) promise.doneIn = activity.doneIn;
-  promise.cameBackFrom = isMove(step.set) ? null : left;
-  promise.enteredIn = step.atWeek;
-  if (step.atWeek <= week) promise.withdrawn = promise.resultCleared = false;
-  startFirstHour(promise, step.at);
-}
-
-/** While a promise is open it counts for whichever company holds the activity. */
-function creditOpenPromise(activity: Working, during: Week): void {
-  const promise = promiseFor(activity, activity.committedWeek);
-  if (promise && !promise.outcome && during <= promise.week) promise.companyId = activity.companyId;
-}
-
-const reasonOf = ({ reason }: Step): Reason | null =>
-  reason ? { category: reason.category, note: reason.note ?? null } : null;
-
-function writeDatesAndOwner(activity: Working, step: Step, calendar: Calendar): void {
-  const { plannedStart, plannedFinish, ownerId } = step.set;
-  const promise = promiseFor(activity, activity.committedWeek);
-  if (promise && plannedStart && plannedFinish) {
-    judgeDates(
-      promise,
-      { plannedStart, plannedFinish },
-      { today: step.atDay ?? dayAt(step.at, calendar.timeZone), reason: reasonOf(step) },
-      calendar,
-    );
+/** Open promises follow their task. So do the place and crew of a marked card, until its week ends or the work goes on. */
+function passDetailsOn(activity: Working, step: Step, calendar: Calendar): void {
+  const { companyId, locationId, crewSize } = activity;
+  const ownerId = writesOutcome(step.set) ? null : step.set.ownerId;
+  for (const promise of activity.promises) {
+    if (isOpen(promise, step.atWeek)) {
+      Object.assign(promise, { locationId, crewSize });
+      if (!isCutShort(promise)) promise.companyId = companyId;
+      if (ownerId && promise.week >= (step.set.committedWeek ?? step.week ?? '')) promise.ownerId = ownerId;
+    } else if (promise.week >= step.atWeek && daysAfter(activity.days, promise.week, calendar).length === 0) {
+      if (!promise.left) Object.assign(promise, { locationId, crewSize });
+    }
   }
-  const holder = promise ?? activity;
-  if (plannedStart !== undefined) holder.plannedStart = plannedStart;
-  if (plannedFinish !== undefined) holder.plannedFinish = plannedFinish;
-  if (ownerId !== undefined) holder.ownerId = ownerId;
 }
 
-function writeOutcome(activity: Working, promise: WeekPromise, step: Step): void {
-  const { status } = step.set;
-  const outcome = status === 'complete' || status === 'incomplete' ? status : null;
-  // Otherwise taking back a miss alone would lift the week's PPC.
-  if (promise.outcome && !outcome && activity.committedWeek !== promise.week) promise.resultCleared = true;
-  promise.outcome = outcome;
-  promise.reason = outcome === 'incomplete' ? reasonOf(step) : null;
-  if (outcome) firmUp(promise, step);
+/** With two dates it is a miss for good. Alone it corrects the reason, and days that come back still mend the miss. */
+function markCutShort(activity: Working, step: Step): void {
+  const promise = promiseFor(activity, step.week);
+  if (!promise) return;
+  promise.cutShort = reasonOf(step);
+  if (isMove(step.set)) promise.cutFrom = 0;
 }
 
-/** Sets the status, dates and owner from the promise for the activity's week, and ends a `doneIn` that has no ground. */
-export function mirrorPromise(activity: Activity): Activity {
-  for (const holder of [activity, ...activity.promises]) {
-    if (holder.doneIn && promiseFor(activity, holder.doneIn)?.outcome !== 'complete') holder.doneIn = null;
-  }
-  const promise = promiseFor(activity, activity.committedWeek);
-  activity.status = promise ? (promise.outcome ?? 'committed') : 'backlog';
-  if (promise) {
-    activity.plannedStart = promise.plannedStart;
-    activity.plannedFinish = promise.plannedFinish;
-    activity.ownerId = promise.ownerId;
-  }
-  return activity;
+function writeDetails(activity: Working, { set }: Step, obstacle: StepObstacle | null, rules: Rules): void {
+  // A move that loses dismisses nothing.
+  const fields = obstacle ? DETAIL_FIELDS.filter((field) => field !== 'dismissedMiss') : DETAIL_FIELDS;
+  for (const field of fields) if (set[field] !== undefined) (activity[field] as unknown) = set[field];
+  if (set.ownerId !== undefined && !writesOutcome(set)) activity.ownerId = set.ownerId;
+  activity.companyId = successorOf(activity.companyId, rules.reassignments);
 }
 
-/** Follows a deleted company to the one that took over its work. */
-export function successorOf(companyId: string, reassignments: readonly Reassignment[]): string {
-  const next = reassignments.find(({ from }) => from === companyId);
-  return next ? successorOf(next.to, reassignments) : companyId;
+/** Any edit after a delete restores the activity. What it showed in weeks that have ended stays. */
+function writeDeletion(activity: Working, { set, atWeek }: Step): void {
+  activity.deleted = set.deleted === true && isDeletable(activity);
+  if (activity.deleted) for (const promise of activity.promises) if (promise.week >= atWeek) promise.withdrawn = false;
 }
 
 /**
- * One step of the replay, for a change that `checkChange` has passed. A part that can no longer apply (dates for a
- * week since left, a delete of what has since counted) does nothing here; `Losses` records it.
+ * One step of the replay, for a change that `checkChange` has passed. A part that can no longer apply (see
+ * `obstacleTo`, or a delete of what has since counted) does nothing here; `Losses` records it.
  */
-export function applyChange(before: Activity, step: Step, { calendar, reassignments }: Rules): Activity {
-  if (step.backlogOnly && before.committedWeek) return before;
-  const { set, atWeek } = step;
-  const activity: Working = { ...before, promises: before.promises.map((promise) => ({ ...promise })) };
-  const week = weekWritten(step);
-  const moves = setsWeek(set) && week !== before.committedWeek && (isMove(set) || Boolean(promiseFor(before, week)));
+export function applyChange(before: Activity, given: Step, rules: Rules): Activity {
+  const obstacle = obstacleTo(before, given, rules);
+  if (obstacle === 'committed') return before;
+  const { calendar } = rules;
+  const activity = workingCopyOf(before);
+  for (const promise of activity.promises) if (!promise.left) firmUp(promise, given);
+  writeDetails(activity, given, obstacle, rules);
 
-  const held = promiseFor(activity, before.committedWeek);
-  if (held) firmUp(held, step);
-  const cut = set.cutShort && promiseFor(activity, step.week);
-  if (cut) cut.cutShort = reasonOf(step);
-
-  if (moves) leaveWeek(activity, step);
-  for (const field of DETAIL_FIELDS) if (set[field] !== undefined) (activity[field] as unknown) = set[field];
-  activity.companyId = successorOf(activity.companyId, reassignments);
-  // The company is credited before an outcome closes the promise, and again after a reopening.
-  if (moves) enterWeek(activity, week, step);
-  creditOpenPromise(activity, atWeek);
-  if (week === activity.committedWeek) writeDatesAndOwner(activity, step, calendar);
-
-  const judged = writesOutcome(set) && promiseFor(activity, week);
-  if (judged) {
-    writeOutcome(activity, judged, step);
-    creditOpenPromise(activity, atWeek);
+  for (const step of inPresentWeeks(withAllDays(before, given, calendar), before, calendar)) {
+    if (obstacle === 'finished') overruleMove(activity, step, calendar);
+    if (!obstacle && isMove(step.set)) applyMove(activity, step, calendar);
+    // Before a result fixes the promise, and again for one that is open once more.
+    passDetailsOn(activity, step, calendar);
+    if (obstacle) continue;
+    if (step.set.cutShort && step.set.status !== 'complete') markCutShort(activity, step);
+    if (!writesOutcome(step.set)) continue;
+    applyResult(activity, step, calendar);
+    passDetailsOn(activity, step, calendar);
   }
 
-  // Any edit after a delete restores the activity.
-  activity.deleted = set.deleted === true && isDeletable(activity);
-  activity.updatedAt = step.at;
-  activity.updatedBy = step.by;
-  return mirrorPromise(activity);
+  writeDeletion(activity, given);
+  activity.updatedAt = given.at;
+  activity.updatedBy = given.by;
+  return withMirror(activity, given.atWeek, calendar);
 }
 
 /** A company's deletion as a step of the replay. Returns the same object when the activity is not that company's. */

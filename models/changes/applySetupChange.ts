@@ -12,7 +12,7 @@ import type {
   SetupKind,
   SetupRow,
 } from '../types';
-import type { Rules } from './applyChange';
+import type { Rules } from './steps/step';
 import { conflictOf, hasSeen, lostUndoConflicts } from './losses';
 import { withTrueTimes } from './stamp';
 import { reverted } from './undo';
@@ -132,7 +132,7 @@ export function replaySetupRow(setup: Setup, logged: readonly Logged[], rev: str
   const blocked = log.filter(({ skipped }) => skipped);
   const conflicts: SetupConflict[] = [
     // Two devices that import one file both make its rows, and neither has lost anything.
-    ...lostValues(standing.filter((change) => kind === 'project' || change !== log[0])),
+    ...lostValues(standing.filter((change) => kind === 'project' || (change !== log[0] && !change.creates))),
     ...lostUndoConflicts(weighed),
     ...blocked.map((change) => ({ ...conflictOf(change, change, change.set), lostTo: '', isUndo: !!change.undoes })),
   ];

@@ -1,25 +1,29 @@
 import { LIMITS } from '../../constants/limits';
-import { isMove, successorOf, weekWritten, writesOutcome, writesToPromise } from './applyChange';
+import { daysIn } from '../plan/days';
+import { canEditWorkOf, canMark, isPlanner } from '../plan/rights';
+import { companyOf, listOf, locationOf, memberOf, rowOf } from '../plan/setup';
+import { fitsWeek, isWeek } from '../plan/weeks';
+import { promiseFor } from '../ppc/promises';
+import type { Draft, Member, Setup, Week } from '../types';
 import { reassignmentsOf, setupRowOf } from './applySetupChange';
 import { cleanDraft, draftProblems } from './checkFields';
-import { earlierRulesOf, followPromise } from './newWeekStart';
-import { canMake } from './undone';
-import { withPresentOwners } from '../plan/owners';
+import { rulesKnownTo } from './newWeekStart';
 import type { Problem } from './problems';
-import { promiseFor } from '../ppc/promises';
-import { canEditWorkOf, isPlanner } from '../plan/rights';
-import { companyOf, listOf, locationOf, memberOf, rowOf } from '../plan/setup';
-import type { Activity, ActivitySet, Draft, Member, Setup, Week } from '../types';
-import { fitsWeek, isWeek, lastDayOf, weekOf } from '../plan/weeks';
+import { isTooLong, spellOut, type Known } from './spellOut';
+import { hasTwoDates, isMove, marks, setsWeek, successorOf, weekWritten, writesToPromise } from './steps/step';
+import { canMake } from './undone';
 
-export interface CheckContext {
-  setup: Setup;
+export interface CheckContext extends Known {
   member: Member | undefined;
-  /** The draft's activity as it stands, deleted or not. */
-  activity: Activity | undefined;
-  /** On the server: the weeks to which it was committed by changes since undone. Such an Undo loses to this change. */
-  undoneWeeks?: readonly Week[];
+  /**
+   * On the server: every week and company that the activity's changes have named. A device may have shown any of them,
+   * so the replay decides about a result by when it was given.
+   */
+  named?: { weeks: readonly Week[]; companyIds: readonly string[] };
 }
+
+/** The app's changes have an `order` once they are queued. */
+type ActivityDraft = Draft<'activity'> & { order?: number };
 
 type Found = Problem | undefined | false;
 
@@ -28,31 +32,7 @@ const missing = (set: object, fields: string[]): Found => {
   return field !== undefined && { code: 'required', field };
 };
 
-/** A move always carries its status, both dates and the owner. What its author left out comes along unchanged. */
-function spellOut(given: Draft<'activity'>, { activity, setup }: CheckContext): Draft<'activity'> {
-  const draft = followPromise(given, activity, setup.project);
-  const set: ActivitySet = { ...draft.set };
-  const week = draft.week === undefined ? (activity?.committedWeek ?? null) : draft.week;
-  if (set.status === 'backlog') set.committedWeek ??= null;
-  if ((set.status === 'complete' || set.status === 'incomplete') && set.committedWeek === week) {
-    delete set.committedWeek;
-  }
-  if (isMove(set)) set.status ??= set.committedWeek ? 'committed' : 'backlog';
-  if (isMove(set) || !activity) {
-    for (const field of ['plannedStart', 'plannedFinish', 'ownerId'] as const) {
-      if (set[field] === undefined) set[field] = activity?.[field] ?? null;
-    }
-  }
-  // A result closes the promise under the owner that people saw.
-  if (activity && writesOutcome(set) && week === activity.committedWeek && !promiseFor(activity, week)?.outcome) {
-    const { ownerId } = withPresentOwners(setup, activity);
-    if (ownerId !== (memberOf(setup, activity.ownerId)?.userId ?? activity.ownerId)) set.ownerId ??= ownerId;
-  }
-  const reason = set.status === 'incomplete' || set.cutShort || set.plannedFinish ? draft.reason : undefined;
-  return { ...draft, week: activity || writesOutcome(set) ? week : null, set, reason };
-}
-
-function unknownIds(setup: Setup, { set, order }: Draft<'activity'> & { order?: number }): Found {
+function unknownIds(setup: Setup, { set, order }: ActivityDraft): Found {
   const company = companyOf(setup, set.companyId);
   const known = {
     // Work for a deleted company follows its reassignment; without one it has nowhere to go.
@@ -66,47 +46,85 @@ function unknownIds(setup: Setup, { set, order }: Draft<'activity'> & { order?: 
   return field && { code: 'unknown_id', field };
 }
 
-function promiseProblem(setup: Setup, { plannedStart, plannedFinish, ownerId }: ActivitySet, week: Week): Found {
-  if (ownerId === null) return { code: 'owner_required', field: 'ownerId' };
-  if (plannedStart === undefined) return;
-  if (!plannedStart || !plannedFinish) {
-    return { code: 'dates_required', field: plannedStart ? 'plannedFinish' : 'plannedStart' };
+function promiseProblem(draft: ActivityDraft, week: Week, { setup, activity }: CheckContext): Found {
+  const { set } = draft;
+  const rules = rulesKnownTo(draft, setup.project);
+  const hasNoOwner = set.ownerId === null || (setsWeek(set) && !set.ownerId && !activity?.ownerId);
+  // A queued move may rely on an owner or on days that somebody has taken away since. The replay sorts that out.
+  const isQueued = draft.order !== undefined;
+  if (hasNoOwner && !(isQueued && set.ownerId === undefined)) return { code: 'owner_required', field: 'ownerId' };
+  if (hasTwoDates(set)) {
+    const { plannedStart, plannedFinish } = set;
+    if (!plannedStart || !plannedFinish) {
+      return { code: 'dates_required', field: plannedStart ? 'plannedFinish' : 'plannedStart' };
+    }
+    const field = fitsWeek(plannedStart, plannedStart, week, rules) ? 'plannedFinish' : 'plannedStart';
+    return !fitsWeek(plannedStart, plannedFinish, week, rules) && { code: 'dates_outside_week', field };
   }
-  const { project } = setup;
-  // Under a new start day a promise goes to the week of its start, and its finish may then lie in the next.
-  const hasFollowed = project.startChanges?.length && weekOf(plannedStart, project) === week;
-  const fits = (finish: string): boolean =>
-    hasFollowed
-      ? finish <= lastDayOf(week, project) ||
-        earlierRulesOf(project).some((rules) => weekOf(plannedStart, rules) === weekOf(finish, rules))
-      : project.weekStartDays.some((weekStartDay) => fitsWeek(plannedStart, finish, week, { weekStartDay }));
-  const field = fits(plannedStart) ? 'plannedFinish' : 'plannedStart';
-  return !fits(plannedFinish) && { code: 'dates_outside_week', field };
+  const days = set.days ?? activity?.days ?? [];
+  if (!setsWeek(set) || isQueued || (set.days && draft.week === week)) return;
+  if (days.length === 0) return { code: 'dates_required', field: 'plannedStart' };
+  return daysIn(days, week, rules).length === 0 && { code: 'dates_outside_week', field: 'plannedStart' };
 }
 
-function activityProblem(draft: Draft<'activity'>, { setup, member, activity, undoneWeeks }: CheckContext): Found {
+const RESULT_FIELDS = ['status', 'cardDays', 'cutShort', 'ownerId'];
+
+/** A result belongs to its promise's company, and anything else to the task's. */
+function rightsProblem(draft: ActivityDraft, { setup, member, activity, named }: CheckContext): Found {
+  const { set, week, undoes } = draft;
+  const mayEdit = (id: string): boolean => canEditWorkOf(setup, member, successorOf(id, reassignmentsOf(setup)));
+  const promise = activity && promiseFor(activity, week);
+  const isOnlyResult = marks(set) && Object.keys(set).every((field) => RESULT_FIELDS.includes(field));
+  const held = named?.companyIds ?? activity?.promises.map(({ companyId }) => companyId) ?? [];
+  if ((undoes || (isOnlyResult && named)) && held.some(mayEdit)) return;
+  if (promise && marks(set) && !named) {
+    if (!canMark(setup, member, promise)) return { code: 'forbidden', companyId: promise.companyId };
+    if (isOnlyResult) return;
+  }
+  const companyId = [activity?.companyId, set.companyId].find((id) => id && !mayEdit(id));
+  return companyId ? { code: 'forbidden', companyId: successorOf(companyId, reassignmentsOf(setup)) } : undefined;
+}
+
+function daysProblem({ set, week, starts }: ActivityDraft, setup: Setup): Found {
+  const [first, last] = [set.days?.[0] ?? set.plannedStart, set.days?.at(-1) ?? set.plannedFinish];
+  if (first && last && isTooLong(first, last)) return { code: 'out_of_range', field: 'plannedFinish' };
+  if (marks(set) && isMove(set) && !hasTwoDates(set)) return { code: 'invalid', field: 'days' };
+  if (!set.cardDays || !week) return;
+  // A card of release 0.1.0 may lie up to six days outside its week.
+  const isNear = [setup.project, ...setup.project.weekStartDays.map((weekStartDay) => ({ weekStartDay }))].some(
+    (rules) => daysIn(set.cardDays ?? [], week, rulesKnownTo({ starts }, rules)).length > 0,
+  );
+  return (
+    (!isNear || isTooLong(set.cardDays[0], set.cardDays[set.cardDays.length - 1])) && {
+      code: 'invalid',
+      field: 'cardDays',
+    }
+  );
+}
+
+function activityProblem(draft: ActivityDraft, context: CheckContext): Found {
+  const { setup, activity, named } = context;
   const { set } = draft;
   const week = weekWritten(draft);
   if (!activity && set.title === undefined) return { code: 'unknown_id', field: 'targetId' };
-  const companyId = [activity?.companyId, set.companyId]
-    .map((id) => id && successorOf(id, reassignmentsOf(setup)))
-    .find((id) => id && !canEditWorkOf(setup, member, id));
-  if (companyId) return { code: 'forbidden', companyId };
+  const forbidden = rightsProblem(draft, context);
+  if (forbidden) return forbidden;
   if (draft.week && !isWeek(draft.week)) return { code: 'invalid', field: 'week' };
-  if (isMove(set) && set.status !== (week ? 'committed' : 'backlog')) return { code: 'invalid', field: 'status' };
+  if (setsWeek(set) && set.status !== (week ? 'committed' : 'backlog')) return { code: 'invalid', field: 'status' };
   if (set.deleted && Object.keys(set).length > 1) return { code: 'invalid', field: 'deleted' };
-  if ((set.status === 'incomplete' || set.cutShort) && !draft.reason)
+  if ((set.status === 'incomplete' || (set.cutShort && set.status !== 'complete')) && !draft.reason)
     return { code: 'reason_required', field: 'reason' };
   if (set.status === 'committed' && !week && !(set.ownerId ?? activity?.ownerId)) {
     return { code: 'owner_required', field: 'ownerId' };
   }
-  const isPromised = (activity && promiseFor(activity, week)) || undoneWeeks?.includes(week as Week);
+  const isPromised = (activity && promiseFor(activity, week)) || named?.weeks.includes(week as Week);
   if (writesToPromise(draft) && !isPromised) return { code: 'no_promise', field: 'week' };
   return (
     (!activity && missing(set, ['companyId', 'locationId'])) ||
     (('plannedStart' in set || 'plannedFinish' in set) && missing(set, ['plannedStart', 'plannedFinish'])) ||
+    daysProblem(draft, setup) ||
     unknownIds(setup, draft) ||
-    (week !== null && promiseProblem(setup, set, week))
+    (week !== null && promiseProblem(draft, week, context))
   );
 }
 

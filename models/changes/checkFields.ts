@@ -14,6 +14,7 @@ const CODE_BY_KEYWORD: Record<string, ProblemCode> = {
   maxLength: 'too_long',
   minimum: 'out_of_range',
   maximum: 'out_of_range',
+  maxItems: 'out_of_range',
 };
 
 /** What a pattern cannot tell: 30 February, a 53rd week that the year lacks, an unknown zone. */
@@ -23,6 +24,9 @@ const MEANINGS: Record<string, ((text: string) => boolean) | undefined> = {
   committedWeek: isWeek,
   dismissedMiss: isWeek,
   timeZone: isTimeZone,
+  days: isDay,
+  cardDays: isDay,
+  carries: isWeek,
 };
 
 export function schemaProblems(errors: ErrorObject[] | null | undefined): Problem[] {
@@ -58,9 +62,10 @@ function valueProblems(values: Values, validate: validators.Validator): Problem[
   const problems = validate(values) ? [] : schemaProblems(validate.errors);
   for (const field of Object.keys(values)) {
     const value = values[field];
-    if (typeof value !== 'string' || problems.some((problem) => problem.field === field)) continue;
-    if (FREE_TEXT.includes(field) && !isStorableText(value)) problems.push({ code: 'invalid_text', field });
-    else if (MEANINGS[field]?.(value) === false) problems.push({ code: 'invalid', field });
+    if (problems.some((problem) => problem.field === field)) continue;
+    const texts = (Array.isArray(value) ? value : [value]).filter((each) => typeof each === 'string');
+    if (FREE_TEXT.includes(field) && !texts.every(isStorableText)) problems.push({ code: 'invalid_text', field });
+    else if (!texts.every(MEANINGS[field] ?? (() => true))) problems.push({ code: 'invalid', field });
   }
   return problems;
 }

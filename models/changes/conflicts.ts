@@ -1,9 +1,16 @@
-import { promiseFor } from '../ppc/promises';
-import type { Activity, ActivitySet, Conflict, Reason } from '../types';
-import { isMove, writesOutcome } from './applyChange';
-import { place, toBacklog, type ActivityDraft } from './drafts';
+import { daysIn, datesOf, weeksOf, without } from '../plan/days';
+import { isClosedFor } from '../plan/taskDays';
+import { missReasonOf, promiseFor } from '../ppc/promises';
+import type { Activity, ActivitySet, Conflict, Instant, Member, Reason, Setup, Week } from '../types';
+import { applyChange } from './applyChange';
+import { rulesOf } from './applySetupChange';
+import { checkChange } from './checkChange';
+import { draft, type ActivityDraft } from './drafts';
+import { startsOf } from './newWeekStart';
+import { hasTwoDates, isMove, marks, setsWeek, weekWritten } from './steps/step';
 
 type Value = ActivitySet[keyof ActivitySet];
+type Values = Record<string, Value>;
 
 export interface ContestedField {
   field: string;
@@ -13,40 +20,68 @@ export interface ContestedField {
   current: Value;
 }
 
-const reasonFields = (reason: Reason | null | undefined): Record<string, Value> => ({
+const reasonFields = (reason: Reason | null | undefined): Values => ({
   reason: reason?.category ?? null,
   reasonNote: reason?.note ?? null,
 });
 
-/** Both values of each field in which a lost change differs from the activity. Empty once it has been put back. */
-export function contestedFields(activity: Activity, { week, set, reason }: Conflict): ContestedField[] {
-  const promise = isMove(set) ? undefined : promiseFor(activity, week);
-  // An outcome is compared with that of its own week, which the activity may since have left.
-  const outcome = promise && { status: promise.outcome ?? 'committed', ...reasonFields(promise.reason) };
-  const standing: Record<string, unknown> = { ...activity, ...outcome };
-  const written: Record<string, Value> = {
-    ...(activity.deleted && { deleted: false }),
-    ...set,
-    ...(set.status === 'complete' && { committedWeek: week }),
-    ...(writesOutcome(set) && reasonFields(reason)),
-  };
-  return Object.entries(written)
-    .map(([field, mine]) => ({ field, mine, current: standing[field] as Value }))
-    .filter(({ mine, current }) => mine !== current);
+/** Parts of a move or a result that tell how it is to apply, and are no values of the activity. */
+const COMMANDS = ['carries', 'asked', 'keepsPromises', 'cardDays', 'allDone', 'cutShort'];
+
+/** The activity's values as a change that wrote `set` would have to find them to have nothing left to do. */
+function standingValues(activity: Activity, { week, set }: Conflict): Values {
+  const promise = promiseFor(activity, weekWritten({ week, set }));
+  const values: Values = { ...(activity as unknown as Values) };
+  // An outcome is compared with that of its own week.
+  if (marks(set))
+    return { ...values, status: promise?.outcome ?? 'committed', ...reasonFields(promise && missReasonOf(promise)) };
+  if (set.committedWeek === null) return values;
+  if (!promise || promise.left || promise.doneIn) return values;
+  return { ...values, ...datesOf(promise.days), ownerId: promise.ownerId, committedWeek: promise.week };
 }
 
-/** Makes the lost part of a change again, as a new and therefore later one. */
-export function putBack(activity: Activity, { week, set, reason }: Conflict): ActivityDraft {
-  const draft: ActivityDraft = { kind: 'activity', targetId: activity.id, week, set, ...(reason && { reason }) };
-  const editsWeekSinceLeft =
-    week !== activity.committedWeek &&
-    set.committedWeek === undefined &&
-    set.status === undefined &&
-    (set.plannedStart !== undefined || set.ownerId !== undefined);
-  if (!editsWeekSinceLeft) return draft;
+/** Both values of each field in which a lost change differs from the activity. Empty once it has been put back. */
+export function contestedFields(activity: Activity, conflict: Conflict): ContestedField[] {
+  const { set, reason } = conflict;
+  const standing = standingValues(activity, conflict);
+  const written: Values = {
+    ...(activity.deleted && { deleted: false }),
+    ...set,
+    ...(marks(set) && set.status !== 'complete' && reasonFields(reason)),
+  };
+  const unshown = [...COMMANDS, ...(isMove(set) ? ['status', 'dismissedMiss'] : []), hasTwoDates(set) && 'days'];
+  return Object.entries(written)
+    .map(([field, mine]) => ({ field, mine, current: standing[field] }))
+    .filter(({ field, mine, current }) => !unshown.includes(field) && String(mine) !== String(current));
+}
 
-  // Those dates or that owner can only stand again in their own week.
-  const promise = promiseFor(activity, week);
-  const move = promise ? place(activity, promise) : toBacklog(activity);
-  return { ...draft, week: activity.committedWeek, set: { ...move?.set, ...set } };
+export interface PutBackContext {
+  setup: Setup;
+  me: Member;
+  now: Instant;
+  thisWeek: Week;
+}
+
+/**
+ * The lost part of a change as a new and therefore later one. Null where it would not restore all of it, or would
+ * plan days that are over.
+ */
+export function putBack(activity: Activity, conflict: Conflict, context: PutBackContext): ActivityDraft | null {
+  const { setup, me, now, thisWeek } = context;
+  const { week, set, reason, isUndo } = conflict;
+  if (isUndo) return null;
+  // Dates for a week that the task has left can only stand again with their promise.
+  const promises = week && hasTwoDates(set) && !setsWeek(set) && { status: 'committed' as const, committedWeek: week };
+  const again = { ...draft(activity.id, week, { ...set, ...promises }, reason), starts: startsOf(setup.project) };
+  const checked = checkChange(again, { setup, member: me, activity });
+  if (checked.problem) return null;
+
+  const after = applyChange(activity, { ...checked.draft, at: now, atWeek: thisWeek, by: me.userId }, rulesOf(setup));
+  const isOver = (each: Week): boolean => each < thisWeek || isClosedFor(activity, each, thisWeek);
+  const promised = again.set.committedWeek;
+  const plansThePast =
+    isMove(set) &&
+    (weeksOf(without(after.days, activity.days), setup.project).some(isOver) ||
+      (promised && isOver(promised) && daysIn(after.days, promised, setup.project).length > 0));
+  return plansThePast || contestedFields(after, conflict).length > 0 ? null : again;
 }

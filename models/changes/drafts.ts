@@ -1,18 +1,24 @@
+import type { Days } from '../plan/days';
 import { WORK_FIELDS, type DetailField } from '../plan/fields';
+import { isCutShort, promiseFor } from '../ppc/promises';
 import type { Activity, ActivitySet, Draft, Reason, Span, Week } from '../types';
 
 export type ActivityDraft = Draft<'activity'>;
 
-/** Where work goes: days of a week, for an owner. Without an owner the draft is refused with `owner_required`. */
-export interface Placement extends Span {
-  week: Week;
-  ownerId: string | null;
-}
+/** New work's promise. Without an owner the draft is refused with `owner_required`. */
+export type Placement = { week: Week; ownerId: string | null } & (Span | { days: Days });
 
 export type Details = Pick<Activity, 'title' | 'companyId' | 'locationId'> & Partial<Pick<Activity, DetailField>>;
-export type Editable = Partial<Pick<Activity, DetailField | keyof Span | 'ownerId'>>;
+export type Editable = Partial<Pick<Activity, DetailField | 'ownerId'>>;
+/** New work may have dates: its days, or the first and the last of them. */
+export type NewValues = Editable & Partial<Pick<Activity, 'days' | keyof Span>>;
 
-const draft = (targetId: string, week: Week | null, set: ActivitySet, reason?: Reason): ActivityDraft => ({
+export const draft = (
+  targetId: string,
+  week: Week | null,
+  set: ActivitySet,
+  reason?: Reason | null,
+): ActivityDraft => ({
   kind: 'activity',
   targetId,
   week,
@@ -20,17 +26,22 @@ const draft = (targetId: string, week: Week | null, set: ActivitySet, reason?: R
   ...(reason && { reason }),
 });
 
-function commitment({ week, plannedStart, plannedFinish, ownerId }: Placement): ActivitySet {
-  return { status: 'committed', committedWeek: week, plannedStart, plannedFinish, ownerId };
+/** Without a placement the new activity is in the backlog, where its days and owner are optional. */
+export function create(id: string, values: Details & NewValues, placement?: Placement): ActivityDraft {
+  if (!placement) return draft(id, null, values);
+  const { week, ...promised } = placement;
+  return draft(id, null, { ...values, ...promised, status: 'committed', committedWeek: week });
 }
 
-/** Without a placement the new activity is in the backlog, where its dates and owner are optional. */
-export const create = (id: string, details: Details & Editable, placement?: Placement): ActivityDraft =>
-  draft(id, null, { ...details, ...(placement && commitment(placement)) });
-
-export function duplicate(id: string, original: Activity, placement?: Placement, other?: Editable): ActivityDraft {
+export function duplicate(id: string, original: Activity, placement?: Placement, other?: NewValues): ActivityDraft {
   const work = Object.fromEntries(WORK_FIELDS.map((field) => [field, original[field]])) as Details;
   return create(id, { ...work, ...other }, placement);
+}
+
+/** Those of the values that differ from the activity's. */
+export function changedValues(seen: Activity, values: Editable): Editable {
+  const changed = (Object.keys(values) as (keyof Editable)[]).filter((field) => values[field] !== seen[field]);
+  return Object.fromEntries(changed.map((field) => [field, values[field]]));
 }
 
 /**
@@ -38,33 +49,38 @@ export function duplicate(id: string, original: Activity, placement?: Placement,
  * when the form was filled, so that a save does not overwrite what others changed meanwhile.
  */
 export function edit(seen: Activity, values: Editable): ActivityDraft | null {
-  const wanted = { ...seen, ...values };
-  const changed = (Object.keys(values) as (keyof Editable)[]).filter((field) => values[field] !== seen[field]);
-  const set: ActivitySet = Object.fromEntries(changed.map((field) => [field, values[field]]));
-  if ('plannedStart' in set || 'plannedFinish' in set) {
-    set.plannedStart = wanted.plannedStart;
-    set.plannedFinish = wanted.plannedFinish;
-  }
-  return changed.length > 0 ? draft(seen.id, seen.committedWeek, set) : null;
+  const set = changedValues(seen, values);
+  return Object.keys(set).length > 0 ? draft(seen.id, seen.committedWeek, set) : null;
 }
 
-/** Commits, re-plans, or moves within the week; `other` may change the lane too. Null when nothing would change. */
-export function place(activity: Activity, placement: Placement, other: Editable = {}): ActivityDraft | null {
-  const { week, plannedStart, plannedFinish, ownerId } = placement;
-  if (week === activity.committedWeek) return edit(activity, { ...other, plannedStart, plannedFinish, ownerId });
-  return draft(activity.id, activity.committedWeek, { ...edit(activity, other)?.set, ...commitment(placement) });
+/** For that week's promise, the later open ones and the rest. */
+export const handTo = (activity: Activity, week: Week | null, ownerId: string): ActivityDraft =>
+  draft(activity.id, week, { ownerId });
+
+/** Covers that week's card as `activity` has it. With `allDone`, the task's other days from that week on are dropped. */
+export function complete(activity: Activity, week: Week, { allDone = false } = {}): ActivityDraft {
+  const card = promiseFor(activity, week);
+  const isMissed = card && isCutShort(card);
+  const set: ActivitySet = {
+    status: 'complete',
+    ...(card && { cardDays: card.days }),
+    ...(isMissed && { cutShort: true }),
+    ...(allDone && { allDone }),
+  };
+  return draft(activity.id, week, set, card?.cutShort);
 }
 
-export function toBacklog({ id, committedWeek, plannedStart, plannedFinish, ownerId }: Activity): ActivityDraft {
-  return draft(id, committedWeek, { status: 'backlog', committedWeek: null, plannedStart, plannedFinish, ownerId });
+export function incomplete(activity: Activity, week: Week, reason: Reason): ActivityDraft {
+  const card = promiseFor(activity, week);
+  return draft(activity.id, week, { status: 'incomplete', ...(card && { cardDays: card.days }) }, reason);
 }
 
-/** `week` is the week of the card that was tapped, which the activity may since have left. */
-export const complete = (activity: Activity, week: Week): ActivityDraft =>
-  draft(activity.id, week, { status: 'complete' });
-
-export const incomplete = (activity: Activity, week: Week, reason: Reason): ActivityDraft =>
-  draft(activity.id, week, { status: 'incomplete' }, reason);
+/** Another reason for a miss. One that was cut short takes it without being marked, since its days may yet be done. */
+export function correctReason(activity: Activity, week: Week, reason: Reason): ActivityDraft {
+  const card = promiseFor(activity, week);
+  const isOnlyCutShort = card && isCutShort(card) && !card.reason;
+  return isOnlyCutShort ? draft(activity.id, week, { cutShort: true }, reason) : incomplete(activity, week, reason);
+}
 
 /** Clears that week's outcome and reason. */
 export const reopen = (activity: Activity, week: Week): ActivityDraft =>

@@ -1,4 +1,7 @@
-import { isMove, setsWeek, weekWritten, writesOutcome } from './applyChange';
+import { sameItems } from '../lists';
+import { promiseFor } from '../ppc/promises';
+import type { StepObstacle } from './steps/obstacles';
+import { hasTwoDates, isMove, marks, setsWeek, weekWritten, writesOutcome } from './steps/step';
 import { DETAIL_FIELDS, type DetailField } from '../plan/fields';
 import type { WeighedLog } from './undone';
 import type { Activity, Conflict, LoggedChange, Week } from '../types';
@@ -6,7 +9,7 @@ import type { Activity, Conflict, LoggedChange, Week } from '../types';
 type Logged = LoggedChange<'activity'>;
 
 /** A piece of an activity that one change replaces as a whole. */
-export type Part = DetailField | 'week' | 'dates' | 'owner' | 'outcome' | 'deleted';
+export type Part = DetailField | 'move' | 'owner' | 'outcome' | 'deleted';
 
 export interface Loss {
   parts: Set<Part>;
@@ -51,26 +54,36 @@ export const lostUndoConflicts = ({ lostUndos }: WeighedLog<LoggedChange>): Conf
     .filter(([undo]) => undo.forcedBy === undefined)
     .map(([undo, winner]) => ({ ...conflictOf(undo, winner, {}), isUndo: true }));
 
-const datesOf = (holder: Partial<Pick<Activity, 'plannedStart' | 'plannedFinish'>>): string =>
-  `${holder.plannedStart}/${holder.plannedFinish}`;
+const isPromised = (activity: Activity, week: Week | null): boolean => {
+  const promise = promiseFor(activity, week);
+  return Boolean(promise && !promise.left && !promise.doneIn);
+};
+
+/** The key of the task's days. A move's other keys are the weeks that it promises or takes back. */
+const DAYS = 'days';
 
 /** Follows a replay, and finds the changes that were replaced by somebody who had not seen them. */
 export class Losses {
   private readonly standing = new Map<string, StandingValue>();
   private readonly found = new Map<Logged, Loss>();
-  private isMade = false;
   private lastMove: Logged | undefined;
+  private lastResult: Logged | undefined;
+  private lastHandOver: Logged | undefined;
   private deletion: Logged | undefined;
 
-  follow(change: Logged, before: Activity, after: Activity): void {
+  follow(change: Logged, before: Activity, after: Activity, obstacle: StepObstacle | null): void {
     // Whoever edits an activity has seen it made, so the first change never loses.
-    if (this.isMade) {
-      this.followMove(change, before, after);
-      this.followFields(change, after);
+    if (before.title !== '') {
+      this.followFields(change, after, obstacle);
+      if (obstacle) this.followObstacle(change, obstacle);
+      else if (isMove(change.set)) this.followMove(change, before, after);
+      else if (writesOutcome(change.set)) this.followResult(change, before, after);
       this.followDeletion(change, before, after);
     }
-    if (before.committedWeek !== after.committedWeek) this.lastMove = change;
-    this.isMade = true;
+    if (obstacle) return;
+    if (isMove(change.set)) this.lastMove = change;
+    if (writesOutcome(change.set)) this.lastResult = change;
+    if (change.set.companyId) this.lastHandOver = change;
   }
 
   /** A delete replaces everything, but only if no later edit has restored the activity: so it is judged last. */
@@ -85,33 +98,49 @@ export class Losses {
     return this.found;
   }
 
+  private followObstacle(change: Logged, obstacle: StepObstacle): void {
+    const winner = { otherCompany: this.lastHandOver, promised: this.lastMove }[obstacle as string] ?? this.lastResult;
+    this.lose(change, marks(change.set) ? 'outcome' : 'move', winner ?? change);
+  }
+
   private followMove(change: Logged, before: Activity, after: Activity): void {
-    if (setsWeek(change.set)) this.write('week', null, weekWritten(change), change);
-    if (before.committedWeek === after.committedWeek) return;
-    for (const [part, value] of [
-      ['dates', datesOf(after)],
-      ['owner', after.ownerId],
-    ]) {
-      const key = `${part}/${before.committedWeek}`;
-      const held = this.standing.get(key);
-      if (held && held.value !== value) this.replace(held, change);
-      this.standing.delete(key);
+    const { set } = change;
+    const week = weekWritten(change);
+    if (set.days) {
+      this.write('move', DAYS, String(after.days), change);
+      // A push or a drag of a card that was complete already.
+      const isOverruled = !hasTwoDates(set) && !sameItems(set.days, after.days);
+      if (isOverruled && promiseFor(after, week)?.outcome === 'complete')
+        this.lose(change, 'move', this.lastResult ?? change);
+    } else if (week && !isPromised(after, week)) {
+      this.lose(change, 'move', this.lastMove ?? change);
+    }
+    if (setsWeek(set) && week && isPromised(after, week)) this.write('move', week, true, change);
+    for (const { week: each } of before.promises) {
+      if (isPromised(before, each) && !isPromised(after, each)) this.write('move', each, false, change);
     }
   }
 
-  private followFields(change: Logged, after: Activity): void {
-    const { set, reason } = change;
-    const week = weekWritten(change);
-    for (const field of DETAIL_FIELDS) if (set[field] !== undefined) this.write(field, null, after[field], change);
-    if (writesOutcome(set))
-      this.write('outcome', week, `${set.status}/${reason?.category}/${reason?.note ?? ''}`, change);
+  private followResult(change: Logged, before: Activity, after: Activity): void {
+    const { set, reason, week = null } = change;
+    this.write('outcome', week, `${set.status}/${reason?.category}/${reason?.note ?? ''}`, change);
+    if (set.status !== 'complete') return;
+    // A Complete overrules the moves of its own card, and every move once it finishes the task.
+    const moves = sameItems(before.days, after.days) ? [] : (this.standing.get(`move/${DAYS}`)?.writers ?? []);
+    const takenBack = isPromised(before, week) ? [] : (this.standing.get(`move/${week}`)?.writers ?? []);
+    const overruled = moves.filter((move) => after.finished || weekWritten(move) === week);
+    for (const move of [...overruled, ...takenBack.filter((each) => !each.set.days)]) {
+      if (!hasSeen(change, move)) this.lose(move, 'move', change);
+    }
+  }
 
-    const writeInWeek = (part: Part, value: unknown): void => {
-      if (isMove(set) || week === after.committedWeek) this.write(part, week, value, change);
-      else this.lose(change, part, this.lastMove ?? change);
-    };
-    if (set.plannedStart !== undefined) writeInWeek('dates', datesOf(set));
-    if (set.ownerId !== undefined) writeInWeek('owner', set.ownerId);
+  private followFields(change: Logged, after: Activity, obstacle: StepObstacle | null): void {
+    const { set } = change;
+    for (const field of DETAIL_FIELDS) {
+      const isPartOfMove = field === 'dismissedMiss' && (obstacle || isMove(set));
+      if (set[field] !== undefined && !isPartOfMove) this.write(field, null, after[field], change);
+    }
+    if (set.ownerId !== undefined && !writesOutcome(set)) this.write('owner', weekWritten(change), set.ownerId, change);
   }
 
   private followDeletion(change: Logged, before: Activity, after: Activity): void {
@@ -122,8 +151,8 @@ export class Losses {
     if (!after.deleted) this.standing.delete('deleted/null');
   }
 
-  private write(part: Part, week: Week | null, value: unknown, change: Logged): void {
-    const key = `${part}/${week}`;
+  private write(part: Part, of: string | null, value: unknown, change: Logged): void {
+    const key = `${part}/${of}`;
     const held = this.standing.get(key);
     if (held && held.value === value) {
       held.writers.push(change);
@@ -139,6 +168,8 @@ export class Losses {
   }
 
   private lose(change: Logged, part: Part, winner: Logged): void {
+    // Two devices that import one file both make its tasks, and neither has lost anything.
+    if (change.creates) return;
     const loss = this.found.get(change) ?? { parts: new Set<Part>(), winner, lostTo: winner.by };
     this.found.set(change, loss);
     loss.parts.add(part);

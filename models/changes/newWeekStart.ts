@@ -1,11 +1,11 @@
-// A new start day leaves the weeks that have begun alone. A promise in a later week goes to the week of its start.
-import { fitsWeek, weekAt, weekOf } from '../plan/weeks';
-import { lastingStanding, promiseFor } from '../ppc/promises';
-import type { Activity, Calendar, Draft, LoggedChange, Project, Week, WeekRules } from '../types';
-import { isMove, weekWritten } from './applyChange';
-import { weighUndos } from './undone';
+// A new start day leaves the weeks that have begun alone, and cuts the later ones anew. The replay always works in the
+// present weeks, so a change that named a week before then stands for every week that now holds that card's days.
+import { daysIn, weeksOf } from '../plan/days';
+import { fitsWeek } from '../plan/weeks';
+import type { Activity, ActivitySet, Span, Week, WeekRules } from '../types';
+import { writesOutcome, type Step } from './steps/step';
 
-type Logged = LoggedChange<'activity'>;
+export const startsOf = ({ startChanges }: WeekRules): number => startChanges?.length ?? 0;
 
 /** The rules as they were after so many changes of the start day. */
 const rulesAfter = ({ weekStartDay, startChanges = [] }: WeekRules, count: number): WeekRules => ({
@@ -13,61 +13,39 @@ const rulesAfter = ({ weekStartDay, startChanges = [] }: WeekRules, count: numbe
   startChanges: startChanges.slice(0, count),
 });
 
-/** Gives the changes that were logged before a new start day the weeks that their promises went to. */
-export function inPresentWeeks(log: readonly Logged[], calendar: Calendar): readonly Logged[] {
-  return (calendar.startChanges ?? []).reduce((changes, { through, seq }, index) => {
-    const rules = { ...calendar, ...rulesAfter(calendar, index + 1) };
-    const earlier = changes.filter((change) => change.seq < seq);
-    const weeks = new Map<Week | null | undefined, Week>();
-    // The last dates decide, and those that were undone only for a week that has no others.
-    for (const change of [...earlier, ...weighUndos(earlier).standing]) {
-      const [week, start] = [weekWritten(change), change.set.plannedStart];
-      if (week && week > through && start) weeks.set(week, weekOf(start, rules));
-    }
-    return changes.map((change) => {
-      if (change.seq > seq) return change;
-      const committedWeek = weeks.get(change.set.committedWeek);
-      return {
-        ...change,
-        week: weeks.get(change.week) ?? change.week,
-        set: committedWeek ? { ...change.set, committedWeek } : change.set,
-        atWeek: through ? change.atWeek : weekAt(change.at, rules),
-      };
-    });
-  }, log);
+export const rulesKnownTo = ({ starts }: Pick<Step, 'starts'>, rules: WeekRules): WeekRules =>
+  starts === undefined || starts >= startsOf(rules) ? rules : rulesAfter(rules, starts);
+
+/** For a change that does not say: the most changes of the start day after which its dates lie in its week. */
+export function startsThatFit({ plannedStart, plannedFinish }: Span, week: Week, rules: WeekRules): number | undefined {
+  for (let count = startsOf(rules); count >= 0; count--) {
+    if (fitsWeek(plannedStart, plannedFinish, week, rulesAfter(rules, count))) return count;
+  }
 }
 
-/** Every calendar under which a device may have made a change that is still on its way. */
-export const earlierRulesOf = (project: Project): WeekRules[] => [
-  ...(project.startChanges ?? []).map((_, count) => rulesAfter(project, count)),
-  ...project.weekStartDays.map((weekStartDay) => ({ weekStartDay })),
-];
+/** One step for each week that the given one now stands for. */
+export function inPresentWeeks(step: Step, activity: Activity, rules: WeekRules): Step[] {
+  const known = rulesKnownTo(step, rules);
+  if (known === rules) return [step];
+  const { set } = step;
+  const weeksFor = (week: Week, days: readonly string[]): Week[] => {
+    const weeks = weeksOf(daysIn(days, week, known), rules);
+    return weeks.length > 0 ? weeks : [week];
+  };
+  const seen = step.week ? weeksFor(step.week, set.cardDays ?? activity.days) : [];
 
-/** A change that was made under an earlier start day, as its author would make it now. */
-export function followPromise(
-  draft: Draft<'activity'>,
-  activity: Activity | undefined,
-  project: Project,
-): Draft<'activity'> {
-  if (!project.startChanges?.length) return draft;
-  const earlier = earlierRulesOf(project);
-  const { set } = draft;
-  let { week } = draft;
-
-  const named = activity && promiseFor(activity, week);
-  if (activity && week && !(named && lastingStanding(activity, named))) {
-    const wasInWeek = activity.promises.filter(({ plannedStart }) =>
-      earlier.some((rules) => weekOf(plannedStart, rules) === draft.week),
-    );
-    week = (wasInWeek.find((promise) => promise.week === activity.committedWeek) ?? wasInWeek.at(0))?.week ?? week;
+  if (writesOutcome(set)) {
+    return seen.map((week, index) => {
+      const cardDays = set.cardDays && daysIn(set.cardDays, week, rules);
+      const allDone = index === seen.length - 1 ? set.allDone : undefined;
+      return { ...step, week, set: { ...set, allDone, cardDays: cardDays?.length ? cardDays : undefined } };
+    });
   }
-
-  const [written, { plannedStart, plannedFinish }] = [weekWritten(draft), set];
-  const isDated = written && plannedStart && plannedFinish;
-  if (!isDated || !earlier.some((rules) => fitsWeek(plannedStart, plannedFinish, written, rules))) {
-    return { ...draft, week };
-  }
-  const committedWeek = weekOf(plannedStart, project);
-  const moves = isMove(set) || (committedWeek !== week && week === activity?.committedWeek && !set.status);
-  return { ...draft, week, set: moves ? { ...set, committedWeek } : set };
+  const first = { ...step, week: seen[0] ?? null };
+  if (!set.committedWeek) return [first];
+  const promised = weeksFor(set.committedWeek, set.days ?? activity.days);
+  return promised.map((committedWeek, index) => {
+    const own: ActivitySet = index === 0 ? set : { ownerId: set.ownerId };
+    return { ...first, set: { ...own, committedWeek } };
+  });
 }

@@ -10,6 +10,7 @@ export const PROBLEM_CODES = [
   'finish_before_start',
   'dates_outside_week',
   'no_promise',
+  'week_closed',
   'unknown_id',
   'too_deep',
   'location_in_use',

@@ -1,28 +1,14 @@
+import { datesOf } from '../plan/days';
+import { weekOf } from '../plan/weeks';
 import { promiseFor } from '../ppc/promises';
-import type {
-  Activity,
-  ActivitySet,
-  Conflict,
-  HistoryEvent,
-  HistoryField,
-  LoggedChange,
-  Reassignment,
-  Week,
-} from '../types';
-import {
-  applyChange,
-  applyReassignment,
-  blankActivity,
-  isMove,
-  weekWritten,
-  writesOutcome,
-  type Rules,
-  type Step,
-} from './applyChange';
+import type { Activity, ActivitySet, Conflict, HistoryEvent, HistoryField, LoggedChange, Reassignment } from '../types';
+import { applyChange, applyReassignment, blankActivity } from './applyChange';
+import { applyConverted } from './converted';
 import { asText, describeStep, describeUndo } from './history';
-import { conflictOf, hasSeen, Losses, lostUndoConflicts, type Loss, type Part } from './losses';
-import { inPresentWeeks } from './newWeekStart';
+import { conflictOf, Losses, lostUndoConflicts, type Loss, type Part } from './losses';
 import { withTrueTimes } from './stamp';
+import { obstacleTo } from './steps/obstacles';
+import type { Rules } from './steps/step';
 import { canMake, inOrderMade, weighUndos } from './undone';
 
 type Logged = LoggedChange<'activity'>;
@@ -31,37 +17,56 @@ export interface Replayed {
   /** Its `rev` is the server's to set. */
   activity: Activity;
   history: HistoryEvent[];
+  /** The ids of the changes that were only for the backlog, and did nothing. */
+  ignored: string[];
 }
 
-type SetField = keyof ActivitySet & HistoryField;
+const MOVE_FIELDS = [
+  ...(['days', 'plannedStart', 'plannedFinish', 'committedWeek', 'status'] as const),
+  ...(['ownerId', 'carries', 'dismissedMiss', 'keepsPromises', 'cutShort'] as const),
+];
 
-function fieldsOf(part: Part, set: ActivitySet): SetField[] {
-  if (part === 'week')
-    return isMove(set) ? ['committedWeek', 'status', 'plannedStart', 'plannedFinish', 'ownerId'] : ['status'];
-  if (part === 'dates') return ['plannedStart', 'plannedFinish'];
-  if (part === 'owner') return ['ownerId'];
-  return [part === 'outcome' ? 'status' : part];
-}
+/** What of a change's `set` belongs to each part, and what of its history event. */
+const FIELDS: Partial<Record<Part, { set: (keyof ActivitySet)[]; history: HistoryField[] }>> = {
+  move: { set: MOVE_FIELDS, history: ['days', 'plannedStart', 'plannedFinish', 'committedWeek', 'status'] },
+  outcome: { set: ['status', 'cardDays', 'allDone', 'cutShort'], history: ['status', 'reason', 'reasonNote'] },
+  owner: { set: ['ownerId'], history: ['ownerId'] },
+};
+
+const fieldsOf = (part: Part): { set: (keyof ActivitySet)[]; history: HistoryField[] } =>
+  FIELDS[part] ?? { set: [part as keyof ActivitySet], history: [part as HistoryField] };
 
 function lostPartOf(change: Logged, { parts, winner, lostTo }: Loss): Conflict {
-  const fields = [...parts].flatMap((part) => fieldsOf(part, change.set));
+  const fields = [...parts].flatMap((part) => fieldsOf(part).set).filter((field) => change.set[field] !== undefined);
   const set: ActivitySet = Object.fromEntries(fields.map((field) => [field, change.set[field]]));
-  return { ...conflictOf(change, winner, set), lostTo, reason: (parts.has('outcome') && change.reason) || null };
+  const reason = ((parts.has('outcome') || parts.has('move')) && change.reason) || null;
+  return { ...conflictOf(change, winner, set), week: change.week ?? null, lostTo, reason };
 }
 
 /** Marks the lost values, and adds those that changed nothing, so that the history holds both sides. */
-function markLost(event: HistoryEvent, change: Logged, before: Activity, part: Part): void {
-  // A "complete" whose activity was then moved on still counts: only its week was replaced.
-  const onlyWeek = part === 'week' && !isMove(change.set);
-  const fields: SetField[] = onlyWeek ? ['committedWeek'] : fieldsOf(part, change.set);
-  const marked: HistoryField[] = part === 'outcome' ? [...fields, 'reason', 'reasonNote'] : fields;
-  const edits = event.edits.filter((edit) => marked.includes(edit.field));
+function markLost(event: HistoryEvent, { set, reason }: Logged, before: Activity, part: Part): void {
+  const fields = fieldsOf(part).history;
+  const edits = event.edits.filter((edit) => fields.includes(edit.field));
   for (const edit of edits) edit.lost = true;
   if (edits.length > 0) return;
-  const was = { ...before, ...promiseFor(before, event.week) };
+  const promise = promiseFor(before, event.week);
+  const was: Record<string, unknown> =
+    part === 'outcome'
+      ? {
+          status: promise?.outcome ?? 'committed',
+          reason: promise?.reason?.category,
+          reasonNote: promise?.reason?.note,
+        }
+      : { ...before, ...datesOf(before.days) };
+  const wanted: Record<string, unknown> = {
+    ...set,
+    ...(set.days && datesOf(set.days)),
+    ...{ reason: reason?.category, reasonNote: reason?.note },
+  };
   for (const field of fields) {
-    const to = asText(onlyWeek ? event.week : change.set[field]);
-    event.edits.push({ field, from: asText(was[field]), to, lost: true });
+    if (wanted[field] === undefined) continue;
+    const [from, to] = [asText(was[field]), asText(wanted[field])];
+    if (from !== to || fields.length === 1) event.edits.push({ field, from, to, lost: true });
   }
 }
 
@@ -69,11 +74,11 @@ function markLost(event: HistoryEvent, change: Logged, before: Activity, part: P
 class Replay {
   activity: Activity;
   readonly history: HistoryEvent[] = [];
+  readonly ignored: string[] = [];
   private readonly losses = new Losses();
   private readonly rules: Rules & { reassignments: Reassignment[] };
   private readonly taken = new Map<Logged, { event: HistoryEvent; before: Activity }>();
-  /** The changes that gave each week its present result, and those that gave one and were undone. */
-  private readonly results = new Map<Week | null, Logged[]>();
+  private readonly earlierConflicts: Conflict[] = [];
   /** What it would be, had its making not been undone. */
   private unmade: Activity | undefined;
 
@@ -95,59 +100,49 @@ class Replay {
   }
 
   take(change: Logged): void {
+    const { converted } = change;
     const isMade = this.activity.title !== '';
     const before = isMade || canMake(change) ? this.activity : (this.unmade ?? this.activity);
-    const result = this.resultKnownTo(change);
-    const after = applyChange(before, result ? { ...change, result } : change, this.rules);
-    const event = describeStep(before, after, change);
+    const after = converted
+      ? applyConverted(before, converted, change.atWeek, this.rules.calendar)
+      : applyChange(before, change, this.rules);
+    const event = converted?.event ? { ...converted.event } : describeStep(before, converted ? before : after, change);
     this.history.push(event);
-    if (writesOutcome(change.set)) this.noteResult(change, before, after);
+    this.earlierConflicts.push(...(converted?.conflicts ?? []));
 
     if (this.undone.has(change) || !(isMade || canMake(change))) {
       event.undone = true;
       if (!isMade) this.unmade = after;
-    } else if (after !== before) {
+    } else if (after === before) {
+      this.ignored.push(change.id);
+    } else {
       this.activity = after;
-      this.losses.follow(change, before, after);
-      this.taken.set(change, { event, before });
+      this.losses.follow(change, before, after, converted ? null : obstacleTo(before, change, this.rules));
+      if (!converted) this.taken.set(change, { event, before });
     }
   }
 
   finish(): Activity {
-    const conflicts: Conflict[] = [];
+    const conflicts = [...this.earlierConflicts];
     for (const [change, loss] of this.losses.finish()) {
-      const { event, before } = this.taken.get(change)!;
-      for (const part of loss.parts) markLost(event, change, before, part);
+      const taken = this.taken.get(change);
+      if (!taken) continue;
+      for (const part of loss.parts) markLost(taken.event, change, taken.before, part);
       conflicts.push(lostPartOf(change, loss));
     }
     if (this.activity.title !== '') return { ...this.activity, conflicts };
     const gone = { deleted: true, unmade: true, committedWeek: null, status: 'backlog', promises: [] } as const;
-    return { ...this.activity, ...this.unmade, ...gone };
-  }
-
-  private noteResult(change: Logged, before: Activity, after: Activity): void {
-    const week = weekWritten(change);
-    const isNew = !this.undone.has(change) && promiseFor(before, week)?.outcome !== promiseFor(after, week)?.outcome;
-    this.results.set(week, [...(isNew ? [] : (this.results.get(week) ?? [])), change]);
-  }
-
-  private resultKnownTo(change: Logged): Step['result'] {
-    const given = this.results.get(this.activity.committedWeek);
-    if (!given) return undefined;
-    const seen = given.filter((result) => hasSeen(change, result));
-    const isUndoneSince = (result: Logged): boolean => {
-      const undo = this.undone.get(result);
-      return result.set.status !== 'committed' && undo !== undefined && !(hasSeen(change, undo) && undo.at < change.at);
-    };
-    if (seen.some((result) => !this.undone.has(result) && result.set.status !== 'committed')) return undefined;
-    return seen.some(isUndoneSince) ? 'undone' : 'unseen';
+    return { ...this.activity, ...this.unmade, ...gone, finished: false };
   }
 }
 
 /** An activity is its changes, replayed in the order in which people made them, whatever their order of arrival. */
 export function replay(logged: readonly Logged[], rules: Rules): Replayed {
+  const { calendar } = rules;
   const inOrderOfArrival = [...logged].sort((a, b) => a.seq - b.seq);
-  const log = inPresentWeeks(withTrueTimes(inOrderOfArrival, rules.calendar), rules.calendar);
+  const log = withTrueTimes(inOrderOfArrival, calendar).map((change) =>
+    calendar.startChanges && change.atDay ? { ...change, atWeek: weekOf(change.atDay, calendar) } : change,
+  );
   const weighed = weighUndos(log);
   const events = rules.reassignments.map((event) => ({ id: event.changeId, at: event.at, event }));
 
@@ -161,11 +156,6 @@ export function replay(logged: readonly Logged[], rules: Rules): Replayed {
   }
 
   const activity = walk.finish();
-  const forced = [...weighed.undone].filter(([change, undo]) => undo.forcedBy !== undefined && !change.undoes);
-  activity.conflicts = [
-    ...activity.conflicts,
-    ...lostUndoConflicts(weighed),
-    ...forced.map(([change, undo]) => conflictOf(change, undo, change.set)),
-  ];
-  return { activity, history: walk.history.filter((event) => event.edits.length > 0) };
+  activity.conflicts = [...activity.conflicts, ...lostUndoConflicts(weighed)];
+  return { activity, history: walk.history.filter((event) => event.edits.length > 0), ignored: walk.ignored };
 }

@@ -1,6 +1,6 @@
 import { weekAt } from '../plan/weeks';
 import type { Calendar, Draft, Instant, LoggedChange } from '../types';
-import { writesToPromise } from './applyChange';
+import { writesToPromise } from './steps/step';
 import { hasSeen } from './losses';
 
 /** No plan is older, and week labels need a four-digit year that starts with 2. */
@@ -9,7 +9,7 @@ const EARLIEST = Date.UTC(2001, 0, 1);
 /** A stamp may pass the server's clock by a millisecond for each change before it in a batch. */
 const CLOCK_SLACK_MS = 5_000;
 
-type Arriving = Draft & Pick<LoggedChange, 'seenSeq' | 'deviceId' | 'by' | 'order'>;
+type Arriving = Draft & Pick<LoggedChange, 'seenSeq' | 'deviceId' | 'by' | 'order' | 'creates'>;
 
 /**
  * No change was made after a later one had arrived, or after now. One that says so was stamped while the server's
@@ -37,9 +37,16 @@ function promisedAt(
   return commits.length > 0 ? commits.reduce((first, { at }) => Math.min(first, at), Infinity) : undefined;
 }
 
-/** Whether `earlier` must be replayed first. `log` is their target's. */
-function followsFrom(change: Arriving, earlier: LoggedChange, log: readonly LoggedChange[]): boolean {
-  if (earlier.id === change.undoes || (earlier === log[0] && change.kind !== 'project')) return true;
+/** Two devices may both make one target, as from one imported file. Whichever was first did. */
+const makingIn = (log: readonly LoggedChange[]): LoggedChange | undefined =>
+  log.reduce<LoggedChange | undefined>(
+    (first, each) => (first && !(each.creates && each.at < first.at) ? first : each),
+    undefined,
+  );
+
+/** Whether `earlier` must be replayed first. `making` is their target's. */
+function followsFrom(change: Arriving, earlier: LoggedChange, making: LoggedChange | undefined): boolean {
+  if (earlier.id === change.undoes || (earlier === making && !change.creates && change.kind !== 'project')) return true;
   const madeLater = earlier.seq > change.seenSeq && (earlier.order ?? 0) > (change.order ?? Infinity);
   return hasSeen(change, earlier) && !madeLater;
 }
@@ -59,10 +66,11 @@ export function stampOf(
   log: readonly LoggedChange[],
 ): Instant | null {
   const ahead = stampedAhead(log, now);
+  const making = makingIn(log);
   let floor = EARLIEST;
   for (const earlier of log) {
     if (ahead.has(earlier)) floor += 1;
-    else if (followsFrom(change, earlier, log)) floor = Math.max(floor, earlier.at + 1);
+    else if (followsFrom(change, earlier, making)) floor = Math.max(floor, earlier.at + 1);
   }
   const at = Math.max(floor, Math.min(claimedAt, now));
 
@@ -76,7 +84,7 @@ export function withTrueTimes<Logged extends LoggedChange>(log: readonly Logged[
   const mended = [...log];
   for (const [change, latest] of stampedAhead(log)) {
     const index = log.indexOf(change);
-    const followers = mended.slice(index + 1).filter((later) => followsFrom(later, change, log));
+    const followers = mended.slice(index + 1).filter((later) => followsFrom(later, change, makingIn(log)));
     const at = followers.reduce((first, later) => Math.min(first, later.at), latest) - 1;
     mended[index] = { ...change, at, atWeek: weekAt(at, calendar), atDay: undefined, receivedAt: latest };
   }

@@ -1,8 +1,9 @@
 // An Undo names a change, and the server's replay then skips both. A device holds no log, so until it has synced it
 // shows the Undo by putting back the values that the change replaced.
-import { promiseFor } from '../ppc/promises';
-import type { Activity, Change, Draft, Instant, Week, WeekPromise } from '../types';
-import { mirrorPromise } from './applyChange';
+import type { Activity, Calendar, Change, Draft, Instant, Week, WeekPromise } from '../types';
+import { writeAroundDone } from './steps/doneDays';
+import { withMirror } from './steps/mirror';
+import { shareQuietly } from './steps/shares';
 
 type Values = Record<string, unknown>;
 
@@ -13,8 +14,6 @@ export interface Revert {
   /** When the change was made. */
   at: Instant;
   fields: Altered;
-  /** The week in which it left the activity. */
-  week?: Week | null;
   /** Null for a promise that the change made. */
   promises?: Record<Week, Altered | null>;
 }
@@ -39,11 +38,7 @@ function revertOf(before: Values | undefined, after: Values): Omit<Revert, 'at'>
     const earlier = was.find(({ week }) => week === promise.week);
     return [promise.week, earlier ? altered(earlier, promise) : null];
   });
-  return {
-    fields: altered(before, after),
-    week: after.committedWeek as Week | null,
-    promises: Object.fromEntries(promises),
-  };
+  return { fields: altered(before, after), promises: Object.fromEntries(promises) };
 }
 
 /** The draft that takes a change back. `before` and `after` are its target; there is no `before` if it made that. */
@@ -57,17 +52,25 @@ export const undoOf = (
     reverts: { at: Date.parse(at), ...revertOf(before, after) },
   }) as Draft;
 
-export function revertActivity(before: Activity, { fields, week, promises }: Revert): Activity {
-  if (!promises)
-    return { ...before, deleted: true, unmade: true, committedWeek: null, status: 'backlog', promises: [] };
-  const activity = reverted(before, fields);
-  activity.promises = before.promises.flatMap((promise) => {
-    const isThere = promise.week === activity.committedWeek;
-    if (promises[promise.week] === null && !isThere) return [];
-    const back = reverted(promise, promises[promise.week] ?? {});
-    // As in the replay: a result that is taken back after the work has left leaves a miss.
-    const hasLeftSince = promise.week === week && before.committedWeek !== week && !isThere;
-    return hasLeftSince && promise.outcome && !back.outcome ? { ...back, resultCleared: true } : back;
-  });
-  return promiseFor(activity, activity.committedWeek) || !activity.committedWeek ? mirrorPromise(activity) : before;
+export function revertActivity(before: Activity, revert: Revert, thisWeek: Week, calendar: Calendar): Activity {
+  const { fields, promises } = revert;
+  if (!promises) {
+    return {
+      ...before,
+      deleted: true,
+      unmade: true,
+      committedWeek: null,
+      status: 'backlog',
+      promises: [],
+      finished: false,
+    };
+  }
+  const kept = before.promises.filter(({ week, outcome }) => promises[week] !== null || outcome);
+  const activity = {
+    ...reverted(before, fields),
+    promises: kept.map((each) => reverted(each, promises[each.week] ?? {})),
+  };
+  writeAroundDone(activity, activity.days, calendar);
+  shareQuietly(activity, thisWeek, calendar);
+  return withMirror(activity, thisWeek, calendar);
 }

@@ -1,7 +1,7 @@
 // Which changes of one target's log still stand, once its Undos have been weighed.
 import { groupBy } from '../lists';
 import type { Draft, LoggedChange } from '../types';
-import { writesToPromise } from './applyChange';
+import { writesToPromise } from './steps/step';
 
 export const UNDO_WITHIN_MS = 10 * 60_000;
 

@@ -1,7 +1,8 @@
 import type { Usage } from '../plan/usage';
 import type { Activity, Draft, Setup } from '../types';
-import { applyChange, applyReassignment, blankActivity, type Rules, type Step } from './applyChange';
+import { applyChange, applyReassignment, blankActivity } from './applyChange';
 import { reassignmentsOf, rulesOf } from './applySetupChange';
+import type { Rules, Step } from './steps/step';
 import { revertActivity } from './undo';
 import { canMake } from './undone';
 
@@ -9,7 +10,8 @@ export type ActivityStep = Step & Draft<'activity'>;
 
 /** A change laid on top of an activity, where the replay would give it its place in time. */
 export function layOn(activity: Activity | undefined, step: ActivityStep, rules: Rules): Activity {
-  if (activity && step.undoes) return step.reverts ? revertActivity(activity, step.reverts) : activity;
+  if (activity && step.undoes)
+    return step.reverts ? revertActivity(activity, step.reverts, step.atWeek, rules.calendar) : activity;
   if (activity && !activity.unmade) return applyChange(activity, step, rules);
   if (activity && !canMake(step)) return activity;
   return applyChange({ ...blankActivity(step.targetId), rev: activity?.rev ?? null }, step, rules);

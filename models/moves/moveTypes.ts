@@ -1,19 +1,50 @@
-import type { ActivityDraft } from '../changes/drafts';
-import type { Activity, Member, Reason, Span } from '../types';
-import type { LeaveChoice, Moment } from './leaving';
-import type { Destination, LaneChange } from './relocation';
-import type { PlanView } from './remainders';
-import type { Split } from './spans';
+import type { ActivityDraft, Editable } from '../changes/drafts';
+import type { Days } from '../plan/days';
+import type { Activity, Day, Instant, Member, Reason, Setup, Span, Week } from '../types';
 
-/** What the user wants for one card. `activity` is as they saw it. */
-export type Move = { activity: Activity; lane?: LaneChange } & (
-  | { kind: 'place' | 'copy'; to: Destination }
-  /** A miss goes to a later week. It is a miss already, so at most its reason is missing. */
-  | { kind: 'carry'; to: NonNullable<Destination> }
-  /** New days for the card alone: its remainder stays as it is. */
+/** Where work is to start. Without a `length` it keeps its own; for a miss, that is how many days are left. */
+export interface Destination {
+  start: Day;
+  length?: number;
+}
+
+/** What the user wants for one task. Each becomes one change. */
+export type Move = {
+  /** As they saw it. */
+  activity: Activity;
+  /** The week of the card. Null for a row of the backlog, or days that nobody has promised. */
+  week: Week | null;
+  /** A new lane, or whatever else is saved with the move. */
+  edits?: Editable;
+} & (
+  | { kind: 'commit'; into: Week }
+  /** A drag, or a miss that is carried. It promises the week of the drop. */
+  | { kind: 'place'; to: Destination }
+  /** Other days for what nobody has promised. It promises nothing. */
+  | { kind: 'schedule'; to: Destination }
+  | { kind: 'toBacklog' }
+  /** A new first and last day for the card alone. */
   | { kind: 'stretch'; span: Span }
-  | { kind: 'push' }
+  /** A new first and last day for all that is still to do, or none. */
+  | { kind: 'redate'; span: Span | null }
+  | { kind: 'push'; day: Day }
+  /** A new task, in the backlog without `to`. With an `id`, two people who make the same copy make one. */
+  | { kind: 'copy'; to: Destination | null; id?: string }
 );
+
+/** What a move reads of the plan. */
+export interface PlanView {
+  setup: Setup;
+  /** Finds deleted activities too. */
+  activity(id: string): Activity | undefined;
+}
+
+/** `today` and `thisWeek` are read in the project's zone. */
+export interface Moment {
+  now: Instant;
+  today: Day;
+  thisWeek: Week;
+}
 
 export interface MoveContext extends Moment {
   plan: PlanView;
@@ -24,8 +55,13 @@ export interface MoveContext extends Moment {
 /** `foremen` gives each company's work to its foreman, or else to the user. */
 export type OwnerAnswer = 'foremen' | { ownerId: string };
 
+/** continue: the card stays, and the task goes on there. missed: it moves, with a reason. withdrawn: it moves, uncounted. */
+export type LeaveChoice = 'continue' | 'missed' | 'withdrawn';
+
 /** Each serves for the whole batch. */
 export interface Answers {
+  /** The user knows that the task is finished, and wants it planned again. */
+  again?: true;
   owner?: OwnerAnswer;
   leave?: LeaveChoice;
   /** Null: the user skipped it. */
@@ -36,23 +72,34 @@ export interface Answers {
 export type ReasonNeed = 'miss' | 'unmarked' | 'slip';
 
 export type Question = { about: Activity[] } & (
-  { ask: 'owner' } | { ask: 'leave'; choices: LeaveChoice[] } | { ask: 'reason'; need: ReasonNeed; misses: number }
+  | { ask: 'again' }
+  | { ask: 'owner' }
+  | { ask: 'leave'; choices: LeaveChoice[] }
+  | { ask: 'reason'; need: ReasonNeed; misses: number }
 );
 
-/** What became of one card. */
+/** What a move does to one task. */
 export interface Moved {
-  /** As it was before. */
+  /** As it was before. For a copy, the original. */
   activity: Activity;
-  /** Null: it is in the backlog. */
-  split: Split | null;
-  /** Its dates in the backlog, when a push took all of it past its week's end. */
-  pushedOut?: Span;
-  copied?: boolean;
-  missed?: boolean;
+  /** As the move leaves it. For a copy, the new task. */
+  after: Activity;
+  /** The week that the move promises, and the card's days there. None when the work is in the backlog afterwards. */
+  week: Week | null;
+  promised: Days;
+  /** The days still to do after those. */
+  rest: Days;
+  copied: boolean;
+  /** It makes a promise a miss. */
+  missed: boolean;
 }
 
-/** overtaken: somebody changed it meanwhile. hasResult: the week keeps the result that the work already has there. */
-export type Obstacle = 'overtaken' | 'hasResult';
+/**
+ * overtaken: somebody changed it meanwhile. hasResult: that week has the task's result, or has ended. notLater: a miss
+ * goes to a later week. promised: unpromised days cannot go into a promised week. past: nor to a day that is over.
+ * noDays: the task has no day there. copied: that copy has been made already.
+ */
+export type Obstacle = 'overtaken' | 'hasResult' | 'notLater' | 'promised' | 'past' | 'noDays' | 'copied';
 
 export interface PlannedMoves {
   drafts: ActivityDraft[];

@@ -1,181 +1,172 @@
-import * as moves from '../changes/drafts';
-import type { ActivityDraft, Details } from '../changes/drafts';
+// One task's share of a batch. What a move must ask follows from what the replay would make of it.
+import { applyChange, blankActivity } from '../changes/applyChange';
+import { rulesOf } from '../changes/applySetupChange';
+import { changedValues, draft, duplicate, type ActivityDraft } from '../changes/drafts';
+import { isMove } from '../changes/steps/step';
+import { sameItems } from '../lists';
+import { inOrder } from '../plan/days';
 import { defaultOwnerId } from '../plan/owners';
-import { canEditWorkOf } from '../plan/rights';
+import { canEditWorkOf, isPlanner } from '../plan/rights';
 import { memberOf } from '../plan/setup';
-import { addWorkingDays } from '../plan/workingDays';
-import { promiseFor } from '../ppc/promises';
-import type { Activity, Day, Span, Week } from '../types';
-import { type LeaveChoice, leaveChoices, promiseAtStake, slipsTo } from './leaving';
-import type { Answers, Move, MoveContext, Moved, Obstacle, OwnerAnswer, ReasonNeed } from './moveTypes';
-import { promiseNewSplit } from './newWork';
-import { type Destination, hasResultIn, type LaneChange, previewMove, wholeFrom } from './relocation';
-import { adjustDrafts, asOne, joinedRemainder, overflowDrafts, rejoinDrafts } from './remainders';
-import { lengthOf, shiftedTo, type Split, splitAtWeekEnd } from './spans';
+import { taskDaysOf } from '../plan/taskDays';
+import { weekOf } from '../plan/weeks';
+import { isCutShort, isFirm, isOpen, promiseFor, standingOf } from '../ppc/promises';
+import type { Activity, ActivitySet, Week, WeekPromise } from '../types';
+import { runFrom, shifted, withLength } from './layDays';
+import { continueAt, setFor, type MoveSet, type Task } from './moveDays';
+import type { Answers, LeaveChoice, Move, MoveContext, Moved, Obstacle, OwnerAnswer, ReasonNeed } from './moveTypes';
 
-/** One card's share of a batch: what it writes, given the answers so far, and what it needs to have asked. */
+/** What it writes, given the answers so far, and what it needs to have asked. */
 export interface MovePlan {
-  drafts: ActivityDraft[];
+  /** Null when nothing would change. */
+  draft: ActivityDraft | null;
   moved: Moved;
+  isFinished?: boolean;
   needsOwner?: boolean;
   leaveChoices?: LeaveChoice[];
   reasonNeed?: ReasonNeed;
-}
-
-/** `activity` is as it stands now. */
-interface Case extends MoveContext {
-  activity: Activity;
-  lane: LaneChange;
-  answers: Answers;
 }
 
 export const answeredOwnerId = (answer: OwnerAnswer, companyId: string, { plan, me }: MoveContext): string =>
   answer === 'foremen' ? defaultOwnerId(plan.setup, companyId, me.userId) : answer.ownerId;
 
 /** For a new promise. An owner who could not mark it hands it to the company's foreman. Null until one is named. */
-function ownerOf(it: Case): string | null {
-  const { activity, lane, answers, plan } = it;
-  const { companyId = activity.companyId } = lane;
-  if (!activity.ownerId) return answers.owner ? answeredOwnerId(answers.owner, companyId, it) : null;
-  const canMark = canEditWorkOf(plan.setup, memberOf(plan.setup, activity.ownerId), companyId);
-  return canMark ? activity.ownerId : answeredOwnerId('foremen', companyId, it);
+function ownerFor({ ownerId, companyId }: Activity, answers: Answers, context: MoveContext): string | null {
+  const { setup } = context.plan;
+  if (!ownerId) return answers.owner ? answeredOwnerId(answers.owner, companyId, context) : null;
+  return canEditWorkOf(setup, memberOf(setup, ownerId), companyId)
+    ? ownerId
+    : answeredOwnerId('foremen', companyId, context);
 }
 
-function splitFor({ plannedStart, plannedFinish }: NonNullable<Destination>, { activity, plan }: Case): Split {
-  return plannedFinish
-    ? splitAtWeekEnd({ plannedStart, plannedFinish }, plan.setup.project)
-    : previewMove(activity, plannedStart, plan);
+const afterDraft = (
+  activity: Activity,
+  change: ActivityDraft,
+  { now, today, thisWeek, me, plan }: MoveContext,
+): Activity =>
+  applyChange(activity, { ...change, at: now, atDay: today, atWeek: thisWeek, by: me.userId }, rulesOf(plan.setup));
+
+function movedOf(activity: Activity, after: Activity, week: Week | null | undefined, context: MoveContext): Moved {
+  const promise = promiseFor(after, week);
+  const card = promise && !promise.left ? promise : undefined;
+  const { promised, planned } = taskDaysOf(after, context.thisWeek, context.plan.setup.project);
+  const rest = inOrder(card ? [...promised, ...planned] : planned).filter((day) => !card || day > card.plannedFinish);
+  return { activity, after, week: card?.week ?? null, promised: card?.days ?? [], rest, copied: false, missed: false };
 }
 
-/** The remainder that was joined to the card takes its new rest, or gives its days back. */
-function restDrafts(split: Split, it: Case): ActivityDraft[] {
-  const { activity, lane, plan } = it;
-  const ownerId = ownerOf(it);
-  const joined = joinedRemainder(activity, plan);
-  if (joined && split.rest && split.week === activity.committedWeek) {
-    return adjustDrafts(joined, { ...split.rest, ...lane, ...(lane.companyId && { ownerId }) });
-  }
-  return [...(joined ? rejoinDrafts(joined) : []), ...overflowDrafts({ ...activity, ...lane, ownerId }, split, plan)];
+function planCopy(move: Move & { kind: 'copy' }, answers: Answers, context: MoveContext): MovePlan | Obstacle {
+  const { activity, week, to, edits, id = context.newId() } = move;
+  const calendar = context.plan.setup.project;
+  if (context.plan.activity(id)?.deleted === false) return 'copied';
+  const ownerId = ownerFor({ ...activity, ...edits }, answers, context);
+  const shape = promiseFor(activity, week)?.days ?? activity.days;
+  const laid = to && (shape.length > 0 ? shifted(shape, to.start, calendar) : runFrom(to.start, 1, calendar));
+  const days = laid && withLength(laid, to.length ?? laid.length, calendar);
+  const placement = days ? { week: weekOf(days[0], calendar), days, ownerId } : undefined;
+  const copy = duplicate(id, activity, placement, { ...edits, ownerId });
+  const moved = movedOf(activity, afterDraft(blankActivity(id), copy, context), placement?.week, context);
+  return { draft: copy, moved: { ...moved, copied: true }, needsOwner: Boolean(to) && !ownerId };
 }
 
-const present = (drafts: (ActivityDraft | null | undefined | false)[]): ActivityDraft[] =>
-  drafts.filter((draft): draft is ActivityDraft => Boolean(draft));
-
-const withRest = (own: ActivityDraft[], rest: ActivityDraft[], { newId }: Case): ActivityDraft[] =>
-  rest.length > 0 ? asOne([...own, ...rest], newId()) : own;
-
-function copy(to: Destination, it: Case): MovePlan {
-  const { activity, lane, plan, newId } = it;
-  const calendar = plan.setup.project;
-  const ownerId = ownerOf(it);
-  const waiting = moves.duplicate(newId(), activity, undefined, { ...lane, ownerId });
-  if (!to) return { drafts: [waiting], moved: { activity, split: null, copied: true } };
-  const { plannedStart, plannedFinish = shiftedTo(plannedStart, activity, calendar).plannedFinish } = to;
-  const split = splitAtWeekEnd({ plannedStart, plannedFinish }, calendar);
-  const drafts = promiseNewSplit(waiting.targetId, waiting.set as Details, split);
-  return { drafts, moved: { activity, split, copied: true }, needsOwner: !ownerId };
+/** The promise that a move could spoil: it is of the running week, firm, and not a miss yet. */
+function promiseAtStake(activity: Activity, { now, thisWeek }: MoveContext): WeekPromise | undefined {
+  const promise = promiseFor(activity, thisWeek);
+  return promise && isOpen(promise, thisWeek) && isFirm(promise, now, thisWeek) && !isCutShort(promise)
+    ? promise
+    : undefined;
 }
 
-/** The owner is not written: should the work come back to its first company, so does its foreman. */
-function withinWeek(split: Split, rest: ActivityDraft[], it: Case): MovePlan | Obstacle {
-  const { activity, lane, answers, plan } = it;
-  const calendar = plan.setup.project;
-  const isShortened = split.rest !== null && lengthOf(split.promised, calendar) < lengthOf(activity, calendar);
-  if (isShortened && promiseFor(activity, split.week)?.outcome) return 'hasResult';
+function leaveChoicesFor(promise: WeekPromise, move: Move, { today, me, plan }: MoveContext): LeaveChoice[] {
+  const goesOn =
+    move.kind === 'toBacklog' || (move.kind === 'place' && weekOf(move.to.start, plan.setup.project) > promise.week);
+  const mayWithdraw = promise.plannedFinish >= today || isPlanner(me);
+  return [...(goesOn ? (['continue'] as const) : []), 'missed', ...(mayWithdraw ? (['withdrawn'] as const) : [])];
+}
 
-  const missed = isShortened && promiseAtStake(activity, it) !== undefined;
-  const slips = slipsTo(activity, split.promised.plannedFinish, it);
-  const reason = missed || slips ? answers.reason : null;
-  const edit = moves.edit(activity, { ...lane, ...split.promised });
-  const own =
-    edit && reason ? { ...edit, reason, set: { ...edit.set, ...(missed && { cutShort: true as const }) } } : edit;
-  return {
-    drafts: withRest(present([own]), rest, it),
-    moved: { activity, split, missed },
-    reasonNeed: missed ? 'miss' : slips ? 'slip' : undefined,
+/** The whole change for these days. Null when it would alter nothing. */
+function draftOf(
+  move: Move,
+  activity: Activity,
+  wanted: MoveSet,
+  answers: Answers,
+  context: MoveContext,
+): ActivityDraft | null {
+  const { days, committedWeek } = wanted;
+  const edits = changedValues(activity, move.edits ?? {});
+  const promise = promiseFor(activity, committedWeek);
+  const isNewPromise = Boolean(committedWeek) && !(promise && isOpen(promise, context.thisWeek));
+  const isBacklogged = committedWeek === null && activity.status !== 'backlog';
+  const moves = isNewPromise || isBacklogged || (days && !sameItems(days, activity.days));
+  const set: ActivitySet = { ...edits, ...(moves && wanted) };
+  if (set.committedWeek !== undefined) set.status = set.committedWeek ? 'committed' : 'backlog';
+  // An open promise's owner is not written: should the work come back to its first company, so does its foreman.
+  if (isNewPromise) set.ownerId = ownerFor({ ...activity, ...edits }, answers, context);
+  if (moves && activity.finished) set.asked = true;
+  return Object.keys(set).length > 0 ? draft(activity.id, move.week, set) : null;
+}
+
+function reasonNeedOf(
+  before: Activity,
+  after: Activity,
+  set: ActivitySet,
+  context: MoveContext,
+): ReasonNeed | undefined {
+  const atStake = promiseAtStake(before, context);
+  const promise = atStake && promiseFor(after, atStake.week);
+  if (promise && (promise.left || isCutShort(promise))) return 'miss';
+  const isUnexplained = (each: WeekPromise): boolean => standingOf(each, context.thisWeek) === 'unmarked';
+  if (after.promises.some((each) => set.carries?.includes(each.week) && isUnexplained(each))) return 'unmarked';
+  return promise?.slipped && promise.plannedFinish > atStake!.plannedFinish ? 'slip' : undefined;
+}
+
+/** "Missed" must not overwrite the "complete" that somebody tapped while a question was open. */
+function isOvertaken(seen: Activity, activity: Activity, week: Week | null): boolean {
+  const [was, is] = [promiseFor(seen, week), promiseFor(activity, week)];
+  return (
+    activity.deleted || !sameItems(seen.days, activity.days) || was?.outcome !== is?.outcome || was?.left !== is?.left
+  );
+}
+
+export function planMove(move: Move, answers: Answers, context: MoveContext): MovePlan | Obstacle {
+  if (move.kind === 'copy') return planCopy(move, answers, context);
+  const activity = context.plan.activity(move.activity.id) ?? move.activity;
+  if (isOvertaken(move.activity, activity, move.week)) return 'overtaken';
+  const task: Task = { ...context, activity, week: move.week, calendar: context.plan.setup.project };
+  const wanted = setFor(move, task);
+  if (typeof wanted === 'string') return wanted;
+
+  const tryOut = (set: MoveSet): [ActivityDraft | null, Activity] => {
+    const change = draftOf(move, activity, set, answers, context);
+    return [change, change ? afterDraft(activity, change, context) : activity];
   };
-}
+  let [change, after] = tryOut(wanted);
+  const atStake = promiseAtStake(activity, context);
+  // A push is a miss whatever it takes, so it has nothing to choose.
+  const leaves = atStake && move.kind !== 'push' && promiseFor(after, atStake.week)?.left;
+  const leaveChoices = leaves ? leaveChoicesFor(atStake, move, context) : [];
+  const choice = leaves ? answers.leave : undefined;
+  // Midnight may have passed while the question was open.
+  if (choice && !leaveChoices.includes(choice)) return 'overtaken';
+  if (choice === 'continue') [change, after] = tryOut(continueAt(move.kind === 'place' ? move.to : null, task));
 
-/** A card and its joined remainder become one again. `dates` are its new ones there, if it is given any. */
-function backlogDrafts(dates: Span | null, it: Case): [own: ActivityDraft[], rest: ActivityDraft[]] {
-  const { activity, lane, plan } = it;
-  const joined = joinedRemainder(activity, plan);
-  const whole = joined && wholeFrom(activity.plannedStart as Day, activity, plan);
-  const own = present([
-    activity.committedWeek !== null && moves.toBacklog({ ...activity, ...(dates ?? whole) }),
-    moves.edit({ ...activity, committedWeek: null }, { ...lane, ...(lane.companyId && { ownerId: ownerOf(it) }) }),
-  ]);
-  return [own, joined ? rejoinDrafts(joined) : []];
-}
-
-/** To another week or the backlog. With a `reasonNeed`, the week that it leaves is marked as missed. */
-function outOfWeek(split: Split | null, reasonNeed: ReasonNeed | undefined, it: Case, pushedOut?: Span): MovePlan {
-  const { activity, lane, answers } = it;
-  const ownerId = ownerOf(it);
-  const reason = reasonNeed && answers.reason;
-  const miss = reason && moves.incomplete(activity, activity.committedWeek as Week, reason);
-  const [own, rest] = split
-    ? [present([moves.place(activity, { week: split.week, ...split.promised, ownerId }, lane)]), restDrafts(split, it)]
-    : backlogDrafts(pushedOut ?? null, it);
+  const set = change?.set ?? {};
+  const reasonNeed = choice === 'withdrawn' ? undefined : reasonNeedOf(activity, after, set, context);
+  const shownWeek = set.committedWeek === undefined && move.kind !== 'toBacklog' ? move.week : set.committedWeek;
   return {
-    drafts: [...present([miss]), ...withRest(own, rest, it)],
-    moved: { activity, split, pushedOut, missed: reasonNeed === 'miss' },
-    needsOwner: split !== null && !ownerId,
+    draft: change && reasonNeed && answers.reason ? { ...change, reason: answers.reason } : change,
+    moved: {
+      ...movedOf(activity, after, shownWeek, context),
+      missed: reasonNeed === 'miss' && (!leaves || choice === 'missed'),
+    },
+    isFinished: isMove(set) && activity.finished,
+    needsOwner: set.ownerId === null && Boolean(set.committedWeek),
+    leaveChoices,
     reasonNeed,
   };
 }
 
-function place(to: Destination, it: Case): MovePlan | Obstacle {
-  const { activity, answers, me } = it;
-  const split = to && splitFor(to, it);
-  if (split && split.week === activity.committedWeek) return withinWeek(split, restDrafts(split, it), it);
-  if (split && hasResultIn(activity, split.week)) return 'hasResult';
-  const choices = leaveChoices(activity, me, it);
-  const choice = choices.length > 0 ? answers.leave : undefined;
-  // Midnight may have passed while the question was open.
-  if (choice && !choices.includes(choice)) return 'overtaken';
-  const planned = choice === 'continue' ? copy(to, it) : outOfWeek(split, choice === 'missed' ? 'miss' : undefined, it);
-  return { ...planned, leaveChoices: choices };
-}
-
-function carry(to: NonNullable<Destination>, it: Case): MovePlan | Obstacle {
-  const split = splitFor(to, it);
-  if (hasResultIn(it.activity, split.week)) return 'hasResult';
-  return outOfWeek(split, leaveChoices(it.activity, it.me, it).length > 0 ? 'unmarked' : undefined, it);
-}
-
-/** From its week's last working day, all of it goes to the backlog with its new dates. */
-function push(it: Case): MovePlan | Obstacle {
-  const { activity, plan } = it;
-  const start = addWorkingDays(activity.plannedStart as Day, 1, plan.setup.project);
-  const split = previewMove(activity, start, plan);
-  if (split.week === activity.committedWeek) return withinWeek(split, restDrafts(split, it), it);
-  return outOfWeek(null, promiseAtStake(activity, it) && 'miss', it, wholeFrom(start, activity, plan));
-}
-
-function stretch(span: Span, it: Case): MovePlan | Obstacle {
-  const split = splitAtWeekEnd(span, it.plan.setup.project);
-  if (split.week !== it.activity.committedWeek) return 'overtaken';
-  return withinWeek(split, overflowDrafts(it.activity, split, it.plan), it);
-}
-
-export function planMove(move: Move, answers: Answers, context: MoveContext): MovePlan | Obstacle {
-  const { activity: seen, lane = {} } = move;
-  const activity = context.plan.activity(seen.id) ?? seen;
-  const it = { ...context, activity, lane, answers };
-  if (move.kind === 'copy') return copy(move.to, it);
-  // "Missed" must not overwrite the "complete" that somebody tapped while a question was open.
-  if (activity.deleted || activity.committedWeek !== seen.committedWeek || activity.status !== seen.status) {
-    return 'overtaken';
-  }
-  switch (move.kind) {
-    case 'place':
-      return place(move.to, it);
-    case 'carry':
-      return carry(move.to, it);
-    case 'stretch':
-      return stretch(move.span, it);
-    case 'push':
-      return push(it);
-  }
+/** What a move would do, before anything is asked. */
+export function previewMove(move: Move, context: MoveContext): Moved | Obstacle {
+  const planned = planMove(move, {}, context);
+  return typeof planned === 'string' ? planned : planned.moved;
 }

@@ -1,4 +1,3 @@
-import { WorkingPlan } from '../changes/workingPlan';
 import type { Activity } from '../types';
 import type { Answers, Move, MoveContext, Obstacle, PlannedMoves, Question } from './moveTypes';
 import { type MovePlan, planMove } from './planMove';
@@ -8,6 +7,9 @@ const REASON_NEEDS = ['miss', 'unmarked', 'slip'] as const;
 /** The first question that the batch has no answer to. One answer serves for every card. */
 function questionFor(plans: MovePlan[], answers: Answers): Question | undefined {
   const about = (asking: MovePlan[]): Activity[] => asking.map(({ moved }) => moved.activity);
+
+  const finished = plans.filter(({ isFinished }) => isFinished);
+  if (finished.length > 0 && !answers.again) return { ask: 'again', about: about(finished) };
 
   const ownerless = plans.filter(({ needsOwner }) => needsOwner);
   if (ownerless.length > 0) return { ask: 'owner', about: about(ownerless) };
@@ -30,26 +32,18 @@ function questionFor(plans: MovePlan[], answers: Answers): Question | undefined 
 
 /**
  * Plans a move of one card or many. Call it again with each answer until it asks nothing, then save its drafts as
- * one edit. A card that would not change is left out.
+ * one edit. A card that would not change is left out. No task may be named twice.
  */
 export function planMoves(wanted: readonly Move[], answers: Answers, context: MoveContext): PlannedMoves {
-  // Two parts of one task share their remainder, so each card sees the plan as those before it leave it.
-  const plan = new WorkingPlan(context.plan.setup, (id) => context.plan.activity(id));
-  const stamp = { at: context.now, atWeek: context.thisWeek, by: context.me.userId };
-
   const plans: MovePlan[] = [];
   const obstacles: Obstacle[] = [];
   for (const move of wanted) {
-    const planned = planMove(move, answers, { ...context, plan });
-    if (typeof planned === 'string') {
-      obstacles.push(planned);
-    } else if (planned.drafts.length > 0) {
-      plans.push(planned);
-      for (const draft of planned.drafts) plan.lay({ ...draft, ...stamp });
-    }
+    const planned = planMove(move, answers, context);
+    if (typeof planned === 'string') obstacles.push(planned);
+    else if (planned.draft) plans.push(planned);
   }
   return {
-    drafts: plans.flatMap(({ drafts }) => drafts),
+    drafts: plans.flatMap(({ draft }) => draft ?? []),
     moved: plans.map(({ moved }) => moved),
     obstacles,
     question: questionFor(plans, answers),

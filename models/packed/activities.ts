@@ -4,7 +4,7 @@ import { idsOf } from '../lists';
 import { blanks } from '../plan/fields';
 import type * as packed from '../schemas/packed';
 import type { Activity, WeekPromise } from '../types';
-import { inBrief, usualPromise, type BriefActivity } from './brief';
+import { fillIn, inBrief, unreadActivity, unreadPromise, type BriefActivity } from './brief';
 import { MalformedData } from './dictionary';
 import { unpackFirstVersion } from './firstVersion';
 import { packIds, unpackIds } from './ids';
@@ -64,7 +64,7 @@ const MOST_PROMISES = 60_000;
 export function unpackActivities(chunk: PackedActivities): Activity[] {
   if (chunk.version !== 2) return unpackFirstVersion(chunk);
   const { promises: promiseCounts, seq, ...columns } = chunk.columns;
-  const activities = unpackIds(chunk.ids).map((id): Activity => ({ ...blanks.activity, id }));
+  const activities = unpackIds(chunk.ids).map(unreadActivity);
   const counts = activities.map(() => ({ ...BLANK_COUNTS }));
   unpackTable(columns, activities);
   unpackTable({ ...(promiseCounts && { promises: promiseCounts }), ...(seq && { seq }) }, counts);
@@ -73,7 +73,7 @@ export function unpackActivities(chunk: PackedActivities): Activity[] {
   const promises: WeekPromise[] = [];
   activities.forEach((activity, row) => {
     const first = promises.length;
-    while (promises.length < first + counts[row].promises) promises.push(usualPromise(activity));
+    while (promises.length < first + counts[row].promises) promises.push(unreadPromise(activity));
     activity.promises = promises.slice(first);
     if (activity.rev !== null) activity.rev = cursorOf(counts[row].seq, activity.rev);
   });
@@ -81,5 +81,5 @@ export function unpackActivities(chunk: PackedActivities): Activity[] {
   if (!promises.every(({ week, plannedStart, plannedFinish }) => week && plannedStart && plannedFinish)) {
     throw new MalformedData('A promise has no dates');
   }
-  return activities;
+  return activities.map(fillIn);
 }

@@ -1,10 +1,17 @@
 // An activity without what goes without saying: blank fields, and the fields of a promise that mirror its activity's.
 // It is less than half as long, and is what the server stores and what a chunk's columns hold.
+import { sameItems } from '../lists';
+import { plainRun } from '../plan/days';
 import { blanks } from '../plan/fields';
 import type { Activity, WeekPromise } from '../types';
 import { isUsual, type Row } from './table';
 
 export type BriefActivity = Partial<Omit<Activity, 'promises'>> & { id: string; promises: Partial<WeekPromise>[] };
+
+type Dated = Pick<Activity, 'days' | 'plannedStart' | 'plannedFinish'>;
+
+const usualDays = ({ plannedStart, plannedFinish }: Omit<Dated, 'days'>): Dated['days'] =>
+  plainRun(plannedStart, plannedFinish);
 
 /** Most promises are their activity's only one, which mirrors them. */
 export const usualPromise = (activity: Omit<Activity, 'promises'>): WeekPromise => ({
@@ -14,24 +21,44 @@ export const usualPromise = (activity: Omit<Activity, 'promises'>): WeekPromise 
   plannedFinish: activity.plannedFinish ?? '',
   ownerId: activity.ownerId ?? '',
   companyId: activity.companyId,
+  locationId: activity.locationId,
+  crewSize: activity.crewSize,
   outcome: activity.status === 'complete' || activity.status === 'incomplete' ? activity.status : null,
 });
 
-function unusualPartOf<Whole extends Row>(row: Whole, usual: Whole): Partial<Whole> {
+/** Its days are left out where its two dates give them. */
+function unusualPartOf<Whole extends Row & Dated>(row: Whole, usual: Whole): Partial<Whole> {
   const part: Partial<Whole> = {};
-  for (const name in row) if (!isUsual(row[name], usual[name])) part[name] = row[name];
+  for (const name in row) if (name !== 'days' && !isUsual(row[name], usual[name])) part[name] = row[name];
+  if (!sameItems(row.days, usualDays(row))) part.days = row.days;
   return part;
 }
 
 export function inBrief(activity: Activity): BriefActivity {
   const usual = usualPromise(activity);
-  const brief = unusualPartOf(activity, blanks.activity) as BriefActivity;
+  const brief = unusualPartOf(activity, {
+    ...blanks.activity,
+    finished: activity.status === 'complete',
+  }) as BriefActivity;
   brief.promises = activity.promises.map((promise) => unusualPartOf(promise, usual));
   return brief;
 }
 
-export function inFull(brief: BriefActivity): Activity {
-  const activity = Object.assign({ ...blanks.activity }, brief) as Activity;
-  activity.promises = brief.promises.map((promise) => Object.assign(usualPromise(activity), promise));
+/** A row to read into, without the values that follow from others. `fillIn` then adds those that are still missing. */
+export const unreadActivity = (id: string): Activity =>
+  ({ ...blanks.activity, id, days: undefined, finished: undefined }) as unknown as Activity;
+export const unreadPromise = (activity: Activity): WeekPromise =>
+  Object.assign(usualPromise(activity), { days: undefined });
+
+export function fillIn(activity: Activity): Activity {
+  activity.days ??= usualDays(activity);
+  activity.finished ??= activity.status === 'complete';
+  for (const promise of activity.promises) promise.days ??= usualDays(promise);
   return activity;
+}
+
+export function inFull(brief: BriefActivity): Activity {
+  const activity = Object.assign(unreadActivity(brief.id), brief) as Activity;
+  activity.promises = brief.promises.map((promise) => Object.assign(unreadPromise(activity), promise));
+  return fillIn(activity);
 }

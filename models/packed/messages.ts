@@ -2,7 +2,7 @@ import type { Static } from '@sinclair/typebox';
 import type * as packed from '../schemas/packed';
 
 /** The value of `form` that asks for these messages. It changes when an older app could no longer read them. */
-export const PACKED_FORM = 'packed3';
+export const PACKED_FORM = 'packed4';
 
 export type Difference = Static<typeof packed.Difference>;
 export type LiveDifference = Static<typeof packed.LiveDifference>;

@@ -17,7 +17,7 @@ export const DETAIL_FIELDS = Object.keys(FIELD_RULES) as DetailField[];
 export const PLACE_FIELDS = ['committedWeek', 'plannedStart', 'plannedFinish', 'ownerId'] as const;
 
 export const HISTORY_FIELDS = [
-  ...(['created', 'status', 'reason', 'reasonNote', 'slipReason', 'cutShort', 'deleted', 'undone'] as const),
+  ...(['created', 'days', 'status', 'reason', 'reasonNote', 'slipReason', 'cutShort', 'deleted', 'undone'] as const),
   ...DETAIL_FIELDS,
   ...PLACE_FIELDS,
 ];

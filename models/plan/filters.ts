@@ -30,7 +30,7 @@ export const matchesLocation = (filter: Filter, setup: Setup, locationId: string
   filter.locationIds.length === 0 ||
   locationChain(setup, locationId).some((location) => filter.locationIds.includes(location.id));
 
-/** AND between categories, OR within one. With a promise, the company is the one that the promise counts for. */
+/** AND between categories, OR within one. With a promise, the company and the location are the promise's. */
 export function matchesFilter(
   filter: Filter,
   setup: Setup,
@@ -42,6 +42,6 @@ export function matchesFilter(
   return (
     allows(filter.companyIds, (promise ?? activity).companyId) &&
     allows(filter.wbsIds, activity.wbsId) &&
-    matchesLocation(filter, setup, activity.locationId)
+    matchesLocation(filter, setup, (promise ?? activity).locationId)
   );
 }

@@ -1,6 +1,6 @@
 import type { Activity, Member, Setup, WeekPromise } from '../types';
 import { canEditWorkOf } from './rights';
-import { live, memberOf } from './setup';
+import { companyOf, live, memberOf } from './setup';
 
 /** Current members, then the foremen without accounts whose names nobody has taken over. */
 export function peopleOf(setup: Setup): Member[] {
@@ -25,11 +25,11 @@ export function defaultOwnerId(setup: Setup, companyId: string, authorId: string
   return foremen.length === 0 || foremen.some(({ userId }) => userId === authorId) ? authorId : foremen[0].userId;
 }
 
-function presentOwnerId(setup: Setup, activity: Activity, promise: WeekPromise): string {
+function presentOwnerId(setup: Setup, promise: WeekPromise): string {
   const named = memberOf(setup, promise.ownerId);
-  const isOpen = !promise.outcome && promise.week === activity.committedWeek;
-  if (!isOpen || canEditWorkOf(setup, named, activity.companyId)) return named?.userId ?? promise.ownerId;
-  return defaultOwnerId(setup, activity.companyId, setup.project.ownerId);
+  const isSettled = promise.outcome || promise.reason || promise.left || companyOf(setup, promise.companyId)?.deleted;
+  if (isSettled || canEditWorkOf(setup, named, promise.companyId)) return named?.userId ?? promise.ownerId;
+  return defaultOwnerId(setup, promise.companyId, setup.project.ownerId);
 }
 
 /**
@@ -38,8 +38,11 @@ function presentOwnerId(setup: Setup, activity: Activity, promise: WeekPromise):
  * that comes back to a company finds its owner again. Returns the same object when nothing differs.
  */
 export function withPresentOwners(setup: Setup, activity: Activity): Activity {
-  const ownerIds = activity.promises.map((promise) => presentOwnerId(setup, activity, promise));
-  const current = activity.promises.findIndex(({ week }) => week === activity.committedWeek);
+  const ownerIds = activity.promises.map((promise) => presentOwnerId(setup, promise));
+  const current = activity.promises.findIndex(
+    ({ week, ownerId }) =>
+      week === activity.committedWeek && ownerId === activity.ownerId && activity.status === 'committed',
+  );
   const ownerId = ownerIds[current] ?? memberOf(setup, activity.ownerId)?.userId ?? activity.ownerId;
   if (ownerId === activity.ownerId && activity.promises.every((each, index) => each.ownerId === ownerIds[index])) {
     return activity;

@@ -1,5 +1,5 @@
 import { companyOf, live } from './setup';
-import type { Company, Member, Setup } from '../types';
+import type { Company, Member, Setup, Week, WeekPromise } from '../types';
 
 type Who = Pick<Member, 'role' | 'companyId' | 'deleted'> | undefined;
 
@@ -16,3 +16,17 @@ export const canEditWorkOf = (setup: Setup, member: Who, companyId: string): boo
 
 export const editableCompanies = (setup: Setup, member: Who): Company[] =>
   live(setup.companies).filter((company) => canEditWorkOf(setup, member, company.id));
+
+/** The company that has taken over this one's work, or itself while it lives. */
+function heirOf(setup: Setup, companyId: string): string {
+  const to = companyOf(setup, companyId)?.reassignment?.to;
+  return to ? heirOf(setup, to) : companyId;
+}
+
+/** A promise is marked by the company that it counts for, whoever has the task by now. */
+export const canMark = (setup: Setup, member: Who, { companyId }: WeekPromise): boolean =>
+  canEditWorkOf(setup, member, heirOf(setup, companyId));
+
+/** Once a week has ended, only a planner changes or clears a result that is there. */
+export const canChangeResult = (setup: Setup, member: Who, promise: WeekPromise, thisWeek: Week): boolean =>
+  isPlanner(member) || (canMark(setup, member, promise) && promise.week >= thisWeek);

@@ -43,7 +43,7 @@ export const countOf = ({ promise, standing }: Pick<Commitment, 'promise' | 'sta
 /** What an activity adds to its project's counts. Time alone never changes it. */
 export const countsOf = (activity: Activity): PromiseCount[] =>
   activity.promises.flatMap((promise) => {
-    const standing = lastingStanding(activity, promise);
+    const standing = lastingStanding(promise);
     return standing ? countOf({ promise, standing }) : [];
   });
 

@@ -15,16 +15,28 @@ export const isMiss = (standing: Standing): boolean => standing === 'incomplete'
 export const isFirm = (promise: WeekPromise, now: Instant, thisWeek: Week): boolean =>
   promise.firm || promise.outcome !== null || (now >= promise.firmAt && thisWeek >= promise.week);
 
+/** The promise no longer follows its task. Work that is added to an ended week does until it is marked. */
+export const isFixed = ({ outcome, reason, week, enteredIn }: WeekPromise, thisWeek: Week): boolean =>
+  outcome !== null || reason !== null || (week < thisWeek && enteredIn <= week);
+
+/** Its days are the task's days in its week. */
+export const isOpen = (promise: WeekPromise, thisWeek: Week): boolean =>
+  !promise.left && !promise.doneIn && !isFixed(promise, thisWeek);
+
+export const isCutShort = ({ cutShort, cutFrom }: WeekPromise): boolean => cutShort !== null || cutFrom > 0;
+
+/** Its days are done, although it is a miss if it was cut short. */
+export const isDone = ({ outcome, doneIn }: WeekPromise): boolean => outcome === 'complete' && !doneIn;
+
 export const missReasonOf = (promise: WeekPromise): Reason | null => promise.reason ?? promise.cutShort;
 
 /** How a promise counts for as long as its week has not ended. Null when it counts as nothing and is not shown. */
-export function lastingStanding(activity: Activity, promise: WeekPromise): Standing | null {
-  if (activity.deleted) return null;
-  if (promise.doneIn) return activity.committedWeek === promise.week ? 'done' : null;
-  if (promise.cutShort) return 'incomplete';
+export function lastingStanding(promise: WeekPromise): Standing | null {
+  if (promise.doneIn) return promise.left ? null : 'done';
+  if (missReasonOf(promise)) return 'incomplete';
+  if (promise.cutFrom > 0) return 'unmarked';
   if (promise.outcome) return promise.outcome;
-  if (activity.committedWeek === promise.week) return 'open';
-  if (promise.heldAtEnd || promise.resultCleared) return 'unmarked';
+  if (!promise.left) return 'open';
   return promise.withdrawn ? 'withdrawn' : null;
 }
 
@@ -32,36 +44,47 @@ export function lastingStanding(activity: Activity, promise: WeekPromise): Stand
 export const standingNow = (standing: Standing, week: Week, thisWeek: Week): Standing =>
   standing === 'open' && week < thisWeek ? 'unmarked' : standing;
 
-export function standingOf(activity: Activity, promise: WeekPromise, thisWeek: Week): Standing | null {
-  const standing = lastingStanding(activity, promise);
+export function standingOf(promise: WeekPromise, thisWeek: Week): Standing | null {
+  const standing = lastingStanding(promise);
   return standing && standingNow(standing, promise.week, thisWeek);
 }
 
-/** One activity as one week saw it: a card on that week's board, a row in Commitments, a unit of PPC. */
+/** One task as one week saw it: a card on that week's board, a row in Commitments, a unit of PPC. */
 export interface Commitment {
   activity: Activity;
   promise: WeekPromise;
   standing: Standing;
-  /** The activity has since gone to another week or to the backlog. */
+  /** Its work has since gone to another week or to the backlog. */
   movedOn: boolean;
+}
+
+export function commitmentOf(activity: Activity, week: Week | null, thisWeek: Week): Commitment | undefined {
+  const promise = promiseFor(activity, week);
+  const standing = promise && standingOf(promise, thisWeek);
+  if (!standing) return undefined;
+  const movedOn = promise.left || (standing !== 'done' && !activity.days.includes(promise.plannedFinish));
+  return { activity, promise, standing, movedOn };
 }
 
 export function commitmentsIn(activities: Iterable<Activity>, week: Week, thisWeek: Week): Commitment[] {
   const commitments: Commitment[] = [];
   for (const activity of activities) {
-    const promise = promiseFor(activity, week);
-    const standing = promise && standingOf(activity, promise, thisWeek);
-    if (standing) commitments.push({ activity, promise, standing, movedOn: activity.committedWeek !== week });
+    const commitment = commitmentOf(activity, week, thisWeek);
+    if (commitment) commitments.push(commitment);
   }
   return commitments;
 }
+
+/** The task has days after this card's. */
+export const continues = ({ activity, promise, movedOn }: Commitment): boolean =>
+  !movedOn && activity.days[activity.days.length - 1] > promise.plannedFinish;
 
 /** Work due today is not overdue until the project's day has ended. */
 export const isOverdue = ({ standing, promise }: Commitment, today: Day): boolean =>
   standing === 'unmarked' || (standing === 'open' && promise.plannedFinish < today);
 
 export const isDeletable = (activity: Activity): boolean =>
-  activity.committedWeek === null &&
-  !activity.promises.some(
-    ({ outcome, heldAtEnd, resultCleared, cutShort }) => outcome || heldAtEnd || resultCleared || cutShort,
-  );
+  activity.promises.every((promise) => (lastingStanding(promise) ?? 'withdrawn') === 'withdrawn');
+
+/** Whether the backlog may have to list it, now or once a week has ended. */
+export const mayNeedPlanning = ({ finished, status }: Activity): boolean => !finished || status === 'backlog';

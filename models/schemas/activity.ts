@@ -23,26 +23,49 @@ export const WorkFields = Type.Object({
 export const OwnFields = Type.Object({
   /** The id that a spreadsheet gives the task. */
   reference: OrNull(Type.String({ maxLength: LIMITS.title })),
-  /** On the rest of a split task: the task's first activity. */
+  /** On a part of a task that an earlier release split: the task's first activity. */
   continues: OrNull(Id),
-  /** The week of a miss that will not be planned again. */
+  /** The days left over in this week and earlier ones will not be planned again. */
   dismissedMiss: OrNull(Week),
 });
+
+/** In order, each once. */
+export const Days = List(Day);
 
 export const ActivityFields = Type.Object({
   ...WorkFields.properties,
   ...OwnFields.properties,
-  /** The status, dates and owner mirror the promise for `committedWeek`; in the backlog they are its own. */
+  /** The dates on which the task is worked, done ones included. */
+  days: Days,
+  /** Who gets its next promise. */
+  ownerId: OrNull(Id),
+  /** These four mirror the first open promise, or else the latest. In the backlog the dates span the days to do. */
   status: OneOf(STATUSES),
   committedWeek: OrNull(Week),
   plannedStart: OrNull(Day),
   plannedFinish: OrNull(Day),
-  ownerId: OrNull(Id),
   deleted: Flag,
 });
 
+const Yes = Type.Literal(true);
+
 export const ActivitySet = Type.Partial(
-  Type.Object({ ...ActivityFields.properties, cutShort: Type.Literal(true) }),
+  Type.Object({
+    ...ActivityFields.properties,
+    days: List(Day, { maxItems: LIMITS.daysPerTask }),
+    /** On a move: the weeks whose misses it carries, and its reason is for. */
+    carries: List(Week, { maxItems: LIMITS.daysPerTask }),
+    /** On a move: its author knew that the task was finished. */
+    asked: Yes,
+    /** On a move: it loses if it would alter a promised week. */
+    keepsPromises: Yes,
+    /** On a result: the days of the card that its author saw. */
+    cardDays: List(Day, { minItems: 1, maxItems: 13 }),
+    /** On a Complete: the task's other days from that week on are dropped. */
+    allDone: Yes,
+    /** The promise is a miss, with the change's reason. */
+    cutShort: Yes,
+  }),
   CLOSED,
 );
 
@@ -50,37 +73,40 @@ export const Reason = Type.Object({ category: OneOf(REASON_CATEGORIES), note: Ty
 
 export const Span = Type.Object({ plannedStart: Day, plannedFinish: Day });
 
-/** What an activity promised for one week. Moving on to another week never touches its dates, owner or outcome. */
+/** One week's share of a task. It follows the task while it is open. A result, or the week's end, fixes it. */
 export const WeekPromise = Type.Object({
   week: Week,
+  /** Never empty: one that has `left` keeps the last that it had. */
+  days: Days,
+  /** The first and the last of its days. */
   ...Span.properties,
   ownerId: Id,
-  /** The company that held the activity when this promise was last open. */
   companyId: Id,
+  locationId: Id,
+  crewSize: WorkFields.properties.crewSize,
   outcome: OrNull(OneOf(['complete', 'incomplete'])),
+  /** With no outcome, it came from a move that carried the miss or sent it to the backlog. */
   reason: OrNull(Reason),
-  /** The week during which the activity last entered `week`. */
+  /** The week during which it was last made. Later than `week` for work that was added after. */
   enteredIn: Week,
-  /** It has left, but was still in `week` when that ended. */
-  heldAtEnd: Flag,
+  /** While it was open, it was taken back or lost every day. */
+  left: Flag,
   /** It left while `week` was running, and was firm by then. */
   withdrawn: Flag,
-  /** Its result was taken back after the work had left, which leaves a miss. */
-  resultCleared: Flag,
-  /** Why part of it was pushed out of the week. That is a miss, whatever becomes of the part that stayed. */
+  /** Why it lost days to a later week. That is a miss, whatever becomes of the days that stayed. */
   cutShort: OrNull(Reason),
-  /** The work was completed in that week, and moved here by somebody who had not seen that. */
+  /** How many days it had before that. If as many come back it is a miss no more. Otherwise 0. */
+  cutFrom: Count,
+  /** The week whose Complete took all its days, or finished the task. It then counts as nothing. */
   doneIn: OrNull(Week),
-  /** The week that the activity left when Complete brought it back to this one. */
-  cameBackFrom: OrNull(Week),
   /** It was firm at the activity's last change. Otherwise ask `isFirm`, since time alone can make it so. */
   firm: Flag,
   /** When its first hour ends; 0 once it is `firm`. */
   firmAt: Count,
-  /** Its dates when it became firm, if they have been changed since. */
-  firmDates: OrNull(Span),
+  /** Its days when it became firm, if they have been changed since. */
+  firmDays: OrNull(Days),
   slipped: Flag,
-  /** By how many working days its finish is later than when it became firm. */
+  /** By how many days its finish is later than when it became firm. */
   slippedDays: Count,
   slipReason: OrNull(Reason),
   /** It was given a finish day that had already ended. */
@@ -109,9 +135,12 @@ export const Conflict = conflictWith(ActivitySet);
 export const Activity = Type.Object({
   id: Id,
   ...ActivityFields.properties,
+  /** In the order of their weeks. */
   promises: List(WeekPromise),
-  /** As in a promise, for as long as the activity is away from that week. */
-  doneIn: OrNull(Week),
+  /** All its days in its last week are done. */
+  finished: Flag,
+  /** The last move, where a Complete has overruled it. Clearing the Complete lets it stand. */
+  overruled: OrNull(Type.Object({ days: Days, reason: OrNull(Reason) })),
   /** It is `deleted` because its making was undone. */
   unmade: Type.Optional(Flag),
   conflicts: List(Conflict),

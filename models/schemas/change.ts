@@ -1,7 +1,7 @@
 import { Type } from '@sinclair/typebox';
 import { ActivitySet } from './activity';
 import { ProjectSet, ROW_KINDS } from './setup';
-import { Flag, Id, OneOf, OrNull, Rev, Week } from './values';
+import { Count, Flag, Id, OneOf, OrNull, Rev, Week } from './values';
 
 /** What `set` may hold for each kind. Bookkeeping, promises, a project's owner and its subscription are not here. */
 export const SETS = {
@@ -22,7 +22,9 @@ export const DraftHead = Type.Object({
   week: Type.Optional(OrNull(Week)),
   /** The change that this one takes back. Its `set` is then empty. */
   undoes: Type.Optional(Id),
-  /** Adjacent changes with the same value are accepted, lose or are undone together. */
+  /** How many changes of the week's start day its author knew of, which says what days its weeks have. */
+  starts: Type.Optional(Count),
+  /** Adjacent changes with the same value are accepted or refused together. */
   together: Type.Optional(Id),
   /** It does nothing to an activity that has been committed. */
   backlogOnly: Type.Optional(Flag),
@@ -44,7 +46,7 @@ export const Change = Type.Unsafe<import('../types').Change>(
     ...ChangeHead.properties,
     kind: OneOf(Object.keys(SETS)),
     ...DraftHead.properties,
-    set: Type.Object({}, { maxProperties: 20 }),
+    set: Type.Object({}, { maxProperties: 30 }),
     reason: Type.Optional(OrNull(Type.Object({}, { maxProperties: 5 }))),
   }),
 );

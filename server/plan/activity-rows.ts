@@ -66,11 +66,6 @@ export async function activitiesPromisedAfter(db: Db, projectId: string, week: s
   );
 }
 
-/** Only for these do working days matter, in how far they have slipped. */
-export async function activitiesMovedWhenFirm(db: Db, projectId: string): Promise<string[]> {
-  return idsOf(await selectChanged(db, projectId, 0).where('state', 'like', '%"firmDates":{%').execute());
-}
-
 export async function countActivities(db: Db, projectId: string): Promise<number> {
   const { count } = await activitiesOf(db, projectId)
     .select(({ fn }) => fn.countAll<number>().as('count'))

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { replaySetupRow } from '@/models/changes/applySetupChange';
-import { checkChange } from '@/models/changes/checkChange';
+import { checkChange, type CheckContext } from '@/models/changes/checkChange';
 import { cursorOf, seqOf } from '@/models/changes/cursor';
 import type { Problem } from '@/models/changes/problems';
+import { hasSeen } from '@/models/changes/losses';
 import { stampOf } from '@/models/changes/stamp';
+import { marks } from '@/models/changes/steps/step';
 import { canMake, UNDO_WITHIN_MS, weighUndos } from '@/models/changes/undone';
 import type { WorkingPlan } from '@/models/changes/workingPlan';
 import { ROW_KINDS } from '@/models/plan/fields';
@@ -11,7 +13,7 @@ import { listOf, live, rowOf } from '@/models/plan/setup';
 import { deletionProblem } from '@/models/plan/usage';
 import { dayAt, weekAt } from '@/models/plan/weeks';
 import { countsOf } from '@/models/ppc/insights';
-import type { Change, Instant, Member, SetupKind, SetupRow, Week } from '@/models/types';
+import type { Activity, Change, Instant, Member, SetupKind, SetupRow, Week } from '@/models/types';
 import { replayStored, type Logs, type StoredChange } from './log';
 import { takeProjectChange } from './project-changes';
 
@@ -38,6 +40,11 @@ export const isProblem = (value: Problem | { kind: string }): value is Problem =
 
 const hasUndo = (log: readonly StoredChange[]): boolean => log.some(({ undoes }) => undoes);
 
+const namedIn = (log: readonly StoredChange[]): CheckContext['named'] => ({
+  weeks: log.flatMap(({ set }) => ('committedWeek' in set && set.committedWeek) || []),
+  companyIds: log.flatMap(({ set }) => ('companyId' in set && set.companyId) || []),
+});
+
 /** Takes a batch's changes in memory: checks each, gives it its place in time, and logs it. */
 export class Batch {
   readonly added: StoredChange[] = [];
@@ -56,13 +63,8 @@ export class Batch {
     const targets = changes.flatMap((change) => (isProblem(change) ? [] : change.targetId));
     const activities = changes.length > 1 ? targets.map((id) => plan.activity(id)) : [];
     const taken = changes.map((change) => (isProblem(change) ? change : this.take(change)));
-    if (changes.length === 1) return taken;
+    if (changes.length === 1 || !taken.some(isProblem)) return taken;
 
-    if (!taken.some(isProblem)) {
-      const changeIds = (taken as StoredChange[]).map(({ id }) => id);
-      for (const change of this.added.slice(first)) if (changeIds.includes(change.id)) change.group = changeIds;
-      return taken;
-    }
     const dropped = this.added.splice(first);
     for (const { id, targetId } of dropped) {
       this.input.logs.get(targetId)?.pop();
@@ -73,8 +75,8 @@ export class Batch {
     return taken.map((each) => (dropped.includes(each as StoredChange) ? { code: 'split_refused' } : each));
   }
 
-  /** Logs an Undo of the server's own, unless there is one. The change's target must have been read. */
-  force(undone: StoredChange, forcedBy: string): void {
+  /** Logs an Undo of the server's own, unless there is one. */
+  private force(undone: StoredChange, forcedBy: string): void {
     const { kind, targetId, id: undoes, by } = undone;
     const log = this.logOf(targetId);
     if (log.some((change) => change.undoes === undoes && change.forcedBy !== undefined)) return;
@@ -104,10 +106,8 @@ export class Batch {
     if (change.undoes && !undone) return { code: 'unknown_id', field: 'undoes' };
 
     const activity = plan.activity(change.targetId);
-    const undoneWeeks = hasUndo(log)
-      ? log.flatMap(({ set }) => ('committedWeek' in set && set.committedWeek) || [])
-      : [];
-    const checked = checkChange(change, { setup, member, activity, undoneWeeks });
+    const seen = (): Activity | null => this.seenBy(change, log);
+    const checked = checkChange(change, { setup, member, activity, seen, named: namedIn(log) });
     if (checked.problem) return checked.problem;
     const stored = this.stamp(checked.draft, log);
     if (!stored) return { code: 'no_promise', field: 'week' };
@@ -116,14 +116,24 @@ export class Batch {
 
     const inUse = plan.usage && deletionProblem(change, setup, plan.usage);
     if (inUse && change.kind === 'company') return inUse;
-    // A second making of an activity must not change what has been promised since the first.
-    if (change.kind === 'activity' && change.creates && log.length > 0) stored.backlogOnly = true;
-    if (inUse || (stored.backlogOnly && activity?.committedWeek) || this.unmakesRowInUse(stored, log)) {
+    if (inUse || this.unmakesRowInUse(stored, log)) {
       stored.skipped = stored.lost = true;
     }
     this.add(stored);
     if (!stored.skipped) this.remakeRowsNamedBy(stored);
     return stored;
+  }
+
+  private seenSeqOf({ rev }: Change): number {
+    return rev && this.input.knownRevs.has(rev) ? seqOf(rev) : 0;
+  }
+
+  private seenBy(change: Change, log: readonly StoredChange[]): Activity | null {
+    const { plan, member, deviceId } = this.input;
+    const author = { seenSeq: this.seenSeqOf(change), by: member.userId, deviceId };
+    const seen = log.filter((earlier) => hasSeen(author, earlier));
+    if (seen.length === log.length) return plan.activity(change.targetId) ?? null;
+    return seen.length > 0 ? replayStored(seen, plan.rules).activity : null;
   }
 
   private roomProblem({ kind, set, reason }: StoredChange, log: readonly StoredChange[]): Problem | undefined {
@@ -154,10 +164,10 @@ export class Batch {
   }
 
   private stamp(change: Change, log: readonly StoredChange[]): StoredChange | null {
-    const { member, deviceId, now, tag, plan, knownRevs } = this.input;
-    const { id, kind, targetId, week, set, reason, undoes, backlogOnly, rev, order } = change;
+    const { member, deviceId, now, tag, plan } = this.input;
+    const { id, kind, targetId, week, set, reason, undoes, backlogOnly, starts, order } = change;
     const seq = this.seq + 1;
-    const seenSeq = rev && knownRevs.has(rev) ? seqOf(rev) : 0;
+    const isForemansResult = change.kind === 'activity' && marks(change.set) && member.role === 'lastPlanner';
     const stored = {
       id,
       kind,
@@ -167,9 +177,12 @@ export class Batch {
       reason,
       undoes,
       backlogOnly,
+      creates: change.creates || undefined,
+      starts,
+      forCompany: (isForemansResult && member.companyId) || undefined,
       order,
       seq,
-      seenSeq,
+      seenSeq: this.seenSeqOf(change),
       by: member.userId,
       deviceId,
       receivedAt: now,
@@ -178,7 +191,7 @@ export class Batch {
     const at = stampOf(stored, Date.parse(change.at), now, log);
     if (at === null) return null;
     const { project } = plan.setup;
-    const atDay = 'plannedFinish' in set ? dayAt(at, project.timeZone) : undefined;
+    const atDay = dayAt(at, project.timeZone);
     return Object.assign(stored, { at, atWeek: weekAt(at, project), atDay });
   }
 
@@ -192,7 +205,7 @@ export class Batch {
     if (change.kind !== 'activity') this.addToSetup(change, log);
     // On top is enough to check the changes after it, unless an Undo is in play. The true order comes at the end.
     else if (hasUndo(log)) this.replay(change.targetId);
-    else if (!change.skipped) plan.lay(change);
+    else plan.lay(change);
   }
 
   private addToSetup(change: StoredChange & { kind: SetupKind }, log: StoredChange[]): void {

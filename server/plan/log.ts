@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Fifo } from 'toad-cache';
-import type { Rules } from '@/models/changes/applyChange';
+import type { Rules } from '@/models/changes/steps/step';
 import { groupBy, slicesOf } from '@/models/lists';
 import { cursorOf, seqOf } from '@/models/changes/cursor';
 import { replay, type Replayed } from '@/models/changes/replay';
@@ -9,8 +9,7 @@ import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
 import { joinedJson, parseJoined, ROWS_PER_INSERT, selectInSlices } from '../db/slices';
 
-/** With the ids of all changes that were made `together` with it. */
-export type StoredChange = LoggedChange & { rev: string; group?: string[] };
+export type StoredChange = LoggedChange & { rev: string };
 export type ReplayedLog = Replayed & { log: readonly StoredChange[] };
 export type Logs = Map<string, StoredChange[]>;
 
@@ -27,9 +26,9 @@ export const tagAfter = (access: Access): string =>
 export const cursorAt = ({ seq, tag }: Access): string => cursorOf(seq, tag);
 
 export function replayStored(log: readonly StoredChange[], rules: Rules): ReplayedLog {
-  const { activity, history } = replay(log as readonly LoggedChange<'activity'>[], rules);
-  activity.rev = log[log.length - 1].rev;
-  return { activity, history, log };
+  const replayed = replay(log as readonly LoggedChange<'activity'>[], rules);
+  replayed.activity.rev = log[log.length - 1].rev;
+  return { ...replayed, log };
 }
 
 const CHANGES_PER_PAGE = 2_000;

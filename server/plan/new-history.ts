@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Rules } from '@/models/changes/applyChange';
+import type { Rules } from '@/models/changes/steps/step';
 import type { LazyHistory } from '@/models/packed/histories';
 import { replayStored, type ReplayedLog, type StoredChange } from './log';
 

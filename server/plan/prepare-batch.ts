@@ -13,13 +13,7 @@ import type { Activity, Change, Instant, Setup } from '@/models/types';
 import { toIso } from '../clock';
 import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
-import {
-  activitiesMovedWhenFirm,
-  activitiesPromisedAfter,
-  countActivities,
-  readActivities,
-  readUsage,
-} from './activity-rows';
+import { activitiesPromisedAfter, countActivities, readActivities, readUsage } from './activity-rows';
 import { ActivityWrites, type Revision } from './activity-writes';
 import { Batch, isProblem, type BatchInput, type Taken } from './batch';
 import {
@@ -138,34 +132,9 @@ async function replayChanged({ added, input: { logs, plan } }: Batch): Promise<M
   return replayed;
 }
 
-/** Changes that were made together fall together: when one has lost its dates, or is an Undo that lost. */
-async function undoFallenGroups(
-  db: Db,
-  batch: Batch,
-  replayed: Map<string, ReplayedLog>,
-  stored: Stored,
-): Promise<void> {
-  const { logs, plan } = batch.input;
-  const projectId = plan.setup.project.id;
-  const fallen = new Map<string, string>();
-  for (const [id, { activity }] of replayed) {
-    for (const { changeId, lostTo, set, isUndo } of activity.conflicts) {
-      const group = (isUndo || 'plannedStart' in set) && logs.get(id)?.find((change) => change.id === changeId)?.group;
-      for (const memberId of group || []) if (!(isUndo && memberId === changeId)) fallen.set(memberId, lostTo);
-    }
-  }
-  if (fallen.size === 0) return;
-
-  const members = [...(await readChangesById(db, projectId, fallen.keys())).values(), ...batch.added];
-  const unread = members.map(({ targetId }) => targetId).filter((id) => !logs.has(id));
-  await readTargets(db, projectId, unread, logs, stored);
-  for (const member of members) if (fallen.has(member.id)) batch.force(member, fallen.get(member.id) ?? '');
-  for (const [id, again] of await replayChanged(batch)) replayed.set(id, again);
-}
-
 /** The activities outside the batch whose replay the new setup may alter. */
 async function affectedBy(db: Db, before: Setup, after: Setup): Promise<string[]> {
-  const { id, startChanges = [], workingDays } = after.project;
+  const { id, startChanges = [] } = after.project;
   const newStarts = startChanges.slice(before.project.startChanges?.length ?? 0);
   const [was, is] = [before, after].map((setup) => rulesOf(setup).reassignments);
   const isIn = (events: typeof was, { changeId }: (typeof was)[number]) =>
@@ -181,7 +150,6 @@ async function affectedBy(db: Db, before: Setup, after: Setup): Promise<string[]
     ...(newStarts.length > 0
       ? await activitiesPromisedAfter(db, id, newStarts.map(({ through }) => through).sort()[0])
       : []),
-    ...(String(workingDays) === String(before.project.workingDays) ? [] : await activitiesMovedWhenFirm(db, id)),
   ];
 }
 
@@ -206,7 +174,8 @@ async function writesOf(
   const { setup } = batch.input.plan;
   for (const change of added) {
     const target = change.kind === 'activity' ? replayed.get(change.targetId)?.activity : setupRowOf(setup, change);
-    if (target?.conflicts?.some(({ changeId }) => changeId === change.id)) change.lost = true;
+    const didNothing = replayed.get(change.targetId)?.ignored.includes(change.id);
+    if (didNothing || target?.conflicts?.some(({ changeId }) => changeId === change.id)) change.lost = true;
   }
 
   const revisions = [...replayed].map(([id, { activity }]) => ({ before: stored.get(id), after: activity }));
@@ -241,7 +210,6 @@ export async function prepareBatch(
   const taken: Taken[] = [];
   for await (const page of inPages(groups)) taken.push(...page.flatMap((group) => batch.takeTogether(group)));
   const replayed = await replayChanged(batch);
-  await undoFallenGroups(db, batch, replayed, stored);
   const writes = batch.added.length > 0 ? await writesOf(db, batch, replayed, setupBefore, stored) : undefined;
 
   const results = taken.map((change, index): ChangeResult => {

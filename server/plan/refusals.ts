@@ -13,6 +13,7 @@ const MESSAGES: Partial<Record<ProblemCode, string>> = {
   finish_before_start: 'must be on or after plannedStart.',
   dates_outside_week: 'must lie inside the committed week.',
   no_promise: 'must be a week to which this activity has been committed.',
+  week_closed: 'has ended, and only a planner changes its result.',
   unknown_id: 'names nothing in this project.',
   too_deep: `would make the tree deeper than ${LIMITS.locationDepth} levels.`,
   too_many_activities: `would pass the limit of ${LIMITS.activitiesPerProject} activities a project.`,

@@ -1,6 +1,7 @@
 import { applySetupChange, setupRowOf } from '@/models/changes/applySetupChange';
 import { checkChange } from '@/models/changes/checkChange';
 import type { Problem } from '@/models/changes/problems';
+import { obstacleTo } from '@/models/changes/steps/obstacles';
 import { undoOf } from '@/models/changes/undo';
 import { canMake, UNDO_WITHIN_MS } from '@/models/changes/undone';
 import { WorkingPlan } from '@/models/changes/workingPlan';
@@ -57,8 +58,13 @@ export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, 
       at: new Date(at).toISOString(),
       creates: !before && canMake(given),
     };
-    if (change.kind === 'activity') working.lay(stepOf(change, setup, userId));
-    else working.setup = applySetupChange(setup, stepOf(change, setup, userId));
+    if (change.kind === 'activity') {
+      const forCompany = (context.member?.role === 'lastPlanner' && context.member.companyId) || undefined;
+      const step = { ...stepOf(change, setup, userId), forCompany };
+      const obstacle = context.activity && obstacleTo(context.activity, step, working.rules);
+      if (obstacle === 'weekClosed') return { problem: { code: 'week_closed' } };
+      working.lay(step);
+    } else working.setup = applySetupChange(setup, stepOf(change, setup, userId));
     const after = targetOf(change) as Activity;
     const isDelete = change.kind === 'activity' && change.set.deleted && !change.backlogOnly;
     if (isDelete && !after.deleted) return { problem: { code: 'not_deletable' } };

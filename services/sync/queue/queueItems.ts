@@ -1,4 +1,4 @@
-import { writesToPromise } from '@/models/changes/applyChange';
+import { writesToPromise } from '@/models/changes/steps/step';
 import type { Change } from '@/models/types';
 import type { Entry, StoredRefusal } from '../../storage/queueStore';
 import type { QueueItem } from '../types';

@@ -1,4 +1,4 @@
-import { weekWritten } from '@/models/changes/applyChange';
+import { weekWritten } from '@/models/changes/steps/step';
 import { UNDO_WITHIN_MS } from '@/models/changes/undone';
 import { groupBy } from '@/models/lists';
 import { promiseFor } from '@/models/ppc/promises';

@@ -1,4 +1,5 @@
 import { Usage } from '@/models/plan/usage';
+import { lastingStanding, mayNeedPlanning } from '@/models/ppc/promises';
 import type { Activity, Week } from '@/models/types';
 
 const [BACKLOG, DELETED] = ['backlog', 'deleted'];
@@ -60,9 +61,10 @@ export class ActivityIndex {
     else if (activity.conflicts.length > 0) this.withConflicts.add(activity);
     this.counted?.add(activity, present ? 1 : -1);
     if (activity.deleted && !activity.unmade) this.fileUnder(DELETED, activity, present);
-    if (activity.deleted) return;
-    if (activity.committedWeek === null) this.fileUnder(BACKLOG, activity, present);
-    for (const { week } of activity.promises) this.fileUnder(week, activity, present);
+    if (!activity.deleted && mayNeedPlanning(activity)) this.fileUnder(BACKLOG, activity, present);
+    // An ended week keeps a withdrawn card, even of work that has been deleted.
+    for (const promise of activity.promises)
+      if (lastingStanding(promise)) this.fileUnder(promise.week, activity, present);
   }
 
   private fileUnder(name: string, activity: Activity, present: boolean): void {

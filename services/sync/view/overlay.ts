@@ -1,6 +1,8 @@
-import { applyReassignment, blankActivity, writesOutcome } from '@/models/changes/applyChange';
+import { applyReassignment, blankActivity } from '@/models/changes/applyChange';
 import { applySetupChange, reassignmentsOf, setupRowOf } from '@/models/changes/applySetupChange';
 import { describeStep, describeUndo } from '@/models/changes/history';
+import { spellOut } from '@/models/changes/spellOut';
+import { writesOutcome } from '@/models/changes/steps/step';
 import { layOn } from '@/models/changes/workingPlan';
 import { withPresentOwners } from '@/models/plan/owners';
 import { weekAt } from '@/models/plan/weeks';
@@ -51,7 +53,9 @@ export function overlayActivity(
   for (const change of changes) {
     // After a restore the server may lack an activity until its maker's device has sent it again.
     if (!activity && !change.creates) continue;
-    const step = stepOf(change, setup, userId);
+    // An earlier release may have queued it, with two dates for its days.
+    const whole = change.starts === undefined && !change.undoes ? spellOut(change, { setup, activity }) : change;
+    const step = stepOf({ ...change, ...whole }, setup, userId);
     reassignUntil(step.at);
     const before: Activity = activity ?? blankActivity(change.targetId);
     // As the server will: a result closes the promise under the owner that people saw.

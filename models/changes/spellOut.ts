@@ -1,0 +1,103 @@
+// Gives a change all that the replay needs, from what its author left to be understood.
+import { LIMITS } from '../../constants/limits';
+import { daysOfSpan, inOrder } from '../plan/days';
+import { withPresentOwners } from '../plan/owners';
+import { memberOf } from '../plan/setup';
+import { daysBetween, fitsWeek, isDay, weekOf } from '../plan/weeks';
+import { isCutShort, promiseFor } from '../ppc/promises';
+import type { Activity, ActivitySet, Draft, Project, Setup, Span, Week } from '../types';
+import { startsOf, startsThatFit } from './newWeekStart';
+import { hasTwoDates, isMove, setsWeek, weekWritten, writesOutcome } from './steps/step';
+
+type ActivityDraft = Draft<'activity'>;
+
+export interface Known {
+  setup: Setup;
+  /** The draft's activity as it stands, deleted or not. */
+  activity: Activity | undefined;
+  /** On the server: the activity as the draft's author saw it, or null if they saw none of it. */
+  seen?: () => Activity | null;
+}
+
+const isSpan = (set: ActivitySet): set is ActivitySet & Span =>
+  isDay(set.plannedStart ?? '') && isDay(set.plannedFinish ?? '');
+
+export const isTooLong = (first: string, last: string): boolean => daysBetween(first, last) >= LIMITS.daysPerTask;
+
+/** Two dates stand for days. One alone keeps the other, where the change moves or makes the activity. */
+function withDays(given: ActivitySet, { activity, setup }: Known): ActivitySet {
+  if (!('plannedStart' in given || 'plannedFinish' in given)) return given;
+  const set = { ...given };
+  if (setsWeek(set) || !activity) {
+    for (const field of ['plannedStart', 'plannedFinish'] as const) {
+      if (set[field] === undefined) set[field] = activity?.[field] ?? null;
+    }
+  }
+  const dates = [set.plannedStart, set.plannedFinish];
+  // The checks say what is wrong with the others.
+  if (!dates.every((day) => day === null || (typeof day === 'string' && isDay(day)))) return set;
+  return isSpan(set) && isTooLong(set.plannedStart, set.plannedFinish)
+    ? set
+    : { ...set, days: set.days ?? daysOfSpan(set, setup.project) };
+}
+
+/** A change that does not say under which start day it was made tells that by its dates. */
+function withStarts(draft: ActivityDraft, project: Project): ActivityDraft {
+  const [{ set }, week] = [draft, weekWritten(draft)];
+  const present = { ...draft, starts: startsOf(project) };
+  if (!week || !isSpan(set)) return present;
+  const starts = startsThatFit(set, week, project);
+  if (starts !== undefined) return { ...draft, starts };
+  // Release 0.1.0 moved every week at once, on its own device first.
+  const fitted = project.weekStartDays.some((weekStartDay) =>
+    fitsWeek(set.plannedStart, set.plannedFinish, week, { weekStartDay }),
+  );
+  if (!fitted) return present;
+  const { plannedStart, plannedFinish } = set;
+  const committedWeek = weekOf(plannedStart, project);
+  const inWeek = fitsWeek(plannedStart, plannedFinish, committedWeek, project) ? plannedFinish : plannedStart;
+  return { ...present, set: { ...set, status: 'committed', committedWeek, plannedFinish: inWeek } };
+}
+
+/** What the app writes with every move and result, and a script need not: what its author saw. */
+function withWhatWasSeen(draft: ActivityDraft, known: Known): ActivityDraft {
+  const { set, week } = draft;
+  if (!isMove(set) && set.status !== 'complete' && set.status !== 'incomplete') return draft;
+  const seen = known.seen ? known.seen() : known.activity;
+  if (isMove(set)) return seen?.finished ? { ...draft, set: { ...set, asked: true } } : draft;
+  const card = [seen, known.activity].map((each) => each && promiseFor(each, week)).find(Boolean);
+  if (!card || set.cardDays) return draft;
+  const isMissed = set.status === 'complete' && isCutShort(card);
+  return {
+    ...draft,
+    set: { ...set, cardDays: card.days, ...(isMissed && { cutShort: true as const }) },
+    reason: isMissed ? card.cutShort : draft.reason,
+  };
+}
+
+/** A result closes the promise under the owner that people saw. */
+function ownerSeen(week: Week | null, { activity, setup }: Known): ActivitySet {
+  const promise = activity && promiseFor(activity, week);
+  if (!promise || promise.outcome) return {};
+  const ownerId = promiseFor(withPresentOwners(setup, activity), week)?.ownerId;
+  return ownerId === (memberOf(setup, promise.ownerId)?.userId ?? promise.ownerId) ? {} : { ownerId };
+}
+
+export function spellOut(given: ActivityDraft, known: Known): ActivityDraft {
+  const { activity, setup } = known;
+  const week = given.week === undefined ? (activity?.committedWeek ?? null) : given.week;
+  let set: ActivitySet = { ...given.set };
+  if (set.status === 'backlog') set.committedWeek ??= null;
+  if ((set.status === 'complete' || set.status === 'incomplete') && set.committedWeek === week)
+    delete set.committedWeek;
+  if (setsWeek(set)) set.status ??= set.committedWeek ? 'committed' : 'backlog';
+  if (writesOutcome(set)) set = { ...ownerSeen(week, known), ...set };
+  set = withDays(set, known);
+  for (const field of ['days', 'cardDays'] as const) if (Array.isArray(set[field])) set[field] = inOrder(set[field]);
+
+  // Beside two dates a reason explains a slip, and never turns a withdrawal into a miss.
+  const explainsMove = isMove(set) && !(hasTwoDates(set) && setsWeek(set) && set.committedWeek !== week);
+  const reason = set.status === 'incomplete' || set.cutShort || explainsMove ? given.reason : undefined;
+  const draft = { ...given, week: activity || writesOutcome(set) ? week : null, set, reason };
+  return draft.starts === undefined ? withWhatWasSeen(withStarts(draft, setup.project), known) : draft;
+}

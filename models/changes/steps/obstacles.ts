@@ -1,0 +1,55 @@
+// Why a step cannot have the effect that its author wanted. It is decided by when the change was made, so the order in
+// which devices sync does not matter.
+import { sameItems } from '../../lists';
+import { daysIn } from '../../plan/days';
+import { isOpen, lastingStanding, promiseFor } from '../../ppc/promises';
+import type { Activity } from '../../types';
+import { hasTwoDates, isMove, marks, setsWeek, successorOf, type Rules, type Step } from './step';
+import { withAllDays } from './twoDates';
+
+/**
+ * `committed`: it was only for work in the backlog. `otherCompany`: the promise was another company's by then.
+ * `weekClosed`: only a planner changes a result once its week has ended. `finished`: a move of a finished task that
+ * nobody was asked about. `promised`: it would alter a promise that it must leave alone.
+ */
+export type StepObstacle = 'committed' | 'otherCompany' | 'weekClosed' | 'finished' | 'promised';
+
+function obstacleToMarking(activity: Activity, step: Step, { reassignments }: Rules): StepObstacle | null {
+  const { forCompany, set, week, atWeek } = step;
+  if (!forCompany) return null;
+  const promise = promiseFor(activity, week);
+  const isTheirs = (companyId: string): boolean =>
+    successorOf(companyId, reassignments) === successorOf(forCompany, reassignments);
+  if (!isTheirs((promise ?? activity).companyId) || (set.allDone && !isTheirs(activity.companyId)))
+    return 'otherCompany';
+  const replaced = set.status ? promise?.outcome : promise?.cutShort;
+  // "All of it is done" on a card that is complete already changes no result.
+  const isSame =
+    replaced === 'complete' && set.status === 'complete' && Boolean(set.cutShort) === Boolean(promise?.cutShort);
+  return promise && replaced && !isSame && promise.week < atWeek ? 'weekClosed' : null;
+}
+
+function obstacleToMove(activity: Activity, step: Step, { calendar }: Rules): StepObstacle | null {
+  const { set, week, atWeek } = step;
+  if (hasTwoDates(set) && !setsWeek(set)) {
+    const promise = promiseFor(activity, week);
+    if (week ? !(promise && isOpen(promise, atWeek)) : activity.committedWeek !== null) return 'promised';
+  }
+  const { days = activity.days } = withAllDays(activity, step, calendar).set;
+  if (activity.finished && !set.asked) {
+    const isKept = !setsWeek(set) || promiseFor(activity, set.committedWeek)?.outcome === 'complete';
+    if (!isKept || !sameItems(days, activity.days)) return 'finished';
+  }
+  const alters = ({ week: each }: { week: string }): boolean =>
+    !sameItems(daysIn(days, each, calendar), daysIn(activity.days, each, calendar));
+  const promised = activity.promises.filter((promise) => (!promise.left && !promise.doneIn) || promise.outcome);
+  return set.keepsPromises && promised.some(alters) ? 'promised' : null;
+}
+
+export function obstacleTo(activity: Activity, step: Step, rules: Rules): StepObstacle | null {
+  // A second making must not change what has been promised since the first.
+  if (step.creates && !activity.deleted && activity.promises.some(lastingStanding)) return 'committed';
+  if (step.backlogOnly && activity.committedWeek) return 'committed';
+  if (marks(step.set)) return obstacleToMarking(activity, step, rules);
+  return isMove(step.set) ? obstacleToMove(activity, step, rules) : null;
+}

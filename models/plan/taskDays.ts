@@ -1,0 +1,50 @@
+// What each of a task's days stands for.
+import { isCutShort, isDone, isFixed, lastingStanding, promiseFor } from '../ppc/promises';
+import type { Activity, Day, Week, WeekRules } from '../types';
+import { daysIn } from './days';
+import { weekOf } from './weeks';
+
+export interface TaskDays {
+  done: Day[];
+  /** In a week whose promise is open. */
+  promised: Day[];
+  /** In a week with no promise that has yet to end. */
+  planned: Day[];
+  /** In a week that ended with no promise. They are taken as worked. */
+  passed: Day[];
+  /** Promised and not done. They wait among the misses until they are carried or dismissed. */
+  leftOver: Day[];
+  dismissed: Day[];
+  /** What stayed of a promise that was cut short, once its week has ended. They too are taken as worked. */
+  stayed: Day[];
+}
+
+function kindOf(day: Day, activity: Activity, thisWeek: Week, rules: WeekRules): keyof TaskDays {
+  if (activity.promises.some((each) => isDone(each) && each.days.includes(day))) return 'done';
+  const week = weekOf(day, rules);
+  const promise = promiseFor(activity, week);
+  if (!promise || promise.doneIn || !lastingStanding(promise)) return week < thisWeek ? 'passed' : 'planned';
+  if (!isFixed(promise, thisWeek) && week >= thisWeek) return promise.left ? 'planned' : 'promised';
+  if (isCutShort(promise) && !promise.outcome && !promise.reason && !promise.left) return 'stayed';
+  return week <= (activity.dismissedMiss ?? '') ? 'dismissed' : 'leftOver';
+}
+
+export function taskDaysOf(activity: Activity, thisWeek: Week, rules: WeekRules): TaskDays {
+  const days: TaskDays = { done: [], promised: [], planned: [], passed: [], leftOver: [], dismissed: [], stayed: [] };
+  for (const day of activity.days) days[kindOf(day, activity, thisWeek, rules)].push(day);
+  return days;
+}
+
+/** The week whose Complete finishes the task: its last, if all its days there are done. */
+export function finishedIn({ days, promises }: Activity, rules: WeekRules): Week | null {
+  const last = promises.find((promise) => isDone(promise) && promise.days.includes(days[days.length - 1]));
+  return last && daysIn(days, last.week, rules).every((day) => last.days.includes(day)) ? last.week : null;
+}
+
+/** No move plans a day in a week that has a result, or whose promise has ended. */
+export function isClosedFor(activity: Activity, week: Week, thisWeek: Week): boolean {
+  const promise = promiseFor(activity, week);
+  if (!promise) return false;
+  const mayComeBack = promise.left && !promise.outcome && !promise.reason && !isCutShort(promise);
+  return isFixed(promise, thisWeek) && !mayComeBack;
+}
