@@ -62,7 +62,7 @@ function footer({ t }: Wording): Markup {
 export function weekPages(wording: Wording, plan: Plan, { week, filter, pagePerCompany, now }: WeekQuery): Printout {
   const { t, thisWeek, setup } = wording;
   const companies = promisesByCompany(plan, week, { thisWeek, filter });
-  const table = weekTable(wording, plan, week, allOf(companies));
+  const table = weekTable(wording, week, allOf(companies));
   const subjectLines = lineCounter(HEADER_FONT);
   const title = `${t('print.week.title')} · ${weekDates(wording, week)}`;
 

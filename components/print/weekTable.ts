@@ -1,9 +1,8 @@
 import { companyName } from '@/components/charts/insightsWording';
 import type { Wording } from '@/hooks/useWording';
 import type { CompanyPromises } from '@/models/export/selection';
-import { continues, type PlanView } from '@/models/moves/remainders';
 import { codeOf, locationPath, memberOf } from '@/models/plan/setup';
-import { type Commitment, missReasonOf } from '@/models/ppc/promises';
+import { type Commitment, continues, missReasonOf } from '@/models/ppc/promises';
 import type { Part } from '@/models/print/paginate';
 import { PAGE } from '@/models/print/printout';
 import { weekGrid } from '@/models/print/weekGrid';
@@ -83,7 +82,7 @@ function resultOf({ t }: Wording, { standing }: Commitment): Markup | string {
 }
 
 /** `shown` are all the promises that will be printed, so that every page has the same days. */
-export function weekTable(wording: Wording, plan: PlanView, week: Week, shown: readonly Commitment[]): WeekTable {
+export function weekTable(wording: Wording, week: Week, shown: readonly Commitment[]): WeekTable {
   const { t, format, setup } = wording;
   const { days, daysOn, crews } = weekGrid(shown, week, setup.project);
   const { location, code, owner, day, done, reason } = WIDTHS[days.length > 7 ? 'long' : 'week'];
@@ -94,15 +93,15 @@ export function weekTable(wording: Wording, plan: PlanView, week: Week, shown: r
   function rowOf(commitment: Commitment): Row {
     const { activity, promise, standing } = commitment;
     const texts: [string, number][] = [
-      [activity.title + (continues(commitment, plan) ? '\u00a0→' : ''), title],
-      [locationPath(setup, activity.locationId), location],
+      [activity.title + (continues(commitment) ? '\u00a0→' : ''), title],
+      [locationPath(setup, promise.locationId), location],
       [codeOf(setup, activity.wbsId)?.code ?? '', code],
       [memberOf(setup, promise.ownerId)?.displayName ?? '', owner],
       [remarkOf(wording, commitment), reason],
     ];
     const [name, place, number, person, remark] = texts.map(([text]) => text);
     const dayCells = daysOn(commitment).map((promised) =>
-      promised ? markup`<td class="mid on">${activity.crewSize ?? '×'}</td>` : markup`<td></td>`,
+      promised ? markup`<td class="mid on">${promise.crewSize ?? '×'}</td>` : markup`<td></td>`,
     );
     return {
       height: AROUND.y + LINE * Math.max(...texts.map(([text, width]) => plainLines(text, width - AROUND.x))),

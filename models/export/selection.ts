@@ -1,6 +1,8 @@
 import { inLaneOrder } from '../board/order';
 import { compareText, groupBy } from '../lists';
+import { type Days, inOrder } from '../plan/days';
 import { type Filter, matchesFilter } from '../plan/filters';
+import { taskDaysOf } from '../plan/taskDays';
 import { type Commitment, commitmentsIn } from '../ppc/promises';
 import type { Activity, Company, Setup, Week } from '../types';
 
@@ -21,11 +23,12 @@ export interface CompanyPromises {
   commitments: Commitment[];
 }
 
+const byTitle = (a: Activity, b: Activity): number => compareText(a.title, b.title) || compareText(a.id, b.id);
+
 const inOrderOfWork = (a: Commitment, b: Commitment): number =>
   compareText(a.promise.plannedStart, b.promise.plannedStart) ||
   compareText(a.promise.plannedFinish, b.promise.plannedFinish) ||
-  compareText(a.activity.title, b.activity.title) ||
-  compareText(a.activity.id, b.activity.id);
+  byTitle(a.activity, b.activity);
 
 /** The cards that the board shows for a week, company by company in the order of its lanes. */
 export function promisesByCompany(plan: PlanSource, week: Week, { thisWeek, filter }: Selection): CompanyPromises[] {
@@ -39,11 +42,21 @@ export function promisesByCompany(plan: PlanSource, week: Week, { thisWeek, filt
   }));
 }
 
-/** Earliest first, and work without dates last. */
-export function backlogOf(plan: PlanSource, filter: Filter): Activity[] {
-  const startOf = ({ plannedStart }: Activity): string => plannedStart ?? '~';
+export interface Unpromised {
+  activity: Activity;
+  days: Days;
+}
+
+/** The work that waits for a promise, with those of its days. Earliest first, and work without dates last. */
+export function backlogOf(plan: PlanSource, { thisWeek, filter }: Selection): Unpromised[] {
+  const startOf = ({ days }: Unpromised): string => days[0] ?? '~';
   return plan
     .backlog()
     .filter((activity) => matchesFilter(filter, plan.setup, activity))
-    .sort((a, b) => compareText(startOf(a), startOf(b)) || compareText(a.title, b.title) || compareText(a.id, b.id));
+    .flatMap((activity) => {
+      const { planned, passed, leftOver } = taskDaysOf(activity, thisWeek, plan.setup.project);
+      if (activity.status === 'backlog') return { activity, days: inOrder([...leftOver, ...passed, ...planned]) };
+      return planned.length > 0 ? { activity, days: planned } : [];
+    })
+    .sort((a, b) => compareText(startOf(a), startOf(b)) || byTitle(a.activity, b.activity));
 }

@@ -1,5 +1,5 @@
 import { compareText, groupBy } from '../lists';
-import { type PlanView, taskOf } from '../moves/remainders';
+import type { PlanView } from '../moves/moveTypes';
 import type { Activity, Day } from '../types';
 import { derivedId } from './ids';
 import { nameKey } from './table';
@@ -40,15 +40,14 @@ export interface Match {
   byReference: boolean;
 }
 
+/** The id of the task's first activity, which every part of a stored split names. */
+export const taskOf = ({ id, continues }: Activity): string => continues ?? id;
+
 const UNDATED = '~';
 const inDateOrder = (a: Dated, b: Dated): number =>
   compareText(a.start ?? UNDATED, b.start ?? UNDATED) || compareText(a.finish ?? UNDATED, b.finish ?? UNDATED);
 
-/** A backlog activity may have only one of its dates. */
-export const datesOf = ({ plannedStart, plannedFinish }: Activity): Dated => ({
-  start: plannedStart ?? plannedFinish,
-  finish: plannedFinish ?? plannedStart,
-});
+export const datesOf = ({ days }: Activity): Dated => ({ start: days[0] ?? null, finish: days.at(-1) ?? null });
 
 function tasksOf(plan: WholePlan): Task[] {
   return Array.from(groupBy(plan.all(), taskOf), ([id, parts]) => {

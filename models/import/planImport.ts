@@ -1,12 +1,11 @@
 import { LIMITS } from '../../constants/limits';
-import type { ActivityDraft, Editable } from '../changes/drafts';
-import { taskOf } from '../moves/remainders';
+import type { ActivityDraft, NewValues } from '../changes/drafts';
 import { canEditWorkOf, isPlanner } from '../plan/rights';
 import { addDays, daysBetween, firstDayOf, weekOf } from '../plan/weeks';
 import type { Activity, Day, Draft, Member } from '../types';
 import { entriesOf, type Entry, type Fallbacks, ownerFinder } from './entries';
 import { cutTo, type Named, setupDrafts } from './names';
-import { datesOf, matchRows, newIds, type Task, type WholePlan } from './pairing';
+import { datesOf, matchRows, newIds, type Task, taskOf, type WholePlan } from './pairing';
 import type { RowNote, SheetRow } from './readSheet';
 import { daysLeft, differences } from './updates';
 
@@ -24,7 +23,7 @@ export interface ImportOptions {
 export interface Update {
   entry: Entry;
   activity: Activity;
-  values: Editable;
+  values: NewValues;
 }
 
 /** What importing these rows would do. */

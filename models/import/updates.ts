@@ -1,4 +1,4 @@
-import type { Editable } from '../changes/drafts';
+import type { NewValues } from '../changes/drafts';
 import { codeOf, companyOf, locationPath, memberOf } from '../plan/setup';
 import { addWorkingDays } from '../plan/workingDays';
 import type { Activity, Day, Setup } from '../types';
@@ -39,9 +39,9 @@ export function differences(
     byId,
     findOwner,
   }: { setup: Setup; byId: boolean; findOwner(name: string, companyId: string): string | undefined },
-): Editable {
+): NewValues {
   const { row, title, company, location, code } = entry;
-  const values: Editable = {};
+  const values: NewValues = {};
   // Names may repeat in a project, and the activity keeps the one that it has.
   const differs = (written: string | null, own = ''): boolean => written !== null && nameKey(written) !== nameKey(own);
   if (byId) {

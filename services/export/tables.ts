@@ -71,17 +71,17 @@ function tableOf<Column extends keyof PlanRow | keyof PpcRow>(
 const dayCell = (day: Day | null): Cell => (day === null ? null : { day });
 const shareCell = (share: number | null): Cell => (share === null ? null : { share });
 
-type Planned = Pick<Activity, 'companyId' | 'ownerId' | 'plannedStart' | 'plannedFinish'>;
+type Planned = Pick<Activity, 'companyId' | 'locationId' | 'crewSize' | 'ownerId' | 'days'>;
 
 const workCells = (setup: Setup, activity: Activity, planned: Planned): PlanRow => ({
   title: activity.title,
   company: companyOf(setup, planned.companyId)?.name,
-  location: locationPath(setup, activity.locationId),
+  location: locationPath(setup, planned.locationId),
   code: codeOf(setup, activity.wbsId)?.code,
   owner: memberOf(setup, planned.ownerId)?.displayName,
-  start: dayCell(planned.plannedStart),
-  finish: dayCell(planned.plannedFinish),
-  crew: activity.crewSize,
+  start: dayCell(planned.days[0] ?? null),
+  finish: dayCell(planned.days.at(-1) ?? null),
+  crew: planned.crewSize,
   description: activity.description,
   reference: activity.reference,
   id: activity.id,
@@ -118,7 +118,7 @@ const ppcRow = ({ project }: Setup, week: Week, company: string, figures: Tally)
 });
 
 export interface ExportTables {
-  /** A row for each promise, then one for each activity in the backlog, which has no week. */
+  /** A row for each promise, then one for each task's days that nobody has promised, which has no week. */
   plan: Table;
   /** For each week, a row for each company and one for all of them. */
   ppc: Table;
@@ -136,8 +136,8 @@ export function exportTables(
     return { week, companies, all: companies.flatMap(({ commitments }) => commitments) };
   });
   const promises = byWeek.flatMap(({ all }) => all.map((commitment) => promiseRow(t, setup, commitment)));
-  const backlog = backlogOf(source, selection.filter).map((activity) => ({
-    ...workCells(setup, activity, activity),
+  const backlog = backlogOf(source, selection).map(({ activity, days }) => ({
+    ...workCells(setup, activity, { ...activity, days }),
     status: t('common.status.backlog'),
   }));
   const figures = byWeek.flatMap(({ week, companies, all }) => [

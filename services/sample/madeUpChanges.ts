@@ -1,6 +1,7 @@
 import { blankActivity } from '@/models/changes/applyChange';
 import * as moves from '@/models/changes/drafts';
-import type { Activity, Calendar, Change, Day, Draft, Instant, Week } from '@/models/types';
+import type { Activity, Calendar, Change, Day, Draft, Instant, Span, Week } from '@/models/types';
+import { daysOfSpan } from '@/models/plan/days';
 import { addDays, addWeeks, dayAt, firstDayOf, weekAt } from '@/models/plan/weeks';
 import { workingDaysIn } from '@/models/plan/workingDays';
 import { Random } from './random';
@@ -20,7 +21,7 @@ export interface MadeUpPlan {
   /** New activities in each week. Re-planned misses come on top. */
   perWeek?: number;
   backlog?: number;
-  /** Adds slips, splits, misses to re-plan, foremen without accounts and a dated backlog, on top of the numbers above. */
+  /** Adds slips, long work, misses to re-plan, foremen without accounts and a dated backlog, on top of the numbers above. */
   showcase?: boolean;
 }
 
@@ -31,6 +32,8 @@ interface Crew {
   tasks: { title: string; wbsId: string }[];
   tasksDone: number;
 }
+
+type Stretch = Span & { week: Week; ownerId: string };
 
 const LEVELS = 4;
 
@@ -90,7 +93,7 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
   }
 
   /** A crew's five days, cut into three stretches that follow each other. */
-  function stretchesOf(week: Week, { ownerId }: Crew): moves.Placement[] {
+  function stretchesOf(week: Week, { ownerId }: Crew): Stretch[] {
     const days = workingDaysIn(week, project);
     const cuts = [0, random.between(1, 2), random.between(3, 4), 5];
     return [0, 1, 2].map((index) => ({
@@ -114,13 +117,19 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
     );
     const planned = [...(isNextWeek ? [] : missed), ...fresh];
     missed = [];
-    const freeDays = new Map<Crew, moves.Placement[]>();
+    const freeDays = new Map<Crew, Stretch[]>();
     for (const [activity, crew] of planned) {
       if (!freeDays.get(crew)?.length) freeDays.set(crew, stretchesOf(week, crew));
-      const placement = freeDays.get(crew)?.shift() as moves.Placement;
+      const placement = freeDays.get(crew)?.shift() as Stretch;
+      const days = daysOfSpan(placement, project);
+      const promised = { days, status: 'committed', committedWeek: week, ownerId: crew.ownerId } as const;
       make(
         meetingDay,
-        activity.committedWeek ? moves.place(activity, placement) : moves.create(activity.id, newWork(crew), placement),
+        moves.draft(
+          activity.id,
+          activity.committedWeek,
+          activity.committedWeek ? promised : { ...newWork(crew), ...promised },
+        ),
       );
       if (placement.plannedFinish >= today) continue;
       if (random.chance(reliability)) {

@@ -2,9 +2,8 @@ import { expect, test } from 'vitest';
 import { groupBacklog } from '@/models/board/backlogGroups';
 import { setup } from '@/models/board/testing/plan';
 import { WorkingPlan } from '@/models/changes/workingPlan';
-import { continues } from '@/models/moves/remainders';
 import { dayAt, weekAt } from '@/models/plan/weeks';
-import { commitmentsIn, isOverdue } from '@/models/ppc/promises';
+import { commitmentsIn, continues, isOverdue } from '@/models/ppc/promises';
 import type { Activity } from '@/models/types';
 import { madeUpChanges } from './madeUpChanges';
 

@@ -1,8 +1,7 @@
 import { blankActivity } from '@/models/changes/applyChange';
 import * as moves from '@/models/changes/drafts';
-import { promiseNewSplit } from '@/models/moves/newWork';
-import { remainderDraft, remainderId } from '@/models/moves/remainders';
-import { runFrom, splitFrom } from '@/models/moves/spans';
+import { runFrom } from '@/models/moves/layDays';
+import { daysOfSpan } from '@/models/plan/days';
 import { addDays, addWeeks, firstDayOf, weekOf } from '@/models/plan/weeks';
 import { addWorkingDays, workingDaysIn } from '@/models/plan/workingDays';
 import type { Activity, Calendar, Day, Draft, Reason, Span, Week } from '@/models/types';
@@ -55,30 +54,23 @@ export function addShowcase<Crew extends { companyId: string; ownerId: string }>
     return { ...blankActivity(draft.targetId), ...draft.set, committedWeek: week };
   }
 
-  function slip(from: Span, to: Span, on: Day, reason: Reason, cutShort?: true): Activity {
+  function slip(from: Span, to: Span, on: Day, reason: Reason): Activity {
     const activity = promise(from);
-    const week = activity.committedWeek;
-    make(on, { kind: 'activity', targetId: activity.id, week, set: { ...to, ...(cutShort && { cutShort }) }, reason });
+    make(on, moves.draft(activity.id, activity.committedWeek, { days: daysOfSpan(to, project) }, reason));
     return activity;
   }
 
   const [, , wednesday, thursday, friday] = daysIn(thisWeek);
   const longJob = nextCrew();
-  const longWork = { ...newWork(longJob), ownerId: longJob.ownerId };
-  for (const draft of promiseNewSplit(random.id(), longWork, splitFrom(thursday, 5, project))) {
-    make(meetingFor(thisWeek), draft);
-  }
+  const longPromise = { week: thisWeek, days: runFrom(thursday, 5, project), ownerId: longJob.ownerId };
+  make(meetingFor(thisWeek), moves.create(random.id(), newWork(longJob), longPromise));
   const yesterday = addWorkingDays(today, -1, project);
   // Left open, so that it is overdue.
   promise(between(yesterday));
   const added = promise(between(yesterday), today);
   make(today, moves.complete(added, added.committedWeek));
   slip(between(wednesday, thursday), between(thursday, friday), today, { category: 'materials' });
-  const rainedOff = slip(between(thursday, friday), between(friday), today, RAIN, true);
-  make(
-    today,
-    remainderDraft(remainderId(rainedOff.id, thisWeek), rainedOff, between(addWorkingDays(friday, 1, project))),
-  );
+  slip(between(thursday, friday), between(friday, addWorkingDays(friday, 1, project)), today, RAIN);
 
   for (const [index, category] of (['materials', 'inspection'] as const).entries()) {
     const day = daysIn(lastWeek)[3 + index];
@@ -100,7 +92,7 @@ export function addShowcase<Crew extends { companyId: string; ownerId: string }>
     const start = addWorkingDays(today, 1 + Math.floor(number ** 1.4 / 3), project);
     make(
       today,
-      moves.create(random.id(), { ...newWork(nextCrew()), ...runFrom(start, random.between(1, 4), project) }),
+      moves.create(random.id(), { ...newWork(nextCrew()), days: runFrom(start, random.between(1, 4), project) }),
     );
   }
 }

@@ -1,34 +1,41 @@
 import { expect } from 'vitest';
 import { planner, setup } from '../../board/testing/plan';
-import { applyChange, blankActivity } from '../../changes/applyChange';
 import { rulesOf } from '../../changes/applySetupChange';
 import { checkChange } from '../../changes/checkChange';
-import * as moves from '../../changes/drafts';
-import type { ActivityDraft, Editable } from '../../changes/drafts';
+import * as drafts from '../../changes/drafts';
+import type { ActivityDraft, NewValues } from '../../changes/drafts';
+import { replay } from '../../changes/replay';
+import { groupBy } from '../../lists';
 import { addDays, weekOf } from '../../plan/weeks';
-import { commitmentsIn } from '../../ppc/promises';
-import type { Activity, Span, Week } from '../../types';
+import { commitmentsIn, lastingStanding, mayNeedPlanning } from '../../ppc/promises';
+import type { Activity, LoggedChange, Span, Week } from '../../types';
 import type { Answers, Move, MoveContext } from '../moveTypes';
 import { planMoves } from '../planMoves';
 
 /** A day of January 2027, whose Mondays are the 4th, 11th and 18th. */
 export const jan = (date: number) => addDays('2026-12-31', date);
+export const jans = (...dates: number[]) => dates.map(jan);
 export const span = (first: number, last = first): Span => ({ plannedStart: jan(first), plannedFinish: jan(last) });
-export const on = (date: number) => ({ week: weekOf(jan(date), setup.project), plannedStart: jan(date) });
+export const on = (date: number, length?: number) => ({ start: jan(date), length });
 
-/** A plan in memory, whose drafts are checked and replayed as a device's are. It starts on Wednesday the 6th. */
+/** A plan in memory, whose drafts are checked and replayed as the server's are. It starts on Wednesday the 6th. */
 export class Site {
-  private readonly activities = new Map<string, Activity>();
+  private activities = new Map<string, Activity>();
+  private log: LoggedChange<'activity'>[] = [];
+  private seenSeq = Infinity;
   private made = 0;
   today = jan(6);
+  hour = 12;
   me = planner;
+  deviceId = 'office';
 
   readonly plan = {
     setup,
     activity: (id: string) => this.activities.get(id),
-    week: (week: Week) => this.live.filter(({ promises }) => promises.some((each) => each.week === week)),
+    week: (week: Week) =>
+      this.live.filter(({ promises }) => promises.some((p) => p.week === week && lastingStanding(p))),
     weeks: () => [...new Set(this.live.flatMap(({ promises }) => promises.map(({ week }) => week)))].sort(),
-    backlog: () => this.live.filter(({ committedWeek }) => !committedWeek),
+    backlog: () => this.live.filter(mayNeedPlanning),
     deleted: () => [...this.activities.values()].filter(({ deleted }) => deleted),
   };
 
@@ -38,7 +45,7 @@ export class Site {
 
   get context(): MoveContext {
     const { plan, me, today } = this;
-    const now = Date.parse(`${today}T12:00:00Z`);
+    const now = Date.parse(today) + this.hour * 3_600_000;
     return { plan, me, today, now, thisWeek: weekOf(today, setup.project), newId: () => `new${++this.made}` };
   }
 
@@ -50,29 +57,53 @@ export class Site {
     return commitmentsIn(this.live, week, this.context.thisWeek);
   }
 
-  save(drafts: (ActivityDraft | null)[], day = this.today) {
-    const stamp = { at: Date.parse(`${day}T12:00:00Z`), atWeek: weekOf(day, setup.project), by: this.me.userId };
-    for (const given of drafts.filter((draft) => draft !== null)) {
-      const before = this.activities.get(given.targetId);
-      const checked = checkChange(given, { setup, member: this.me, activity: before });
+  at(date: number, hour = 12) {
+    return Object.assign(this, { today: jan(date), hour });
+  }
+
+  /** Another device, which has this plan and then loses its signal. */
+  offline() {
+    const copy = Object.assign(new Site(), { log: [...this.log], seenSeq: this.log.length, deviceId: 'phone' });
+    return copy.at(Number(this.today.slice(-2)), this.hour).replayed();
+  }
+
+  sync(other: Site) {
+    const arriving = other.log.filter((change) => !this.log.includes(change));
+    for (const change of arriving) this.log.push({ ...change, seq: this.log.length + 1, receivedAt: 8e15 });
+    return this.replayed();
+  }
+
+  save(given: (ActivityDraft | null)[], day = this.today) {
+    for (const draft of given.filter((each) => each !== null)) {
+      const checked = checkChange(draft, { setup, member: this.me, activity: this.get(draft.targetId) });
       expect(checked.problem).toBeUndefined();
-      const { draft } = checked as { draft: ActivityDraft };
-      this.activities.set(
-        draft.targetId,
-        applyChange(before ?? blankActivity(draft.targetId), { ...draft, ...stamp }, rulesOf(setup)),
-      );
+      const seq = this.log.length + 1;
+      const at = Date.parse(day) + this.hour * 3_600_000 + seq;
+      this.log.push({
+        ...(checked as { draft: ActivityDraft }).draft,
+        ...{ id: `${this.deviceId}${seq}`, seq, seenSeq: Math.min(this.seenSeq, seq - 1), deviceId: this.deviceId },
+        ...{ at, receivedAt: 8e15, atDay: day, atWeek: weekOf(day, setup.project), by: this.me.userId },
+      });
+      this.replayed();
     }
   }
 
-  wait(id: string, values: Editable = {}) {
-    this.save([moves.create(id, { title: id, companyId: 'Concrete', locationId: 'Roof', ...values })]);
+  undo() {
+    const { targetId, id } = this.log.findLast(({ deviceId }) => deviceId === this.deviceId)!;
+    this.save([{ kind: 'activity', targetId, set: {}, undoes: id }]);
+  }
+
+  wait(id: string, values: NewValues = {}) {
+    this.save([drafts.create(id, { title: id, companyId: 'Concrete', locationId: 'Roof', ...values })]);
     return this.get(id);
   }
 
-  /** Promised on `day`: by default so long ago that it is firm once its week has begun. */
-  promise(id: string, dates: Span, values: Editable = {}, day = jan(-20)) {
-    const placement = { week: weekOf(dates.plannedStart, setup.project), ...dates, ownerId: values.ownerId ?? 'Maria' };
-    this.save([moves.create(id, { title: id, companyId: 'Concrete', locationId: 'Roof', ...values }, placement)], day);
+  /** Promised for its first week on `day`: by default so long ago that it is firm once that has begun. */
+  promise(id: string, dates: Span | string[], values: NewValues = {}, day = jan(-20)) {
+    const days = Array.isArray(dates) ? { days: dates } : dates;
+    const week = weekOf(Array.isArray(dates) ? dates[0] : dates.plannedStart, setup.project);
+    const placement = { week, ...days, ownerId: values.ownerId ?? 'Maria' };
+    this.save([drafts.create(id, { title: id, companyId: 'Concrete', locationId: 'Roof', ...values }, placement)], day);
     return this.get(id);
   }
 
@@ -86,5 +117,11 @@ export class Site {
     expect(planned.question).toBeUndefined();
     this.save(planned.drafts);
     return planned;
+  }
+
+  private replayed() {
+    const logs = groupBy(this.log, ({ targetId }) => targetId);
+    this.activities = new Map([...logs].map(([id, log]) => [id, replay(log, rulesOf(setup)).activity]));
+    return this;
   }
 }
