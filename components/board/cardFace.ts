@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import { type Mark, reliabilityMarks, standingLook, type StandingLook } from '@/components/activity/standingLook';
+import type { Format } from '@/hooks/useFormat';
 import type { Grouping } from '@/models/board/lanes';
 import { ownerTags } from '@/models/board/ownerTags';
 import type { BoardCard } from '@/models/board/packRows';
 import { isSelectable } from '@/models/board/selection';
+import type { Days } from '@/models/plan/days';
 import { peopleOf } from '@/models/plan/owners';
 import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';
 import { missReasonOf } from '@/models/ppc/promises';
@@ -31,6 +33,9 @@ export interface CardFace extends StandingLook {
 
 export const joinParts = (parts: readonly (string | false | null | undefined)[], separator = ' · '): string =>
   parts.filter(Boolean).join(separator);
+
+export const rangeOf = (format: Format, days: Days): string =>
+  days.length > 0 ? format.range(days[0], days[days.length - 1]) : '';
 
 function marksOf(card: BoardCard, { label, warning }: StandingLook, t: TFunction): Mark[] {
   const { activity, promise, movedOn, continues } = card;
@@ -73,7 +78,7 @@ export function weekFaces({ setup, grouping, today }: FaceScope, t: TFunction): 
     const look = standingLook(t, card, today);
     const owner = memberOf(setup, promise.ownerId);
     const company = grouping === 'location' ? companyOf(setup, promise.companyId) : undefined;
-    const location = locationPath(setup, activity.locationId);
+    const location = locationPath(setup, promise.locationId);
     return {
       ...look,
       id: activity.id,
@@ -82,7 +87,7 @@ export function weekFaces({ setup, grouping, today }: FaceScope, t: TFunction): 
       place: joinParts([company?.name, location]),
       code: codeOf(setup, activity.wbsId)?.code ?? '',
       marks: marksOf(card, look, t),
-      crew: activity.crewSize,
+      crew: promise.crewSize,
       owner: owner?.displayName ?? '',
       initials: owner ? (tags.get(owner.userId) ?? initialsOf(owner.displayName)) : '',
       stripe: company?.colour ?? null,

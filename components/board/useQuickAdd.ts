@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 
-import { restText } from '@/components/activity/moveText';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
@@ -10,7 +9,7 @@ import { addEntry, carriedOver, detailsOf, type Entry, type EntryRequest, fillEn
 import { type Filter, matchesFilter } from '@/models/plan/filters';
 import type { Week } from '@/models/types';
 
-import { joinParts } from './cardFace';
+import { joinParts, rangeOf } from './cardFace';
 
 export interface QuickAdd {
   /** False for someone who may add nothing. */
@@ -59,8 +58,8 @@ export function useQuickAdd(week: Week, filter: Filter, dayCount: number): Quick
     change(values) {
       if (!entry) return;
       const { companyId, locationId, days } = entry;
-      const owner = values.companyId ? { ownerId: undefined } : null;
-      setOpened({ ...opened, request: { ...opened.request, companyId, locationId, days, ...owner, ...values } });
+      const request = { column: opened.request.column, companyId, locationId, days, ...values };
+      setOpened({ ...opened, request: carriedOver(opened.request, companyId, request) });
       remember({ ...entry, ...values });
     },
     close: () => setOpened(null),
@@ -74,13 +73,13 @@ export function useQuickAdd(week: Week, filter: Filter, dayCount: number): Quick
           titles.length > 1
             ? t('board.add.addedMany', { count: titles.length })
             : t('board.add.added', { title: titles[0] }),
-          rest && restText(t, format, rest),
+          rest.length > 0 && t('board.drop.rest', { dates: rangeOf(format, rest) }),
           !matchesFilter(filter, setup, detailsOf(entry)) && t('board.add.hidden'),
         ],
         '. ',
       );
       return save(
-        added.flatMap(({ drafts }) => drafts),
+        added.map(({ draft }) => draft),
         { message },
       );
     },

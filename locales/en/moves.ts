@@ -97,6 +97,7 @@ export default {
     group: {
       missed: 'Missed, not re-planned',
       planned: 'Planned for this week',
+      earlier: 'Earlier, not finished',
       later: 'Later',
       undated: 'No dates',
       dismissed: 'Dismissed misses',

@@ -99,6 +99,7 @@ export default {
     group: {
       missed: 'Incumplidas, sin replanificar',
       planned: 'Previstas para esta semana',
+      earlier: 'Anteriores, sin terminar',
       later: 'Más adelante',
       undated: 'Sin fechas',
       dismissed: 'Incumplidas descartadas',

@@ -1,9 +1,9 @@
-import { type Destination, hasResultIn, isFarFrom, previewMove } from '../moves/relocation';
-import { datesOf, type Split } from '../moves/spans';
+import type { Move, MoveContext, Moved, Obstacle } from '../moves/moveTypes';
+import { previewMove } from '../moves/planMove';
 import { canEditWorkOf } from '../plan/rights';
 import { daysOf } from '../plan/weeks';
 import type { Standing } from '../ppc/promises';
-import type { Activity, Member, Setup, Span, Week } from '../types';
+import type { Activity, Member, Setup, Week } from '../types';
 import type { Grouping, Lane } from './lanes';
 import { type BoardLayout, columnAt, type Edges, laneAt, type PlacedCard, type Point, shownColumns } from './layout';
 import type { ColumnSpan } from './packRows';
@@ -63,70 +63,47 @@ export interface DropContext {
   grouping: Grouping;
 }
 
-/**
- * `counted`: the promise stays with the company that it counts for, so the card would spring back to its lane.
- * `hasResult`: a week keeps its result, so work that came back to it would not be open again.
- */
-export type DropObstacle = 'otherCompany' | 'deletedLane' | 'counted' | 'hasResult';
+/** `counted`: the promise stays with the company that it counts for, so the card would spring back to its lane. */
+export type LaneObstacle = 'otherCompany' | 'deletedLane' | 'counted';
+export type DropObstacle = LaneObstacle | Obstacle;
 
-export type Drop =
-  | { kind: 'stay' }
-  | { kind: 'refused'; obstacle: DropObstacle }
-  | { kind: 'stretch'; span: Span }
-  | { kind: 'move'; to: Destination; other?: { companyId: string } | { locationId: string } };
-
-function obstacleTo({ activity, from }: Held, lane: Lane, context: DropContext): DropObstacle | null {
-  const { setup, me, week, grouping } = context;
+function obstacleTo({ from }: Held, lane: Lane, { setup, me, grouping }: DropContext): LaneObstacle | null {
   if (lane.deleted) return 'deletedLane';
-  if (!from && hasResultIn(activity, week)) return 'hasResult';
   if (grouping === 'location') return null;
   if (!canEditWorkOf(setup, me, lane.id)) return 'otherCompany';
   return from && from.standing !== 'open' ? 'counted' : null;
 }
 
-/** What letting go there means. */
-export function dropOn(target: DropTarget | null, held: Held, context: DropContext): Drop {
-  const { from, grip } = held;
-  if (target === null) return { kind: 'stay' };
-  if (target === 'backlog') return from ? { kind: 'move', to: null } : { kind: 'stay' };
+/** What letting go there means. Null when the card stays. The move names the activity as it was picked up. */
+export function dropOn(target: DropTarget | null, held: Held, context: DropContext): Move | LaneObstacle | null {
+  const { activity, from, grip } = held;
+  const { week, grouping, setup } = context;
+  const card = { activity, week: from && week };
+  if (target === null) return null;
+  if (target === 'backlog') return from && { ...card, kind: 'toBacklog' };
 
   const { lane, column } = target;
-  const { week, grouping, setup } = context;
   const days = daysOf(week, setup.project);
-  const to = { week, plannedStart: days[column] };
+  const placed = { ...card, kind: 'place', to: { start: days[column] } } as const;
   if (lane.id === from?.lane.id) {
-    if (column === (grip === 'finish' ? from.last : from.first)) return { kind: 'stay' };
-    if (!isStretching(held)) return { kind: 'move', to };
+    if (column === (grip === 'finish' ? from.last : from.first)) return null;
+    if (!isStretching(held)) return placed;
     const [first, last] = grip === 'start' ? [column, from.last] : [from.first, column];
-    return { kind: 'stretch', span: { plannedStart: days[first], plannedFinish: days[last] } };
+    return { ...card, kind: 'stretch', span: { plannedStart: days[first], plannedFinish: days[last] } };
   }
-  const obstacle = obstacleTo(held, lane, context);
-  if (obstacle) return { kind: 'refused', obstacle };
-  return { kind: 'move', to, other: grouping === 'company' ? { companyId: lane.id } : { locationId: lane.id } };
+  const edits = grouping === 'company' ? { companyId: lane.id } : { locationId: lane.id };
+  return obstacleTo(held, lane, context) ?? { ...placed, edits };
 }
 
-/** What the preview shows of a drop on a day. */
-export interface Landing extends Pick<Split, 'promised' | 'rest'> {
-  obstacle: DropObstacle | null;
-  /** The card's own dates, when the drop is far from them. */
-  farFrom: Span | null;
-}
-
+/** What a drop on a day would do, or why it would be refused. Null when it would change nothing. */
 export function landingOn(
   target: DayTarget,
   held: Held,
   context: DropContext,
-  plan: Parameters<typeof previewMove>[2],
-): Landing {
-  const { activity } = held;
+  moment: MoveContext,
+): Moved | DropObstacle | null {
   const drop = dropOn(target, held, context);
-  const start = daysOf(context.week, context.setup.project)[target.column];
-  const own = datesOf(activity);
-  const inPlace = drop.kind === 'stretch' ? drop.span : drop.kind === 'stay' && own;
-  if (inPlace) return { promised: inPlace, rest: null, obstacle: null, farFrom: null };
-  const { promised, rest } = previewMove(activity, start, plan);
-  const obstacle = drop.kind === 'refused' ? drop.obstacle : null;
-  return { promised, rest, obstacle, farFrom: isFarFrom(activity, start) ? own : null };
+  return drop === null || typeof drop === 'string' ? drop : previewMove(drop, moment);
 }
 
 const EDGE_ZONE = 48;

@@ -37,8 +37,8 @@ export interface LaneQuery {
 }
 
 /** A card lies in the lane of the company that its promise counts for, so that a lane's PPC is that of its cards. */
-export const laneIdOf = ({ activity, promise }: Commitment, grouping: Grouping): string =>
-  grouping === 'company' ? promise.companyId : activity.locationId;
+export const laneIdOf = ({ promise }: Commitment, grouping: Grouping): string =>
+  grouping === 'company' ? promise.companyId : promise.locationId;
 
 type HasCards = (laneId: string) => boolean;
 

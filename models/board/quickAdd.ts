@@ -1,14 +1,14 @@
 import { create, type ActivityDraft } from '../changes/drafts';
 import { readWholeNumber } from '../moves/activityForm';
-import { promiseNewWork } from '../moves/newWork';
-import { runFrom } from '../moves/spans';
+import { runFrom } from '../moves/layDays';
+import { daysAfter, type Days, spanOf } from '../plan/days';
 import { matchesLocation, type Filter } from '../plan/filters';
 import { defaultOwnerId, ownersFor } from '../plan/owners';
 import { editableCompanies } from '../plan/rights';
 import { codeOf, locationTree } from '../plan/setup';
 import { daysOf } from '../plan/weeks';
 import type { WorkCalendar } from '../plan/workingDays';
-import type { Activity, ActivitySet, Day, Member, Setup, Span, Week } from '../types';
+import type { Activity, ActivitySet, Day, Member, Setup, Week } from '../types';
 import type { LastEntry } from './choices';
 import { inLaneOrder } from './order';
 
@@ -84,21 +84,20 @@ export const detailsOf = ({ companyId, locationId, wbsId, crew }: Entry): Detail
 export function fullFormValues(title: string, entry: Entry, days: readonly Day[], calendar: WorkCalendar): ActivitySet {
   const values = { title, ...detailsOf(entry), ownerId: entry.ownerId };
   if (entry.column === null) return values;
-  return { ...values, status: 'committed', ...runFrom(days[entry.column], entry.days, calendar) };
+  return { ...values, status: 'committed', ...spanOf(runFrom(days[entry.column], entry.days, calendar)) };
 }
 
 export interface Added {
-  drafts: ActivityDraft[];
-  /** The days that run past the week's end, and wait in the backlog. */
-  rest: Span | null;
+  draft: ActivityDraft;
+  /** The days that run past the week's end, which nobody has promised yet. */
+  rest: Days;
 }
 
 /** On a day the work is promised. */
 export function addEntry(id: string, title: string, entry: Entry, week: Week, { project }: Setup): Added {
-  const { column, days, ownerId } = entry;
+  const { column, ownerId } = entry;
   const details = { title, ...detailsOf(entry) };
-  if (column === null || !ownerId) return { drafts: [create(id, { ...details, ownerId })], rest: null };
-  const plannedStart = daysOf(week, project)[column];
-  const { drafts, split } = promiseNewWork(id, details, { plannedStart, days, ownerId }, project);
-  return { drafts, rest: split.rest };
+  if (column === null || !ownerId) return { draft: create(id, { ...details, ownerId }), rest: [] };
+  const days = runFrom(daysOf(week, project)[column], entry.days, project);
+  return { draft: create(id, details, { week, days, ownerId }), rest: daysAfter(days, week, project) };
 }

@@ -10,7 +10,7 @@ import { useMe, useProjectState, useReadOnly, useSetup } from '@/hooks/useProjec
 import { type BacklogGroup, type GroupedBacklog, promisableIn } from '@/models/board/backlogGroups';
 import { heldFromBacklog } from '@/models/board/drop';
 import { edit, restore } from '@/models/changes/drafts';
-import { firstOpenDay } from '@/models/moves/spans';
+import { firstOpenDay } from '@/models/moves/suggestions';
 import type { Activity, Week } from '@/models/types';
 
 import { useBoardTools } from '../BoardContext';

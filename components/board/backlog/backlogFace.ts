@@ -1,16 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import { spanText } from '@/components/activity/moveText';
 import { size, space } from '@/constants/theme';
 import type { Format } from '@/hooks/useFormat';
 import type { BacklogEntry } from '@/models/board/backlogGroups';
 import { lineCount } from '@/models/board/textFit';
-import { datesOf } from '@/models/moves/spans';
 import { companyOf, locationPath } from '@/models/plan/setup';
 import { missReasonOf } from '@/models/ppc/promises';
 import type { Setup } from '@/models/types';
 
-import { joinParts } from '../cardFace';
+import { joinParts, rangeOf } from '../cardFace';
 import { DETAIL, TITLE, widthOf } from '../metrics';
 
 export const BACKLOG_CARD = { stripe: 5, padX: space.sm, padY: 5, gap: 6 } as const;
@@ -20,29 +18,27 @@ export interface BacklogFace {
   title: string;
   dates: string;
   place: string;
-  /** Why it was missed, or that it is already done, or continues earlier work. */
+  /** Why it was missed, or that it continues earlier work. */
   note: string;
   missed: boolean;
   colour: string | undefined;
 }
 
-export function backlogFace({ activity, miss }: BacklogEntry, setup: Setup, t: TFunction, format: Format): BacklogFace {
+export function backlogFace(entry: BacklogEntry, setup: Setup, t: TFunction, format: Format): BacklogFace {
+  const { activity, days, miss, continues } = entry;
   const company = companyOf(setup, activity.companyId);
-  const own = datesOf(activity);
+  const dates = rangeOf(format, days);
   const face = {
     title: activity.title.replace(/\s+/g, ' '),
     place: joinParts([company?.name, locationPath(setup, activity.locationId)]),
     colour: company?.colour,
     missed: Boolean(miss),
   };
-  if (!miss) {
-    const note = activity.doneIn ? t('moves.backlog.done') : activity.continues ? t('moves.backlog.continued') : '';
-    return { ...face, dates: own ? spanText(format, own) : '', note };
-  }
+  if (!miss) return { ...face, dates, note: continues ? t('moves.backlog.continued') : '' };
   const reason = missReasonOf(miss.promise);
   return {
     ...face,
-    dates: t('moves.backlog.was', { dates: spanText(format, miss.promise) }),
+    dates: t('moves.backlog.was', { dates }),
     note: reason ? t(`common.reason.${reason.category}`) : t('board.card.needsReason'),
   };
 }

@@ -70,7 +70,7 @@ export function useBacklogRows(
         const face = backlogFace(entry, setup, t, format);
         const { lines, height } = backlogFit(face, cardWidth - (side ? size.target : 0), fontScale);
         const card = { entry, face: { ...face, lines }, height, canEdit, side };
-        add({ key: `card/${entry.activity.id}`, group, length: height + BACKLOG_CARD.gap, card });
+        add({ key: `${group}/${entry.activity.id}`, group, length: height + BACKLOG_CARD.gap, card });
       }
     }
     return rows;

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { restText } from '@/components/activity/moveText';
 import { Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import type { DropContext } from '@/models/board/drop';
-import { lengthOf } from '@/models/moves/spans';
 
 import { useBoardTools } from '../BoardContext';
-import { joinParts } from '../cardFace';
+import { joinParts, rangeOf } from '../cardFace';
 import { obstacleText } from './obstacleText';
 import { useLanding } from './useLanding';
 
@@ -21,16 +19,10 @@ export function DropCaption({ context }: { context: DropContext }): ReactElement
   const format = useFormat();
   const landing = useLanding(context);
   if (!landing) return null;
-  const { promised, rest, farFrom, obstacle } = landing;
-  const [first, last] = [promised.plannedStart, promised.plannedFinish].map((day) => format.day(day, 'EEE d'));
-  const days = joinParts([
-    first === last ? first : `${first} – ${last}`,
-    t('board.add.days', { count: lengthOf(promised, context.setup.project) }),
-  ]);
-  const notes = [
-    rest && restText(t, format, rest),
-    farFrom && t('board.drop.far', { dates: format.range(farFrom.plannedStart, farFrom.plannedFinish) }),
-  ];
+  const obstacle = typeof landing === 'string' ? landing : null;
+  const { promised, rest } = typeof landing === 'string' ? { promised: [], rest: [] } : landing;
+  const days = joinParts([rangeOf(format, promised), t('board.add.days', { count: promised.length })]);
+  const notes = [rest.length > 0 && t('board.drop.rest', { dates: rangeOf(format, rest) })];
   return (
     <View style={styles.place}>
       <View testID="drop-caption" style={[styles.caption, obstacle && styles.refused]}>

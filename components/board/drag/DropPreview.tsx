@@ -23,21 +23,18 @@ export function DropPreview({ layout, laneHead, context }: Props): ReactElement 
   const laneId = useStore(useBoardTools().drag.state, ({ target }) => target !== 'backlog' && target?.lane.id);
   const landing = useLanding(context);
   const placed = layout.lanes.find(({ lane }) => lane.id === laneId);
-  if (!landing || !placed) return null;
-  const { promised, rest, obstacle } = landing;
+  if (!landing || typeof landing === 'string' || !landing.week || !placed) return null;
+  const { promised, rest } = landing;
   const column = (day: Day): number => columnOf(day, context.week, context.setup.project);
-  const colour = obstacle ? colors.danger : colors.primary;
+  const colour = colors.primary;
   const box = {
-    ...spanBox(layout.edges, { first: column(promised.plannedStart), last: column(promised.plannedFinish) }),
+    ...spanBox(layout.edges, { first: column(promised[0]), last: column(promised[promised.length - 1]) }),
     top: placed.top + laneHead + 1,
     height: placed.height - laneHead - 3,
   };
   return (
-    <View
-      testID={obstacle ? 'drop-refused' : 'drop-preview'}
-      style={[styles.preview, { borderColor: colour, backgroundColor: `${colour}24` }, box]}
-    >
-      {rest && !obstacle && <Icon name="arrow-forward" />}
+    <View testID="drop-preview" style={[styles.preview, { borderColor: colour, backgroundColor: `${colour}24` }, box]}>
+      {rest.length > 0 && <Icon name="arrow-forward" />}
     </View>
   );
 }

@@ -1,8 +1,8 @@
-import { impactAsync, NotificationFeedbackType } from 'expo-haptics';
+import { impactAsync } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 
-import { showToast } from '@/components/ui';
-import { buzz, useActivityActions } from '@/components/activity/useActivityActions';
+import { refuse } from '@/components/activity/actions/tools';
+import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useIsDragging } from '@/hooks/useIsDragging';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type DropContext, dropOn } from '@/models/board/drop';
@@ -13,7 +13,7 @@ import { obstacleText } from './obstacleText';
 /** The board's drag, with what a drop does. */
 export function useDrag(context: DropContext): Drag {
   const { t } = useTranslation();
-  const { moveTo, stretch } = useActivityActions();
+  const { move } = useActivityActions();
   const [drag] = useState(createDrag);
   useEffect(() => drag.release, [drag]);
   useEffect(() => drag.state.subscribe(({ lifted }) => useIsDragging.setState(lifted !== null)), [drag]);
@@ -22,16 +22,10 @@ export function useDrag(context: DropContext): Drag {
       onLift: () => void impactAsync().catch(() => {}),
       onDrop(target, held) {
         const drop = dropOn(target, held, context);
-        if (drop.kind === 'refused') {
-          buzz(NotificationFeedbackType.Error);
-          showToast({ message: obstacleText(t, drop.obstacle) });
-        } else if (drop.kind === 'stretch') {
-          void stretch(held.activity, drop.span);
-        } else if (drop.kind === 'move') {
-          void moveTo(held.activity, drop.to, drop.other);
-        }
+        if (typeof drop === 'string') refuse(obstacleText(t, drop));
+        else if (drop) void move(drop);
       },
     });
-  }, [drag, context, moveTo, stretch, t]);
+  }, [drag, context, move, t]);
   return drag;
 }

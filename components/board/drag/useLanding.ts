@@ -1,17 +1,22 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { usePlan } from '@/hooks/useProject';
-import { type DropContext, type Landing, landingOn } from '@/models/board/drop';
+import { createTools } from '@/components/activity/actions/tools';
+import { useFormat } from '@/hooks/useFormat';
+import { useOpenProject, usePlan } from '@/hooks/useProject';
+import { type DropContext, landingOn } from '@/models/board/drop';
 
 import { useBoardTools } from '../BoardContext';
 
 /** What the card in the hand would become if it were let go now. Null unless it is over a day. */
-export function useLanding(context: DropContext): Landing | null {
-  const { target, lifted } = useStore(useBoardTools().drag.state);
+export function useLanding(context: DropContext): ReturnType<typeof landingOn> {
+  const { t, drag } = useBoardTools();
+  const project = useOpenProject();
+  const format = useFormat();
+  const { target, lifted } = useStore(drag.state);
   const plan = usePlan((latest) => lifted && latest);
-  return useMemo(
-    () => (plan && lifted && target && target !== 'backlog' ? landingOn(target, lifted.held, context, plan) : null),
-    [target, lifted, context, plan],
-  );
+  return useMemo(() => {
+    if (!plan || !lifted || !target || target === 'backlog') return null;
+    return landingOn(target, lifted.held, context, createTools(project, t, format).context());
+  }, [target, lifted, context, plan, project, t, format]);
 }

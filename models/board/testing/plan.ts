@@ -1,4 +1,6 @@
-import { blankActivity, mirrorPromise } from '../../changes/applyChange';
+import { blankActivity } from '../../changes/applyChange';
+import { withMirror } from '../../changes/steps/mirror';
+import { daysOfSpan } from '../../plan/days';
 import { blanks } from '../../plan/fields';
 import { NO_FILTER } from '../../plan/filters';
 import { commitmentsIn } from '../../ppc/promises';
@@ -51,13 +53,17 @@ export function promised(
   activity = {},
   promise: Partial<WeekPromise> = {},
 ) {
-  const base = waiting(title, { committedWeek: WEEK, ...activity });
+  const base = waiting(title, { status: 'committed', committedWeek: WEEK, ...activity });
   const open = { ...blanks.promise, enteredIn: WEEK };
   const span = { week: WEEK, plannedStart: DAYS[first], plannedFinish: DAYS[last] };
-  return mirrorPromise({
+  const { companyId, locationId, crewSize } = base;
+  const days = promise.days ?? daysOfSpan({ ...span, ...promise }, setup.project);
+  const task = {
     ...base,
-    promises: [{ ...open, ...span, ownerId: 'Maria', companyId: base.companyId, ...promise }],
-  });
+    days: 'days' in activity ? base.days : days,
+    promises: [{ ...open, ...span, days, ownerId: 'Maria', companyId, locationId, crewSize, ...promise }],
+  };
+  return withMirror(task, WEEK, setup.project);
 }
 
 export const waiting = (title: string, values: Partial<Activity> = {}): Activity => ({
