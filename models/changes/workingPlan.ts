@@ -1,3 +1,4 @@
+import { revertInDays } from '../packed/inDays';
 import type { Usage } from '../plan/usage';
 import type { Activity, Draft, Setup } from '../types';
 import { applyChange, applyReassignment, blankActivity } from './applyChange';
@@ -10,8 +11,11 @@ export type ActivityStep = Step & Draft<'activity'>;
 
 /** A change laid on top of an activity, where the replay would give it its place in time. */
 export function layOn(activity: Activity | undefined, step: ActivityStep, rules: Rules): Activity {
-  if (activity && step.undoes)
-    return step.reverts ? revertActivity(activity, step.reverts, step.atWeek, rules.calendar) : activity;
+  const { calendar } = rules;
+  if (activity && step.undoes) {
+    const revert = step.reverts && revertInDays(activity, step.reverts, calendar);
+    return revert ? revertActivity(activity, revert, step.atWeek, calendar) : activity;
+  }
   if (activity && !activity.unmade) return applyChange(activity, step, rules);
   if (activity && !canMake(step)) return activity;
   return applyChange({ ...blankActivity(step.targetId), rev: activity?.rev ?? null }, step, rules);

@@ -2,13 +2,16 @@ import type { Static } from '@sinclair/typebox';
 import { cursorOf, seqOf, tagOf } from '../changes/cursor';
 import { idsOf } from '../lists';
 import { blanks } from '../plan/fields';
+import { weekAt } from '../plan/weeks';
 import type * as packed from '../schemas/packed';
-import type { Activity, WeekPromise } from '../types';
+import type { Activity, Calendar, Span, WeekPromise } from '../types';
 import { fillIn, inBrief, unreadActivity, unreadPromise, type BriefActivity } from './brief';
 import { MalformedData } from './dictionary';
 import { unpackFirstVersion } from './firstVersion';
 import { packIds, unpackIds } from './ids';
+import { inDays } from './inDays';
 import { packTable, tableOf, unpackTable } from './table';
+import { BLANK_ACTIVITY, mirroringPromise } from './twoDates';
 
 export type PackedActivities = Static<typeof packed.PackedActivities>;
 
@@ -46,7 +49,7 @@ export function packBriefs(activities: readonly BriefActivity[]): Static<typeof 
   const promises = activities.flatMap((activity) => activity.promises);
   const weeks = activities.flatMap((activity) => activity.promises.map(({ week }) => week ?? activity.committedWeek!));
   return {
-    version: 2,
+    version: 3,
     weeks: [...new Set(weeks)],
     columns: packTable(table, { ...blanks.activity, ...BLANK_COUNTS }, NEAR),
     promiseColumns: packTable(tableOf(promises), blanks.promise, NEAR),
@@ -60,20 +63,25 @@ export const packActivities = (activities: readonly Activity[]): Static<typeof p
 /** More than the weeks of any job. It keeps a damaged count from filling memory. */
 const MOST_PROMISES = 60_000;
 
-/** Takes data that has passed its schema, and throws `MalformedData` for what a schema cannot see. */
-export function unpackActivities(chunk: PackedActivities): Activity[] {
-  if (chunk.version !== 2) return unpackFirstVersion(chunk);
+type Unpacked = { promises: readonly Pick<WeekPromise, 'week' | keyof Span>[]; rev: string | null };
+
+/** The two functions give the rows that the columns are read into. */
+function unpackRows<Task extends Unpacked>(
+  chunk: Static<typeof packed.Chunk>,
+  newActivity: (id: string) => Task,
+  newPromise: (activity: Task) => Task['promises'][number],
+): Task[] {
   const { promises: promiseCounts, seq, ...columns } = chunk.columns;
-  const activities = unpackIds(chunk.ids).map(unreadActivity);
+  const activities = unpackIds(chunk.ids).map(newActivity);
   const counts = activities.map(() => ({ ...BLANK_COUNTS }));
   unpackTable(columns, activities);
   unpackTable({ ...(promiseCounts && { promises: promiseCounts }), ...(seq && { seq }) }, counts);
   if (counts.some((count) => count.promises > MOST_PROMISES)) throw new MalformedData('Too many promises');
 
-  const promises: WeekPromise[] = [];
+  const promises: Task['promises'][number][] = [];
   activities.forEach((activity, row) => {
     const first = promises.length;
-    while (promises.length < first + counts[row].promises) promises.push(unreadPromise(activity));
+    while (promises.length < first + counts[row].promises) promises.push(newPromise(activity));
     activity.promises = promises.slice(first);
     if (activity.rev !== null) activity.rev = cursorOf(counts[row].seq, activity.rev);
   });
@@ -81,5 +89,20 @@ export function unpackActivities(chunk: PackedActivities): Activity[] {
   if (!promises.every(({ week, plannedStart, plannedFinish }) => week && plannedStart && plannedFinish)) {
     throw new MalformedData('A promise has no dates');
   }
-  return activities.map(fillIn);
+  return activities;
+}
+
+const PLAIN_CALENDAR: Calendar = { weekStartDay: 1, timeZone: 'UTC' };
+
+/**
+ * Takes data that has passed its schema, and throws `MalformedData` for what a schema cannot see. A stored chunk needs
+ * its project's calendar, since an earlier release may have written it with two dates in place of days.
+ */
+export function unpackActivities(chunk: PackedActivities, calendar = PLAIN_CALENDAR): Activity[] {
+  if (chunk.version === 3) return unpackRows(chunk, unreadActivity, unreadPromise).map(fillIn);
+  const activities =
+    'promiseColumns' in chunk
+      ? unpackRows(chunk, (id) => ({ ...BLANK_ACTIVITY, id }), mirroringPromise)
+      : unpackFirstVersion(chunk);
+  return activities.map((activity) => inDays(activity, weekAt(activity.updatedAt, calendar), calendar));
 }

@@ -1,16 +1,26 @@
 // Reads what release 0.1.0 stored on devices. Nothing writes this layout any more, so it never changes.
 import type { Static } from '@sinclair/typebox';
-import { mirrorPromise } from '../changes/applyChange';
 import { cursorOf } from '../changes/cursor';
-import { blanks } from '../plan/fields';
 import type { FirstChunk, FirstHistories } from '../schemas/packed';
-import { REASON_CATEGORIES, type Activity, type HistoryEvent, type HistoryField, type WeekPromise } from '../types';
+import type { HistoryEvent, HistoryField, ReasonCategory } from '../types';
 import { ColumnReader } from './columns';
 import { MalformedData, wordAt, wordOrNull } from './dictionary';
 import { unpackIds } from './ids';
+import { BLANK_ACTIVITY, BLANK_PROMISE, mirrored, type TwoDateActivity, type TwoDatePromise } from './twoDates';
 
 const HISTORY_FIELDS = `created title description companyId locationId wbsId crewSize committedWeek
   plannedStart plannedFinish ownerId status reason reasonNote deleted`.split(/\s+/);
+
+const REASON_CATEGORIES: ReasonCategory[] = [
+  'prerequisiteWork',
+  'materials',
+  'equipment',
+  'labour',
+  'informationDesign',
+  'weather',
+  'inspection',
+  'other',
+];
 
 const COLUMNS = `rarities tag updatedBy promiseCount week enteredIn flags owner wbs company seq outcome text crewSize
   dates location title updatedAt`.split(/\s+/);
@@ -20,19 +30,19 @@ const [DELETED, DESCRIBED, BACKLOG_DATES] = [1, 2, 4];
 /** The bits of a promise's `flags`. */
 const [HELD_AT_END, WITHDRAWN, LEFT, OTHER_COMPANY] = [1, 2, 4, 8];
 
-export function unpackFirstVersion(packed: Static<typeof FirstChunk>): Activity[] {
+export function unpackFirstVersion(packed: Static<typeof FirstChunk>): TwoDateActivity[] {
   const { names, titles, texts, weeks, entries } = packed;
   const columns = Object.fromEntries(COLUMNS.map((name) => [name, new ColumnReader(packed.columns[name] ?? '')]));
   const spans = packed.spans.map((span) => span.split('/'));
   const conflicts = new Map(packed.conflicts);
 
-  function nextPromise(flags: number, company: number): WeekPromise {
+  function nextPromise(flags: number, company: number): TwoDatePromise {
     const week = columns.week.nextNear();
     const span = wordAt(spans, columns.dates.next());
     if (!span[0] || !span[1]) throw new MalformedData('A promise has no dates');
     const outcome = columns.outcome.next();
     return {
-      ...blanks.promise,
+      ...BLANK_PROMISE,
       week: wordAt(weeks, week),
       plannedStart: span[0],
       plannedFinish: span[1],
@@ -57,9 +67,9 @@ export function unpackFirstVersion(packed: Static<typeof FirstChunk>): Activity[
     const seq = columns.seq.nextNear();
     const tag = wordOrNull(texts, columns.tag.nextNear());
     const span = has & BACKLOG_DATES ? wordAt(spans, columns.dates.next()) : undefined;
-    const promises: WeekPromise[] = [];
-    const activity: Activity = {
-      ...blanks.activity,
+    const promises: TwoDatePromise[] = [];
+    const activity: TwoDateActivity = {
+      ...BLANK_ACTIVITY,
       id,
       title: wordAt(titles, title),
       description: has & DESCRIBED ? wordAt(texts, columns.text.next()) : null,
@@ -71,7 +81,7 @@ export function unpackFirstVersion(packed: Static<typeof FirstChunk>): Activity[
       plannedFinish: span?.[1] || null,
       ownerId: span ? wordOrNull(names, columns.owner.nextNear(company)) : null,
       promises,
-      conflicts: conflicts.get(row) ?? blanks.activity.conflicts,
+      conflicts: conflicts.get(row) ?? [],
       deleted: (has & DELETED) !== 0,
       updatedAt: columns.updatedAt.nextNear(),
       updatedBy: wordAt(names, columns.updatedBy.nextNear(company)),
@@ -83,7 +93,7 @@ export function unpackFirstVersion(packed: Static<typeof FirstChunk>): Activity[
       promises.push(promise);
       if (!(flags & LEFT)) activity.committedWeek = promise.week;
     }
-    return mirrorPromise(activity);
+    return mirrored(activity);
   });
   if (!COLUMNS.every((name) => columns[name].isAtEnd)) throw new MalformedData('Columns differ in length');
   return activities;

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { mirrorPromise } from '../changes/applyChange';
+import { withMirror } from '../changes/steps/mirror';
 import * as validators from '../generated/validators';
+import { spanOf } from '../plan/days';
 import { blanks } from '../plan/fields';
 import { REASON_CATEGORIES, type Activity } from '../types';
 import { packActivities, unpackActivities } from './activities';
@@ -19,7 +20,8 @@ const anyId = fc.oneof(
 );
 const name = fc.constantFrom('a', 'b', 'c', 'd');
 const text = fc.oneof(name, fc.string({ unit: 'grapheme', minLength: 1 }));
-const day = fc.constantFrom('2027-01-04', '2027-01-05', '2099-12-31');
+const days = (minLength) =>
+  fc.subarray(['2027-01-04', '2027-01-05', '2027-01-06', '2027-01-09', '2027-01-11'], { minLength });
 const week = fc.constantFrom('2026-W53', '2027-W01', '2027-W02');
 const result = fc.oneof(
   fc.record({ outcome: fc.constantFrom(null, 'complete'), reason: fc.constant(null) }),
@@ -31,24 +33,22 @@ const result = fc.oneof(
 const promise = fc
   .tuple(
     result,
-    fc.record({ week, enteredIn: week, plannedStart: day, plannedFinish: day, ownerId: name, companyId: name }),
-    fc.record({ heldAtEnd: fc.boolean(), withdrawn: fc.boolean(), firmAt: fc.nat() }),
+    fc.record({ week, enteredIn: week, ownerId: name, companyId: name, locationId: name }),
+    days(1).map((days) => ({ days, ...spanOf(days) })),
+    fc.record({ left: fc.boolean(), withdrawn: fc.boolean(), firmAt: fc.nat() }),
   )
   .map((parts) => Object.assign({ ...blanks.promise }, ...parts));
 
 const anyActivity = fc
   .record({
     ...{ id: anyId, title: text, description: orNull(text), companyId: name, locationId: name, wbsId: orNull(name) },
-    ...{ plannedStart: orNull(day), plannedFinish: orNull(day), ownerId: orNull(name), committedWeek: orNull(week) },
+    ...{ days: days(0), ownerId: orNull(name), status: fc.constantFrom('backlog', 'committed') },
     ...{ crewSize: orNull(fc.nat(999)), deleted: fc.boolean(), updatedBy: name, conflicts: fc.constant([]) },
     updatedAt: fc.integer({ min: 0, max: Date.UTC(2999, 0) }),
     rev: fc.tuple(fc.integer({ min: 1, max: 999_999_999 }), name).map((parts) => parts.join('.')),
     promises: fc.uniqueArray(promise, { selector: ({ week }) => week }),
   })
-  .map((fields) => {
-    const committedWeek = fields.promises.find(({ week }) => week === fields.committedWeek)?.week ?? null;
-    return mirrorPromise({ ...blanks.activity, ...fields, committedWeek } as unknown as Activity);
-  });
+  .map((fields) => withMirror({ ...blanks.activity, ...fields } as Activity, '2027-W01', { weekStartDay: 1 }));
 
 test('ids of any shape come back as they were', () => {
   const property = fc.property(fc.array(anyId), (ids) => void expect(unpackIds(packIds(ids))).toEqual(ids));
@@ -65,9 +65,9 @@ test('so does any list of activities', () => {
 test('a chunk that lacks a column opens with that field blank', () => {
   const activities = fc.sample(anyActivity, seeded);
   const packed = packActivities(activities);
-  delete packed.columns.crewSize;
+  delete packed.columns.wbsId;
   expect(validators.packedActivities(packed)).toBe(true);
-  expect(unpackActivities(packed)).toEqual(activities.map((activity) => ({ ...activity, crewSize: null })));
+  expect(unpackActivities(packed)).toEqual(activities.map((activity) => ({ ...activity, wbsId: null })));
 });
 
 test('a field that this app does not know is carried along', () => {

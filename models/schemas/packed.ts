@@ -1,7 +1,7 @@
 // What the server sends to the app. What a column's numbers hold is checked as it is unpacked.
 import { Type, type Static, type TProperties } from '@sinclair/typebox';
 import type { ProblemCode } from '../changes/problems';
-import { Activity, Conflict, WeekPromise } from './activity';
+import { Activity, Conflict, Span, WeekPromise } from './activity';
 import { ProjectListing, Setup } from './setup';
 import { Count, Flag, List, OneOf, OrNull, Rev, Text, Week } from './values';
 
@@ -43,11 +43,12 @@ function columnsOf(fields: TProperties) {
 }
 
 export const Chunk = Type.Object({
-  version: Type.Literal(2),
+  /** Release 0.2.0 stored version 2, whose rows have two dates in place of days. */
+  version: Type.Union([Type.Literal(2), Type.Literal(3)]),
   /** Every week that has a promise. */
   weeks: Type.Array(Week),
   columns: columnsOf({ ...Activity.properties, promises: Count, seq: Count, rev: OrNull(Text) }),
-  promiseColumns: columnsOf(WeekPromise.properties),
+  promiseColumns: columnsOf({ ...WeekPromise.properties, firmDates: OrNull(Span) }),
   ids: PackedIds,
 });
 

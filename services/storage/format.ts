@@ -5,7 +5,7 @@ import { MalformedData } from '@/models/packed/dictionary';
 const FORMAT = 1;
 
 /** The highest `version` of a chunk or a history that this app reads. */
-const PACKED_VERSION = 2;
+const PACKED_VERSION = 3;
 
 /** The type of what a validator accepts. */
 export type Valid<Check> = Check extends Validator<infer Value> ? Value : never;

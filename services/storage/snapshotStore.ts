@@ -2,7 +2,7 @@ import * as validators from '@/models/generated/validators';
 import { unpackActivities } from '@/models/packed/activities';
 import { MalformedData } from '@/models/packed/dictionary';
 import { indexHistories, type LazyHistory, type PackedHistories } from '@/models/packed/histories';
-import type { Activity, Instant } from '@/models/types';
+import type { Activity, Calendar, Instant } from '@/models/types';
 import { parseStored, serialise, unlessMalformed, type Valid } from './format';
 import { keysUnder, padded } from './keys';
 import { wholeKeyOf, type ScopedStorage } from './scopedStorage';
@@ -58,9 +58,9 @@ export class SnapshotStore {
     await this.storage.remove(spare);
   }
 
-  async readChunks(chunks: readonly ChunkRef[]): Promise<Activity[][]> {
+  async readChunks(chunks: readonly ChunkRef[], calendar: Calendar): Promise<Activity[][]> {
     const texts = await this.storage.read(chunks.map((chunk) => this.chunkKey(chunk)));
-    return texts.map((text) => unpackActivities(parseStored(text, validators.packedActivities)));
+    return texts.map((text) => unpackActivities(parseStored(text, validators.packedActivities), calendar));
   }
 
   writeChunk(chunk: ChunkRef, text: string): Promise<void> {

@@ -60,8 +60,8 @@ export class Replica {
   }
 
   /** Unpacks now, so that a malformed entry throws before it is stored. The returned function applies it. */
-  prepare(entry: JournalEntry): () => void {
-    const activities = unpackActivities(entry.activities);
+  prepare(entry: JournalEntry, setup: Setup): () => void {
+    const activities = unpackActivities(entry.activities, (entry.setup ?? setup).project);
     const histories = new Map(indexHistories(entry.histories));
     return () => {
       this.cursor = entry.cursor;

@@ -72,10 +72,10 @@ export class Snapshot {
         known?.head ?? this.store.readHead(name, listing),
         this.store.readJournal(name, known?.journalEntries ?? 0, listing),
       ]);
-      const steps = journal.map(([entry]) => this.replica.prepare(entry));
+      const steps = journal.map(([entry]) => this.replica.prepare(entry, head.setup));
       // A plan that is on screen is replaced in one step, never by a part of the next one.
       const onScreen = !known && this.replica.isLoaded;
-      const chunks = onScreen ? await this.store.readChunks(head.chunks) : undefined;
+      const chunks = onScreen ? await this.store.readChunks(head.chunks, head.setup.project) : undefined;
 
       if (!known) this.restart(name, head, chunks);
       for (const step of steps) step();
@@ -92,7 +92,8 @@ export class Snapshot {
       const unread = stored.head.chunks.filter((chunk) => !replica.chunkIds.has(chunk.name));
       const wanted = unread.filter((chunk) => !week || chunk.weeks.includes(week));
       for (const group of slicesOf(wanted, CHUNKS_PER_READ)) {
-        (await this.store.readChunks(group)).forEach((rows, index) => replica.addChunk(group[index], rows));
+        const read = await this.store.readChunks(group, (replica.setup ?? stored.head.setup).project);
+        read.forEach((rows, index) => replica.addChunk(group[index], rows));
       }
       replica.noteLoaded(week, wanted.length === unread.length);
     });
@@ -105,7 +106,7 @@ export class Snapshot {
     const setup = changedSetup(replica.setup, difference);
     const entry: JournalEntry = { cursor, setup, activities, histories, settled };
     if (cursor === replica.cursor && !entry.setup && settled.length === 0) return;
-    const apply = replica.prepare(entry);
+    const apply = replica.prepare(entry, replica.setup);
     if (stored) this.countJournalEntry(await this.store.writeJournal(stored.name, stored.journalEntries, entry));
     apply();
   }

@@ -1,0 +1,80 @@
+// Turns what releases 0.1.0 and 0.2.0 stored into today's tasks. Each promise goes on counting as it did, but for work
+// that was counted as complete twice.
+import { withMirror } from '../changes/steps/mirror';
+import type { Revert } from '../changes/undo';
+import { daysOfSpan, inOrder, spanOf } from '../plan/days';
+import { blanks } from '../plan/fields';
+import type { WorkCalendar } from '../plan/workingDays';
+import { isDone, promiseFor } from '../ppc/promises';
+import type { Activity, Day, Week, WeekPromise } from '../types';
+import type { TwoDateActivity, TwoDatePromise } from './twoDates';
+
+export const countsAsComplete = ({ outcome, cutShort, doneIn }: TwoDatePromise): boolean =>
+  outcome === 'complete' && !cutShort && !doneIn;
+
+function promiseInDays(old: TwoDatePromise, of: TwoDateActivity, thisWeek: Week, calendar: WorkCalendar): WeekPromise {
+  const { heldAtEnd, resultCleared, firmDates, cameBackFrom: _, ...kept } = old;
+  const { week } = old;
+  const days = daysOfSpan(old, calendar);
+  const isCurrent = of.committedWeek === week;
+  const sawWeekEnd = heldAtEnd || (resultCleared && week < thisWeek);
+  const left = !isCurrent && (old.doneIn !== null || !(old.outcome || sawWeekEnd));
+  const firstComplete = countsAsComplete(old) && of.promises.find(countsAsComplete)?.week;
+  return {
+    ...blanks.promise,
+    ...kept,
+    days,
+    ...spanOf(days),
+    // Every week showed the activity's own.
+    locationId: of.locationId,
+    crewSize: of.crewSize,
+    enteredIn: sawWeekEnd && old.enteredIn > week ? week : old.enteredIn,
+    left,
+    withdrawn: old.withdrawn && left && !of.deleted,
+    // A cut's days went to another activity and cannot come back, so this only marks a miss that needs its reason.
+    cutFrom: left && resultCleared && !old.cutShort ? days.length : 0,
+    doneIn: firstComplete && firstComplete !== week ? firstComplete : old.doneIn,
+    firmDays: firmDates && daysOfSpan(firmDates, calendar),
+  };
+}
+
+/** `thisWeek` is that of the activity's last change. The parts of a split stay separate tasks. */
+export function inDays(given: TwoDateActivity, thisWeek: Week, calendar: WorkCalendar): Activity {
+  const old = { ...given, promises: [...given.promises].sort((a, b) => (a.week < b.week ? -1 : 1)) };
+  const { doneIn, ...kept } = old;
+  const promises = old.promises.map((promise) => promiseInDays(promise, old, thisWeek, calendar));
+  const current = promises.find(({ week }) => week === old.committedWeek);
+  const planned = current?.days ?? daysOfSpan(old, calendar);
+  const isAlreadyDone = Boolean(current ? current.doneIn : doneIn);
+  const done = promises.filter(isDone).flatMap(({ days }) => days);
+  const days = inOrder([...done, ...(isAlreadyDone ? [] : planned)]);
+  const overruled = isAlreadyDone ? { days: planned, reason: null } : null;
+  return withMirror({ ...blanks.activity, ...kept, promises, days, overruled }, thisWeek, calendar);
+}
+
+type Altered = Revert['fields'];
+
+/** The days that the holder had before two dates were altered, and those that it has now. */
+function daysAltered(holder: Activity | WeekPromise, altered: Altered, calendar: WorkCalendar): Altered {
+  if (!altered.plannedStart && !altered.plannedFinish) return {};
+  const was = (field: 'plannedStart' | 'plannedFinish'): Day | null =>
+    altered[field] ? (altered[field][0] as Day | null) : holder[field];
+  const days = daysOfSpan({ plannedStart: was('plannedStart'), plannedFinish: was('plannedFinish') }, calendar);
+  return { days: [days, holder.days] };
+}
+
+/** How to show an Undo that 0.2.0 queued. Only those have a `week`. */
+export function revertInDays(activity: Activity, revert: Revert, calendar: WorkCalendar): Revert {
+  if (!('week' in revert)) return revert;
+  const { fields } = revert;
+  const [wasIn, wentTo] = fields.committedWeek ?? [];
+  const promises = Object.entries(revert.promises ?? {}).map(([week, altered]) => {
+    const promise = promiseFor(activity, week);
+    if (!altered || !promise) return [week, altered];
+    const leavesAgain = week === wentTo && !promise.outcome && promise.enteredIn <= week;
+    const left = week === wasIn ? { left: [false, true] } : leavesAgain ? { left: [true, false] } : {};
+    return [week, { ...altered, ...daysAltered(promise, altered, calendar), ...left }];
+  });
+  const days = daysAltered(activity, fields, calendar);
+  return { at: revert.at, fields: { ...fields, ...days }, promises: Object.fromEntries(promises) };
+}
