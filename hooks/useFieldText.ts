@@ -10,7 +10,7 @@ import { type Format, useFormat } from './useFormat';
 import { useSetup } from './useProject';
 import { useTranslation } from './useTranslation';
 
-type Value = string | number | boolean | readonly number[] | null | undefined;
+type Value = string | number | boolean | readonly (number | string)[] | null | undefined;
 
 export interface FieldText {
   /** The label of a history field, or of any key of a change's `set`. */
@@ -49,6 +49,8 @@ export function fieldText(t: TFunction, format: Format, setup: Setup): FieldText
       case 'plannedStart':
       case 'plannedFinish':
         return isDay(text) ? format.day(text) : text;
+      case 'days':
+        return format.days(text.split(','));
       case 'committedWeek':
       case 'dismissedMiss':
         return week(text);

@@ -6,12 +6,11 @@ import { useActivityForm } from '@/components/activity/useActivityForm';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useLeaveGuard } from '@/components/activity/useLeaveGuard';
-import { useCanEditWorkOf, useProjectState } from '@/hooks/useProject';
+import { useCanEditWorkOf, useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { restore } from '@/models/changes/drafts';
-import { formValuesOf } from '@/models/moves/activityForm';
-import { commitmentsIn } from '@/models/ppc/promises';
-import type { Destination } from '@/models/moves/relocation';
+import { datesLock, formValuesOf, shownInForm } from '@/models/moves/activityForm';
+import { cardToShow } from '@/models/plan/taskWeeks';
 import type { Activity, Week } from '@/models/types';
 
 import { ActivityFacts } from './ActivityFacts';
@@ -23,6 +22,7 @@ import { HistoryLog } from './HistoryLog';
 import type { RunAction } from './MarkButtons';
 import { MoreActions } from './MoreActions';
 import { PromisePanel } from './PromisePanel';
+import { TaskWeeks } from './TaskWeeks';
 
 interface Props {
   activity: Activity;
@@ -37,32 +37,38 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
   const text = useFieldText();
   const actions = useActivityActions();
   const thisWeek = useProjectState((state) => state.thisWeek);
+  const today = useProjectState((state) => state.today);
+  const calendar = useSetup().project;
   const hasRight = useCanEditWorkOf(activity.companyId);
   const canEdit = hasRight && !activity.deleted;
 
+  const shownWeek = week ?? activity.committedWeek ?? thisWeek;
+  const commitment = useMemo(
+    () => cardToShow(activity, shownWeek, thisWeek, calendar),
+    [activity, shownWeek, thisWeek, calendar],
+  );
+  // From a faded card, the form and the moves act on the work where it is now.
+  const workWeek = commitment?.movedOn ? activity.committedWeek : (commitment?.promise.week ?? null);
+  const task = useMemo(
+    () => ({ activity, week: workWeek, calendar, today, thisWeek }),
+    [activity, workWeek, calendar, today, thisWeek],
+  );
+
   // An untouched form follows the plan. From the first keystroke it keeps the activity as the user saw it.
-  const [seen, setSeen] = useState(activity);
-  const target = { seen, latest: activity };
-  const { form, submit, followCompany } = useActivityForm(target, formValuesOf(seen));
+  const [seen, setSeen] = useState(task);
+  const target = { seen, latest: task };
+  const { form, submit, followCompany } = useActivityForm(target, formValuesOf(shownInForm(seen)));
   const { isDirty } = form.formState;
-  if (!isDirty && seen !== activity) setSeen(activity);
+  if (!isDirty && seen !== task) setSeen(task);
   const leave = useLatestCallback(useLeaveGuard(isDirty));
 
   // The status answers a tap first; the history, further down, follows.
   const forHistory = useDeferredValue(activity);
-  const shownWeek = week ?? activity.committedWeek ?? thisWeek;
-  const [commitment] = useMemo(
-    () =>
-      [shownWeek, activity.committedWeek].flatMap((each) => (each ? commitmentsIn([activity], each, thisWeek) : [])),
-    [activity, shownWeek, thisWeek],
-  );
-  const currentWeek = commitment?.movedOn ? activity.committedWeek : null;
+  const lock = datesLock(task);
 
   // Whatever was typed is saved first, so that an owner just chosen counts for Commit.
   const run: RunAction = useLatestCallback(async (action) => (await submit()) && action());
   const save = useLatestCallback(() => submit(t('activity.done.saved')));
-  const commit = (destination: NonNullable<Destination>): unknown =>
-    run(async () => (await actions.moveTo(activity, destination)) && onShowWeek(destination.week));
   const bringBack = (): Promise<boolean> =>
     actions.save([restore(activity)], { message: t('activity.done.restored', { title: activity.title }) });
   // Typed text stays in view even if the right to save it is lost meanwhile.
@@ -88,24 +94,22 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
           }
         />
       )}
-      {commitment && <PromisePanel commitment={commitment} run={canEdit ? run : undefined} />}
-      {currentWeek && (
-        <Banner
-          tone="info"
-          icon="arrow-redo-outline"
-          message={t('activity.detail.nowIn', { week: text.week(currentWeek) })}
-          action={{ label: t('activity.action.showWeek'), onPress: () => onShowWeek(currentWeek) }}
-        />
+      {commitment && <PromisePanel commitment={commitment} run={run} />}
+      {(!commitment || activity.status === 'backlog') && !activity.deleted && (
+        <BacklogPanel {...{ activity, shownWeek, onShowWeek }} control={form.control} run={canEdit ? run : undefined} />
       )}
-      {activity.committedWeek === null && !activity.deleted && (
-        <BacklogPanel {...{ activity, shownWeek }} control={form.control} onCommit={canEdit ? commit : undefined} />
-      )}
-      {canEdit && <MoreActions {...{ activity, shownWeek, run, onShowWeek }} onDeleted={leave} />}
+      {canEdit && <MoreActions {...{ task, shownWeek, run, onShowWeek }} onDeleted={leave} />}
+      <TaskWeeks task={task} shownWeek={commitment?.promise.week ?? shownWeek} onShowWeek={onShowWeek} />
       <BelowTheFold>
         {showsForm ? (
-          <ActivityFields control={form.control} onCompanyChosen={followCompany} onSubmit={save} />
+          <ActivityFields
+            control={form.control}
+            onCompanyChosen={followCompany}
+            onSubmit={save}
+            datesLockedBy={lock && t(`activity.detail.datesLock.${lock}`)}
+          />
         ) : (
-          <ActivityFacts activity={activity} />
+          <ActivityFacts activity={shownInForm(task)} />
         )}
         {activity.reference ? (
           <Text selectable variant="small" secondary>

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { type Control, Controller, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { DateField, Select, TextField, type TextFieldProps, View } from '@/components/ui';
+import { DateField, Select, Text, TextField, type TextFieldProps, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type FormField, type FormValues, isWholeNumber } from '@/models/moves/activityForm';
@@ -13,6 +13,8 @@ interface Props {
   control: Control<FormValues>;
   onCompanyChosen: (companyId: string) => void;
   onSubmit: () => void;
+  /** Makes the dates read-only, and says why. */
+  datesLockedBy?: string;
 }
 
 /** One column on a phone, two on a wide screen. */
@@ -20,6 +22,7 @@ export const ActivityFields = memo(function ActivityFields({
   control,
   onCompanyChosen,
   onSubmit,
+  datesLockedBy,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [companyId, ownerId] = useWatch({ control, name: ['companyId', 'ownerId'] });
@@ -77,6 +80,7 @@ export const ActivityFields = memo(function ActivityFields({
           ref={field.ref}
           label={t(`activity.field.${name}`)}
           value={field.value || null}
+          disabled={Boolean(datesLockedBy)}
           onChange={(day) => field.onChange(day ?? '')}
           error={fieldState.error?.message}
           style={styles.short}
@@ -93,6 +97,11 @@ export const ActivityFields = memo(function ActivityFields({
         {dated('plannedFinish')}
         {typed('crewSize', { style: styles.short })}
       </View>
+      {datesLockedBy ? (
+        <Text variant="small" secondary>
+          {datesLockedBy}
+        </Text>
+      ) : null}
       <View style={styles.row}>
         {chosen('ownerId')}
         {chosen('companyId')}

@@ -7,6 +7,8 @@ import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Commitment } from '@/models/ppc/promises';
 
+import { useMarkRights } from './useMarkRights';
+
 /** Lets a screen do something of its own around an action, such as saving its form first. */
 export type RunAction = (action: () => unknown) => void;
 
@@ -20,13 +22,14 @@ interface Props {
 
 /**
  * Complete and Incomplete for one week's promise, or Undo once it is marked. Undo never takes the place of Complete,
- * where a double tap would press it. Work that is already done can only be taken back.
+ * where a double tap would press it. It offers only what the user may do.
  */
-export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactElement {
+export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactElement | null {
   const { t } = useTranslation();
   const actions = useActivityActions();
-  const { activity, promise, standing, movedOn } = commitment;
+  const { activity, promise, standing } = commitment;
   const { week, outcome } = promise;
+  const rights = useMarkRights(commitment);
 
   const button = (label: string, action: () => unknown, look: Look): ReactElement => (
     <Button
@@ -38,13 +41,7 @@ export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactE
     />
   );
 
-  if (standing === 'done') {
-    return (
-      <View style={[styles.buttons, style]}>
-        {button(t('moves.action.takeBack'), () => actions.takeBack(activity), LOOKS.undo)}
-      </View>
-    );
-  }
+  if (standing === 'done' || !rights.mark) return null;
   if (!outcome) {
     return (
       <View style={[styles.buttons, style]}>
@@ -53,11 +50,12 @@ export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactE
       </View>
     );
   }
-  const replan = outcome === 'incomplete' && !movedOn && actions.replanAction(activity, week);
+  const replan = actions.replanAction(activity, week);
+  if (!replan && !rights.undo) return null;
   return (
     <View style={[styles.buttons, style]}>
       {replan && button(replan.label, replan.onPress, LOOKS.replan)}
-      {button(t('common.undo'), () => actions.reopen(activity, week), LOOKS.undo)}
+      {rights.undo && button(t('common.undo'), () => actions.reopen(activity, week), LOOKS.undo)}
     </View>
   );
 }

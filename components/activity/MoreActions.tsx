@@ -6,23 +6,25 @@ import { space } from '@/constants/theme';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useTranslation } from '@/hooks/useTranslation';
 import { remove } from '@/models/changes/drafts';
+import { daysToCarry, type Task } from '@/models/moves/moveDays';
+import type { PlaceMode } from '@/models/moves/placeForm';
 import { isDeletable } from '@/models/ppc/promises';
-import type { Activity, Week } from '@/models/types';
+import type { Week } from '@/models/types';
 
 import type { RunAction } from './MarkButtons';
-import { type PlaceMode, PlaceSheet } from './PlaceSheet';
+import { PlaceSheet } from './PlaceSheet';
 
 interface Props {
-  activity: Activity;
+  task: Task;
   shownWeek: Week;
   run: RunAction;
   onShowWeek: (week: Week) => void;
   onDeleted: () => void;
 }
 
-/** Move, Duplicate, To backlog and Delete. */
+/** Days left, Move, Duplicate, To backlog and Delete. */
 export const MoreActions = memo(function MoreActions({
-  activity,
+  task,
   shownWeek,
   run,
   onShowWeek,
@@ -31,6 +33,8 @@ export const MoreActions = memo(function MoreActions({
   const { t } = useTranslation();
   const actions = useActivityActions();
   const [placing, setPlacing] = useState<PlaceMode | null>(null);
+  const { activity, week } = task;
+  const toBacklog = (): Promise<boolean> => actions.move({ ...actions.task(activity, week), kind: 'toBacklog' });
 
   async function deleteIt(): Promise<void> {
     const message = t('activity.done.deleted', { title: activity.title });
@@ -39,27 +43,26 @@ export const MoreActions = memo(function MoreActions({
 
   return (
     <View style={styles.chips}>
+      {daysToCarry(task).length > 0 && (
+        <Chip icon="hourglass-outline" label={t('moves.daysLeft')} onPress={() => run(() => setPlacing('carry'))} />
+      )}
       <Chip icon="move-outline" label={t('activity.action.move')} onPress={() => run(() => setPlacing('move'))} />
       <Chip
         icon="copy-outline"
         label={t('activity.action.duplicate')}
         onPress={() => run(() => setPlacing('duplicate'))}
       />
-      {activity.committedWeek !== null && (
-        <Chip
-          icon="file-tray-outline"
-          label={t('activity.action.toBacklog')}
-          onPress={() => run(() => actions.moveTo(activity, null))}
-        />
+      {week && activity.status !== 'backlog' && (
+        <Chip icon="file-tray-outline" label={t('activity.action.toBacklog')} onPress={() => run(toBacklog)} />
       )}
       {isDeletable(activity) && <Chip icon="trash-outline" label={t('common.delete')} onPress={() => run(deleteIt)} />}
       {placing && (
         <PlaceSheet
           mode={placing}
-          activity={activity}
-          week={activity.committedWeek ?? shownWeek}
+          task={actions.task(activity, week)}
+          shownWeek={shownWeek}
           onClose={() => setPlacing(null)}
-          onMoved={(destination) => destination && onShowWeek(destination.week)}
+          onMoved={onShowWeek}
         />
       )}
     </View>

@@ -6,7 +6,8 @@ import { useLeaveGuard } from '@/components/activity/useLeaveGuard';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formValuesOf } from '@/models/moves/activityForm';
-import { suggestStart } from '@/models/moves/spans';
+import { firstOpenDay } from '@/models/moves/suggestions';
+import { firstDayOf } from '@/models/plan/weeks';
 import { editableCompanies } from '@/models/plan/rights';
 import { defaultOwnerId } from '@/models/plan/owners';
 import { live } from '@/models/plan/setup';
@@ -21,7 +22,13 @@ import { useHandedEntry } from './fullForm';
 const onlyId = (rows: { id: string }[]): string | undefined => (rows.length === 1 ? rows[0].id : undefined);
 
 /** The full form for a new activity. `week` is the one shown on the board. */
-export function NewActivity({ week, onClose }: { week: Week | undefined; onClose: () => void }): ReactElement {
+export function NewActivity({
+  week: shownWeek,
+  onClose,
+}: {
+  week: Week | undefined;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const sync = useProjectSync();
   const setup = useSetup();
@@ -30,6 +37,7 @@ export function NewActivity({ week, onClose }: { week: Week | undefined; onClose
   const today = useProjectState((state) => state.today);
   const thisWeek = useProjectState((state) => state.thisWeek);
   const calendar = setup.project;
+  const week = shownWeek ?? thisWeek;
   const companies = editableCompanies(setup, me);
   const locations = live(setup.locations);
 
@@ -52,7 +60,8 @@ export function NewActivity({ week, onClose }: { week: Week | undefined; onClose
     const typed = form.getValues();
     const start =
       typed.plannedStart ||
-      suggestStart({ plannedStart: null, committedWeek: null }, week ?? thisWeek, calendar, today);
+      firstOpenDay(week, calendar, today) ||
+      (week === thisWeek ? today : firstDayOf(week, calendar));
     const fill = { shouldDirty: true };
     form.setValue('plannedStart', start, fill);
     form.setValue('plannedFinish', typed.plannedFinish || start, fill);

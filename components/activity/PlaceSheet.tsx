@@ -1,81 +1,92 @@
 import { type ReactElement, useState } from 'react';
 
 import { Banner, Button, Segmented, Select, Sheet } from '@/components/ui';
-import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFormat } from '@/hooks/useFormat';
-import { usePlan, useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { type Destination, type LaneChange, wholeFrom } from '@/models/moves/relocation';
-import { shiftedTo, splitAtWeekEnd, suggestStart } from '@/models/moves/spans';
-import type { Activity, Span, Week } from '@/models/types';
+import type { Editable } from '@/models/changes/drafts';
+import { daysToCarry, type Task } from '@/models/moves/moveDays';
+import type { Move } from '@/models/moves/moveTypes';
+import { firstOffer, type PlaceMode } from '@/models/moves/placeForm';
+import type { Week } from '@/models/types';
 
-import { restText, spanText } from './moveText';
-import { SpanPicker } from './SpanPicker';
+import { DestinationPicker } from './DestinationPicker';
+import { restText } from './moveText';
+import { useActivityActions } from './useActivityActions';
 import { useOptions } from './useOptions';
-
-export type PlaceMode = 'move' | 'duplicate';
 
 interface Props {
   mode: PlaceMode;
-  activity: Activity;
-  /** The week to offer first. */
-  week: Week;
+  task: Task;
+  /** The week to offer for work that has no card. */
+  shownWeek: Week;
   onClose: () => void;
-  onMoved: (destination: Destination) => void;
+  onMoved: (week: Week) => void;
 }
 
 /** The board's drag as a form: moves the activity, or a copy of it, to any week, day and lane. */
-export function PlaceSheet({ mode, activity, week, onClose, onMoved }: Props): ReactElement {
+export function PlaceSheet({ mode, task, shownWeek, onClose, onMoved }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const actions = useActivityActions();
-  const calendar = useSetup().project;
-  const today = useProjectState((state) => state.today);
-  const moving = mode === 'move';
-  const plan = usePlan((whole) => whole);
-  const [span, setSpan] = useState((): Span => {
-    const start = suggestStart(activity, week, calendar, today);
-    return moving ? wholeFrom(start, activity, plan) : shiftedTo(start, activity, calendar);
-  });
-  const split = splitAtWeekEnd(span, calendar);
-  const [where, setWhere] = useState<'week' | 'backlog'>(moving || activity.committedWeek ? 'week' : 'backlog');
-  const [lane, setLane] = useState<LaneChange>({});
+  const copying = mode === 'duplicate';
+  // The move is of the task as it was shown, so it stops if somebody has moved or marked it since.
+  const [seen] = useState(task);
+  const { activity, week } = seen;
+  const [to, setTo] = useState(() => firstOffer(mode, seen, shownWeek));
+  const [where, setWhere] = useState<'week' | 'backlog'>(!copying || week ? 'week' : 'backlog');
+  const [edits, setEdits] = useState<Editable>({});
   const [busy, setBusy] = useState(false);
   const options = useOptions(activity.companyId, null);
 
+  const card = { activity, week, edits };
+  const move: Move = copying
+    ? { ...card, kind: 'copy', to: where === 'week' ? to : null }
+    : where === 'week'
+      ? { ...card, kind: 'place', to }
+      : { ...card, kind: 'toBacklog' };
+  const preview = actions.preview(move);
+  const moved = typeof preview === 'string' ? undefined : preview;
+
   async function submit(): Promise<void> {
-    const destination = where === 'week' ? { week: split.week, ...span } : null;
     setBusy(true);
-    const saved = await (moving ? actions.moveTo : actions.duplicateTo)(activity, destination, lane);
+    const saved = await actions.move(move);
     setBusy(false);
-    if (saved && moving) onMoved(destination);
+    if (saved && !copying && moved?.week) onMoved(moved.week);
     if (saved) onClose();
   }
 
-  const verb = moving ? 'moveTo' : 'copyTo';
-  const label =
-    where === 'week'
-      ? t(`activity.place.${verb}`, { dates: spanText(format, split.promised) })
-      : t(`activity.place.${verb}Backlog`);
+  const verb = copying ? 'copyTo' : 'moveTo';
+  const dates = format.days(moved?.promised.length ? moved.promised : [to.start]);
+  const label = where === 'week' ? t(`activity.place.${verb}`, { dates }) : t(`activity.place.${verb}Backlog`);
+  const isMiss = !copying && daysToCarry(seen).length > 0;
 
   return (
     <Sheet
       title={t(`activity.place.${mode}Title`)}
       onClose={onClose}
-      footer={<Button label={label} busy={busy} onPress={submit} />}
+      footer={
+        <>
+          {typeof preview === 'string' && !busy && <Banner message={t(`moves.obstacle.${preview}`)} lines={4} />}
+          <Button label={label} busy={busy} disabled={!moved} onPress={submit} />
+        </>
+      }
     >
-      <Segmented
-        label={t('activity.place.where')}
-        value={where}
-        options={[
-          { value: 'week', label: t('activity.place.aWeek') },
-          { value: 'backlog', label: t('common.status.backlog') },
-        ]}
-        onChange={setWhere}
-      />
-      {where === 'week' && <SpanPicker value={span} onChange={setSpan} />}
-      {where === 'week' && split.rest && (
-        <Banner tone="info" icon="arrow-forward-outline" message={restText(t, format, split.rest)} />
+      {mode !== 'carry' && (
+        <Segmented
+          label={t('activity.place.where')}
+          value={where}
+          options={[
+            { value: 'week', label: t('activity.place.aWeek') },
+            { value: 'backlog', label: t('common.status.backlog') },
+          ]}
+          onChange={setWhere}
+        />
+      )}
+      {where === 'week' && (
+        <DestinationPicker value={to} onChange={setTo} lengthLabel={t(isMiss ? 'moves.daysLeft' : 'moves.length')} />
+      )}
+      {where === 'week' && moved?.rest[0] && (
+        <Banner tone="info" icon="arrow-forward-outline" message={restText(t, format, moved.rest)} />
       )}
       {(['locationId', 'companyId'] as const).map(
         (field) =>
@@ -83,9 +94,9 @@ export function PlaceSheet({ mode, activity, week, onClose, onMoved }: Props): R
             <Select
               key={field}
               label={t(`activity.field.${field}`)}
-              value={lane[field] ?? activity[field]}
+              value={edits[field] ?? task.activity[field]}
               options={options[field]}
-              onChange={(id) => setLane({ ...lane, [field]: id })}
+              onChange={(id) => setEdits({ ...edits, [field]: id })}
             />
           ),
       )}

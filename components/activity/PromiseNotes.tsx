@@ -2,18 +2,21 @@ import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui';
 import { useFieldText } from '@/hooks/useFieldText';
-import { usePlan } from '@/hooks/useProject';
+import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { continues } from '@/models/moves/remainders';
-import type { Commitment } from '@/models/ppc/promises';
+import { type Commitment, continues, isCutShort } from '@/models/ppc/promises';
 import type { Reason } from '@/models/types';
+
+import { restText } from './moveText';
 
 /** What a card's marks mean, in sentences. Most promises have none. */
 export function PromiseNotes({ commitment }: { commitment: Commitment }): ReactElement {
   const { t } = useTranslation();
   const text = useFieldText();
-  const goesOn = usePlan((plan) => continues(commitment, plan));
-  const { outcome, doneIn, cutShort, slipped, slippedDays, slipReason, addedAfter } = commitment.promise;
+  const format = useFormat();
+  const { activity, promise } = commitment;
+  const { outcome, doneIn, slipped, slippedDays, slipReason, addedAfter, plannedFinish } = promise;
+  const cutShort = isCutShort(promise);
   const because = (said: string, reason: Reason | null): string =>
     [said, reason && text.value('reason', reason.category), reason?.note].filter(Boolean).join(' · ');
 
@@ -23,7 +26,12 @@ export function PromiseNotes({ commitment }: { commitment: Commitment }): ReactE
     cutShort ? t('moves.note.cutShort') : slipped && because(slip, slipReason),
     cutShort && outcome === 'complete' && t('moves.note.partComplete'),
     addedAfter && t('moves.note.addedAfter'),
-    goesOn && t('moves.note.continues'),
+    continues(commitment) &&
+      restText(
+        t,
+        format,
+        activity.days.filter((day) => day > plannedFinish),
+      ),
   ];
   return (
     <>

@@ -6,7 +6,7 @@ import { space } from '@/constants/theme';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
-import { useProjectState } from '@/hooks/useProject';
+import { useProjectState, useReadOnly } from '@/hooks/useProject';
 import { askReason } from '@/hooks/useReasonQuestion';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type Commitment, missReasonOf } from '@/models/ppc/promises';
@@ -16,11 +16,11 @@ import { MarkButtons, type RunAction } from './MarkButtons';
 import { PromiseNotes } from './PromiseNotes';
 import { standingLook } from './standingLook';
 import { StatusPanel } from './StatusPanel';
+import { useMarkRights } from './useMarkRights';
 
 interface Props {
   commitment: Commitment;
-  /** Left out for someone who may not edit. */
-  run?: RunAction;
+  run: RunAction;
 }
 
 /** How one week's promise stands, with its reason and its status buttons. */
@@ -33,7 +33,9 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
   const { activity, promise } = commitment;
   const { week } = promise;
   const reason = missReasonOf(promise);
-  const dates = format.range(promise.plannedStart, promise.plannedFinish);
+  const mayChange = useMarkRights(commitment).change;
+  const allDone = !useReadOnly() && actions.allDoneAction(activity, week);
+  const dates = format.days(promise.days);
   const when = t('activity.weekLabel', { dates, number: week.slice(-2) });
 
   const correct = (next: Reason): Promise<boolean> => actions.correctReason(activity, week, next);
@@ -45,8 +47,8 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
       detail={`${when} · ${text.value('ownerId', promise.ownerId)}`}
     >
       <PromiseNotes commitment={commitment} />
-      {reason && !run && <Text bold>{text.value('reason', reason.category)}</Text>}
-      {reason && run && (
+      {reason && !mayChange && <Text bold>{text.value('reason', reason.category)}</Text>}
+      {reason && mayChange && (
         <View style={styles.reason}>
           <Select
             label={text.name('reason')}
@@ -64,7 +66,10 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
         </View>
       )}
       {reason?.note ? <Text selectable>{reason.note}</Text> : null}
-      {run && <MarkButtons commitment={commitment} run={run} />}
+      <MarkButtons commitment={commitment} run={run} />
+      {allDone && (
+        <Button variant="secondary" icon="checkmark-done" label={allDone.label} onPress={() => run(allDone.onPress)} />
+      )}
     </StatusPanel>
   );
 });

@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import type { Format } from '@/hooks/useFormat';
-import type { Moved, ReasonNeed } from '@/models/moves/moveTypes';
-import { isFarFrom } from '@/models/moves/relocation';
-import { datesOf } from '@/models/moves/spans';
-import type { Activity, Span } from '@/models/types';
+import { sameItems } from '@/models/lists';
+import type { Answers, Moved, ReasonNeed } from '@/models/moves/moveTypes';
+import { isFarFrom } from '@/models/moves/suggestions';
+import type { Days } from '@/models/plan/days';
+import { promiseFor } from '@/models/ppc/promises';
+import type { Activity } from '@/models/types';
 
 import type { Tools } from './actions/tools';
 
@@ -15,11 +17,9 @@ type Sentence = string | false | null | undefined;
 
 export const sentences = (parts: Sentence[]): string => parts.filter(Boolean).join('. ');
 
-export const spanText = (format: Format, span: Span): string => format.range(span.plannedStart, span.plannedFinish);
-
-/** `Continues 11–12 Jan in the backlog` */
-export const restText = (t: TFunction, format: Format, rest: Span): string =>
-  t('moves.continues', { dates: spanText(format, rest) });
+/** `Continues 11–12 Jan`, or nothing for no days. */
+export const restText = (t: TFunction, format: Format, rest: Days): string =>
+  rest.length > 0 ? t('moves.continues', { dates: format.days(rest) }) : '';
 
 export const skippedText = (t: TFunction, count: number): Sentence => count > 0 && t('moves.many.skipped', { count });
 
@@ -27,47 +27,64 @@ export const skippedText = (t: TFunction, count: number): Sentence => count > 0 
 export const nameOf = (t: TFunction, about: readonly Activity[]): string =>
   about.length === 1 ? about[0].title : t('moves.many.activities', { count: about.length });
 
-function whereItWent({ t, format, text, latest }: Tools, { activity, split, copied, pushedOut }: Moved): string {
-  if (pushedOut) return t('moves.done.pushedOut', { dates: spanText(format, pushedOut) });
-  if (!split) return t(copied ? 'activity.done.copiedToBacklog' : 'activity.done.toBacklog');
-  const dates = spanText(format, split.promised);
-  if (copied) return t('activity.done.copied', { dates });
-  if (!activity.committedWeek) return t('activity.done.committed', { dates });
-  const { ownerId } = latest(activity);
-  if (ownerId === activity.ownerId) return t('activity.done.moved', { dates });
-  return t('activity.done.movedToOwner', { dates, owner: text().value('ownerId', ownerId) });
+function whereItWent({ t, format }: Tools, moved: Moved, { leave }: Answers): Sentence[] {
+  const { activity, after, week, promised, rest, copied } = moved;
+  const [dates, goesOn] = [format.days(promised), restText(t, format, rest)];
+  const hasSameDays = sameItems(activity.days, after.days);
+  if (copied) return week ? [t('activity.done.copied', { dates }), goesOn] : [t('activity.done.copiedToBacklog')];
+  if (leave === 'continue') return [t('moves.done.stays'), restText(t, format, [...promised, ...rest])];
+  if (week) {
+    const wasPromised = promiseFor(activity, week)?.left === false;
+    if (wasPromised && hasSameDays) return [];
+    const isCommitted = hasSameDays || activity.status === 'backlog';
+    return [t(isCommitted ? 'activity.done.committed' : 'activity.done.moved', { dates }), goesOn];
+  }
+  const isBacklogged = after.status === 'backlog' && activity.status !== 'backlog';
+  if (hasSameDays || rest.length === 0) return [isBacklogged && t('activity.done.toBacklog')];
+  return [t(isBacklogged ? 'moves.done.pushedOut' : 'moves.done.planned', { dates: format.days(rest) })];
 }
 
-function oneMoved(tools: Tools, moved: Moved): Sentence[] {
+function whatElseChanged({ t, text }: Tools, { activity, after, copied }: Moved): Sentence[] {
+  const now = (field: 'companyId' | 'locationId' | 'ownerId'): Sentence =>
+    activity[field] &&
+    after[field] !== activity[field] &&
+    t(`moves.now.${field}`, { name: text().value(field, after[field]) });
+  const [was, count] = [activity.days.length, after.days.length];
+  const hasNewLength = !copied && was > 0 && count > 0 && count !== was;
+  return [hasNewLength && t('moves.now.length', { count, was }), now('companyId'), now('locationId'), now('ownerId')];
+}
+
+function oneMoved(tools: Tools, moved: Moved, answers: Answers): Sentence[] {
   const { t, format } = tools;
-  const { activity, split, copied, missed } = moved;
-  const own = split && !copied && isFarFrom(activity, split.promised.plannedStart) && datesOf(activity);
+  const { activity, promised, copied, missed } = moved;
+  const isFar = !copied && promised.length > 0 && isFarFrom(activity, promised[0]);
   return [
-    whereItWent(tools, moved),
-    split?.rest && restText(t, format, split.rest),
-    own && t('moves.done.farFrom', { dates: spanText(format, own) }),
+    ...whereItWent(tools, moved, answers),
+    ...whatElseChanged(tools, moved),
+    isFar && t('moves.done.farFrom', { dates: format.days(activity.days) }),
     missed && t('moves.done.missed'),
-    !copied && activity.doneIn && t('moves.done.alreadyDone'),
   ];
 }
 
-function manyMoved(t: TFunction, verb: Verb, moved: readonly Moved[]): Sentence[] {
-  const continuing = moved.filter(({ split, pushedOut }) => split?.rest ?? pushedOut).length;
+function manyMoved(t: TFunction, verb: Verb, moved: readonly Moved[], { leave }: Answers): Sentence[] {
+  const continuing = verb === 'toBacklog' ? 0 : moved.filter(({ rest }) => rest.length > 0).length;
   const missed = moved.filter((each) => each.missed).length;
   const copies = moved.filter(({ copied }) => copied).length;
+  const staying = leave === 'continue' ? moved.filter(({ after }) => after.status !== 'backlog').length : 0;
+  const others = moved.length - copies - staying;
   return [
-    copies < moved.length && t(`moves.many.${verb}`, { count: moved.length - copies }),
+    // A miss among the cards to copy is carried instead.
+    others > 0 && t(`moves.many.${verb === 'copied' ? 'carried' : verb}`, { count: others }),
     copies > 0 && t('moves.many.copied', { count: copies }),
-    continuing > 0 && t('moves.many.continuing', { count: continuing }),
+    staying + continuing > 0 && t('moves.many.continuing', { count: staying || continuing }),
     missed > 0 && t('moves.many.missed', { count: missed }),
   ];
 }
 
-/** For the toast, once the moves are part of the plan. */
-export function movedText(tools: Tools, verb: Verb, moved: readonly Moved[], skipped: number): string {
-  const said = moved.length === 1 ? oneMoved(tools, moved[0]) : manyMoved(tools.t, verb, moved);
-  return sentences([...said, skippedText(tools.t, skipped)]);
-}
+/** What the moves did, for the toast. */
+export const movedText = (tools: Tools, verb: Verb, moved: readonly Moved[], answers: Answers): string =>
+  sentences(moved.length === 1 ? oneMoved(tools, moved[0], answers) : manyMoved(tools.t, verb, moved, answers)) ||
+  tools.t('activity.done.saved');
 
 /** For the reason picker. Someone who has just chosen "Missed" need not be told that it is a miss. */
 export function reasonWords(

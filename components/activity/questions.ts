@@ -1,12 +1,11 @@
 import type { TFunction } from 'i18next';
 
 import { type Choice, choose, confirm, type IconName } from '@/components/ui';
-import type { LeaveChoice } from '@/models/moves/leaving';
-import type { MoveContext, OwnerAnswer } from '@/models/moves/moveTypes';
+import type { LeaveChoice, MoveContext, OwnerAnswer } from '@/models/moves/moveTypes';
 import { defaultOwnerId, ownersFor } from '@/models/plan/owners';
 import { canEditWorkOf } from '@/models/plan/rights';
 import { companyOf, memberOf } from '@/models/plan/setup';
-import type { Activity, Week } from '@/models/types';
+import type { Activity } from '@/models/types';
 
 /** Offers only those who can mark all of the work, and for several companies each one's own foreman first. */
 export function askOwner(
@@ -42,7 +41,7 @@ export function askOwner(
 }
 
 const LEAVE_ICONS: Record<LeaveChoice, IconName> = {
-  continue: 'copy-outline',
+  continue: 'arrow-forward-outline',
   missed: 'close-circle-outline',
   withdrawn: 'remove-circle-outline',
 };
@@ -51,10 +50,9 @@ export function askLeave(
   t: TFunction,
   choices: LeaveChoice[],
   about: readonly Activity[],
-  weekText: (week: Week) => string,
+  week: string,
 ): Promise<LeaveChoice | null> {
   const count = about.length;
-  const week = weekText(about[0].committedWeek as Week);
   return choose({
     title: count === 1 ? t('activity.leave.title') : t('moves.leave.title'),
     message:
@@ -67,6 +65,15 @@ export function askLeave(
       detail: t(`activity.leave.${value}Detail`),
       icon: LEAVE_ICONS[value],
     })),
+  });
+}
+
+/** Before a finished task is planned again, since one job would then be complete twice. */
+export function askAgain(t: TFunction, about: readonly Activity[], toBacklog: boolean): Promise<boolean> {
+  return confirm({
+    title: t('moves.again.title'),
+    message: t('moves.again.message', { count: about.length, title: about[0].title }),
+    confirmLabel: t(toBacklog ? 'activity.place.moveToBacklog' : 'moves.again.confirm'),
   });
 }
 

@@ -29,16 +29,13 @@ export function useActivityForm(target: FormTarget, values: FormValues): Activit
   const member = useMe();
   const text = useFieldText();
   const problemText = useProblemText();
-  const { save, askSlipReason } = useActivityActions();
-  const activity = 'seen' in target ? target.latest : undefined;
+  const { save, move } = useActivityActions();
+  const activity = 'seen' in target ? target.latest.activity : undefined;
 
   function worded(problem: Problem, typed: string): string {
     if (typed === UNREADABLE_DATE)
       return t('activity.detail.unreadableDate', { field: text.name(problem.field ?? '') });
-    const week = problem.code === 'dates_outside_week' && activity?.committedWeek;
-    return week
-      ? t('activity.detail.useMove', { problem: problemText(problem), dates: text.weekDates(week) })
-      : problemText(problem);
+    return problemText(problem);
   }
 
   const form = useForm<FormValues>({
@@ -54,22 +51,16 @@ export function useActivityForm(target: FormTarget, values: FormValues): Activit
     },
   });
 
-  // The plan goes on changing while the reason is asked for.
   const editNow = useLatestCallback(() => formEdit(target, form.getValues()));
 
-  async function store(message?: string): Promise<boolean> {
-    const finish = editNow().drafts.at(0)?.set.plannedFinish;
-    const slip = activity && finish ? await askSlipReason(activity, finish) : { reason: null };
-    if (!slip) return false;
-    const { drafts, rest } = editNow();
-    return save(
-      drafts.map((draft) => (slip.reason ? { ...draft, reason: slip.reason } : draft)),
-      { message: sentences([message, rest && restText(t, format, rest)]) },
-    );
+  function store(message?: string): Promise<boolean> {
+    const { draft, redate, rev, rest = [] } = editNow();
+    if (redate) return move(redate, 'moved', rev);
+    return save(draft ? [draft] : [], { message: sentences([message, restText(t, format, rest)]) });
   }
 
   async function submit(message?: string): Promise<boolean> {
-    if (editNow().drafts.length === 0) {
+    if (!editNow().draft) {
       if (form.formState.isDirty) form.reset();
       return true;
     }

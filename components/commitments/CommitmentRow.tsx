@@ -10,9 +10,9 @@ import { Badge, Icon, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
-import { useCanEditWorkOf, useProjectState, useSetup } from '@/hooks/useProject';
+import { useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Commitment } from '@/models/ppc/promises';
+import { type Commitment, missReasonOf } from '@/models/ppc/promises';
 import { companyOf, locationPath, memberOf } from '@/models/plan/setup';
 
 interface Props extends Commitment {
@@ -28,12 +28,11 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
   const format = useFormat();
   const setup = useSetup();
   const wide = useIsWide();
-  const canEdit = useCanEditWorkOf(activity.companyId);
   const today = useProjectState((state) => state.today);
   const pending = useProjectState((state) => state.pendingIds.has(activity.id));
   const look = standingLook(t, commitment, today);
   const company = companyOf(setup, promise.companyId);
-  const { reason } = promise;
+  const reason = missReasonOf(promise);
 
   return (
     <View testID="commitment" style={[styles.row, { backgroundColor: look.fill }, look.warning ? styles.late : null]}>
@@ -59,10 +58,7 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
           </View>
           <View style={styles.when}>
             <Text variant="small" secondary style={styles.title}>
-              {joinParts([
-                format.range(promise.plannedStart, promise.plannedFinish),
-                locationPath(setup, activity.locationId),
-              ])}
+              {joinParts([format.days(promise.days), locationPath(setup, promise.locationId)])}
             </Text>
             {look.warning ? (
               <Badge tone="danger" icon="alert-circle" label={look.warning} style={styles.warning} />
@@ -85,7 +81,7 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
             </Text>
           )}
         </Touchable>
-        {onMark && canEdit && (
+        {onMark && (
           <MarkButtons
             nameEach
             commitment={commitment}

@@ -1,29 +1,35 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinParts } from '@/components/board/cardFace';
 import { Button, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
-import { useCanEditWorkOf, useMe, useProjectSync, useReadOnly } from '@/hooks/useProject';
+import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { type ContestedField, contestedFields, putBack } from '@/models/changes/conflicts';
+import { type ContestedField, contestedFields, putBack, type PutBackContext } from '@/models/changes/conflicts';
 import { contestedSetupFields, putSetupBack } from '@/models/changes/setupConflicts';
+import { isMove } from '@/models/changes/steps/step';
+import { isPlanner } from '@/models/plan/rights';
 import type { Draft } from '@/models/types';
 import type { Notice } from '@/services/sync/types';
 
 import { useNoticeText } from './useNoticeText';
 
-/** Both values of each field that differs, and the edit that would make the lost one stand. */
-function contestOf(notice: Notice): { rows: ContestedField[]; draft: Draft } {
+/** Both values of each field that differs, and the edit that would make the lost one stand, where one can. */
+function contestOf(notice: Notice, context: PutBackContext): { rows: ContestedField[]; draft: Draft | null } {
   if (notice.activity) {
     return {
       rows: contestedFields(notice.activity, notice.conflict),
-      draft: putBack(notice.activity, notice.conflict),
+      draft: putBack(notice.activity, notice.conflict, context),
     };
   }
   const { kind, row, conflict } = notice;
-  return { rows: contestedSetupFields(row, conflict), draft: putSetupBack(kind, row, conflict) };
+  return {
+    rows: contestedSetupFields(row, conflict),
+    draft: isPlanner(context.me) ? putSetupBack(kind, row, conflict) : null,
+  };
 }
 
 export function ConflictCard({ notice }: { notice: Notice }): ReactElement {
@@ -32,16 +38,16 @@ export function ConflictCard({ notice }: { notice: Notice }): ReactElement {
   const { save } = useActivityActions();
   const text = useFieldText();
   const { subject, winner, intro } = useNoticeText()(notice);
-  const { activity, conflict } = notice;
-  const isPlanner = useMe().role === 'planner';
-  const mayEditWork = useCanEditWorkOf(activity?.companyId ?? '');
-  const mayEdit = !useReadOnly() && (activity ? mayEditWork : isPlanner);
-  const { rows, draft } = contestOf(notice);
-  const canPutBack = mayEdit && rows.length > 0 && !conflict.isUndo;
+  const { conflict } = notice;
+  const thisWeek = useProjectState((state) => state.thisWeek);
+  const { rows, draft } = contestOf(notice, { setup: useSetup(), me: useMe(), now: project.now(), thisWeek });
+  const canPutBack = !useReadOnly() && draft !== null && rows.length > 0 && !conflict.isUndo;
+  // A result's reason is among the rows. A move's has no value to stand beside.
+  const typedReason = notice.activity && isMove(notice.conflict.set) && notice.conflict.reason;
   const dismiss = (): void => project.dismissNotice(conflict.changeId);
 
   async function restore(): Promise<void> {
-    if (await save([draft], { message: t('sync.conflict.putBackDone') })) dismiss();
+    if (draft && (await save([draft], { message: t('sync.conflict.putBackDone') }))) dismiss();
   }
 
   return (
@@ -70,11 +76,18 @@ export function ConflictCard({ notice }: { notice: Notice }): ReactElement {
           ))}
         </View>
       )}
+      {typedReason && (
+        <Text selectable variant="small">
+          {t('sync.conflict.yourReason', {
+            reason: joinParts([text.value('reason', typedReason.category), typedReason.note]),
+          })}
+        </Text>
+      )}
       <View style={styles.pair}>
         {canPutBack && <Button label={t('sync.conflict.putBack')} style={styles.button} onPress={restore} />}
         <Button
           variant="secondary"
-          label={t(conflict.isUndo ? 'sync.conflict.understood' : `sync.conflict.${winner}.keep`)}
+          label={t(canPutBack ? `sync.conflict.${winner}.keep` : 'sync.conflict.understood')}
           style={styles.button}
           onPress={dismiss}
         />

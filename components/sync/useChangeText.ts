@@ -2,7 +2,9 @@ import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { usePlan, useProjectState } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { isMove, writesOutcome } from '@/models/changes/applyChange';
+import { isCommand } from '@/models/changes/conflicts';
+import { setsWeek, writesOutcome } from '@/models/changes/steps/step';
+import { daysIn } from '@/models/plan/days';
 import { setupRowOf } from '@/models/changes/applySetupChange';
 import type { ActivitySet, Change } from '@/models/types';
 import type { Plan } from '@/services/sync/types';
@@ -42,21 +44,26 @@ export function useChangeText(): (change: Change, inFull: boolean) => ChangeText
     Object.entries(set).map(([field, value]) => `${text.name(field)}: ${text.value(field, value)}`);
 
   function activityActions({ set, reason }: Change<'activity'>, isNew: boolean, inFull: boolean): string[] {
-    const { status, committedWeek, plannedStart, plannedFinish, ...others }: ActivitySet = set;
-    const dates = plannedStart && plannedFinish ? format.range(plannedStart, plannedFinish) : null;
+    const { status, committedWeek, plannedStart, plannedFinish, days, ...written }: ActivitySet = set;
+    const others = Object.fromEntries(Object.entries(written).filter(([field]) => !isCommand(field)));
     const details = isNew && !inFull ? [] : fields(isNew ? withoutBlanks(others) : others);
     const rest = inFull && reason?.note ? [...details, ...fields({ reasonNote: reason.note })] : details;
-    if (isMove(set)) {
-      return committedWeek
-        ? [t('sync.change.committed', { dates }), ...rest]
-        : [t('sync.change.toBacklog'), ...(inFull ? rest : [])];
-    }
+    const withReason = (said: string): string => (reason ? `${said}: ${text.value('reason', reason.category)}` : said);
+    if (committedWeek) {
+      const promised = daysIn(days ?? [], committedWeek, plan.setup.project);
+      if (promised.length > 0 || !days?.length) {
+        const dates = format.days(promised) || text.week(committedWeek);
+        return [withReason(t('sync.change.committed', { dates })), ...rest];
+      }
+    } else if (setsWeek(set)) return [withReason(t('sync.change.toBacklog')), ...(inFull ? rest : [])];
     if (writesOutcome(set)) {
       const outcome = t(`sync.change.${status === 'complete' || status === 'incomplete' ? status : 'reopened'}`);
-      return [reason ? `${outcome}: ${text.value('reason', reason.category)}` : outcome, ...rest];
+      return [withReason(set.allDone ? t('activity.action.allDone') : outcome), ...rest];
     }
-    if (plannedStart === undefined || (isNew && !(inFull && dates))) return rest;
-    return [...(dates ? [t('sync.change.moved', { dates })] : fields({ plannedStart, plannedFinish })), ...rest];
+    if (set.cutShort && !days) return [withReason(text.name('cutShort')), ...rest];
+    const dates = days ? format.days(days) : plannedStart && format.range(plannedStart, plannedFinish ?? plannedStart);
+    if (dates === undefined || (isNew && !(inFull && dates))) return rest;
+    return [...(dates ? [withReason(t('sync.change.moved', { dates }))] : fields({ days: null })), ...rest];
   }
 
   function actions(change: Change, inFull: boolean): string[] {

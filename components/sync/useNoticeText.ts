@@ -1,5 +1,6 @@
-import { useOpenProject, useSetup } from '@/hooks/useProject';
+import { useMe, useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
+import { causeOfLoss } from '@/models/changes/conflicts';
 import { memberOf } from '@/models/plan/setup';
 import type { Notice } from '@/services/sync/types';
 
@@ -14,7 +15,8 @@ export interface NoticeText {
 /** Words a lost change. */
 export function useNoticeText(): (notice: Notice) => NoticeText {
   const { t } = useTranslation();
-  const { userId } = useOpenProject();
+  const me = useMe();
+  const thisWeek = useProjectState((state) => state.thisWeek);
   const setup = useSetup();
 
   function subjectOf(notice: Notice): string {
@@ -23,11 +25,14 @@ export function useNoticeText(): (notice: Notice) => NoticeText {
   }
 
   return (notice) => {
-    const { lostTo, isUndo, week } = notice.conflict;
-    const winner = lostTo === userId ? 'self' : lostTo ? 'other' : 'nobody';
+    const { lostTo, isUndo } = notice.conflict;
+    const winner = lostTo === me.userId ? 'self' : lostTo ? 'other' : 'nobody';
     const name = memberOf(setup, lostTo)?.displayName ?? t('sync.conflict.someone');
-    const stillCounts = Boolean(week) && notice.activity?.doneIn === week;
-    const intro = t(`sync.conflict.${winner}.${isUndo ? 'undo' : stillCounts ? 'done' : 'intro'}`, { name });
+    const cause = notice.activity && causeOfLoss(notice.activity, notice.conflict, { setup, me, thisWeek });
+    const intro =
+      cause && !isUndo
+        ? t(`sync.conflict.cause.${cause}`)
+        : t(`sync.conflict.${winner}.${isUndo ? 'undo' : 'intro'}`, { name });
     return { subject: subjectOf(notice), winner, intro };
   };
 }

@@ -1,19 +1,16 @@
 export default {
-  continues: 'Continues {{dates}} in the backlog',
+  continues: 'Continues {{dates}}',
   length: 'Length in working days',
-  action: {
-    takeBack: 'Take back',
-  },
   done: {
     pushedOut: 'Moved to the backlog, for {{dates}}',
     farFrom: 'It was planned for {{dates}}',
     missed: 'It counts as missed',
-    alreadyDone: 'It is already done, so it counts as nothing',
     stillMissed: 'It ran past its week, so it still counts as missed',
     needsReason: 'Now a miss that needs a reason: {{title}}',
-    takenBack: 'Back in {{week}}, complete: {{title}}',
     dismissed: 'Dismissed, and still a miss: {{title}}',
     restored: 'Restored: {{title}}',
+    stays: 'It stays in its week',
+    planned: 'Planned for {{dates}}',
   },
   many: {
     activities_one: '{{count}} activity',
@@ -34,8 +31,8 @@ export default {
     incomplete_other: '{{count}} incomplete: {{reason}}',
     owner_one: '{{count}} activity has a new owner',
     owner_other: '{{count}} activities have a new owner',
-    continuing_one: '{{count}} continues in the backlog',
-    continuing_other: '{{count}} continue in the backlog',
+    continuing_one: '{{count}} continues in a later week',
+    continuing_other: '{{count}} continue in a later week',
     missed_one: '{{count}} counts as missed',
     missed_other: '{{count}} count as missed',
     skipped_one: '{{count}} left as it was',
@@ -50,8 +47,13 @@ export default {
     owner: 'Nothing was changed: only open promises that you may edit take a new owner',
   },
   obstacle: {
-    overtaken: 'Not moved: this activity changed while you were answering. Look at it again',
-    hasResult: 'Not moved: it already has a result in that week. Plan it for a later week, or duplicate it',
+    overtaken: 'Not moved: somebody changed it meanwhile. Look at it again',
+    hasResult: 'Not moved: that week has its result, or has ended. Choose a later week',
+    notLater: 'Not moved: a miss goes to a later week',
+    promised: 'Not moved: that would change a promised week. Move that week’s card',
+    past: 'Not moved: that day is over',
+    noDays: 'Not moved: there is no day for it there',
+    copied: 'Not copied: next week has its copy already',
   },
   owner: {
     change: 'New owner',
@@ -82,7 +84,6 @@ export default {
     partComplete: 'The part that stayed in the week is complete',
     shortened: 'Slipped: shorter than promised',
     addedAfter: 'Added after its finish day had ended',
-    continues: 'The rest of this work continues after this week',
   },
   backlog: {
     title: 'Backlog',
@@ -110,5 +111,20 @@ export default {
     done: 'Already done',
     dismiss: 'Dismiss: {{title}}',
     restore: 'Restore: {{title}}',
+  },
+  daysLeft: 'Days left',
+  markedMeanwhile: 'Not saved: somebody marked it meanwhile. Close this and look again',
+  now: {
+    length_one: 'Now 1 day in all, was {{was}}',
+    length_other: 'Now {{count}} days in all, was {{was}}',
+    companyId: 'Now with {{name}}',
+    locationId: 'Now at {{name}}',
+    ownerId: 'Owner: {{name}}',
+  },
+  again: {
+    title: 'This work is finished',
+    message_one: '“{{title}}” stays complete in its week. Plan it again only if there is more to do.',
+    message_other: '{{count}} activities stay complete in their weeks. Plan them again only if there is more to do.',
+    confirm: 'Plan it again',
   },
 };

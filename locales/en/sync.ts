@@ -156,21 +156,18 @@ export default {
       title: 'Updated by another team member',
       intro: '{{name}} changed this too, and their change stands.',
       undo: 'Your Undo was not applied, because {{name}} has made a change that depends on yours.',
-      done: 'Your Complete counts. {{name}} moved the work later without seeing it, and that promise counts as nothing.',
       keep: 'Keep theirs',
     },
     self: {
       title: 'Changed on your other device',
       intro: 'You changed this on another device too, and that change stands.',
       undo: 'Your Undo was not applied, because a change from your other device depends on it.',
-      done: 'Your Complete counts. You moved the work later on another device, and that promise counts as nothing.',
       keep: 'Keep that one',
     },
     nobody: {
       title: 'Not applied',
       intro: 'This could no longer be done by the time it reached the server.',
       undo: 'Your Undo could no longer be applied by the time it reached the server.',
-      done: 'Your Complete counts, and the later promise counts as nothing.',
       keep: 'Leave it',
     },
     many: '{{count}} of your changes',
@@ -182,5 +179,11 @@ export default {
     current: 'Now',
     putBack: 'Put mine back',
     putBackDone: 'Your change is back',
+    yourReason: 'Your reason: {{reason}}',
+    cause: {
+      complete: 'It was marked complete, so your move did not apply.',
+      otherCompany: 'This promise is another company’s now.',
+      weekEnded: 'That week has ended and has its result. Only a planner can change it.',
+    },
   },
 };

@@ -1,21 +1,18 @@
 import type en from '../en/moves';
 
 export default {
-  continues: 'Continúa el {{dates}} en «Por planificar»',
+  continues: 'Continúa el {{dates}}',
   length: 'Duración en días laborables',
-  action: {
-    takeBack: 'Devolver',
-  },
   done: {
     pushedOut: 'Movida a «Por planificar», para el {{dates}}',
     farFrom: 'Estaba prevista para el {{dates}}',
     missed: 'Cuenta como incumplida',
-    alreadyDone: 'Ya está hecha, así que no cuenta',
     stillMissed: 'Se pasó de su semana, así que sigue contando como incumplida',
     needsReason: 'Ahora es un incumplimiento sin causa: {{title}}',
-    takenBack: 'De vuelta en {{week}}, completada: {{title}}',
     dismissed: 'Descartada, y sigue incumplida: {{title}}',
     restored: 'Recuperada: {{title}}',
+    stays: 'Se queda en su semana',
+    planned: 'Prevista para el {{dates}}',
   },
   many: {
     activities_one: '{{count}} actividad',
@@ -36,8 +33,8 @@ export default {
     incomplete_other: '{{count}} no completadas: {{reason}}',
     owner_one: '{{count}} actividad cambia de responsable',
     owner_other: '{{count}} actividades cambian de responsable',
-    continuing_one: '{{count}} continúa en «Por planificar»',
-    continuing_other: '{{count}} continúan en «Por planificar»',
+    continuing_one: '{{count}} continúa en otra semana',
+    continuing_other: '{{count}} continúan en otra semana',
     missed_one: '{{count}} cuenta como incumplida',
     missed_other: '{{count}} cuentan como incumplidas',
     skipped_one: '{{count}} se queda como estaba',
@@ -52,8 +49,13 @@ export default {
     owner: 'No cambió nada: solo cambian de responsable los compromisos abiertos que puedas editar',
   },
   obstacle: {
-    overtaken: 'No se movió: la actividad cambió mientras respondías. Revísala de nuevo',
-    hasResult: 'No se movió: ya tiene un resultado en esa semana. Pásala a una semana posterior o duplícala',
+    overtaken: 'No se movió: alguien la cambió mientras tanto. Revísala de nuevo',
+    hasResult: 'No se movió: esa semana ya tiene su resultado o ha terminado. Elige una posterior',
+    notLater: 'No se movió: una incumplida pasa a una semana posterior',
+    promised: 'No se movió: cambiaría una semana comprometida. Mueve la tarjeta de esa semana',
+    past: 'No se movió: ese día ya pasó',
+    noDays: 'No se movió: allí no hay ningún día para ella',
+    copied: 'No se copió: la próxima semana ya tiene su copia',
   },
   owner: {
     change: 'Nuevo responsable',
@@ -84,7 +86,6 @@ export default {
     partComplete: 'La parte que quedó en la semana está completada',
     shortened: 'Aplazada: más corta de lo comprometido',
     addedAfter: 'Añadida cuando su día de fin ya había pasado',
-    continues: 'El resto de este trabajo continúa después de esta semana',
   },
   backlog: {
     title: 'Por planificar',
@@ -112,5 +113,21 @@ export default {
     done: 'Ya hecha',
     dismiss: 'Descartar: {{title}}',
     restore: 'Recuperar: {{title}}',
+  },
+  daysLeft: 'Días que faltan',
+  markedMeanwhile: 'No se guardó: alguien la marcó mientras tanto. Cierra y revísala',
+  now: {
+    length_one: 'Ahora es 1 día en total, antes {{was}}',
+    length_other: 'Ahora son {{count}} días en total, antes {{was}}',
+    companyId: 'Ahora es de {{name}}',
+    locationId: 'Ahora en {{name}}',
+    ownerId: 'Responsable: {{name}}',
+  },
+  again: {
+    title: 'Este trabajo está terminado',
+    message_one: '«{{title}}» sigue completada en su semana. Replanifícala solo si queda algo por hacer.',
+    message_other:
+      '{{count}} actividades siguen completadas en su semana. Replanifícalas solo si queda algo por hacer.',
+    confirm: 'Planificar de nuevo',
   },
 } satisfies typeof en;

@@ -162,21 +162,18 @@ export default {
       title: 'Actualizado por otro miembro del equipo',
       intro: '{{name}} también lo cambió y su cambio es el que vale.',
       undo: 'No se pudo deshacer, porque {{name}} hizo un cambio que depende del tuyo.',
-      done: 'Cuenta como completada. {{name}} movió el trabajo sin verlo, y esa promesa no cuenta.',
       keep: 'Dejar el suyo',
     },
     self: {
       title: 'Cambiado en tu otro dispositivo',
       intro: 'También lo cambiaste en otro dispositivo, y ese cambio es el que vale.',
       undo: 'No se pudo deshacer, porque un cambio de tu otro dispositivo depende de este.',
-      done: 'Cuenta como completada. Moviste el trabajo desde otro dispositivo, y esa promesa no cuenta.',
       keep: 'Dejar ese',
     },
     nobody: {
       title: 'No se aplicó',
       intro: 'Ya no se podía hacer cuando llegó al servidor.',
       undo: 'Ya no se podía deshacer cuando llegó al servidor.',
-      done: 'Cuenta como completada, y la promesa posterior no cuenta.',
       keep: 'Dejarlo así',
     },
     many: '{{count}} de tus cambios',
@@ -188,5 +185,11 @@ export default {
     current: 'Ahora',
     putBack: 'Restaurar el mío',
     putBackDone: 'Se restauró tu cambio',
+    yourReason: 'Tu causa: {{reason}}',
+    cause: {
+      complete: 'Se marcó como completada, así que tu cambio de fechas no se aplicó.',
+      otherCompany: 'Este compromiso es ahora de otra empresa.',
+      weekEnded: 'Esa semana terminó y ya tiene su resultado. Solo un planificador puede cambiarlo.',
+    },
   },
 } satisfies typeof en;

@@ -1,4 +1,5 @@
 import { daysIn, datesOf, weeksOf, without } from '../plan/days';
+import { canChangeResult, canMark } from '../plan/rights';
 import { isClosedFor } from '../plan/taskDays';
 import { missReasonOf, promiseFor } from '../ppc/promises';
 import type { Activity, ActivitySet, Conflict, Instant, Member, Reason, Setup, Week } from '../types';
@@ -27,6 +28,7 @@ const reasonFields = (reason: Reason | null | undefined): Values => ({
 
 /** Parts of a move or a result that tell how it is to apply, and are no values of the activity. */
 const COMMANDS = ['carries', 'asked', 'keepsPromises', 'cardDays', 'allDone', 'cutShort'];
+export const isCommand = (field: string): boolean => COMMANDS.includes(field);
 
 /** The activity's values as a change that wrote `set` would have to find them to have nothing left to do. */
 function standingValues(activity: Activity, { week, set }: Conflict): Values {
@@ -76,7 +78,9 @@ export function putBack(activity: Activity, conflict: Conflict, context: PutBack
   const checked = checkChange(again, { setup, member: me, activity });
   if (checked.problem) return null;
 
-  const after = applyChange(activity, { ...checked.draft, at: now, atWeek: thisWeek, by: me.userId }, rulesOf(setup));
+  const forCompany = (me.role === 'lastPlanner' && me.companyId) || undefined;
+  const step = { ...checked.draft, at: now, atWeek: thisWeek, by: me.userId, forCompany };
+  const after = applyChange(activity, step, rulesOf(setup));
   const isOver = (each: Week): boolean => each < thisWeek || isClosedFor(activity, each, thisWeek);
   const promised = again.set.committedWeek;
   const plansThePast =
@@ -84,4 +88,18 @@ export function putBack(activity: Activity, conflict: Conflict, context: PutBack
     (weeksOf(without(after.days, activity.days), setup.project).some(isOver) ||
       (promised && isOver(promised) && daysIn(after.days, promised, setup.project).length > 0));
   return plansThePast || contestedFields(after, conflict).length > 0 ? null : again;
+}
+
+/** What keeps a lost change from standing, where that is more than somebody's later value. */
+export function causeOfLoss(
+  activity: Activity,
+  { set, week }: Conflict,
+  { setup, me, thisWeek }: Omit<PutBackContext, 'now'>,
+): 'complete' | 'otherCompany' | 'weekEnded' | undefined {
+  const promise = promiseFor(activity, week);
+  if (isMove(set)) return activity.finished || promise?.outcome === 'complete' ? 'complete' : undefined;
+  if (!marks(set) || !promise) return undefined;
+  if (!canMark(setup, me, promise)) return 'otherCompany';
+  const hasResult = promise.outcome ?? promise.cutShort;
+  return hasResult && !canChangeResult(setup, me, promise, thisWeek) ? 'weekEnded' : undefined;
 }

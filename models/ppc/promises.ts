@@ -30,6 +30,12 @@ export const isDone = ({ outcome, doneIn }: WeekPromise): boolean => outcome ===
 
 export const missReasonOf = (promise: WeekPromise): Reason | null => promise.reason ?? promise.cutShort;
 
+/** Equal for two promises that have the same result, reason and note. */
+export function resultOf(promise: WeekPromise | undefined): string {
+  const reason = promise && missReasonOf(promise);
+  return JSON.stringify([promise?.outcome, reason?.category, reason?.note]);
+}
+
 /** How a promise counts for as long as its week has not ended. Null when it counts as nothing and is not shown. */
 export function lastingStanding(promise: WeekPromise): Standing | null {
   if (promise.doneIn) return promise.left ? null : 'done';

@@ -2,8 +2,8 @@ import { askReason } from '@/hooks/useReasonQuestion';
 import * as moves from '@/models/changes/drafts';
 import { type BatchAction, cardsFor, copyToNextWeek, ownerDrafts } from '@/models/moves/batches';
 import type { Move } from '@/models/moves/moveTypes';
-import type { Commitment } from '@/models/ppc/promises';
-import type { Draft } from '@/models/types';
+import { type Commitment, isCutShort } from '@/models/ppc/promises';
+import type { Day, Draft } from '@/models/types';
 
 import { nameOf, sentences, skippedText, type Verb } from '../moveText';
 import { askOwner } from '../questions';
@@ -14,7 +14,8 @@ type OnCards = (cards: readonly Commitment[]) => Promise<boolean>;
 
 /** For one card or many. Each asks once for all of them, skips those that it is not for, and has one Undo. */
 export interface BatchActions {
-  push: OnCards;
+  /** Takes that day from each card, today unless another is named. */
+  push(cards: readonly Commitment[], day?: Day): Promise<boolean>;
   completeAll: OnCards;
   incompleteAll: OnCards;
   copyToNextWeek: OnCards;
@@ -36,10 +37,7 @@ export function batchActions(tools: Tools): BatchActions {
     };
 
   const moving = (action: BatchAction, verb: Verb, moveOf: (card: Commitment) => Move): OnCards =>
-    batch(action, (current, chosen) => {
-      const wanted = current().map(moveOf);
-      return runMoves(tools, verb, wanted, chosen - wanted.length);
-    });
+    batch(action, (current, chosen) => runMoves(tools, verb, current().map(moveOf), { chosen }));
 
   const saveEach = (drafts: Draft[], chosen: number, said: string): Promise<boolean> =>
     save(drafts, { message: sentences([said, skippedText(t, chosen - drafts.length)]) });
@@ -47,13 +45,18 @@ export function batchActions(tools: Tools): BatchActions {
   const activitiesOf = (cards: Commitment[]): Commitment['activity'][] => cards.map(({ activity }) => activity);
 
   return {
-    push: moving('push', 'pushed', ({ activity }) => ({ kind: 'push', activity })),
+    push: (cards, day = context().today) =>
+      moving('push', 'pushed', ({ activity, promise }) => ({ kind: 'push', activity, week: promise.week, day }))(cards),
     copyToNextWeek: moving('copy', 'copied', (card) => copyToNextWeek(card, context())),
-    toBacklog: moving('toBacklog', 'toBacklog', ({ activity }) => ({ kind: 'place', activity, to: null })),
+    toBacklog: moving('toBacklog', 'toBacklog', ({ activity, promise }) => ({
+      kind: 'toBacklog',
+      activity,
+      week: promise.week,
+    })),
     completeAll: batch('complete', (current, chosen) => {
       const cards = current();
       const drafts = cards.map(({ activity, promise }) => moves.complete(activity, promise.week));
-      const count = cards.filter(({ promise }) => promise.cutShort).length;
+      const count = cards.filter(({ promise }) => isCutShort(promise)).length;
       const said = t('activity.done.complete', { title: nameOf(t, activitiesOf(cards)) });
       return saveEach(drafts, chosen, sentences([said, count > 0 && t('moves.many.missed', { count })]));
     }),
@@ -63,6 +66,7 @@ export function batchActions(tools: Tools): BatchActions {
         given: null,
         accept(reason) {
           const drafts = current().map(({ activity, promise }) => moves.incomplete(activity, promise.week, reason));
+          if (drafts.length === 0) refuse(t('moves.markedMeanwhile'));
           const words = { count: drafts.length, reason: t(`common.reason.${reason.category}`) };
           return saveEach(drafts, chosen, t('moves.many.incomplete', words));
         },

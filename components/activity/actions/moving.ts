@@ -1,47 +1,58 @@
 import type { Action } from '@/components/ui';
 import { askReason } from '@/hooks/useReasonQuestion';
-import { intoWeek } from '@/models/moves/batches';
-import { slipsTo } from '@/models/moves/leaving';
-import type { Answers, Move, PlannedMoves, Question } from '@/models/moves/moveTypes';
+import { carryAll, commitAll } from '@/models/moves/batches';
+import { daysToCarry } from '@/models/moves/moveDays';
+import type { Answers, Move, Moved, Obstacle, PlannedMoves, Question } from '@/models/moves/moveTypes';
+import { previewMove } from '@/models/moves/planMove';
 import { planMoves } from '@/models/moves/planMoves';
-import { type Destination, type LaneChange, replanWeek, suggestDestination } from '@/models/moves/relocation';
-import type { Activity, Day, Reason, Span, Week } from '@/models/types';
+import { replanWeek, suggestStart } from '@/models/moves/suggestions';
+import { canEditWorkOf } from '@/models/plan/rights';
+import { weekOf } from '@/models/plan/weeks';
+import type { Activity, Draft, Reason, Week } from '@/models/types';
 
-import { movedText, reasonWords, type Verb } from '../moveText';
-import { askLeave, askOwner } from '../questions';
+import { movedText, reasonWords, sentences, skippedText, type Verb } from '../moveText';
+import { askAgain, askLeave, askOwner } from '../questions';
 import { refuse, type Tools } from './tools';
 
 export interface MoveActions {
-  /** A null destination is the backlog. Asks for an owner, a reason, and what becomes of a promise, where it must. */
-  moveTo(activity: Activity, destination: Destination, lane?: LaneChange): Promise<boolean>;
-  duplicateTo(activity: Activity, destination: Destination, lane?: LaneChange): Promise<boolean>;
-  /** New days inside its week. */
-  stretch(activity: Activity, span: Span): Promise<boolean>;
-  /** Backlog work, on its own dates where they lie in that week. */
+  /** Asks what it must, and saves all as one edit with one Undo. `rev` is that of a form which replaces newer values. */
+  move(wanted: Move | readonly Move[], verb?: Verb, rev?: Draft['rev']): Promise<boolean>;
+  /** What the move would do, before anything is asked. */
+  preview(wanted: Move): Moved | Obstacle;
+  /** Promises the days that each task has in that week. */
   commitAll(activities: readonly Activity[], week: Week): Promise<boolean>;
-  /** Missed work, to the week's first working day that is not past. */
+  /** Missed work, from the week's first working day that is not past. */
   carryAll(activities: readonly Activity[], week: Week): Promise<boolean>;
-  /** "Re-plan next week", for work that was missed in `week`. */
-  replanAction(activity: Activity, week: Week): Action;
-  /** For a form that writes new dates itself. Asks only when a firm promise slips; null when the user cancels. */
-  askSlipReason(activity: Activity, finish: Day): Promise<{ reason: Reason | null } | null>;
+  /** "Re-plan next week", where that week's card has left days over and the user may move them. */
+  replanAction(activity: Activity, week: Week): Action | undefined;
 }
 
 /** `failed`: the device would not store it. `dropped`: the user cancelled, or nothing could move. */
 type Ending = 'saved' | 'failed' | 'dropped';
 
-/** Asks what the moves need, and saves them as one edit with one Undo. `skipped` counts cards already left out. */
-export function runMoves(tools: Tools, verb: Verb, wanted: readonly Move[], skipped = 0): Promise<boolean> {
-  const { t, save, context, text } = tools;
+interface RunOptions {
+  /** How many cards the user chose, if some have been left out already. */
+  chosen?: number;
+  rev?: Draft['rev'];
+}
 
-  async function finish(planned: PlannedMoves): Promise<Ending> {
-    const [obstacle] = planned.obstacles;
-    if (planned.drafts.length === 0 && obstacle) {
-      refuse(t(`moves.obstacle.${obstacle}`));
+export function runMoves(
+  tools: Tools,
+  verb: Verb,
+  wanted: readonly Move[],
+  options: RunOptions = {},
+): Promise<boolean> {
+  const { t, save, context, text } = tools;
+  const { chosen = wanted.length, rev } = options;
+
+  async function finish({ drafts, moved, obstacles: [obstacle] }: PlannedMoves, answers: Answers): Promise<Ending> {
+    if (drafts.length === 0 && (obstacle || wanted.length === 0)) {
+      refuse(t(`moves.obstacle.${obstacle ?? 'noDays'}`));
       return 'dropped';
     }
-    const message = (): string => movedText(tools, verb, planned.moved, skipped + planned.obstacles.length);
-    return (await save(planned.drafts, { message })) ? 'saved' : 'failed';
+    const message = sentences([movedText(tools, verb, moved, answers), skippedText(t, chosen - moved.length)]);
+    const saved = await save(rev ? drafts.map((draft) => ({ ...draft, rev })) : drafts, { message });
+    return saved ? 'saved' : 'failed';
   }
 
   /** The picker stays open until the edit is stored, so that a failure does not lose the note. */
@@ -50,22 +61,25 @@ export function runMoves(tools: Tools, verb: Verb, wanted: readonly Move[], skip
     const accept = async (reason: Reason | null): Promise<boolean> =>
       (ending = await proceed({ ...answers, reason })) !== 'failed';
     const skip = question.need === 'miss' ? undefined : () => accept(null);
-    await askReason({ ...reasonWords(t, question, Boolean(answers.leave)), given: null, accept, skip });
+    await askReason({ ...reasonWords(t, question, answers.leave === 'missed'), given: null, accept, skip });
     return ending;
   }
 
   async function proceed(answers: Answers): Promise<Ending> {
     const planned = planMoves(wanted, answers, context());
     const { question } = planned;
-    if (!question) return finish(planned);
+    if (!question) return finish(planned, answers);
     if (question.ask === 'reason') return explain(question, answers);
+    if (question.ask === 'again') {
+      const isAgreed = await askAgain(t, question.about, wanted[0].kind === 'toBacklog');
+      return isAgreed ? proceed({ ...answers, again: true }) : 'dropped';
+    }
     if (question.ask === 'owner') {
-      const lane = wanted[0].lane;
-      const about = question.about.map((activity) => ({ ...activity, ...lane }));
+      const about = question.about.map((activity) => ({ ...activity, ...wanted[0].edits }));
       const owner = await askOwner(t, context(), about, t('activity.problem.owner_required'));
       return owner ? proceed({ ...answers, owner }) : 'dropped';
     }
-    const leave = await askLeave(t, question.choices, question.about, text().week);
+    const leave = await askLeave(t, question.choices, question.about, text().week(context().thisWeek));
     return leave ? proceed({ ...answers, leave }) : 'dropped';
   }
 
@@ -73,34 +87,30 @@ export function runMoves(tools: Tools, verb: Verb, wanted: readonly Move[], skip
 }
 
 export function moveActions(tools: Tools): MoveActions {
-  const { t, context, latest } = tools;
-  const moveTo: MoveActions['moveTo'] = (activity, to, lane) =>
-    runMoves(tools, 'moved', [{ kind: 'place', activity: latest(activity), to, lane }]);
+  const { t, context, latest, task } = tools;
+  const move: MoveActions['move'] = (wanted, verb = 'moved', rev) => runMoves(tools, verb, [wanted].flat(), { rev });
 
   return {
-    moveTo,
-    duplicateTo: (activity, to, lane) => runMoves(tools, 'copied', [{ kind: 'copy', activity, to, lane }]),
-    stretch: (activity, span) => runMoves(tools, 'moved', [{ kind: 'stretch', activity: latest(activity), span }]),
-    commitAll: (activities, week) => runMoves(tools, 'committed', intoWeek('place', activities, week, context())),
-    carryAll: (activities, week) => runMoves(tools, 'carried', intoWeek('carry', activities, week, context())),
+    move,
+    preview: (wanted) => previewMove(wanted, context()),
+    commitAll: (activities, week) =>
+      runMoves(tools, 'committed', commitAll(activities, week, context()), { chosen: activities.length }),
+    carryAll: (activities, week) =>
+      runMoves(tools, 'carried', carryAll(activities, week, context()), { chosen: activities.length }),
     replanAction(activity, week) {
-      const { thisWeek } = context();
-      const target = replanWeek(week, thisWeek);
-      const onPress = (): Promise<boolean> => {
-        const { plan, today } = context();
-        return moveTo(activity, suggestDestination(latest(activity), target, plan.setup.project, today));
-      };
+      const { plan, me, thisWeek } = context();
+      const missed = task(activity, week);
+      const weeks = daysToCarry(missed).map((day) => weekOf(day, missed.calendar));
+      if (!weeks.includes(week) || !canEditWorkOf(plan.setup, me, missed.activity.companyId)) return undefined;
+      const target = replanWeek(missed.activity, weeks[weeks.length - 1], missed.calendar, missed);
+      const onPress = (): Promise<boolean> =>
+        move({
+          kind: 'place',
+          activity: latest(activity),
+          week,
+          to: { start: suggestStart(task(activity, week), target) },
+        });
       return { label: t(target === thisWeek ? 'activity.action.replanThis' : 'activity.action.replanNext'), onPress };
-    },
-    async askSlipReason(activity, finish) {
-      let reason: Reason | null = null;
-      if (!slipsTo(latest(activity), finish, context())) return { reason };
-      const accept = async (given: Reason | null): Promise<boolean> => {
-        reason = given;
-        return true;
-      };
-      const words = reasonWords(t, { need: 'slip', misses: 0, about: [activity] }, false);
-      return (await askReason({ ...words, given: null, accept, skip: () => accept(null) })) ? { reason } : null;
     },
   };
 }

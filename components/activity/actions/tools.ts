@@ -6,16 +6,18 @@ import { fieldText, type FieldText } from '@/hooks/useFieldText';
 import type { Format } from '@/hooks/useFormat';
 import { problemText } from '@/hooks/useProblemText';
 import type { OpenProject } from '@/hooks/useProject';
+import type { Task } from '@/models/moves/moveDays';
 import type { MoveContext } from '@/models/moves/moveTypes';
 import { memberOf } from '@/models/plan/setup';
-import type { Activity, Draft, Member } from '@/models/types';
+import type { Activity, Draft, Member, Week } from '@/models/types';
 import type { ProjectSync } from '@/services/sync/contracts';
 import type { Plan } from '@/services/sync/types';
 
 export interface SaveOptions {
   /** A function is called once the change is part of the plan, so that it can tell what came of it. */
   message?: string | (() => string);
-  offer?: Action;
+  /** A second button for the toast, asked for once the change is part of the plan. */
+  offer?: () => Action | undefined;
 }
 
 /** Says why when refused. With a `message`, toasts it with Undo. */
@@ -29,6 +31,8 @@ export interface Tools {
   text(): FieldText;
   context(): MoveContext;
   latest(activity: Activity): Activity;
+  /** The activity as it stands now, seen from that week's card. */
+  task(activity: Activity, week: Week | null): Task;
   save: Save;
 }
 
@@ -42,6 +46,7 @@ export function refuse(message: string): void {
 
 export function createTools({ sync, userId }: OpenProject, t: TFunction, format: Format): Tools {
   const plan = (): Plan => sync.state.getState().plan as Plan;
+  const latest: Tools['latest'] = (activity) => plan().activity(activity.id) ?? activity;
 
   const save: Save = async (drafts, { message, offer } = {}) => {
     if (drafts.length === 0) return true;
@@ -54,15 +59,18 @@ export function createTools({ sync, userId }: OpenProject, t: TFunction, format:
         if (await save(result.undo)) showToast({ message: t('activity.done.undone') });
       };
       const action = result.undo.length > 0 ? { label: t('common.undo'), onPress: undo } : undefined;
-      showToast({ message: typeof message === 'string' ? message : message(), action, secondAction: offer });
+      showToast({ message: typeof message === 'string' ? message : message(), action, secondAction: offer?.() });
     }
     return result.saved;
   };
 
   return {
-    ...{ sync, t, format, save },
+    ...{ sync, t, format, save, latest },
     text: () => fieldText(t, format, plan().setup),
-    latest: (activity) => plan().activity(activity.id) ?? activity,
+    task(activity, week) {
+      const { today, thisWeek } = sync.state.getState();
+      return { activity: latest(activity), week, today, thisWeek, calendar: plan().setup.project };
+    },
     context() {
       const { today, thisWeek } = sync.state.getState();
       const me = memberOf(plan().setup, userId) as Member;

@@ -7,31 +7,37 @@ import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { lengthOf, runFrom, shiftedTo } from '@/models/moves/spans';
-import type { Day, Span, Week } from '@/models/types';
+import type { Destination } from '@/models/moves/moveTypes';
+import type { Day, Week } from '@/models/types';
 import { addWeeks, daysOf, weekdayOf, weekOf } from '@/models/plan/weeks';
 
 /** The list moves with the chosen week, so any week can be reached. */
 const WEEKS_BEFORE = 8;
 const WEEKS_LISTED = 35;
 
+interface Props {
+  value: Required<Destination>;
+  onChange: (value: Required<Destination>) => void;
+  lengthLabel: string;
+}
+
 /** A week, a start day in it, and a length in working days, which may run past the week's end. */
-export function SpanPicker({ value, onChange }: { value: Span; onChange: (value: Span) => void }): ReactElement {
+export function DestinationPicker({ value, onChange, lengthLabel }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const text = useFieldText();
   const calendar = useSetup().project;
   const thisWeek = useProjectState((state) => state.thisWeek);
-  const shownWeek = weekOf(value.plannedStart, calendar);
+  const shownWeek = weekOf(value.start, calendar);
   const days = daysOf(shownWeek, calendar);
-  const length = lengthOf(value, calendar);
+  const { length } = value;
   // The last cell keeps a long task's own length on offer.
   const [lengths] = useState([1, 2, 3, 4, 5, 6, Math.max(7, length)]);
 
-  const pickStart = (start: Day): void => onChange(shiftedTo(start, value, calendar));
+  const pickStart = (start: Day): void => onChange({ start, length });
   const pickWeek = (week: Week): void => {
     const others = daysOf(week, calendar);
-    pickStart(others.find((day) => weekdayOf(day) === weekdayOf(value.plannedStart)) ?? others[0]);
+    pickStart(others.find((day) => weekdayOf(day) === weekdayOf(value.start)) ?? others[0]);
   };
   const weeks = Array.from({ length: WEEKS_LISTED }, (_, index) => {
     const week = addWeeks(shownWeek, index - WEEKS_BEFORE);
@@ -65,7 +71,7 @@ export function SpanPicker({ value, onChange }: { value: Span; onChange: (value:
       </View>
       <Cells
         label={t('activity.place.start')}
-        chosen={days.indexOf(value.plannedStart)}
+        chosen={days.indexOf(value.start)}
         cells={days.map((day) => ({
           name: format.day(day),
           text: format.day(day, "EEE'\n'd"),
@@ -73,12 +79,12 @@ export function SpanPicker({ value, onChange }: { value: Span; onChange: (value:
         }))}
       />
       <Cells
-        label={t('moves.length')}
+        label={lengthLabel}
         chosen={lengths.indexOf(length)}
         cells={lengths.map((count) => ({
           name: t('board.add.days', { count }),
           text: String(count),
-          onPress: () => onChange(runFrom(value.plannedStart, count, calendar)),
+          onPress: () => onChange({ ...value, length: count }),
         }))}
       />
     </>
