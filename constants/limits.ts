@@ -10,11 +10,14 @@ export const LIMITS = {
   crewSize: 999,
   /** From a task's first day to its last. */
   daysPerTask: 3_660,
+  /** The constraints and other tasks that one task waits for. */
+  linksPerTask: 50,
+  daysOff: 1_000,
   locationDepth: 3,
   projectsPerOwner: 200,
   openInvitesPerProject: 500,
   activitiesPerProject: 100_000,
-  /** Companies, locations or codes, each, deleted ones included. */
+  /** Companies, locations, codes or constraints, each, deleted ones included. */
   rowsPerList: 5_000,
   /** Of a project's log. A year's job of 20,000 activities takes about a tenth. */
   bytesPerProject: 300 * 1024 * 1024,

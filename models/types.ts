@@ -50,7 +50,7 @@ export type Setup = Static<typeof setup.Setup>;
 
 /** What says which days a week has. */
 export type WeekRules = Pick<Project, 'weekStartDay' | 'startChanges'>;
-export type Calendar = WeekRules & Pick<Project, 'timeZone' | 'workingDays'>;
+export type Calendar = WeekRules & Pick<Project, 'timeZone' | 'workingDays' | 'daysOff'>;
 
 export type RowKind = keyof typeof setup.ROW_KINDS;
 export type RowByKind = { [Each in RowKind]: Static<(typeof setup.ROW_KINDS)[Each]['row']> };
@@ -59,6 +59,7 @@ export type Company = RowByKind['company'];
 export type Location = RowByKind['location'];
 export type WorkBreakdown = RowByKind['workBreakdown'];
 export type Foreman = RowByKind['foreman'];
+export type Constraint = RowByKind['constraint'];
 
 export type Kind = keyof typeof change.SETS;
 export type SetupKind = Exclude<Kind, 'activity'>;
@@ -95,7 +96,7 @@ export type LoggedChange<K extends Kind = Kind> = Draft<K> & {
   order?: number;
   /** Its author meant it to make its target. */
   creates?: boolean;
-  /** On a last-planner's result: their company. */
+  /** On a last-planner's result or constraint: their company. */
   forCompany?: string;
   /** On a change that an earlier release took: what it did then. */
   converted?: Converted;

@@ -6,8 +6,8 @@ import standaloneCode from 'ajv/dist/standalone';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { schemas } from '../models/schemas';
-import { Activity, OwnFields, WeekPromise, WorkFields } from '../models/schemas/activity';
-import { ROW_KINDS } from '../models/schemas/setup';
+import { Activity, ActivitySet, OwnFields, Reason, WeekPromise, WorkFields } from '../models/schemas/activity';
+import { KINDS, ProjectSet, ROW_KINDS } from '../models/schemas/setup';
 
 const folder = join(__dirname, '../models/generated');
 mkdirSync(folder, { recursive: true });
@@ -55,7 +55,16 @@ const emptyValue = (field: TSchema): unknown =>
 const blankOf = ({ properties, required = [] }: TObject): object =>
   Object.fromEntries(required.map((name) => [name, emptyValue(properties[name])]));
 
+/** Ids, days and weeks have a pattern, and choices an enum. Any other text is what people type. */
+const typedFields = [ActivitySet, Reason, ProjectSet, ...Object.values(ROW_KINDS).map(({ set }) => set)]
+  .flatMap(({ properties }) => Object.entries<TSchema>(properties))
+  .filter(([, field]) => field.type.includes('string') && !field.pattern && !field.enum);
+
 const declared = {
+  kinds: KINDS,
+  typedFields: Object.fromEntries(
+    typedFields.map(([name, field]) => [name, { mayBeEmpty: field.type.includes('null') }]),
+  ),
   workFields: WorkFields.properties,
   ownFields: OwnFields.properties,
   blanks: {
@@ -69,6 +78,9 @@ write('fields.js', ...Object.entries(declared).map(([name, value]) => `exports.$
 write(
   'fields.d.ts',
   "import type { OwnFields, WorkFields } from '../schemas/activity';",
+  "import type { KINDS } from '../schemas/setup';",
+  'export const kinds: typeof KINDS;',
+  'export const typedFields: Record<string, { mayBeEmpty: boolean } | undefined>;',
   "import type { Activity, RowByKind, WeekPromise } from '../types';",
   'export interface FieldRule { type: string | string[]; maxLength?: number; minimum?: number; maximum?: number; pattern?: string }',
   'export const workFields: Record<keyof typeof WorkFields.properties, FieldRule>;',

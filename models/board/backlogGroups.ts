@@ -16,7 +16,7 @@ export interface BacklogEntry {
   activity: Activity;
   /** The days that the row stands for. */
   days: Days;
-  /** The latest promise whose days are left over. It may have been withdrawn. */
+  /** The latest promise whose days are left over. It may have been withdrawn. Days that a constraint held up have none. */
   miss?: Commitment;
   /** Earlier days of the task are promised or done. */
   continues?: boolean;
@@ -36,9 +36,10 @@ function entriesOf(activity: Activity, week: Week, thisWeek: Week, calendar: Wee
     commitmentOf(activity, weekOf(days[days.length - 1], calendar), thisWeek);
   const entries: BacklogEntry[] = [];
 
-  const miss = leftOver.length > 0 && !activity.finished ? missIn(leftOver) : undefined;
+  const isLeftOver = leftOver.length > 0 && !activity.finished;
+  const miss = isLeftOver ? missIn(leftOver) : undefined;
   // A miss of the shown week is a card on its board, unless it was sent to the backlog.
-  if (miss && (miss.promise.week < week || activity.status === 'backlog')) {
+  if (isLeftOver && (!miss || miss.promise.week < week || activity.status === 'backlog')) {
     entries.push({ group: 'missed', activity, days: leftOver, miss });
   }
   if (planned.length > 0) {
@@ -50,7 +51,7 @@ function entriesOf(activity: Activity, week: Week, thisWeek: Week, calendar: Wee
     );
     entries.push({ group, activity, days, continues });
   }
-  if (miss || promised.length > 0) return entries;
+  if (isLeftOver || promised.length > 0) return entries;
 
   const last = activity.days.at(-1);
   const isPutAside =

@@ -45,6 +45,12 @@ function writeDetails(activity: Working, { set }: Step, obstacle: StepObstacle |
   activity.companyId = successorOf(activity.companyId, rules.reassignments);
 }
 
+function writeLinks(activity: Working, { set: { attach = [], detach = [] }, atWeek }: Step): void {
+  const kept = activity.waitsFor.filter(({ id }) => !detach.includes(id));
+  const added = [...new Set(attach)].filter((id) => id !== activity.id && !kept.some((link) => link.id === id));
+  activity.waitsFor = [...kept, ...added.map((id) => ({ id, since: atWeek }))];
+}
+
 /** Any edit after a delete restores the activity. What it showed in weeks that have ended stays. */
 function writeDeletion(activity: Working, { set, atWeek }: Step): void {
   activity.deleted = set.deleted === true && isDeletable(activity);
@@ -62,6 +68,7 @@ export function applyChange(before: Activity, given: Step, rules: Rules): Activi
   const activity = workingCopyOf(before);
   for (const promise of activity.promises) if (!promise.left) firmUp(promise, given);
   writeDetails(activity, given, obstacle, rules);
+  if (given.set.attach ?? given.set.detach) writeLinks(activity, given);
 
   for (const step of inPresentWeeks(withAllDays(before, given, calendar), before, calendar)) {
     if (obstacle === 'finished') overruleMove(activity, step, calendar);

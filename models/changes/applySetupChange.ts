@@ -1,6 +1,11 @@
-import { blanks, LIST_BY_KIND } from '../plan/fields';
+import { blanks } from '../plan/fields';
+import { canMake, listNameOf } from '../plan/kinds';
 import { companyOf, listOf, locationOf, rowOf, withRow } from '../plan/setup';
+import { inOrder, without, type Days } from '../plan/days';
+import { constraintAfter } from './constraintAfter';
 import type {
+  Calendar,
+  SetByKind,
   Company,
   Draft,
   Location,
@@ -16,9 +21,10 @@ import type { Rules } from './steps/step';
 import { conflictOf, hasSeen, lostUndoConflicts } from './losses';
 import { withTrueTimes } from './stamp';
 import { reverted } from './undo';
-import { canMake, weighUndos } from './undone';
+import { inOrderMade, weighUndos } from './undone';
 
-export type SetupStep = Draft<SetupKind> & Pick<LoggedChange, 'id' | 'at' | 'atWeek' | 'by'> & { seq?: number };
+export type SetupStep = Draft<SetupKind> &
+  Pick<LoggedChange, 'id' | 'at' | 'atWeek' | 'atDay' | 'by' | 'creates' | 'forCompany'> & { seq?: number };
 type Values = Record<string, unknown>;
 
 export const reassignmentsOf = (setup: Pick<Setup, 'companies'>): Reassignment[] =>
@@ -69,7 +75,27 @@ function write(setup: Setup, step: SetupStep, set: Values): Setup {
   }
   if (kind === 'company') row = withReassignment(setup, before as Company, row, step);
   if (kind === 'location') row = withPlaceInTree(setup, before as Location, row, set);
-  return { ...setup, [LIST_BY_KIND[kind]]: withRow<SetupRow>(listOf(setup, kind), row as SetupRow) };
+  return { ...setup, [listNameOf(kind)]: withRow<SetupRow>(listOf(setup, kind), row as SetupRow) };
+}
+
+/** What follows from a record's changes, beside the values that they set. `log` is in the order made. */
+function workedOut(
+  kind: SetupKind,
+  before: Values,
+  log: readonly SetupStep[],
+  standing: readonly SetupStep[],
+  calendar: Calendar,
+): Values {
+  if (kind === 'constraint') return constraintAfter(before, log, standing, calendar);
+  if (kind !== 'project') return {};
+  const daysOff = standing.reduce(
+    (days: Days, { set }) => {
+      const { closeDays = [], openDays = [] } = set as SetByKind['project'];
+      return inOrder([...without(days, openDays), ...closeDays]);
+    },
+    (before.daysOff ?? []) as Days,
+  );
+  return { daysOff: daysOff.length > 0 ? daysOff : null, closeDays: null, openDays: null };
 }
 
 /** On a device. A new start day waits for the server, whose clock says which weeks have begun. */
@@ -80,7 +106,9 @@ export function applySetupChange(setup: Setup, step: SetupStep): Setup {
     const back = reverted({ unmade: false, ...row } as Values, fields);
     return write(setup, step, Object.fromEntries(Object.keys(fields).map((field) => [field, back[field]])));
   }
-  const { weekStartDay: _, ...set }: Values = step.set;
+  if (step.creates && row && !row.unmade) return setup;
+  const { weekStartDay: _, ...given }: Values = step.set;
+  const set = { ...given, ...workedOut(step.kind, row ?? {}, [step], [step], setup.project) };
   return write(setup, step, row?.unmade && canMake(step) ? { ...set, deleted: false, unmade: null } : set);
 }
 
@@ -94,7 +122,13 @@ function lostValues(standing: readonly Logged[]): SetupConflict[] {
   for (const change of [...standing].reverse()) {
     const lost = Object.entries(change.set).filter(([field, value]) => {
       const next = nextWriters.get(field);
-      return next && !hasSeen(next, change) && String((next.set as Values)[field]) !== String(value);
+      return (
+        next &&
+        field !== 'closeDays' &&
+        field !== 'openDays' &&
+        !hasSeen(next, change) &&
+        String((next.set as Values)[field]) !== String(value)
+      );
     });
     if (lost.length > 0) conflicts.unshift(conflictOf(change, lastWriters.get(lost[0][0])!, Object.fromEntries(lost)));
     for (const field of Object.keys(change.set)) {
@@ -115,7 +149,8 @@ export function replaySetupRow(setup: Setup, logged: readonly Logged[], rev: str
   const marked = logged.map((change) => (wasRefusedByUse(change) ? { ...change, skipped: true } : change));
   const log = withTrueTimes(marked, setup.project);
   const weighed = weighUndos(log);
-  const { standing } = weighed;
+  // Two devices that import one file both make its rows. The second changes nothing.
+  const standing = weighed.standing.filter((change, place) => !change.creates || place === 0);
   const { kind } = log[0];
   const isMade = kind === 'project' || standing.some(canMake);
 
@@ -129,10 +164,11 @@ export function replaySetupRow(setup: Setup, logged: readonly Logged[], rev: str
   if (kind !== 'project')
     Object.assign(values, { deleted: !isMade || values.deleted === true, unmade: !isMade || null });
 
+  Object.assign(values, workedOut(kind, {}, [...log].sort(inOrderMade), standing, setup.project));
+
   const blocked = log.filter(({ skipped }) => skipped);
   const conflicts: SetupConflict[] = [
-    // Two devices that import one file both make its rows, and neither has lost anything.
-    ...lostValues(standing.filter((change) => kind === 'project' || (change !== log[0] && !change.creates))),
+    ...lostValues(kind === 'project' ? standing : standing.slice(1)),
     ...lostUndoConflicts(weighed),
     ...blocked.map((change) => ({ ...conflictOf(change, change, change.set), lostTo: '', isUndo: !!change.undoes })),
   ];

@@ -1,9 +1,9 @@
 import type { ErrorObject } from 'ajv';
+import { typedFields } from '../generated/fields';
 import * as validators from '../generated/validators';
 import type { Problem, ProblemCode } from './problems';
 import { cleanText, isStorableText } from '../text';
 import type { Draft, Kind } from '../types';
-import { FIELD_RULES } from '../plan/fields';
 import { isDay, isTimeZone, isWeek } from '../plan/weeks';
 
 type Values = Record<string, unknown>;
@@ -27,6 +27,9 @@ const MEANINGS: Record<string, ((text: string) => boolean) | undefined> = {
   days: isDay,
   cardDays: isDay,
   carries: isWeek,
+  neededBy: isDay,
+  closeDays: isDay,
+  openDays: isDay,
 };
 
 export function schemaProblems(errors: ErrorObject[] | null | undefined): Problem[] {
@@ -36,18 +39,13 @@ export function schemaProblems(errors: ErrorObject[] | null | undefined): Proble
   }));
 }
 
-/** Ids, days and weeks have a pattern; any other text is what people type. */
-const typedFields = Object.entries(FIELD_RULES).filter(([, { type, pattern }]) => type.includes('string') && !pattern);
-const FREE_TEXT = [...typedFields.map(([field]) => field), 'name', 'code', 'note', 'timeZone'];
-const OPTIONAL_TEXT = [...typedFields.filter(([, { type }]) => type.includes('null')).map(([field]) => field), 'note'];
-
 function cleanValues(values: Values): Values {
   const clean: Values = {};
   for (const field of Object.keys(values)) {
     const value = values[field];
     if (value === undefined) continue;
-    const text = typeof value === 'string' && FREE_TEXT.includes(field) ? cleanText(value) : value;
-    clean[field] = text === '' && OPTIONAL_TEXT.includes(field) ? null : text;
+    const text = typeof value === 'string' && typedFields[field] ? cleanText(value) : value;
+    clean[field] = text === '' && typedFields[field]?.mayBeEmpty ? null : text;
   }
   return clean;
 }
@@ -64,7 +62,7 @@ function valueProblems(values: Values, validate: validators.Validator): Problem[
     const value = values[field];
     if (problems.some((problem) => problem.field === field)) continue;
     const texts = (Array.isArray(value) ? value : [value]).filter((each) => typeof each === 'string');
-    if (FREE_TEXT.includes(field) && !texts.every(isStorableText)) problems.push({ code: 'invalid_text', field });
+    if (typedFields[field] && !texts.every(isStorableText)) problems.push({ code: 'invalid_text', field });
     else if (!texts.every(MEANINGS[field] ?? (() => true))) problems.push({ code: 'invalid', field });
   }
   return problems;

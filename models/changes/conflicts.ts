@@ -33,7 +33,9 @@ export const isCommand = (field: string): boolean => COMMANDS.includes(field);
 /** The activity's values as a change that wrote `set` would have to find them to have nothing left to do. */
 function standingValues(activity: Activity, { week, set }: Conflict): Values {
   const promise = promiseFor(activity, weekWritten({ week, set }));
-  const values: Values = { ...(activity as unknown as Values) };
+  const isLinked = (id: string): boolean => activity.waitsFor.some((link) => link.id === id);
+  const links = { attach: set.attach?.filter(isLinked), detach: set.detach?.filter((id) => !isLinked(id)) };
+  const values: Values = { ...(activity as unknown as Values), ...links };
   // An outcome is compared with that of its own week.
   if (marks(set))
     return { ...values, status: promise?.outcome ?? 'committed', ...reasonFields(promise && missReasonOf(promise)) };

@@ -1,5 +1,5 @@
-import { sameItems } from '../lists';
-import { datesOf, plainRun, type Days } from '../plan/days';
+import { idsOf, sameItems } from '../lists';
+import { datesOf, plainRun, without, type Days } from '../plan/days';
 import { DETAIL_FIELDS } from '../plan/fields';
 import { missReasonOf, promiseFor } from '../ppc/promises';
 import type { Activity, FieldEdit, HistoryEvent, HistoryField, Instant, Week } from '../types';
@@ -8,7 +8,7 @@ import { setsWeek, weekWritten, writesOutcome, type Step } from './steps/step';
 /** A change that took longer than this to reach the server shows when it arrived. */
 const LATE_AFTER_MS = 5 * 60_000;
 
-/** A list of days has commas between them. */
+/** A list of days or ids has commas between them. */
 export const asText = (value: unknown): string => (value === null || value === undefined ? '' : String(value));
 
 const isPlainRun = (days: Days): boolean => sameItems(days, plainRun(days[0] ?? null, days.at(-1) ?? null));
@@ -55,13 +55,18 @@ function editsOf(before: Activity, after: Activity, step: Pick<Step, 'set' | 'we
       (missReasonOf(is) ?? is.slipReason)?.note,
     );
   }
+  if (before.waitsFor !== after.waitsFor) {
+    const [was, is] = [idsOf(before.waitsFor), idsOf(after.waitsFor)];
+    compare('attach', '', without(is, was));
+    compare('detach', '', without(was, is));
+  }
   compare('deleted', before.deleted, after.deleted);
   return edits;
 }
 
 type Stamped = Pick<Step, 'set' | 'week' | 'at' | 'by'> & { seq?: number; receivedAt?: Instant };
 
-function eventOf(step: Stamped, edits: FieldEdit[]): HistoryEvent {
+export function eventOf(step: Stamped, edits: FieldEdit[]): HistoryEvent {
   const { seq = null, at, by, receivedAt = at } = step;
   const arrivedAt = receivedAt - at > LATE_AFTER_MS ? receivedAt : null;
   return { seq, at, by, arrivedAt, week: weekWritten(step), edits };

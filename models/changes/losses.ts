@@ -9,7 +9,7 @@ import type { Activity, Conflict, LoggedChange, Week } from '../types';
 type Logged = LoggedChange<'activity'>;
 
 /** A piece of an activity that one change replaces as a whole. */
-export type Part = DetailField | 'move' | 'owner' | 'outcome' | 'deleted';
+export type Part = DetailField | 'move' | 'owner' | 'outcome' | 'links' | 'deleted';
 
 export interface Loss {
   parts: Set<Part>;
@@ -140,6 +140,8 @@ export class Losses {
       const isPartOfMove = field === 'dismissedMiss' && (obstacle || isMove(set));
       if (set[field] !== undefined && !isPartOfMove) this.write(field, null, after[field], change);
     }
+    for (const id of set.detach ?? []) this.write('links', id, false, change);
+    for (const id of set.attach ?? []) this.write('links', id, true, change);
     if (set.ownerId !== undefined && !writesOutcome(set)) this.write('owner', weekWritten(change), set.ownerId, change);
   }
 

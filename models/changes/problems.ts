@@ -13,6 +13,8 @@ export const PROBLEM_CODES = [
   'week_closed',
   'unknown_id',
   'too_deep',
+  'circle',
+  'too_many_links',
   'location_in_use',
   'not_deletable',
   'too_many_activities',
@@ -33,4 +35,6 @@ export interface Problem {
   field?: string;
   /** With `forbidden`: the company whose work it is. */
   companyId?: string;
+  /** With `circle`: the titles of the tasks in it, each waiting for the next. */
+  titles?: string[];
 }

@@ -9,7 +9,8 @@ import { conflictOf, Losses, lostUndoConflicts, type Loss, type Part } from './l
 import { withTrueTimes } from './stamp';
 import { obstacleTo } from './steps/obstacles';
 import type { Rules } from './steps/step';
-import { canMake, inOrderMade, weighUndos } from './undone';
+import { inOrderMade, weighUndos } from './undone';
+import { canMake } from '../plan/kinds';
 
 type Logged = LoggedChange<'activity'>;
 
@@ -30,6 +31,7 @@ const MOVE_FIELDS = [
 const FIELDS: Partial<Record<Part, { set: (keyof ActivitySet)[]; history: HistoryField[] }>> = {
   move: { set: MOVE_FIELDS, history: ['days', 'plannedStart', 'plannedFinish', 'committedWeek', 'status'] },
   outcome: { set: ['status', 'cardDays', 'allDone', 'cutShort'], history: ['status', 'reason', 'reasonNote'] },
+  links: { set: ['attach', 'detach'], history: ['attach', 'detach'] },
   owner: { set: ['ownerId'], history: ['ownerId'] },
 };
 

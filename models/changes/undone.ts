@@ -1,5 +1,6 @@
 // Which changes of one target's log still stand, once its Undos have been weighed.
 import { groupBy } from '../lists';
+import { canMake } from '../plan/kinds';
 import type { Draft, LoggedChange } from '../types';
 import { writesToPromise } from './steps/step';
 
@@ -8,12 +9,6 @@ export const UNDO_WITHIN_MS = 10 * 60_000;
 /** The order in which people acted. Ties go by change id. */
 export const inOrderMade = (a: { at: number; id: string }, b: { at: number; id: string }): number =>
   a.at - b.at || (a.id < b.id ? -1 : 1);
-
-/** Whether the change says enough to make its target. */
-export function canMake({ kind, set }: Draft): boolean {
-  if (kind === 'activity') return Boolean(set.title && set.companyId && set.locationId);
-  return kind === 'workBreakdown' ? 'code' in set : 'name' in set;
-}
 
 const TARGET = 'target';
 

@@ -5,7 +5,7 @@ import { applyChange, applyReassignment, blankActivity } from './applyChange';
 import { reassignmentsOf, rulesOf } from './applySetupChange';
 import type { Rules, Step } from './steps/step';
 import { revertActivity } from './undo';
-import { canMake } from './undone';
+import { canMake } from '../plan/kinds';
 
 export type ActivityStep = Step & Draft<'activity'>;
 

@@ -7,6 +7,7 @@ import { addDays, addWeeks, daysOf, weekdayOf, weekOf } from '../plan/weeks';
 import { countWorkingDays, workingDaysIn } from '../plan/workingDays';
 import { commitmentOf, isOpen, type Commitment } from '../ppc/promises';
 import type { Activity, Day, Week } from '../types';
+import { isWaiting } from '../waiting/constraints';
 import { daysToCarry } from './moveDays';
 import type { Move, MoveContext, OwnerAnswer } from './moveTypes';
 import { answeredOwnerId } from './planMove';
@@ -71,10 +72,10 @@ export const ownerDrafts = (cards: readonly Commitment[], owner: OwnerAnswer, co
     return ownerId === promise.ownerId ? [] : handTo(activity, promise.week, ownerId);
   });
 
-/** "Commit all" promises the days that each task has in that week, if any. */
+/** "Commit all" promises the days that each task has in that week, if any. Like "Carry all", it leaves out work that waits for a constraint. */
 export const commitAll = (activities: readonly Activity[], into: Week, { plan, thisWeek }: MoveContext): Move[] =>
   activities
-    .filter(({ finished }) => !finished)
+    .filter((activity) => !activity.finished && !isWaiting(activity, plan.setup))
     .filter(
       (activity) =>
         daysIn(taskDaysOf(activity, thisWeek, plan.setup.project).planned, into, plan.setup.project).length > 0,
@@ -90,7 +91,7 @@ export function carryAll(activities: readonly Activity[], into: Week, { plan, to
   const open = workingDaysIn(into, calendar).filter((day) => day >= today);
   const misses = activities.flatMap((activity) => {
     const [first] = daysToCarry({ activity, week: null, calendar, today, thisWeek });
-    return first && open.length > 0 ? { activity, first } : [];
+    return first && open.length > 0 && !isWaiting(activity, plan.setup) ? { activity, first } : [];
   });
   return [...groupBy(misses, ({ first }) => weekOf(first, calendar)).values()].flatMap((ofWeek) => {
     const earliest = ofWeek.reduce((day: Day, { first }) => (first < day ? first : day), ofWeek[0].first);

@@ -62,6 +62,8 @@ export type LeaveChoice = 'continue' | 'missed' | 'withdrawn';
 export interface Answers {
   /** The user knows that the task is finished, and wants it planned again. */
   again?: true;
+  /** The user knows that it waits for a constraint, and promises it all the same. */
+  waiting?: true;
   owner?: OwnerAnswer;
   leave?: LeaveChoice;
   /** Null: the user skipped it. */
@@ -72,7 +74,7 @@ export interface Answers {
 export type ReasonNeed = 'miss' | 'unmarked' | 'slip';
 
 export type Question = { about: Activity[] } & (
-  | { ask: 'again' }
+  | { ask: 'again' | 'waiting' }
   | { ask: 'owner' }
   | { ask: 'leave'; choices: LeaveChoice[] }
   | { ask: 'reason'; need: ReasonNeed; misses: number }

@@ -12,6 +12,7 @@ import { taskDaysOf } from '../plan/taskDays';
 import { weekOf } from '../plan/weeks';
 import { isCutShort, isFirm, isOpen, promiseFor, standingOf } from '../ppc/promises';
 import type { Activity, ActivitySet, Week, WeekPromise } from '../types';
+import { isWaiting } from '../waiting/constraints';
 import { runFrom, shifted, withLength } from './layDays';
 import { continueAt, setFor, type MoveSet, type Task } from './moveDays';
 import type { Answers, LeaveChoice, Move, MoveContext, Moved, Obstacle, OwnerAnswer, ReasonNeed } from './moveTypes';
@@ -22,6 +23,8 @@ export interface MovePlan {
   draft: ActivityDraft | null;
   moved: Moved;
   isFinished?: boolean;
+  /** It promises work that waits for a constraint. */
+  isWaiting?: boolean;
   needsOwner?: boolean;
   leaveChoices?: LeaveChoice[];
   reasonNeed?: ReasonNeed;
@@ -83,6 +86,11 @@ function leaveChoicesFor(promise: WeekPromise, move: Move, { today, me, plan }: 
   return [...(goesOn ? (['continue'] as const) : []), 'missed', ...(mayWithdraw ? (['withdrawn'] as const) : [])];
 }
 
+function isNewPromise(activity: Activity, week: Week | null | undefined, { thisWeek }: MoveContext): boolean {
+  const promise = promiseFor(activity, week);
+  return Boolean(week) && !(promise && isOpen(promise, thisWeek));
+}
+
 /** The whole change for these days. Null when it would alter nothing. */
 function draftOf(
   move: Move,
@@ -93,14 +101,13 @@ function draftOf(
 ): ActivityDraft | null {
   const { days, committedWeek } = wanted;
   const edits = changedValues(activity, move.edits ?? {});
-  const promise = promiseFor(activity, committedWeek);
-  const isNewPromise = Boolean(committedWeek) && !(promise && isOpen(promise, context.thisWeek));
+  const promises = isNewPromise(activity, committedWeek, context);
   const isBacklogged = committedWeek === null && activity.status !== 'backlog';
-  const moves = isNewPromise || isBacklogged || (days && !sameItems(days, activity.days));
+  const moves = promises || isBacklogged || (days && !sameItems(days, activity.days));
   const set: ActivitySet = { ...edits, ...(moves && wanted) };
   if (set.committedWeek !== undefined) set.status = set.committedWeek ? 'committed' : 'backlog';
   // An open promise's owner is not written: should the work come back to its first company, so does its foreman.
-  if (isNewPromise) set.ownerId = ownerFor({ ...activity, ...edits }, answers, context);
+  if (promises) set.ownerId = ownerFor({ ...activity, ...edits }, answers, context);
   if (moves && activity.finished) set.asked = true;
   return Object.keys(set).length > 0 ? draft(activity.id, move.week, set) : null;
 }
@@ -140,6 +147,7 @@ export function planMove(move: Move, answers: Answers, context: MoveContext): Mo
     return [change, change ? afterDraft(activity, change, context) : activity];
   };
   let [change, after] = tryOut(wanted);
+  if (wanted.keepsPromises && wanted.days && !sameItems(wanted.days, after.days)) return 'promised';
   const atStake = promiseAtStake(activity, context);
   // A push is a miss whatever it takes, so it has nothing to choose.
   const leaves = atStake && move.kind !== 'push' && promiseFor(after, atStake.week)?.left;
@@ -159,6 +167,7 @@ export function planMove(move: Move, answers: Answers, context: MoveContext): Mo
       missed: reasonNeed === 'miss' && (!leaves || choice === 'missed'),
     },
     isFinished: isMove(set) && activity.finished,
+    isWaiting: isNewPromise(activity, set.committedWeek, context) && isWaiting(activity, context.plan.setup),
     needsOwner: set.ownerId === null && Boolean(set.committedWeek),
     leaveChoices,
     reasonNeed,

@@ -11,6 +11,9 @@ function questionFor(plans: MovePlan[], answers: Answers): Question | undefined 
   const finished = plans.filter(({ isFinished }) => isFinished);
   if (finished.length > 0 && !answers.again) return { ask: 'again', about: about(finished) };
 
+  const waiting = plans.filter(({ isWaiting }) => isWaiting);
+  if (waiting.length > 0 && !answers.waiting) return { ask: 'waiting', about: about(waiting) };
+
   const ownerless = plans.filter(({ needsOwner }) => needsOwner);
   if (ownerless.length > 0) return { ask: 'owner', about: about(ownerless) };
 

@@ -1,6 +1,5 @@
 // What follows from the declarations in `models/schemas`.
 import { ownFields, workFields } from '../generated/fields';
-import type { RowKind, Setup } from '../types';
 
 export { blanks } from '../generated/fields';
 
@@ -18,15 +17,7 @@ export const PLACE_FIELDS = ['committedWeek', 'plannedStart', 'plannedFinish', '
 
 export const HISTORY_FIELDS = [
   ...(['created', 'days', 'status', 'reason', 'reasonNote', 'slipReason', 'cutShort', 'deleted', 'undone'] as const),
+  ...(['attach', 'detach', 'name', 'category', 'responsible', 'neededBy', 'note', 'cleared'] as const),
   ...DETAIL_FIELDS,
   ...PLACE_FIELDS,
 ];
-
-export const LIST_BY_KIND = {
-  company: 'companies',
-  location: 'locations',
-  workBreakdown: 'workBreakdowns',
-  foreman: 'foremen',
-} as const satisfies Record<RowKind, keyof Setup>;
-
-export const ROW_KINDS = Object.keys(LIST_BY_KIND) as RowKind[];

@@ -1,5 +1,5 @@
 import { companyOf, live } from './setup';
-import type { Company, Member, Setup, Week, WeekPromise } from '../types';
+import type { Company, Constraint, Member, Setup, Week, WeekPromise } from '../types';
 
 type Who = Pick<Member, 'role' | 'companyId' | 'deleted'> | undefined;
 
@@ -18,7 +18,7 @@ export const editableCompanies = (setup: Setup, member: Who): Company[] =>
   live(setup.companies).filter((company) => canEditWorkOf(setup, member, company.id));
 
 /** The company that has taken over this one's work, or itself while it lives. */
-function heirOf(setup: Setup, companyId: string): string {
+export function heirOf(setup: Setup, companyId: string): string {
   const to = companyOf(setup, companyId)?.reassignment?.to;
   return to ? heirOf(setup, to) : companyId;
 }
@@ -30,3 +30,7 @@ export const canMark = (setup: Setup, member: Who, { companyId }: WeekPromise): 
 /** Once a week has ended, only a planner changes or clears a result that is there. */
 export const canChangeResult = (setup: Setup, member: Who, promise: WeekPromise, thisWeek: Week): boolean =>
   isPlanner(member) || (canMark(setup, member, promise) && promise.week >= thisWeek);
+
+/** A last-planner edits and clears those that their company raised or must clear. */
+export const canEditConstraint = (setup: Setup, member: Who, { raisedBy, companyId }: Constraint): boolean =>
+  isPlanner(member) || [raisedBy, companyId].some((id) => id && canEditWorkOf(setup, member, heirOf(setup, id)));

@@ -1,7 +1,17 @@
 import { inLaneOrder } from '../board/order';
 import { compareText, groupBy } from '../lists';
-import type { Company, Location, Member, RowByKind, RowKind, Setup, SetupRow, WorkBreakdown } from '../types';
-import { LIST_BY_KIND, ROW_KINDS } from './fields';
+import type {
+  Company,
+  Constraint,
+  Location,
+  Member,
+  RowByKind,
+  RowKind,
+  Setup,
+  SetupRow,
+  WorkBreakdown,
+} from '../types';
+import { listNameOf, ROW_KINDS } from './kinds';
 import type { Usage } from './usage';
 
 export const live = <Row extends { deleted: boolean }>(rows: readonly Row[]): Row[] =>
@@ -35,7 +45,7 @@ export function withRow<Row extends { id: string }>(rows: readonly Row[], row: R
 const NO_ROWS: readonly never[] = [];
 
 export const listOf = <Kind extends RowKind>(setup: Partial<Setup>, kind: Kind): readonly RowByKind[Kind][] =>
-  (setup[LIST_BY_KIND[kind]] ?? NO_ROWS) as readonly RowByKind[Kind][];
+  (setup[listNameOf(kind)] ?? NO_ROWS) as readonly RowByKind[Kind][];
 
 /** The lists with those rows replaced or added, in the order in which they were made. Others keep their identity. */
 export function withRows(setup: Setup, changed: Partial<Setup>): Setup {
@@ -43,10 +53,7 @@ export function withRows(setup: Setup, changed: Partial<Setup>): Setup {
     const byId = new Map<string, SetupRow>(
       [...listOf(setup, kind), ...listOf(changed, kind)].map((row) => [row.id, row]),
     );
-    return [
-      LIST_BY_KIND[kind],
-      [...byId.values()].sort((a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id)),
-    ];
+    return [listNameOf(kind), [...byId.values()].sort((a, b) => a.createdAt - b.createdAt || compareText(a.id, b.id))];
   });
   return lists.length > 0 ? { ...setup, ...Object.fromEntries(lists) } : setup;
 }
@@ -69,6 +76,7 @@ export const rowOf = <Row extends { id: string }>(rows: readonly Row[], id: Id):
 
 export const companyOf = (setup: Setup, id: Id): Company | undefined => rowOf(setup.companies, id);
 export const locationOf = (setup: Setup, id: Id): Location | undefined => rowOf(setup.locations, id);
+export const constraintOf = (setup: Setup, id: Id): Constraint | undefined => rowOf(listOf(setup, 'constraint'), id);
 /** Finds former members too. A foreman's name gives the member who took it over, or else stands in as a member. */
 export function memberOf(setup: Setup, userId: Id): Member | undefined {
   const member = lookUp(setup.members, (each) => each.userId, userId);

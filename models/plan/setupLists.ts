@@ -42,6 +42,7 @@ export function repeatsEntry(setup: Setup, draft: Draft<RowKind>): boolean {
     text !== undefined &&
     live(rows).some((row) => row.id !== draft.targetId && foldText(textOf(row)) === foldText(text));
 
+  if (draft.kind === 'constraint') return false;
   if (draft.kind === 'company') return repeats(setup.companies, (row) => row.name, draft.set.name);
   if (draft.kind === 'workBreakdown') return repeats(setup.workBreakdowns, (row) => row.code, draft.set.code);
   if (draft.kind === 'foreman') {

@@ -12,7 +12,7 @@ export interface TaskDays {
   planned: Day[];
   /** In a week that ended with no promise. They are taken as worked. */
   passed: Day[];
-  /** Promised and not done. They wait among the misses until they are carried or dismissed. */
+  /** Promised and not done, or held up by a constraint. They wait among the misses until they are carried or dismissed. */
   leftOver: Day[];
   dismissed: Day[];
   /** What stayed of a promise that was cut short, once its week has ended. They too are taken as worked. */
@@ -23,10 +23,13 @@ function kindOf(day: Day, activity: Activity, thisWeek: Week, rules: WeekRules):
   if (activity.promises.some((each) => isDone(each) && each.days.includes(day))) return 'done';
   const week = weekOf(day, rules);
   const promise = promiseFor(activity, week);
-  if (!promise || promise.doneIn || !lastingStanding(promise)) return week < thisWeek ? 'passed' : 'planned';
+  const notDone = week <= (activity.dismissedMiss ?? '') ? 'dismissed' : 'leftOver';
+  if (!promise || promise.doneIn || !lastingStanding(promise)) {
+    return week >= thisWeek ? 'planned' : activity.heldDays?.includes(day) ? notDone : 'passed';
+  }
   if (!isFixed(promise, thisWeek) && week >= thisWeek) return promise.left ? 'planned' : 'promised';
   if (isCutShort(promise) && !promise.outcome && !promise.reason && !promise.left) return 'stayed';
-  return week <= (activity.dismissedMiss ?? '') ? 'dismissed' : 'leftOver';
+  return notDone;
 }
 
 export function taskDaysOf(activity: Activity, thisWeek: Week, rules: WeekRules): TaskDays {

@@ -1,7 +1,7 @@
-import { groupBy } from '../lists';
+import { compareText, groupBy } from '../lists';
 import { tally, type Counted, type Tally } from './ppc';
 import { commitmentsIn, isMiss, lastingStanding, missReasonOf, standingNow, type Commitment } from './promises';
-import { REASON_CATEGORIES, type Activity, type ReasonCategory, type Week } from '../types';
+import { REASON_CATEGORIES, type Activity, type Reason, type ReasonCategory, type Week } from '../types';
 import { addWeeks } from '../plan/weeks';
 
 /** So many promises that count alike. `open` here means unjudged and in its week, whether or not that has ended. */
@@ -10,6 +10,13 @@ export interface PromiseCount extends Counted {
   companyId: string;
   /** Null for misses that have no reason yet. */
   category: ReasonCategory | null;
+  /** What the miss's reason names, if anything. */
+  cause: Pick<Reason, 'constraintId' | 'companyId'> | null;
+  count: number;
+}
+
+export interface Cost {
+  id: string;
   count: number;
 }
 
@@ -19,6 +26,9 @@ export interface Insights {
   total: Tally;
   /** Commonest first. */
   reasons: Pick<PromiseCount, 'category' | 'count'>[];
+  /** Those that the reasons name, by how many promises each cost. */
+  constraints: Cost[];
+  lateCompanies: Cost[];
 }
 
 export interface InsightsQuery {
@@ -31,12 +41,21 @@ export interface InsightsQuery {
 export const insightWeeks = (lastWeek: Week): Week[] =>
   Array.from({ length: 12 }, (_, index) => addWeeks(lastWeek, index - 11));
 
+const causeOf = (reason: Reason | null): PromiseCount['cause'] =>
+  reason?.constraintId || reason?.companyId ? { constraintId: reason.constraintId, companyId: reason.companyId } : null;
+
+const costsOf = (missed: readonly PromiseCount[], field: 'constraintId' | 'companyId'): Cost[] =>
+  [...groupBy(missed, ({ cause }) => cause?.[field])]
+    .flatMap(([id, counts]) => (id ? { id, count: tally(counts).committed } : []))
+    .sort((a, b) => b.count - a.count || compareText(a.id, b.id));
+
 export const countOf = ({ promise, standing }: Pick<Commitment, 'promise' | 'standing'>): PromiseCount => ({
   week: promise.week,
   companyId: promise.companyId,
   standing,
   promise,
   category: missReasonOf(promise)?.category ?? null,
+  cause: causeOf(missReasonOf(promise)),
   count: 1,
 });
 
@@ -62,6 +81,8 @@ export function summarise(counts: readonly PromiseCount[], { weeks, thisWeek, co
     weeks: weeks.map((week) => ({ week, ...tally(byWeek.get(week) ?? []) })),
     total: tally(counted),
     reasons: reasons.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count),
+    constraints: costsOf(missed, 'constraintId'),
+    lateCompanies: costsOf(missed, 'companyId'),
   };
 }
 

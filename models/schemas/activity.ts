@@ -3,7 +3,7 @@ import { LIMITS } from '../../constants/limits';
 import { REASON_CATEGORIES, STATUSES } from '../types';
 import { CLOSED, Count, Day, Flag, Id, Line, List, OneOf, OrNull, Rev, Text, Week } from './values';
 
-const LongText = OrNull(Type.String({ maxLength: LIMITS.longText }));
+export const LongText = OrNull(Type.String({ maxLength: LIMITS.longText }));
 
 /**
  * What describes the work. A field that is added here can be set, is checked, merged and copied by Duplicate, and has
@@ -63,13 +63,29 @@ export const ActivitySet = Type.Partial(
     cardDays: List(Day, { minItems: 1, maxItems: 13 }),
     /** On a Complete: the task's other days from that week on are dropped. */
     allDone: Yes,
+    /** Constraints and other tasks to wait for, and to wait for no more. Its other links stay. */
+    attach: List(Id, { minItems: 1, maxItems: LIMITS.linksPerTask }),
+    detach: List(Id, { minItems: 1, maxItems: LIMITS.linksPerTask }),
     /** The promise is a miss, with the change's reason. */
     cutShort: Yes,
   }),
   CLOSED,
 );
 
-export const Reason = Type.Object({ category: OneOf(REASON_CATEGORIES), note: Type.Optional(LongText) }, CLOSED);
+export const Reason = Type.Object(
+  {
+    category: OneOf(REASON_CATEGORIES),
+    note: Type.Optional(LongText),
+    /** What the work was waiting for. */
+    constraintId: Type.Optional(Id),
+    /** The company that was late. */
+    companyId: Type.Optional(Id),
+  },
+  CLOSED,
+);
+
+/** A constraint or another task, and the week in which the task began to wait for it. */
+export const Link = Type.Object({ id: Id, since: Week });
 
 export const Span = Type.Object({ plannedStart: Day, plannedFinish: Day });
 
@@ -137,6 +153,9 @@ export const Activity = Type.Object({
   ...ActivityFields.properties,
   /** In the order of their weeks. */
   promises: List(WeekPromise),
+  waitsFor: List(Link),
+  /** Worked out on a device, and never stored: the days on which a constraint held it up. */
+  heldDays: Type.Optional(Days),
   /** All its days in its last week are done. */
   finished: Flag,
   /** The last move, where a Complete has overruled it. Clearing the Complete lets it stand. */

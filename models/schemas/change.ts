@@ -10,6 +10,7 @@ export const SETS = {
   location: ROW_KINDS.location.set,
   workBreakdown: ROW_KINDS.workBreakdown.set,
   foreman: ROW_KINDS.foreman.set,
+  constraint: ROW_KINDS.constraint.set,
   project: ProjectSet,
 };
 
@@ -47,6 +48,6 @@ export const Change = Type.Unsafe<import('../types').Change>(
     kind: OneOf(Object.keys(SETS)),
     ...DraftHead.properties,
     set: Type.Object({}, { maxProperties: 30 }),
-    reason: Type.Optional(OrNull(Type.Object({}, { maxProperties: 5 }))),
+    reason: Type.Optional(OrNull(Type.Object({}, { maxProperties: 8 }))),
   }),
 );

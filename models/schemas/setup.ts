@@ -1,8 +1,8 @@
 import { Type, type TProperties } from '@sinclair/typebox';
 import { LIMITS } from '../../constants/limits';
-import { ROLES } from '../types';
-import { conflictWith } from './activity';
-import { CLOSED, Count, Flag, Id, Line, List, OneOf, OrNull, Rev, Text, Timestamp, Week, Weekday } from './values';
+import { REASON_CATEGORIES, ROLES, type HistoryEvent } from '../types';
+import { conflictWith, LongText } from './activity';
+import { CLOSED, Count, Day, Flag, Id, Line, List, OneOf, OrNull, Rev, Text, Timestamp, Week, Weekday } from './values';
 
 const Values = Type.Unsafe<Readonly<Record<string, unknown>>>({ type: 'object' });
 
@@ -26,6 +26,8 @@ export const Project = Type.Object({
   ...projectFields,
   ownerId: Text,
   subscribed: Flag,
+  /** Dates on which the site does not work, in order. */
+  daysOff: Type.Optional(List(Day)),
   /** Every start day that the project has had: dates promised under an earlier one stay valid. */
   weekStartDays: List(Weekday),
   /** Oldest first. The weeks up to `through` had begun, and keep the start `day` that change `seq` replaced. */
@@ -64,12 +66,27 @@ export const Reassignment = Type.Object({
   by: Text,
 });
 
+/** What the checks, the queue, notices and the server need to know of a kind of record, beside its fields. */
+export interface KindRules {
+  /** The field that names a record. */
+  label: string;
+  /** What a change must give to make one. */
+  needs: readonly string[];
+  /** Last-planners are then held to their own company by the kind's check. */
+  writers: 'planners' | 'crews';
+  /** The fields that hold the id of another record. */
+  refers?: Readonly<Record<string, 'company' | 'location' | 'workBreakdown'>>;
+  /** A row's list in the setup. */
+  list?: string;
+}
+
 /** A kind of row: the fields that a change may set, those that the replay works out, and what else a change may say. */
-function rowKind<Fields extends TProperties, Derived extends TProperties, Commands extends TProperties>(
-  fields: Fields,
-  derived: Derived,
-  commands: Commands,
-) {
+function rowKind<
+  const Rules extends KindRules,
+  Fields extends TProperties,
+  Derived extends TProperties,
+  Commands extends TProperties,
+>(rules: Rules, fields: Fields, derived: Derived, commands: Commands) {
   const everyRow = {
     id: Id,
     /** Lists keep the order in which their rows were made. */
@@ -81,6 +98,7 @@ function rowKind<Fields extends TProperties, Derived extends TProperties, Comman
     rev: OrNull(Rev),
   };
   return {
+    rules,
     fields,
     row: Type.Object({ ...everyRow, ...fields, ...derived }),
     set: Type.Partial(Type.Object({ ...fields, ...commands, deleted: Type.Literal(true) }), CLOSED),
@@ -92,15 +110,79 @@ const name = Line(LIMITS.name);
 const position = Type.Optional(Type.Number());
 const colour = Type.String({ pattern: '^#[0-9A-Fa-f]{6}$', default: '#64748b' });
 
+const NAMED_BY_PLANNERS = { label: 'name', needs: ['name'], writers: 'planners' } as const;
+
 export const ROW_KINDS = {
-  company: rowKind({ name, colour, position }, { reassignment: OrNull(Reassignment) }, { reassignTo: OrNull(Id) }),
+  company: rowKind(
+    { ...NAMED_BY_PLANNERS, list: 'companies', refers: { reassignTo: 'company' } },
+    { name, colour, position },
+    { reassignment: OrNull(Reassignment) },
+    { reassignTo: OrNull(Id) },
+  ),
   // A location that somebody deleted is `hidden`. It is `deleted` only while nothing live refers to it.
-  location: rowKind({ name, parentId: OrNull(Id), position }, { depth: Count, hidden: Flag }, {}),
-  workBreakdown: rowKind({ code: Line(LIMITS.code), title: Type.String({ maxLength: LIMITS.title }) }, {}, {}),
-  foreman: rowKind({ name, companyId: Id }, {}, {}),
+  location: rowKind(
+    { ...NAMED_BY_PLANNERS, list: 'locations', refers: { parentId: 'location' } },
+    { name, parentId: OrNull(Id), position },
+    { depth: Count, hidden: Flag },
+    {},
+  ),
+  workBreakdown: rowKind(
+    { list: 'workBreakdowns', label: 'code', needs: ['code'], writers: 'planners' },
+    { code: Line(LIMITS.code), title: Type.String({ maxLength: LIMITS.title }) },
+    {},
+    {},
+  ),
+  foreman: rowKind(
+    { ...NAMED_BY_PLANNERS, list: 'foremen', refers: { companyId: 'company' } },
+    { name, companyId: Id },
+    {},
+    {},
+  ),
+  constraint: rowKind(
+    { list: 'constraints', label: 'name', needs: ['name'], writers: 'crews', refers: { companyId: 'company' } },
+    {
+      /** What is missing. */
+      name: Line(LIMITS.title),
+      category: Type.Unsafe<(typeof REASON_CATEGORIES)[number]>({ ...OneOf(REASON_CATEGORIES), default: 'other' }),
+      /** Who must clear it: a company, or else anybody by name. */
+      companyId: OrNull(Id),
+      responsible: OrNull(Type.String({ maxLength: LIMITS.name })),
+      /** Null means the working day before its first task starts. */
+      neededBy: OrNull(Day),
+      note: LongText,
+      cleared: Flag,
+    },
+    {
+      /** The company of the last-planner who made it. */
+      raisedBy: OrNull(Id),
+      clearedOn: OrNull(Day),
+      history: List(Type.Unsafe<HistoryEvent>({ type: 'object' })),
+    },
+    {},
+  ),
 };
 
-export const ProjectSet = Type.Partial(Type.Object(projectFields), CLOSED);
+/** Every kind of record. Adding one here is most of the work: see docs/architecture.md. */
+export const KINDS = {
+  activity: {
+    label: 'title',
+    needs: ['title', 'companyId', 'locationId'],
+    writers: 'crews',
+    refers: { companyId: 'company', locationId: 'location', wbsId: 'workBreakdown' },
+  },
+  project: NAMED_BY_PLANNERS,
+  ...(Object.fromEntries(Object.entries(ROW_KINDS).map(([kind, { rules }]) => [kind, rules])) as {
+    [Kind in keyof typeof ROW_KINDS]: (typeof ROW_KINDS)[Kind]['rules'];
+  }),
+} as const satisfies Record<string, KindRules>;
+
+const SomeDays = List(Day, { minItems: 1, maxItems: LIMITS.daysOff });
+
+export const ProjectSet = Type.Partial(
+  // Days off are closed and opened one by one, so that two planners' changes both stand.
+  Type.Object({ ...projectFields, closeDays: SomeDays, openDays: SomeDays }),
+  CLOSED,
+);
 
 /** Everything in a project but its activities. The lists include deleted rows. */
 export const Setup = Type.Object({
@@ -111,4 +193,5 @@ export const Setup = Type.Object({
   workBreakdowns: List(ROW_KINDS.workBreakdown.row),
   /** Foremen without accounts. */
   foremen: Type.Optional(List(ROW_KINDS.foreman.row)),
+  constraints: Type.Optional(List(ROW_KINDS.constraint.row)),
 });

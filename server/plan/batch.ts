@@ -6,9 +6,9 @@ import type { Problem } from '@/models/changes/problems';
 import { hasSeen } from '@/models/changes/losses';
 import { stampOf } from '@/models/changes/stamp';
 import { marks } from '@/models/changes/steps/step';
-import { canMake, UNDO_WITHIN_MS, weighUndos } from '@/models/changes/undone';
+import { UNDO_WITHIN_MS, weighUndos } from '@/models/changes/undone';
+import { canMake, KINDS, referencesIn } from '@/models/plan/kinds';
 import type { WorkingPlan } from '@/models/changes/workingPlan';
-import { ROW_KINDS } from '@/models/plan/fields';
 import { listOf, live, rowOf } from '@/models/plan/setup';
 import { deletionProblem } from '@/models/plan/usage';
 import { dayAt, weekAt } from '@/models/plan/weeks';
@@ -107,7 +107,9 @@ export class Batch {
 
     const activity = plan.activity(change.targetId);
     const seen = (): Activity | null => this.seenBy(change, log);
-    const checked = checkChange(change, { setup, member, activity, seen, named: namedIn(log) });
+    const thisWeek = weekAt(Math.min(Date.parse(change.at), this.input.now), setup.project);
+    const activityOf = (id: string): Activity | undefined => plan.activity(id);
+    const checked = checkChange(change, { setup, member, activity, seen, thisWeek, activityOf, named: namedIn(log) });
     if (checked.problem) return checked.problem;
     const stored = this.stamp(checked.draft, log);
     if (!stored) return { code: 'no_promise', field: 'week' };
@@ -153,13 +155,12 @@ export class Batch {
   }
 
   /** ...also when that work arrives second. */
-  private remakeRowsNamedBy({ set, by }: StoredChange): void {
+  private remakeRowsNamedBy(named: StoredChange): void {
     const { setup } = this.input.plan;
-    for (const id of Object.values(set)) {
-      if (typeof id !== 'string' || !ROW_KINDS.some((kind) => rowOf<SetupRow>(listOf(setup, kind), id)?.unmade))
-        continue;
+    for (const { kind, id } of referencesIn(named)) {
+      if (!rowOf<SetupRow>(listOf(setup, kind), id)?.unmade) continue;
       const undo = [...weighUndos(this.logOf(id)).undone].find(([change]) => canMake(change))?.[1];
-      if (undo) this.force(undo, by);
+      if (undo) this.force(undo, named.by);
     }
   }
 
@@ -167,7 +168,7 @@ export class Batch {
     const { member, deviceId, now, tag, plan } = this.input;
     const { id, kind, targetId, week, set, reason, undoes, backlogOnly, starts, order } = change;
     const seq = this.seq + 1;
-    const isForemansResult = change.kind === 'activity' && marks(change.set) && member.role === 'lastPlanner';
+    const needsCompany = change.kind === 'activity' ? marks(change.set) : KINDS[kind].writers === 'crews';
     const stored = {
       id,
       kind,
@@ -179,7 +180,7 @@ export class Batch {
       backlogOnly,
       creates: change.creates || undefined,
       starts,
-      forCompany: (isForemansResult && member.companyId) || undefined,
+      forCompany: (needsCompany && member.role === 'lastPlanner' && member.companyId) || undefined,
       order,
       seq,
       seenSeq: this.seenSeqOf(change),

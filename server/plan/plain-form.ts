@@ -1,5 +1,5 @@
 import { withPresentOwners } from '@/models/plan/owners';
-import { LIST_BY_KIND, ROW_KINDS } from '@/models/plan/fields';
+import { listNameOf, ROW_KINDS } from '@/models/plan/kinds';
 import { missReasonOf } from '@/models/ppc/promises';
 import { codeOf, listOf, live } from '@/models/plan/setup';
 import type { Replayed } from '@/models/changes/replay';
@@ -60,7 +60,7 @@ function plainSetup(setup: Setup, withDeleted: boolean): object {
     ...('reassignment' in row && { reassignTo: row.reassignment?.to ?? null }),
     projectId: project.id,
   });
-  const lists = ROW_KINDS.map((kind) => [LIST_BY_KIND[kind], rows(listOf(setup, kind)).map(plainRow)]);
+  const lists = ROW_KINDS.map((kind) => [listNameOf(kind), rows(listOf(setup, kind)).map(plainRow)]);
   return { project, members: rows(setup.members), ...Object.fromEntries(lists) };
 }
 

@@ -6,7 +6,7 @@ import { WorkingPlan } from '@/models/changes/workingPlan';
 import * as validators from '@/models/generated/validators';
 import { idsOf } from '@/models/lists';
 import type { ChangeResult } from '@/models/packed/messages';
-import { ROW_KINDS } from '@/models/plan/fields';
+import { ROW_KINDS } from '@/models/plan/kinds';
 import { listOf, locationOf } from '@/models/plan/setup';
 import { needsUsage } from '@/models/plan/usage';
 import type { Activity, Change, Instant, Setup } from '@/models/types';
@@ -86,6 +86,20 @@ async function readTargets(db: Db, projectId: string, ids: string[], logs: Logs,
   }
 }
 
+/** A script's links are checked for circles, which takes every task that they lead to. */
+async function readLinked(db: Db, projectId: string, changes: readonly Change[], stored: Stored): Promise<void> {
+  const attached = ({ kind, set, order }: Change): unknown[] =>
+    kind === 'activity' && order === undefined && Array.isArray(set.attach) ? set.attach : [];
+  const asked = new Set<unknown>();
+  for (let ids = changes.flatMap(attached); ids.length > 0;) {
+    const fresh = [...new Set(ids)].filter((id): id is string => typeof id === 'string' && !asked.has(id));
+    const unread = fresh.filter((id) => !stored.has(id));
+    for (const id of fresh) asked.add(id);
+    for (const [id, activity] of await readActivities(db, projectId, unread)) stored.set(id, activity);
+    ids = fresh.flatMap((id) => idsOf(stored.get(id)?.waitsFor ?? []));
+  }
+}
+
 async function readInput(db: Db, access: Access, changes: Change[], stored: Stored) {
   const { project, member, seq } = access;
   const setup = await readSetup(db, project);
@@ -93,6 +107,7 @@ async function readInput(db: Db, access: Access, changes: Change[], stored: Stor
   const unmade = ROW_KINDS.flatMap((kind) => idsOf(listOf(setup, kind).filter((row) => row.unmade)));
   const logs: Logs = new Map();
   await readTargets(db, project.id, [...changes.map(({ targetId }) => targetId), ...unmade], logs, stored);
+  await readLinked(db, project.id, changes, stored);
 
   const revs = new Set([...logs.values()].flatMap((log) => log.map(({ rev }) => rev)));
   const otherRevs = changes.flatMap(({ rev }) => (rev && !revs.has(rev) ? rev : []));

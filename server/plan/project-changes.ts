@@ -1,6 +1,6 @@
 import { replaySetupRow } from '@/models/changes/applySetupChange';
 import { weekAt, withNewStart } from '@/models/plan/weeks';
-import type { Instant, SetByKind, Setup, SetupKind, Week } from '@/models/types';
+import type { Instant, Project, SetByKind, Setup, SetupKind, Week } from '@/models/types';
 import type { StoredChange } from './log';
 
 /**
@@ -15,7 +15,7 @@ export function takeProjectChange(
 ): Setup {
   const change = log[log.length - 1];
   const before = setup.project;
-  const fields = Object.keys(change.set) as (keyof SetByKind['project'])[];
+  const fields = Object.keys(change.set) as (keyof SetByKind['project'] & keyof Project)[];
   change.replaced = Object.fromEntries(fields.map((field) => [field, before[field] ?? null]));
 
   let { project } = replaySetupRow(setup, log, change.rev);

@@ -13,8 +13,8 @@ export class CountWrites {
   constructor(private readonly projectId: string) {}
 
   add(activity: Activity, amount: number): void {
-    for (const { week, companyId, standing, category, promise } of countsOf(activity)) {
-      const kind = JSON.stringify([companyId, standing, category, promise.slipped, promise.addedAfter]);
+    for (const { week, companyId, standing, category, cause, promise } of countsOf(activity)) {
+      const kind = JSON.stringify([companyId, standing, category, promise.slipped, promise.addedAfter, cause]);
       const count = (this.rows.get(week + kind)?.count ?? 0) + amount;
       this.rows.set(week + kind, { project_id: this.projectId, week, kind, count });
     }
@@ -42,8 +42,8 @@ const countsIn = (db: Db, projectId: string) =>
 export async function readCounts(db: Db, projectId: string, weeks: readonly Week[]): Promise<PromiseCount[]> {
   const rows = await countsIn(db, projectId).select(['week', 'kind', 'count']).where('week', 'in', weeks).execute();
   return rows.map(({ week, kind, count }) => {
-    const [companyId, standing, category, slipped, addedAfter] = JSON.parse(kind);
-    return { week, companyId, standing, category, promise: { slipped, addedAfter }, count };
+    const [companyId, standing, category, slipped, addedAfter, cause] = JSON.parse(kind);
+    return { week, companyId, standing, category, cause, promise: { slipped, addedAfter }, count };
   });
 }
 

@@ -13,8 +13,10 @@ const MESSAGES: Partial<Record<ProblemCode, string>> = {
   finish_before_start: 'must be on or after plannedStart.',
   dates_outside_week: 'must lie inside the committed week.',
   no_promise: 'must be a week to which this activity has been committed.',
-  week_closed: 'has ended, and only a planner changes its result.',
+  week_closed: 'lies in a week that has ended.',
   unknown_id: 'names nothing in this project.',
+  circle: 'would make tasks wait for each other in a circle.',
+  too_many_links: `would pass the limit of ${LIMITS.linksPerTask} things that one task waits for.`,
   too_deep: `would make the tree deeper than ${LIMITS.locationDepth} levels.`,
   too_many_activities: `would pass the limit of ${LIMITS.activitiesPerProject} activities a project.`,
   too_many_rows: `would pass the limit of ${LIMITS.rowsPerList} rows a list.`,
@@ -24,7 +26,7 @@ const MESSAGES: Partial<Record<ProblemCode, string>> = {
   forbidden: 'is not yours to make or use, in your role.',
 };
 
-export function refusal(given: unknown, { code, field, companyId }: Problem): ChangeResult {
+export function refusal(given: unknown, { code, field, companyId, titles }: Problem): ChangeResult {
   const id = (given as { id?: unknown } | null)?.id;
   return {
     id: typeof id === 'string' ? id.slice(0, 128) : null,
@@ -33,6 +35,6 @@ export function refusal(given: unknown, { code, field, companyId }: Problem): Ch
     error: code,
     field: field || undefined,
     companyId,
-    message: `${field || 'The change'} ${MESSAGES[code] ?? 'is not allowed, or not in the right form.'}`,
+    message: `${field || 'The change'} ${MESSAGES[code] ?? 'is not allowed, or not in the right form.'}${titles ? ` ${titles.join(' → ')}` : ''}`,
   };
 }

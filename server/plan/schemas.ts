@@ -2,10 +2,10 @@ import { Type, type TProperties } from '@sinclair/typebox';
 import { LIMITS } from '@/constants/limits';
 import { PROBLEM_CODES } from '@/models/changes/problems';
 import { HISTORY_FIELDS } from '@/models/plan/fields';
-import { ActivityFields, Reason, WeekPromise } from '@/models/schemas/activity';
+import { ActivityFields, Link, Reason, WeekPromise } from '@/models/schemas/activity';
 import { ChangeResult } from '@/models/schemas/packed';
 import { Member, Project, ROW_KINDS } from '@/models/schemas/setup';
-import { Count, Flag, Id, Line, List, OneOf, OrNull, Rev, Text, Timestamp, Week } from '@/models/schemas/values';
+import { Count, Day, Flag, Id, Line, List, OneOf, OrNull, Rev, Text, Timestamp, Week } from '@/models/schemas/values';
 import { REASON_CATEGORIES } from '@/models/types';
 
 const Share = OrNull(Type.Number({ minimum: 0, maximum: 1 }));
@@ -51,6 +51,13 @@ export const batchAnswer = Type.Object({
 const rowsOf = (fields: TProperties) =>
   List(Type.Object({ id: Text, projectId: Text, ...fields, deleted: Flag, rev: Text }));
 
+/** What the API gives of a row beside the fields that a change may set. */
+const SHOWN: Record<string, TProperties> = {
+  companies: { reassignTo: OrNull(Id) },
+  locations: { depth: Count },
+  constraints: { raisedBy: OrNull(Id), clearedOn: OrNull(Day) },
+};
+
 export const history = List(
   Type.Object({
     id: Text,
@@ -73,13 +80,13 @@ export const snapshotAnswer = Type.Object({
   now: Timestamp,
   project: Project,
   members: List(Member),
-  companies: rowsOf({ ...ROW_KINDS.company.fields, reassignTo: OrNull(Id) }),
-  locations: rowsOf({ ...ROW_KINDS.location.fields, depth: Count }),
-  workBreakdowns: rowsOf(ROW_KINDS.workBreakdown.fields),
-  foremen: rowsOf(ROW_KINDS.foreman.fields),
+  ...Object.fromEntries(
+    Object.values(ROW_KINDS).map(({ rules, fields }) => [rules.list, rowsOf({ ...fields, ...SHOWN[rules.list] })]),
+  ),
   activities: rowsOf({
     ...ActivityFields.properties,
     promises: List(WeekPromise),
+    waitsFor: List(Link),
     updatedAt: Timestamp,
     updatedBy: Text,
   }),
@@ -109,4 +116,6 @@ export const insightsAnswer = Type.Object({
     }),
   ),
   reasons: List(Type.Object({ category: OrNull(OneOf(REASON_CATEGORIES)), count: Count })),
+  constraints: List(Type.Object({ id: Text, count: Count })),
+  lateCompanies: List(Type.Object({ id: Text, count: Count })),
 });

@@ -1,5 +1,5 @@
 import { slicesOf } from '@/models/lists';
-import { LIST_BY_KIND, ROW_KINDS } from '@/models/plan/fields';
+import { listNameOf, ROW_KINDS } from '@/models/plan/kinds';
 import { listOf, withRows } from '@/models/plan/setup';
 import type { Company, Project, Setup } from '@/models/types';
 import type { Db } from '../db/tables';
@@ -15,7 +15,7 @@ export async function readSetup(db: Db, project: Project, afterSeq = 0, withMemb
     .where('seq', '>', afterSeq)
     .groupBy('kind')
     .execute();
-  const lists = changed.map((list) => [LIST_BY_KIND[list.kind], parseJoined([list])]);
+  const lists = changed.map((list) => [listNameOf(list.kind), parseJoined([list])]);
   const members = withMembers ? await listMembers(db, project.id) : [];
   return withRows({ project, members, companies: [], locations: [], workBreakdowns: [] }, Object.fromEntries(lists));
 }
@@ -66,13 +66,13 @@ export async function writeSetup(
       )
       .execute();
   }
-  const { workingDays, startChanges, conflicts } = project;
+  const { workingDays, daysOff, startChanges, conflicts } = project;
   const settings = project !== before.project && {
     name: project.name,
     week_start_day: project.weekStartDay,
     week_start_days: JSON.stringify(project.weekStartDays),
     time_zone: project.timeZone,
-    extras: JSON.stringify({ workingDays, startChanges, conflicts }),
+    extras: JSON.stringify({ workingDays, daysOff, startChanges, conflicts }),
     updated_at: Date.parse(project.updatedAt),
     rev: project.rev,
   };

@@ -3,7 +3,7 @@ import { groupBacklog } from '@/models/board/backlogGroups';
 import { setup } from '@/models/board/testing/plan';
 import { WorkingPlan } from '@/models/changes/workingPlan';
 import { dayAt, weekAt } from '@/models/plan/weeks';
-import { commitmentsIn, continues, isOverdue } from '@/models/ppc/promises';
+import { commitmentsIn, continues, isOverdue, mayNeedPlanning } from '@/models/ppc/promises';
 import type { Activity } from '@/models/types';
 import { madeUpChanges } from './madeUpChanges';
 
@@ -28,18 +28,13 @@ test.each([4, 5, 6, 7, 8, 9, 10])('the sample shows each state of a promise on %
     slipped: cards.some(({ promise }) => promise.slipped && !promise.cutShort),
     addedAfter: cards.some(({ promise }) => promise.addedAfter),
     cutShort: cards.some(({ promise }) => promise.cutShort),
-    continues: cards.some((card) => continues(card, plan)),
+    continues: cards.some((card) => continues(card)),
     overdue: cards.some((card) => isOverdue(card, dayAt(now, project.timeZone))),
     foreman: cards.some(({ promise }) => foremanIds.includes(promise.ownerId)),
   };
   expect(Object.entries(shown).filter(([, isShown]) => !isShown)).toEqual([]);
 
-  const lists = {
-    weeks: () => ['2026-W53'],
-    week: () => all,
-    backlog: () => all.filter(({ committedWeek }) => !committedWeek),
-    deleted: () => [],
-  };
+  const lists = { backlog: () => all.filter(mayNeedPlanning), deleted: () => [] };
   const { missed, planned, later, undated } = groupBacklog(lists, '2027-W02', thisWeek, project);
   for (const group of [missed, planned, later, undated]) expect(group.length).toBeGreaterThan(1);
 });

@@ -59,7 +59,7 @@ export const weekWritten = ({ set, week }: Pick<Step, 'set' | 'week'>): Week | n
   (setsWeek(set) ? set.committedWeek : week) ?? null;
 
 export const reasonOf = ({ reason }: Pick<Step, 'reason'>): Reason | null =>
-  reason ? { category: reason.category, note: reason.note ?? null } : null;
+  reason ? { ...reason, note: reason.note ?? null } : null;
 
 /** Follows a deleted company to the one that took over its work. */
 export function successorOf(companyId: string, reassignments: readonly Reassignment[]): string {

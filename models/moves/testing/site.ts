@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { planner, setup } from '../../board/testing/plan';
-import { rulesOf } from '../../changes/applySetupChange';
+import { applySetupChange, rulesOf } from '../../changes/applySetupChange';
 import { checkChange } from '../../changes/checkChange';
 import * as drafts from '../../changes/drafts';
 import type { ActivityDraft, NewValues } from '../../changes/drafts';
@@ -8,7 +8,8 @@ import { replay } from '../../changes/replay';
 import { groupBy } from '../../lists';
 import { addDays, weekOf } from '../../plan/weeks';
 import { commitmentsIn, lastingStanding, mayNeedPlanning } from '../../ppc/promises';
-import type { Activity, LoggedChange, Span, Week } from '../../types';
+import type { Activity, Draft, LoggedChange, SetupKind, Span, Week } from '../../types';
+import { withHeldDays } from '../../waiting/constraints';
 import type { Answers, Move, MoveContext } from '../moveTypes';
 import { planMoves } from '../planMoves';
 
@@ -73,9 +74,30 @@ export class Site {
     return this.replayed();
   }
 
+  check(draft: Draft) {
+    const { plan, me: member, thisWeek } = this.context;
+    const activity = this.get(draft.targetId);
+    return checkChange(draft, { setup: plan.setup, member, thisWeek, activity, activityOf: plan.activity });
+  }
+
+  setUp(draft: Draft<SetupKind>) {
+    expect(this.check(draft).problem).toBeUndefined();
+    const { now: at, thisWeek: atWeek, me } = this.context;
+    const step = {
+      ...draft,
+      id: `setup${++this.made}`,
+      at,
+      atWeek,
+      by: me.userId,
+      forCompany: me.companyId ?? undefined,
+    };
+    this.plan.setup = applySetupChange(this.plan.setup, step);
+    this.replayed();
+  }
+
   save(given: (ActivityDraft | null)[], day = this.today) {
     for (const draft of given.filter((each) => each !== null)) {
-      const checked = checkChange(draft, { setup, member: this.me, activity: this.get(draft.targetId) });
+      const checked = this.check(draft);
       expect(checked.problem).toBeUndefined();
       const seq = this.log.length + 1;
       const at = Date.parse(day) + this.hour * 3_600_000 + seq;
@@ -121,7 +143,9 @@ export class Site {
 
   private replayed() {
     const logs = groupBy(this.log, ({ targetId }) => targetId);
-    this.activities = new Map([...logs].map(([id, log]) => [id, replay(log, rulesOf(setup)).activity]));
+    this.activities = new Map(
+      [...logs].map(([id, log]) => [id, withHeldDays(this.plan.setup, replay(log, rulesOf(setup)).activity)]),
+    );
     return this;
   }
 }

@@ -3,10 +3,12 @@ import { checkChange } from '@/models/changes/checkChange';
 import type { Problem } from '@/models/changes/problems';
 import { obstacleTo } from '@/models/changes/steps/obstacles';
 import { undoOf } from '@/models/changes/undo';
-import { canMake, UNDO_WITHIN_MS } from '@/models/changes/undone';
+import { UNDO_WITHIN_MS } from '@/models/changes/undone';
+import { canMake } from '@/models/plan/kinds';
 import { WorkingPlan } from '@/models/changes/workingPlan';
 import { memberOf } from '@/models/plan/setup';
 import { deletionProblem, needsUsage, Usage } from '@/models/plan/usage';
+import { weekAt } from '@/models/plan/weeks';
 import type { Activity, Change, Draft, Instant } from '@/models/types';
 import type { Plan } from '../types';
 import { stepOf } from '../view/overlay';
@@ -39,7 +41,10 @@ export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, 
   for (const [index, given] of drafts.entries()) {
     const { setup, usage } = working;
     if (given.reverts && at - given.reverts.at > UNDO_WITHIN_MS) return { problem: { code: 'undo_expired' } };
-    const context = { setup, member: memberOf(setup, userId), activity: working.activity(given.targetId) };
+    const context = {
+      ...{ setup, member: memberOf(setup, userId), thisWeek: weekAt(at, setup.project) },
+      ...{ activity: working.activity(given.targetId), activityOf: (id: string) => working.activity(id) },
+    };
     const checked = checkChange(given, context);
     if (checked.problem) return checked;
     const problem = usage && deletionProblem(checked.draft, setup, usage);
@@ -59,8 +64,7 @@ export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, 
       creates: !before && canMake(given),
     };
     if (change.kind === 'activity') {
-      const forCompany = (context.member?.role === 'lastPlanner' && context.member.companyId) || undefined;
-      const step = { ...stepOf(change, setup, userId), forCompany };
+      const step = stepOf(change, setup, userId);
       const obstacle = context.activity && obstacleTo(context.activity, step, working.rules);
       if (obstacle === 'weekClosed') return { problem: { code: 'week_closed' } };
       working.lay(step);

@@ -1,4 +1,6 @@
 import { writesToPromise } from '@/models/changes/steps/step';
+import { idsOf } from '@/models/lists';
+import { referencesIn } from '@/models/plan/kinds';
 import type { Change } from '@/models/types';
 import type { Entry, StoredRefusal } from '../../storage/queueStore';
 import type { QueueItem } from '../types';
@@ -12,16 +14,11 @@ function provides({ change }: Entry): string[] {
 }
 
 function needs({ change }: Entry): unknown[] {
-  const { companyId, locationId, wbsId, parentId, reassignTo } = change.set as Record<string, unknown>;
   const writesPromise = change.kind === 'activity' && writesToPromise(change);
   return [
     change.targetId,
     change.undoes,
-    companyId,
-    locationId,
-    wbsId,
-    parentId,
-    reassignTo,
+    ...idsOf(referencesIn(change)),
     writesPromise && `${change.targetId}/${change.week}`,
   ];
 }

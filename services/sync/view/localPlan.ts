@@ -3,6 +3,7 @@ import { reassignmentsOf } from '@/models/changes/applySetupChange';
 import { withPresentOwners } from '@/models/plan/owners';
 import { settleLocations } from '@/models/plan/setup';
 import type { Change, HistoryEvent, Setup } from '@/models/types';
+import { withHeldDays } from '@/models/waiting/constraints';
 import { ActivityIndex } from './activityIndex';
 import { overlayActivity, overlaySetup, type OverlayContext } from './overlay';
 import type { Replica } from '../snapshot/replica';
@@ -45,7 +46,7 @@ export class LocalPlan {
     this.pending = pending;
     for (const id of stale) {
       const activity = overlayActivity(replica.activities.get(id), pending.get(id) ?? [], context);
-      index.set(id, activity && withPresentOwners(context.setup, activity));
+      index.set(id, activity && withHeldDays(context.setup, withPresentOwners(context.setup, activity)));
     }
 
     const { isWhole, loadedWeeks } = replica;
@@ -91,6 +92,9 @@ export class LocalPlan {
     const reassigns = queuedReassignments.length > 0 || this.context?.queuedReassignments.length;
     const touchesAll = reassigns || !this.context || !hasSameTeam(setup, this.context.setup);
     for (const id of (touchesAll ? this.index.byId : this.pending).keys()) stale.add(id);
+    if (setup.constraints !== this.context?.setup.constraints) {
+      for (const { id, waitsFor } of this.index.backlog()) if (waitsFor.length > 0) stale.add(id);
+    }
     this.storedSetup = stored;
     this.setupChanges = setupChanges;
     return (this.context = { setup, userId: this.userId, queuedReassignments });

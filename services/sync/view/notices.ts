@@ -1,3 +1,5 @@
+import { ROW_KINDS } from '@/models/plan/kinds';
+import { listOf } from '@/models/plan/setup';
 import type { Activity, Conflict, Instant, Setup, SetupConflict, SetupKind } from '@/models/types';
 import type { Notice, SetupTarget, SyncEnvironment } from '../types';
 
@@ -5,10 +7,7 @@ const SHOWN_FOR_MS = 30 * 86_400_000;
 
 const targetsIn = (setup: Setup): [SetupKind, readonly SetupTarget[]][] => [
   ['project', [setup.project]],
-  ['company', setup.companies],
-  ['location', setup.locations],
-  ['workBreakdown', setup.workBreakdowns],
-  ['foreman', setup.foremen ?? []],
+  ...ROW_KINDS.map((kind): [SetupKind, readonly SetupTarget[]] => [kind, listOf(setup, kind)]),
 ];
 
 /** This user's recent lost changes, oldest first. Each is told where it was made, so a new device repeats none. */

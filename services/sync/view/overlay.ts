@@ -5,6 +5,7 @@ import { spellOut } from '@/models/changes/spellOut';
 import { writesOutcome } from '@/models/changes/steps/step';
 import { layOn } from '@/models/changes/workingPlan';
 import { withPresentOwners } from '@/models/plan/owners';
+import { memberOf } from '@/models/plan/setup';
 import { weekAt } from '@/models/plan/weeks';
 import type { Activity, Change, Draft, HistoryEvent, Instant, LoggedChange, Reassignment, Setup } from '@/models/types';
 
@@ -13,9 +14,11 @@ export function stepOf<Queued extends Draft>(
   change: Queued & Pick<Change, 'id' | 'at'>,
   setup: Setup,
   by: string,
-): Queued & Pick<LoggedChange, 'id' | 'at' | 'atWeek' | 'by'> {
+): Queued & Pick<LoggedChange, 'id' | 'at' | 'atWeek' | 'by' | 'forCompany'> {
   const at = Date.parse(change.at);
-  return { ...change, at, atWeek: weekAt(at, setup.project), by };
+  const author = memberOf(setup, by);
+  const forCompany = (author?.role === 'lastPlanner' && author.companyId) || undefined;
+  return { ...change, at, atWeek: weekAt(at, setup.project), by, forCompany };
 }
 
 export function overlaySetup(stored: Setup, changes: readonly Change[], userId: string): Setup {

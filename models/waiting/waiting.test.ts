@@ -1,0 +1,210 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { LIMITS } from '../../constants/limits';
+import { groupBacklog } from '../board/backlogGroups';
+import { electrician } from '../board/testing/plan';
+import * as drafts from '../changes/drafts';
+import { carryAll, commitAll, copyToNextWeek } from '../moves/batches';
+import { closeDay, openDay, pushesOff } from '../moves/daysOff';
+import { jan, jans, on, Site, span } from '../moves/testing/site';
+import { constraintOf } from '../plan/setup';
+import { addWorkingDays, countWorkingDays } from '../plan/workingDays';
+import { countsOf, summarise } from '../ppc/insights';
+import { openConstraintRows } from './constraints';
+import { brokenHandOffsOf, followOn } from './handOffs';
+import { attach } from './links';
+
+const [W1, W2] = ['2027-W01', '2027-W02'];
+
+let site: Site;
+beforeEach(() => void (site = new Site()));
+
+const constraint = (id: string, set: object) => ({ kind: 'constraint', targetId: id, set }) as const;
+const raise = (id: string, set = {}) => site.setUp(constraint(id, { name: id, category: 'materials', ...set }));
+const link = (id: string, to: string) => site.save([attach(site.get(id), to)]);
+const wait = (id: string, first: number, last = first, values = {}) =>
+  site.wait(id, { ...span(first, last), ownerId: 'Maria', ...values });
+const troubles = (id: string) =>
+  brokenHandOffsOf(site.get(id), site.plan, site.context.thisWeek).map(
+    ({ follows, trouble }) => `${follows.id} ${trouble}`,
+  );
+
+describe('a constraint', () => {
+  it('is needed the working day before its first task, unless a date is typed, and late ones come first', () => {
+    raise('RFI');
+    raise('Crane', { neededBy: jan(5) });
+    raise('Unused');
+    for (const date of [13, 11]) link(wait(`T${date}`, date).id, 'RFI');
+    const rows = openConstraintRows(site.plan, W1);
+    expect(rows.map(({ constraint: { id }, neededBy, tasks }) => [id, neededBy, tasks.map((task) => task.id)])).toEqual(
+      [
+        ['Crane', jan(5), []],
+        ['RFI', jan(8), ['T11', 'T13']],
+        ['Unused', null, []],
+      ],
+    );
+  });
+
+  it('keeps its work out of Commit all and Carry all, and asks before it is promised singly', () => {
+    raise('RFI');
+    link(wait('planned', 11).id, 'RFI');
+    link(site.promise('missed', span(-2)).id, 'RFI');
+    expect([...commitAll(site.live, W2, site.context), ...carryAll(site.live, W2, site.context)]).toEqual([]);
+    expect(site.ask([{ kind: 'commit', activity: site.get('planned'), week: null, into: W2 }])?.ask).toBe('waiting');
+    site.setUp(constraint('RFI', { cleared: true }));
+    expect([...commitAll(site.live, W2, site.context), ...carryAll(site.live, W2, site.context)]).toHaveLength(2);
+  });
+
+  it('leaves the days that it held up over, with no miss, also once it is cleared', () => {
+    wait('T', -2, 12);
+    raise('RFI');
+    link('T', 'RFI');
+    site.at(11).setUp(constraint('RFI', { cleared: true }));
+    const { missed } = groupBacklog(site.plan, W2, W2, site.plan.setup.project);
+    expect(missed).toMatchObject([{ days: jans(4, 5, 6, 7, 8), miss: undefined }]);
+    site.move(carryAll(site.live, W2, site.context));
+    expect(site.get('T').days).toEqual(jans(-2, -1, 0, 1, 11, 12, 13, 14, 15, 18, 19));
+    expect(site.cards(W1)).toEqual([]);
+  });
+
+  it('is edited by the company that raised it or must clear it', () => {
+    raise('theirs');
+    raise('toClear', { companyId: 'Electrical' });
+    site.me = electrician;
+    raise('raised');
+    const mayClear = (id: string) => !site.check(constraint(id, { cleared: true })).problem;
+    expect(['theirs', 'toClear', 'raised'].map(mayClear)).toEqual([false, true, true]);
+    site.setUp(constraint('raised', { cleared: true }));
+    expect(constraintOf(site.plan.setup, 'raised')).toMatchObject({
+      clearedOn: jan(6),
+      history: [{ edits: [{ field: 'created' }] }, { by: 'Amir', edits: [{ field: 'cleared', to: 'true' }] }],
+    });
+  });
+
+  it('is kept beside one that somebody attached offline, and is not copied', () => {
+    site.promise('T', span(7));
+    const phone = site.offline();
+    link('T', 'RFI');
+    phone.save([attach(phone.get('T'), 'Crane')]);
+    expect(
+      site
+        .sync(phone)
+        .get('T')
+        .waitsFor.map(({ id }) => id)
+        .sort(),
+    ).toEqual(['Crane', 'RFI']);
+    site.move([copyToNextWeek(site.cards(W1)[0], site.context)]);
+    expect(site.cards(W2)[0].activity.waitsFor).toEqual([]);
+  });
+
+  it('is refused past the limit of links', () => {
+    wait('T', 11);
+    for (let count = 0; count < LIMITS.linksPerTask; count++) link('T', `c${count}`);
+    expect(site.check(attach(site.get('T'), 'more')).problem?.code).toBe('too_many_links');
+  });
+
+  it('is ranked, with the late company, by the promises that it cost', () => {
+    const reasons = [
+      { constraintId: 'RFI' },
+      { constraintId: 'Crane', companyId: 'Concrete' },
+      { constraintId: 'RFI' },
+    ];
+    reasons.forEach((cause, index) =>
+      site.save([drafts.incomplete(site.promise(`T${index}`, span(5)), W1, { category: 'other', ...cause })]),
+    );
+    expect(summarise(site.live.flatMap(countsOf), { weeks: [W1], thisWeek: W1 })).toMatchObject({
+      constraints: [
+        { id: 'RFI', count: 2 },
+        { id: 'Crane', count: 1 },
+      ],
+      lateCompanies: [{ id: 'Concrete', count: 1 }],
+    });
+  });
+});
+
+describe('a hand-off', () => {
+  it('warns when what it follows ends too late, is missed or waits, and at no other time', () => {
+    raise('RFI');
+    wait('T', 12);
+    for (const [id, first, last] of [
+      ['late', 11, 13],
+      ['sameDay', 11, 12],
+      ['worked', -3, -2],
+      ['waits', 11, 11],
+      ['deleted', 18, 18],
+    ] as const) {
+      link('T', wait(id, first, last).id);
+    }
+    link('waits', 'RFI');
+    link('T', site.promise('missed', span(-2)).id);
+    link('T', site.promise('finished', span(8)).id);
+    site.save([drafts.complete(site.get('finished'), W1), drafts.remove(site.get('deleted'))]);
+    expect(troubles('T')).toEqual(['late late', 'waits waiting', 'missed missed']);
+    site.save([drafts.restore(site.get('deleted'))]);
+    expect(troubles('T')).toContain('deleted late');
+  });
+
+  it('refuses a circle with its names, and survives one that two devices made', () => {
+    for (const id of ['A', 'B', 'C']) wait(id, 11, 12);
+    link('B', 'A');
+    const phone = site.offline();
+    link('C', 'B');
+    expect(site.check(attach(site.get('A'), 'C')).problem).toMatchObject({
+      code: 'circle',
+      titles: ['A', 'C', 'B', 'A'],
+    });
+    phone.save([attach(phone.get('A'), 'C')]);
+    const { moves } = followOn([site.sync(phone).get('A')], { ...site.context, plan: site.plan });
+    expect(moves.map(({ activity }) => activity.id)).toEqual(['B', 'C']);
+  });
+
+  it('moves what follows, as far as it is unpromised and the user’s, and names the rest', () => {
+    const own = { companyId: 'Electrical', ownerId: 'Amir' };
+    wait('A', 11, 12, own);
+    for (const [id, follows, first] of [
+      ['B', 'A', 13],
+      ['C', 'B', 14],
+      ['far', 'C', 28],
+    ] as const)
+      link(wait(id, first, first, own).id, follows);
+    link(wait('other', 13).id, 'A');
+    link(site.promise('promised', span(13), own).id, 'A');
+    site.me = electrician;
+    site.move([{ kind: 'schedule', activity: site.get('A'), week: null, to: on(14) }]);
+    const { moves, left } = followOn([site.get('A')], { ...site.context, plan: site.plan });
+    site.move(moves);
+    expect(['B', 'C', 'far'].map((id) => site.get(id).days)).toEqual([jans(18), jans(19), jans(28)]);
+    expect(left.map(({ id }) => id).sort()).toEqual(['other', 'promised']);
+  });
+});
+
+describe('a day off', () => {
+  it('pushes what lies on it, outlines too, and later moves skip it', () => {
+    site.promise('firm', span(7, 8));
+    wait('outline', 7);
+    wait('later', 8);
+    site.setUp(closeDay(site.plan.setup.project, jan(7)));
+    site.setUp(closeDay(site.plan.setup.project, jan(11)));
+    const { moved } = site.move(pushesOff(jan(7), site.plan.backlog(), site.context), {
+      reason: { category: 'other' },
+    });
+    expect(moved.map(({ after, missed }) => [after.days, missed])).toEqual([
+      [jans(8, 12), true],
+      [jans(8), false],
+    ]);
+    site.setUp(openDay(site.plan.setup.project, jan(7)));
+    expect([site.plan.setup.project.daysOff, site.get('outline').days]).toEqual([jans(11), jans(8)]);
+  });
+
+  it('is left out when working days are counted, both ways', () => {
+    const calendar = { weekStartDay: 1, daysOff: jans(8, 9, 11, 12) };
+    expect([addWorkingDays(jan(7), 1, calendar), addWorkingDays(jan(14), -2, calendar)]).toEqual(jans(13, 7));
+    expect(countWorkingDays(span(4, 15), calendar)).toBe(7);
+  });
+
+  it('cannot be in an ended week, and is a planner’s to close', () => {
+    const { project } = site.plan.setup;
+    expect(site.check(closeDay(project, jan(1))).problem?.code).toBe('week_closed');
+    site.me = electrician;
+    expect(site.check(closeDay(project, jan(8))).problem?.code).toBe('forbidden');
+  });
+});
