@@ -37,6 +37,13 @@ export interface Table {
   name: string;
   rows: readonly (readonly Cell[])[];
   merges?: readonly Merge[];
+  /**
+   * The background of each coloured cell, empty or not, by row and then column. Equal colours have equal names: `FFC000`,
+   * or another where the workbook does not give its red, green and blue. White is no colour.
+   */
+  fills?: ReadonlyMap<number, ReadonlyMap<number, string>>;
+  /** The rows that were hidden, filtered out or folded away when the workbook was saved. */
+  hiddenRows?: ReadonlySet<number>;
   /** Its serial numbers count from 1904, as in old Mac workbooks. */
   from1904?: boolean;
   /** It goes on past the limit, and `rows` is only its beginning. */

@@ -1,6 +1,6 @@
 import { CFB } from '@e965/xlsx';
 import fc from 'fast-check';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 import { encode } from 'iconv-lite';
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
@@ -12,7 +12,8 @@ import { isDay } from '@/models/plan/weeks';
 import { isStorableText } from '@/models/text';
 
 import { readInBackground } from './readInBackground';
-import { lookahead, read, workbook } from './testing/sheets';
+import { readTables } from './readTables';
+import { edited, lookahead, painted, read, workbook } from './testing/sheets';
 
 const SEEDED = { seed: 13, numRuns: 150 };
 const plain = lookahead(12, '2027-01-11', 3, String);
@@ -33,11 +34,7 @@ const faultOf = (source: Uint8Array | string): Promise<unknown> =>
     (error) => (error instanceof UnreadableFile ? error.fault : Promise.reject(error)),
   );
 
-function withSheet(edit: (xml: string) => string): Uint8Array {
-  const parts = unzipSync(book);
-  const path = 'xl/worksheets/sheet1.xml';
-  return zipSync({ ...parts, [path]: strToU8(edit(strFromU8(parts[path]))) }, { level: 1 });
-}
+const withSheet = (edit: (xml: string) => string) => edited(book, { 'worksheets/sheet1': edit });
 
 describe('the same rows', () => {
   test.each(['xlsx', 'biff8', 'xlml', 'ods'] as const)('from a workbook saved as %s', async (bookType) => {
@@ -86,6 +83,18 @@ describe('the same rows', () => {
     );
     expect((await read(formatted)).rows).toMatchObject(expected);
   });
+});
+
+test('a workbook gives its fills and its hidden rows', async () => {
+  const rows = [['Activity'], ['Frame', '#FFC000', '#FFFFFF'], ['Prime', null, '#00B050']];
+  const [{ fills, hiddenRows }] = await readTables(painted(rows, { hiddenRows: [2] }));
+  expect(fills).toEqual(
+    new Map([
+      [1, new Map([[1, 'FFC000']])],
+      [2, new Map([[2, '00B050']])],
+    ]),
+  );
+  expect(hiddenRows).toEqual(new Set([2]));
 });
 
 describe('a bad file gets its cause', () => {

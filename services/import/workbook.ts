@@ -1,4 +1,4 @@
-import { type CellObject, read, SSF, type WorkBook } from '@e965/xlsx';
+import { type CellObject, read, SSF, type WorkBook, type WorkSheet } from '@e965/xlsx';
 
 import { type Cell, IMPORT_LIMITS, onceEach, type Table, UnreadableFile } from '@/models/import/table';
 
@@ -26,13 +26,37 @@ function cellReader(date1904: boolean): (cell: CellObject | undefined) => Cell {
     return date ? [date.y, date.m, date.d].map((part) => String(part).padStart(2, '0')).join('-') : serial;
   });
   return (cell) => {
-    if (cell?.v === undefined || cell.t === 'e') return null;
+    if (cell?.v === undefined || cell.t === 'e' || cell.t === 'z') return null;
     if (typeof cell.v !== 'number') return cell.v instanceof Date ? cell.v.toISOString() : String(cell.v);
     const format = String(cell.z ?? '');
     if (cell.v > DAYS_A_YEAR && isDate(format)) return dayOf(Math.floor(cell.v + ROUNDING));
     // A code such as 03 30 00 is a number, and its zeros are in the format.
     return /^00[0\\ .-]*$/.test(format) ? SSF.format(format, cell.v) : cell.v;
   };
+}
+
+interface Fill {
+  patternType?: string | null;
+  fgColor?: { rgb?: string; theme?: number; tint?: number };
+}
+
+function colourOf({ patternType, fgColor = {} }: Fill = {}): string | null {
+  if (!patternType || patternType === 'none') return null;
+  const { rgb, theme, tint = 0 } = fgColor;
+  const isWhite = rgb ? /^F{6}$/i.test(rgb) : theme === 0 && tint >= 0;
+  if (isWhite && patternType === 'solid') return null;
+  return rgb?.toUpperCase() ?? `${patternType} ${theme ?? ''} ${tint}`;
+}
+
+function fillsOf(sheet: WorkSheet): Table['fills'] {
+  const fills = new Map<number, Map<number, string>>();
+  (sheet['!data'] ?? []).forEach((cells: CellObject[], row: number) =>
+    cells.forEach((cell, column) => {
+      const colour = colourOf(cell.s);
+      if (colour) fills.set(row, (fills.get(row) ?? new Map<number, string>()).set(column, colour));
+    }),
+  );
+  return fills;
 }
 
 /** The sheets that Excel shows, beginning with the one that was open when the file was saved. */
@@ -43,8 +67,11 @@ function shownSheets({ SheetNames, Workbook }: WorkBook): string[] {
   return shown.sort((a, b) => Number(b === active) - Number(a === active));
 }
 
+/** With styles, SheetJS would make every one of the millions of empty cells that such a file only counts. */
+const isOpenDocument = (bytes: Uint8Array): boolean => String.fromCharCode(...bytes.subarray(30, 38)) === 'mimetype';
+
 export function tablesOfWorkbook(bytes: Uint8Array): Table[] {
-  const workbook = read(bytes, READ_OPTIONS);
+  const workbook = read(bytes, { ...READ_OPTIONS, cellStyles: !isOpenDocument(bytes) });
   const from1904 = Boolean(workbook.Workbook?.WBProps?.date1904);
   const cellOf = cellReader(from1904);
   return shownSheets(workbook).map((name) => {
@@ -55,6 +82,8 @@ export function tablesOfWorkbook(bytes: Uint8Array): Table[] {
       name,
       from1904,
       rows: Array.from(sheet['!data'] ?? [], (row: CellObject[] = []) => Array.from(row, cellOf)),
+      fills: fillsOf(sheet),
+      hiddenRows: new Set(sheet['!rows']?.flatMap(({ hidden }, row) => (hidden ? row : []))),
       merges: sheet['!merges']?.map(({ s, e }) => ({ row: s.r, lastRow: e.r, column: s.c, lastColumn: e.c })),
     };
   });

@@ -1,4 +1,5 @@
 import { type BookType, type Range, utils, write } from '@e965/xlsx';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { likeliestSheet, type Reading, readSheet, type SheetChoices } from '@/models/import/readSheet';
 import { dayFromNumber, dayNumber } from '@/models/import/dates';
@@ -25,20 +26,53 @@ interface Options {
   merges?: string[];
   bookType?: BookType;
   date1904?: boolean;
+  /** From 0. */
+  hiddenRows?: number[];
 }
 
 export function workbook(
   sheets: Record<string, unknown[][]>,
-  { merges = [], bookType = 'xlsx', date1904 }: Options = {},
+  { merges = [], bookType = 'xlsx', date1904, hiddenRows = [] }: Options = {},
 ): Uint8Array {
   const book = utils.book_new();
   book.Workbook = { WBProps: { date1904 } };
   for (const [name, rows] of Object.entries(sheets)) {
     const sheet = utils.aoa_to_sheet(rows, { dense: true });
     sheet['!merges'] = merges.map((range): Range => utils.decode_range(range));
+    for (const row of hiddenRows) (sheet['!rows'] ??= [])[row] = { hidden: true };
     utils.book_append_sheet(book, sheet, name);
   }
   return new Uint8Array(write(book, { type: 'array', bookType, bookSST: true, compression: true }));
+}
+
+/** An .xlsx with some of its parts rewritten, for what SheetJS does not write. */
+export function edited(book: Uint8Array, edits: Record<string, (xml: string) => string>): Uint8Array {
+  const parts = unzipSync(book);
+  for (const [name, edit] of Object.entries(edits))
+    parts[`xl/${name}.xml`] = strToU8(edit(strFromU8(parts[`xl/${name}.xml`])));
+  return zipSync(parts, { level: 1 });
+}
+
+/** An .xlsx in which each cell that says `#FFC000` or the like is an empty one of that colour. */
+export function painted(rows: unknown[][], options?: Options): Uint8Array {
+  const colours = [...new Set(rows.flat().filter((cell) => /^#[\dA-F]{6}$/.test(String(cell))))] as string[];
+  const PAINT = 900_000_000;
+  const marked = rows.map((row) =>
+    row.map((cell) => (colours.includes(cell as string) ? PAINT + colours.indexOf(cell as string) : cell)),
+  );
+  const fills = colours.map(
+    (colour) => `<fill><patternFill patternType="solid"><fgColor rgb="FF${colour.slice(1)}"/></patternFill></fill>`,
+  );
+  const formats = colours.map((_, index) => `<xf numFmtId="0" fillId="${2 + index}"/>`);
+  let firstFormat = 0;
+  return edited(workbook({ Plan: marked }, options), {
+    styles(xml) {
+      firstFormat = Number(/<cellXfs count="(\d+)"/.exec(xml)?.[1]);
+      return xml.replace('</fills>', `${fills.join('')}$&`).replace('</cellXfs>', `${formats.join('')}$&`);
+    },
+    'worksheets/sheet1': (xml) =>
+      xml.replace(/><v>(9\d{8})<\/v><\/c>/g, (_, mark) => ` s="${firstFormat + Number(mark) - PAINT}"/>`),
+  });
 }
 
 const TRADES = ['Peña Drywall', 'Volt Electric', 'Río Plumbing', 'Northside Concrete', 'Airflow HVAC', 'Acme Steel'];
