@@ -7,8 +7,10 @@ import { resolve } from 'node:path';
 import texts from '@/locales/en/import';
 import type { DateOrder } from '@/models/import/dates';
 import { likeliestSheet, readSheet } from '@/models/import/readSheet';
+import { daysOfRow, type SheetRow } from '@/models/import/rows';
 import { IMPORT_LIMITS, UnreadableFile } from '@/models/import/table';
 import { dayOf } from '@/models/plan/weeks';
+import type { WorkCalendar } from '@/models/plan/workingDays';
 import { readTables } from '@/services/import/readTables';
 
 const i18n = createInstance();
@@ -20,6 +22,19 @@ void i18n.init({
 });
 const text = i18n.t as (key: string, values?: object) => string;
 
+/** Row numbers are left out, so that the same tasks print the same wherever they stand in the file. */
+function printedRows(rows: SheetRow[], calendar: WorkCalendar): object[] {
+  const names = new Map(rows.map(({ row, reference, title }) => [row, reference ?? title]));
+  return rows
+    .filter(({ ended }) => ended !== 'cancelled')
+    .map(({ row, activityId, week, ended, ...fields }) => ({
+      ...fields,
+      days: daysOfRow(fields, calendar),
+      finished: ended === 'finished',
+      follows: fields.follows.map((link) => names.get(link.row ?? 0) ?? link.name),
+    }));
+}
+
 async function printRows(file: string, options: { dates?: DateOrder; sheet?: string }): Promise<void> {
   // npm runs a script in the project's root, wherever it was called.
   const tables = await readTables(await readFile(resolve(process.env.INIT_CWD ?? '.', file)));
@@ -28,7 +43,7 @@ async function printRows(file: string, options: { dates?: DateOrder; sheet?: str
     ? tables.find(({ name }) => name === options.sheet)
     : tables[likeliestSheet(tables, context)];
   if (!table) throw new Error(`The file has no sheet "${options.sheet}".`);
-  const { rows, skipped, badCrews, doubt, fault, fillDown, hasUnreadDays } = readSheet(
+  const { rows, constraints, skipped, badCrews, doubt, fault, fillDown, hasUnreadDays } = readSheet(
     table,
     { dateOrder: options.dates },
     context,
@@ -45,8 +60,14 @@ async function printRows(file: string, options: { dates?: DateOrder; sheet?: str
   }
   if (hasUnreadDays) console.error(text('unreadDays'));
   if (fillDown) console.error(`${text('fillDown')}.`);
-  const printed = rows.map(({ row, activityId, week, ...fields }) => fields);
-  console.log(JSON.stringify({ rows: printed }, null, 2));
+  for (const row of rows) {
+    if (row.ended === 'cancelled') console.error(`${text('row', row)} (${row.title}): ${text('why.cancelled')}`);
+  }
+  const printed = {
+    rows: printedRows(rows, context.calendar),
+    constraints: constraints.map(({ row, ...fields }) => fields),
+  };
+  console.log(JSON.stringify(printed, null, 2));
 }
 
 new Command('sheet')

@@ -1,9 +1,11 @@
 import { LIMITS } from '../../constants/limits';
 import { crewOf, durationOf } from './amounts';
+import { namesConstraint } from './constraints';
 import type { DateReader } from './dates';
 import type { Header } from './header';
 import { NAMED, type Role } from './headings';
-import { type Cell, FIELDS, type ImportField, isBlank, nameKey, type Table, textOf, valueOf } from './table';
+import { isYesOrNo, percentIn } from './progress';
+import { type Cell, type ImportField, isBlank, nameKey, type Table, textOf, valueOf } from './table';
 
 /** Which column holds what. */
 export type Columns = Partial<Record<Role, number>>;
@@ -55,9 +57,18 @@ const LASTING_ID = /^(reference|referencia|uniqueid|idexclusivo|uid)$/;
 function fitsFor(dates: DateReader): Record<Role, (sample: Cell[], label: string) => boolean> {
   const names = (sample: Cell[]): boolean => shareOf(sample, hasLetters) > 0.5;
   const days = (sample: Cell[]): boolean => sample.some(dates);
-  const any = (): boolean => true;
+  const [any, never] = [(): boolean => true, (): boolean => false];
   return {
     activityId: any,
+    constraint: (sample) =>
+      sample.some((cell) => namesConstraint(cell) && hasLetters(cell) && !isYesOrNo(cell) && !dates(cell)),
+    neededBy: days,
+    raisedOn: days,
+    clearedOn: days,
+    kind: (sample) => names(sample) && sample.some(namesConstraint),
+    clearedBy: names,
+    constraintStatus: names,
+    follows: any,
     title: (sample) => names(sample) && shareOf(sample, looksLikeId) < 0.8,
     start: days,
     finish: days,
@@ -74,11 +85,33 @@ function fitsFor(dates: DateReader): Record<Role, (sample: Cell[], label: string
     // P6's WBS paths are mostly too long for a code, and a few of them would be of no use.
     code: (sample) => shareOf(sample, (cell) => textOf(cell).split(' ')[0].length > LIMITS.code) < 0.5,
     owner: names,
-    week: () => false,
+    status: names,
+    done: (sample) => sample.every(isYesOrNo),
+    percent: (sample) => shareOf(sample, (cell) => percentIn(cell) !== null) > 0.8,
+    actualFinish: days,
+    active: (sample) => sample.every((cell) => isYesOrNo(cell) || isWhole(cell)),
+    unit: names,
+    rowId: (sample) => shareOf(sample, isWhole) >= 0.8,
+    sublocation: never,
+    room: never,
+    note: never,
+    week: never,
   };
 }
 
-const EXPORTED: readonly Role[] = [...FIELDS, 'week'];
+const EXPORTED: readonly Role[] = [
+  'title',
+  'company',
+  'location',
+  'start',
+  'finish',
+  'duration',
+  'crew',
+  'code',
+  'reference',
+  'owner',
+  'week',
+];
 const REMARKS = /note|nota|comment|coment|remark|observ|status|estado/i;
 
 /**

@@ -3,8 +3,19 @@ import { remembered } from '../remembered';
 import { foldText } from '../text';
 import { type Cell, type ImportField, textOf } from './table';
 
-/** The rest tell summary rows from tasks, and the rows of our own export from other sheets'. */
-export type Role = ImportField | 'outline' | 'level' | 'summary' | 'activityId' | 'week';
+/** Beside those that the user can choose. */
+export type Role =
+  | ImportField
+  // Summary rows, and what predecessors are named by.
+  | ('outline' | 'level' | 'summary' | 'rowId')
+  // Whether the work is still to do.
+  | ('done' | 'percent' | 'actualFinish' | 'active')
+  // Of a constraint.
+  | ('raisedOn' | 'clearedOn' | 'note')
+  // Rows with a unit measure their work, and count no people.
+  | 'unit'
+  // Our own export.
+  | ('activityId' | 'week');
 
 interface Vocabulary {
   /** Whole headings, the likeliest first. */
@@ -13,7 +24,10 @@ interface Vocabulary {
   words?: RegExp;
 }
 
-const vocabulary = (names: string, words?: RegExp): Vocabulary => ({ names: names.split(/,\s+/), words });
+const vocabulary = (names: string, words?: RegExp): Vocabulary => ({
+  names: names.split(/,\s+/).filter(Boolean),
+  words,
+});
 
 const VOCABULARY: Record<Role, Vocabulary> = {
   title: vocabulary(
@@ -69,6 +83,61 @@ const VOCABULARY: Record<Role, Vocabulary> = {
     `owner, foreman, capataz, last planner, encargado, responsable, responsible, assigned to, assignee, asignado a,
     supervisor, lead, superintendent`,
   ),
+  sublocation: vocabulary(''),
+  room: vocabulary(''),
+  status: vocabulary(
+    `activity status, task status, status, estado, estado actividad, estado tarea, status code, estatus, state,
+    situacion, progress`,
+  ),
+  done: vocabulary('done, complete, completed, finished, hecho, terminado, completado, cumplido, se cumplio'),
+  percent: vocabulary(
+    `percent complete, activity percent complete, physical percent complete, percent completado, porcentaje completado,
+    percent completado real, phys complete pct, pct complete, percent done, percent comp, complete percent,
+    percent progress, progress percent, progress, percent avance, avance percent, percent avance real, avance, percent`,
+  ),
+  actualFinish: vocabulary('actual finish, actual end, act end, act finish, fin real, termino real, real fin'),
+  active: vocabulary('active, activo, activa'),
+  follows: vocabulary(
+    `predecessors, predecessor, predecesoras, predecesora, predecesores, pred, preds, predecessor id, predecessor ids,
+    predecessor details, unique id predecessors, depends on, dependencies, dependency, follows, after, preceded by,
+    depende, dependencias, precedentes, precedencia, actividad previa, actividad predecesora`,
+  ),
+  constraint: vocabulary(
+    `constraint description, description constraint, descripcion restriccion, detalle restriccion, constraints,
+    constraint, restricciones, restriccion, roadblocks, roadblock, blockers, blocker, blocked by, waiting for,
+    waiting on, make ready needs, make ready, impedimentos, impedimento`,
+    /^(?!.*\b(date|fecha|primary|secondary|owner|responsa?i?ble)\b).*\b(constraints?|restriccion(es)?|roadblocks?)\b/,
+  ),
+  neededBy: vocabulary(
+    `need by, needed by, date needed, date needed by, need, needed, required by, date required, required, requerida,
+    liberacion requerida, requerida liberacion, requerida levantamiento, necesaria, constraint need by, constraint due,
+    resolve by, clear by, limite`,
+    /\b(need(ed)? by|requerida)\b/,
+  ),
+  kind: vocabulary(
+    'constraint type, type constraint, constraint category, constraint kind, tipo restriccion, categoria restriccion',
+  ),
+  clearedBy: vocabulary(
+    `constraint owner, constraint responsible, responsable restriccion, area responsable, area responsable liberacion,
+    responsable liberacion, responsable levantamiento, action by, ball in court, bic, b i c`,
+  ),
+  constraintStatus: vocabulary(
+    'constraint status, estado restriccion, constraint cleared, cleared, resolved, liberada, levantada',
+  ),
+  raisedOn: vocabulary(
+    `date identified, identified, identified on, date raised, raised, raised on, date logged, date opened,
+    identificacion, deteccion`,
+  ),
+  clearedOn: vocabulary(
+    `date cleared, cleared, date resolved, resolved, date closed, closed, date removed, liberacion real,
+    real liberacion, real levantamiento, levantamiento real, cierre`,
+  ),
+  note: vocabulary(
+    `action required, required action, action, accion necesaria, accion, comments, comment, notes, note, remarks,
+    comentarios, comentario, observaciones, notas`,
+  ),
+  unit: vocabulary('unit, units, uom, unit measure, und, unid, unidad, unidades, ud, um, u m, unidad medida'),
+  rowId: vocabulary('id, no, n, item, num, nro, number, numero, row, line, task no'),
   outline: vocabulary('outline number, numero esquema, wbs, edt, item, id, no, n, code, codigo'),
   level: vocabulary('outline level, nivel esquema, task nesting, wbs level, indent'),
   summary: vocabulary('summary, resumen'),
@@ -80,13 +149,18 @@ const ROLES = Object.keys(VOCABULARY) as Role[];
 
 /** `Task type` holds no titles, and `Start variance` no dates. */
 const ABOUT_SOMETHING_ELSE =
-  /\b(id|code|codigo|type|tipo|status|estado|costs?|costo|flag|enabled|variance|dif|float|pct|count|total|notes?|notas|m2)\b/;
+  /\b(id|code|codigo|type|tipo|status|estado|costs?|costo|flag|enabled|variance|dif|float|pct|percent|count|total|notes?|notas|m2)\b/;
 /** Dates and durations that are not the plan. They are chosen only where the sheet has no others. */
 const NOT_THE_PLAN = /\b(actual|act|real|baseline|bl\d?|base|late|tardio|remaining|rem|restante|external)\b/;
 const LONGEST_HEADING = 60;
 
 const wordsOf = (text: string): string =>
-  foldText(text.replace(/([a-z])([A-Z][a-z])/g, '$1 $2').replace(/[°º]/g, ''))
+  foldText(
+    text
+      .replace(/([a-z])([A-Z][a-z])/g, '$1 $2')
+      .replace(/[°º]/g, '')
+      .replace('%', ' percent '),
+  )
     .replace(/[^a-z\d]+/g, ' ')
     .replace(/\b(of|the|de|del|la|los)\b/g, '')
     .replace(/\s+/g, ' ')
@@ -153,11 +227,17 @@ export function likelihoodsOf(cell: Cell, group: Cell = ''): Likelihoods {
   });
 }
 
+/** `Complete`, `Active` or `Closed` is as likely to stand in a task's row. */
+const ALSO_VALUES = ['done', 'active', 'constraintStatus', 'clearedOn', 'raisedOn', 'unit', 'note', 'rowId', 'percent'];
+
 /** How much a row looks like a header: a point for each known name, and half for each that only resembles one. */
 export function headerScore(row: readonly Cell[]): number {
   const best = new Map<string, number>();
   for (const cell of row) {
-    const [role, likelihood] = Object.entries(likelihoodsOf(cell)).sort((a, b) => b[1] - a[1])[0] ?? [];
+    const [role, likelihood] =
+      Object.entries(likelihoodsOf(cell))
+        .filter(([each]) => !ALSO_VALUES.includes(each))
+        .sort((a, b) => b[1] - a[1])[0] ?? [];
     if (role) best.set(role, Math.max(best.get(role) ?? 0, likelihood >= NAMED ? 1 : 0.5));
   }
   const points = [...best.values()];

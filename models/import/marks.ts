@@ -19,12 +19,13 @@ function isMark(cell: Cell): boolean {
 export function marksIn(
   row: readonly Cell[],
   { columns }: Grid,
-): { first: Day; last: Day; crew: number | null } | null {
+): { first: Day; last: Day; days: Day[]; crew: number | null } | null {
   let marks: ReturnType<typeof marksIn> = null;
   for (const { column, day } of columns) {
     if (!isMark(row[column])) continue;
     const crew = crewOf(row[column]);
-    marks ??= { first: day, last: day, crew };
+    marks ??= { first: day, last: day, days: [], crew };
+    marks.days.push(day);
     if (day < marks.first) marks.first = day;
     if (day > marks.last) marks.last = day;
     if (crew !== null && crew > (marks.crew ?? 0)) marks.crew = crew;

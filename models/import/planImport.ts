@@ -10,7 +10,7 @@ import { datesOf, matchRows, newIds, type Task, type WholePlan } from './pairing
 import type { RowNote, SheetRow } from './readSheet';
 import { daysLeft, differences } from './updates';
 
-export type Exclusion = 'promised' | 'otherCompany' | 'later' | 'earlierPromise';
+export type Exclusion = 'promised' | 'otherCompany' | 'later' | 'earlierPromise' | 'finished' | 'cancelled';
 export type Remark = 'longTitle' | 'longCode' | 'unknownCode' | 'unknownOwner';
 
 export interface ImportOptions {
@@ -174,7 +174,8 @@ export function planImport(rows: readonly SheetRow[], plan: WholePlan, options: 
 
   for (const entry of entries) {
     const [activity, match] = [exported.get(entry), matches.get(entry)];
-    if (activity && entry.row.week) result.same.push(entry);
+    if (entry.row.ended) leaveOut(entry, entry.row.ended);
+    else if (activity && entry.row.week) result.same.push(entry);
     else if (activity) update(entry, { parts: [activity], ...datesOf(activity) }, true);
     else if (superseded.has(entry)) leaveOut(entry, 'earlierPromise');
     else if (match) update(entry, match.task, match.byReference);

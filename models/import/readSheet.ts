@@ -2,42 +2,22 @@ import type { WorkCalendar } from '../plan/workingDays';
 import type { Day } from '../types';
 import { crewOf } from './amounts';
 import { type Columns, findColumns, type KnownNames, sampleOf } from './columns';
+import { constraintsReader } from './constraints';
 import { type DateDoubt, type DateOrder, type DateReader, dateReader, OrderEvidence } from './dates';
 import { namesDays } from './grid';
 import { findHeader, type Header } from './header';
 import type { Role } from './headings';
 import { withoutBullet } from './lines';
+import { linkRows } from './links';
 import { marksIn } from './marks';
 import { spreadMerges } from './merges';
-import { type SpanFault, spanReader } from './spans';
+import { progressReader } from './progress';
+import type { LoggedConstraint, RowNote, SheetRow } from './rows';
+import { dayReader, type SpanFault, spanReader } from './spans';
 import { type Line, namesGroups, type Scaffolding, scaffoldingOf } from './structure';
 import { type Cell, type FileFault, type ImportField, isBlank, onceEach, type Table, textOf, valueOf } from './table';
 
-/** One task, as the sheet has it. */
-export interface SheetRow {
-  /** Its number in the sheet. */
-  row: number;
-  title: string;
-  company: string | null;
-  location: string | null;
-  code: string | null;
-  reference: string | null;
-  owner: string | null;
-  start: Day | null;
-  finish: Day | null;
-  crew: number | null;
-  /** Only in our own export, where a row with a week is a promise. */
-  activityId: string | null;
-  week: string | null;
-}
-
-export interface RowNote<Why extends string> {
-  row: number;
-  title: string;
-  why: Why;
-  /** The cell at fault. */
-  value?: string;
-}
+export type { RowNote, SheetRow } from './rows';
 
 export type RowFault = SpanFault | 'noTitle' | 'cutOff';
 
@@ -64,7 +44,10 @@ export interface Layout {
 }
 
 export interface Reading extends Layout {
+  /** Finished, cancelled and hidden ones too. None for a constraint log. */
   rows: SheetRow[];
+  /** The rows of a constraint log. */
+  constraints: LoggedConstraint[];
   skipped: RowNote<Scaffolding | RowFault>[];
   /** Rows that are read without their crew. */
   badCrews: RowNote<'badCrew'>[];
@@ -126,6 +109,7 @@ export function readSheet(table: Table, choices: SheetChoices, context: SheetCon
     header,
     columns,
     rows: [],
+    constraints: [],
     skipped: [],
     badCrews: [],
     doubt: null,
@@ -158,6 +142,12 @@ export function readSheet(table: Table, choices: SheetChoices, context: SheetCon
   const order = evidence.order ?? choices.dateOrder ?? null;
   const durationHeading = header.headings[duration]?.label ?? '';
   const spanOf = spanReader({ columns, durationHeading, grid, dates, order, calendar });
+  const endingOf = progressReader(
+    lines.map(({ cells }) => cells),
+    columns,
+    dates,
+  );
+  const constraintsOf = constraintsReader({ columns, dates, dayIn: dayReader(dates, order) });
   const scaffolding = scaffoldingOf(lines, columns, spread);
 
   lines.forEach(({ index, cells, title, isDated }, place) => {
@@ -193,11 +183,18 @@ export function readSheet(table: Table, choices: SheetChoices, context: SheetCon
       owner: value('owner'),
       start: span.start,
       finish: span.finish,
+      days: span.days ?? null,
       crew: crew ?? span.crew ?? null,
+      ended: endingOf(cells),
+      follows: [],
+      constraints: constraintsOf(cells),
+      headings: [],
+      hidden: table.hiddenRows?.has(index) ?? false,
       activityId: value('activityId'),
       week: value('week'),
     });
   });
+  linkRows(reading.rows, lines, columns, header);
   if (columns.activityId === undefined) reading.fillDown = fillGroups(reading.rows, choices.fillDown);
   return reading.rows.length > 0 ? reading : { ...reading, fault: 'noRows' };
 }

@@ -11,7 +11,7 @@ import { type Cell, onceEach, textOf, valueOf } from './table';
 export type SpanFault = 'badDate' | 'badDuration' | 'finishBeforeStart';
 
 export type RowSpan =
-  | { start: Day | null; finish: Day | null; crew?: number | null; fault?: undefined }
+  | { start: Day | null; finish: Day | null; days?: Day[]; crew?: number | null; fault?: undefined }
   | { fault: SpanFault; value: string };
 
 interface Sources {
@@ -24,24 +24,27 @@ interface Sources {
   calendar: WorkCalendar;
 }
 
+/** Gives null for an empty cell, and undefined for one that is no date. */
+export const dayReader = (dates: DateReader, order: DateOrder | null): ((cell: Cell) => Day | null | undefined) =>
+  onceEach((cell) => {
+    if (valueOf(cell) === '') return null;
+    const readings = dates(cell);
+    return (order ? readings?.[order] : (readings?.dayFirst ?? readings?.monthFirst)) ?? undefined;
+  });
+
 /** Reads a row's days from its start and finish, from one of them and a duration, or else from its marks in the grid. */
 export function spanReader(sources: Sources): (cells: readonly Cell[]) => RowSpan {
   const { columns, durationHeading, grid, dates, order, calendar } = sources;
   const { start: startAt = -1, finish: finishAt = -1, duration: durationAt = -1 } = columns;
   const daysAWeek = workingDaysOf(calendar).length;
   const durations = onceEach((cell: Cell) => durationOf(cell, durationHeading, daysAWeek));
-  /** Null for an empty cell, and undefined for one that is no date. */
-  const dayIn = onceEach((cell: Cell): Day | null | undefined => {
-    if (valueOf(cell) === '') return null;
-    const readings = dates(cell);
-    return (order ? readings?.[order] : (readings?.dayFirst ?? readings?.monthFirst)) ?? undefined;
-  });
+  const dayIn = dayReader(dates, order);
 
   function fromGrid(cells: readonly Cell[]): RowSpan {
     const marks = grid && marksIn(cells, grid);
     if (!marks) return { start: null, finish: null };
     const finish = grid.weekly ? addWorkingDays(addDays(marks.last, -1), daysAWeek, calendar) : marks.last;
-    return { start: marks.first, finish, crew: marks.crew };
+    return { start: marks.first, finish, days: grid.weekly ? undefined : marks.days, crew: marks.crew };
   }
 
   return (cells) => {

@@ -12,6 +12,8 @@ export const FIELDS = [
   'title',
   'company',
   'location',
+  'sublocation',
+  'room',
   'start',
   'finish',
   'duration',
@@ -19,6 +21,13 @@ export const FIELDS = [
   'code',
   'reference',
   'owner',
+  'status',
+  'follows',
+  'constraint',
+  'neededBy',
+  'kind',
+  'clearedBy',
+  'constraintStatus',
 ] as const;
 export type ImportField = (typeof FIELDS)[number];
 

@@ -206,6 +206,12 @@ test('`npm run sheet` takes a path from where it is called, and prints rows or i
   const { rows } = JSON.parse(sheet('programa.csv').stdout);
   expect(rows).toHaveLength(4);
   expect(rows[0]).toEqual({
+    days: ['2027-02-01', '2027-02-02', '2027-02-03'],
+    finished: false,
+    follows: [],
+    constraints: [],
+    headings: [],
+    hidden: false,
     title: 'Excavación de zanjas',
     company: 'Movimientos Núñez',
     location: 'Sótano',
