@@ -6,8 +6,9 @@ import { resolve } from 'node:path';
 
 import texts from '@/locales/en/import';
 import type { DateOrder } from '@/models/import/dates';
-import { likeliestSheet, readSheet } from '@/models/import/readSheet';
+import { readSheet } from '@/models/import/readSheet';
 import { daysOfRow, type SheetRow } from '@/models/import/rows';
+import { likeliestSheet } from '@/models/import/sheetChoice';
 import { IMPORT_LIMITS, UnreadableFile } from '@/models/import/table';
 import { dayOf } from '@/models/plan/weeks';
 import type { WorkCalendar } from '@/models/plan/workingDays';
@@ -43,13 +44,13 @@ async function printRows(file: string, options: { dates?: DateOrder; sheet?: str
     ? tables.find(({ name }) => name === options.sheet)
     : tables[likeliestSheet(tables, context)];
   if (!table) throw new Error(`The file has no sheet "${options.sheet}".`);
-  const { rows, constraints, skipped, badCrews, doubt, fault, fillDown, hasUnreadDays } = readSheet(
+  const { rows, constraints, skipped, badValues, doubt, fault, fillDown, hasUnreadDays } = readSheet(
     table,
     { dateOrder: options.dates },
     context,
   );
 
-  for (const note of [...skipped, ...badCrews]) {
+  for (const note of [...skipped, ...badValues]) {
     console.error(`${text('row', note)} (${note.title}): ${text(`why.${note.why}`, note)}`);
   }
   if (fault) throw new UnreadableFile(fault);

@@ -24,7 +24,14 @@ type Count = keyof typeof TONES;
 const COUNTS = Object.keys(TONES) as Count[];
 
 /** The user can mend these in the sheet, so they are listed first. */
-const FAULTS: readonly Note['why'][] = ['noTitle', 'cutOff', 'badDate', 'badDuration', 'finishBeforeStart'];
+const FAULTS: readonly Note['why'][] = [
+  'noTitle',
+  'noConstraint',
+  'cutOff',
+  'badDate',
+  'badDuration',
+  'finishBeforeStart',
+];
 const isFault = ({ why }: Note): boolean => FAULTS.includes(why);
 const urgencyOf = (note: Note): number => (isFault(note) ? 0 : note.why === 'later' ? 2 : 1);
 
@@ -39,7 +46,7 @@ export function OutcomeRows({ reading, outcome, setup, children }: Props): React
     const inOrder = (notes: Note[]): Note[] => notes.sort((a, b) => urgencyOf(a) - urgencyOf(b) || a.row - b.row);
     return {
       leftOut: inOrder([...reading.skipped, ...(outcome?.leftOut ?? [])]),
-      remarks: inOrder([...reading.badCrews, ...(outcome?.remarks ?? [])]),
+      remarks: inOrder([...reading.badValues, ...(outcome?.remarks ?? [])]),
     };
   }, [reading, outcome]);
   const listOf = <Item,>(items: readonly Item[] = [], word: (item: Item) => RowText) => ({

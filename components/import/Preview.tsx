@@ -113,6 +113,7 @@ export function Preview({ opened, onBack, onClose, onDrop, onImported }: Props):
           table={opened.tables[answers.sheet]}
           reading={reading}
           onChange={(chosen) => answer({ columns: { ...answers.columns, ...chosen } })}
+          onChangeKind={(isLog) => answer({ isLog, columns: {} })}
         />
       )}
       {reading.fillDown !== null && (

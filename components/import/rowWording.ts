@@ -7,7 +7,7 @@ import type { Reading, RowNote } from '@/models/import/readSheet';
 import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';
 import type { Day, Setup } from '@/models/types';
 
-export type Note = Reading['skipped' | 'badCrews'][number] | RowNote<Exclusion | Remark>;
+export type Note = Reading['skipped' | 'badValues'][number] | RowNote<Exclusion | Remark>;
 
 /** A line of the preview. */
 export interface RowText {

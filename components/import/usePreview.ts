@@ -62,21 +62,22 @@ export function usePreview({ tables, library }: Opened, plan: Plan): PreviewStat
     columns: library.recall(remembered, layoutOf(sheet)),
     dateOrder: undefined,
     fillDown: undefined,
+    isLog: undefined,
   });
 
   const [likeliest] = useState(() => library.likeliestSheet(tables, context));
   const [answers, setAnswers] = useState((): Answers => {
-    const last = tables.findIndex(({ name }) => name === remembered.sheet);
+    const first = remembered.sheet ? library.likeliestSheet(tables, context, remembered.sheet) : likeliest;
     const newLocation = isPlanner(me) ? t('import.ask.wholeSite') : undefined;
     const fallbacks = firstFallbacks(remembered.fallbacks, plan.setup, newLocation);
-    return { ...forSheet(last >= 0 ? last : likeliest), fallbacks, whole: false };
+    return { ...forSheet(first), fallbacks, whole: false };
   });
   const answer = (values: Partial<Answers>): void => setAnswers((now) => ({ ...now, ...values }));
 
-  const { sheet, columns, dateOrder, fillDown, whole } = answers;
+  const { sheet, columns, dateOrder, fillDown, isLog, whole } = answers;
   const reading = useMemo(
-    () => library.readSheet(tables[sheet], { columns, dateOrder, fillDown }, context),
-    [library, tables, sheet, columns, dateOrder, fillDown, context],
+    () => library.readSheet(tables[sheet], { columns, dateOrder, fillDown, isLog }, context),
+    [library, tables, sheet, columns, dateOrder, fillDown, isLog, context],
   );
   const fallbacks = useDeferredValue(answers.fallbacks);
   const outcome = useMemo(
@@ -96,7 +97,11 @@ export function usePreview({ tables, library }: Opened, plan: Plan): PreviewStat
     isStale: fallbacks !== answers.fallbacks,
     remember() {
       sync.setPreference(PREFERENCE, {
-        corrections: library.withCorrections(remembered, layoutOf(sheet), reading.columns),
+        corrections: library.withCorrections(
+          remembered,
+          library.layoutOf(tables[sheet], { isLog }, context),
+          reading.columns,
+        ),
         fallbacks,
         sheet: sheet === likeliest ? undefined : tables[sheet].name,
       });

@@ -10,6 +10,13 @@ function amountOf(cell: Cell): { amount: number; unit: string } | null {
   return match && { amount: Number(match[1].replace(',', '.')), unit: match[2] };
 }
 
+/** A number, also as a CSV file writes it: `120.5`, `120,5` or `1,234.50`. */
+export function numberIn(cell: Cell): number | null {
+  if (typeof cell === 'number') return cell;
+  const text = textOf(cell).replace(/(?<=\d)[ ,.'](?=\d{3}[.,])/g, '');
+  return /^-?\d+([.,]\d+)?(e[+-]?\d+)?$/i.test(text) ? Number(text.replace(',', '.')) : null;
+}
+
 const PEOPLE = /^(|men|man|people|persons?|pers\.?|personas?|ppl|pax|workers?|guys|hombres?|trabajador(es)?|obreros?)$/;
 
 /** A headcount: `5`, `5.0`, `5 men`. Null for anything else. */

@@ -4,6 +4,7 @@ import { namesConstraint } from './constraints';
 import type { DateReader } from './dates';
 import type { Header } from './header';
 import { NAMED, type Role } from './headings';
+import { depthOfPlace, PLACE_FIELDS } from './places';
 import { isYesOrNo, percentIn } from './progress';
 import { type Cell, type ImportField, isBlank, nameKey, type Table, textOf, valueOf } from './table';
 
@@ -16,11 +17,13 @@ export type KnownNames = Record<'company' | 'location', ReadonlySet<string>>;
 const SAMPLE_SIZE = 200;
 
 /** A column's first values. */
-export function sampleOf({ rows }: Table, { firstDataRow }: Header, column: number, size = SAMPLE_SIZE): Cell[] {
+export function sampleOf({ rows }: Table, { blocks }: Header, column: number, size = SAMPLE_SIZE): Cell[] {
   const sample: Cell[] = [];
-  for (let row = firstDataRow; row < rows.length && sample.length < size; row++) {
-    const cell = rows[row][column];
-    if (!isBlank(cell) && valueOf(cell) !== '') sample.push(cell);
+  for (const { from, to } of blocks) {
+    for (let row = from; row < to && sample.length < size; row++) {
+      const cell = rows[row][column];
+      if (!isBlank(cell) && valueOf(cell) !== '') sample.push(cell);
+    }
   }
   return sample;
 }
@@ -31,6 +34,9 @@ const distinctShare = (sample: Cell[]): number => new Set(sample.map(textOf)).si
 
 const hasLetters = (cell: Cell): boolean => /\p{L}/u.test(textOf(cell));
 export const looksLikeId = (cell: Cell): boolean => /^\p{L}{0,4}[ ._-]?\d\S*$/u.test(textOf(cell));
+/** `01.01` or `A-100`, but not `Pour 2`. */
+export const looksLikeCode = (cell: Cell): boolean => /^[A-Z]{0,4}[._-]?\d[\dA-Z._-]*$/.test(textOf(cell));
+const isWording = (cell: Cell): boolean => hasLetters(cell) && !looksLikeCode(cell);
 const isWhole = (cell: Cell): boolean => /^\d+(\.0*)?$/.test(textOf(cell));
 
 /** They change whenever a row is inserted, so they would match next week's rows to the wrong tasks. */
@@ -51,6 +57,8 @@ function areOutlineNumbers(sample: Cell[]): boolean {
   );
 }
 
+const UNIT =
+  /^(m[l23²³]?|km|kgs?|t|tn|tons?|lbs?|l|lts?|gal|u|un|und|unid|uds?|pzas?|pto|gl|glb|gbl|ea|each|nr|no|ls|[lsc]f|[sc]y|sq ?(ft|m)|hh|hrs?|mes)\.?$/i;
 const LASTING_ID = /^(reference|referencia|uniqueid|idexclusivo|uid)$/;
 
 /** Whether a column's values could be what its heading suggests. */
@@ -69,7 +77,7 @@ function fitsFor(dates: DateReader): Record<Role, (sample: Cell[], label: string
     clearedBy: names,
     constraintStatus: names,
     follows: any,
-    title: (sample) => names(sample) && shareOf(sample, looksLikeId) < 0.8,
+    title: (sample) => shareOf(sample, isWording) > 0.5 && shareOf(sample, looksLikeId) < 0.8,
     start: days,
     finish: days,
     duration: (sample) => shareOf(sample, (cell) => durationOf(cell, '', 5)) >= 0.5,
@@ -81,7 +89,9 @@ function fitsFor(dates: DateReader): Record<Role, (sample: Cell[], label: string
       LASTING_ID.test(nameKey(label).replaceAll('_', '')) ||
       (!areRowNumbers(sample) && (/id|ref|cod/i.test(label) || shareOf(sample, looksLikeId) > 0.5)),
     company: names,
-    location: any,
+    // Neither a column of ticks, nor an area in square metres.
+    location: (sample, label) =>
+      !sample.every((cell) => /^[x✓✔]$/i.test(textOf(cell))) && !/\b(m2|m²|sf|sq)/i.test(label),
     // P6's WBS paths are mostly too long for a code, and a few of them would be of no use.
     code: (sample) => shareOf(sample, (cell) => textOf(cell).split(' ')[0].length > LIMITS.code) < 0.5,
     owner: names,
@@ -90,7 +100,8 @@ function fitsFor(dates: DateReader): Record<Role, (sample: Cell[], label: string
     percent: (sample) => shareOf(sample, (cell) => percentIn(cell) !== null) > 0.8,
     actualFinish: days,
     active: (sample) => sample.every((cell) => isYesOrNo(cell) || isWhole(cell)),
-    unit: names,
+    unit: (sample) => shareOf(sample, (cell) => UNIT.test(textOf(cell))) >= 0.5,
+    quantity: never,
     rowId: (sample) => shareOf(sample, isWhole) >= 0.8,
     sublocation: never,
     room: never,
@@ -112,6 +123,22 @@ const EXPORTED: readonly Role[] = [
   'owner',
   'week',
 ];
+const OF_A_CONSTRAINT: readonly Role[] = ['neededBy', 'clearedOn', 'kind', 'clearedBy', 'constraintStatus'];
+const OF_A_TASK = /activi|task|tarea|partida/i;
+/** A log needs no word of constraints in its headings. These stand for what no heading names more exactly. */
+const IN_A_LOG: [Role, RegExp][] = [
+  ['constraint', /^(?!.*(activi|task|tarea)).*(descrip|issue|detail|detalle|subject|asunto|problem)/i],
+  ['reference', /^(?=.*(activi|task|tarea)).*\b(id|code|c[oó]digo|no)\b/i],
+  ['title', OF_A_TASK],
+  ['constraint', /^(item|title|t[ií]tulo|name|nombre|what)$/i],
+  ['clearedOn', /complet|actual|\breal\b/i],
+  ['neededBy', /\bdue\b|deadline|vencimiento/i],
+  ['neededBy', /target|promised|commit|compromiso|prevista/i],
+  ['clearedBy', /\bresp/i],
+  ['clearedBy', /owner|assigned|\bwho\b|company|empresa|encargado|ball in court|^b\.?i\.?c/i],
+  ['constraintStatus', /status|estado|estatus|done|complete/i],
+  ['kind', /type|tipo|categor|kind|reason|causa/i],
+];
 const REMARKS = /note|nota|comment|coment|remark|observ|status|estado/i;
 
 /**
@@ -122,7 +149,7 @@ export function findColumns(
   table: Table,
   header: Header,
   chosen: Partial<Record<ImportField, number | null>>,
-  { dates, known }: { dates: DateReader; known?: KnownNames },
+  { dates, known, asLog }: { dates: DateReader; known?: KnownNames; asLog: boolean },
 ): Columns {
   const inGrid = new Set(header.grid?.columns.map(({ column }) => column));
   const all = header.headings.flatMap((heading, column) =>
@@ -141,18 +168,52 @@ export function findColumns(
     if (best?.merit > 0) columns[role] = best.column;
   };
 
-  for (const [role, fits] of Object.entries(fitsFor(dates)) as [Role, ReturnType<typeof fitsFor>[Role]][]) {
-    // Our own export says what its columns hold, whatever their values look like.
-    if (columns.activityId !== undefined) {
-      if (EXPORTED.includes(role))
-        take(role, ({ likelihoods: { [role]: likelihood = 0 } }) => likelihood >= NAMED && likelihood);
-      continue;
+  const fits = fitsFor(dates);
+  const takeNamed = (role: Role): void =>
+    take(role, ({ likelihoods, sample, label }) => likelihoods[role] && fits[role](sample, label) && likelihoods[role]);
+
+  if (asLog) {
+    for (const role of ['constraint', ...OF_A_CONSTRAINT, 'raisedOn'] as const) takeNamed(role);
+    for (const [role, words] of IN_A_LOG) {
+      const namesTask = role === 'title' || role === 'reference';
+      take(
+        role,
+        ({ label, sample }) => words.test(label) && (namesTask ? !sample.some(dates) : fits[role](sample, label)),
+      );
     }
-    take(role, ({ likelihoods, sample, label }) => likelihoods[role] && fits(sample, label) && likelihoods[role]);
-    // Titles may all look like ids, where no other column claims to hold them.
-    if (role === 'title') take(role, ({ likelihoods, sample }) => sample.some(hasLetters) && likelihoods.title);
+    take('note', ({ likelihoods }) => likelihoods.note);
+    return columns;
   }
-  if (columns.activityId !== undefined) return columns;
+
+  takeNamed('activityId');
+  // Our own export says what its columns hold, whatever their values look like.
+  if (columns.activityId !== undefined) {
+    for (const role of EXPORTED) {
+      take(role, ({ likelihoods: { [role]: likelihood = 0 } }) => likelihood >= NAMED && likelihood);
+    }
+    return columns;
+  }
+
+  function takePath(): void {
+    const taken = Object.values(columns);
+    const path = all
+      .filter(({ likelihoods: { location = 0 }, column }) => location >= NAMED && !taken.includes(column))
+      .filter(({ sample, label }) => sample.length > 0 && fits.location(sample, label))
+      .sort((a, b) => depthOfPlace(a.label) - depthOfPlace(b.label));
+    if (path.length + Number('sublocation' in chosen) < 2 || 'location' in chosen) return;
+    PLACE_FIELDS.forEach((role, depth) => take(role, (each) => each === path[depth]));
+  }
+
+  for (const role of Object.keys(fits) as Role[]) {
+    if (OF_A_CONSTRAINT.includes(role) && columns.constraint === undefined) continue;
+    if (role === 'location') takePath();
+    takeNamed(role);
+    // Titles such as `Pour 1` may all look like ids, where no other column claims to hold them.
+    if (role === 'title')
+      take(role, ({ likelihoods, sample }) => shareOf(sample, isWording) > 0.2 && likelihoods.title);
+  }
+  if (columns.constraint !== undefined)
+    take('neededBy', ({ label, sample }) => /^due\b/i.test(label) && sample.some(dates));
 
   const isUnnamed = ({ likelihoods, label }: Candidate): boolean =>
     Object.keys(likelihoods).length === 0 && !REMARKS.test(label);
@@ -168,7 +229,7 @@ export function findColumns(
     ({ likelihoods, sample }) => (likelihoods.title ?? 0) >= NAMED && sample.length === 0,
   );
   take('title', (each) => {
-    const wordy = each.sample.filter((cell) => hasLetters(cell) && !dates(cell));
+    const wordy = each.sample.filter((cell) => isWording(cell) && !dates(cell));
     const isText = wordy.length > each.sample.length / 2 && isUnnamed(each) && !hasEmptyTitles;
     return isText && [...new Set(wordy.map(textOf))].join('').length;
   });

@@ -1,10 +1,11 @@
 import { foldText } from '../text';
-import type { Day, ReasonCategory } from '../types';
+import type { ReasonCategory } from '../types';
 import type { Columns } from './columns';
 import type { DateReader } from './dates';
 import { withoutBullet } from './lines';
 import { endingIn, isYes } from './progress';
 import type { SheetConstraint } from './rows';
+import type { DayReader } from './spans';
 import { type Cell, onceEach, textOf, valueOf } from './table';
 
 const KINDS: [ReasonCategory, RegExp][] = [
@@ -37,8 +38,7 @@ export function namesConstraint(cell: Cell): boolean {
 export interface ConstraintSources {
   columns: Columns;
   dates: DateReader;
-  /** Null for an empty cell, and undefined for one that is no date. */
-  dayIn(cell: Cell): Day | null | undefined;
+  dayIn: DayReader;
 }
 
 /** All that a row says of a constraint but its text. */

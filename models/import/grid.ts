@@ -15,7 +15,7 @@ import {
 import { type Cell, isBlank, textOf } from './table';
 import { weekdayRun } from './weekdayNames';
 
-interface GridColumn {
+export interface GridColumn {
   column: number;
   day: Day;
 }

@@ -1,7 +1,8 @@
+import { type Blocks, blocksOf } from './blocks';
 import type { DateReader } from './dates';
 import { findGrid, type Grid, type GridContext } from './grid';
 import { headerScore, type Likelihoods, likelihoodsOf, type Role } from './headings';
-import { type Cell, isBlank, type Table, textOf } from './table';
+import { type Cell, filledIn, isBlank, type Table, textOf } from './table';
 import { weekdayRun } from './weekdayNames';
 
 export interface Heading {
@@ -10,7 +11,7 @@ export interface Heading {
   likelihoods: Likelihoods;
 }
 
-export interface Header {
+export interface Header extends Blocks {
   /** The header's main row, or null for bare cells. */
   row: number | null;
   firstDataRow: number;
@@ -22,14 +23,19 @@ export interface Header {
 type Row = readonly Cell[];
 
 const ROWS_SEARCHED = 60;
-const filledIn = (row: Row = []): number => row.filter((cell) => !isBlank(cell)).length;
 
-/** The row with the most known names. One name alone could be a task's title, unless it opens a table. */
-export function likeliestHeader(rows: readonly Row[]): { row: number; score: number } | null {
+/**
+ * The row with the most known names, and rather one that has `dates` beneath it. One name alone could be a task's title,
+ * unless it opens a table.
+ */
+export function likeliestHeader(rows: readonly Row[], dates?: DateReader): { row: number; score: number } | null {
   let best: { row: number; score: number } | null = null;
   let widest = 0;
   rows.slice(0, ROWS_SEARCHED).forEach((cells, row) => {
-    const score = headerScore(cells);
+    const names = headerScore(cells);
+    const headsDates = (cell: Cell, column: number): unknown =>
+      likelihoodsOf(cell).start && rows.slice(row + 1, row + 4).some((below) => dates?.(below[column]));
+    const score = names + (names >= 2 && cells.some(headsDates) ? 0.75 : 0);
     const filled = filledIn(cells);
     const opensTable = filled > widest || (filled === widest && filledIn(rows[row - 1]) === 0 && row < 5);
     const namesTitles = (): boolean => cells.some((cell) => likelihoodsOf(cell).title);
@@ -65,9 +71,9 @@ function headingsOf(upper: Row, lower: Row, width: number): Heading[] {
   });
 }
 
-export function findHeader({ rows }: Table, context: GridContext): Header {
+function headerIn(rows: readonly Row[], context: GridContext): Omit<Header, keyof Blocks> {
   const width = rows.reduce((widest, row) => Math.max(widest, row.length), 0);
-  const named = likeliestHeader(rows)?.row;
+  const named = likeliestHeader(rows, context.dates)?.row;
   const near = named === undefined ? [0, 1, 2, 3, 4, 5] : [-4, -3, -2, -1, 0, 1, 2].map((offset) => named + offset);
   const isFilled = (row: number, role: Role): boolean =>
     named !== undefined &&
@@ -87,4 +93,9 @@ export function findHeader({ rows }: Table, context: GridContext): Header {
   let firstDataRow = Math.max(row + Number(isContinued), grid?.row ?? 0) + 1;
   if (rows[firstDataRow] && weekdayRun(rows[firstDataRow])) firstDataRow++;
   return { row, firstDataRow, headings, grid };
+}
+
+export function findHeader({ rows }: Table, context: GridContext): Header {
+  const header = headerIn(rows, context);
+  return { ...header, ...blocksOf(rows, header, context) };
 }

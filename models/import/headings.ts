@@ -12,8 +12,8 @@ export type Role =
   | ('done' | 'percent' | 'actualFinish' | 'active')
   // Of a constraint.
   | ('raisedOn' | 'clearedOn' | 'note')
-  // Rows with a unit measure their work, and count no people.
-  | 'unit'
+  // A sheet with these measures its work, and counts no people.
+  | ('unit' | 'quantity')
   // Our own export.
   | ('activityId' | 'week');
 
@@ -46,7 +46,7 @@ const VOCABULARY: Record<Role, Vocabulary> = {
   ),
   location: vocabulary(
     `location, ubicacion, area, work area, zone, zona, sector, localizacion, lugar, frente, floor, piso, planta, level,
-    nivel, building, edificio, room, recinto, where, loc`,
+    nivel, storey, building, edificio, tower, torre, block, bloque, room, recinto, where, loc`,
     /\b(location|ubicacion|area|zone|zona|sector|frente|floor|piso)\b/,
   ),
   start: vocabulary(
@@ -119,7 +119,7 @@ const VOCABULARY: Record<Role, Vocabulary> = {
   ),
   clearedBy: vocabulary(
     `constraint owner, constraint responsible, responsable restriccion, area responsable, area responsable liberacion,
-    responsable liberacion, responsable levantamiento, action by, ball in court, bic, b i c`,
+    responsable liberacion, responsable levantamiento, action by`,
   ),
   constraintStatus: vocabulary(
     'constraint status, estado restriccion, constraint cleared, cleared, resolved, liberada, levantada',
@@ -137,6 +137,7 @@ const VOCABULARY: Record<Role, Vocabulary> = {
     comentarios, comentario, observaciones, notas`,
   ),
   unit: vocabulary('unit, units, uom, unit measure, und, unid, unidad, unidades, ud, um, u m, unidad medida'),
+  quantity: vocabulary('quantity, qty, total qty, total quantity, metrado, metrado total, cantidad, cant, medicion'),
   rowId: vocabulary('id, no, n, item, num, nro, number, numero, row, line, task no'),
   outline: vocabulary('outline number, numero esquema, wbs, edt, item, id, no, n, code, codigo'),
   level: vocabulary('outline level, nivel esquema, task nesting, wbs level, indent'),
@@ -228,7 +229,18 @@ export function likelihoodsOf(cell: Cell, group: Cell = ''): Likelihoods {
 }
 
 /** `Complete`, `Active` or `Closed` is as likely to stand in a task's row. */
-const ALSO_VALUES = ['done', 'active', 'constraintStatus', 'clearedOn', 'raisedOn', 'unit', 'note', 'rowId', 'percent'];
+const ALSO_VALUES = [
+  'done',
+  'active',
+  'constraintStatus',
+  'clearedOn',
+  'raisedOn',
+  'unit',
+  'quantity',
+  'note',
+  'rowId',
+  'percent',
+];
 
 /** How much a row looks like a header: a point for each known name, and half for each that only resembles one. */
 export function headerScore(row: readonly Cell[]): number {

@@ -2,8 +2,8 @@ import { groupBy } from '../lists';
 import type { Columns } from './columns';
 import type { Header } from './header';
 import type { Predecessor, SheetRow } from './rows';
-import type { Line } from './structure';
-import { nameKey, onceEach, textOf, valueOf } from './table';
+import type { Line } from './sheetLines';
+import { nameKey, onceEach, type Table, textOf, valueOf } from './table';
 
 /** `FS`, `SS+2 days` or `: FF 3`. MS Project in Spanish writes FC, CC, FF and CF. */
 const KIND_AND_LAG =
@@ -36,14 +36,19 @@ function nearest(lines: readonly Line[], index: number): Line | undefined {
 }
 
 /** Gives each row its predecessors, which a sheet names by ID, by the number in its first column, or by title. */
-export function linkRows(rows: SheetRow[], lines: readonly Line[], columns: Columns, { headings }: Header): void {
+export function linkRows(
+  rows: SheetRow[],
+  lines: readonly Line[],
+  { table, header, columns }: { table: Table; header: Header; columns: Columns },
+): void {
   const { follows, rowId, reference, outline, title } = columns;
   if (follows === undefined) return;
   // MS Project's Predecessors are row numbers, which its unique IDs only resemble.
-  const isUnique = (column = -1): boolean => UNIQUE_ID.test(headings[column]?.label ?? '');
-  const keyColumns = isUnique(follows)
-    ? [reference]
-    : [rowId, isUnique(reference) ? undefined : reference, outline, title];
+  const isUnique = (column = -1): boolean => UNIQUE_ID.test(header.headings[column]?.label ?? '');
+  const keyColumns =
+    table.isProject || isUnique(follows)
+      ? [reference]
+      : [rowId, isUnique(reference) ? undefined : reference, outline, title];
   const indexOf = onceEach((column: number) => groupBy(lines, ({ cells }) => nameKey(textOf(cells[column]))));
   const tasks = new Set(rows.map(({ row }) => row));
   const byIndex = new Map(lines.map((line) => [line.index, line]));

@@ -2,6 +2,7 @@ import { foldText } from '../text';
 import type { Columns } from './columns';
 import type { DateReader } from './dates';
 import type { SheetRow } from './rows';
+import type { Line } from './sheetLines';
 import { type Cell, onceEach, textOf, valueOf } from './table';
 
 const FINISHED =
@@ -32,7 +33,7 @@ const ACTUAL = /\d A$/;
 
 /** A row's status decides; without one its tick, then its percentage, and last whether it has an actual finish. */
 export function progressReader(
-  rows: readonly (readonly Cell[])[],
+  lines: Line[],
   columns: Columns,
   dates: DateReader,
 ): (cells: readonly Cell[]) => SheetRow['ended'] {
@@ -40,7 +41,7 @@ export function progressReader(
   const [endings, ticks, percents] = [onceEach(endingIn), onceEach(isYes), onceEach(percentIn)];
   // A workbook holds 100% as 1.
   const isFraction = (cell: Cell): boolean => !textOf(cell).endsWith('%') && (percents(cell) ?? 0) <= 1;
-  const whole = percent >= 0 && rows.every((cells) => isFraction(cells[percent])) ? 1 : 100;
+  const whole = percent >= 0 && lines.every(({ cells }) => isFraction(cells[percent])) ? 1 : 100;
   return (cells) => {
     if (/^(no|false|falso|0)$/i.test(textOf(cells[active]))) return 'cancelled';
     if (valueOf(cells[status]) !== '') return endings(cells[status]) ?? (ticks(cells[done]) ? 'finished' : null);

@@ -1,33 +1,30 @@
 import type { WorkCalendar } from '../plan/workingDays';
 import type { Day } from '../types';
-import { crewOf } from './amounts';
-import { type Columns, findColumns, type KnownNames, sampleOf } from './columns';
-import { constraintsReader } from './constraints';
+import { rowsIn } from './blocks';
+import { type Columns, findColumns, type KnownNames, looksLikeCode, sampleOf } from './columns';
 import { type DateDoubt, type DateOrder, type DateReader, dateReader, OrderEvidence } from './dates';
 import { namesDays } from './grid';
 import { findHeader, type Header } from './header';
-import type { Role } from './headings';
-import { withoutBullet } from './lines';
-import { linkRows } from './links';
-import { marksIn } from './marks';
-import { spreadMerges } from './merges';
-import { progressReader } from './progress';
+import { isLog, readLog } from './log';
 import type { LoggedConstraint, RowNote, SheetRow } from './rows';
-import { dayReader, type SpanFault, spanReader } from './spans';
-import { type Line, namesGroups, type Scaffolding, scaffoldingOf } from './structure';
-import { type Cell, type FileFault, type ImportField, isBlank, onceEach, type Table, textOf, valueOf } from './table';
+import { type Line, linesIn, noteOn } from './sheetLines';
+import { dayReader, type SpanFault } from './spans';
+import type { Scaffolding } from './structure';
+import { type FileFault, filledIn, type ImportField, isBlank, type Table, textOf } from './table';
+import { readTasks } from './tasks';
 
 export type { RowNote, SheetRow } from './rows';
 
-export type RowFault = SpanFault | 'noTitle' | 'cutOff';
+export type RowFault = SpanFault | 'noTitle' | 'noConstraint' | 'cutOff';
 
 /** What the user has said. The reader works out the rest. */
 export interface SheetChoices {
-  /** Null is "none". */
+  /** Null is "none". Past the table's last column come the levels of its heading rows. */
   columns?: Partial<Record<ImportField, number | null>>;
   dateOrder?: DateOrder;
   /** Whether an empty company or location means the one above it. */
   fillDown?: boolean;
+  isLog?: boolean;
 }
 
 export interface SheetContext {
@@ -41,6 +38,8 @@ export interface SheetContext {
 export interface Layout {
   header: Header;
   columns: Columns;
+  /** Its rows are constraints, and not tasks. */
+  isLog: boolean;
 }
 
 export interface Reading extends Layout {
@@ -48,9 +47,11 @@ export interface Reading extends Layout {
   rows: SheetRow[];
   /** The rows of a constraint log. */
   constraints: LoggedConstraint[];
-  skipped: RowNote<Scaffolding | RowFault>[];
-  /** Rows that are read without their crew. */
-  badCrews: RowNote<'badCrew'>[];
+  skipped: RowNote<Scaffolding | RowFault | 'otherTable'>[];
+  /** Rows that are read without their crew, or without the date that a constraint is needed by. */
+  badValues: RowNote<'badCrew' | 'badNeedBy'>[];
+  /** The columns that hold something and are not read. */
+  unused: number[];
   /** Set when day and month could be either. Until the user has said which, there are no rows. */
   doubt: DateDoubt | null;
   /** The sheet counts days, or writes them in no form that we know, so its rows are undated. */
@@ -60,24 +61,15 @@ export interface Reading extends Layout {
   fault: FileFault | null;
 }
 
-const GROUPED = ['company', 'location'] as const;
-
-function evidenceIn(lines: Line[], { start = -1, finish = -1 }: Columns, dates: DateReader): OrderEvidence {
+function evidenceIn(lines: Line[], columns: Columns, dates: DateReader): OrderEvidence {
+  const dated = [columns.start, columns.finish, columns.neededBy, columns.raisedOn].filter(
+    (each) => each !== undefined,
+  );
   const evidence = new OrderEvidence();
   for (const { cells, index } of lines) {
-    evidence.add(dates(cells[start]), cells[start], index);
-    evidence.add(dates(cells[finish]), cells[finish], index);
+    for (const column of dated) evidence.add(dates(cells[column]), cells[column], index);
   }
   return evidence;
-}
-
-/** Fills what `namesGroups` finds, or what the user says, and tells whether it did. */
-function fillGroups(rows: SheetRow[], asked: boolean | undefined): boolean | null {
-  const withGaps = GROUPED.filter((field) => rows.some((row, place) => !row[field] && rows[place - 1]?.[field]));
-  const grouped = withGaps.filter((field) => namesGroups(rows.map((row) => row[field] ?? '')));
-  const filled = asked === false ? [] : asked && grouped.length === 0 ? withGaps : grouped;
-  for (const field of filled) rows.forEach((row, place) => (row[field] ??= rows[place - 1]?.[field] ?? null));
-  return withGaps.length > 0 ? filled.length > 0 : null;
 }
 
 function hasUnreadDays(
@@ -95,123 +87,81 @@ function hasUnreadDays(
   );
 }
 
-export function layoutOf(table: Table, choices: SheetChoices, { today, known }: SheetContext): Layout {
-  const dates = dateReader(table, today);
+function layoutFor(table: Table, choices: SheetChoices, context: SheetContext, dates: DateReader): Layout {
+  const { today, known } = context;
   const header = findHeader(table, { dates, today, dateOrder: choices.dateOrder });
-  return { header, columns: findColumns(table, header, choices.columns ?? {}, { dates, known }) };
+  const find = (chosen: SheetChoices['columns'] = {}, asLog = false): Columns =>
+    findColumns(table, header, chosen, { dates, known, asLog });
+  const found = find();
+  const asLog = choices.isLog ?? isLog(table, header, found);
+  const hasChosen = Object.keys(choices.columns ?? {}).length > 0;
+  return { header, columns: asLog || hasChosen ? find(choices.columns, asLog) : found, isLog: asLog };
+}
+
+export const layoutOf = (table: Table, choices: SheetChoices, context: SheetContext): Layout =>
+  layoutFor(table, choices, context, dateReader(table, context.today));
+
+function unusedColumns(table: Table, { header, columns }: Layout): number[] {
+  const inGrids = header.blocks.flatMap(({ grid }) => grid?.columns.map(({ column }) => column) ?? []);
+  const used = new Set([...Object.values(columns), ...inGrids]);
+  return [...header.headings.keys()].filter(
+    (column) => !used.has(column) && sampleOf(table, header, column, 1).length > 0,
+  );
+}
+
+function rowsOfOtherTables({ rows }: Table, { others }: Header): RowNote<'otherTable'>[] {
+  return others.flatMap(rowsIn).flatMap((index) => {
+    const words = rows[index].map(textOf).filter((text) => /\p{L}/u.test(text) && !looksLikeCode(text));
+    return words.length > 0 && filledIn(rows[index]) > 1
+      ? { row: index + 1, title: words[0], why: 'otherTable' as const }
+      : [];
+  });
 }
 
 export function readSheet(table: Table, choices: SheetChoices, context: SheetContext): Reading {
   const { today, calendar } = context;
   const dates = dateReader(table, today);
-  const { header, columns } = layoutOf(table, choices, context);
+  const layout = layoutFor(table, choices, context, dates);
+  const { header, columns } = layout;
   const reading: Reading = {
-    header,
-    columns,
+    ...layout,
     rows: [],
     constraints: [],
     skipped: [],
-    badCrews: [],
+    badValues: [],
+    unused: unusedColumns(table, layout),
     doubt: null,
-    hasUnreadDays: hasUnreadDays(table, header, columns, choices),
+    hasUnreadDays: !layout.isLog && hasUnreadDays(table, header, columns, choices),
     fillDown: null,
     fault: null,
   };
   if (table.overflows) return { ...reading, fault: 'tooManyRows' };
   const hasData = table.rows.some((cells, index) => index >= header.firstDataRow && !cells.every(isBlank));
-  if (columns.title === undefined) return { ...reading, fault: hasData ? 'noTitles' : 'noRows' };
+  const textAt = layout.isLog ? columns.constraint : columns.title;
+  if (textAt === undefined) {
+    return { ...reading, fault: layout.isLog ? 'noConstraints' : hasData ? 'noTitles' : 'noRows' };
+  }
 
-  const { title: titleAt, start = -1, finish = -1, crew: crewAt = -1, duration = -1 } = columns;
-  const { grid, firstDataRow } = header;
-  const spread = spreadMerges(table, firstDataRow, titleAt, grid);
-  const repeatsHeader = (cells: readonly Cell[]): boolean =>
-    header.row !== null &&
-    Object.values(columns).every((column) => cells[column] === table.rows[header.row as number][column]);
-  const [crews, values] = [onceEach(crewOf), onceEach(valueOf)];
-  const lines: Line[] = [];
-  spread.rows.forEach((cells, index) => {
-    if (index < firstDataRow || spread.continued.has(index) || cells.every(isBlank) || repeatsHeader(cells)) return;
-    const title = header.row === null ? withoutBullet(textOf(cells[titleAt])) : textOf(cells[titleAt]);
-    const isDated = Boolean(values(cells[start]) || values(cells[finish])) || Boolean(grid && marksIn(cells, grid));
-    lines.push({ index, cells, title: /[\p{L}\p{N}\p{So}]/u.test(title) ? title : '', isDated });
-  });
-
+  const { lines, banners } = linesIn(table, layout, textAt, calendar);
   const evidence = evidenceIn(lines, columns, dates);
-  reading.doubt = (evidence.order ? null : evidence.doubt) ?? grid?.doubt ?? null;
+  reading.doubt =
+    (evidence.order ? null : evidence.doubt) ?? header.blocks.find(({ grid }) => grid?.doubt)?.grid?.doubt ?? null;
   if (reading.doubt && !choices.dateOrder) return reading;
-  const order = evidence.order ?? choices.dateOrder ?? null;
-  const durationHeading = header.headings[duration]?.label ?? '';
-  const spanOf = spanReader({ columns, durationHeading, grid, dates, order, calendar });
-  const endingOf = progressReader(
-    lines.map(({ cells }) => cells),
-    columns,
-    dates,
-  );
-  const constraintsOf = constraintsReader({ columns, dates, dayIn: dayReader(dates, order) });
-  const scaffolding = scaffoldingOf(lines, columns, spread);
-
-  lines.forEach(({ index, cells, title, isDated }, place) => {
-    const row = index + 1;
-    const value = (role: Role): string | null => values(cells[columns[role] ?? -1]) || null;
-    // A company or a location may stand on a row of its own, above its work.
-    const above = lines[place - 1]?.title === '' && !lines[place - 1].isDated ? lines[place - 1].cells : [];
-    const grouped = (role: Role): string | null => value(role) ?? (values(above[columns[role] ?? -1]) || null);
-    const skip = (why: Scaffolding | RowFault, text?: string): void =>
-      void reading.skipped.push({
-        row,
-        title: title || textOf(cells.find((cell) => !isBlank(cell))),
-        why,
-        value: text,
-      });
-    if (table.endsMidRow && place === lines.length - 1) return skip('cutOff');
-    // Sheets keep spare rows ready, with a company or a formula in them.
-    const kind = scaffolding[place];
-    if (!title && !isDated && !value('reference') && kind !== 'total') return;
-    if (kind || !title) return skip(kind ?? 'noTitle');
-    const span = spanOf(cells);
-    if (span.fault) return skip(span.fault, span.value);
-    const crew = crews(cells[crewAt]);
-    if (crew === null && value('crew'))
-      reading.badCrews.push({ row, title, why: 'badCrew', value: textOf(cells[crewAt]) });
-    reading.rows.push({
-      row,
-      title,
-      company: grouped('company'),
-      location: grouped('location'),
-      code: value('code'),
-      reference: value('reference'),
-      owner: value('owner'),
-      start: span.start,
-      finish: span.finish,
-      days: span.days ?? null,
-      crew: crew ?? span.crew ?? null,
-      ended: endingOf(cells),
-      follows: [],
-      constraints: constraintsOf(cells),
-      headings: [],
-      hidden: table.hiddenRows?.has(index) ?? false,
-      activityId: value('activityId'),
-      week: value('week'),
-    });
-  });
-  linkRows(reading.rows, lines, columns, header);
-  if (columns.activityId === undefined) reading.fillDown = fillGroups(reading.rows, choices.fillDown);
-  return reading.rows.length > 0 ? reading : { ...reading, fault: 'noRows' };
-}
-
-const ROWS_COMPARED = 300;
-
-/** The sheet that looks most like a plan: named titles, dates, and the most known columns. The first of equals. */
-export function likeliestSheet(tables: readonly Table[], context: SheetContext): number {
-  if (tables.length === 1) return 0;
-  const merits = tables.map(({ rows, merges, from1904, name }) => {
-    const beginning = { name, rows: rows.slice(0, ROWS_COMPARED), merges, from1904 };
-    const { header, columns, rows: tasks } = readSheet(beginning, { dateOrder: 'dayFirst' }, context);
-    if (tasks.length === 0) return 0;
-    const hasNamedTitles = Boolean(header.headings[columns.title ?? -1].likelihoods.title);
-    const isDated = tasks.some(({ start }) => start);
-    const size = Math.min(tasks.length, 10) / 10;
-    return (hasNamedTitles ? 20 : 0) + (isDated ? 30 : 0) + Object.keys(columns).length + size;
-  });
-  return merits.indexOf(Math.max(...merits));
+  const dayIn = dayReader(dates, evidence.order ?? choices.dateOrder ?? null);
+  const sources = { table, header, columns, dates, dayIn, calendar };
+  const cutOff = table.endsMidRow ? lines.splice(-1) : [];
+  const read: Reading = {
+    ...reading,
+    ...(layout.isLog ? readLog(table, lines, sources) : readTasks(lines, banners, sources, choices.fillDown)),
+  };
+  const kept = new Set([...read.rows, ...read.constraints].map(({ row }) => row));
+  const badNeedBys = lines
+    .filter(({ index, cells }) => dayIn(cells[columns.neededBy ?? -1]) === undefined && kept.has(index + 1))
+    .map((line) => noteOn(line, 'badNeedBy', textOf(line.cells[columns.neededBy ?? -1])));
+  return {
+    ...read,
+    skipped: [...read.skipped, ...cutOff.map((line) => noteOn(line, 'cutOff')), ...rowsOfOtherTables(table, header)],
+    badValues: [...read.badValues, ...badNeedBys],
+    fault: kept.size > 0 ? null : layout.isLog ? 'noConstraints' : 'noRows',
+  };
 }

@@ -1,6 +1,7 @@
 import type { Columns } from './columns';
 import type { Fallbacks } from './entries';
 import type { Header } from './header';
+import { HEADING_LEVELS } from './outline';
 import type { Layout, SheetChoices } from './readSheet';
 import { columnLetter, FIELDS, type ImportField, nameKey } from './table';
 
@@ -31,14 +32,15 @@ export function readRemembered(stored: unknown): Remembered {
   };
 }
 
-/** Each column's heading, with a count where it repeats; or its letter, where it has none. */
+/** Each column's heading, with a count where it repeats; or its letter, where it has none. Then the heading rows' levels. */
 function keysOf({ headings }: Header): string[] {
   const seen = new Map<string, number>();
-  return headings.map(({ label }, column) => {
+  const keys = headings.map(({ label }, column) => {
     const name = nameKey(label) || columnLetter(column);
     seen.set(name, (seen.get(name) ?? 0) + 1);
     return `${name} ${seen.get(name)}`;
   });
+  return [...keys, ...Array.from({ length: HEADING_LEVELS }, (_, level) => `heading rows ${level + 1}`)];
 }
 
 /** The corrections that apply: those for the same finding, whose chosen column this sheet has, wherever it now stands. */

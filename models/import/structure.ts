@@ -1,46 +1,37 @@
 import { foldText } from '../text';
 import { type Columns, looksLikeId } from './columns';
-import type { SpreadRows } from './merges';
-import { type Cell, isBlank, textOf, valueOf } from './table';
+import { indentsOf, LEAST_INDENT } from './outline';
+import type { Line } from './sheetLines';
+import { isBlank, textOf, valueOf } from './table';
 
 /** Rows that hold no work of their own. */
 export type Scaffolding = 'heading' | 'summary' | 'total' | 'footnote';
-
-/** A row that has something in it. */
-export interface Line {
-  index: number;
-  cells: readonly Cell[];
-  title: string;
-  /** It has a date, or a marked day. */
-  isDated: boolean;
-}
 
 const TOTAL_WORD = '(?:(?:grand|sub|gran)[ -]?)?total(?:s|es)?|sum|suma';
 const ONLY_TOTAL = new RegExp(`^(?:${TOTAL_WORD})(?: general| crew| manpower| personal)?:?$`, 'i');
 const WITH_TOTAL = new RegExp(`^(?:${TOTAL_WORD})\\b|\\btotal(?:s|es)?:?$`, 'i');
 const YES = /^(yes|si|true|verdadero|1)$/;
-/** One space is a slip of the hand. */
-const LEAST_INDENT = 2;
-
-const indentOf = (cell: Cell): number => (typeof cell === 'string' ? Math.max(cell.search(/\S/), 0) : 0);
+const SAYS_TOTAL = /\((?:sub-? ?)?total\)$/i;
+const CHAPTER = /^[^\p{L}\d]*(?:cap[ií]tulo|chapter) \d/iu;
 
 /** Whether the sheet says that the line at this place has others beneath it. Null for a sheet without an outline. */
 function parentTest(lines: Line[], columns: Columns): ((place: number) => boolean) | null {
-  const { summary, level, outline, title = -1, reference = -1, company = -1 } = columns;
+  const { summary, level, outline, company = -1 } = columns;
   if (summary !== undefined) return (place) => YES.test(foldText(textOf(lines[place].cells[summary])));
   if (level !== undefined) return (place) => Number(lines[place + 1]?.cells[level]) > Number(lines[place].cells[level]);
   if (outline !== undefined) {
     const numbers = lines.map(({ cells }) => textOf(cells[outline]));
     return (place) => numbers[place] === '0' || Boolean(numbers[place + 1]?.startsWith(`${numbers[place]}.`));
   }
-  const indents = lines.map(({ cells }) => Math.max(indentOf(cells[title]), indentOf(cells[reference])));
-  if (indents.filter((indent) => indent >= LEAST_INDENT).length < 2) return null;
+  const indents = indentsOf(lines, columns);
+  if (!indents) return null;
   return (place) => indents[place + 1] - indents[place] >= LEAST_INDENT && isBlank(lines[place].cells[company]);
 }
 
 /** For each line, what it is if it is not work. */
-export function scaffoldingOf(lines: Line[], columns: Columns, { banners }: SpreadRows): (Scaffolding | null)[] {
-  const particulars = [columns.company, columns.location, columns.reference, columns.owner, columns.activityId].filter(
+export function scaffoldingOf(lines: Line[], columns: Columns, banners: ReadonlySet<number>): (Scaffolding | null)[] {
+  const { company, location, sublocation, reference, owner, unit, activityId } = columns;
+  const particulars = [company, location, sublocation, reference, owner, unit, activityId].filter(
     (column) => column !== undefined,
   );
   const isParticular = lines.map(({ cells }) => particulars.some((column) => valueOf(cells[column]) !== ''));
@@ -58,11 +49,21 @@ export function scaffoldingOf(lines: Line[], columns: Columns, { banners }: Spre
   const capitalsStandOut = !most(isCapitals);
   const isParent = parentTest(lines, columns);
 
+  const lacksUnit = (place: number): boolean => unit !== undefined && mostAreParticular && !isParticular[place];
+  /** A heading in a grid may add up the quantities beneath it, or draw a bar over them. */
+  function sumsUp(line: Line, place: number): boolean {
+    if (!line.marks || isParticular[place] || !mostAreParticular || !isParticular[place + 1]) return false;
+    const beneath = new Set(lines[place + 1].marks?.columns);
+    const spansNext =
+      beneath.size > 0 && line.marks.columns.filter((each) => beneath.has(each)).length === beneath.size;
+    return lacksUnit(place) || (spansNext && capitalsStandOut && isCapitals(line));
+  }
+
   function isHeading(line: Line, place: number): boolean {
     if (!isBare(place) || columns.activityId !== undefined) return false;
     const isSetOff = banners.has(line.index) || (capitalsStandOut && isCapitals(line)) || line.title.endsWith(':');
     if (!mostAreParticular && !mostAreDated) return line.title.endsWith(':') && place < lines.length - 1;
-    if (isSetOff) return true;
+    if (isSetOff || (lacksUnit(place) && place < lines.length - 1)) return true;
     if (isParent || place === lines.length - 1 || isBare(place + 1)) return false;
     // Among tasks that have nothing but dates, one without them is more likely undated than a heading,
     // unless the sheet begins with such a row.
@@ -79,25 +80,15 @@ export function scaffoldingOf(lines: Line[], columns: Columns, { banners }: Spre
       return others.length === 0 || (id !== '' && !looksLikeId(id)) ? 'heading' : null;
     }
     if (isParent?.(place)) return line.isDated ? 'summary' : 'heading';
+    if (activityId === undefined && CHAPTER.test(title)) return line.isDated ? 'summary' : 'heading';
+    if (activityId === undefined && SAYS_TOTAL.test(title)) return 'total';
     // "Total station survey" is work.
     const couldBeTotal =
       !isParticular[place] && (mostAreParticular || (mostAreDated && isBlank(cells[columns.start ?? -1])));
     if (couldBeTotal ? WITH_TOTAL.test(title) : ONLY_TOTAL.test(title) && columns.activityId === undefined)
       return 'total';
     if (place >= body.length && mostAreParticular) return 'footnote';
+    if (sumsUp(line, place)) return 'summary';
     return isHeading(line, place) ? 'heading' : null;
   });
-}
-
-/**
- * Whether a column names each value once, for the rows beneath it too. That is what is left of merged cells in a CSV
- * file or a paste. Where any value is repeated on the next row, an empty cell means none.
- */
-export function namesGroups(values: readonly string[]): boolean {
-  const empty = values.filter((value) => value === '').length;
-  return (
-    values[0] !== '' &&
-    empty >= Math.max(values.length / 3, 2) &&
-    values.every((value, place) => value === '' || value !== values[place - 1])
-  );
 }

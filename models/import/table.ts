@@ -53,6 +53,8 @@ export interface Table {
   fills?: ReadonlyMap<number, ReadonlyMap<number, string>>;
   /** The rows that were hidden, filtered out or folded away when the workbook was saved. */
   hiddenRows?: ReadonlySet<number>;
+  /** One project of a P6 or MS Project file. */
+  isProject?: boolean;
   /** Its serial numbers count from 1904, as in old Mac workbooks. */
   from1904?: boolean;
   /** It goes on past the limit, and `rows` is only its beginning. */
@@ -71,6 +73,7 @@ export type FileFault =
   | 'unpacksTooLarge'
   | 'tooManyRows'
   | 'noTitles'
+  | 'noConstraints'
   | 'noRows';
 
 export class UnreadableFile extends Error {
@@ -92,6 +95,9 @@ export function textOf(cell: Cell): string {
 }
 
 export const isBlank = (cell: Cell): boolean => cell == null || (typeof cell === 'string' && cell.trim() === '');
+
+export const filledIn = (row: readonly Cell[] = []): number =>
+  row.reduce<number>((count, cell) => count + Number(!isBlank(cell)), 0);
 
 const PLACEHOLDER = /^([-–—?_. ]*|n\/a|n\.a\.|tb[adc]|none|null|por definir|s\/[fi]|#(n\/[ad]|[¡¿]?[\w/]+[!?]))$/i;
 

@@ -160,7 +160,7 @@ describe('rows', () => {
     );
     expect(titles(reading)).toEqual(['Good', '"Stray quote', 'Total station survey']);
     expect(skipped(reading)).toEqual(['3 badDate', '4 finishBeforeStart', '5 noTitle', '9 total']);
-    expect(reading.badCrews).toMatchObject([{ row: 6, value: 'lots' }]);
+    expect(reading.badValues).toMatchObject([{ row: 6, value: 'lots' }]);
   });
 
   test('a company that is written once stands for its group, unless others are repeated', async () => {

@@ -1,7 +1,8 @@
 // Everything that needs a spreadsheet library. The app reaches it only through `loadSheets`.
 export { writeCsv, writeXlsx } from '../export/writeFiles';
 export { planImport } from '@/models/import/planImport';
-export { layoutOf, likeliestSheet, readSheet } from '@/models/import/readSheet';
+export { layoutOf, readSheet } from '@/models/import/readSheet';
+export { likeliestSheet } from '@/models/import/sheetChoice';
 export { knownNames } from '@/models/import/names';
 export { readRemembered, recall, withCorrections } from '@/models/import/remembered';
 export { readInBackground } from '../import/readInBackground';
