@@ -1,6 +1,6 @@
 import { findGrid, type Grid, type GridContext } from './grid';
 import type { Header } from './header';
-import { headerScore, likelihoodsOf } from './headings';
+import { headerScore, likelihoodsOf, NAMED } from './headings';
 import { type Cell, filledIn, isBlank, textOf } from './table';
 
 /** Rows beneath one header. */
@@ -22,6 +22,8 @@ type Row = readonly Cell[];
 
 const LEAST_SCORE = 2.5;
 
+const isKnownName = (cell: Cell): boolean => Object.values(likelihoodsOf(cell)).some((each) => each >= NAMED);
+
 export const rowsIn = ({ from, to }: Block): number[] => Array.from({ length: to - from }, (_, place) => from + place);
 
 /** Which rows of a sheet this header stands over. */
@@ -39,7 +41,7 @@ export function blocksOf(rows: readonly Row[], header: Omit<Header, keyof Blocks
     filledIn(rows[index - 1]) <= 1 &&
     filledIn(rows[index]) >= LEAST_SCORE &&
     !rows[index].some((cell, column) => !inGrid.has(column) && (context.dates(cell) || textOf(cell).endsWith(':'))) &&
-    headerScore(rows[index]) >= LEAST_SCORE;
+    (headerScore(rows[index]) >= LEAST_SCORE || new Set(rows[index].filter(isKnownName)).size >= LEAST_SCORE);
   const isRepeat = (cells: Row): boolean =>
     named.length > 0 && named.every((column) => cells[column] === rows[row][column]);
   const isReworded = (cells: Row): boolean =>

@@ -89,9 +89,9 @@ function fitsFor(dates: DateReader): Record<Role, (sample: Cell[], label: string
       LASTING_ID.test(nameKey(label).replaceAll('_', '')) ||
       (!areRowNumbers(sample) && (/id|ref|cod/i.test(label) || shareOf(sample, looksLikeId) > 0.5)),
     company: names,
-    // Neither a column of ticks, nor an area in square metres.
+    // Neither a column of ticks and formulas' zeros, nor an area in square metres.
     location: (sample, label) =>
-      !sample.every((cell) => /^[x✓✔]$/i.test(textOf(cell))) && !/\b(m2|m²|sf|sq)/i.test(label),
+      !sample.every((cell) => /^[x✓✔0]$/i.test(textOf(cell))) && !/\b(m2|m²|sf|sq)/i.test(label),
     // P6's WBS paths are mostly too long for a code, and a few of them would be of no use.
     code: (sample) => shareOf(sample, (cell) => textOf(cell).split(' ')[0].length > LIMITS.code) < 0.5,
     owner: names,
