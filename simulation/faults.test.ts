@@ -63,6 +63,26 @@ describe('the state tells the truth', () => {
   });
 });
 
+describe('a proxy that takes only small bodies', () => {
+  async function queueBehind(refusal: Reply) {
+    const { world, phone } = await startJob(site);
+    phone.refusalFor = ({ body }) => (JSON.stringify(body ?? '').length > 2_000 ? refusal : undefined);
+    await phone.tab.edit(...Array.from({ length: 60 }, (_, index) => moves.create(`new-${index}`, details)));
+    return { world, phone };
+  }
+
+  test.each([413, 400])('gets the queue in one sync when it says %i', async (status) => {
+    const { world, phone } = await queueBehind({ status, text: '<h1>No</h1>' });
+    expect([await phone.tab.sync(), (await titles(world)).length]).toEqual([true, 61]);
+  });
+
+  test.each([403, 502])('gets the queue within a minute when it says %i', async (status) => {
+    const { world } = await queueBehind({ status, text: '<h1>No</h1>' });
+    await world.timeline.runFor(MINUTE);
+    expect(await titles(world)).toHaveLength(61);
+  });
+});
+
 describe('clocks', () => {
   test('an offline start 40 days ahead leaves what a restored server needs', async () => {
     const { world, phone } = await startJob(site);

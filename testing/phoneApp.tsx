@@ -1,7 +1,6 @@
 // The whole app as a phone runs it, against the real server. Only what a phone does in native code is replaced.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { runInThisContext } from 'node:vm';
 
 import { Weekboard } from '@/app/_layout';
 import { hideToast } from '@/components/ui';
@@ -10,6 +9,10 @@ import type { TestUser } from '@/e2e/support/user';
 import { useDevice } from '@/hooks/useDevice';
 import { keepServer, openDevice } from '@/services/platform/device';
 import { askForLink } from '@/services/platform/links';
+
+import { connectToNode, radio } from './phoneNetwork';
+
+export { radio };
 
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');
@@ -33,18 +36,6 @@ jest.mock('expo-secure-store', () => {
 
 export const keychain: Map<string, string> = require('expo-secure-store').keychain;
 
-/** Switched off, the phone's network refuses every call. */
-export const radio = { on: true };
-
-/** React Native's own networking needs a phone. Node's lies outside Jest's sandbox. */
-function connectToNode() {
-  const { fetch, Request, Response, Headers, AbortController } = runInThisContext('globalThis');
-  const overRadio = (...call) => (radio.on ? fetch(...call) : Promise.reject(new TypeError('Network request failed')));
-  // By its path, since under Jest the name leads to the stub for browsers.
-  const { WebSocket } = require('../node_modules/ws/index.js');
-  Object.assign(globalThis, { fetch: overRadio, Request, Response, Headers, AbortController, WebSocket });
-}
-
 export const site = {} as { server: Server };
 
 connectToNode();
@@ -52,7 +43,7 @@ beforeAll(async () => void (site.server = await Server.launch()));
 beforeEach(() => {
   // The server answers in its own time, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  radio.on = true;
+  Object.assign(radio, { on: true, gzipStatuses: [] });
 });
 afterEach(() => act(hideToast));
 afterAll(() => site.server.dispose());

@@ -1,6 +1,7 @@
 import axios from 'axios';
-import { gzip } from './gzip';
-import type { Transport } from './transport';
+import { gzipBody } from './gzip';
+import type { Reply, Transport } from './transport';
+import type { ApiRequest } from './types';
 
 /** Long enough for a busy server to apply a full batch, short enough that "Sync now" gives an answer. */
 const SILENCE_MS = 20_000;
@@ -8,24 +9,28 @@ const SILENCE_MS = 20_000;
 /** Bytes count as sent once the system has buffered them. Allow for 256 kB of those leaving at 5 kB a second. */
 const timeToLeave = (bytes: number): number => Math.min(bytes, 256_000) / 5;
 
-/** Above the smallest batch to which failures cut a queue, so that a proxy which refuses gzip only slows it down. */
+/** A site's uplink is the slowest part of sending a long queue, which compresses to about a fifth. */
 const COMPRESS_FROM = 16_000;
 
-/** A site's uplink is the slowest part of sending a long queue, which compresses to about a fifth. */
-async function encode(body: unknown): Promise<{ data?: unknown; headers: Record<string, string | false> }> {
-  if (body === undefined) return { headers: { 'Content-Type': false } };
-  const text = JSON.stringify(body);
-  const headers = { 'Content-Type': 'application/json' };
-  if (text.length < COMPRESS_FROM) return { data: text, headers };
-  return { data: await gzip(text), headers: { ...headers, 'Content-Encoding': 'gzip' } };
+/** An old token, too large a body and a busy server: sending more bytes would help with none of these. */
+const NOT_ABOUT_GZIP = [401, 413, 429, 503];
+
+interface Payload {
+  data?: unknown;
+  headers: Record<string, string | false>;
 }
+
+const JSON_TYPE = { 'Content-Type': 'application/json' };
 
 /** Gives up after a silence, not after a total time: a large plan on one bar of signal may take minutes. */
 export function createAxiosTransport(server: string, silenceMs: number = SILENCE_MS): Transport {
   const client = axios.create({ baseURL: server, responseType: 'text', validateStatus: null });
 
-  return async ({ method, path, query, body, onProgress }, accessToken) => {
-    const encoded = await encode(body);
+  async function call(
+    { method, path, query, onProgress }: ApiRequest,
+    payload: Payload,
+    accessToken?: string,
+  ): Promise<Reply> {
     const abort = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
     const waitAgain = (extraMs: number = 0): void => {
@@ -40,8 +45,8 @@ export function createAxiosTransport(server: string, silenceMs: number = SILENCE
         method,
         url: path,
         params: query,
-        data: encoded.data,
-        headers: { ...encoded.headers, ...(accessToken && { Authorization: `Bearer ${accessToken}` }) },
+        data: payload.data,
+        headers: { ...payload.headers, ...(accessToken && { Authorization: `Bearer ${accessToken}` }) },
         signal: abort.signal,
         // axios throttles progress, so a last report can come after the answer.
         onUploadProgress: ({ loaded }) => settled || waitAgain(timeToLeave(loaded)),
@@ -56,5 +61,21 @@ export function createAxiosTransport(server: string, silenceMs: number = SILENCE
       settled = true;
       clearTimeout(timer);
     }
+  }
+
+  let refusesGzip = false;
+  return async (request, accessToken) => {
+    if (request.body === undefined) return call(request, { headers: { 'Content-Type': false } }, accessToken);
+    const text = JSON.stringify(request.body);
+    const sendPlain = (): Promise<Reply> => call(request, { data: text, headers: JSON_TYPE }, accessToken);
+    if (refusesGzip || text.length < COMPRESS_FROM) return sendPlain();
+
+    const headers = { ...JSON_TYPE, 'Content-Encoding': 'gzip' };
+    const reply = await call(request, { data: await gzipBody(text), headers }, accessToken);
+    if (reply.status < 400 || NOT_ABOUT_GZIP.includes(reply.status)) return reply;
+    // Some proxies refuse gzip. Only a batch of changes is this long, and sending one twice does no harm.
+    const plainReply = await sendPlain();
+    refusesGzip = plainReply.status < 300;
+    return plainReply;
   };
 }

@@ -1,3 +1,5 @@
-import { gzipSync, strToU8 } from 'fflate';
-
-export const gzip = async (text: string): Promise<ArrayBufferLike> => gzipSync(strToU8(text), { level: 1 }).buffer;
+/**
+ * The body to send with `Content-Encoding: gzip`. React Native compresses text itself when it sees that header, and on
+ * Android it drops the header from any other kind of body.
+ */
+export const gzipBody = async (text: string): Promise<string | ArrayBuffer> => text;

@@ -1,2 +1,2 @@
-export const gzip = (text: string): Promise<ArrayBufferLike> =>
+export const gzipBody = (text: string): Promise<string | ArrayBuffer> =>
   new Response(new Response(text).body?.pipeThrough(new CompressionStream('gzip'))).arrayBuffer();

@@ -4,9 +4,12 @@ import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { createAxiosTransport } from './axiosTransport';
 import { send } from './transport';
+
+// Node, like a browser, sends a body as it is given.
+vi.mock('./gzip', () => import('./gzip.web'));
 
 const request = { method: 'GET', path: '/projects' } as const;
 
@@ -63,4 +66,30 @@ it.each([
   const body = { words: Array(count).fill('Hormigón 🧱') };
   const echo = JSON.parse(await send(transport, { method: 'POST', path: '/echo', body }));
   expect(echo).toEqual({ encoding, type: 'application/json', body });
+});
+
+it.each([400, 403, 415, 502])('behind a proxy that answers gzip with %i, long bodies go plain', async (status) => {
+  const encodings: unknown[] = [];
+  const transport = await transportTo(async (incoming, response) => {
+    const bytes = await buffer(incoming);
+    encodings.push(incoming.headers['content-encoding']);
+    if (encodings.at(-1)) response.writeHead(status).end('<h1>No</h1>');
+    else response.end(bytes);
+  });
+  const long = { method: 'POST', path: '/echo', body: { words: 'Pour deck '.repeat(2_000) } } as const;
+  for (let call = 0; call < 2; call++) expect(JSON.parse(await send(transport, long))).toEqual(long.body);
+  expect(encodings).toEqual(['gzip', undefined, undefined]);
+});
+
+it('goes on compressing after a refusal that gzip did not cause', async () => {
+  const encodings: unknown[] = [];
+  const transport = await transportTo(async (incoming, response) => {
+    await buffer(incoming);
+    encodings.push(incoming.headers['content-encoding']);
+    response.writeHead(encodings.length <= 2 ? 500 : 200).end('{}');
+  });
+  const long = { method: 'POST', path: '/echo', body: { words: 'Pour deck '.repeat(2_000) } } as const;
+  await expect(send(transport, long)).rejects.toMatchObject({ code: 'server_error' });
+  await send(transport, long);
+  expect(encodings).toEqual(['gzip', undefined, 'gzip']);
 });

@@ -20,6 +20,8 @@ export class Device {
   faultFor: (request: ApiRequest) => NetworkFault | undefined = () => undefined;
   /** Takes the place of every answer. */
   forcedAnswer: Reply | Error | undefined;
+  /** What a proxy answers in the server's place, if anything. */
+  refusalFor: (request: ApiRequest) => Reply | undefined = () => undefined;
   alterAnswer = (text: string) => text;
   /** Counts down with each step of a write. At 0 the tab that is writing dies. */
   stepsUntilKill = Infinity;

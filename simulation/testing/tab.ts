@@ -125,7 +125,7 @@ export class Tab {
     new Promise((resolve, reject) => {
       if (!this.alive) return;
       const { device } = this;
-      const { forcedAnswer: forced } = device;
+      const forced = device.forcedAnswer ?? device.refusalFor(request);
       if (forced) return void this.clock.after(20, () => (forced instanceof Error ? reject(forced) : resolve(forced)));
       const fault = device.online ? device.faultFor(request) : 'lost request';
       carry(

@@ -1,10 +1,12 @@
 import type { LiveDifference, BatchAnswer } from '@/models/packed/messages';
+import { ApiError } from '../../api/types';
 import type { Entry } from '../../storage/queueStore';
 import { requeueAccepted, storeResults, storeWholePlan } from './storeAnswer';
 import type { PlanApi } from './planApi';
 import type { ProjectData } from '../projectData';
 import type { ServerClock } from '../clock/serverClock';
 import { firstBatch } from '../queue/batches';
+import { runsOf } from '../queue/queueItems';
 import { mayPassNow, undoneInVain, withTheirRuns } from '../queue/refusals';
 import type { DataEvents, Pause } from '../types';
 
@@ -24,6 +26,16 @@ interface Progress extends Round {
   isCurrent: boolean;
   hasCheckedClock?: boolean;
   lapsed?: boolean;
+  /** The size of the last batch that got through in this round. */
+  passedSize?: number;
+  /** Set once a batch has proved too large, so that the round does not try that size again. */
+  sizeLimit?: number;
+}
+
+/** A proxy with a limit on bodies answers 413 or 400. Any other failure points to size when a smaller batch has just passed. */
+function mayPassInParts(batch: readonly Entry[], error: unknown, { passedSize = Infinity }: Progress): boolean {
+  if (!(error instanceof ApiError) || error.retryAfterMs > 0 || [...runsOf(batch)].length < 2) return false;
+  return error.code === 'too_large' || error.code === 'invalid_request' || batch.length > passedSize;
 }
 
 export interface RoundResult {
@@ -35,7 +47,7 @@ export interface RoundResult {
 
 /** Sends one project's queue and takes in what changed. The caller is the project's sender. */
 export class Exchange {
-  /** Halved after each failure, so that a weak signal still gets something through. */
+  /** Halved after each failure, down to a single change, so that a weak signal or a strict proxy lets something through. */
   private batchSize = MAX_BATCH;
 
   constructor(
@@ -91,9 +103,17 @@ export class Exchange {
 
   private async sendQueue(round: Progress): Promise<boolean> {
     const { snapshot } = this.data;
-    const batch = this.isReadOnly(round) ? [] : firstBatch(this.pending(), this.batchSize);
+    const size = Math.min(this.batchSize, round.sizeLimit ?? MAX_BATCH);
+    const batch = this.isReadOnly(round) ? [] : firstBatch(this.pending(), size);
     if (batch.length === 0) return false;
-    const answer = await this.send(batch);
+    const answer = await this.send(batch).catch((error: unknown) =>
+      mayPassInParts(batch, error, round) ? ('halved' as const) : Promise.reject(error),
+    );
+    if (answer === 'halved') {
+      round.sizeLimit = this.batchSize;
+      return true;
+    }
+    round.passedSize = batch.length;
     if (answer === 'lapsed') Object.assign(round, { lapsed: true, isCurrent: false });
     else if (answer.reset && !snapshot.cursor) await this.store(() => requeueAccepted(this.data));
     // A restored server, or too far behind: the whole plan comes first, and the batch goes again.
@@ -157,7 +177,7 @@ export class Exchange {
       this.batchSize = Math.min(MAX_BATCH, this.batchSize * 4);
       return answer;
     } catch (error) {
-      this.batchSize = Math.max(25, Math.floor(this.batchSize / 2));
+      if (batch.length > 1) this.batchSize = Math.ceil(batch.length / 2);
       throw error;
     }
   }
