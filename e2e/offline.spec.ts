@@ -187,3 +187,29 @@ test('each failure has its own words, and a browser that may clear the queue say
   await expectIndicator(page, 'Synced');
   expect(await statusOf(project, 'Pour deck')).toBe('complete');
 });
+
+test('edits are kept after the browser has cut its connection to storage, as Safari does @phone', async ({
+  page,
+  planner,
+  project,
+}) => {
+  await page.addInitScript(() => {
+    const { transaction } = IDBDatabase.prototype;
+    const used = new Set<IDBDatabase>();
+    IDBDatabase.prototype.transaction = function (...call) {
+      used.add(this);
+      return transaction.apply(this, call);
+    };
+    window.addEventListener('cut', () => used.forEach((connection) => connection.close()));
+  });
+  await openSynced(page, planner, project);
+  await page.context().setOffline(true);
+  for (const { title } of WORK) {
+    await page.evaluate(() => window.dispatchEvent(new Event('cut')));
+    await complete(page, title);
+  }
+  await expectIndicator(page, 'Offline · 2 pending');
+  await page.context().setOffline(false);
+  await expectIndicator(page, 'Synced');
+  for (const { title } of WORK) expect(await statusOf(project, title)).toBe('complete');
+});
