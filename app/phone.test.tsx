@@ -1,44 +1,20 @@
 // The code that only phones run.
+import { offerDocument, shared } from '@/testing/phoneFiles';
 import { keychain, launch, open, PATIENT, press, radio, shows, site } from '@/testing/phoneApp';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { shareAsync } from 'expo-sharing';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { BackHandler, Modal, Platform, Share } from 'react-native';
+import { BackHandler, Modal, Platform } from 'react-native';
 
 import { seedProject, type TestProject } from '@/e2e/support/project';
 import { signUp, type TestUser } from '@/e2e/support/user';
 import { useDevice } from '@/hooks/useDevice';
 import { askForLink } from '@/services/platform/links';
 
-const mockFiles = new Map<string, string | Uint8Array>();
-
 jest.mock('expo-web-browser');
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: (path, { scheme }) => `${scheme}://${path}` }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    uri: string;
-    constructor(...parts: string[]) {
-      this.uri = parts.join('/');
-    }
-    get size() {
-      return mockFiles.get(this.uri).length;
-    }
-    async arrayBuffer() {
-      return Uint8Array.from(mockFiles.get(this.uri) as Uint8Array).buffer;
-    }
-    create() {}
-    write(content) {
-      mockFiles.set(this.uri, content);
-    }
-  },
-}));
 
 let planner: TestUser;
 let project: TestProject;
@@ -110,8 +86,8 @@ test('work done with no signal outlives a restart, can be shared as a file, and 
   launchBy(`weekboard:/${project.path('offline')}`);
   await expectBadge(/Offline.*1 pending/);
   await press(/^Save .*file/);
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  const { changes } = JSON.parse(mockFiles.get(jest.mocked(shareAsync).mock.calls[0][0]) as string);
+  await waitFor(() => expect(shared).toHaveLength(1), PATIENT);
+  const { changes } = JSON.parse(String(shared[0].content));
   expect(changes).toMatchObject([{ set: { status: 'complete' } }]);
 
   expect(NetInfo.configure).toHaveBeenLastCalledWith(
@@ -167,15 +143,14 @@ test('a colleague’s edit arrives, and the system’s picker sets a date', asyn
 );
 
 test('an invite goes to the share sheet as a link that joins', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await open(planner, project.path('setup'));
   await press('Invite a member');
   await press(/Viewer/, 'radio');
   await press('Create invite');
   await press(/^Share link/);
-  await waitFor(() => expect(share).toHaveBeenCalled());
+  await waitFor(() => expect(shared).toHaveLength(1), PATIENT);
 
-  const [, code] = /\/app\/join#(\S+)$/.exec(share.mock.calls[0][0].message!)!;
+  const [, code] = /\/app\/join#(\S+)$/.exec(String(shared[0].content))!;
   const guest = await signUp(site.server.url, 'Tom Ng');
   await guest.api('POST', '/invites/redeem', { code });
   expect((await guest.api('GET', '/projects')).projects).toMatchObject([{ id: project.id, role: 'viewer' }]);
@@ -184,12 +159,24 @@ test('an invite goes to the share sheet as a link that joins', async () => {
 test('a CSV from the document picker, as Excel saves it in Spain, comes in', async () => {
   const rows =
     'Actividad;Empresa;Ubicación\r\nHormigón de limpieza;Concrete;Level 1\r\nCanalización;Electrical;Level 2\r\n';
-  mockFiles.set('file:///picked', Buffer.from(rows, 'latin1'));
-  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: 'file:///picked', name: 'plan.csv' }] } as never);
+  offerDocument('plan.csv', Buffer.from(rows, 'latin1'));
   await open(planner, project.path());
   await press(/^Import/);
   await press('Choose a file');
   await press(/^(Import|Add|Save) 2/);
   const titles = async () => (await project.snapshot()).activities.map(({ title }) => title).sort();
   await waitFor(async () => expect(await titles()).toEqual(['Canalización', 'Hormigón de limpieza']), PATIENT);
+});
+
+test('sixty rows with long titles go as one gzipped batch', async () => {
+  const titles = Array.from({ length: 60 }, (_, row) => `${row} ${'Hormigón de limpieza, '.repeat(4)}losa`);
+  const rows = ['Activity;Company;Location', ...titles.map((title) => `${title};Concrete;Level 1`)];
+  offerDocument('plan.csv', Buffer.from(rows.join('\n')));
+  await open(planner, project.path());
+  await press(/^Import/);
+  await press('Choose a file');
+  await press(/^(Import|Add|Save) 60/);
+  await waitFor(() => expect(radio.gzipStatuses).not.toEqual([]), PATIENT);
+  expect(radio.gzipStatuses).toEqual([200]);
+  expect((await project.snapshot()).activities.map(({ title }) => title).sort()).toEqual(titles.sort());
 });

@@ -49,6 +49,7 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
       {reason && run && (
         <View style={styles.reason}>
           <Select
+            savesAtOnce
             label={text.name('reason')}
             value={reason.category}
             options={REASON_CATEGORIES.map((value) => ({ value, label: text.value('reason', value) }))}

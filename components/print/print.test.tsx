@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { shared } from '@/testing/phoneFiles';
+
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 import { createStore } from 'zustand/vanilla';
 
 import { hideToast } from '@/components/ui';
@@ -11,30 +12,6 @@ import { renderOnPhone } from '@/testing/render';
 
 import { PrintButton } from './PrintButton';
 
-const mockFiles = new Map<string, unknown>();
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    uri: string;
-    constructor(...parts: string[]) {
-      this.uri = parts.join('/');
-    }
-    create() {}
-    write(content: unknown) {
-      mockFiles.set(this.uri, content);
-    }
-    async move(to: { uri: string }) {
-      mockFiles.set(to.uri, mockFiles.get(this.uri));
-    }
-  },
-}));
-jest.mock('expo-print', () => ({
-  printToFileAsync: jest.fn(async ({ html }) => {
-    mockFiles.set('file:///cache/Print/1.pdf', html);
-    return { uri: 'file:///cache/Print/1.pdf' };
-  }),
-}));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 // Jest cannot run an `import()`.
 jest.mock('@/services/sheets/load', () => ({ loadSheets: async () => require('@/services/export/writeFiles') }));
 
@@ -61,12 +38,12 @@ async function openSheet() {
 
 const press = (name: string | RegExp, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
 
-async function shared() {
-  await act(async () => {});
-  expect(screen.queryAllByText('Export').length).toBe(0);
-  expect(shareAsync).toHaveBeenCalledTimes(1);
-  const [uri, { mimeType }] = (shareAsync as jest.Mock).mock.calls[0];
-  return { uri, mimeType, content: mockFiles.get(uri) as string };
+async function sharedFile() {
+  await waitFor(() => expect(screen.queryAllByText('Export', { includeHiddenElements: true }).length).toBe(0), {
+    timeout: 10_000,
+  });
+  expect(shared).toHaveLength(1);
+  return { ...shared[0], name: shared[0].uri.split('/').at(-1), content: String(shared[0].content) };
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -77,9 +54,9 @@ it('shares the week as one landscape PDF on the chosen paper, even when tapped t
   press('Letter', 'radio');
   press('Share as PDF');
   press('Share as PDF');
-  const { uri, mimeType, content } = await shared();
-  expect([uri, mimeType]).toEqual(['file:///cache/Clinic - Weekly work plan - 2027-01-04.pdf', 'application/pdf']);
-  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 792, height: 612 }));
+  const { name, mimeType, content } = await sharedFile();
+  expect([name, mimeType]).toEqual(['Clinic - Weekly work plan - 2027-01-04.pdf', 'application/pdf']);
+  expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 792, height: 612, textZoom: 100 }));
   expect(new Set(content.match(/&lt;i&gt;Job \d+\./g)).size).toBe(80);
   expect(content).toContain('page 4 of 4');
 });
@@ -87,9 +64,9 @@ it('shares the week as one landscape PDF on the chosen paper, even when tapped t
 it('shares an export as a file', async () => {
   await openSheet();
   press(/\.xlsx/);
-  const { uri, content } = await shared();
-  expect(uri).toBe('file:///cache/Clinic - Week of 2027-01-04.xlsx');
-  expect(String.fromCharCode(...(content as unknown as Uint8Array).slice(0, 2))).toBe('PK');
+  const { name, content } = await sharedFile();
+  expect(name).toBe('Clinic - Week of 2027-01-04.xlsx');
+  expect(content.slice(0, 2)).toBe('PK');
 });
 
 it('says so when the PDF cannot be made, and stays open for another try', async () => {
@@ -98,5 +75,5 @@ it('says so when the PDF cannot be made, and stays open for another try', async 
   press('Share as PDF');
   expect(await screen.findByText(/The file could not be made/)).toBeTruthy();
   press('Share as PDF');
-  expect((await shared()).mimeType).toBe('application/pdf');
+  expect((await sharedFile()).mimeType).toBe('application/pdf');
 });

@@ -1,8 +1,10 @@
 import { type ReactElement, type ReactNode, useLayoutEffect, useMemo } from 'react';
-import { Keyboard, Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useStore } from 'zustand';
 
 import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { noteSystemSheetClosed, systemSheet } from '@/services/platform/systemSheet';
 
 import { Framed, FramedContent } from './Framed';
 import { useOpenSheet } from './openSheets';
@@ -37,6 +39,21 @@ export function Overlay({ label, onClose, hasAddress, children }: Props): ReactE
     [label, covered, close],
   );
   // iOS presents one Modal per view controller, so a dialog asked for from a sheet would never appear.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  if (Platform.OS === 'ios') return <OnWindow>{children}</OnWindow>;
   return <Framed frame={modal}>{children}</Framed>;
 }
+
+function OnWindow({ children }: { children: ReactNode }): ReactElement {
+  const aside = useStore(systemSheet, ({ isOpen }) => isOpen);
+  // React Native's share sheet reports no end when the user picks an app and cancels there.
+  useLayoutEffect(noteSystemSheetClosed, []);
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!aside}>
+      <View collapsable={false} aria-hidden={aside} style={[styles.fill, aside && styles.aside]}>
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, aside: { opacity: 0, pointerEvents: 'none' } });

@@ -26,6 +26,8 @@ interface Props<T> extends FieldProps {
   /** Shown while `value` is none of the options. To let the user clear it, give an option whose value is null. */
   placeholder?: string;
   disabled?: boolean;
+  /** `onChange` saves, so it must not hear of the options that arrow keys pass on the way. */
+  savesAtOnce?: boolean;
   ref?: FocusRef;
 }
 
@@ -40,11 +42,13 @@ export function Select<T extends string | number | null>({
   onChange,
   placeholder,
   disabled,
+  savesAtOnce,
   ref,
   ...field
 }: Props<T>): ReactElement {
   const { t } = useTranslation();
-  const [wheelOpen, setWheelOpen] = useState(false);
+  // Where the iOS wheel stands, while it is open. It reports every stop, and only Done chooses.
+  const [wheel, setWheel] = useState<string | null>(null);
   const chosen = options.find((option) => option.value === value);
   const prompt = placeholder ?? t('common.choose');
 
@@ -56,20 +60,26 @@ export function Select<T extends string | number | null>({
     ...(chosen ? [] : [{ value: '', label: prompt }]),
     ...options.filter((each) => listed || each === chosen),
   ].map((option) => ({ value: String(option.value), label: option.label }));
+  const selectedValue = chosen ? String(value) : '';
+  function pick(picked: string | null): void {
+    const option = options.find((each) => String(each.value) === picked);
+    if (option) onChange(option.value);
+  }
   const picker = (props: object): ReactElement => (
     <Picker
-      {...props}
-      items={items}
+      {...{ items, selectedValue }}
       enabled={!disabled}
-      selectedValue={chosen ? String(value) : ''}
-      onValueChange={(picked) => {
-        const option = options.find((each) => String(each.value) === picked);
-        if (option) onChange(option.value);
-      }}
+      waitsForKeys={savesAtOnce}
+      onValueChange={pick}
+      {...props}
     />
   );
 
-  const closeWheel = (): void => setWheelOpen(false);
+  const closeWheel = (): void => setWheel(null);
+  function takeWheel(): void {
+    closeWheel();
+    if (wheel !== selectedValue) pick(wheel);
+  }
   const box = [controlStyles.box, field.error ? controlStyles.invalid : null];
   function menu(control: ControlProps): ReactElement {
     if (Platform.OS === 'web') {
@@ -97,15 +107,15 @@ export function Select<T extends string | number | null>({
           text={chosen?.label ?? prompt}
           icon="chevron-down"
           disabled={disabled}
-          onPress={() => setWheelOpen(true)}
+          onPress={() => setWheel(selectedValue)}
         />
         <Sheet
-          visible={wheelOpen}
+          visible={wheel !== null}
           title={field.label}
           onClose={closeWheel}
-          footer={<Button label={t('common.done')} onPress={closeWheel} />}
+          footer={<Button label={t('common.done')} onPress={takeWheel} />}
         >
-          {picker({ itemStyle: controlStyles.text })}
+          {picker({ itemStyle: controlStyles.text, selectedValue: wheel, onValueChange: setWheel })}
         </Sheet>
       </>
     );

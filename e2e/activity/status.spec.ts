@@ -202,3 +202,26 @@ test('work moved by somebody who had not seen it completed is already done, and 
     .poll(onServer(project, 'Pour deck'))
     .toMatchObject({ committedWeek: project.thisWeek, status: 'complete' });
 });
+
+test('arrow keys in the Reason menu save only the reason that is left there @desktop', async ({ page, project }) => {
+  const { detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'incomplete' });
+  const menu = field(detail, 'Reason');
+  const sent: string[] = [];
+  page.on('request', (request) => {
+    if (!request.url().endsWith('/changes')) return;
+    sent.push(...request.postDataJSON().changes.map((change) => JSON.stringify(change)));
+  });
+  const saved: string[] = [];
+  for (const [step, leave] of [
+    ['ArrowDown', 'Tab'],
+    ['ArrowUp', 'Escape'],
+  ]) {
+    await menu.focus();
+    for (let count = 0; count < 2; count++) await page.keyboard.press(step);
+    const category = await menu.inputValue();
+    saved.push(category);
+    await page.keyboard.press(leave);
+    await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ promises: [{ reason: { category } }] });
+  }
+  expect(sent).toEqual(saved.map((category) => expect.stringContaining(`"category":"${category}"`)));
+});
