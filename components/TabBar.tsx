@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, type IconName, Text, Touchable, View } from '@/components/ui';
 import type { TabParams } from '@/config/routes';
 import { colors, radius, size, space } from '@/constants/theme';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const ICONS: Record<keyof TabParams, IconName> = {
@@ -22,6 +23,7 @@ interface Props extends BottomTabBarProps {
 
 export function TabBar({ state, navigation, insets, counts }: Props): ReactElement {
   const { t } = useTranslation();
+  const short = useIsShort();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -35,9 +37,9 @@ export function TabBar({ state, navigation, insets, counts }: Props): ReactEleme
             role="tab"
             aria-selected={selected}
             onPress={() => navigation.navigate(name, route.params)}
-            style={styles.tab}
+            style={[styles.tab, short && styles.lowTab]}
           >
-            <Icon name={ICONS[name]} size={24} color={color} />
+            <Icon name={ICONS[name]} size={short ? 20 : 24} color={color} />
             <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {t(`common.tabs.${name}`)}
             </Text>
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
+  lowTab: { height: size.target, gap: 0 },
   count: {
     position: 'absolute',
     top: space.xs,

@@ -58,6 +58,8 @@ export const size = {
   tabBar: 58,
   /** The window width from which a screen counts as wide. */
   wide: 768,
+  /** The least window height with room for the bars, the board's tools and a few cards. */
+  tall: 480,
   page: 760,
 } as const;
 

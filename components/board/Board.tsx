@@ -10,6 +10,7 @@ import { useHeldStill } from '@/hooks/board/useHeldStill';
 import { useSelection } from '@/hooks/board/useSelection';
 import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useWeekLanes } from '@/hooks/board/useWeekLanes';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useMe, useSetup } from '@/hooks/useProject';
@@ -44,7 +45,8 @@ interface Props {
 export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const { week, thisWeek, today, days, worked } = shown;
   const { t } = useTranslation();
-  const wide = useIsWide();
+  const short = useIsShort();
+  const isWide = useIsWide();
   const { left, right } = useSafeAreaInsets();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = windowWidth - left - right;
@@ -62,6 +64,8 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   }, [weekLanes, held, context]);
   const selection = useSelection(lanes, week);
   const selecting = selection.active;
+  // A short window has no room for the tray below the lanes, and needs its whole width for the selection's buttons.
+  const wide = short ? !selecting : isWide;
   const quickAdd = useQuickAdd(week, filter, days.length);
   const { entry, available } = quickAdd;
   const [returnsToToday, setReturnsToToday] = useState(0);
@@ -74,7 +78,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const lanesWidth = width - (wide ? (trayOpen ? TRAY.width : TRAY.rail) + 3 * space.md : space.md);
   const toggleTray = useLatestCallback(() => (wide ? choices.choose('trayOpen', !trayOpen) : setTrayRaised(!trayOpen)));
   // On a phone the foot of the screen holds cards to drag, or the keyboard.
-  useToastAtTop(!wide);
+  useToastAtTop(!wide || short);
   useToastClearance(wide && selecting ? selectionBarHeight(lanesWidth) + space.md : 0);
 
   const laneField = grouping === 'company' ? 'companyId' : 'locationId';
@@ -114,7 +118,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const hasCards = lanes.some(({ rows }) => rows.length > 0);
   const missing =
     live(setup.companies).length === 0 ? 'noCompanies' : live(setup.locations).length === 0 ? 'noLocations' : null;
-  const oneToolRow = width >= ONE_TOOL_ROW * fontScale;
+  const oneToolRow = short || width >= ONE_TOOL_ROW * fontScale;
   const largeText = fontScale > LARGE_TEXT;
   const chips = (
     <ViewChips
@@ -126,7 +130,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   return (
     <BoardContext value={tools}>
       <View style={[styles.board, { marginLeft: left, marginRight: right }]}>
-        <View style={styles.toolbar}>
+        <View style={[styles.toolbar, short && (selecting || entry ? styles.hidden : styles.lowToolbar)]}>
           <View style={[styles.toolRow, largeText && styles.wrapping]}>
             <WeekSelector shown={shown} onWeek={showWeek} />
             {oneToolRow && chips}
@@ -141,16 +145,19 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
         </View>
         <QuickAddBar quickAdd={quickAdd} days={days} onClosed={() => addButton.current?.focus()} />
         {/* Before the lanes, so that the keyboard reaches it without passing every card. */}
-        {available && !selecting && (wide || !trayOpen) && (
+        {available && !selecting && ((wide && !short) || !trayOpen) && (
           <RoundButton
             ref={addButton}
             icon="add"
             label={t('board.add.open')}
             onPress={() => quickAdd.open({ column: openColumn })}
-            style={[styles.add, wide && (trayOpen ? styles.addInTray : styles.addOnRail)]}
+            style={[
+              styles.add,
+              wide && (trayOpen ? styles.addInTray : short ? styles.addBesideRail : styles.addOnRail),
+            ]}
           />
         )}
-        <View style={wide ? styles.besideTray : styles.board}>
+        <View style={wide ? [styles.besideTray, short && styles.toFoot] : styles.board}>
           <View style={[styles.lanes, !wide && styles.lanesOnPhone]}>
             {!weekLanes ? (
               <Loading />
@@ -199,6 +206,8 @@ const styles = StyleSheet.create({
   board: { flex: 1, position: 'relative' },
   hidden: { display: 'none' },
   toolbar: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: 10 },
+  lowToolbar: { paddingVertical: space.xs },
+  toFoot: { paddingBottom: 0 },
   toolRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   wrapping: { flexWrap: 'wrap' },
   ppcBelow: { width: '100%' },
@@ -209,5 +218,6 @@ const styles = StyleSheet.create({
   lanesOnPhone: { marginLeft: space.md, borderRadius: 0, borderTopLeftRadius: radius.md },
   add: { position: 'absolute', zIndex: 1, right: space.md, bottom: space.sm },
   addInTray: { right: 28, bottom: 28 },
+  addBesideRail: { right: TRAY.rail + 2 * space.md + space.xs },
   addOnRail: { right: space.sm, bottom: 20 },
 });

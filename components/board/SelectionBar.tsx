@@ -6,6 +6,7 @@ import { useActivityActions } from '@/components/activity/useActivityActions';
 import { Icon, IconButton, type IconName, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import type { Selection } from '@/hooks/board/useSelection';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useTranslation } from '@/hooks/useTranslation';
 
 import { SELECTION_BAR } from './metrics';
@@ -34,7 +35,7 @@ export function SelectionBar({ selection, width }: { selection: Selection; width
   const ids = useStore(selection.selectedIds, (state) => state.ids);
   const all = selection.cardsIn('all');
   const cards = all.filter(({ activity }) => ids?.has(activity.id));
-  const oneLine = width >= ONE_LINE;
+  const oneLine = useIsShort() || width >= ONE_LINE;
 
   const button = (name: ActionName): ReactElement => {
     const main = name === 'push';

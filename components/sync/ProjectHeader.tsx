@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TopBar } from '@/components/TopBar';
 import { Badge, IconButton, Touchable } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useIsDragging } from '@/hooks/useIsDragging';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useNow } from '@/hooks/useNow';
 import { usePause, usePlan, useProjectState, useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 
-import { ConflictNotice } from './ConflictNotice';
-import { ProjectBanners } from './ProjectBanners';
+import { Notices } from './Notices';
 import { type SyncLook, syncLook } from './syncLook';
 import { useSyncNow } from './useSyncNow';
 
@@ -25,21 +23,6 @@ export function ProjectHeader(): ReactElement {
       </TopBar>
       <Notices />
     </>
-  );
-}
-
-/** A notice that arrives during a drag waits for the drop, since it would push the board down. */
-function Notices(): ReactElement {
-  const dragging = useIsDragging();
-  const [height, setHeight] = useState(0);
-  return (
-    <View
-      style={dragging && { height, overflow: 'hidden' }}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-    >
-      <ProjectBanners />
-      <ConflictNotice />
-    </View>
   );
 }
 

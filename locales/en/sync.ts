@@ -33,6 +33,7 @@ export default {
     withoutHistory: 'The plan was downloaded, but not its history.',
   },
   outage: 'The server is out of reach. Your changes are kept on this device.',
+  notices: { title: 'Notices about this project', show: 'Show', hide: 'Hide' },
   stale: 'This snapshot is more than 7 days old: it was last synced {{ago}}.',
   lapsed: 'Read-only: the subscription has lapsed. Pending changes are kept until {{name}} renews it.',
   lapsedMine: 'Read-only: your subscription has lapsed. Pending changes are kept until you renew it.',

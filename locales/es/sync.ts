@@ -35,6 +35,7 @@ export default {
     withoutHistory: 'Se descargó el plan, pero no su historial.',
   },
   outage: 'No hay conexión con el servidor. Tus cambios se guardan en este dispositivo.',
+  notices: { title: 'Avisos de este proyecto', show: 'Mostrar', hide: 'Ocultar' },
   stale: 'Esta copia tiene más de 7 días: se sincronizó {{ago}}.',
   lapsed: 'Solo lectura: la suscripción venció. Los cambios sin enviar se guardan hasta que {{name}} la renueve.',
   lapsedMine: 'Solo lectura: tu suscripción venció. Los cambios sin enviar se guardan hasta que la renueves.',
