@@ -1,3 +1,8 @@
+const [installed, ...neverTransformed] = require('jest-expo/jest-preset').transformIgnorePatterns;
+
+// Jest cannot load these as they are published.
+const ES_MODULES = 'entities|htmlparser2|dom(?:handler|utils|elementtype|-serializer)';
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/app', '<rootDir>/components', '<rootDir>/hooks', '<rootDir>/testing'],
@@ -14,6 +19,7 @@ const project = (platform) => ({
       },
     ],
   },
+  transformIgnorePatterns: [installed.replace('(?!(', `(?!(${ES_MODULES}|`), ...neverTransformed],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.ts'],
 });

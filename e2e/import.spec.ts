@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { encode } from 'iconv-lite';
 import { addDays, addWeeks, dayAt, firstDayOf, weekOf } from '../models/plan/weeks';
+import { xer } from '../services/import/testing/schedules';
 import { lookahead, workbook } from '../services/import/testing/sheets';
 import { expect, expectAccessible, openTab, signIn, test, toast, waitUntilInstalled } from './support';
 import { button, expectIndicator } from './support/account';
@@ -149,4 +151,36 @@ test('pasted lines become one row each, in Setup and in quick add @desktop', asy
   await paste(page, 'Lay out\nFrame\nHang board');
   await page.keyboard.press('Enter');
   for (const title of ['Lay out', 'Frame', 'Hang board']) await expect(backlogCard(page, title)).toBeVisible();
+});
+
+test('a P6 file asks which project, and keeps it when other letters are chosen', async ({ page, project }) => {
+  const task = (proj_id: number, task_name: string) => ({
+    proj_id,
+    task_name,
+    task_code: 'A1000',
+    early_start_date: `${project.today} 08:00`,
+    early_end_date: `${project.today} 17:00`,
+  });
+  const file = xer({
+    PROJECT: ['Baseline', 'Update'].map((proj_short_name, proj_id) => ({ proj_id, proj_short_name })),
+    TASK: [task(0, 'Masonry'), task(1, 'Albañilería')],
+  });
+  await signIn(page, project.owner, project.path());
+  await button(page, 'Import').last().click();
+  await chooseFile(page, 'School.xer', encode(file, 'macintosh'));
+  await expect(sheet(page)).toContainText('This file has several projects');
+  await expectAccessible(page);
+  await sheet(page)
+    .getByRole('button', { name: /^Update/ })
+    .click();
+  await sheet(page)
+    .getByLabel(/^Wrong letters/)
+    .selectOption({ label: 'Albañilería · Macintosh' });
+  await expect(sheet(page).getByRole('listitem')).toContainText('Albañilería');
+  await sheet(page).getByLabel('Company for the row without one').selectOption('Concrete');
+  await sheet(page).getByLabel('Location for the row without one').selectOption('Level 1');
+  await button(page, 'Import 1 row').click();
+  await expect
+    .poll(async () => (await project.snapshot()).activities)
+    .toMatchObject([{ title: 'Albañilería', reference: 'A1000' }]);
 });

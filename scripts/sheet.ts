@@ -6,6 +6,7 @@ import { resolve } from 'node:path';
 
 import texts from '@/locales/en/import';
 import type { DateOrder } from '@/models/import/dates';
+import { type Encoding, ENCODINGS } from '@/models/import/encodings';
 import { readSheet } from '@/models/import/readSheet';
 import { daysOfRow, type SheetRow } from '@/models/import/rows';
 import { likeliestSheet } from '@/models/import/sheetChoice';
@@ -36,9 +37,18 @@ function printedRows(rows: SheetRow[], calendar: WorkCalendar): object[] {
     }));
 }
 
-async function printRows(file: string, options: { dates?: DateOrder; sheet?: string }): Promise<void> {
+async function printRows(
+  file: string,
+  options: { dates?: DateOrder; sheet?: string; encoding?: Encoding },
+): Promise<void> {
   // npm runs a script in the project's root, wherever it was called.
-  const tables = await readTables(await readFile(resolve(process.env.INIT_CWD ?? '.', file)));
+  const bytes = await readFile(resolve(process.env.INIT_CWD ?? '.', file));
+  const tables = await readTables({ bytes, encoding: options.encoding });
+  if (tables.length > 1 && tables[0].isProject && !options.sheet) {
+    throw new Error(
+      `${text('project.question')} Add --sheet with one of: ${tables.map(({ name }) => `"${name}"`).join(', ')}.`,
+    );
+  }
   const context = { today: dayOf(new Date()), calendar: { weekStartDay: 1 } };
   const table = options.sheet
     ? tables.find(({ name }) => name === options.sheet)
@@ -72,9 +82,10 @@ async function printRows(file: string, options: { dates?: DateOrder; sheet?: str
 }
 
 new Command('sheet')
-  .argument('<file>', 'an .xlsx, .xls, .csv or .txt file')
+  .argument('<file>', 'an .xlsx, .xls, .csv, .txt, P6 .xer or MS Project .xml file')
   .addOption(new Option('--dates <order>', 'for dates that could be either').choices(['dayFirst', 'monthFirst']))
   .option('--sheet <name>', 'another sheet than the one that looks most like a plan')
+  .addOption(new Option('--encoding <name>', 'for text whose letters come out wrong').choices(ENCODINGS))
   .action(printRows)
   .parseAsync()
   .catch((error: Error) => {

@@ -14,6 +14,7 @@ import type { Plan } from '@/services/sync/types';
 
 import { ColumnChoices } from './ColumnChoices';
 import { DateOrderQuestion } from './DateOrderQuestion';
+import { EncodingChoice } from './EncodingChoice';
 import { FallbackQuestion } from './FallbackQuestion';
 import { NamedLists } from './NamedLists';
 import { OutcomeRows } from './OutcomeRows';
@@ -39,6 +40,7 @@ export function Preview({ opened, onBack, onClose, onDrop, onImported }: Props):
   const plan = usePlan((latest) => savedOnto ?? latest);
   const { answers, answer, chooseSheet, reading, outcome, isStale, remember } = usePreview(opened, plan);
   const count = outcome ? outcome.added.length + outcome.changed.length : 0;
+  const { spelling } = opened.tables[answers.sheet];
   const isSaving = useRef(false);
 
   async function confirm(): Promise<void> {
@@ -84,6 +86,7 @@ export function Preview({ opened, onBack, onClose, onDrop, onImported }: Props):
           onChange={chooseSheet}
         />
       )}
+      {spelling && <EncodingChoice spelling={spelling} onChange={opened.readAs} />}
       {reading.fault && <Banner tone="danger" message={t(`import.fault.${reading.fault}`, IMPORT_LIMITS)} />}
       {reading.doubt && (
         <DateOrderQuestion

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 
-import { Banner, Button, Icon, Sheet, Text, TextField, View } from '@/components/ui';
+import { Banner, Button, Icon, Row, Sheet, Text, TextField, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
@@ -11,11 +11,11 @@ import { IMPORT_LIMITS } from '@/models/import/table';
 import { useFileDrop } from './useFileDrop';
 import type { SourceSteps, Step } from './useSource';
 
-type Props = SourceSteps & { step: Extract<Step, { at: 'choosing' | 'reading' }> };
+type Props = SourceSteps & { step: Extract<Step, { at: 'choosing' | 'reading' | 'project' }> };
 
 const breaksIn = (text: string): number => text.match(/[\n\t]/g)?.length ?? 0;
 
-/** Import's first step: a file or pasted cells, and the wait while they are read. */
+/** Import's first step: a file or pasted cells, the wait while they are read, and which of a file's projects. */
 export function SourceSheet({ step, start, close, pick, read }: Props): ReactElement {
   const { t } = useTranslation();
   const isOver = useFileDrop(useLatestCallback(read));
@@ -40,6 +40,26 @@ export function SourceSheet({ step, start, close, pick, read }: Props): ReactEle
           </View>
         </View>
         <Button variant="secondary" label={t('common.cancel')} onPress={start} />
+      </Sheet>
+    );
+  }
+
+  if (step.at === 'project') {
+    return (
+      <Sheet title={t('import.open')} onClose={close}>
+        <Text bold>{t('import.project.question')}</Text>
+        <View>
+          {step.projects.map(({ name, rows }, project) => (
+            <Row
+              key={project}
+              label={name}
+              detail={t('import.project.tasks', { count: rows.length - 1 })}
+              trailing={<Icon name="chevron-forward" />}
+              onPress={() => step.choose(project)}
+            />
+          ))}
+        </View>
+        <Button variant="secondary" label={t('import.project.back')} onPress={start} />
       </Sheet>
     );
   }

@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState, useEffect } from 'react';
 
+import type { Encoding } from '@/models/import/encodings';
 import { type FileFault, IMPORT_LIMITS, type Table, UnreadableFile } from '@/models/import/table';
 import { type PickedFile, pickFile } from '@/services/platform/pickFile';
 import { loadSheets } from '@/services/sheets/load';
@@ -12,12 +13,15 @@ export interface Opened {
   name: string | null;
   tables: Table[];
   library: Library;
+  /** Reads the same file again. */
+  readAs(encoding: Encoding): void;
 }
 
 export type Step =
   | { at: 'closed' }
   | { at: 'choosing'; fault?: SourceFault }
   | { at: 'reading'; name: string | null; share: number }
+  | { at: 'project'; projects: Table[]; choose(project: number): void }
   | ({ at: 'preview' } & Opened);
 
 export interface SourceSteps {
@@ -31,7 +35,8 @@ export interface SourceSteps {
 
 async function contentOf(source: PickedFile | string): Promise<Uint8Array | string | null> {
   if (typeof source === 'string') return source;
-  if (source.size > IMPORT_LIMITS.megabytes * 2 ** 20) throw new UnreadableFile('tooLarge');
+  if (source.size > IMPORT_LIMITS.scheduleMegabytes * 2 ** 20)
+    throw new UnreadableFile(/\.(xer|xml)$/i.test(source.name) ? 'scheduleTooLarge' : 'tooLarge');
   return source.arrayBuffer().then(
     (buffer) => new Uint8Array(buffer),
     () => null,
@@ -52,7 +57,7 @@ export function useSource(): SourceSteps {
   }, []);
 
   const read = useCallback(
-    async (source: PickedFile | string): Promise<void> => {
+    async function readAs(source: PickedFile | string, encoding?: Encoding, project?: number): Promise<void> {
       const name = typeof source === 'string' ? null : source.name;
       const signal = goTo({ at: 'reading', name, share: 0 });
       const show = (next: Step): void => void (signal.aborted || setStep(next));
@@ -60,7 +65,20 @@ export function useSource(): SourceSteps {
         const [library, content] = await Promise.all([loadSheets(), contentOf(source)]);
         if (content === null || signal.aborted) return show({ at: 'choosing', fault: 'notOpened' });
         const onProgress = (share: number): void => show({ at: 'reading', name, share });
-        show({ at: 'preview', name, library, tables: await library.readInBackground(content, { signal, onProgress }) });
+        const chosen = typeof content === 'string' ? content : { bytes: content, encoding };
+        const tables = await library.readInBackground(chosen, { signal, onProgress });
+        const preview = (only?: number): void =>
+          show({
+            at: 'preview',
+            name: only === undefined ? name : `${name} · ${tables[only].name}`,
+            library,
+            tables: only === undefined ? tables : [tables[only]],
+            readAs: (other) => void readAs(source, other, only),
+          });
+        // One sheet looks more like a plan than another, but nothing tells a project from its baseline.
+        if (tables.length > 1 && tables[0].isProject && project === undefined)
+          show({ at: 'project', projects: tables, choose: preview });
+        else preview(project);
       } catch (error) {
         show({ at: 'choosing', fault: error instanceof UnreadableFile ? error.fault : 'notLoaded' });
       }

@@ -63,6 +63,7 @@ export function AddEntry({ kind, fields, more, buttonLabel, autoFocus }: Props):
             <Input
               key={name}
               ref={(input) => void (inputs.current[index] = input)}
+              {...(index === 0 && { holds: kind === 'workBreakdown' ? 'code' : kind })}
               hideLabel
               keepFocus
               label={label}

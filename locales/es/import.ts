@@ -2,6 +2,7 @@ import type en from '../en/import';
 
 export default {
   lines: '{{count}} líneas. Intro añade cada una por separado.',
+  oneColumn: 'Solo se usa la columna de «{{first}}».',
   open: 'Importar',
   openLong: 'Importar una hoja de cálculo',
   offer: '¿Ya tienes el plan en Excel? Sus empresas, ubicaciones y partidas entran con él.',
@@ -9,8 +10,7 @@ export default {
   choose: {
     file: 'Elegir un archivo',
     drop: 'o suéltalo aquí',
-    kinds:
-      'Excel, CSV o texto, tal como esté: un lookahead, una exportación de P6 o MS Project, o una lista de títulos.',
+    kinds: 'Excel, CSV, P6 (.xer), MS Project (.xml) o una lista de títulos, tal como esté.',
     paste: 'O pega celdas',
     pasteHint: 'Copia las filas de tu hoja, con su encabezado si lo tienen.',
     readPasted: 'Vista previa',
@@ -24,6 +24,13 @@ export default {
     empty: 'Este archivo está vacío. Guárdalo o expórtalo de nuevo.',
     pdf: 'Es un PDF, y no tiene celdas que leer. Pide el archivo de Excel del que salió.',
     notASheet: 'No es una hoja de cálculo. Guárdalo como .xlsx o .csv, o pega sus celdas.',
+    document: 'Es un documento de texto, no una hoja de cálculo. Copia su tabla o lista y pégala aquí.',
+    mail: 'Es un correo. Ábrelo, guarda su adjunto y elige ese archivo.',
+    serverMessage:
+      'Es un mensaje o datos de un sitio web, no una hoja de cálculo. Quizá falló la descarga: inicia sesión allí y descárgalo de nuevo.',
+    mpp: 'Es el formato propio de MS Project. En Project, elige Archivo › Guardar como › Formato XML, e importa ese archivo.',
+    p6Xml: 'Es XML de Primavera. En P6, elige Archivo › Exportar › Primavera PM (XER), e importa ese archivo.',
+    scheduleTooLarge: 'Este programa ocupa más de {{scheduleMegabytes}} MB. Exporta solo el proyecto que necesitas.',
     password: 'Este archivo tiene contraseña. Ábrelo en Excel y guarda una copia sin ella.',
     damaged: 'Este archivo está incompleto o dañado. Descárgalo o guárdalo de nuevo.',
     tooLarge: 'Este archivo ocupa más de {{megabytes}} MB. Guarda la hoja que necesitas en un archivo aparte.',
@@ -38,6 +45,31 @@ export default {
     notOpened: 'No se pudo abrir el archivo. Elígelo de nuevo.',
   },
   sheet: 'Hoja',
+  project: {
+    question: 'Este archivo tiene varios proyectos. ¿Cuál quieres?',
+    tasks_one: '{{count}} tarea',
+    tasks_other: '{{count, number}} tareas',
+    back: 'Elegir otro archivo',
+  },
+  encoding: {
+    label: '¿Letras raras? Elige la línea que se lee bien',
+    'windows-1252': 'Windows, occidental',
+    macintosh: 'Macintosh',
+    cp850: 'MS-DOS, occidental',
+    cp437: 'MS-DOS, EE. UU.',
+    'utf-8': 'UTF-8',
+    'windows-1250': 'Centroeuropeo',
+    'windows-1251': 'Cirílico',
+    'windows-1253': 'Griego',
+    'windows-1254': 'Turco',
+    'windows-1255': 'Hebreo',
+    'windows-1256': 'Árabe',
+    'windows-1257': 'Báltico',
+    gb18030: 'Chino simplificado',
+    big5: 'Chino tradicional',
+    shift_jis: 'Japonés',
+    'euc-kr': 'Coreano',
+  },
   order: {
     question: '¿Va primero el día o el mes?',
     example: 'La fila {{row}} dice {{text}}, que admite las dos lecturas.',

@@ -3,7 +3,7 @@ import type { ListKind } from '../plan/setupLists';
 import { foldText } from '../text';
 import type { Setup } from '../types';
 import { comingColours } from './colours';
-import { cellsOfLines } from './lines';
+import { cellsOfLines, headedColumn, pastedLines } from './lines';
 
 export interface PastedEntry {
   /** Its place among the lines that have text, from 1. */
@@ -11,12 +11,21 @@ export interface PastedEntry {
   set: object;
 }
 
-/** `03 30 00 Concrete`, `03-100 · Formwork`: the title begins at the first word without a digit. */
-const CODE_THEN_TITLE = /^((?:\S*\d\S* )+|\S+ (?=[-–·:] ))(?:[-–·:] )?(\D.*)$/;
+/** `03 30 00 Concrete`, `05-120 2nd floor steel`, `MEP - Services`: a code is one word, or groups of digits. */
+const CODE_THEN_TITLE = /^(\d+(?: \d{2,}(?:\.\d+)?){1,2}:?(?= |$)|\S*\d\S*|\S+(?= [-–·:] ))(?: [-–·:])?(?: (.+))?$/;
 
-function codeAndTitle([first, ...rest]: string[]): { code: string; title: string } {
-  const [, code = first, title = rest.join(' ')] = (rest.length === 0 && CODE_THEN_TITLE.exec(first)) || [];
-  return { code: code.replace(/[:,]? ?$/, ''), title };
+function codeAndTitle(cells: string[]): { code: string; title: string } {
+  const [first, second] = cells.filter(Boolean);
+  const [, code = first, title = second ?? ''] = (!second && CODE_THEN_TITLE.exec(first)) || [];
+  return { code: code.replace(/[:,]$/, ''), title };
+}
+
+function codesIn(text: string): { code: string; title: string }[] {
+  const rows = cellsOfLines(text);
+  const [code, title] = [headedColumn(rows, 'code'), headedColumn(rows, 'title')];
+  if (code < 0) return rows.map(codeAndTitle);
+  const pairs = rows.slice(1).map((cells) => [cells[code], cells[title < 0 || title === code ? code + 1 : title]]);
+  return pairs.filter(([each]) => each).map(codeAndTitle);
 }
 
 /** A row for each line that is not in the list yet. `shared` is what they all have, such as a location's parent. */
@@ -36,8 +45,8 @@ export function pastedEntries(
   const taken = new Set(listed[kind].map(foldText));
   const colourAt = comingColours(setup);
   const entries: PastedEntry[] = [];
-  cellsOfLines(text).forEach((cells, index) => {
-    const values = kind === 'workBreakdown' ? codeAndTitle(cells) : { name: cells.join(' ') };
+  const pasted = kind === 'workBreakdown' ? codesIn(text) : pastedLines(text, kind).lines.map((name) => ({ name }));
+  pasted.forEach((values, index) => {
     const key = foldText('code' in values ? values.code : values.name);
     if (taken.has(key)) return;
     taken.add(key);

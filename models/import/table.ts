@@ -1,9 +1,12 @@
 import { cleanText, foldText } from '../text';
+import type { Spelling } from './encodings';
 
 export const IMPORT_LIMITS = {
   megabytes: 20,
+  /** A P6 or MS Project file spends 3 to 10 kB on each task. */
+  scheduleMegabytes: 80,
   unpackedMegabytes: 200,
-  /** Of one sheet, counting its header and empty rows. */
+  /** Of one sheet, counting its header and empty rows; or the tasks of one project. */
   rows: 25_000,
 } as const;
 
@@ -41,7 +44,7 @@ export interface Merge {
   lastColumn: number;
 }
 
-/** One sheet of a workbook, or a whole text. Row 1 is at index 0. */
+/** One sheet of a workbook, one project of a schedule, or a whole text. Row 1 is at index 0. */
 export interface Table {
   name: string;
   rows: readonly (readonly Cell[])[];
@@ -55,6 +58,8 @@ export interface Table {
   hiddenRows?: ReadonlySet<number>;
   /** One project of a P6 or MS Project file. */
   isProject?: boolean;
+  /** Set where its letters depend on a guess at the file's encoding. */
+  spelling?: Spelling;
   /** Its serial numbers count from 1904, as in old Mac workbooks. */
   from1904?: boolean;
   /** It goes on past the limit, and `rows` is only its beginning. */
@@ -67,9 +72,15 @@ export type FileFault =
   | 'empty'
   | 'pdf'
   | 'notASheet'
+  | 'document'
+  | 'mail'
+  | 'serverMessage'
+  | 'mpp'
+  | 'p6Xml'
   | 'password'
   | 'damaged'
   | 'tooLarge'
+  | 'scheduleTooLarge'
   | 'unpacksTooLarge'
   | 'tooManyRows'
   | 'noTitles'

@@ -2,6 +2,8 @@ import { type UnzipFileInfo, unzipSync, zipSync } from 'fflate';
 
 import { IMPORT_LIMITS, UnreadableFile } from '@/models/import/table';
 
+import { partsForFills } from './styles';
+
 const NOT_CELLS = /\/$|(^|\/)(media|embeddings|printerSettings|pivotCache|Thumbnails)\/|calcChain\.xml$/;
 const DIRECTORY_ENTRY = 0x02014b50;
 const CHECKSUM_AT = 16;
@@ -28,9 +30,11 @@ export function unpacked(archive: Uint8Array): Uint8Array {
   const bytes = wanted.reduce((sum, { originalSize }) => sum + originalSize, 0);
   if (bytes > IMPORT_LIMITS.unpackedMegabytes * 2 ** 20) throw new UnreadableFile('unpacksTooLarge');
 
-  const stored = zipSync(unzipSync(archive, { filter: isWanted }), { level: 0 });
+  const parts = unzipSync(archive, { filter: isWanted });
+  const stored = zipSync(parts, { level: 0 });
   const promised = new Set(checksumsOf(archive, listed.length));
   if (!checksumsOf(stored, wanted.length).every((checksum) => promised.has(checksum)))
     throw new UnreadableFile('damaged');
-  return stored;
+  const changed = partsForFills(parts);
+  return Object.keys(changed).length === 0 ? stored : zipSync({ ...parts, ...changed }, { level: 0 });
 }

@@ -97,12 +97,57 @@ test('a workbook gives its fills and its hidden rows', async () => {
   expect(hiddenRows).toEqual(new Set([2]));
 });
 
+test('a gradient or a colour of the old palette shifts no other fill', async () => {
+  const rows = [['Frame', '#000001', '#000002', '#000003', '#00B050']];
+  const styles = (xml: string) =>
+    xml
+      .replace(
+        /<patternFill[^>]*><fgColor rgb="FF000001"\/><\/patternFill>/,
+        '<gradientFill degree="90"></gradientFill>',
+      )
+      .replace('rgb="FF000002"', 'indexed="9"')
+      .replace('rgb="FF000003"', 'indexed="13"');
+  const [{ fills }] = await readTables(edited(painted(rows), { styles }));
+  expect([...fills.get(0).keys()]).toEqual([1, 3, 4]);
+  expect(fills.get(0).get(4)).toBe('00B050');
+  expect(new Set(fills.get(0).values()).size).toBe(3);
+});
+
+test('a value in the last column of every row makes no row that long', async () => {
+  const far = withSheet((xml) =>
+    xml.replace(/<row r="(\d+)".*?(?=<\/row>)/g, '$&<c r="XFD$1" t="inlineStr"><is><t>checked</t></is></c>'),
+  );
+  const [{ rows }] = await readTables(far);
+  expect(rows.map((cells) => [cells.length < 300, cells.at(-1)])).toEqual(plain.map(() => [true, 'checked']));
+  expect((await read(far)).rows).toMatchObject(expected);
+});
+
+test.each([
+  [['Pour footing 1,2 and 3']],
+  [['Pour footings 1,2,3', 'Strip footings 4,5']],
+  [['Pour footing 1, 2 and 3', 'Tape, sand and prime']],
+])('a list of titles is not cut at its commas: %j', async (titles) => {
+  expect((await read(titles.join('\n'))).rows.map(({ title }) => title)).toEqual(titles);
+});
+
+test('a title and its date are split at the comma without a header', async () => {
+  expect((await read('Pour level 1,2027-01-11\nPour level 2,2027-01-12')).rows).toMatchObject([
+    { title: 'Pour level 1', start: '2027-01-11' },
+    { title: 'Pour level 2', start: '2027-01-12' },
+  ]);
+});
+
 describe('a bad file gets its cause', () => {
   function encrypted(): Uint8Array {
     const container = CFB.utils.cfb_new();
     CFB.utils.cfb_add(container, '/EncryptionInfo', [4, 0, 4, 0, 64, 0, 0, 0]);
     CFB.utils.cfb_add(container, '/EncryptedPackage', [...book.subarray(0, 64)]);
     return Uint8Array.from(CFB.write(container, { type: 'array' }) as number[]);
+  }
+  function container(stream: string): Uint8Array {
+    const streams = CFB.utils.cfb_new();
+    CFB.utils.cfb_add(streams, stream, [0, 0, 0, 0]);
+    return Uint8Array.from(CFB.write(streams, { type: 'array' }) as number[]);
   }
   function saysItUnpacksTo(bytes: number): Uint8Array {
     const noise = createHash('shake256', { outputLength: 300_000 }).digest();
@@ -116,6 +161,17 @@ describe('a bad file gets its cause', () => {
     ['pdf', () => strToU8('%PDF-1.7\n1 0 obj')],
     ['notASheet', () => Uint8Array.from([137, 80, 78, 71, 13, 10, 26, 10, 0, 0, 0, 13, 73, 72, 68, 82, 0, 0, 1, 0])],
     ['notASheet', () => zipSync({ 'letter.txt': strToU8('Dear Sir') })],
+    ['document', () => strToU8('{\\rtf1\\ansi Pour slab\\par\nStrip forms}')],
+    ['document', () => container('/WordDocument')],
+    ['mail', () => strToU8('From: Ana <ana@example.com>\r\nSubject: Lookahead\r\n\r\nSee the attachment')],
+    ['mail', () => strToU8('Received: from a\n by b\nMIME-Version: 1.0\n\nActivity,Start\nPour,2027-01-11')],
+    ['mail', () => container('/__properties_version1.0')],
+    ['serverMessage', () => strToU8('{\n  "error": "Not signed in"\n}')],
+    ['serverMessage', () => strToU8('<?xml version="1.0"?>\n<Error><Code>AccessDenied</Code></Error>')],
+    ['serverMessage', () => strToU8('<!DOCTYPE html><html><body><h1>Sign in</h1></body></html>')],
+    ['mpp', () => container('/Props14')],
+    ['p6Xml', () => strToU8('<?xml version="1.0"?>\n<APIBusinessObjects><Project></Project></APIBusinessObjects>')],
+    ['scheduleTooLarge', () => Buffer.alloc(IMPORT_LIMITS.scheduleMegabytes * 2 ** 20 + 1, 'ERMHDR\t')],
     ['password', encrypted],
     ['damaged', () => book.subarray(0, book.length - 300)],
     ['tooLarge', () => new Uint8Array(IMPORT_LIMITS.megabytes * 2 ** 20 + 1)],

@@ -1,30 +1,20 @@
-import Papa from 'papaparse';
-
+import { rowsOf } from '@/models/import/delimited';
 import { likeliestHeader } from '@/models/import/header';
-import { IMPORT_LIMITS, isBlank, type Table } from '@/models/import/table';
+import { isBlank, type Table } from '@/models/import/table';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const LINES_COMPARED = 80;
 /** Spreadsheets, and our own export, put an apostrophe before text that would otherwise be a formula. */
 const FORMULA_GUARD = /^'(?='*[=+\-@\t\r])/;
-/** A character that no text has, so that quotes are read as inches. */
-const NO_QUOTES = '\uffff';
+/** A date, as opposed to the next number of a list. */
+const DATE = /^ *\d+[/.-]\w+[/.-]\d+|^ *\d+\/\d+$|^\d{5}$/;
 
-const parse = (text: string, delimiter: string, options: Papa.ParseConfig = {}): Papa.ParseResult<string[]> =>
-  Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: IMPORT_LIMITS.rows + 1_000, ...options });
-
-function rowsOf(written: string, separator: string): string[][] {
-  // In `a, "b, c"` the quotes count although a space comes first.
-  const spaced = new RegExp(`(^|[${separator}]) *("[^"]*(?:""[^"]*)*")`, 'gm');
-  const text = written.includes(`${separator} "`) ? written.replace(spaced, '$1$2') : written;
-  const { data, errors } = parse(text, separator);
-  if (errors.length === 0) return data;
-  // A stray quote would swallow every row after it.
-  return text.split('\n', IMPORT_LIMITS.rows + 1_000).map((line) => {
-    const quoted = parse(line, separator);
-    return (quoted.errors.length === 0 ? quoted : parse(line, separator, { quoteChar: NO_QUOTES })).data[0] ?? [];
+/** Whether a line's commas are a sentence's: `Tape, sand and prime`, `Pour footing 1,2 and 3`. */
+const isProse = (cells: string[]): boolean =>
+  cells.slice(1).every((cell, before) => {
+    if (DATE.test(cell)) return false;
+    return cells.length === 2 || cell.startsWith(' ') || (/\d$/.test(cells[before]) && /^\d/.test(cell));
   });
-}
 
 /** The one that gives the best header, or else the same columns on every line. Plain titles may have commas in them. */
 function separatorOf(text: string): string {
@@ -36,10 +26,8 @@ function separatorOf(text: string): string {
     const filled = rows.filter((row) => !row.every(isBlank));
     const split = filled.filter((row) => row.length > 1);
     if (separator === '\t') return split.length > filled.length / 2 ? 1 : header ? 0.9 : 0.1;
-    const isProse =
-      separator === ',' &&
-      split.every((row) => row.slice(1).every((cell) => (row.length === 2 ? /^\D/ : /^ \D/).test(cell)));
-    return !isProse && split.length >= filled.length * 0.8 ? 0.5 + Math.min(split[0].length, 30) / 100 : 0;
+    if (separator === ',' && split.every(isProse)) return 0;
+    return split.length >= filled.length * 0.8 ? 0.5 + Math.min(split[0].length, 30) / 100 : 0;
   });
   return SEPARATORS[merits.indexOf(Math.max(...merits))];
 }

@@ -1,8 +1,9 @@
 import { type CellObject, read, SSF, type WorkBook, type WorkSheet } from '@e965/xlsx';
+import { decodeHTMLStrict } from 'entities';
 
 import { type Cell, IMPORT_LIMITS, onceEach, type Table, UnreadableFile } from '@/models/import/table';
 
-export const READ_OPTIONS = {
+const READ_OPTIONS = {
   dense: true,
   cellNF: true,
   cellText: false,
@@ -19,14 +20,14 @@ const ROUNDING = 1e-7;
 /** A smaller number with a date's format is a time or a count. */
 const DAYS_A_YEAR = 366;
 
-function cellReader(date1904: boolean): (cell: CellObject | undefined) => Cell {
+function cellReader(date1904: boolean): (cell: CellObject) => Cell {
   const isDate = onceEach((format: string): boolean => SSF.is_date(format));
   const dayOf = onceEach((serial: number): Cell => {
     const date = SSF.parse_date_code(serial, { date1904 });
     return date ? [date.y, date.m, date.d].map((part) => String(part).padStart(2, '0')).join('-') : serial;
   });
   return (cell) => {
-    if (cell?.v === undefined || cell.t === 'e' || cell.t === 'z') return null;
+    if (cell.v === undefined || cell.t === 'e' || cell.t === 'z') return null;
     if (typeof cell.v !== 'number') return cell.v instanceof Date ? cell.v.toISOString() : String(cell.v);
     const format = String(cell.z ?? '');
     if (cell.v > DAYS_A_YEAR && isDate(format)) return dayOf(Math.floor(cell.v + ROUNDING));
@@ -48,15 +49,43 @@ function colourOf({ patternType, fgColor = {} }: Fill = {}): string | null {
   return rgb?.toUpperCase() ?? `${patternType} ${theme ?? ''} ${tint}`;
 }
 
-function fillsOf(sheet: WorkSheet): Table['fills'] {
-  const fills = new Map<number, Map<number, string>>();
-  (sheet['!data'] ?? []).forEach((cells: CellObject[], row: number) =>
-    cells.forEach((cell, column) => {
-      const colour = colourOf(cell.s);
-      if (colour) fills.set(row, (fills.get(row) ?? new Map<number, string>()).set(column, colour));
-    }),
+/** Further right, only the columns that hold a value are kept. */
+const NEAR_COLUMNS = 256;
+
+/** One stray value in column XFD makes a row 16,384 cells long, nearly all of them holes. */
+function forEachCell(sheet: WorkSheet, visit: (cell: CellObject, row: number, column: number) => void): void {
+  (sheet['!data'] ?? []).forEach((cells: CellObject[], row: number) => {
+    if (cells.length <= NEAR_COLUMNS) cells.forEach((cell, column) => visit(cell, row, column));
+    else for (const [column, cell] of Object.entries(cells)) visit(cell, row, Number(column));
+  });
+}
+
+/** Each column's place once the far, empty ones are gone. One of those has the place of the last that is kept before it. */
+function columnPlaces(sheet: WorkSheet): { isKept(column: number): boolean; placeOf(column: number): number } {
+  const far = new Set<number>();
+  forEachCell(sheet, ({ v }, _, column) => column >= NEAR_COLUMNS && v !== undefined && far.add(column));
+  const isKept = (column: number): boolean => column < NEAR_COLUMNS || far.has(column);
+  const placeOf = onceEach(
+    (column: number) => Math.min(column, NEAR_COLUMNS - 1) + [...far].filter((each) => each <= column).length,
   );
-  return fills;
+  return { isKept, placeOf };
+}
+
+function cellsOf(sheet: WorkSheet, cellOf: (cell: CellObject) => Cell): Pick<Table, 'rows' | 'fills' | 'merges'> {
+  const { isKept, placeOf } = columnPlaces(sheet);
+  const rows = Array.from(sheet['!data'] ?? [], (): Cell[] => []);
+  const fills = new Map<number, Map<number, string>>();
+  const colours = onceEach(colourOf);
+  forEachCell(sheet, (cell, row, column) => {
+    if (!isKept(column)) return;
+    const [value, colour] = [cellOf(cell), colours(cell.s)];
+    if (value !== null) rows[row][placeOf(column)] = value;
+    if (colour) fills.set(row, (fills.get(row) ?? new Map<number, string>()).set(placeOf(column), colour));
+  });
+  const merges = sheet['!merges']
+    ?.filter(({ s }) => isKept(s.c))
+    .map(({ s, e }) => ({ row: s.r, lastRow: e.r, column: placeOf(s.c), lastColumn: placeOf(e.c) }));
+  return { rows: rows.map((cells) => Array.from(cells)), fills, merges };
 }
 
 /** The sheets that Excel shows, beginning with the one that was open when the file was saved. */
@@ -67,24 +96,29 @@ function shownSheets({ SheetNames, Workbook }: WorkBook): string[] {
   return shown.sort((a, b) => Number(b === active) - Number(a === active));
 }
 
-/** With styles, SheetJS would make every one of the millions of empty cells that such a file only counts. */
-const isOpenDocument = (bytes: Uint8Array): boolean => String.fromCharCode(...bytes.subarray(30, 38)) === 'mimetype';
-
-export function tablesOfWorkbook(bytes: Uint8Array): Table[] {
-  const workbook = read(bytes, { ...READ_OPTIONS, cellStyles: !isOpenDocument(bytes) });
+function tablesOf(workbook: WorkBook): Table[] {
   const from1904 = Boolean(workbook.Workbook?.WBProps?.date1904);
   const cellOf = cellReader(from1904);
   return shownSheets(workbook).map((name) => {
     // SheetJS leaves out a sheet that it cannot parse.
     const sheet = workbook.Sheets[name];
     if (!sheet) throw new UnreadableFile('damaged');
-    return {
-      name,
-      from1904,
-      rows: Array.from(sheet['!data'] ?? [], (row: CellObject[] = []) => Array.from(row, cellOf)),
-      fills: fillsOf(sheet),
-      hiddenRows: new Set(sheet['!rows']?.flatMap(({ hidden }, row) => (hidden ? row : []))),
-      merges: sheet['!merges']?.map(({ s, e }) => ({ row: s.r, lastRow: e.r, column: s.c, lastColumn: e.c })),
-    };
+    const hiddenRows = new Set(sheet['!rows']?.flatMap(({ hidden }, row) => (hidden ? row : [])));
+    return { name, from1904, hiddenRows, ...cellsOf(sheet, cellOf) };
   });
+}
+
+/** With styles, SheetJS would make every one of the millions of empty cells that such a file only counts. */
+const isOpenDocument = (bytes: Uint8Array): boolean => String.fromCharCode(...bytes.subarray(30, 38)) === 'mimetype';
+
+export const tablesOfWorkbook = (bytes: Uint8Array): Table[] =>
+  tablesOf(read(bytes, { ...READ_OPTIONS, cellStyles: !isOpenDocument(bytes) }));
+
+/** A web page's tables, or a workbook in XML. SheetJS knows only the entities that markup itself needs. */
+export function tablesOfMarkup(text: string): Table[] {
+  const plain = text.replace(/&#?\w+;/g, (entity) => {
+    const letter = decodeHTMLStrict(entity);
+    return { '<': '&lt;', '>': '&gt;', '&': '&amp;', '"': '&quot;', '\n': entity }[letter] ?? letter;
+  });
+  return tablesOf(read(plain.trimStart(), { ...READ_OPTIONS, type: 'string' }));
 }
