@@ -6,9 +6,13 @@ import { resolve } from 'node:path';
 
 import texts from '@/locales/en/import';
 import type { DateOrder } from '@/models/import/dates';
-import { likeliestSheet, readSheet } from '@/models/import/readSheet';
+import { type Encoding, ENCODINGS } from '@/models/import/encodings';
+import { readSheet } from '@/models/import/readSheet';
+import { daysOfRow, type SheetRow } from '@/models/import/rows';
+import { likeliestSheet } from '@/models/import/sheetChoice';
 import { IMPORT_LIMITS, UnreadableFile } from '@/models/import/table';
 import { dayOf } from '@/models/plan/weeks';
+import type { WorkCalendar } from '@/models/plan/workingDays';
 import { readTables } from '@/services/import/readTables';
 
 const i18n = createInstance();
@@ -20,21 +24,43 @@ void i18n.init({
 });
 const text = i18n.t as (key: string, values?: object) => string;
 
-async function printRows(file: string, options: { dates?: DateOrder; sheet?: string }): Promise<void> {
+/** Row numbers are left out, so that the same tasks print the same wherever they stand in the file. */
+function printedRows(rows: SheetRow[], calendar: WorkCalendar): object[] {
+  const names = new Map(rows.map(({ row, reference, title }) => [row, reference ?? title]));
+  return rows
+    .filter(({ ended }) => ended !== 'cancelled')
+    .map(({ row, activityId, week, ended, ...fields }) => ({
+      ...fields,
+      days: daysOfRow(fields, calendar),
+      finished: ended === 'finished',
+      follows: fields.follows.map((link) => names.get(link.row ?? 0) ?? link.name),
+    }));
+}
+
+async function printRows(
+  file: string,
+  options: { dates?: DateOrder; sheet?: string; encoding?: Encoding },
+): Promise<void> {
   // npm runs a script in the project's root, wherever it was called.
-  const tables = await readTables(await readFile(resolve(process.env.INIT_CWD ?? '.', file)));
+  const bytes = await readFile(resolve(process.env.INIT_CWD ?? '.', file));
+  const tables = await readTables({ bytes, encoding: options.encoding });
+  if (tables.length > 1 && tables[0].isProject && !options.sheet) {
+    throw new Error(
+      `${text('project.question')} Add --sheet with one of: ${tables.map(({ name }) => `"${name}"`).join(', ')}.`,
+    );
+  }
   const context = { today: dayOf(new Date()), calendar: { weekStartDay: 1 } };
   const table = options.sheet
     ? tables.find(({ name }) => name === options.sheet)
     : tables[likeliestSheet(tables, context)];
   if (!table) throw new Error(`The file has no sheet "${options.sheet}".`);
-  const { rows, skipped, badCrews, doubt, fault, fillDown, hasUnreadDays } = readSheet(
+  const { rows, constraints, skipped, badValues, doubt, fault, fillDown, hasUnreadDays } = readSheet(
     table,
     { dateOrder: options.dates },
     context,
   );
 
-  for (const note of [...skipped, ...badCrews]) {
+  for (const note of [...skipped, ...badValues]) {
     console.error(`${text('row', note)} (${note.title}): ${text(`why.${note.why}`, note)}`);
   }
   if (fault) throw new UnreadableFile(fault);
@@ -45,14 +71,21 @@ async function printRows(file: string, options: { dates?: DateOrder; sheet?: str
   }
   if (hasUnreadDays) console.error(text('unreadDays'));
   if (fillDown) console.error(`${text('fillDown')}.`);
-  const printed = rows.map(({ row, activityId, week, ...fields }) => fields);
-  console.log(JSON.stringify({ rows: printed }, null, 2));
+  for (const row of rows) {
+    if (row.ended === 'cancelled') console.error(`${text('row', row)} (${row.title}): ${text('why.cancelled')}`);
+  }
+  const printed = {
+    rows: printedRows(rows, context.calendar),
+    constraints: constraints.map(({ row, ...fields }) => fields),
+  };
+  console.log(JSON.stringify(printed, null, 2));
 }
 
 new Command('sheet')
-  .argument('<file>', 'an .xlsx, .xls, .csv or .txt file')
+  .argument('<file>', 'an .xlsx, .xls, .csv, .txt, P6 .xer or MS Project .xml file')
   .addOption(new Option('--dates <order>', 'for dates that could be either').choices(['dayFirst', 'monthFirst']))
   .option('--sheet <name>', 'another sheet than the one that looks most like a plan')
+  .addOption(new Option('--encoding <name>', 'for text whose letters come out wrong').choices(ENCODINGS))
   .action(printRows)
   .parseAsync()
   .catch((error: Error) => {

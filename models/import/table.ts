@@ -1,9 +1,12 @@
 import { cleanText, foldText } from '../text';
+import type { Spelling } from './encodings';
 
 export const IMPORT_LIMITS = {
   megabytes: 20,
+  /** A P6 or MS Project file spends 3 to 10 kB on each task. */
+  scheduleMegabytes: 80,
   unpackedMegabytes: 200,
-  /** Of one sheet, counting its header and empty rows. */
+  /** Of one sheet, counting its header and empty rows; or the tasks of one project. */
   rows: 25_000,
 } as const;
 
@@ -12,6 +15,8 @@ export const FIELDS = [
   'title',
   'company',
   'location',
+  'sublocation',
+  'room',
   'start',
   'finish',
   'duration',
@@ -19,6 +24,13 @@ export const FIELDS = [
   'code',
   'reference',
   'owner',
+  'status',
+  'follows',
+  'constraint',
+  'neededBy',
+  'kind',
+  'clearedBy',
+  'constraintStatus',
 ] as const;
 export type ImportField = (typeof FIELDS)[number];
 
@@ -32,11 +44,22 @@ export interface Merge {
   lastColumn: number;
 }
 
-/** One sheet of a workbook, or a whole text. Row 1 is at index 0. */
+/** One sheet of a workbook, one project of a schedule, or a whole text. Row 1 is at index 0. */
 export interface Table {
   name: string;
   rows: readonly (readonly Cell[])[];
   merges?: readonly Merge[];
+  /**
+   * The background of each coloured cell, empty or not, by row and then column. Equal colours have equal names: `FFC000`,
+   * or another where the workbook does not give its red, green and blue. White is no colour.
+   */
+  fills?: ReadonlyMap<number, ReadonlyMap<number, string>>;
+  /** The rows that were hidden, filtered out or folded away when the workbook was saved. */
+  hiddenRows?: ReadonlySet<number>;
+  /** One project of a P6 or MS Project file. */
+  isProject?: boolean;
+  /** Set where its letters depend on a guess at the file's encoding. */
+  spelling?: Spelling;
   /** Its serial numbers count from 1904, as in old Mac workbooks. */
   from1904?: boolean;
   /** It goes on past the limit, and `rows` is only its beginning. */
@@ -49,12 +72,19 @@ export type FileFault =
   | 'empty'
   | 'pdf'
   | 'notASheet'
+  | 'document'
+  | 'mail'
+  | 'serverMessage'
+  | 'mpp'
+  | 'p6Xml'
   | 'password'
   | 'damaged'
   | 'tooLarge'
+  | 'scheduleTooLarge'
   | 'unpacksTooLarge'
   | 'tooManyRows'
   | 'noTitles'
+  | 'noConstraints'
   | 'noRows';
 
 export class UnreadableFile extends Error {
@@ -76,6 +106,9 @@ export function textOf(cell: Cell): string {
 }
 
 export const isBlank = (cell: Cell): boolean => cell == null || (typeof cell === 'string' && cell.trim() === '');
+
+export const filledIn = (row: readonly Cell[] = []): number =>
+  row.reduce<number>((count, cell) => count + Number(!isBlank(cell)), 0);
 
 const PLACEHOLDER = /^([-–—?_. ]*|n\/a|n\.a\.|tb[adc]|none|null|por definir|s\/[fi]|#(n\/[ad]|[¡¿]?[\w/]+[!?]))$/i;
 
