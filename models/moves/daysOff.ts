@@ -3,14 +3,14 @@ import { weekOf } from '../plan/weeks';
 import type { Activity, Day, Draft, Project } from '../types';
 import type { Move, MoveContext } from './moveTypes';
 
-export const closeDay = ({ id }: Project, day: Day): Draft => ({
+export const closeDay = ({ id }: Pick<Project, 'id'>, day: Day): Draft => ({
   kind: 'project',
   targetId: id,
   set: { closeDays: [day] },
 });
 
 /** It moves nothing back. */
-export const openDay = ({ id }: Project, day: Day): Draft => ({
+export const openDay = ({ id }: Pick<Project, 'id'>, day: Day): Draft => ({
   kind: 'project',
   targetId: id,
   set: { openDays: [day] },

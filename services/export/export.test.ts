@@ -25,10 +25,7 @@ const promises = [
   ),
   promised('Set panels', 3, 4, { companyId: 'Electrical', locationId: 'East' }, { slipped: true, slippedDays: 2 }),
 ];
-const backlog = [
-  waiting('Año nuevo'),
-  waiting("'-1 level", { plannedStart: '2027-03-28', plannedFinish: '2027-03-29' }),
-];
+const backlog = [waiting('Año nuevo'), waiting("'-1 level", { days: ['2027-03-28', '2027-03-29'] })];
 const source = { setup, week: () => promises, backlog: () => backlog };
 const tablesUnder = (filter = NO_FILTER) => exportTables(i18n.t, source, [WEEK], { thisWeek: WEEK, filter });
 

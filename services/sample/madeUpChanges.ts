@@ -6,7 +6,8 @@ import { addDays, addWeeks, dayAt, firstDayOf, weekAt } from '@/models/plan/week
 import { workingDaysIn } from '@/models/plan/workingDays';
 import { Random } from './random';
 import { addShowcase } from './showcase';
-import { LEVEL, TRADES, ZONES, type Trade, type Words } from './trades';
+import type { Crew } from './stage';
+import { LEVEL, TRADES, ZONES, type Words } from './trades';
 
 export interface MadeUpPlan {
   seed: number;
@@ -21,16 +22,8 @@ export interface MadeUpPlan {
   /** New activities in each week. Re-planned misses come on top. */
   perWeek?: number;
   backlog?: number;
-  /** Adds slips, long work, misses to re-plan, foremen without accounts and a dated backlog, on top of the numbers above. */
+  /** Adds slips, long work, misses to re-plan, foremen without accounts and a lookahead, on top of the numbers above. */
   showcase?: boolean;
-}
-
-interface Crew {
-  companyId: string;
-  ownerId: string;
-  trade: Trade;
-  tasks: { title: string; wbsId: string }[];
-  tasksDone: number;
 }
 
 type Stretch = Span & { week: Week; ownerId: string };
@@ -143,6 +136,6 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
   }
   for (let number = 0; number < backlog; number++)
     make(today, moves.create(random.id(), newWork(crews[number % crews.length])));
-  if (plan.showcase) addShowcase({ project, today, weeks, random, crews, newWork, make });
+  if (plan.showcase) addShowcase({ project, today, weeks, random, crews, locationIds, say, newWork, make });
   return changes;
 }

@@ -4,28 +4,17 @@ import { runFrom } from '@/models/moves/layDays';
 import { daysOfSpan } from '@/models/plan/days';
 import { addDays, addWeeks, firstDayOf, weekOf } from '@/models/plan/weeks';
 import { addWorkingDays, workingDaysIn } from '@/models/plan/workingDays';
-import type { Activity, Calendar, Day, Draft, Reason, Span, Week } from '@/models/types';
-import type { Random } from './random';
-
-export interface Stage<Crew extends { companyId: string; ownerId: string }> {
-  project: Calendar;
-  today: Day;
-  /** Weeks of history, this one included. */
-  weeks: number;
-  random: Random;
-  crews: readonly Crew[];
-  newWork(crew: Crew): moves.Details;
-  /** Adds a change made on that day. */
-  make(day: Day, draft: Draft | null): void;
-}
+import type { Activity, Day, Reason, Span, Week } from '@/models/types';
+import { addLookahead } from './lookahead';
+import type { Crew, Stage } from './stage';
 
 const FOREMEN = ['Oscar Hale', 'Rosa Blanco'];
 const RAIN: Reason = { category: 'weather' };
 
 const between = (plannedStart: Day, plannedFinish = plannedStart): Span => ({ plannedStart, plannedFinish });
 
-/** Adds to a made-up plan one of each thing that a board can show, and a backlog with dates for the next meeting. */
-export function addShowcase<Crew extends { companyId: string; ownerId: string }>(stage: Stage<Crew>): void {
+/** Adds to a made-up plan one of each thing that a board can show, and the weeks ahead. */
+export function addShowcase(stage: Stage): void {
   const { project, today, weeks, random, newWork, make } = stage;
   const thisWeek = weekOf(today, project);
   const lastWeek = addWeeks(thisWeek, -1);
@@ -49,7 +38,11 @@ export function addShowcase<Crew extends { companyId: string; ownerId: string }>
   function promise(span: Span, on?: Day): Activity & { committedWeek: Week } {
     const crew = nextCrew();
     const week = weekOf(span.plannedStart, project);
-    const draft = moves.create(random.id(), newWork(crew), { week, ...span, ownerId: crew.ownerId });
+    const draft = moves.create(random.id(), newWork(crew), {
+      week,
+      days: daysOfSpan(span, project),
+      ownerId: crew.ownerId,
+    });
     make(on ?? meetingFor(week), draft);
     return { ...blankActivity(draft.targetId), ...draft.set, committedWeek: week };
   }
@@ -88,11 +81,5 @@ export function addShowcase<Crew extends { companyId: string; ownerId: string }>
     if (back % 2 > 0) make(afterwards, moves.complete(promise(between(due), afterwards), week));
   }
 
-  for (let number = 0; number < 24; number++) {
-    const start = addWorkingDays(today, 1 + Math.floor(number ** 1.4 / 3), project);
-    make(
-      today,
-      moves.create(random.id(), { ...newWork(nextCrew()), days: runFrom(start, random.between(1, 4), project) }),
-    );
-  }
+  addLookahead({ ...stage, crews });
 }
