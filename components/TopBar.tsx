@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSignOut } from '@/components/account/useSignOut';
 import { LeaveProject } from '@/components/setup/LeaveProject';
+import { RecentChanges } from '@/components/sync/RecentChanges';
 import { IconButton, Row, Sheet, Text, View } from '@/components/ui';
 import { colors, size, space } from '@/constants/theme';
 import { useUser } from '@/hooks/useAccount';
@@ -15,7 +16,7 @@ interface Props {
   title: string;
   /** A back button in place of the menu. */
   back?: boolean;
-  /** Adds "Leave project" to the menu. Only where a project's plan is open. */
+  /** Adds "Recent changes" and "Leave project" to the menu. Only where a project's plan is open. */
   inProject?: boolean;
   /** The right-hand side, for the state of the connection. */
   children?: ReactNode;
@@ -27,7 +28,7 @@ export function TopBar({ title, back, inProject, children }: Props): ReactElemen
   const { top, left, right } = useSafeAreaInsets();
   const wide = useIsWide();
   const sideWidth = !children ? size.target : wide ? 280 : 104;
-  const [menuOpen, setMenuOpen] = useState(false);
+  const [sheet, setSheet] = useState<'menu' | 'recent' | null>(null);
 
   return (
     <View role="banner" style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
@@ -36,7 +37,7 @@ export function TopBar({ title, back, inProject, children }: Props): ReactElemen
           {back ? (
             <IconButton icon="arrow-back-outline" label={t('common.back')} onPress={navigation.goBack} />
           ) : (
-            <IconButton icon="menu-outline" label={t('account.menu')} onPress={() => setMenuOpen(true)} />
+            <IconButton icon="menu-outline" label={t('account.menu')} onPress={() => setSheet('menu')} />
           )}
         </View>
         <Text role="heading" aria-level={1} bold numberOfLines={2} style={styles.title}>
@@ -46,12 +47,21 @@ export function TopBar({ title, back, inProject, children }: Props): ReactElemen
           <View style={[styles.side, styles.end, { minWidth: sideWidth }]}>{children}</View>
         </View>
       </View>
-      {menuOpen && <Menu inProject={inProject} onClose={() => setMenuOpen(false)} />}
+      {sheet === 'menu' && (
+        <Menu inProject={inProject} onRecent={() => setSheet('recent')} onClose={() => setSheet(null)} />
+      )}
+      {sheet === 'recent' && <RecentChanges onClose={() => setSheet(null)} />}
     </View>
   );
 }
 
-function Menu({ inProject, onClose }: { inProject?: boolean; onClose: () => void }): ReactElement {
+interface MenuProps {
+  inProject?: boolean;
+  onRecent: () => void;
+  onClose: () => void;
+}
+
+function Menu({ inProject, onRecent, onClose }: MenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
@@ -64,6 +74,7 @@ function Menu({ inProject, onClose }: { inProject?: boolean; onClose: () => void
   return (
     <Sheet title={user.displayName} onClose={onClose}>
       <View>
+        {inProject && <Row icon="arrow-undo-outline" label={t('sync.recent.title')} onPress={onRecent} />}
         <Row
           icon="albums-outline"
           label={t('account.projects.title')}

@@ -35,11 +35,21 @@ declare global {
   }
 }
 
+/** A card that is opened by its address closes onto the board of its own week. */
+function withBoardBehindCard(state: ReturnType<typeof getStateFromPath>): typeof state {
+  const [tabs, card] = state?.routes.at(-1)?.state?.routes ?? [];
+  const { week } = (card?.params ?? {}) as { week?: Week };
+  if (card?.name === 'Activity' && week)
+    Object.assign(tabs, { state: { routes: [{ name: 'Board', params: { week } }] } });
+  return state;
+}
+
 export const linking: LinkingOptions<RootParams> = {
   prefixes: ['weekboard://'],
   getInitialURL: askedLink,
   // A phone hands over the whole link, fragment and all.
-  getStateFromPath: (path, options) => getStateFromPath(path.replace(/\/join\/?#/, '/join/'), options),
+  getStateFromPath: (path, options) =>
+    withBoardBehindCard(getStateFromPath(path.replace(/\/join\/?#/, '/join/'), options)),
   config: {
     path: 'app',
     initialRouteName: 'Projects',

@@ -92,7 +92,9 @@ export function useCommitments(): Commitments {
     isFiltered: filterSize(filter) > 0,
     showAll() {
       choose('filter', NO_FILTER);
-      if (view === 'week') setScope(widestScope(member));
+      // The huddle lists a task once, and My week each of its promises.
+      sync.setPreference(PREFERENCES.view, 'week');
+      setScope(widestScope(member));
     },
   };
 }

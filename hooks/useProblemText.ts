@@ -14,6 +14,7 @@ const FIELD_LIMITS: Record<string, number | undefined> = {
   name: LIMITS.name,
   code: LIMITS.code,
   weekStartDay: 6,
+  plannedFinish: LIMITS.daysPerTask,
 };
 const PLAN_LIMITS: Partial<Record<ProblemCode, number>> = {
   too_deep: LIMITS.locationDepth,
@@ -25,7 +26,8 @@ const ruleOf = (field: string | undefined): (typeof FIELD_RULES)[DetailField] | 
   FIELD_RULES[field as DetailField];
 
 /** The schemas call `2.5` and `30 February` just invalid; the message says what the field takes. */
-function wordingOf({ code, field }: Problem): ProblemCode | 'invalid_date' | 'no_working_day' {
+function wordingOf({ code, field }: Problem): ProblemCode | 'invalid_date' | 'no_working_day' | 'too_many_days' {
+  if (code === 'out_of_range' && field === 'plannedFinish') return 'too_many_days';
   if (field === 'workingDays') return 'no_working_day';
   if (code === 'invalid' && ruleOf(field)?.type.includes('integer')) return 'out_of_range';
   if (code === 'invalid' && (field === 'plannedStart' || field === 'plannedFinish')) return 'invalid_date';

@@ -7,6 +7,7 @@ import { ReasonPickerHost } from '@/components/activity/ReasonPicker';
 import { BreakdownBoundary } from '@/components/BreakdownBoundary';
 import { ProjectHeader } from '@/components/sync/ProjectHeader';
 import { ProjectProvider } from '@/components/sync/ProjectProvider';
+import { UndoKey } from '@/components/sync/UndoKey';
 import { TabBar } from '@/components/TabBar';
 import type { ProjectParams, RootParams, TabParams } from '@/config/routes';
 import { useNeedsReasonCount } from '@/hooks/useCommitments';
@@ -84,6 +85,7 @@ export function ProjectLayout({ route }: NativeStackScreenProps<RootParams, 'Pro
         />
       </Stack.Navigator>
       <ReasonPickerHost />
+      <UndoKey />
       <ActivityPreloader />
     </ProjectProvider>
   );

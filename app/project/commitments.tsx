@@ -36,7 +36,7 @@ export function CommitmentsScreen(): ReactElement {
     <SectionList
       sections={sections}
       keyExtractor={commitmentKey}
-      renderItem={({ item }) => <CommitmentRow {...item} onMark={hold} />}
+      renderItem={({ item }) => <CommitmentRow {...item} onMark={hold} namesWeek={view === 'huddle'} />}
       renderSectionHeader={({ section }) => <AgendaHeading section={section} />}
       stickySectionHeadersEnabled={false}
       initialNumToRender={Math.ceil(height / rowHeight)}

@@ -1,7 +1,7 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Button, Icon, Sheet, Text, TextField, Touchable, View } from '@/components/ui';
+import { Button, hideToast, Icon, Sheet, Text, TextField, Touchable, View } from '@/components/ui';
 import { colors, LARGE_TEXT, radius, space, tones } from '@/constants/theme';
 import { useProblemText } from '@/hooks/useProblemText';
 import { type OpenReasonQuestion, useReasonQuestion } from '@/hooks/useReasonQuestion';
@@ -24,6 +24,8 @@ function ReasonPicker({ title, heading, given, accept, skip, close }: OpenReason
   const { t } = useTranslation();
   const problemText = useProblemText();
   const [typed, setTyped] = useState(given?.note ?? '');
+  // The last action's toast would read as part of this question.
+  useLayoutEffect(() => hideToast(), []);
   const saving = useRef(false);
   const note = cleanText(typed) || null;
   const [problem] = draftProblems({ kind: 'activity', set: {}, reason: { category: 'other', note } });

@@ -11,13 +11,15 @@ export interface HistoryLine {
 
 const MARKINGS = { complete: 'complete', incomplete: 'incomplete', committed: 'reopened' } as const;
 
-/** Null for a status that the line about the move already tells. */
+/** Null for a status or a date that another line about the move already tells. */
 function sentence(t: TFunction, text: FieldText, event: HistoryEvent, edit: FieldEdit): string | null {
   const values = {
     field: text.name(edit.field),
     from: text.value(edit.field, edit.from),
     to: text.value(edit.field, edit.to),
   };
+  const isDate = edit.field === 'plannedStart' || edit.field === 'plannedFinish';
+  if (isDate && event.edits.some(({ field }) => field === 'days')) return null;
   if (edit.field === 'created') return t('activity.history.created', values);
   if (edit.field === 'undone') return t('activity.history.undid', { at: values.to });
   if (edit.field === 'deleted') return t(edit.to === 'true' ? 'activity.history.deleted' : 'activity.history.restored');

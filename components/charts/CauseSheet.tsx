@@ -8,17 +8,16 @@ import { useWording } from '@/hooks/useWording';
 import type { Cause } from '@/models/insights/report';
 import { byDueDate, commitmentKey } from '@/models/ppc/commitments';
 
-import { type CauseKind, causeShares } from './insightsWording';
+import { causeShares } from './insightsWording';
 
 interface Props {
   title: string;
-  kind: CauseKind;
   cause: Cause;
   onClose(): void;
 }
 
 /** Every company and location behind a reason, then its promises, latest first. */
-export function CauseSheet({ title, kind, cause, onClose }: Props): ReactElement {
+export function CauseSheet({ title, cause, onClose }: Props): ReactElement {
   const wording = useWording();
   const shares = causeShares(wording, cause);
   return (
@@ -26,16 +25,7 @@ export function CauseSheet({ title, kind, cause, onClose }: Props): ReactElement
       <FlatList
         data={[...cause.commitments].sort((a, b) => byDueDate(b, a))}
         keyExtractor={commitmentKey}
-        renderItem={({ item }) => (
-          <>
-            <CommitmentRow {...item} />
-            {kind === 'slips' && item.promise.slipReason?.note ? (
-              <Text variant="small" secondary style={styles.note}>
-                {item.promise.slipReason.note}
-              </Text>
-            ) : null}
-          </>
-        )}
+        renderItem={({ item }) => <CommitmentRow {...item} />}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.shares}>
@@ -57,7 +47,6 @@ export function CauseSheet({ title, kind, cause, onClose }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: space.md, paddingBottom: space.md },
   list: { padding: 2 },
   shares: { gap: space.sm, paddingBottom: space.md },
 });

@@ -76,7 +76,6 @@ export function ReasonBars({ kind, causes, style }: Props): ReactElement {
       {opened && (
         <CauseSheet
           title={t(`insights.${kind}.sheet`, { reason: counted(opened) })}
-          kind={kind}
           cause={opened}
           onClose={() => setOpenCategory(undefined)}
         />

@@ -15,13 +15,17 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { type Commitment, missReasonOf } from '@/models/ppc/promises';
 import { companyOf, locationPath, memberOf } from '@/models/plan/setup';
 
+import { WeekMarked } from './WeekMarked';
+
 interface Props extends Commitment {
   /** Called as one of the row's buttons is pressed. Without it the row has no buttons. */
   onMark?: (commitment: Commitment) => void;
+  /** For a list whose headings do not say which week a row is of. */
+  namesWeek?: boolean;
 }
 
 /** One promise in a list. Takes the commitment's parts as props, so an edit redraws only its own row. */
-export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment }: Props): ReactElement {
+export const CommitmentRow = memo(function CommitmentRow({ onMark, namesWeek, ...commitment }: Props): ReactElement {
   const { activity, promise, movedOn } = commitment;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -80,6 +84,7 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, ...commitment
               {reason.note ? ` · ${reason.note}` : ''}
             </Text>
           )}
+          {namesWeek && <WeekMarked commitment={commitment} />}
         </Touchable>
         {onMark && (
           <MarkButtons

@@ -69,7 +69,8 @@ export function useChangeText(): (change: Change, inFull: boolean) => ChangeText
   function actions(change: Change, inFull: boolean): string[] {
     if (change.undoes) return [t('sync.change.undone')];
     if ('deleted' in change.set) return [t(change.set.deleted ? 'sync.change.deleted' : 'sync.change.restored')];
-    const isNew = !change.rev && change.kind !== 'project' && firstFor(change.targetId)?.id === change.id;
+    const isFirst = !change.rev && change.kind !== 'project' && firstFor(change.targetId)?.id === change.id;
+    const isNew = change.creates ?? isFirst;
     const added = isNew ? [t('sync.change.created')] : [];
     if (change.kind === 'activity') return [...added, ...activityActions(change, isNew, inFull)];
     return [...added, ...(isNew && !inFull ? [] : fields(change.set))];

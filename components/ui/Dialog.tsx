@@ -9,6 +9,7 @@ import { Row } from './Row';
 import type { Option } from './Select';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { hideToast } from './Toast';
 
 export interface Choice<T> extends Option<T> {
   detail?: string;
@@ -34,6 +35,8 @@ let lastId = 0;
 
 /** Asks the user to pick one option. Resolves to null when they cancel. */
 export function choose<const T>(question: Question<T>): Promise<T | null> {
+  // The last action's toast would read as part of this question.
+  hideToast();
   return new Promise((resolve) => {
     const id = ++lastId;
     const answer = (value: unknown): void => {

@@ -3,7 +3,7 @@ import { type ActivitySeed, signIn, type TestProject } from '../support';
 
 export const sheet = (page: Page, title: string) => page.getByRole('dialog', { name: title, exact: true });
 
-export const button = (within: Pick<Page, 'getByRole'>, name: string) =>
+export const button = (within: Pick<Page, 'getByRole'>, name: string | RegExp) =>
   within.getByRole('button', { name, exact: true });
 
 export const field = (within: Pick<Page, 'getByLabel'>, name: string) => within.getByLabel(name, { exact: true });

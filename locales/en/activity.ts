@@ -70,6 +70,7 @@ export default {
     not_saved: 'Not saved: this device could not store the change. Free some space and try again',
     read_only: 'Not saved: the plan is read-only until the subscription is renewed',
     week_closed: 'That week has ended. Only a planner can change its result',
+    too_many_days: 'An activity can span at most {{limit, number}} days',
   },
   action: {
     commit: 'Commit',

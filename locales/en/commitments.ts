@@ -21,4 +21,7 @@ export default {
   listMarked_one: 'This list is marked. Another promise is still open this week.',
   listMarked_other: 'This list is marked. {{count, number}} other promises are still open this week.',
   allMarked: 'Everything is marked. Nothing is left to close out.',
+  forThisWeek: 'This marks this week.',
+  forWeek: 'This marks {{week}}.',
+  otherWeek: '{{week}} still needs a reason.',
 };

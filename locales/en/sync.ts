@@ -187,4 +187,11 @@ export default {
       weekEnded: 'That week has ended and has its result. Only a planner can change it.',
     },
   },
+  recent: {
+    title: 'Recent changes',
+    none: 'Nothing to undo',
+    help: 'What you change on this device can be undone here for ten minutes.',
+    covered: 'Undo your later change first',
+    undone: 'Undone: {{words}}',
+  },
 };

@@ -72,6 +72,7 @@ export default {
     not_saved: 'No se guardó: este dispositivo no pudo almacenar el cambio. Libera espacio y reinténtalo',
     read_only: 'No se guardó: el plan es de solo lectura hasta que se renueve la suscripción',
     week_closed: 'Esa semana ha terminado. Solo un planificador puede cambiar su resultado',
+    too_many_days: 'Una actividad puede abarcar como máximo {{limit, number}} días',
   },
   action: {
     commit: 'Comprometer',

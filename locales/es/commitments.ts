@@ -23,4 +23,7 @@ export default {
   listMarked_one: 'Esta lista está marcada. Queda otro compromiso abierto esta semana.',
   listMarked_other: 'Esta lista está marcada. Quedan otros {{count, number}} compromisos abiertos esta semana.',
   allMarked: 'Todo está marcado. No queda nada por cerrar.',
+  forThisWeek: 'Se marca esta semana.',
+  forWeek: 'Se marca {{week}}.',
+  otherWeek: 'Falta la causa de {{week}}.',
 } satisfies typeof en;

@@ -193,4 +193,11 @@ export default {
       weekEnded: 'Esa semana terminó y ya tiene su resultado. Solo un planificador puede cambiarlo.',
     },
   },
+  recent: {
+    title: 'Cambios recientes',
+    none: 'No hay nada que deshacer',
+    help: 'Lo que cambies en este dispositivo se puede deshacer aquí durante diez minutos.',
+    covered: 'Deshaz antes tu cambio posterior',
+    undone: 'Deshecho: {{words}}',
+  },
 } satisfies typeof en;

@@ -51,7 +51,7 @@ describe('the agenda', () => {
       promised('Long', 0, 4),
       promised('B', 2),
       promised('A', 2),
-      promised('Withdrawn', 2, 2, { committedWeek: null }, { withdrawn: true }),
+      promised('Withdrawn', 2, 2, { committedWeek: null }, { withdrawn: true, left: true }),
       inWeek('Months ago', OLDER),
       inWeek('Forgotten', LAST),
       inWeek('Closed', LAST, { outcome: 'complete' }),
@@ -73,7 +73,7 @@ describe('the agenda', () => {
   });
 
   it('asks for a reason in the running week too, where a result was taken back after the work had left', () => {
-    const left = promised('Left', 2, 2, { committedWeek: null }, { resultCleared: true });
+    const left = promised('Left', 2, 2, { committedWeek: null }, { left: true, cutFrom: 1 });
     const cut = promised('Cut short', 2, 2, {}, { cutShort: { category: 'weather' } });
     expect(outline([left, cut])).toEqual([
       [WEEK, 'Left'],
@@ -128,6 +128,16 @@ describe('the huddle', () => {
       ['Concrete', 'Forgotten', 'Late', 'Done today'],
       ['Electrical', 'Spans today'],
     ]);
+  });
+
+  it('lists a carried task once, for this week, and counts its unmarked week as left out', () => {
+    const now = promised('Carried', 2);
+    const plan = planOf([
+      { ...now, promises: [...inWeek('Carried', LAST, { enteredIn: LAST }).promises, ...now.promises] },
+    ]);
+    const sections = huddleOf(plan, query, new Map());
+    expect(sections).toMatchObject([{ data: [{ promise: { week: WEEK } }] }]);
+    expect(leftElsewhere(plan, query, sections).needingReason).toBe(1);
   });
 
   it('takes the filter, as the agenda does, and counts what that hides', () => {

@@ -136,7 +136,10 @@ export function agendaOf(plan: WeekLists, query: AgendaQuery, held: Held): Agend
   return sections.filter(({ data }) => data.length > 0);
 }
 
-/** Each company's overdue work and today's, in the order of the lanes. Today's stays listed once it is marked. */
+/**
+ * Each company's overdue work and today's, in the order of the lanes. Today's stays listed once it is marked. A task is
+ * listed once, with its latest promise.
+ */
 export function huddleOf(plan: WeekLists, query: AgendaQuery, held: Held): AgendaSection[] {
   const { today, setup } = query;
   const [isDue, isMarked] = [isListedUnder('due', held), isListedUnder('marked', held)];
@@ -145,7 +148,9 @@ export function huddleOf(plan: WeekLists, query: AgendaQuery, held: Held): Agend
     ...rowsNeedingReason(plan, query, held).flatMap(({ data }) => data),
     ...begun.filter((each) => isDue(each) || (isMarked(each) && each.promise.plannedFinish >= today)),
   ];
-  const byCompany = groupBy(rows, ({ promise }) => promise.companyId);
+  const latest = new Map(rows.map((row) => [row.activity.id, row]));
+  const once = rows.filter((row) => latest.get(row.activity.id) === row);
+  const byCompany = groupBy(once, ({ promise }) => promise.companyId);
   return inLaneOrder(setup.companies).flatMap(({ id }) => {
     const data = byCompany.get(id);
     return data ? { kind: 'company', key: id, companyId: id, data } : [];

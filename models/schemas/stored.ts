@@ -24,6 +24,18 @@ export const storedSchemas = {
     rights: Type.Optional(Text),
   }),
   storedPreference: Type.Object({ value: Type.Optional(Type.Unknown()) }),
+  /** One action of the user's, kept while it can be undone. Its Undo is checked like any edit when it is made. */
+  storedRecentEdit: Type.Object({
+    at: Count,
+    /** What the screen said of it. */
+    words: Type.Optional(Text),
+    first: Type.Optional(Type.Object({ id: Text, kind: Text, targetId: Text, set: Type.Object({}) })),
+    undo: Type.Array(Type.Object({ targetId: Text, undoes: Text })),
+    /** The earlier changes that it undid or discarded. */
+    takesBack: Type.Array(Text),
+    /** The results that it gave, by activity and week. With `keptOutcome` it changed only the reason. */
+    results: Type.Record(Text, Type.Object({ result: Text, keptOutcome: Type.Boolean() })),
+  }),
   /** The server had all of these by this cursor. */
   storedKept: Type.Object({ cursor: Rev, entries: Type.Array(storedEntry) }),
   /** Names a snapshot's chunks, with the weeks that each holds. Writing it is the one step that makes them the snapshot. */

@@ -19,6 +19,8 @@ export interface ProjectKeys {
   refusals: string;
   /** Accepted changes, in case the server is restored from a backup. */
   accepted: string;
+  /** The user's actions that can still be undone. */
+  recent: string;
   snapshot: string;
   preferences: string;
   /** Holds one key, `removed` or `forgotten`, while the server does not have this user in the project. */
@@ -34,6 +36,7 @@ export function projectKeys(server: string, userId: string, projectId: string): 
     unfinished: folder('unfinished'),
     refusals: folder('refusal'),
     accepted: folder('kept'),
+    recent: folder('recent'),
     snapshot: folder('snapshot'),
     preferences: folder('preference'),
     absence: folder('absence'),

@@ -8,9 +8,12 @@ export interface ProjectSync {
   readonly state: StoreApi<ProjectState>;
   /** Loads the plan, `week` first, downloads it if need be, and keeps it current until the returned function is called. */
   open(week?: Week): () => void;
-  /** Checks the drafts and queues all or none, even if the app is killed. Resolves once they are stored and part of the plan. */
-  edit(drafts: readonly Draft[]): Promise<EditResult>;
-  /** The exact Undo of the user's own recent edit that gave that week's result, while this run of the app knows it. */
+  /**
+   * Checks the drafts and queues all or none, even if the app is killed. Resolves once they are stored and part of the
+   * plan. `describe` is called then, for the list of recent edits.
+   */
+  edit(drafts: readonly Draft[], describe?: () => string): Promise<EditResult>;
+  /** The exact Undo of the user's own recent edit that gave that week's result. */
   undoOf(activityId: string, week: Week): Draft[] | undefined;
   newId(): string;
   /** The device's time, corrected by the error measured at the last sync. */

@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import { UNDO_WITHIN_MS } from '@/models/changes/undone';
 import type { LiveDifference } from '@/models/packed/messages';
 import { needsUsage } from '@/models/plan/usage';
 import type { Draft, HistoryEvent, Instant, Week } from '@/models/types';
@@ -66,6 +67,10 @@ export class DeviceProject implements ProjectSync {
         this.loop.nudge();
         return this.state.getState();
       },
+      remember: (edit) => {
+        view.recent.note(edit);
+        view.showRecentEdits();
+      },
     });
   }
 
@@ -110,6 +115,7 @@ export class DeviceProject implements ProjectSync {
         await Promise.all([
           snapshot.readSyncedAt(),
           view.preferences.loadOnce(data.listing),
+          data.recent.refresh(data.listing, this.now() - UNDO_WITHIN_MS),
           this.isOpen && snapshot.load(week),
         ]);
         if (!this.isOpen) return;
@@ -126,13 +132,13 @@ export class DeviceProject implements ProjectSync {
     view.publish();
   }
 
-  edit(drafts: readonly Draft[]): Promise<EditResult> {
-    return this.editor.edit(drafts, this.now());
+  edit(drafts: readonly Draft[], describe?: () => string): Promise<EditResult> {
+    return this.editor.edit(drafts, this.now(), describe);
   }
 
   undoOf(activityId: string, week: Week): Draft[] | undefined {
     const activity = this.state.getState().plan?.activity(activityId);
-    return activity && this.editor.recent.undoOf(activity, week, this.now());
+    return activity && this.view.recent.undoOf(activity, week, this.now());
   }
 
   newId(): string {
@@ -185,6 +191,10 @@ export class DeviceProject implements ProjectSync {
     await this.amendQueue(changeIds, (items) => {
       const discardable = items.filter(({ state }) => this.data.absence || state !== 'pending');
       const ids = new Set<unknown>(discardable.map(({ change }) => change.id));
+      this.view.recent.noteDiscarded(
+        discardable.map(({ change }) => change.id),
+        this.now(),
+      );
       const undos = this.data.items().filter(({ change }) => ids.has(change.undoes));
       return this.data.queue.remove([...undos, ...discardable].map(({ entry }) => entry));
     });

@@ -2,6 +2,7 @@ import type { Change, Instant } from '@/models/types';
 import { AcceptedStore } from '../storage/acceptedStore';
 import { keysUnder, projectKeys, type ProjectKeys } from '../storage/keys';
 import { nameOf, QueueStore } from '../storage/queueStore';
+import { RecentStore } from '../storage/recentStore';
 import { ScopedStorage } from '../storage/scopedStorage';
 import { SnapshotStore } from '../storage/snapshotStore';
 import { classify, type QueuedEntry } from './queue/queueItems';
@@ -17,6 +18,7 @@ export class ProjectData {
   readonly storage: ScopedStorage;
   readonly queue: QueueStore;
   readonly accepted: AcceptedStore;
+  readonly recent: RecentStore;
   readonly snapshot: Snapshot;
   /** The project's keys at the last refresh. */
   listing: readonly string[] = [];
@@ -31,6 +33,7 @@ export class ProjectData {
     this.storage = new ScopedStorage(env.storage, this.keys.root);
     this.queue = new QueueStore(this.storage, this.keys);
     this.accepted = new AcceptedStore(this.storage, this.keys);
+    this.recent = new RecentStore(this.storage, this.keys.recent);
     this.snapshot = new Snapshot(new SnapshotStore(this.storage, this.keys.snapshot), env);
   }
 
@@ -76,7 +79,7 @@ export class ProjectData {
     const before = this.absence;
     if (absence === before) return;
     this.absence = absence;
-    if (absence === 'removed') await this.snapshot.remove();
+    if (absence === 'removed') await this.removeCopy();
     if (before) await this.storage.remove([this.keys.absence + before]);
     if (absence) await this.storage.write(this.keys.absence + absence, '1');
   }
@@ -91,6 +94,12 @@ export class ProjectData {
 
   /** Works after `stop` too, since sign-out stops first. */
   removeSnapshot(): Promise<void> {
-    return this.env.tabs.exclusive(`${this.keys.root}storage`, () => this.snapshot.remove());
+    return this.env.tabs.exclusive(`${this.keys.root}storage`, () => this.removeCopy());
+  }
+
+  /** Recent edits quote the plan, so they go with it. */
+  private async removeCopy(): Promise<void> {
+    await this.snapshot.remove();
+    await this.recent.clear();
   }
 }

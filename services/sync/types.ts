@@ -124,6 +124,17 @@ export type Notice =
   | { activity: Activity; conflict: Conflict }
   | { activity?: undefined; kind: SetupKind; row: SetupTarget; conflict: SetupConflict };
 
+/** One action of the user's that can still be undone. A batch is one. */
+export interface RecentEdit {
+  at: Instant;
+  /** What the screen said of it. */
+  words?: string;
+  first: Change;
+  undo: Draft[];
+  /** A later one changed the same work, and would hide the effect of this Undo. */
+  isCovered: boolean;
+}
+
 export interface ProjectState {
   /**
    * `ready` has a plan. `missing`: no snapshot here yet; see `syncing` and `pause`.
@@ -143,6 +154,8 @@ export interface ProjectState {
   pendingIds: ReadonlySet<string>;
   /** The lost changes that this user made here in the last 30 days, and has not dismissed. */
   notices: readonly Notice[];
+  /** Newest first. */
+  recent: readonly RecentEdit[];
   syncing: boolean;
   pause: Pause | null;
   /** Outlasts the signal and a restart. The plan then takes no edits. */

@@ -50,16 +50,17 @@ export function createTools({ sync, userId }: OpenProject, t: TFunction, format:
 
   const save: Save = async (drafts, { message, offer } = {}) => {
     if (drafts.length === 0) return true;
-    const result = await sync.edit(drafts);
+    const words = typeof message === 'string' ? () => message : message;
+    const result = await sync.edit(drafts, words);
     if (!result.saved) {
       refuse(problemText(t, result.problem));
-    } else if (message) {
+    } else if (words) {
       buzz(NotificationFeedbackType.Success);
       const undo = async (): Promise<void> => {
         if (await save(result.undo)) showToast({ message: t('activity.done.undone') });
       };
       const action = result.undo.length > 0 ? { label: t('common.undo'), onPress: undo } : undefined;
-      showToast({ message: typeof message === 'string' ? message : message(), action, secondAction: offer?.() });
+      showToast({ message: words(), action, secondAction: offer?.() });
     }
     return result.saved;
   };

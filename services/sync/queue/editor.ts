@@ -2,7 +2,7 @@ import type { Draft, Instant } from '@/models/types';
 import type { ProjectData } from '../projectData';
 import type { EditResult, ProjectState, SyncEnvironment } from '../types';
 import { prepareEdit } from './prepareEdit';
-import { RecentResults } from './recentResults';
+import type { MadeEdit } from './recentEdits';
 
 export interface EditorParts {
   env: SyncEnvironment;
@@ -11,27 +11,27 @@ export interface EditorParts {
   stateFor(drafts: readonly Draft[]): Promise<ProjectState>;
   /** Returns the state with the queue as it now is. */
   onQueued(): ProjectState;
+  remember(edit: MadeEdit): void;
 }
 
 /** Checks a user's edits and puts them in the queue. */
 export class Editor {
-  readonly recent = new RecentResults();
   private edits: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly parts: EditorParts) {}
 
-  edit(drafts: readonly Draft[], at: Instant): Promise<EditResult> {
+  edit(drafts: readonly Draft[], at: Instant, describe?: () => string): Promise<EditResult> {
     // One at a time, so that each is checked against those before it and no later one is stored first.
     return (this.edits = this.edits
-      .then(() => this.queue(drafts, at))
+      .then(() => this.queue(drafts, at, describe))
       .catch((error: unknown): EditResult => {
         this.parts.data.noteFailure('saving an edit', error);
         return { saved: false, problem: { code: 'not_saved' } };
       }));
   }
 
-  private async queue(drafts: readonly Draft[], at: Instant): Promise<EditResult> {
-    const { env, data, stateFor, onQueued } = this.parts;
+  private async queue(drafts: readonly Draft[], at: Instant, describe?: () => string): Promise<EditResult> {
+    const { env, data, stateFor, onQueued, remember } = this.parts;
     const { plan, absence, status } = await stateFor(drafts);
     if (absence || plan?.setup.project.subscribed === false) return { saved: false, problem: { code: 'read_only' } };
     if (!plan || status !== 'ready') return { saved: false, problem: { code: 'not_saved' } };
@@ -41,7 +41,8 @@ export class Editor {
     const before = new Map(drafts.map(({ targetId }) => [targetId, plan.activity(targetId)]));
     await data.enqueue(edit.changes, at);
     const after = onQueued().plan ?? plan;
-    this.recent.note(edit.changes, edit.undo, (id) => before.get(id), after.activity, at);
+    if (drafts.length > 0)
+      remember({ ...edit, at, words: describe?.(), before: (id) => before.get(id), after: after.activity });
     return { saved: true, undo: edit.undo };
   }
 }

@@ -6,6 +6,7 @@ import { LocalPlan } from './localPlan';
 import { noticesIn } from './notices';
 import { Preferences } from './preferences';
 import type { ProjectData } from '../projectData';
+import { RecentEdits } from '../queue/recentEdits';
 import type { ServerClock } from '../clock/serverClock';
 import type { Notice, Plan, ProjectState, QueueItem } from '../types';
 
@@ -22,6 +23,7 @@ export const UNREAD: ProjectState = {
   damagedEntries: 0,
   pendingIds: new Set(),
   notices: [],
+  recent: [],
   syncing: false,
   pause: null,
   absence: null,
@@ -42,6 +44,7 @@ export class ProjectView {
   readonly state = createStore<ProjectState>(() => UNREAD);
   readonly localPlan: LocalPlan;
   readonly preferences: Preferences;
+  readonly recent: RecentEdits;
   private openCount = 0;
   /** What to show while there is no plan. */
   private statusWithoutPlan: ReadStatus = 'opening';
@@ -52,6 +55,7 @@ export class ProjectView {
   ) {
     this.localPlan = new LocalPlan(data.snapshot.replica, data.env.userId);
     this.preferences = new Preferences(data.storage, data.keys.preferences);
+    this.recent = new RecentEdits(data.recent);
   }
 
   get isOpen(): boolean {
@@ -75,6 +79,10 @@ export class ProjectView {
   /** For what needs no new look at the data. */
   show(activity: Partial<Pick<ProjectState, 'syncing' | 'downloadedBytes'>>): void {
     this.state.setState(activity);
+  }
+
+  showRecentEdits(): void {
+    this.state.setState(({ queue }) => ({ recent: this.recentEdits(queue) }));
   }
 
   /** Never throws: a fault here must not stop the queue from being sent. */
@@ -106,6 +114,7 @@ export class ProjectView {
       damagedEntries: this.data.queue.damaged.size,
       pendingIds: queue === old.queue ? old.pendingIds : new Set(pending.map(({ targetId }) => targetId)),
       notices: keepIfSame(old.notices, this.notices(plan), shallow),
+      recent: this.recentEdits(queue),
       syncedAt: snapshot.stored ? snapshot.syncedAt : null,
       history: snapshot.history,
       preferences: this.preferences.values,
@@ -124,6 +133,15 @@ export class ProjectView {
     const { replica, stored } = this.data.snapshot;
     if (!this.isOpen) return Boolean(old.plan && stored);
     return Boolean(old.plan ?? (replica.cursor && replica.isLoaded));
+  }
+
+  private recentEdits(queue: readonly QueueItem[]): ProjectState['recent'] {
+    const refused = queue.filter(({ state }) => state !== 'pending').map(({ change }) => change.id);
+    return keepIfSame(
+      this.state.getState().recent,
+      this.recent.list(this.clock.now(), refused),
+      (a, b) => a.first === b.first && a.undo.length === b.undo.length && a.isCovered === b.isCovered,
+    );
   }
 
   private dismissed(): string[] {
