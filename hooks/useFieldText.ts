@@ -2,12 +2,13 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 
 import en from '@/locales/en/activity';
-import { companyOf, locationPath, memberOf, rowOf } from '@/models/plan/setup';
+import { companyOf, constraintOf, locationPath, memberOf, rowOf } from '@/models/plan/setup';
 import type { ReasonCategory, Setup, Status, Week } from '@/models/types';
 import { firstDayOf, isDay, lastDayOf } from '@/models/plan/weeks';
+import type { ActivityOf } from '@/models/waiting/links';
 
 import { type Format, useFormat } from './useFormat';
-import { useSetup } from './useProject';
+import { useOpenProject, useSetup } from './useProject';
 import { useTranslation } from './useTranslation';
 
 type Value = string | number | boolean | readonly (number | string)[] | null | undefined;
@@ -27,7 +28,7 @@ export function fieldName(t: TFunction, field = 'other'): string {
   return t(`activity.field.${Object.keys(en.field).includes(field) ? (field as keyof typeof en.field) : 'other'}`);
 }
 
-export function fieldText(t: TFunction, format: Format, setup: Setup): FieldText {
+export function fieldText(t: TFunction, format: Format, setup: Setup, activityOf?: ActivityOf): FieldText {
   const weekDates = (week: Week): string =>
     format.range(firstDayOf(week, setup.project), lastDayOf(week, setup.project));
   const week = (label: Week): string => t('activity.weekLabel', { dates: weekDates(label), number: label.slice(-2) });
@@ -46,9 +47,18 @@ export function fieldText(t: TFunction, format: Format, setup: Setup): FieldText
       }
       case 'ownerId':
         return memberOf(setup, text)?.displayName;
+      case 'attach':
+      case 'detach':
+        return text
+          .split(',')
+          .map((id) => constraintOf(setup, id)?.name ?? activityOf?.(id)?.title ?? t('activity.unknown'))
+          .join(', ');
+      case 'neededBy':
       case 'plannedStart':
       case 'plannedFinish':
         return isDay(text) ? format.day(text) : text;
+      case 'closeDays':
+      case 'openDays':
       case 'days':
         return format.days(text.split(','));
       case 'committedWeek':
@@ -56,6 +66,7 @@ export function fieldText(t: TFunction, format: Format, setup: Setup): FieldText
         return week(text);
       case 'status':
         return t(`common.status.${text as Status}`);
+      case 'category':
       case 'reason':
       case 'slipReason':
         return t(`common.reason.${text as ReasonCategory}`);
@@ -72,6 +83,7 @@ export function fieldText(t: TFunction, format: Format, setup: Setup): FieldText
         return format.instant(Date.parse(text), setup.project.timeZone);
       case 'continues':
         return t('activity.yes');
+      case 'cleared':
       case 'deleted':
         return t(text === 'true' ? 'activity.yes' : 'activity.no');
       default:
@@ -96,5 +108,9 @@ export function useFieldText(): FieldText {
   const { t } = useTranslation();
   const format = useFormat();
   const setup = useSetup();
-  return useMemo(() => fieldText(t, format, setup), [t, format, setup]);
+  const { sync } = useOpenProject();
+  return useMemo(
+    () => fieldText(t, format, setup, (id) => sync.state.getState().plan?.activity(id)),
+    [t, format, setup, sync],
+  );
 }

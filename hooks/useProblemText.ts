@@ -12,6 +12,7 @@ const FIELD_LIMITS: Record<string, number | undefined> = {
   ...Object.fromEntries(Object.entries(FIELD_RULES).map(([field, rule]) => [field, rule.maxLength ?? rule.maximum])),
   note: LIMITS.longText,
   name: LIMITS.name,
+  responsible: LIMITS.name,
   code: LIMITS.code,
   weekStartDay: 6,
   plannedFinish: LIMITS.daysPerTask,
@@ -19,15 +20,19 @@ const FIELD_LIMITS: Record<string, number | undefined> = {
 const PLAN_LIMITS: Partial<Record<ProblemCode, number>> = {
   too_deep: LIMITS.locationDepth,
   too_many_activities: LIMITS.activitiesPerProject,
+  too_many_links: LIMITS.linksPerTask,
   too_many_rows: LIMITS.rowsPerList,
 };
 
 const ruleOf = (field: string | undefined): (typeof FIELD_RULES)[DetailField] | undefined =>
   FIELD_RULES[field as DetailField];
 
+type Particular = 'invalid_date' | 'no_working_day' | 'too_many_days' | 'day_closed';
+
 /** The schemas call `2.5` and `30 February` just invalid; the message says what the field takes. */
-function wordingOf({ code, field }: Problem): ProblemCode | 'invalid_date' | 'no_working_day' | 'too_many_days' {
+function wordingOf({ code, field }: Problem): ProblemCode | Particular {
   if (code === 'out_of_range' && field === 'plannedFinish') return 'too_many_days';
+  if (code === 'week_closed' && (field === 'closeDays' || field === 'openDays')) return 'day_closed';
   if (field === 'workingDays') return 'no_working_day';
   if (code === 'invalid' && ruleOf(field)?.type.includes('integer')) return 'out_of_range';
   if (code === 'invalid' && (field === 'plannedStart' || field === 'plannedFinish')) return 'invalid_date';
@@ -41,6 +46,7 @@ export function problemText(t: TFunction, problem: Problem, label = fieldName(t,
     field: label,
     least: ruleOf(problem.field)?.minimum ?? 0,
     limit,
+    titles: problem.titles?.join(' → ') ?? '',
   });
 }
 

@@ -1,11 +1,13 @@
 import type { TFunction } from 'i18next';
 
 import { type Choice, choose, confirm, type IconName } from '@/components/ui';
+import { someNames } from '@/components/waiting/wording';
 import type { LeaveChoice, MoveContext, OwnerAnswer } from '@/models/moves/moveTypes';
 import { defaultOwnerId, ownersFor } from '@/models/plan/owners';
 import { canEditWorkOf } from '@/models/plan/rights';
 import { companyOf, memberOf } from '@/models/plan/setup';
-import type { Activity } from '@/models/types';
+import type { Activity, Setup } from '@/models/types';
+import { openConstraintsOf } from '@/models/waiting/constraints';
 
 /** Offers only those who can mark all of the work, and for several companies each one's own foreman first. */
 export function askOwner(
@@ -74,6 +76,20 @@ export function askAgain(t: TFunction, about: readonly Activity[], toBacklog: bo
     title: t('moves.again.title'),
     message: t('moves.again.message', { count: about.length, title: about[0].title }),
     confirmLabel: t(toBacklog ? 'activity.place.moveToBacklog' : 'moves.again.confirm'),
+  });
+}
+
+/** Before work is promised that waits for a constraint. */
+export function askWaiting(t: TFunction, about: readonly Activity[], setup: Setup): Promise<boolean> {
+  const constraints = new Set(about.flatMap((activity) => openConstraintsOf(activity, setup)));
+  const names = someNames(
+    t,
+    [...constraints].map(({ name }) => `“${name}”`),
+  );
+  return confirm({
+    title: t('waiting.promise.title'),
+    message: t('waiting.promise.message', { count: about.length, title: about[0].title, names }),
+    confirmLabel: t('waiting.promise.confirm'),
   });
 }
 

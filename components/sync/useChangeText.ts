@@ -5,6 +5,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { isCommand } from '@/models/changes/conflicts';
 import { setsWeek, writesOutcome } from '@/models/changes/steps/step';
 import { daysIn } from '@/models/plan/days';
+import { labelOf } from '@/models/plan/kinds';
 import { setupRowOf } from '@/models/changes/applySetupChange';
 import type { ActivitySet, Change } from '@/models/types';
 import type { Plan } from '@/services/sync/types';
@@ -16,16 +17,8 @@ export interface ChangeText {
   action: string;
 }
 
-function nameInPlan(change: Change, plan: Plan): string | undefined {
-  if (change.kind === 'activity') return plan.activity(change.targetId)?.title;
-  const row = setupRowOf(plan.setup, change);
-  return row && ('code' in row ? row.code : row.name);
-}
-
-function nameGiven({ set }: Change): string | undefined {
-  const { code, title, name } = set as Record<string, string | undefined>;
-  return code ?? title ?? name;
-}
+const nameInPlan = (change: Change, plan: Plan): string | undefined =>
+  labelOf(change.kind, change.kind === 'activity' ? plan.activity(change.targetId) : setupRowOf(plan.setup, change));
 
 const withoutBlanks = (set: object): object =>
   Object.fromEntries(Object.entries(set).filter(([, value]) => value !== null));
@@ -78,7 +71,7 @@ export function useChangeText(): (change: Change, inFull: boolean) => ChangeText
 
   return (change, inFull) => {
     // Something whose creation was refused is not in the plan, so its name comes from the queue.
-    const name = nameInPlan(change, plan) ?? nameGiven(firstFor(change.targetId) ?? change);
+    const name = nameInPlan(change, plan) ?? labelOf(change.kind, (firstFor(change.targetId) ?? change).set);
     const kind = t(`sync.change.kind.${change.kind}`);
     const subject = name && change.kind !== 'activity' ? `${kind}: ${name}` : (name ?? kind);
     return { subject, action: actions(change, inFull).join(' · ') };

@@ -1,6 +1,7 @@
 import { useMe, useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { causeOfLoss } from '@/models/changes/conflicts';
+import { labelOf } from '@/models/plan/kinds';
 import { memberOf } from '@/models/plan/setup';
 import type { Notice } from '@/services/sync/types';
 
@@ -21,7 +22,7 @@ export function useNoticeText(): (notice: Notice) => NoticeText {
 
   function subjectOf(notice: Notice): string {
     if (notice.activity) return notice.activity.title;
-    return `${t(`sync.change.kind.${notice.kind}`)}: ${'code' in notice.row ? notice.row.code : notice.row.name}`;
+    return `${t(`sync.change.kind.${notice.kind}`)}: ${labelOf(notice.kind, notice.row)}`;
   }
 
   return (notice) => {

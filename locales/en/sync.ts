@@ -136,6 +136,7 @@ export default {
     kind: {
       activity: 'Activity',
       company: 'Company',
+      constraint: 'Constraint',
       foreman: 'Foreman',
       location: 'Location',
       workBreakdown: 'Work breakdown code',

@@ -11,6 +11,7 @@ import search from './search';
 import setup from './setup';
 import sync from './sync';
 import update from './update';
+import waiting from './waiting';
 
 export default {
   account,
@@ -26,4 +27,5 @@ export default {
   setup,
   sync,
   update,
+  waiting,
 };

@@ -142,6 +142,7 @@ export default {
     kind: {
       activity: 'Actividad',
       company: 'Empresa',
+      constraint: 'Restricción',
       foreman: 'Encargado',
       location: 'Ubicación',
       workBreakdown: 'Código de desglose',

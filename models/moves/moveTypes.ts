@@ -74,7 +74,8 @@ export interface Answers {
 export type ReasonNeed = 'miss' | 'unmarked' | 'slip';
 
 export type Question = { about: Activity[] } & (
-  | { ask: 'again' | 'waiting' }
+  | { ask: 'again' }
+  | { ask: 'waiting' }
   | { ask: 'owner' }
   | { ask: 'leave'; choices: LeaveChoice[] }
   | { ask: 'reason'; need: ReasonNeed; misses: number }

@@ -9,9 +9,10 @@ import { replanWeek, suggestStart } from '@/models/moves/suggestions';
 import { canEditWorkOf } from '@/models/plan/rights';
 import { weekOf } from '@/models/plan/weeks';
 import type { Activity, Draft, Reason, Week } from '@/models/types';
+import { isWaiting } from '@/models/waiting/constraints';
 
 import { movedText, reasonWords, sentences, skippedText, type Verb } from '../moveText';
-import { askAgain, askLeave, askOwner } from '../questions';
+import { askAgain, askLeave, askOwner, askWaiting } from '../questions';
 import { refuse, type Tools } from './tools';
 
 export interface MoveActions {
@@ -33,6 +34,8 @@ type Ending = 'saved' | 'failed' | 'dropped';
 interface RunOptions {
   /** How many cards the user chose, if some have been left out already. */
   chosen?: number;
+  /** How many of those were left out because they wait for a constraint. */
+  waiting?: number;
   rev?: Draft['rev'];
 }
 
@@ -43,14 +46,16 @@ export function runMoves(
   options: RunOptions = {},
 ): Promise<boolean> {
   const { t, save, context, text } = tools;
-  const { chosen = wanted.length, rev } = options;
+  const { chosen = wanted.length, waiting = 0, rev } = options;
+  const leftOut = waiting > 0 && t('waiting.leftOut', { count: waiting });
 
   async function finish({ drafts, moved, obstacles: [obstacle] }: PlannedMoves, answers: Answers): Promise<Ending> {
     if (drafts.length === 0 && (obstacle || wanted.length === 0)) {
-      refuse(t(`moves.obstacle.${obstacle ?? 'noDays'}`));
+      refuse((!obstacle && leftOut) || t(`moves.obstacle.${obstacle ?? 'noDays'}`));
       return 'dropped';
     }
-    const message = sentences([movedText(tools, verb, moved, answers), skippedText(t, chosen - moved.length)]);
+    const skipped = skippedText(t, chosen - waiting - moved.length);
+    const message = sentences([movedText(tools, verb, moved, answers), leftOut, skipped]);
     const saved = await save(rev ? drafts.map((draft) => ({ ...draft, rev })) : drafts, { message });
     return saved ? 'saved' : 'failed';
   }
@@ -74,6 +79,10 @@ export function runMoves(
       const isAgreed = await askAgain(t, question.about, wanted[0].kind === 'toBacklog');
       return isAgreed ? proceed({ ...answers, again: true }) : 'dropped';
     }
+    if (question.ask === 'waiting') {
+      const isAgreed = await askWaiting(t, question.about, context().plan.setup);
+      return isAgreed ? proceed({ ...answers, waiting: true }) : 'dropped';
+    }
     if (question.ask === 'owner') {
       const about = question.about.map((activity) => ({ ...activity, ...wanted[0].edits }));
       const owner = await askOwner(t, context(), about, t('activity.problem.owner_required'));
@@ -90,13 +99,18 @@ export function moveActions(tools: Tools): MoveActions {
   const { t, context, latest, task } = tools;
   const move: MoveActions['move'] = (wanted, verb = 'moved', rev) => runMoves(tools, verb, [wanted].flat(), { rev });
 
+  const countsOf = (chosen: readonly Activity[]): RunOptions => ({
+    chosen: chosen.length,
+    waiting: chosen.filter((activity) => isWaiting(activity, context().plan.setup)).length,
+  });
+
   return {
     move,
     preview: (wanted) => previewMove(wanted, context()),
     commitAll: (activities, week) =>
-      runMoves(tools, 'committed', commitAll(activities, week, context()), { chosen: activities.length }),
+      runMoves(tools, 'committed', commitAll(activities, week, context()), countsOf(activities)),
     carryAll: (activities, week) =>
-      runMoves(tools, 'carried', carryAll(activities, week, context()), { chosen: activities.length }),
+      runMoves(tools, 'carried', carryAll(activities, week, context()), countsOf(activities)),
     replanAction(activity, week) {
       const { plan, me, thisWeek } = context();
       const missed = task(activity, week);
