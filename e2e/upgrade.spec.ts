@@ -9,6 +9,7 @@ import {
   releaseBrowserAt,
   shownByRelease,
 } from '../simulation/fixtures/release';
+import { phoneAsBrowserAt, SECOND_DATABASE, shown } from '../simulation/fixtures/secondRelease';
 import { expect, Server, test, waitUntilInstalled } from './support';
 
 const { frozenAt, planner, projects } = shownByRelease;
@@ -45,25 +46,36 @@ async function expectActivities(page: Page, address: string, { activities, histo
   }
 }
 
+const launchAt = (time: string) =>
+  Server.launch({
+    NODE_OPTIONS: `--require ${JSON.stringify(join(__dirname, 'support/setClock.cjs'))}`,
+    CLOCK_STARTS_AT: time,
+  });
+
+/** The new app's files arrive, but the app does not run before the signal has gone. */
+async function updateAppAndLoseSignal(page: Page, server: Server, time: string) {
+  await page.context().clock.setSystemTime(time);
+  await page.goto(`${server.url}/health`);
+  await page.evaluate(() => navigator.serviceWorker.register('/app/sw.js', { scope: '/' }).then(() => {}));
+  await waitUntilInstalled(page);
+  await server.stop();
+}
+
+async function startOn(database: string, server: Server) {
+  for (const log of ['weekboard.db-wal', 'weekboard.db-shm']) rmSync(join(server.dataDir, log), { force: true });
+  copyFileSync(database, join(server.dataDir, 'weekboard.db'));
+  await server.start();
+}
+
 test('what 0.1.0 stored opens with no signal after the upgrade, and its queue drains @desktop', async ({
   newDevice,
 }) => {
   test.slow();
-  const server = await Server.launch({
-    NODE_OPTIONS: `--require ${JSON.stringify(join(__dirname, 'support/setClock.cjs'))}`,
-    CLOCK_STARTS_AT: frozenAt,
-  });
+  const server = await launchAt(frozenAt);
   const addressOf = (id: string) => `${server.url}/app/projects/${id}`;
   try {
     const page = await newDevice({ storageState: releaseBrowserAt(server.url) });
-    const context = page.context();
-    await context.clock.setSystemTime(frozenAt);
-
-    // The new app's files arrive, but the app does not run before the signal has gone.
-    await page.goto(`${server.url}/health`);
-    await page.evaluate(() => navigator.serviceWorker.register('/app/sw.js', { scope: '/' }).then(() => {}));
-    await waitUntilInstalled(page);
-    await server.stop();
+    await updateAppAndLoseSignal(page, server, frozenAt);
 
     const [{ id, device }] = projects;
     await page.goto(`${addressOf(id)}/board`);
@@ -76,9 +88,7 @@ test('what 0.1.0 stored opens with no signal after the upgrade, and its queue dr
       await expectActivities(page, addressOf(id), device);
     }
 
-    for (const log of ['weekboard.db-wal', 'weekboard.db-shm']) rmSync(join(server.dataDir, log), { force: true });
-    copyFileSync(RELEASE_DATABASE, join(server.dataDir, 'weekboard.db'));
-    await server.start();
+    await startOn(RELEASE_DATABASE, server);
     const call = callOver(server.url);
     const { accessToken } = await ok(call('POST', '/auth/sign-in', { email: planner, password: PASSWORD }));
     const read = (path: string) => ok(withToken(call, accessToken)('GET', path));
@@ -89,6 +99,39 @@ test('what 0.1.0 stored opens with no signal after the upgrade, and its queue dr
       const [snapshot, insights] = [await read(`/projects/${id}/snapshot`), await read(`/projects/${id}/insights`)];
       expect(lasting({ snapshot, insights })).toMatchObject({ ...lasting(serverAfterSync) });
     }
+  } finally {
+    await server.dispose();
+  }
+});
+
+test('so does what 0.2.0 stored, with its splits, pushes and Undos @desktop', async ({ newDevice }) => {
+  test.slow();
+  const server = await launchAt(shown.frozenAt);
+  const address = `${server.url}/app/projects/${shown.projectId}`;
+  try {
+    const page = await newDevice({ storageState: phoneAsBrowserAt(server.url) });
+    const badge = page.getByTestId('sync-indicator');
+    const expectShown = async (firstWeek: string) => {
+      await page.goto(`${address}/insights`);
+      await expect(page.getByTestId('ppc-week').filter({ hasText: firstWeek })).toHaveCount(1);
+      await page.goto(`${address}/board`);
+      const { cards } = shown.device.weeks.find(({ week }) => week === '2027-W03')!;
+      for (const { id } of cards.filter(({ standing }) => standing !== 'withdrawn')) {
+        const { title } = shown.device.activities.find((each) => each.id === id)!;
+        await expect(page.getByTestId('card').filter({ hasText: title }), title).toHaveCount(1);
+      }
+    };
+    const { completed, committed } = shown.device.weeks[0].figures;
+
+    await updateAppAndLoseSignal(page, server, shown.frozenAt);
+    await expectShown(`${completed} of ${committed}`);
+    await expect(badge).toHaveAccessibleName(/Offline · \d+ pending$/);
+
+    await startOn(SECOND_DATABASE, server);
+    await page.reload();
+    await expect(badge).toHaveAccessibleName('Synced');
+    // Three Completes that a push had made misses.
+    await expectShown(`${completed + 3} of ${committed}`);
   } finally {
     await server.dispose();
   }

@@ -172,6 +172,8 @@ export class Losses {
   private lose(change: Logged, part: Part, winner: Logged): void {
     // Two devices that import one file both make its tasks, and neither has lost anything.
     if (change.creates) return;
+    // The earlier release has judged these two, and the notice is stored with the loser.
+    if (change.converted && winner.converted) return;
     const loss = this.found.get(change) ?? { parts: new Set<Part>(), winner, lostTo: winner.by };
     this.found.set(change, loss);
     loss.parts.add(part);

@@ -3,7 +3,7 @@ import { weekOf } from '../plan/weeks';
 import { promiseFor } from '../ppc/promises';
 import type { Activity, ActivitySet, Conflict, HistoryEvent, HistoryField, LoggedChange, Reassignment } from '../types';
 import { applyChange, applyReassignment, blankActivity } from './applyChange';
-import { applyConverted } from './converted';
+import { applyPatch, isNeedless, upsetsPatches, withWeeksCutAnew, type Converted, type Patch } from './converted';
 import { asText, describeStep, describeUndo } from './history';
 import { conflictOf, Losses, lostUndoConflicts, type Loss, type Part } from './losses';
 import { withTrueTimes } from './stamp';
@@ -72,6 +72,17 @@ function markLost(event: HistoryEvent, { set, reason }: Logged, before: Activity
   }
 }
 
+/** A converted step keeps the entry that it had. Its edits are copied, since a later change may mark them as lost. */
+function describe(
+  before: Activity,
+  after: Activity,
+  step: Parameters<typeof describeStep>[2] & { converted?: Converted },
+): HistoryEvent {
+  const kept = step.converted?.event;
+  if (!kept) return describeStep(before, after, step);
+  return { ...describeStep(before, before, step), week: kept.week, edits: kept.edits.map((edit) => ({ ...edit })) };
+}
+
 /** Takes an activity through its changes, and writes down what each did. */
 class Replay {
   activity: Activity;
@@ -80,7 +91,7 @@ class Replay {
   private readonly losses = new Losses();
   private readonly rules: Rules & { reassignments: Reassignment[] };
   private readonly taken = new Map<Logged, { event: HistoryEvent; before: Activity }>();
-  private readonly earlierConflicts: Conflict[] = [];
+  private patchesFit = true;
   /** What it would be, had its making not been undone. */
   private unmade: Activity | undefined;
 
@@ -93,24 +104,31 @@ class Replay {
     this.rules = { calendar, reassignments: [] };
   }
 
-  reassign(event: Reassignment): void {
+  reassign(event: Reassignment, converted?: Patch): void {
     const before = this.activity;
     this.rules.reassignments.push(event);
-    this.activity = applyReassignment(before, event, this.rules);
-    if (this.activity === before) return;
-    this.history.push(describeStep(before, this.activity, { ...event, set: {}, week: before.committedWeek }));
+    const step = { ...event, targetId: before.id, set: {}, week: before.committedWeek };
+    this.activity =
+      converted && this.patchesFit && before.companyId === event.from
+        ? applyPatch(before, converted, step, this.rules.calendar)
+        : applyReassignment(before, event, this.rules);
+    if (this.activity !== before) this.history.push(describe(before, this.activity, { ...step, converted }));
   }
 
   take(change: Logged): void {
-    const { converted } = change;
     const isMade = this.activity.title !== '';
     const before = isMade || canMake(change) ? this.activity : (this.unmade ?? this.activity);
-    const after = converted
-      ? applyConverted(before, converted, change.atWeek, this.rules.calendar)
-      : applyChange(before, change, this.rules);
-    const event = converted?.event ? { ...converted.event } : describeStep(before, converted ? before : after, change);
+    const patch = this.patchesFit ? change.converted : undefined;
+    const after = patch
+      ? applyPatch(before, patch, change, this.rules.calendar)
+      : isNeedless(change, before)
+        ? before
+        : applyChange(before, change, this.rules);
+    const undo = this.undone.get(change);
+    const isNews = undo ? change.converted && !undo.converted : !change.converted;
+    if (isNews && upsetsPatches(change)) this.patchesFit = false;
+    const event = describe(before, after, change);
     this.history.push(event);
-    this.earlierConflicts.push(...(converted?.conflicts ?? []));
 
     if (this.undone.has(change) || !(isMade || canMake(change))) {
       event.undone = true;
@@ -119,16 +137,16 @@ class Replay {
       this.ignored.push(change.id);
     } else {
       this.activity = after;
-      this.losses.follow(change, before, after, converted ? null : obstacleTo(before, change, this.rules));
-      if (!converted) this.taken.set(change, { event, before });
+      this.losses.follow(change, before, after, patch ? null : obstacleTo(before, change, this.rules));
+      this.taken.set(change, { event, before });
     }
   }
 
   finish(): Activity {
-    const conflicts = [...this.earlierConflicts];
+    const conflicts: Conflict[] = [];
     for (const [change, loss] of this.losses.finish()) {
       const taken = this.taken.get(change);
-      if (!taken) continue;
+      if (!taken || change.converted?.conflicts) continue;
       for (const part of loss.parts) markLost(taken.event, change, taken.before, part);
       conflicts.push(lostPartOf(change, loss));
     }
@@ -148,16 +166,20 @@ export function replay(logged: readonly Logged[], rules: Rules): Replayed {
   const weighed = weighUndos(log);
   const events = rules.reassignments.map((event) => ({ id: event.changeId, at: event.at, event }));
 
+  const lastConverted = weighed.standing.findLast(({ converted }) => converted);
   const walk = new Replay(log[0].targetId, rules, weighed.undone);
   for (const step of [...log, ...events].sort(inOrderMade)) {
-    if ('event' in step) walk.reassign(step.event);
+    if ('event' in step) walk.reassign(step.event, log[0].converted?.reassigned?.[step.id]);
     else if (step.undoes) {
       const target = log.find(({ id }) => id === step.undoes) ?? step;
-      if (!target.undoes) walk.history.push(describeUndo(step, target.at, weighed.lostUndos.has(step)));
+      const hasLost = weighed.lostUndos.has(step) || Boolean(step.skipped);
+      if (!target.undoes) walk.history.push(describeUndo(step, target.at, hasLost));
     } else if (!step.skipped) walk.take(step);
+    if (step === lastConverted) walk.activity = withWeeksCutAnew(walk.activity, step, calendar);
   }
 
   const activity = walk.finish();
-  activity.conflicts = [...activity.conflicts, ...lostUndoConflicts(weighed)];
+  const earlier = log.flatMap(({ converted }) => converted?.conflicts ?? []);
+  activity.conflicts = [...earlier, ...activity.conflicts, ...lostUndoConflicts(weighed)];
   return { activity, history: walk.history.filter((event) => event.edits.length > 0), ignored: walk.ignored };
 }

@@ -30,7 +30,7 @@ function promiseInDays(old: TwoDatePromise, of: TwoDateActivity, thisWeek: Week,
     crewSize: of.crewSize,
     enteredIn: sawWeekEnd && old.enteredIn > week ? week : old.enteredIn,
     left,
-    withdrawn: old.withdrawn && left && !of.deleted,
+    withdrawn: old.withdrawn && !of.deleted,
     // A cut's days went to another activity and cannot come back, so this only marks a miss that needs its reason.
     cutFrom: left && resultCleared && !old.cutShort ? days.length : 0,
     doneIn: firstComplete && firstComplete !== week ? firstComplete : old.doneIn,
@@ -49,7 +49,8 @@ export function inDays(given: TwoDateActivity, thisWeek: Week, calendar: WorkCal
   const done = promises.filter(isDone).flatMap(({ days }) => days);
   const days = inOrder([...done, ...(isAlreadyDone ? [] : planned)]);
   const overruled = isAlreadyDone ? { days: planned, reason: null } : null;
-  return withMirror({ ...blanks.activity, ...kept, promises, days, overruled }, thisWeek, calendar);
+  const status = isAlreadyDone ? 'complete' : old.status;
+  return withMirror({ ...blanks.activity, ...kept, promises, days, overruled, status }, thisWeek, calendar);
 }
 
 type Altered = Revert['fields'];
@@ -76,5 +77,8 @@ export function revertInDays(activity: Activity, revert: Revert, calendar: WorkC
     return [week, { ...altered, ...daysAltered(promise, altered, calendar), ...left }];
   });
   const days = daysAltered(activity, fields, calendar);
+  // Two dates never held the days that were done in other weeks.
+  const done = activity.promises.filter((each) => isDone(each) && !revert.promises?.[each.week]?.plannedStart);
+  if (days.days) days.days[0] = inOrder([...(days.days[0] as Day[]), ...done.flatMap((each) => each.days)]);
   return { at: revert.at, fields: { ...fields, ...days }, promises: Object.fromEntries(promises) };
 }

@@ -38,7 +38,10 @@ export async function createTestDatabase({ inMemory = !TEST_DATABASE_URL } = {})
   return {
     db,
     url: postgres?.url ?? null,
-    backUp: () => backUp(db),
+    async backUp() {
+      const putInto = await copyOf(db);
+      return () => putInto(db);
+    },
     async destroy() {
       await db.destroy();
       await postgres?.drop();
@@ -49,7 +52,8 @@ export async function createTestDatabase({ inMemory = !TEST_DATABASE_URL } = {})
 /** The tables that others refer to, in the order in which they can be filled. */
 const PARENT_TABLES = ['users', 'sessions', 'projects', 'invites'];
 
-async function backUp(db: Db) {
+/** Reads every table, and resolves to the function that makes a database hold just those rows. */
+export async function copyOf(db: Db) {
   const others = (await db.introspection.getTables())
     .map(({ name }) => name)
     .filter((name) => !PARENT_TABLES.includes(name));
@@ -62,8 +66,8 @@ async function backUp(db: Db) {
         copy.set(table, (await sql<object>`select * from ${sql.table(table)}`.execute(trx)).rows);
       }
     });
-  return () =>
-    db.transaction().execute(async (trx) => {
+  return (into: Db) =>
+    into.transaction().execute(async (trx) => {
       await trx.deleteFrom('users').execute();
       for (const [table, rows] of copy) {
         for (const slice of slicesOf(rows, 500)) {

@@ -3,6 +3,7 @@ import { applySetupChange, reassignmentsOf, setupRowOf } from '@/models/changes/
 import { describeStep, describeUndo } from '@/models/changes/history';
 import { spellOut } from '@/models/changes/spellOut';
 import { writesOutcome } from '@/models/changes/steps/step';
+import { undoOf } from '@/models/changes/undo';
 import { layOn } from '@/models/changes/workingPlan';
 import { withPresentOwners } from '@/models/plan/owners';
 import { memberOf } from '@/models/plan/setup';
@@ -46,6 +47,8 @@ export function overlayActivity(
   const done = changes.length > 0 ? reassignmentsOf(setup).filter((event) => !waiting.includes(event)) : [];
   const rules = { calendar: setup.project, reassignments: done };
   let activity = stored;
+  // The Undos that an earlier release queued say what its own rules had altered.
+  const revertsAnew = new Map<string | undefined, Draft['reverts']>();
   const reassignUntil = (at: Instant): void => {
     while (waiting.length > 0 && waiting[0].at <= at) {
       const [event] = waiting.splice(0, 1);
@@ -58,11 +61,13 @@ export function overlayActivity(
     if (!activity && !change.creates) continue;
     // An earlier release may have queued it, with two dates for its days.
     const whole = change.starts === undefined && !change.undoes ? spellOut(change, { setup, activity }) : change;
-    const step = stepOf({ ...change, ...whole }, setup, userId);
+    const reverts = revertsAnew.get(change.undoes) ?? change.reverts;
+    const step = stepOf({ ...change, ...whole, reverts }, setup, userId);
     reassignUntil(step.at);
     const before: Activity = activity ?? blankActivity(change.targetId);
     // As the server will: a result closes the promise under the owner that people saw.
     activity = layOn(activity && writesOutcome(step.set) ? withPresentOwners(setup, activity) : activity, step, rules);
+    if (whole !== change && !change.creates) revertsAnew.set(change.id, undoOf(change, before, activity).reverts);
     events?.push(step.reverts ? describeUndo(step, step.reverts.at, false) : describeStep(before, activity, step));
   }
   reassignUntil(Infinity);
