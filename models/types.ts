@@ -50,7 +50,7 @@ export type Setup = Static<typeof setup.Setup>;
 
 /** What says which days a week has. */
 export type WeekRules = Pick<Project, 'weekStartDay' | 'startChanges'>;
-export type Calendar = WeekRules & Pick<Project, 'timeZone' | 'workingDays' | 'daysOff'>;
+export type Calendar = WeekRules & Pick<Project, 'timeZone' | 'pastZones' | 'workingDays' | 'daysOff'>;
 
 export type RowKind = keyof typeof setup.ROW_KINDS;
 export type RowByKind = { [Each in RowKind]: Static<(typeof setup.ROW_KINDS)[Each]['row']> };
@@ -88,7 +88,7 @@ export type LoggedChange<K extends Kind = Kind> = Draft<K> & {
   seenSeq: number;
   at: Instant;
   atWeek: Week;
-  /** The project's day at `at`, so that a new time zone changes no figure. */
+  /** The project's day at `at`. */
   atDay?: Day;
   receivedAt: Instant;
   by: string;
@@ -98,6 +98,10 @@ export type LoggedChange<K extends Kind = Kind> = Draft<K> & {
   creates?: boolean;
   /** On a last-planner's result or constraint: their company. */
   forCompany?: string;
+  /** The server had accepted it before it was restored from a backup. */
+  resent?: boolean;
+  /** On a change of the project: which days the weeks had once it was taken. */
+  weeks?: WeekRules;
   /** On a change that an earlier release took: what it did then. */
   converted?: Converted;
   /** Its first answer, which a retry gets again. */

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import * as moves from '@/models/changes/drafts';
-import { placed, W01, W53 } from '@/models/testing/story';
+import { place, placed, W01, W53 } from '@/models/testing/story';
 import { ok } from '@/server/testing/client';
 import type { Reply } from '@/services/api/transport';
 import type { Device } from './testing/device';
@@ -217,7 +217,7 @@ describe("a result's Undo", () => {
     const { phone } = await startJob(site);
     const { tab } = phone;
     await tab.edit(moves.create('b', details, placed(W53, 3, tab.userId)));
-    const replan = moves.place(work(phone), placed(W01, 1, tab.userId));
+    const replan = place(work(phone), placed(W01, 1, tab.userId));
     await tab.edit(moves.incomplete(work(phone), W53, reason), replan, moves.complete(tab.plan.activity('b')!, W53));
     await tab.edit(moves.incomplete(work(phone), W53, { ...reason, note: 'Frost' }));
     await tab.sync();

@@ -1,5 +1,6 @@
 import { daysAfter } from '../plan/days';
 import { blanks, DETAIL_FIELDS } from '../plan/fields';
+import { weekAt } from '../plan/weeks';
 import { isCutShort, isDeletable, isOpen, promiseFor } from '../ppc/promises';
 import type { Activity, Calendar, Reassignment } from '../types';
 import { inPresentWeeks } from './newWeekStart';
@@ -91,6 +92,8 @@ export function applyChange(before: Activity, given: Step, rules: Rules): Activi
 /** A company's deletion as a step of the replay. Returns the same object when the activity is not that company's. */
 export function applyReassignment(activity: Activity, event: Reassignment, rules: Rules): Activity {
   if (activity.companyId !== event.from) return activity;
-  const step: Step = { targetId: activity.id, set: {}, at: event.at, atWeek: event.atWeek, by: event.by };
+  const atWeek =
+    rules.calendar.startChanges || rules.calendar.pastZones ? weekAt(event.at, rules.calendar) : event.atWeek;
+  const step: Step = { targetId: activity.id, set: {}, at: event.at, atWeek, by: event.by };
   return { ...applyChange(activity, step, rules), deleted: activity.deleted };
 }

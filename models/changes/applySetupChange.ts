@@ -19,12 +19,13 @@ import type {
 } from '../types';
 import type { Rules } from './steps/step';
 import { conflictOf, hasSeen, lostUndoConflicts } from './losses';
+import { pastValuesOf } from './pastValues';
 import { withTrueTimes } from './stamp';
 import { reverted } from './undo';
 import { inOrderMade, weighUndos } from './undone';
 
 export type SetupStep = Draft<SetupKind> &
-  Pick<LoggedChange, 'id' | 'at' | 'atWeek' | 'atDay' | 'by' | 'creates' | 'forCompany'> & { seq?: number };
+  Pick<LoggedChange, 'id' | 'at' | 'atWeek' | 'atDay' | 'by' | 'creates' | 'forCompany' | 'resent'> & { seq?: number };
 type Values = Record<string, unknown>;
 
 export const reassignmentsOf = (setup: Pick<Setup, 'companies'>): Reassignment[] =>
@@ -53,8 +54,11 @@ function withReassignment(setup: Setup, before: Company, changed: Values, step: 
   const { reassignTo, ...company } = changed;
   if (!company.deleted) return { ...company, reassignment: null };
   if (before.deleted || companyOf(setup, reassignTo as string)?.deleted !== false) return company;
-  const { id: changeId, targetId: from, at, atWeek, by, seq = 0 } = step;
-  return { ...company, reassignment: { changeId, seq, from, to: reassignTo, at, atWeek, by } };
+  const { id: changeId, targetId: from, at, atWeek, by, seq = 0, resent } = step;
+  return {
+    ...company,
+    reassignment: { changeId, seq, from, to: reassignTo, at, atWeek, by, ...(resent && { resent }) },
+  };
 }
 
 function withPlaceInTree(setup: Setup, before: Location, location: Values, set: Values): Values {
@@ -108,7 +112,11 @@ export function applySetupChange(setup: Setup, step: SetupStep): Setup {
   }
   if (step.creates && row && !row.unmade) return setup;
   const { weekStartDay: _, ...given }: Values = step.set;
-  const set = { ...given, ...workedOut(step.kind, row ?? {}, [step], [step], setup.project) };
+  const set = {
+    ...given,
+    ...workedOut(step.kind, row ?? {}, [step], [step], setup.project),
+    ...pastValuesOf(step.kind, row ?? {}, [step]),
+  };
   return write(setup, step, row?.unmade && canMake(step) ? { ...set, deleted: false, unmade: null } : set);
 }
 
@@ -159,6 +167,7 @@ export function replaySetupRow(setup: Setup, logged: readonly Logged[], rev: str
   else
     for (const field of log.flatMap(({ set }) => Object.keys(set)))
       values[field] = (blanks[kind] as Values)[field] ?? null;
+  Object.assign(values, pastValuesOf(kind, { ...values }, standing));
   // A row that is not made keeps its name, for the history of what referred to it.
   Object.assign(values, ...(isMade ? standing : [log[0]]).map(({ set }) => set));
   if (kind !== 'project')

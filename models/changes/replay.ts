@@ -1,12 +1,11 @@
 import { datesOf } from '../plan/days';
-import { weekOf } from '../plan/weeks';
 import { promiseFor } from '../ppc/promises';
 import type { Activity, ActivitySet, Conflict, HistoryEvent, HistoryField, LoggedChange, Reassignment } from '../types';
 import { applyChange, applyReassignment, blankActivity } from './applyChange';
 import { applyPatch, isNeedless, upsetsPatches, withWeeksCutAnew, type Converted, type Patch } from './converted';
 import { asText, describeStep, describeUndo } from './history';
 import { conflictOf, Losses, lostUndoConflicts, type Loss, type Part } from './losses';
-import { withTrueTimes } from './stamp';
+import { placedInTime } from './stamp';
 import { obstacleTo } from './steps/obstacles';
 import type { Rules } from './steps/step';
 import { inOrderMade, weighUndos } from './undone';
@@ -160,9 +159,7 @@ class Replay {
 export function replay(logged: readonly Logged[], rules: Rules): Replayed {
   const { calendar } = rules;
   const inOrderOfArrival = [...logged].sort((a, b) => a.seq - b.seq);
-  const log = withTrueTimes(inOrderOfArrival, calendar).map((change) =>
-    calendar.startChanges && change.atDay ? { ...change, atWeek: weekOf(change.atDay, calendar) } : change,
-  );
+  const log = placedInTime(inOrderOfArrival, calendar);
   const weighed = weighUndos(log);
   const events = rules.reassignments.map((event) => ({ id: event.changeId, at: event.at, event }));
 

@@ -41,9 +41,16 @@ function withDays(given: ActivitySet, { activity, setup }: Known): ActivitySet {
     : { ...set, days: set.days ?? daysOfSpan(set, setup.project) };
 }
 
-/** A change that does not say under which start day it was made tells that by its dates. */
-function withStarts(draft: ActivityDraft, project: Project): ActivityDraft {
+/** A change that does not say under which start day it was made tells that by its card, or by its dates. */
+function withStarts(draft: ActivityDraft, activity: Activity | undefined, project: Project): ActivityDraft {
   const [{ set }, week] = [draft, weekWritten(draft)];
+  const isGone = activity && draft.week && !promiseFor(activity, draft.week);
+  const earlier = (isGone ? activity.promises : [])
+    .map(({ plannedStart }) =>
+      startsThatFit({ plannedStart, plannedFinish: plannedStart }, draft.week as Week, project),
+    )
+    .find((count) => count !== undefined);
+  if (earlier !== undefined) return { ...draft, starts: earlier };
   const present = { ...draft, starts: startsOf(project) };
   if (!week || !isSpan(set)) return present;
   const starts = startsThatFit(set, week, project);
@@ -59,12 +66,21 @@ function withStarts(draft: ActivityDraft, project: Project): ActivityDraft {
   return { ...present, set: { ...set, status: 'committed', committedWeek, plannedFinish: inWeek } };
 }
 
+function whatAMoveKnew(set: ActivitySet, seen: Activity): ActivitySet {
+  if (seen.finished) return { asked: true };
+  const misses = seen.promises.filter(
+    ({ outcome, plannedFinish }) => outcome === 'incomplete' && seen.days.includes(plannedFinish),
+  );
+  const leavesThem = set.committedWeek === null || (hasTwoDates(set) && setsWeek(set));
+  return leavesThem && misses.length > 0 ? { carries: misses.map(({ week }) => week) } : {};
+}
+
 /** What the app writes with every move and result, and a script need not: what its author saw. */
 function withWhatWasSeen(draft: ActivityDraft, known: Known): ActivityDraft {
   const { set, week } = draft;
   if (!isMove(set) && set.status !== 'complete' && set.status !== 'incomplete') return draft;
   const seen = known.seen ? known.seen() : known.activity;
-  if (isMove(set)) return seen?.finished ? { ...draft, set: { ...set, asked: true } } : draft;
+  if (isMove(set)) return seen ? { ...draft, set: { ...whatAMoveKnew(set, seen), ...set } } : draft;
   const card = [seen, known.activity].map((each) => each && promiseFor(each, week)).find(Boolean);
   if (!card || set.cardDays) return draft;
   const isMissed = set.status === 'complete' && isCutShort(card);
@@ -76,7 +92,8 @@ function withWhatWasSeen(draft: ActivityDraft, known: Known): ActivityDraft {
 }
 
 /** A result closes the promise under the owner that people saw. */
-function ownerSeen(week: Week | null, { activity, setup }: Known): ActivitySet {
+function ownerSeen(week: Week | null, { setup, ...known }: Known): ActivitySet {
+  const activity = known.seen?.() ?? known.activity;
   const promise = activity && promiseFor(activity, week);
   if (!promise || promise.outcome) return {};
   const ownerId = promiseFor(withPresentOwners(setup, activity), week)?.ownerId;
@@ -99,5 +116,5 @@ export function spellOut(given: ActivityDraft, known: Known): ActivityDraft {
   const explainsMove = isMove(set) && !(hasTwoDates(set) && setsWeek(set) && set.committedWeek !== week);
   const reason = set.status === 'incomplete' || set.cutShort || explainsMove ? given.reason : undefined;
   const draft = { ...given, week: activity || writesOutcome(set) ? week : null, set, reason };
-  return draft.starts === undefined ? withWhatWasSeen(withStarts(draft, setup.project), known) : draft;
+  return draft.starts === undefined ? withWhatWasSeen(withStarts(draft, activity, setup.project), known) : draft;
 }

@@ -1,4 +1,4 @@
-import { weekAt } from '../plan/weeks';
+import { projectDayAt, weekAt, weekOf } from '../plan/weeks';
 import type { Calendar, Draft, Instant, LoggedChange } from '../types';
 import { writesToPromise } from './steps/step';
 import { hasSeen } from './losses';
@@ -9,7 +9,7 @@ const EARLIEST = Date.UTC(2001, 0, 1);
 /** A stamp may pass the server's clock by a millisecond for each change before it in a batch. */
 const CLOCK_SLACK_MS = 5_000;
 
-type Arriving = Draft & Pick<LoggedChange, 'seenSeq' | 'deviceId' | 'by' | 'order' | 'creates'>;
+type Arriving = Draft & Pick<LoggedChange, 'seenSeq' | 'deviceId' | 'by' | 'order' | 'creates' | 'resent'>;
 
 /**
  * No change was made after a later one had arrived, or after now. One that says so was stamped while the server's
@@ -66,7 +66,8 @@ export function stampOf(
   log: readonly LoggedChange[],
 ): Instant | null {
   const ahead = stampedAhead(log, now);
-  const making = makingIn(log);
+  // The making that it first followed may be another device's, and yet to come back. See `afterTheirMaking`.
+  const making = change.resent && change.kind === 'activity' ? undefined : makingIn(log);
   let floor = EARLIEST;
   for (const earlier of log) {
     if (ahead.has(earlier)) floor += 1;
@@ -89,4 +90,31 @@ export function withTrueTimes<Logged extends LoggedChange>(log: readonly Logged[
     mended[index] = { ...change, at, atWeek: weekAt(at, calendar), atDay: undefined, receivedAt: latest };
   }
   return mended;
+}
+
+/** An edit that a restored server has got back may be older than the only making that it has. */
+function afterTheirMaking<Logged extends LoggedChange>(log: readonly Logged[]): readonly Logged[] {
+  const making = makingIn(log);
+  const early = log.filter(({ resent, creates, at }) => resent && !creates && making && at <= making.at);
+  if (!making || early.length === 0) return log;
+  const { at, atWeek, atDay } = making;
+  early.sort((a, b) => a.at - b.at);
+  return log.map((change) =>
+    early.includes(change) ? { ...change, at: at + 1 + early.indexOf(change), atWeek, atDay } : change,
+  );
+}
+
+/** A new start day or time zone may have reached the server after changes that were made under it. */
+function inCalendar<Logged extends LoggedChange>(change: Logged, calendar: Calendar): Logged {
+  const atDay = calendar.pastZones && !change.converted ? projectDayAt(change.at, calendar) : change.atDay;
+  return atDay ? { ...change, atDay, atWeek: weekOf(atDay, calendar) } : change;
+}
+
+/** An activity's log, in order of arrival, with the times by which it is replayed. */
+export function placedInTime<Logged extends LoggedChange>(
+  log: readonly Logged[],
+  calendar: Calendar,
+): readonly Logged[] {
+  const placed = afterTheirMaking(withTrueTimes(log, calendar));
+  return calendar.startChanges || calendar.pastZones ? placed.map((change) => inCalendar(change, calendar)) : placed;
 }

@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { lastingStanding } from '../ppc/promises';
 import { anyAction, anyActions, draftFor, tell } from '../testing/anyStory';
-import { RULES, Story } from '../testing/story';
+import { RULES, Story, W02 } from '../testing/story';
 import type { Activity } from '../types';
-import { isMove, writesOutcome } from './applyChange';
 import { replay } from './replay';
+import { withMirror } from './steps/mirror';
+import { isMove } from './steps/step';
 import { undoOf } from './undo';
 import { layOn } from './workingPlan';
 
@@ -13,16 +14,17 @@ const seeded = { seed: 11, numRuns: 1_000 };
 
 /** Every card, with all that any figure is counted from. */
 const cardsOf = (activity: Activity) => ({
-  ...{ title: activity.title, status: activity.status, week: activity.committedWeek, deleted: activity.deleted },
-  ...{ dates: [activity.plannedStart, activity.plannedFinish], ownerId: activity.ownerId },
-  promises: activity.promises.map((promise) => ({ ...promise, standing: lastingStanding(activity, promise) })),
+  ...{ title: activity.title, isInBacklog: withMirror(activity, W02, RULES.calendar).status === 'backlog' },
+  deleted: activity.deleted,
+  ...{ days: activity.days, ownerId: activity.ownerId },
+  promises: activity.promises.map((promise) => ({ ...promise, standing: lastingStanding(promise) })),
 });
 
 test('an action and its Undo leave every card as if neither had happened, whatever others did meanwhile', () => {
   const meanwhile = fc.array(anyAction, { maxLength: 4 });
   const property = fc.property(anyActions, anyAction, meanwhile, (actions, action, others) => {
     const { story, time } = tell(actions);
-    const draft = draftFor(story.activity, action);
+    const draft = draftFor(story.activity, action, time);
     fc.pre(Boolean(draft));
     const mine = story.add(draft, time, { by: 'ana' }).log.at(-1)!;
     const without = new Story();
@@ -30,7 +32,11 @@ test('an action and its Undo leave every card as if neither had happened, whatev
       // Some have seen the action, and some act on the plan as it was before.
       const known = other.unseen ? story.log.filter((change) => change !== mine) : story.log;
       const seenSeq = other.unseen ? mine.seq - 1 : story.log.length;
-      story.add(draftFor(replay(known, RULES).activity, other), time + 1_000, { by: 'ben', deviceId: 'ben', seenSeq });
+      story.add(draftFor(replay(known, RULES).activity, other, time), time + 1_000, {
+        by: 'ben',
+        deviceId: 'ben',
+        seenSeq,
+      });
     }
     without.log.push(...story.log.filter((change) => change !== mine));
     const later = story.log.slice(mine.seq);
@@ -40,18 +46,7 @@ test('an action and its Undo leave every card as if neither had happened, whatev
     if (lost) {
       // Only a change that writes to the promise which the action made can depend on it.
       expect(later.some(({ week, set }) => !isMove(set) && week === mine.set.committedWeek)).toBe(true);
-    } else if (!(writesOutcome(mine.set) && later.some(({ seenSeq }) => seenSeq >= mine.seq))) {
-      expect(cardsOf(activity)).toEqual(cardsOf(without.activity));
-    } else {
-      // A result that somebody saw before moving the work leaves a miss, and nothing else differs.
-      const apartFromThat = (each: Activity) =>
-        cardsOf({
-          ...each,
-          deleted: false,
-          promises: each.promises.map((promise) => ({ ...promise, resultCleared: false })),
-        });
-      expect(apartFromThat(activity)).toEqual(apartFromThat(without.activity));
-    }
+    } else expect(cardsOf(activity)).toEqual(cardsOf(without.activity));
   });
   fc.assert(property, seeded);
 });
@@ -63,7 +58,7 @@ test('a device shows its own Undo as the server will replay it', () => {
     const undos = [];
     for (const action of edit) {
       const was = story.activity;
-      const draft = draftFor(was, action);
+      const draft = draftFor(was, action, time);
       if (!draft) continue;
       const change = story.add(draft, time).log.at(-1)!;
       undos.unshift({

@@ -1,4 +1,5 @@
 import type { Activity, Member, Setup, WeekPromise } from '../types';
+import { teamIn } from './pastTeam';
 import { canEditWorkOf } from './rights';
 import { companyOf, live, memberOf } from './setup';
 
@@ -25,17 +26,22 @@ export function defaultOwnerId(setup: Setup, companyId: string, authorId: string
   return foremen.length === 0 || foremen.some(({ userId }) => userId === authorId) ? authorId : foremen[0].userId;
 }
 
+function ownerInItsWeek(present: Setup, { week, enteredIn, ownerId, companyId }: WeekPromise): string {
+  const { setup, newcomers } = teamIn(present, enteredIn > week ? enteredIn : week);
+  if (companyOf(setup, companyId)?.deleted || canEditWorkOf(setup, memberOf(setup, ownerId), companyId)) return ownerId;
+  return foremenOf(setup, companyId).find(({ userId }) => !newcomers.has(userId))?.userId ?? setup.project.ownerId;
+}
+
 function presentOwnerId(setup: Setup, promise: WeekPromise): string {
-  const named = memberOf(setup, promise.ownerId);
-  const isSettled = promise.outcome || promise.reason || promise.left || companyOf(setup, promise.companyId)?.deleted;
-  if (isSettled || canEditWorkOf(setup, named, promise.companyId)) return named?.userId ?? promise.ownerId;
-  return defaultOwnerId(setup, promise.companyId, setup.project.ownerId);
+  const ownerId = promise.outcome || promise.left ? promise.ownerId : ownerInItsWeek(setup, promise);
+  return memberOf(setup, ownerId)?.userId ?? ownerId;
 }
 
 /**
  * The activity as people see it. An open promise whose owner can no longer mark it is its company's foreman's, or else
  * the project owner's. That is worked out and not written, so no change of the team can strand a promise, and work
- * that comes back to a company finds its owner again. Returns the same object when nothing differs.
+ * that comes back to a company finds its owner again. An ended week goes by the team with which it ended.
+ * Returns the same object when nothing differs.
  */
 export function withPresentOwners(setup: Setup, activity: Activity): Activity {
   const ownerIds = activity.promises.map((promise) => presentOwnerId(setup, promise));

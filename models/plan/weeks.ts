@@ -125,5 +125,16 @@ export const dayAt = (instant: Instant, timeZone: string): Day =>
     return `${year}-${month}-${day}`;
   });
 
-export const weekAt = (instant: Instant, calendar: Calendar): Week =>
-  weekOf(dayAt(instant, calendar.timeZone), calendar);
+/** The day by the zone that the project had then. A zone further west holds the day until it has caught up. */
+export function projectDayAt(instant: Instant, { timeZone, pastZones = [] }: Calendar): Day {
+  let reached = '';
+  for (const past of pastZones) {
+    const day = dayAt(Math.min(instant, past.until), past.timeZone);
+    if (day > reached) reached = day;
+    if (instant <= past.until) return reached;
+  }
+  const day = dayAt(instant, timeZone);
+  return day > reached ? day : reached;
+}
+
+export const weekAt = (instant: Instant, calendar: Calendar): Week => weekOf(projectDayAt(instant, calendar), calendar);

@@ -1,6 +1,6 @@
 import { Type } from '@sinclair/typebox';
 import { ActivitySet } from './activity';
-import { ProjectSet, ROW_KINDS } from './setup';
+import { ProjectSet, ROW_KINDS, WeekRules } from './setup';
 import { Count, Flag, Id, OneOf, OrNull, Rev, Week } from './values';
 
 /** What `set` may hold for each kind. Bookkeeping, promises, a project's owner and its subscription are not here. */
@@ -39,6 +39,10 @@ export const ChangeHead = Type.Object({
   order: Type.Optional(Type.Integer({ minimum: 0, maximum: 1e15 - 1 })),
   /** False when its target must exist: an edit never makes what a restored server has yet to get back. */
   creates: Type.Optional(Flag),
+  /** The server had accepted it before it was restored from a backup. */
+  resent: Type.Optional(Flag),
+  /** On a change of the project that is sent again: the weeks as its first answer gave them. */
+  weeks: Type.Optional(WeekRules),
 });
 
 /** `set` and `reason` are checked against their own schemas once their text has been cleaned. */

@@ -2,7 +2,7 @@
 import { Type, type Static, type TProperties } from '@sinclair/typebox';
 import type { ProblemCode } from '../changes/problems';
 import { Activity, Conflict, Span, WeekPromise } from './activity';
-import { ProjectListing, Setup } from './setup';
+import { ProjectListing, Setup, WeekRules } from './setup';
 import { Count, Flag, List, OneOf, OrNull, Rev, Text, Week } from './values';
 
 const Texts = List(Text);
@@ -130,6 +130,8 @@ export const ChangeResult = Type.Object({
   rev: OrNull(Rev),
   /** The change's place in time, as the server settled it. */
   at: Type.Optional(Text),
+  /** On a change of the project: which days the weeks have after it. */
+  weeks: Type.Optional(WeekRules),
   error: Type.Optional(ProblemCodeText),
   field: Type.Optional(Text),
   /** The company whose work it is, when that is why it was refused. */

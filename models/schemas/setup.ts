@@ -21,6 +21,11 @@ const projectFields = {
   workingDays: Type.Optional(List(Weekday, { minItems: 1, maxItems: 7 })),
 };
 
+/** Oldest first. The weeks up to `through` had begun, and keep the start `day` that change `seq` replaced. */
+const startChanges = Type.Optional(List(Type.Object({ through: Text, day: Weekday, seq: Count }, CLOSED)));
+
+export const WeekRules = Type.Object({ weekStartDay: Weekday, startChanges }, CLOSED);
+
 export const Project = Type.Object({
   id: Text,
   ...projectFields,
@@ -30,8 +35,9 @@ export const Project = Type.Object({
   daysOff: Type.Optional(List(Day)),
   /** Every start day that the project has had: dates promised under an earlier one stay valid. */
   weekStartDays: List(Weekday),
-  /** Oldest first. The weeks up to `through` had begun, and keep the start `day` that change `seq` replaced. */
-  startChanges: Type.Optional(List(Type.Object({ through: Text, day: Weekday, seq: Count }))),
+  startChanges,
+  /** Oldest first. */
+  pastZones: Type.Optional(List(Type.Object({ timeZone: Text, until: Count }))),
   conflicts,
   createdAt: Timestamp,
   updatedAt: Timestamp,
@@ -40,10 +46,7 @@ export const Project = Type.Object({
 
 export const ProjectListing = Type.Object({ ...Project.properties, role: Role });
 
-export const Member = Type.Object({
-  projectId: Text,
-  userId: Text,
-  displayName: Text,
+const seatFields = {
   role: Role,
   companyId: OrNull(Text),
   joinedAt: Timestamp,
@@ -51,6 +54,15 @@ export const Member = Type.Object({
   deleted: Flag,
   /** The foremen without accounts whose promises this member has taken over. */
   foremanIds: Type.Optional(List(Text)),
+};
+
+export const Member = Type.Object({
+  projectId: Text,
+  userId: Text,
+  displayName: Text,
+  ...seatFields,
+  /** Oldest first. They say who could mark a promise when its week ended. */
+  pastSeats: Type.Optional(List(Type.Object({ ...seatFields, until: Count }))),
   /** False when `memberOf` has made this from a foreman's name. */
   hasAccount: Type.Optional(Flag),
 });
@@ -64,6 +76,7 @@ export const Reassignment = Type.Object({
   at: Count,
   atWeek: Week,
   by: Text,
+  resent: Type.Optional(Flag),
 });
 
 /** What the checks, the queue, notices and the server need to know of a kind of record, beside its fields. */
@@ -135,7 +148,7 @@ export const ROW_KINDS = {
   foreman: rowKind(
     { ...NAMED_BY_PLANNERS, list: 'foremen', refers: { companyId: 'company' } },
     { name, companyId: Id },
-    {},
+    { pastSeats: Type.Optional(List(Type.Object({ companyId: Id, deleted: Flag, until: Count }))) },
     {},
   ),
   constraint: rowKind(

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import * as moves from '../changes/drafts';
-import { addDays } from '../plan/weeks';
-import { during, placed, Story, W01, W02, W52, W53 } from './story';
+import { planMoves } from '../moves/planMoves';
+import { dayAt, daysOf, weekOf } from '../plan/weeks';
+import { during, SETUP, Story, W01, W02, W52, W53 } from './story';
 
 export const WEEKS = [W52, W53, W01, W02];
 export const details = { title: 'Pour deck', companyId: 'concrete', locationId: 'level-1' };
@@ -18,26 +19,32 @@ export const anyAction = fc.record({
 });
 export const anyActions = fc.array(anyAction, { maxLength: 14, size: 'max' });
 
-export function draftFor(activity, { move, week, column }) {
-  const promised = activity.promises[column % activity.promises.length]?.week;
+/** What the screens would write for the action. None where they do not offer it. */
+export function draftFor(activity, { move, week, column }, now: number) {
+  const promised = activity.promises[column % activity.promises.length]?.week ?? null;
   const reason = { category: 'weather', note: `Note ${column}` } as const;
-  const { committedWeek } = activity;
-  const redated = committedWeek && { ...placed(committedWeek, column % 4) };
-  if (redated) redated.plannedFinish = addDays(redated.plannedStart, WEEKS.indexOf(week));
-  const slip = redated && moves.place(activity, redated);
-  return [
-    moves.place(activity, placed(week, column)),
-    moves.place(activity, placed(week, column)),
-    moves.toBacklog(activity),
-    promised && moves.complete(activity, promised),
-    committedWeek && moves.complete(activity, committedWeek),
-    promised && moves.incomplete(activity, promised, reason),
-    promised && moves.reopen(activity, promised),
-    moves.remove(activity),
-    moves.edit(activity, { title: `Title ${column}` }),
-    slip,
-    slip && { ...slip, reason, set: { ...slip.set, cutShort: true } },
-  ][move];
+  const today = dayAt(now, 'UTC');
+  const plan = { setup: SETUP, activity: () => activity };
+  const context = { plan, me: SETUP.members[0], now, today, thisWeek: weekOf(today, SETUP.project), newId: () => 'b' };
+  const moved = (wanted) => {
+    const answers = { again: true, owner: 'foremen', reason, leave: column % 2 ? 'missed' : 'withdrawn' } as const;
+    return planMoves([{ activity, week: promised, ...wanted }], answers, context).drafts[0];
+  };
+  const start = daysOf(week, SETUP.project)[column];
+  const draft = [
+    () => moved({ kind: 'place', to: { start } }),
+    () => moved({ kind: 'place', to: { start, length: 1 + column } }),
+    () => moved({ kind: 'toBacklog' }),
+    () => promised && moves.complete(activity, promised),
+    () => promised && moves.complete(activity, promised, { allDone: true }),
+    () => promised && moves.incomplete(activity, promised, reason),
+    () => promised && moves.reopen(activity, promised),
+    () => moves.remove(activity),
+    () => moves.edit(activity, { title: `Title ${column}` }),
+    () => moved({ kind: 'commit', into: week }),
+    () => moved({ kind: 'push', day: today }),
+  ][move]();
+  return draft ? { ...draft, starts: 0 } : null;
 }
 
 /** An Undo is made three minutes after its change, so others may act in between. */
@@ -50,7 +57,7 @@ export function tell(actions) {
   };
   for (const action of actions) {
     undoUntil((time += action.pause));
-    const draft = draftFor(story.activity, action);
+    const draft = draftFor(story.activity, action, time);
     story.add(draft, time, { seenSeq: story.log.length - action.unseen, by: action.by });
     if (draft && action.isUndone) waiting.push(story.log.at(-1));
   }

@@ -1,16 +1,28 @@
+import { setup } from '../board/testing/plan';
+import { spellOut } from '../changes/spellOut';
 import { replay } from '../changes/replay';
-import type { ActivityDraft, Placement } from '../changes/drafts';
-import type { LoggedChange } from '../types';
+import { draft, type ActivityDraft, type Placement } from '../changes/drafts';
+import type { Activity, LoggedChange } from '../types';
 import { daysOf, weekAt } from '../plan/weeks';
 
 const CALENDAR = { weekStartDay: 1, timeZone: 'UTC' };
 export const RULES = { calendar: CALENDAR, reassignments: [] };
 export const [W52, W53, W01, W02] = ['2026-W52', '2026-W53', '2027-W01', '2027-W02'];
 
+export const SETUP = {
+  ...setup,
+  members: ['fran', 'finn', 'maria'].map((userId) => ({ ...setup.members[0], userId })),
+};
+
 export const placed = (week: string, column = 1, ownerId = 'fran'): Placement => {
   const day = daysOf(week, { weekStartDay: 1 })[column];
   return { week, plannedStart: day, plannedFinish: day, ownerId };
 };
+
+/** A move to that day, and one to the backlog, as a script writes them. */
+export const place = ({ id, committedWeek }: Activity, { week, ...dates }: Placement) =>
+  draft(id, committedWeek, week === committedWeek ? dates : { ...dates, status: 'committed', committedWeek: week });
+export const toBacklog = ({ id, committedWeek }: Activity) => draft(id, committedWeek, { status: 'backlog' });
 
 export const during = (week: string, column = 2) =>
   Date.parse(`${daysOf(week, { weekStartDay: 1 })[column]}T12:00:00Z`);
@@ -36,7 +48,7 @@ export class Story {
     const receivedAt = Math.max(at, this.log.at(-1)?.receivedAt ?? 0);
     if (draft)
       this.log.push({
-        ...draft,
+        ...(draft.undoes ? draft : spellOut(draft, { setup: SETUP, activity: seq > 1 ? this.activity : undefined })),
         ...stamp,
         receivedAt,
         by: 'fran',

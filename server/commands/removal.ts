@@ -59,7 +59,7 @@ async function removeUser(trx: Db, userId: string): Promise<void> {
     await lockProject(trx, id);
     const member = live(await listMembers(trx, id)).find((each) => each.userId === userId);
     if (ownerId === userId) await deleteProject(trx, id);
-    else if (member) await removeMember(trx, member);
+    else if (member) await removeMember(trx, member, Date.now());
   }
   // The name stays while the history of somebody else's project needs it.
   await trx

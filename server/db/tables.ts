@@ -76,6 +76,8 @@ export interface MembershipsTable {
   company_id: string | null;
   /** JSON: the foremen without accounts whose promises this member has taken over. */
   foreman_ids: Generated<string>;
+  /** JSON: `Member.pastSeats`. */
+  past_seats: Generated<string>;
   joined_at: Instant;
   deleted: Flag;
 }

@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { idsOf } from '@/models/lists';
 import { Usage } from '@/models/plan/usage';
 import { inFull, type BriefActivity } from '@/models/packed/brief';
-import { NO_WEEK } from '@/models/packed/chunks';
 import type { Activity } from '@/models/types';
 import type { Db } from '../db/tables';
 import { joinedJson, parseJoined, selectInSlices } from '../db/slices';
@@ -60,10 +59,9 @@ export async function activitiesByWeek(
   return weeks.flatMap(({ lastWeek, ids }) => ids.split(' ').map((id) => ({ id, lastWeek })));
 }
 
+/** And those never promised. */
 export async function activitiesPromisedAfter(db: Db, projectId: string, week: string): Promise<string[]> {
-  return idsOf(
-    await selectChanged(db, projectId, 0).where('last_week', '>', week).where('last_week', '!=', NO_WEEK).execute(),
-  );
+  return idsOf(await selectChanged(db, projectId, 0).where('last_week', '>', week).execute());
 }
 
 export async function countActivities(db: Db, projectId: string): Promise<number> {

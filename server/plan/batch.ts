@@ -11,11 +11,12 @@ import { canMake, KINDS, referencesIn } from '@/models/plan/kinds';
 import type { WorkingPlan } from '@/models/changes/workingPlan';
 import { listOf, live, rowOf } from '@/models/plan/setup';
 import { deletionProblem } from '@/models/plan/usage';
-import { dayAt, weekAt } from '@/models/plan/weeks';
+import { projectDayAt, weekAt } from '@/models/plan/weeks';
 import { countsOf } from '@/models/ppc/insights';
 import type { Activity, Change, Instant, Member, SetupKind, SetupRow, Week } from '@/models/types';
+import { asWhenMade } from './late-rights';
 import { replayStored, type Logs, type StoredChange } from './log';
-import { takeProjectChange } from './project-changes';
+import { lastWeekUnaltered, takeProjectChange } from './project-changes';
 
 /** What was read for a batch. The batch adds its own changes to `plan`, `logs` and `answered`. */
 export interface BatchInput {
@@ -109,7 +110,9 @@ export class Batch {
     const seen = (): Activity | null => this.seenBy(change, log);
     const thisWeek = weekAt(Math.min(Date.parse(change.at), this.input.now), setup.project);
     const activityOf = (id: string): Activity | undefined => plan.activity(id);
-    const checked = checkChange(change, { setup, member, activity, seen, thisWeek, activityOf, named: namedIn(log) });
+    const context = { setup, member, activity, seen, thisWeek, activityOf, named: namedIn(log) };
+    let checked = checkChange(change, context);
+    if (checked.problem?.companyId) checked = checkChange(change, { ...context, ...asWhenMade(change, log, plan) });
     if (checked.problem) return checked.problem;
     const stored = this.stamp(checked.draft, log);
     if (!stored) return { code: 'no_promise', field: 'week' };
@@ -133,9 +136,13 @@ export class Batch {
   private seenBy(change: Change, log: readonly StoredChange[]): Activity | null {
     const { plan, member, deviceId } = this.input;
     const author = { seenSeq: this.seenSeqOf(change), by: member.userId, deviceId };
-    const seen = log.filter((earlier) => hasSeen(author, earlier));
-    if (seen.length === log.length) return plan.activity(change.targetId) ?? null;
-    return seen.length > 0 ? replayStored(seen, plan.rules).activity : null;
+    const madeAt = Date.parse(change.at);
+    // A restored server no longer knows the `rev` that says what had been seen.
+    const seen = log.filter((earlier) => (change.resent ? earlier.at < madeAt : hasSeen(author, earlier)));
+    const reassignments = plan.rules.reassignments.filter(({ at }) => at <= madeAt);
+    if (seen.length === log.length && reassignments.length === plan.rules.reassignments.length)
+      return plan.activity(change.targetId) ?? null;
+    return seen.length > 0 ? replayStored(seen, { ...plan.rules, reassignments }).activity : null;
   }
 
   private roomProblem({ kind, set, reason }: StoredChange, log: readonly StoredChange[]): Problem | undefined {
@@ -180,6 +187,8 @@ export class Batch {
       backlogOnly,
       creates: change.creates || undefined,
       starts,
+      resent: change.resent || undefined,
+      weeks: kind === 'project' ? change.weeks : undefined,
       forCompany: (needsCompany && member.role === 'lastPlanner' && member.companyId) || undefined,
       order,
       seq,
@@ -192,7 +201,7 @@ export class Batch {
     const at = stampOf(stored, Date.parse(change.at), now, log);
     if (at === null) return null;
     const { project } = plan.setup;
-    const atDay = dayAt(at, project.timeZone);
+    const atDay = projectDayAt(at, project);
     return Object.assign(stored, { at, atWeek: weekAt(at, project), atDay });
   }
 
@@ -223,7 +232,7 @@ export class Batch {
         (week) => week !== null && week <= thisWeek,
       );
     plan.setup = takeProjectChange(setup, rowLog, now, hasBegun);
-    if (plan.setup.project.weekStartDay !== setup.project.weekStartDay) for (const id of ids) this.replay(id);
+    if (lastWeekUnaltered(setup.project, plan.setup.project) !== undefined) for (const id of ids) this.replay(id);
   }
 
   private replay(activityId: string): void {

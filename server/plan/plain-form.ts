@@ -1,17 +1,23 @@
 import { withPresentOwners } from '@/models/plan/owners';
 import { listNameOf, ROW_KINDS } from '@/models/plan/kinds';
-import { missReasonOf } from '@/models/ppc/promises';
+import { missReasonOf, promiseFor } from '@/models/ppc/promises';
 import { codeOf, listOf, live } from '@/models/plan/setup';
+import { withMirror } from '@/models/changes/steps/mirror';
+import { weekAt } from '@/models/plan/weeks';
 import type { Replayed } from '@/models/changes/replay';
-import type { Activity, Setup, SetupRow } from '@/models/types';
+import type { Activity, Setup, SetupRow, Week } from '@/models/types';
 import { toIso } from '../clock';
 
 /** The plan as the HTTP API documents it, with the field names of the data model. */
 
-function plainActivity(setup: Setup, activity: Activity): object {
+/** What is stored mirrors the promise that was open at the activity's last change. A script gets today's. */
+function plainActivity(setup: Setup, activity: Activity, thisWeek: Week): object {
+  const shown = withPresentOwners(setup, activity.unmade ? activity : withMirror(activity, thisWeek, setup.project));
   return {
-    ...withPresentOwners(setup, activity),
+    ...shown,
+    ownerId: (promiseFor(shown, shown.committedWeek) ?? shown).ownerId,
     conflicts: undefined,
+    overruled: undefined,
     projectId: setup.project.id,
     wbsId: codeOf(setup, activity.wbsId)?.id ?? null,
     updatedAt: toIso(activity.updatedAt),
@@ -56,12 +62,13 @@ function plainSetup(setup: Setup, withDeleted: boolean): object {
     withDeleted ? list : live(list);
   const plainRow = (row: SetupRow): object => ({
     ...row,
-    ...{ createdAt: undefined, conflicts: undefined, hidden: undefined, reassignment: undefined },
+    ...{ createdAt: undefined, conflicts: undefined, hidden: undefined, reassignment: undefined, pastSeats: undefined },
     ...('reassignment' in row && { reassignTo: row.reassignment?.to ?? null }),
     projectId: project.id,
   });
   const lists = ROW_KINDS.map((kind) => [listNameOf(kind), rows(listOf(setup, kind)).map(plainRow)]);
-  return { project, members: rows(setup.members), ...Object.fromEntries(lists) };
+  const members = rows(setup.members).map((member) => ({ ...member, pastSeats: undefined }));
+  return { project, members, ...Object.fromEntries(lists) };
 }
 
 export interface PlainSnapshot {
@@ -85,12 +92,13 @@ export async function* plainSnapshotText({
   const items = (rows: object[]): string => JSON.stringify(rows).slice(1, -1);
   // History goes first and is sent at once; the two smaller lists wait as text.
   const [activities, missReasons]: string[][] = [[], []];
+  const thisWeek = weekAt(Date.parse(head.now), setup.project);
   let comma = '';
   yield `${JSON.stringify({ ...head, ...plainSetup(changedSetup, isDifference) }).slice(0, -1)},"history":[`;
   for await (const all of pages()) {
     const page = all.filter(({ activity }) => isDifference || !activity.deleted);
     if (page.length === 0) continue;
-    activities.push(items(page.map(({ activity }) => plainActivity(setup, activity))));
+    activities.push(items(page.map(({ activity }) => plainActivity(setup, activity, thisWeek))));
     missReasons.push(items(page.flatMap(plainReasons)));
     yield comma + items(page.flatMap(plainHistory));
     comma = ',';

@@ -27,6 +27,7 @@ import {
   type ReplayedLog,
   type StoredChange,
 } from './log';
+import { lastWeekUnaltered } from './project-changes';
 import { firstPromisedWeek } from './promise-counts';
 import { inPages } from './reading';
 import { replayAgain } from './rebuild';
@@ -149,8 +150,8 @@ async function replayChanged({ added, input: { logs, plan } }: Batch): Promise<M
 
 /** The activities outside the batch whose replay the new setup may alter. */
 async function affectedBy(db: Db, before: Setup, after: Setup): Promise<string[]> {
-  const { id, startChanges = [] } = after.project;
-  const newStarts = startChanges.slice(before.project.startChanges?.length ?? 0);
+  const { id } = after.project;
+  const lastKept = lastWeekUnaltered(before.project, after.project);
   const [was, is] = [before, after].map((setup) => rulesOf(setup).reassignments);
   const isIn = (events: typeof was, { changeId }: (typeof was)[number]) =>
     events.some((each) => each.changeId === changeId);
@@ -162,9 +163,7 @@ async function affectedBy(db: Db, before: Setup, after: Setup): Promise<string[]
 
   return [
     ...(await activitiesThatNamed(db, id, [...companyIds])),
-    ...(newStarts.length > 0
-      ? await activitiesPromisedAfter(db, id, newStarts.map(({ through }) => through).sort()[0])
-      : []),
+    ...(lastKept === undefined ? [] : await activitiesPromisedAfter(db, id, lastKept)),
   ];
 }
 
@@ -229,7 +228,8 @@ export async function prepareBatch(
 
   const results = taken.map((change, index): ChangeResult => {
     if (isProblem(change)) return refusal(given[index], change);
-    return { id: change.id, outcome: change.lost ? 'lost' : 'applied', rev: change.rev, at: toIso(change.at) };
+    const { id, lost, rev, at, weeks } = change;
+    return { id, outcome: lost ? 'lost' : 'applied', rev, at: toIso(at), weeks };
   });
   return {
     results,

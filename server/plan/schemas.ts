@@ -79,13 +79,14 @@ export const snapshotAnswer = Type.Object({
   reset: Flag,
   now: Timestamp,
   project: Project,
-  members: List(Member),
+  members: List(Type.Omit(Member, ['pastSeats'])),
   ...Object.fromEntries(
     Object.values(ROW_KINDS).map(({ rules, fields }) => [rules.list, rowsOf({ ...fields, ...SHOWN[rules.list] })]),
   ),
   activities: rowsOf({
     ...ActivityFields.properties,
     promises: List(WeekPromise),
+    finished: Flag,
     waitsFor: List(Link),
     updatedAt: Timestamp,
     updatedBy: Text,

@@ -66,13 +66,13 @@ export async function writeSetup(
       )
       .execute();
   }
-  const { workingDays, daysOff, startChanges, conflicts } = project;
+  const { workingDays, daysOff, startChanges, pastZones, conflicts } = project;
   const settings = project !== before.project && {
     name: project.name,
     week_start_day: project.weekStartDay,
     week_start_days: JSON.stringify(project.weekStartDays),
     time_zone: project.timeZone,
-    extras: JSON.stringify({ workingDays, daysOff, startChanges, conflicts }),
+    extras: JSON.stringify({ workingDays, daysOff, startChanges, pastZones, conflicts }),
     updated_at: Date.parse(project.updatedAt),
     rev: project.rev,
   };

@@ -38,7 +38,7 @@ test('Thursday to Monday turns no work due today into a miss', async () => {
   expect(await week(W01)).toMatchObject({ committed: 3, unmarked: 2 });
 });
 
-test('a promise in a week not begun goes to the week of its start, and queued changes follow it', async () => {
+test('a promise in a week not begun goes to the weeks of its days, and queued changes follow it', async () => {
   const diary = await newDiary(MONDAY);
   const { at, fran, details, commit, promise, activity, week } = diary;
   await promise('begun', W01, 10);
@@ -55,16 +55,19 @@ test('a promise in a week not begun goes to the week of its start, and queued ch
   await startOn(diary, SUNDAY);
   expect(await activity('begun')).toMatchObject({ committedWeek: W01, ...dates(10) });
   expect(await activity('sunday')).toMatchObject({ committedWeek: W03, ...dates(17), promises: [{ week: W03 }] });
-  expect(await activity('across')).toMatchObject({ committedWeek: W02, ...dates(15, 17) });
+  expect(await activity('across')).toMatchObject({
+    committedWeek: W02,
+    promises: [dates(15), { week: W03, ...dates(17) }],
+  });
 
   expect((await fran.send(...queued)).map(({ outcome }) => outcome)).toEqual(queued.map(() => 'applied'));
   expect(await activity('edited')).toMatchObject({ committedWeek: W02, ...dates(16) });
-  expect(await activity('long')).toMatchObject({ committedWeek: W02, ...dates(14, 17) });
+  expect(await activity('long')).toMatchObject({ committedWeek: W02, promises: [dates(14, 15), dates(17)] });
   for (const id of ['marked', 'new'])
     expect(await activity(id)).toMatchObject({ committedWeek: W03, status: 'complete' });
   expect([await week(W02), await week(W03)]).toMatchObject([
     { open: 3, withdrawn: 0 },
-    { open: 1, completed: 2, withdrawn: 0 },
+    { open: 3, completed: 2, withdrawn: 0 },
   ]);
 });
 

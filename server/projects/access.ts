@@ -170,5 +170,6 @@ function toMember(row: MemberRow): Member {
     joinedAt: toIso(row.joined_at),
     deleted: row.deleted === 1,
     ...(row.foreman_ids !== '[]' && { foremanIds: JSON.parse(row.foreman_ids) }),
+    ...(row.past_seats !== '[]' && { pastSeats: JSON.parse(row.past_seats) }),
   };
 }

@@ -9,6 +9,7 @@ import { readSetup } from '../plan/setup-rows';
 import { findAccess, lockProject, noteTeamChange } from './access';
 import { barFromInvites, toInvite } from './invites';
 import { seatOffered, type Seat } from './seats';
+import { pastSeatsOf } from './team';
 
 /** What an invite would do for one person. */
 export interface Admission {
@@ -80,13 +81,15 @@ export async function admit(trx: Db, found: Admission, userId: string, now: Inst
   const { invite, setup, member, seat, spendsInvite } = await lockAdmission(trx, found, userId, now);
   if (!spendsInvite) return;
   await trx.updateTable('invites').set({ used_by: userId }).where('code', '=', invite.code).execute();
-  const foremanIds = [...(memberOf(setup, userId)?.foremanIds ?? []), ...(invite.foremanId ? [invite.foremanId] : [])];
+  const former = memberOf(setup, userId);
+  const foremanIds = [...(former?.foremanIds ?? []), ...(invite.foremanId ? [invite.foremanId] : [])];
   const values = {
     role: seat.role,
     company_id: seat.companyId,
     foreman_ids: JSON.stringify(foremanIds),
     joined_at: member ? Date.parse(member.joinedAt) : now,
     deleted: 0,
+    ...(former && { past_seats: pastSeatsOf(former, now) }),
   } as const;
   await trx
     .insertInto('memberships')

@@ -14,6 +14,8 @@ import { listMembersWithEmail, removeMember, updateMember } from './team';
 const URL_PATTERN = '/projects/:id/members/:userId';
 const params = Type.Object({ id: Text, userId: Text });
 
+const PlainMember = Type.Omit(Member, ['pastSeats']);
+
 const notAMember = (): HttpError => new HttpError('not_found', 'This person is not a member of the project.');
 
 /** A former member too. */
@@ -30,7 +32,7 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
       schema: {
         summary: 'List the members with their email addresses (planners only)',
         params: projectParams,
-        response: { 200: Type.Object({ members: List(Type.Object({ ...Member.properties, email: Text })) }) },
+        response: { 200: Type.Object({ members: List(Type.Object({ ...PlainMember.properties, email: Text })) }) },
       },
     },
     async ({ userId, params }) => {
@@ -46,7 +48,7 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
         summary: "Change a member's role or company (planners only)",
         params,
         body: Type.Partial(Type.Pick(Member, ['role', 'companyId'])),
-        response: { 200: Member },
+        response: { 200: PlainMember },
       },
     },
     async ({ userId, params, body }) => {
@@ -61,7 +63,8 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
         // Only a last-planner needs the company that they already have to be a live one.
         if (role === 'lastPlanner' || companyId !== member.companyId)
           checkSeat(await readSetup(trx, access.project), { role, companyId });
-        await updateMember(trx, member, { role, company_id: companyId });
+        if (role !== member.role || companyId !== member.companyId)
+          await updateMember(trx, member, { role, company_id: companyId }, clock.now());
         if (role !== member.role && role !== 'planner') await revokeInvitesKnownTo(trx, member);
         return { ...member, role, companyId };
       });
@@ -84,7 +87,7 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
         }
         const member = await getMember(trx, params);
         // A retry finds them gone already.
-        if (!member.deleted) await removeMember(trx, member);
+        if (!member.deleted) await removeMember(trx, member, clock.now());
       }).catch((error: unknown) => {
         if (!(error instanceof ProjectGone && params.userId === userId)) throw error;
       });

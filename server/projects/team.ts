@@ -1,5 +1,5 @@
 import type { Updateable } from 'kysely';
-import type { Member } from '@/models/types';
+import type { Instant, Member } from '@/models/types';
 import type { Db, MembershipsTable } from '../db/tables';
 import { listMembers, noteTeamChange } from './access';
 import { barFromInvites, revokeInvitesKnownTo } from './invites';
@@ -21,16 +21,24 @@ export async function listMembersWithEmail(db: Db, projectId: string): Promise<(
   });
 }
 
+/** The member's `past_seats` once the present one has ended. */
+export const pastSeatsOf = (
+  { pastSeats = [], role, companyId, joinedAt, deleted, foremanIds }: Member,
+  until: Instant,
+): string => JSON.stringify([...pastSeats, { role, companyId, joinedAt, deleted, foremanIds, until }]);
+
 // Call each of the rest under the project's lock.
 
 export async function updateMember(
   trx: Db,
-  { projectId, userId }: Member,
+  member: Member,
   values: Updateable<MembershipsTable>,
+  now: Instant,
 ): Promise<void> {
+  const { projectId, userId } = member;
   await trx
     .updateTable('memberships')
-    .set(values)
+    .set({ ...values, past_seats: pastSeatsOf(member, now) })
     .where('project_id', '=', projectId)
     .where('user_id', '=', userId)
     .execute();
@@ -38,8 +46,8 @@ export async function updateMember(
 }
 
 /** Only an invite that is made afterwards can bring them back. */
-export async function removeMember(trx: Db, member: Member): Promise<void> {
-  await updateMember(trx, member, { deleted: 1 });
+export async function removeMember(trx: Db, member: Member, now: Instant): Promise<void> {
+  await updateMember(trx, member, { deleted: 1 }, now);
   await revokeInvitesKnownTo(trx, member);
   await barFromInvites(trx, member);
 }

@@ -14,7 +14,7 @@ export const DAYS = daysOf(WEEK, { weekStartDay: 1 });
 
 const row = { createdAt: 0, deleted: false, rev: null };
 const member = (userId: string, role: Member['role'], companyId: string | null = null): Member => ({
-  ...{ projectId: 'project', joinedAt: '', deleted: false },
+  ...{ projectId: 'project', joinedAt: '2026-01-01T00:00:00Z', deleted: false },
   ...{ userId, displayName: userId, role, companyId },
 });
 const company = (id: string, deleted = false) => ({

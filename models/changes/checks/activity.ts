@@ -7,7 +7,7 @@ import { daysBetween, fitsWeek, isWeek } from '../../plan/weeks';
 import { promiseFor } from '../../ppc/promises';
 import type { Draft, Setup, Week } from '../../types';
 import { circleThrough } from '../../waiting/links';
-import { rulesKnownTo } from '../newWeekStart';
+import { rulesKnownTo, startsOf } from '../newWeekStart';
 import { isTooLong } from '../spellOut';
 import { hasTwoDates, isMove, marks, setsWeek, weekWritten, writesToPromise } from '../steps/step';
 import { unknownTarget, type CheckContext, type Found } from './context';
@@ -94,7 +94,10 @@ function daysProblem({ set, week, starts }: ActivityDraft, setup: Setup): Found 
   const isNear = [setup.project, ...setup.project.weekStartDays.map((weekStartDay) => ({ weekStartDay }))].some(
     (rules) => daysIn(set.cardDays ?? [], week, rulesKnownTo({ starts }, rules)).length > 0,
   );
-  const isCard = isNear && daysBetween(set.cardDays[0], set.cardDays[set.cardDays.length - 1]) < LONGEST_WEEK;
+  // A restored server may have yet to get back the start day that its author knew.
+  const isAhead = (starts ?? 0) > startsOf(setup.project);
+  const isCard =
+    (isNear || isAhead) && daysBetween(set.cardDays[0], set.cardDays[set.cardDays.length - 1]) < LONGEST_WEEK;
   return !isCard && { code: 'invalid', field: 'cardDays' };
 }
 

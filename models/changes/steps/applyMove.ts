@@ -34,7 +34,10 @@ function promiseToMake(activity: Working, step: Step, calendar: Calendar): WeekP
 function takeBack(activity: Working, step: Step): void {
   for (const promise of activity.promises) {
     if (promise.week < (step.week ?? '') || promise.left) continue;
-    if (isFixed(promise, step.atWeek) && !promise.doneIn) continue;
+    if (isFixed(promise, step.atWeek) && !promise.doneIn) {
+      if (promise.outcome === 'incomplete' && promise.week >= step.atWeek) promise.left = true;
+      continue;
+    }
     // Its days stay in the week, so they are left over at once, and cannot come back as those of a push can.
     if (step.reason && promise.firm && promise.week === step.atWeek && !missReasonOf(promise)) {
       Object.assign(promise, { reason: reasonOf(step), left: true });

@@ -46,7 +46,8 @@ function clear(promise: WeekPromise, activity: Working, step: Step, calendar: Ca
   const { week } = promise;
   const { overruled, days: before } = activity;
   const wasDone = isDone(promise);
-  Object.assign(promise, { outcome: null, reason: null });
+  const hadGone = promise.left && promise.outcome && !promise.withdrawn && !promise.doneIn && !isCutShort(promise);
+  Object.assign(promise, { outcome: null, reason: null }, hadGone && { cutFrom: promise.days.length });
   for (const each of activity.promises) if (each.doneIn === week) each.doneIn = null;
   const givesBack = wasDone && overruled && !finishedIn(activity, calendar);
   writeAroundDone(activity, givesBack ? overruled.days : before, calendar);

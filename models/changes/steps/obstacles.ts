@@ -4,6 +4,7 @@ import { sameItems } from '../../lists';
 import { daysIn } from '../../plan/days';
 import { isOpen, lastingStanding, promiseFor } from '../../ppc/promises';
 import type { Activity } from '../../types';
+import { inPresentWeeks } from '../newWeekStart';
 import { hasTwoDates, isMove, marks, setsWeek, successorOf, type Rules, type Step } from './step';
 import { withAllDays } from './twoDates';
 
@@ -32,7 +33,7 @@ function obstacleToMarking(activity: Activity, step: Step, { reassignments }: Ru
 function obstacleToMove(activity: Activity, step: Step, { calendar }: Rules): StepObstacle | null {
   const { set, week, atWeek } = step;
   if (hasTwoDates(set) && !setsWeek(set)) {
-    const promise = promiseFor(activity, week);
+    const promise = promiseFor(activity, inPresentWeeks(step, activity, calendar)[0].week);
     if (week ? !(promise && isOpen(promise, atWeek)) : activity.committedWeek !== null) return 'promised';
   }
   const { days = activity.days } = withAllDays(activity, step, calendar).set;
@@ -50,6 +51,11 @@ export function obstacleTo(activity: Activity, step: Step, rules: Rules): StepOb
   // A second making must not change what has been promised since the first.
   if (step.creates && !activity.deleted && activity.promises.some(lastingStanding)) return 'committed';
   if (step.backlogOnly && activity.committedWeek) return 'committed';
-  if (marks(step.set)) return obstacleToMarking(activity, step, rules);
+  if (marks(step.set)) {
+    const obstacles = inPresentWeeks(step, activity, rules.calendar).map((each) =>
+      obstacleToMarking(activity, each, rules),
+    );
+    return obstacles.find(Boolean) ?? null;
+  }
   return isMove(step.set) ? obstacleToMove(activity, step, rules) : null;
 }

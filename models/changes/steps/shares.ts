@@ -2,14 +2,14 @@
 import { sameItems } from '../../lists';
 import { daysAfter, daysIn, without, type Days } from '../../plan/days';
 import { blanks } from '../../plan/fields';
-import { dayAt } from '../../plan/weeks';
+import { projectDayAt } from '../../plan/weeks';
 import { isCutShort, isOpen } from '../../ppc/promises';
 import type { Calendar, Week, WeekPromise } from '../../types';
 import { setDays, slipTo, startFirstHour } from './firmness';
 import { reasonOf, type Step, type Working } from './step';
 
 export const endsInThePast = (days: Days, step: Step, calendar: Calendar): boolean =>
-  days[days.length - 1] < (step.atDay ?? dayAt(step.at, calendar.timeZone));
+  days[days.length - 1] < (step.atDay ?? projectDayAt(step.at, calendar));
 
 /** A promise that nobody has made yet: it has `left` until a move or a result says otherwise. */
 export function addPromise(activity: Working, week: Week, days: Days, step: Step): WeekPromise {

@@ -5,6 +5,7 @@ import * as logBodies from './003-log-bodies';
 import * as rebuilds from './004-rebuilds';
 import * as team from './005-team';
 import * as days from './007-days';
+import * as pastSeats from './008-past-seats';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '004-rebuilds': rebuilds,
   '005-team': team,
   '007-days': days,
+  '008-past-seats': pastSeats,
 };

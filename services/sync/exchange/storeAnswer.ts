@@ -21,9 +21,9 @@ export async function storeResults(
   const { queue, snapshot } = data;
   const accepted: Entry[] = [];
   for (const [index, entry] of batch.entries()) {
-    const { outcome, at = entry.change.at } = results[index];
-    // It is kept with the time that the server gave it, to take the same place if it must be sent again.
-    if (outcome !== 'refused') accepted.push({ ...entry, change: { ...entry.change, at } });
+    const { outcome, at = entry.change.at, weeks } = results[index];
+    // It is kept with the time and the weeks that the server gave it, to take the same place if it must be sent again.
+    if (outcome !== 'refused') accepted.push({ ...entry, change: { ...entry.change, at, ...(weeks && { weeks }) } });
   }
   const record = async (): Promise<void> => {
     if (accepted.length > 0) await data.accepted.add(accepted, cursor, now);

@@ -6,7 +6,8 @@ import { runsOf } from './queueItems';
 const MAX_LENGTH = 330_000;
 
 /** A change as the server takes it, without what only this device needs. */
-export const wireForm = ({ change: { reverts: _, ...change } }: Entry): Change => change;
+export const wireForm = ({ change: { reverts: _, ...change }, resent }: Entry): Change =>
+  resent ? { ...change, resent: true } : change;
 
 /** About the first `size` entries. Changes that stand or fall together are never parted, whatever their size. */
 export function firstBatch(pending: readonly Entry[], size: number): Entry[] {

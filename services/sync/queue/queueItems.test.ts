@@ -43,5 +43,6 @@ test('an Undo is held by its refused change, and then both go', () => {
 });
 
 test('what only the device needs is not sent', () => {
+  expect(wireForm({ ...entryOf('again'), resent: 2 })).toEqual({ ...entryOf('again').change, resent: true });
   expect(wireForm(entryOf('undo', { reverts: { at: 1, fields: {} } }))).toEqual(entryOf('undo').change);
 });

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import { sameItems } from '@/models/lists';
-import { dayAt, weekAt } from '@/models/plan/weeks';
+import { projectDayAt, weekAt } from '@/models/plan/weeks';
 import { LocalPlan } from './localPlan';
 import { noticesIn } from './notices';
 import { Preferences } from './preferences';
@@ -108,7 +108,7 @@ export class ProjectView {
       status: plan && !isWithdrawn ? 'ready' : this.statusWithoutPlan,
       plan,
       absence,
-      today: plan ? dayAt(now, plan.setup.project.timeZone) : '',
+      today: plan ? projectDayAt(now, plan.setup.project) : '',
       thisWeek: plan ? weekAt(now, plan.setup.project) : '',
       queue,
       damagedEntries: this.data.queue.damaged.size,
