@@ -1,6 +1,5 @@
 // Works out again, from the log alone, everything else that is stored of a plan.
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { replaySetupRow, rulesOf } from '@/models/changes/applySetupChange';
 import { cursorOf } from '@/models/changes/cursor';
 import { slicesOf } from '@/models/lists';
@@ -27,17 +26,19 @@ export async function replayAgain(db: Db, setup: Setup, ids: readonly string[]):
 }
 
 /** One pass over the log. The project's own fields are not rebuilt: their first values are in no change. */
-async function readPlan(trx: Db, empty: Setup): Promise<{ setup: Setup; activityIds: string[] }> {
+async function readPlan(trx: Db, empty: Setup): Promise<{ setup: Setup; activityIds: string[]; logBytes: number }> {
   const activityIds = new Set<string>();
   const rowLogs = new Map<string, (StoredChange & { kind: SetupKind })[]>();
-  let setup = empty;
+  let [setup, logBytes] = [empty, 0];
   for await (const change of logInPages(trx, empty.project.id)) {
+    // What an upgrade has added to the log must not fill a project.
+    logBytes += Buffer.byteLength(JSON.stringify({ ...change, converted: undefined }));
     if (change.kind === 'activity') activityIds.add(change.targetId);
     if (change.kind === 'activity' || change.kind === 'project') continue;
     rowLogs.set(change.targetId, [...(rowLogs.get(change.targetId) ?? []), change]);
     setup = replaySetupRow(setup, rowLogs.get(change.targetId) ?? [], change.rev);
   }
-  return { setup, activityIds: [...activityIds] };
+  return { setup, activityIds: [...activityIds], logBytes };
 }
 
 async function rebuildProject(trx: Db, id: string, ownerId: string, now: Instant, onProgress?: OnProgress) {
@@ -48,7 +49,7 @@ async function rebuildProject(trx: Db, id: string, ownerId: string, now: Instant
     await trx.deleteFrom(table).where('project_id', '=', id).execute();
   }
   const empty: Setup = { project, members: [], companies: [], locations: [], workBreakdowns: [] };
-  const { setup, activityIds } = await readPlan(trx, empty);
+  const { setup, activityIds, logBytes } = await readPlan(trx, empty);
 
   // A change that sets nothing moves the cursor on, so every device finds the rebuilt rows in its next difference.
   const [seq, tag] = [lastSeq + 1, tagAfter(access)];
@@ -65,7 +66,6 @@ async function rebuildProject(trx: Db, id: string, ownerId: string, now: Instant
   const locations = settleLocations(setup, await readUsage(trx, id));
   await writeSetup(trx, empty, { ...setup, locations }, { seq, tag, bytes: 0 });
 
-  const logBytes = sql<number>`(select sum(octet_length(body)) from changes where project_id = ${id})`;
   await trx.updateTable('projects').set({ needs_rebuild: 0, log_bytes: logBytes }).where('id', '=', id).execute();
 }
 
