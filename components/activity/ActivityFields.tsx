@@ -92,16 +92,16 @@ export const ActivityFields = memo(function ActivityFields({
   return (
     <View style={styles.fields}>
       {typed('title')}
-      <View style={styles.row}>
-        {dated('plannedStart')}
-        {dated('plannedFinish')}
-        {typed('crewSize', { style: styles.short })}
-      </View>
       {datesLockedBy ? (
         <Text variant="small" secondary>
           {datesLockedBy}
         </Text>
       ) : null}
+      <View style={styles.row}>
+        {dated('plannedStart')}
+        {dated('plannedFinish')}
+        {typed('crewSize', { style: styles.short })}
+      </View>
       <View style={styles.row}>
         {chosen('ownerId')}
         {chosen('companyId')}

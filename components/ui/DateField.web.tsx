@@ -26,12 +26,14 @@ export function DateField({ value, onChange, disabled, ref, ...field }: DateFiel
           onChange={read}
           onKeyUp={read}
           onBlur={read}
-          style={{ ...inputStyle, border: `1px solid ${field.error ? colors.danger : colors.controlBorder}` }}
+          style={{ ...inputStyle, ...(disabled && lockedStyle), border: `1px solid ${field.error ? colors.danger : colors.controlBorder}` }}
         />
       )}
     </Field>
   );
 }
+
+const lockedStyle: CSSProperties = { background: colors.page, color: colors.textSecondary };
 
 const inputStyle: CSSProperties = {
   boxSizing: 'border-box',

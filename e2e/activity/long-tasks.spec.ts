@@ -157,7 +157,7 @@ test('the reason and note of a miss that was cut short show wherever the miss do
   await page.goto(project.path('commitments'));
   await expect(row(page, 'Pour deck')).toContainText('Weather · Frost');
   await openTab(page, 'Insights');
-  await button(page, 'Weather (1)').click();
+  await page.getByTestId('reason-bar').click();
   await expect(page.getByRole('dialog')).toContainText('Weather · Frost');
 });
 
@@ -251,7 +251,10 @@ test('three weeks of long tasks, with a foreman who is offline from Monday to Mo
     await expect(office.getByTestId('task-weeks')).toContainText(/10 days in all.*Complete.*Materials.*Committed/);
     await office.keyboard.press('Escape');
     await button(phone, 'Complete: Form walls').click();
-    await expect(ppc(office)).toContainText('1 of 1');
+    // Carry all kept the deck three days behind the walls, so it runs into this week.
+    await button(tray(office), /^Commit all/).click();
+    await button(phone, 'Complete: Pour deck').click();
+    await expect(ppc(office)).toContainText('2 of 2');
     await expect(office.getByTestId('backlog-card')).toHaveCount(0);
     for (let week = 0; week < 2; week++) {
       await button(office, 'Previous week').click();

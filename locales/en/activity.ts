@@ -150,7 +150,7 @@ export default {
     correctFirst: 'Before saving, correct: {{fields}}',
     changedMeanwhile: 'Saving replaces what somebody changed while you were typing. {{values}}',
     datesLock: {
-      missed: 'These days were missed. Use Days left or Move to plan them again.',
+      missed: 'The days below were missed. Use Days left or Move to plan them again.',
       finished: 'This work is finished. Use Move to plan more of it.',
     },
   },
