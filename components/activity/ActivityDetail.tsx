@@ -99,7 +99,11 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
         <BacklogPanel {...{ activity, shownWeek, onShowWeek }} control={form.control} run={canEdit ? run : undefined} />
       )}
       {canEdit && <MoreActions {...{ task, shownWeek, run, onShowWeek }} onDeleted={leave} />}
-      <TaskWeeks task={task} shownWeek={commitment?.promise.week ?? shownWeek} onShowWeek={(chosen) => run(() => onShowWeek(chosen))} />
+      <TaskWeeks
+        task={task}
+        shownWeek={commitment?.promise.week ?? shownWeek}
+        onShowWeek={(chosen) => run(() => onShowWeek(chosen))}
+      />
       <BelowTheFold>
         {showsForm ? (
           <ActivityFields

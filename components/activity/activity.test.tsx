@@ -16,7 +16,12 @@ const [commitment] = commitmentsIn([activity], WEEK, WEEK);
 
 /** Stands in for a project whose storage is full or whose server is out of reach, which a browser test cannot stage. */
 function renderInProject(element, answers) {
-  const state = createStore(() => ({ plan: { setup, activity: () => activity }, today: DAYS[2], thisWeek: WEEK }));
+  const state = createStore(() => ({
+    plan: { setup, activity: () => activity },
+    today: DAYS[2],
+    thisWeek: WEEK,
+    absence: null,
+  }));
   return renderOnPhone(
     <ProjectContext
       value={{ sync: { state, now: Date.now, undoOf: () => undefined, ...answers }, userId: planner.userId }}

@@ -26,7 +26,11 @@ export function DateField({ value, onChange, disabled, ref, ...field }: DateFiel
           onChange={read}
           onKeyUp={read}
           onBlur={read}
-          style={{ ...inputStyle, ...(disabled && lockedStyle), border: `1px solid ${field.error ? colors.danger : colors.controlBorder}` }}
+          style={{
+            ...inputStyle,
+            ...(disabled && lockedStyle),
+            border: `1px solid ${field.error ? colors.danger : colors.controlBorder}`,
+          }}
         />
       )}
     </Field>

@@ -135,8 +135,9 @@ test('a row shows work that is already done, and its Undo never hides a miss @ph
     { title: 'Pour deck', status: 'incomplete' },
   ]);
   const moved = { committedWeek: project.thisWeek, plannedStart: project.today, plannedFinish: project.today };
-  await project.send([{ kind: 'activity', targetId: id, week, set: { status: 'complete' } }], foreman);
   await project.send([{ kind: 'activity', targetId: id, week, set: moved }]);
+  const at = new Date(Date.now() - 60_000).toISOString();
+  await project.send([{ kind: 'activity', targetId: id, week, set: { status: 'complete' }, at }], foreman);
   await signIn(page, project.owner, project.path('commitments'));
   const ppc = page.getByTestId('commitments-ppc');
   await expect(row(page, 'Strip forms')).toContainText(/already/i);

@@ -95,7 +95,7 @@ test('a slip shows in the basis, lowers kept as promised, and has a reason apart
   project,
 }) => {
   const [id] = await project.addActivities([
-    { title: 'Pour deck', status: 'complete' },
+    { title: 'Pour deck', status: 'committed' },
     { title: 'Place rebar', status: 'complete' },
     { title: 'Strip forms', status: 'complete', day: addDays(project.today, -1), fresh: true },
   ]);
@@ -109,6 +109,7 @@ test('a slip shows in the basis, lowers kept as promised, and has a reason apart
       set,
       reason: { category: 'weather', note: 'Frost until noon' },
     },
+    { kind: 'activity', targetId: id, week: project.thisWeek, set: { status: 'complete' } },
   ]);
   await signIn(page, project.owner, project.path());
   await expect(page.getByTestId('ppc')).toContainText(/100%.*3 of 3.*1 slipped · 1 added after/);

@@ -183,12 +183,13 @@ test('work moved by somebody who had not seen it completed is already done @phon
   const { id, detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'committed', owner: foreman });
   const nextWeek = addWeeks(project.thisWeek, 1);
   const day = addDays(project.today, 7);
-  await project.send(
-    [{ kind: 'activity', targetId: id, week: project.thisWeek, set: { status: 'complete' } }],
-    foreman,
-  );
   const move = { committedWeek: nextWeek, plannedStart: day, plannedFinish: day };
   await project.send([{ kind: 'activity', targetId: id, week: project.thisWeek, set: move }]);
+  const at = new Date(Date.now() - 60_000).toISOString();
+  await project.send(
+    [{ kind: 'activity', targetId: id, week: project.thisWeek, set: { status: 'complete' }, at }],
+    foreman,
+  );
 
   await page.goto(project.path(`activities/${id}?week=${nextWeek}`));
   await expect(detail).toContainText(/Already done in .*, so it counts as nothing here/);
