@@ -94,6 +94,7 @@ const VOCABULARY: Record<Role, Vocabulary> = {
     `percent complete, activity percent complete, physical percent complete, percent completado, porcentaje completado,
     percent completado real, phys complete pct, pct complete, percent done, percent comp, complete percent,
     percent progress, progress percent, progress, percent avance, avance percent, percent avance real, avance, percent`,
+    /^percent (complete|completado|avance) (actual|real|to date)\b/,
   ),
   actualFinish: vocabulary('actual finish, actual end, act end, act finish, fin real, termino real, real fin'),
   active: vocabulary('active, activo, activa'),
@@ -207,7 +208,8 @@ function likelihoodsOfText(text: string): Likelihoods {
     }
   }
   for (const role of ROLES) {
-    if (VOCABULARY[role].words?.test(words) && !ABOUT_SOMETHING_ELSE.test(words)) raise(role, NAMED / 2);
+    const isAboutIt = role === 'percent' || !ABOUT_SOMETHING_ELSE.test(words);
+    if (isAboutIt && VOCABULARY[role].words?.test(words)) raise(role, NAMED / 2);
   }
   return likelihoods;
 }

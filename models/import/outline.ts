@@ -1,3 +1,4 @@
+import { LIMITS } from '../../constants/limits';
 import type { Columns } from './columns';
 import type { Line } from './sheetLines';
 import type { Scaffolding } from './structure';
@@ -30,7 +31,7 @@ function depthsOf(lines: Line[], columns: Columns): number[] | null {
 export function headingsOver(lines: Line[], scaffolding: (Scaffolding | null)[], columns: Columns): string[][] {
   const names = lines.map(({ title, cells }, place) => {
     if (scaffolding[place] !== 'heading' && scaffolding[place] !== 'summary') return '';
-    const name = title || (cells.map(textOf).find((text) => /\p{L}/u.test(text)) ?? '');
+    const name = title || (cells.map(textOf).find((text) => /\p{L}/u.test(text) && text.length <= LIMITS.name) ?? '');
     return name.replace(/^[^\p{L}\p{N}"“]+|:$/gu, '');
   });
   const depths = names.some(Boolean) ? depthsOf(lines, columns) : null;

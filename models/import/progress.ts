@@ -1,4 +1,5 @@
 import { foldText } from '../text';
+import type { Day } from '../types';
 import type { Columns } from './columns';
 import type { DateReader } from './dates';
 import type { SheetRow } from './rows';
@@ -36,6 +37,7 @@ export function progressReader(
   lines: Line[],
   columns: Columns,
   dates: DateReader,
+  today: Day,
 ): (cells: readonly Cell[]) => SheetRow['ended'] {
   const { status = -1, done = -1, percent = -1, actualFinish = -1, finish = -1, active = -1 } = columns;
   const [endings, ticks, percents] = [onceEach(endingIn), onceEach(isYes), onceEach(percentIn)];
@@ -48,6 +50,8 @@ export function progressReader(
     if (valueOf(cells[done]) !== '') return ticks(cells[done]) ? 'finished' : null;
     const share = percents(cells[percent]);
     if (share !== null) return share >= whole ? 'finished' : null;
-    return dates(cells[actualFinish]) || ACTUAL.test(textOf(cells[finish])) ? 'finished' : null;
+    // Some sheets keep a forecast under that heading.
+    const hasPassed = Object.values(dates(cells[actualFinish]) ?? {}).some((day) => day !== null && day <= today);
+    return hasPassed || ACTUAL.test(textOf(cells[finish])) ? 'finished' : null;
   };
 }

@@ -148,7 +148,7 @@ export function readSheet(table: Table, choices: SheetChoices, context: SheetCon
     (evidence.order ? null : evidence.doubt) ?? header.blocks.find(({ grid }) => grid?.doubt)?.grid?.doubt ?? null;
   if (reading.doubt && !choices.dateOrder) return reading;
   const dayIn = dayReader(dates, evidence.order ?? choices.dateOrder ?? null);
-  const sources = { table, header, columns, dates, dayIn, calendar };
+  const sources = { table, header, columns, dates, dayIn, calendar, today };
   const cutOff = table.endsMidRow ? lines.splice(-1) : [];
   const read: Reading = {
     ...reading,

@@ -2,7 +2,7 @@ import { foldText } from '../text';
 import { type Columns, looksLikeId } from './columns';
 import { indentsOf, LEAST_INDENT } from './outline';
 import type { Line } from './sheetLines';
-import { isBlank, textOf, valueOf } from './table';
+import { type Cell, isBlank, textOf, valueOf } from './table';
 
 /** Rows that hold no work of their own. */
 export type Scaffolding = 'heading' | 'summary' | 'total' | 'footnote';
@@ -34,7 +34,10 @@ export function scaffoldingOf(lines: Line[], columns: Columns, banners: Readonly
   const particulars = [company, location, sublocation, reference, owner, unit, activityId].filter(
     (column) => column !== undefined,
   );
-  const isParticular = lines.map(({ cells }) => particulars.some((column) => valueOf(cells[column]) !== ''));
+  // A formula that looks up a heading's unit shows 0.
+  const isStated = (cell: Cell, column: number): boolean =>
+    valueOf(cell) !== '' && (column !== unit || textOf(cell) !== '0');
+  const isParticular = lines.map(({ cells }) => particulars.some((column) => isStated(cells[column], column)));
   const isBare = (place: number): boolean => !isParticular[place] && !lines[place].isDated;
   // Beneath the table, after an empty row, stand its legend and signatures.
   const lastParticular = isParticular.lastIndexOf(true);

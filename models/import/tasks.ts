@@ -1,4 +1,5 @@
 import type { WorkCalendar } from '../plan/workingDays';
+import type { Day } from '../types';
 import { crewOf } from './amounts';
 import { type ConstraintSources, constraintsReader } from './constraints';
 import { fillGroups, type GroupNames } from './groups';
@@ -19,6 +20,7 @@ interface Sources extends ConstraintSources {
   table: Table;
   header: Header;
   calendar: WorkCalendar;
+  today: Day;
 }
 
 export interface Tasks {
@@ -35,7 +37,7 @@ export function readTasks(lines: Line[], banners: ReadonlySet<number>, sources: 
   const { table, header, columns, dates } = sources;
   const labelOf = (role: Role): string => header.headings[columns[role] ?? -1]?.label ?? '';
   const spanOf = spanReader({ ...sources, durationHeading: labelOf('duration') });
-  const endingOf = progressReader(lines, columns, dates);
+  const endingOf = progressReader(lines, columns, dates, sources.today);
   const constraintsOf = constraintsReader(sources);
   const [crews, values] = [onceEach(crewOf), onceEach(valueOf)];
   const scaffolding = table.isProject ? [] : scaffoldingOf(lines, columns, banners);
