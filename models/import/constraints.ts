@@ -59,12 +59,15 @@ export function particularsReader({
   });
 }
 
+/** A line that begins in lower case goes on from the one before. */
+const BETWEEN_CONSTRAINTS = /[\r\n]+(?![\r\n]| ?\p{Ll})|;/u;
+
 /** A task's constraints: one for each line of its cell, or between semicolons. */
 export function constraintsReader(sources: ConstraintSources): (cells: readonly Cell[]) => SheetConstraint[] {
   const { constraint = -1 } = sources.columns;
   const particularsOf = particularsReader(sources);
   const textsIn = onceEach((cell: Cell): string[] => {
-    const parts = String(cell ?? '').split(/[\r\n;]+/);
+    const parts = String(cell ?? '').split(BETWEEN_CONSTRAINTS);
     return [...new Set(parts.map((part) => withoutBullet(textOf(part))).filter(namesConstraint))];
   });
   return (cells) => textsIn(cells[constraint]).map((text) => ({ text, ...particularsOf(cells) }));

@@ -12,6 +12,7 @@ import {
   nearestDay,
   OrderEvidence,
 } from './dates';
+import { likelihoodsOf, NAMED } from './headings';
 import { type Cell, isBlank, textOf } from './table';
 import { weekdayRun } from './weekdayNames';
 
@@ -77,7 +78,14 @@ function datedGrid(rows: readonly Row[], row: number, { dates, dateOrder: asked 
   const isTie = merit('dayFirst') === merit('monthFirst');
   const columns =
     readings[isTie ? (asked ?? 'dayFirst') : merit('dayFirst') > merit('monthFirst') ? 'dayFirst' : 'monthFirst'];
-  if (columns.length < FEWEST_COLUMNS || evenness(columns) < 0.7) return null;
+  if (columns.length < FEWEST_COLUMNS) return null;
+  if (evenness(columns) < 0.7) {
+    // Days may also run from right to left, or stand in any order beside the heading of the titles.
+    const inOrder = [...columns].sort((a, b) => a.day.localeCompare(b.day));
+    const isRun = stepsOf(inOrder).every((step) => step > 0 && step <= 4);
+    const isGrid = isRun && rows[row].some((cell) => (likelihoodsOf(cell).title ?? 0) >= NAMED);
+    return isGrid ? { row, columns: inOrder, weekly: false, doubt: null } : null;
+  }
   const evidence = new OrderEvidence();
   if (isTie) rows[row].forEach((cell) => evidence.add(dates(withoutLabel(cell)), cell, row));
   return { row, columns, weekly: stepsOf(columns).every((step) => step === 7), doubt: evidence.doubt };

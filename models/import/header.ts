@@ -1,6 +1,6 @@
 import { type Blocks, blocksOf } from './blocks';
 import type { DateReader } from './dates';
-import { findGrid, type Grid, type GridContext } from './grid';
+import { findGrid, type Grid, type GridContext, namesDays } from './grid';
 import { headerScore, type Likelihoods, likelihoodsOf, type Role } from './headings';
 import { type Cell, filledIn, isBlank, type Table, textOf } from './table';
 import { weekdayRun } from './weekdayNames';
@@ -24,6 +24,21 @@ type Row = readonly Cell[];
 
 const ROWS_SEARCHED = 60;
 
+const ROWS_BENEATH = 20;
+
+/** Whether this row heads titles, and starts or a grid of days. */
+function headsDatedWork(rows: readonly Row[], row: number, dates: DateReader): boolean {
+  const beneath = rows.slice(row + 1, row + 1 + ROWS_BENEATH);
+  const end = beneath.findIndex((cells, place) => place > 0 && headerScore(cells) >= 2);
+  const headsStarts = (cell: Cell, column: number): unknown =>
+    likelihoodsOf(cell).start && beneath.slice(0, end < 0 ? undefined : end).some((cells) => dates(cells[column]));
+  const hasDays = (cells: Row): boolean => cells.filter(dates).length >= 5 || namesDays(cells);
+  return (
+    rows[row].some((cell) => likelihoodsOf(cell).title) &&
+    (rows[row].some(headsStarts) || rows.slice(Math.max(row - 2, 0), row + 3).some(hasDays))
+  );
+}
+
 /**
  * The row with the most known names, and rather one that has `dates` beneath it. One name alone could be a task's title,
  * unless it opens a table.
@@ -33,9 +48,7 @@ export function likeliestHeader(rows: readonly Row[], dates?: DateReader): { row
   let widest = 0;
   rows.slice(0, ROWS_SEARCHED).forEach((cells, row) => {
     const names = headerScore(cells);
-    const headsDates = (cell: Cell, column: number): unknown =>
-      likelihoodsOf(cell).start && rows.slice(row + 1, row + 4).some((below) => dates?.(below[column]));
-    const score = names + (names >= 2 && cells.some(headsDates) ? 0.75 : 0);
+    const score = names + (names >= 2 && dates && headsDatedWork(rows, row, dates) ? 2 : 0);
     const filled = filledIn(cells);
     const opensTable = filled > widest || (filled === widest && filledIn(rows[row - 1]) === 0 && row < 5);
     const namesTitles = (): boolean => cells.some((cell) => likelihoodsOf(cell).title);

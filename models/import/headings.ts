@@ -231,18 +231,7 @@ export function likelihoodsOf(cell: Cell, group: Cell = ''): Likelihoods {
 }
 
 /** `Complete`, `Active` or `Closed` is as likely to stand in a task's row. */
-const ALSO_VALUES = [
-  'done',
-  'active',
-  'constraintStatus',
-  'clearedOn',
-  'raisedOn',
-  'unit',
-  'quantity',
-  'note',
-  'rowId',
-  'percent',
-];
+const ALSO_VALUES = ['done', 'active', 'constraintStatus', 'clearedOn', 'raisedOn', 'note', 'rowId', 'percent'];
 
 /** How much a row looks like a header: a point for each known name, and half for each that only resembles one. */
 export function headerScore(row: readonly Cell[]): number {

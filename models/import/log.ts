@@ -2,6 +2,7 @@ import { foldText } from '../text';
 import { type Columns, looksLikeCode } from './columns';
 import { type ConstraintSources, namesConstraint, particularsReader } from './constraints';
 import type { Header } from './header';
+import type { Role } from './headings';
 import type { LoggedConstraint, RowNote } from './rows';
 import type { Line } from './sheetLines';
 import { type Cell, filledIn, isBlank, type Table, textOf, valueOf } from './table';
@@ -13,9 +14,10 @@ const ROWS_SAMPLED = 200;
 /** Whether a sheet lists constraints, and not tasks. `columns` are those that it would have as a plan. */
 export function isLog({ name, rows }: Table, header: Header, columns: Columns): boolean {
   if (header.grid || columns.activityId !== undefined) return false;
-  const has = (...roles: (keyof Columns)[]): boolean => roles.some((role) => columns[role] !== undefined);
+  const has = (...roles: Role[]): boolean => roles.some((role) => columns[role] !== undefined);
+  const isHeaded = (role: Role): boolean => header.headings.some(({ likelihoods }) => likelihoods[role]);
   const saysSo =
-    header.headings.some(({ likelihoods }) => likelihoods.raisedOn) ||
+    isHeaded('raisedOn') ||
     [name, ...rows.slice(0, header.row ?? 0).flat()].some((cell) => NAMES_A_LOG.test(foldText(textOf(cell))));
   const { from, to } = header.blocks[0];
   const body = rows
@@ -26,7 +28,7 @@ export function isLog({ name, rows }: Table, header: Header, columns: Columns): 
     body.filter((cells) => namesConstraint(cells[columns.constraint ?? -1])).length >= 0.8 * body.length;
 
   if (has('start') && has('finish', 'duration')) return saysSo && eachHasOne;
-  if (saysSo) return true;
+  if (saysSo || (isHeaded('neededBy') && isHeaded('clearedBy') && !isHeaded('start'))) return true;
   if (!eachHasOne) return false;
   // A log may give the start of the task that is held up.
   if (has('start') && has('title'))

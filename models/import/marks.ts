@@ -7,7 +7,6 @@ import type { Grid, GridColumn } from './grid';
 import { type Cell, isBlank, onceEach, type Table, textOf, valueOf } from './table';
 
 export interface Marks {
-  /** From left to right. */
   columns: GridColumn[];
   weekly: boolean;
   /** The largest headcount. */
@@ -43,25 +42,26 @@ function isMark(cell: Cell): boolean {
 function labelsIn({ rows, grid, indexes, titleAt }: GridSources): Map<number, Set<Cell>> {
   const titled = indexes.filter((index) => !isBlank(rows[index][titleAt]));
   const folded = onceEach((cell: Cell) => foldText(textOf(cell)));
-  const isDayOff = onceEach((cell: Cell) => DAY_OFF.test(folded(cell)));
   const filled = grid.columns.map(({ column }) =>
     indexes.map((index) => rows[index][column]).filter((cell) => !isBlank(cell)),
   );
-  const distinct = filled.map((cells) => new Set(cells));
+  const texts = filled.map((cells) => [...new Set(cells.map(folded))]);
   const fillsColumn = (place: number): boolean =>
-    distinct[place].size === 1 && filled[place].length >= Math.max(titled.length, 2);
-  const elsewhere = new Set(distinct.flatMap((cells, place) => (fillsColumn(place) ? [] : [...cells])));
+    texts[place].length === 1 && filled[place].length >= Math.max(titled.length, 2);
+  const elsewhere = new Set(texts.filter((_, place) => !fillsColumn(place)).flat());
+  const hasPlainMarks = texts.some((each) => each.some((text) => /^(x|[\d.,]+)$/.test(text)));
 
   const labels = new Map<number, Set<Cell>>();
   grid.columns.forEach(({ column }, place) => {
-    const cells = [...distinct[place]];
+    const [first] = texts[place];
     // A name that we do not know, in every row of one day and on no other day.
-    const isName =
-      fillsColumn(place) && elsewhere.size > 0 && !elsewhere.has(cells[0]) && /^([hf]|\D{2,})$/.test(folded(cells[0]));
-    const letters = filled[place].map(folded).filter((text) => text.length === 1 && text !== 'x');
-    const isSpeltDown = cells.length > 3 && DAY_OFF.test(letters.join(''));
-    const label = cells.filter((cell) => isName || isDayOff(cell) || (isSpeltDown && /^[a-wyz]$/.test(folded(cell))));
-    if (label.length > 0) labels.set(column, new Set(label));
+    const isName = fillsColumn(place) && hasPlainMarks && !elsewhere.has(first) && /^([hf]|\D{2,})$/.test(first);
+    const isLetter = (text: string): boolean => /^[a-wyz]$/.test(text);
+    const isSpeltDown = texts[place].length > 3 && DAY_OFF.test(filled[place].map(folded).filter(isLetter).join(''));
+    const label = new Set(
+      texts[place].filter((text) => isName || DAY_OFF.test(text) || (isSpeltDown && isLetter(text))),
+    );
+    if (label.size > 0) labels.set(column, new Set(filled[place].filter((cell) => label.has(folded(cell)))));
   });
   return labels;
 }

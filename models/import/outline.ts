@@ -32,7 +32,7 @@ export function headingsOver(lines: Line[], scaffolding: (Scaffolding | null)[],
   const names = lines.map(({ title, cells }, place) => {
     if (scaffolding[place] !== 'heading' && scaffolding[place] !== 'summary') return '';
     const name = title || (cells.map(textOf).find((text) => /\p{L}/u.test(text) && text.length <= LIMITS.name) ?? '');
-    return name.replace(/^[^\p{L}\p{N}"“]+|:$/gu, '');
+    return name.replace(/^[^\p{L}\p{N}]+ |:$/gu, '');
   });
   const depths = names.some(Boolean) ? depthsOf(lines, columns) : null;
   let open: number[] = [];
