@@ -26,6 +26,12 @@ const isKnownName = (cell: Cell): boolean => Object.values(likelihoodsOf(cell)).
 
 export const rowsIn = ({ from, to }: Block): number[] => Array.from({ length: to - from }, (_, place) => from + place);
 
+/** A repeated header's days, whose month or week stands no higher than `top`. */
+function gridAt(rows: readonly Row[], row: number, top: number, context: GridContext): Grid | null {
+  const grid = row >= top ? findGrid(rows.slice(top, row + 1), [row - top], context) : null;
+  return grid && { ...grid, row, doubt: grid.doubt && { ...grid.doubt, row: grid.doubt.row + top } };
+}
+
 /** Which rows of a sheet this header stands over. */
 export function blocksOf(rows: readonly Row[], header: Omit<Header, keyof Blocks>, context: GridContext): Blocks {
   const { row, firstDataRow, grid, headings } = header;
@@ -61,13 +67,12 @@ export function blocksOf(rows: readonly Row[], header: Omit<Header, keyof Blocks
     const repeats = isRepeat(rows[index]);
     if (!repeats && !opensTable(index)) continue;
     const isOwn = repeats || isReworded(rows[index]);
+    const gridRow = index + (grid?.row ?? row) - row;
+    const own = isOwn && grid && rows[gridRow] ? gridAt(rows, gridRow, open.from, context) : null;
     open.to = topOf(index, open.from);
-    open = { from: index + 1, to: rows.length, grid: found.blocks[found.blocks.length - 1].grid };
-    if (isOwn && grid) {
-      const gridRow = index + grid.row - row;
-      const own = rows[gridRow] ? findGrid(rows, [gridRow], context) : null;
-      if (own) open = { from: Math.min(index + firstDataRow - row, rows.length), to: rows.length, grid: own };
-    }
+    open = own
+      ? { from: Math.min(index + firstDataRow - row, rows.length), to: rows.length, grid: own }
+      : { from: index + 1, to: rows.length, grid: found.blocks[found.blocks.length - 1].grid };
     found[isOwn ? 'blocks' : 'others'].push(open);
     index = open.from - 1;
   }

@@ -41,7 +41,9 @@ export function linesIn(
   const lines: Line[] = [];
   for (const block of header.blocks) {
     const { grid } = block;
-    const indexes = rowsIn(block).filter((index) => !continued.has(index));
+    const indexes = rowsIn(block).filter(
+      (index) => !continued.has(index) && (rows[index].length > 0 || table.fills?.has(index)),
+    );
     const marked = grid && marksIn({ table, rows, grid, indexes, titleAt, isMeasured, calendar });
     for (const index of indexes) {
       const cells = rows[index];

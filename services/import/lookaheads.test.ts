@@ -234,6 +234,8 @@ describe('grids', () => {
   test('a header that is repeated for the next week brings its own days', async () => {
     const next = `Task,Sub,${january(18, 19, 20, 21, 22).join()}`;
     expect(days(await read(csv(header, 'Frame,Birch,X,X', '', next, 'Hang,Birch,X,X')))).toEqual(['11 12', '18 19']);
+    const form = (monday: string): string[] => [`Week of ${monday}`, 'Task,Sub,M,T,W,T,F', 'Frame,Birch,,X', ''];
+    expect(days(await read(csv(...form('11 Jan 2027'), ...form('18 Jan 2027'))))).toEqual(['12', '19']);
   });
 
   test('quantities are no crews, and a heading that adds them up is no task', async () => {
