@@ -10,7 +10,7 @@ import { type Encoding, ENCODINGS } from '@/models/import/encodings';
 import { readSheet } from '@/models/import/readSheet';
 import { daysOfRow, type SheetRow } from '@/models/import/rows';
 import { likeliestSheet } from '@/models/import/sheetChoice';
-import { IMPORT_LIMITS, UnreadableFile } from '@/models/import/table';
+import { columnLetter, IMPORT_LIMITS, UnreadableFile } from '@/models/import/table';
 import { dayOf } from '@/models/plan/weeks';
 import type { WorkCalendar } from '@/models/plan/workingDays';
 import { readTables } from '@/services/import/readTables';
@@ -54,7 +54,7 @@ async function printRows(
     ? tables.find(({ name }) => name === options.sheet)
     : tables[likeliestSheet(tables, context)];
   if (!table) throw new Error(`The file has no sheet "${options.sheet}".`);
-  const { rows, constraints, skipped, badValues, doubt, fault, fillDown, hasUnreadDays } = readSheet(
+  const { header, unused, rows, constraints, skipped, badValues, doubt, fault, fillDown, hasUnreadDays } = readSheet(
     table,
     { dateOrder: options.dates },
     context,
@@ -70,6 +70,8 @@ async function printRows(
     );
   }
   if (hasUnreadDays) console.error(text('unreadDays'));
+  const names = unused.map((column) => header.headings[column].label || columnLetter(column)).join(', ');
+  if (names) console.error(text('columns.unused', { names }));
   if (fillDown) console.error(`${text('fillDown')}.`);
   for (const row of rows) {
     if (row.ended === 'cancelled') console.error(`${text('row', row)} (${row.title}): ${text('why.cancelled')}`);
@@ -84,7 +86,7 @@ async function printRows(
 new Command('sheet')
   .argument('<file>', 'an .xlsx, .xls, .csv, .txt, P6 .xer or MS Project .xml file')
   .addOption(new Option('--dates <order>', 'for dates that could be either').choices(['dayFirst', 'monthFirst']))
-  .option('--sheet <name>', 'another sheet than the one that looks most like a plan')
+  .option('--sheet <name>', 'another sheet than the one that holds the coming weeks')
   .addOption(new Option('--encoding <name>', 'for text whose letters come out wrong').choices(ENCODINGS))
   .action(printRows)
   .parseAsync()

@@ -78,7 +78,9 @@ export function ColumnChoices({ table, reading, onChange, onChangeKind }: Props)
       const example = textOf(firstRows.find((cells) => !isBlank(cells[value]))?.[value]);
       return inGrid.has(value) || (!label && !example) ? [] : optionOf(value, example);
     });
-    const levels = headingExamples(reading).map((example, level) => optionOf(headings.length + level, example));
+    const levels = (table.isProject ? [] : headingExamples(reading)).map((example, level) =>
+      optionOf(headings.length + level, example),
+    );
     const none = (field: ImportField): string =>
       ((field === 'start' || field === 'finish') && marked) || t('import.columns.none');
     // A column holds one thing, so choosing it here takes it from the field that had it.

@@ -17,7 +17,10 @@ export function spreadMerges(table: Table, firstDataRow: number, titleColumn: nu
   const days = new Set(grid?.columns.map(({ column }) => column));
   const put = (row: number, column: number, cell: Cell): void => {
     if (rows[row] === table.rows[row]) rows[row] = [...rows[row]];
-    (rows[row] as Cell[])[column] = cell;
+    const cells = rows[row] as Cell[];
+    // A row ends at its last value, and writing past that would leave holes.
+    while (cells.length < column) cells.push(null);
+    cells[column] = cell;
   };
   for (const { row, lastRow, column, lastColumn } of table.merges ?? []) {
     const cell = table.rows[row]?.[column];

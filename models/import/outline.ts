@@ -1,5 +1,6 @@
 import { LIMITS } from '../../constants/limits';
 import type { Columns } from './columns';
+import type { Header } from './header';
 import type { Line } from './sheetLines';
 import type { Scaffolding } from './structure';
 import { type Cell, textOf } from './table';
@@ -56,4 +57,10 @@ export function headingsOver(lines: Line[], scaffolding: (Scaffolding | null)[],
     }
     return headings;
   });
+}
+
+/** A schedule's table has its headings in columns already. */
+export function headingsBeside(lines: Line[], { headings }: Header): string[][] {
+  const levels = headings.flatMap(({ label }, column) => (/^Heading \d+$/.test(label) ? column : []));
+  return lines.map(({ cells }) => levels.map((column) => textOf(cells[column])).filter(Boolean));
 }

@@ -6,7 +6,7 @@ import { fillGroups, type GroupNames } from './groups';
 import type { Header } from './header';
 import type { Role } from './headings';
 import { linkRows } from './links';
-import { headingsOver } from './outline';
+import { headingsBeside, headingsOver } from './outline';
 import { pathMaker, PLACE_FIELDS } from './places';
 import { progressReader } from './progress';
 import { companyIn } from './resources';
@@ -41,7 +41,7 @@ export function readTasks(lines: Line[], banners: ReadonlySet<number>, sources: 
   const constraintsOf = constraintsReader(sources);
   const [crews, values] = [onceEach(crewOf), onceEach(valueOf)];
   const scaffolding = table.isProject ? [] : scaffoldingOf(lines, columns, banners);
-  const headings = headingsOver(lines, scaffolding, columns);
+  const headings = table.isProject ? headingsBeside(lines, header) : headingsOver(lines, scaffolding, columns);
   const tasks: Tasks = { rows: [], skipped: [], badValues: [], fillDown: null };
   const groups: GroupNames[] = [];
 

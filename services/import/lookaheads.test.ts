@@ -303,6 +303,11 @@ describe('what is no task', () => {
     expect(each(await read(sheet), 'title')).toEqual(['Asentar ladrillo']);
   });
 
+  test('a row that only a merged cell reaches', async () => {
+    const rows = [['Task', 'Start', 'Sub'], ['Set tile', '2027-01-11', 7], [], ['Grout', '2027-01-12']];
+    expect(each(await read(workbook({ Plan: rows }, { merges: ['C2:C4'] })), 'title')).toEqual(['Set tile', 'Grout']);
+  });
+
   test('a code is never a title', async () => {
     expect(await read(csv('Activity,Start', 'K100,2027-01-11', 'K110,2027-01-12'))).toMatchObject({
       fault: 'noTitles',
