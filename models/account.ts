@@ -38,9 +38,30 @@ export function isInviteCode(typed: string): boolean {
   return code.length === INVITE_CODE_LENGTH && [...code].every((letter) => INVITE_ALPHABET.includes(letter));
 }
 
+/** The two parts of an invite link, also in the middle of a pasted message. The first release put the code in the path. */
+export function splitInviteLink(text: string): { address: string; code: string } | null {
+  const link = /(?:^|[\s(<"“«])([^\s(<"“«]*)\/app\/join\/?[/#]([a-z\d-]+)/i.exec(text);
+  return link && { address: link[1], code: link[2] };
+}
+
+/** Lenient, since it guards signing in, and accounts exist that `newEmailProblem` would refuse. */
 export function emailProblem(typed: string): EmailProblem | null {
   const email = normaliseEmail(typed);
   const valid = email.length <= EMAIL_MAX_LENGTH && isStorableText(email) && /^[^\s@\p{C}]+@[^\s@\p{C}]+$/u.test(email);
+  return valid ? null : 'emailInvalid';
+}
+
+const MAILBOX = /^[^.,;:<>()[\]\\"]+$/;
+const DOMAIN_LABEL = /^[\p{L}\p{M}\p{N}-]+$/u;
+
+/** Nobody can correct the address of an account, so a slip such as a comma for a dot must not make one. */
+export function newEmailProblem(typed: string): EmailProblem | null {
+  if (emailProblem(typed)) return 'emailInvalid';
+  const [mailbox, domain] = normaliseEmail(typed)
+    .split('@')
+    .map((side) => side.split('.'));
+  const valid =
+    mailbox.every((part) => MAILBOX.test(part)) && domain.length > 1 && domain.every((part) => DOMAIN_LABEL.test(part));
   return valid ? null : 'emailInvalid';
 }
 

@@ -61,6 +61,7 @@ test('a change of password can be sent again, by the session that made it', asyn
     owner.call('POST', '/account/password', { currentPassword, newPassword });
   expect((await change('a guess', PASSWORD)).status).toBe(403);
   await retried(() => change(PASSWORD, 'a new password'));
+  expect((await change('a guess', 'a new password')).status).toBe(403);
   expect((await change(PASSWORD, 'a third password')).status).toBe(403);
   await ok(call('POST', '/auth/sign-in', { email: owner.email, password: 'a new password' }));
 });

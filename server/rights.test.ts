@@ -94,6 +94,7 @@ const TABLE: [route: string, about: string, expected: Expected, fill?: Fill][] =
     [404, 404, 403, 403, 404, 404, 401],
     ({ neighbour }) => ({ userId: neighbour.id, body: { role: 'viewer' } }),
   ],
+  [`DELETE ${MEMBER}/foremen/{foremanId}`, '', [204, 204, 403, 403, 404, 404, 401]],
   [`DELETE ${MEMBER}`, 'a colleague', [204, 204, 403, 403, 404, 404, 401]],
   [`DELETE ${MEMBER}`, 'oneself', [403, 204, 204, 204, 204, 404, 401], ({ user }) => ({ userId: user.id })],
   [`DELETE ${MEMBER}`, 'the owner', [403, 403, 403, 403, 404, 404, 401], ({ owner }) => ({ userId: owner.id })],
@@ -166,6 +167,7 @@ test.for(TABLE)('%s %s', async ([route, , expected, fill]) => {
       userId: colleague.id,
       activityId: activity.targetId,
       inviteId: each.inviteId,
+      foremanId: 'joe',
       ...fill?.(each),
     };
     const look = () => Promise.all([plan.snapshot(owner), other.snapshot(neighbour)]);

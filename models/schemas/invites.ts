@@ -1,6 +1,6 @@
 import { Type, type Static } from '@sinclair/typebox';
 import { Role } from './setup';
-import { Flag, OrNull, Text, Timestamp } from './values';
+import { Flag, OneOf, OrNull, Text, Timestamp } from './values';
 
 export const inviteSchema = Type.Object({
   id: Text,
@@ -21,6 +21,11 @@ export const offerSchema = Type.Object({
   companyName: OrNull(Text),
   foremanName: OrNull(Type.String({ description: 'Whose promises the caller would take over.' })),
   isMember: { ...Flag, description: 'The caller is in the project already.' },
+  leavesCompanyName: OrNull(Type.String({ description: 'The company that the caller would move away from.' })),
+  effect: {
+    ...OneOf(['admits', 'none', 'usedAlready']),
+    description: 'With `none` the caller keeps their place and the code stays unused. `usedAlready`: by the caller.',
+  },
 });
 
 export type Invite = Static<typeof inviteSchema>;

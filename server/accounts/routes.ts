@@ -8,12 +8,20 @@ import { HttpError } from '../http/errors';
 import { checkName, checkPassword } from '../http/fields';
 import { noContent } from '../http/schemas';
 import { listProjects, noteTeamChange } from '../projects/access';
-import { getUser, hasSetPassword, replacePassword } from './users';
+import { findPasswordHashes, getUser, replacePassword } from './users';
 
 const response = { 200: Type.Object({ user: User }) };
 
 export const accountRoutes: Routes = (app, context) => {
   const { db, clock, live, passwords, guesses } = context;
+
+  async function repeatsLastChange(sessionId: string, currentPassword: string, newPassword: string): Promise<boolean> {
+    const hashes = await findPasswordHashes(db, sessionId);
+    if (!hashes?.replaced) return false;
+    return (
+      (await passwords.matches(currentPassword, hashes.replaced)) && passwords.matches(newPassword, hashes.current)
+    );
+  }
 
   app.get('/account', { schema: { summary: "Read one's own account", response } }, async ({ userId }) => ({
     user: await getUser(db, userId),
@@ -52,16 +60,16 @@ export const accountRoutes: Routes = (app, context) => {
       const { userId, sessionId, body } = request;
       checkPassword('newPassword', body.newPassword);
       const { email } = await getUser(db, userId);
+      const replacedHash = (await findPasswordHashes(db, sessionId))?.current ?? '';
       const verdict = await guesses.password(request, { account: email, device: sessionId }, async () => {
         if (await matchCredentials(context, { email, password: body.currentPassword })) return 'change';
-        const mayBeRetry = await hasSetPassword(db, sessionId);
-        return mayBeRetry && (await matchCredentials(context, { email, password: body.newPassword }))
-          ? 'done'
-          : undefined;
+        return (await repeatsLastChange(sessionId, body.currentPassword, body.newPassword)) ? 'done' : undefined;
       });
       if (!verdict) throw new HttpError('wrong_password', 'The current password is wrong.');
       if (verdict === 'change')
-        live.endSessions(await replacePassword(db, userId, await passwords.hash(body.newPassword), sessionId));
+        live.endSessions(
+          await replacePassword(db, userId, await passwords.hash(body.newPassword), { sessionId, replacedHash }),
+        );
       return reply.code(204).send();
     },
   );

@@ -48,29 +48,41 @@ export async function getUser(db: Db, id: string): Promise<User> {
   return { id, displayName: row.display_name, email: row.email, createdAt: toIso(row.created_at) };
 }
 
-/** Ends every session but `keptSessionId`, and resolves to their ids. */
+/** Ends every session but the one that made the change, and resolves to their ids. */
 export function replacePassword(
   db: Db,
   userId: string,
   passwordHash: string,
-  keptSessionId: string = '',
+  by?: { sessionId: string; replacedHash: string },
 ): Promise<string[]> {
   return db.transaction().execute(async (trx) => {
     await trx.updateTable('users').set({ password_hash: passwordHash }).where('id', '=', userId).execute();
     await trx.deleteFrom('sign_in_codes').where('user_id', '=', userId).execute();
-    await trx.updateTable('sessions').set({ set_password: 1 }).where('id', '=', keptSessionId).execute();
+    if (by)
+      await trx
+        .updateTable('sessions')
+        .set({ replaced_password_hash: by.replacedHash })
+        .where('id', '=', by.sessionId)
+        .execute();
     const ended = await trx
       .deleteFrom('sessions')
       .where('user_id', '=', userId)
-      .where('id', '!=', keptSessionId)
+      .where('id', '!=', by?.sessionId ?? '')
       .returning('id')
       .execute();
     return idsOf(ended);
   });
 }
 
-/** Whether the password in force was set by this session. Any other change of it would have ended the session. */
-export async function hasSetPassword(db: Db, sessionId: string): Promise<boolean> {
-  const session = await db.selectFrom('sessions').select('set_password').where('id', '=', sessionId).executeTakeFirst();
-  return session?.set_password === 1;
+/** `replaced` is set if this session chose the password in force. Any other change of it would have ended the session. */
+export function findPasswordHashes(
+  db: Db,
+  sessionId: string,
+): Promise<{ current: string; replaced: string | null } | undefined> {
+  return db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'user_id')
+    .select(['password_hash as current', 'replaced_password_hash as replaced'])
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
 }

@@ -33,7 +33,8 @@ export async function checkCredentials(
   const { email } = credentials;
   const known = emailProblem(email) ? undefined : await recognise(context.db, request, email, context.clock.now());
   const guesser = {
-    account: normaliseEmail(email),
+    // Guesses count against one password. So the operator's reset, made in another process, ends a pause.
+    account: `${normaliseEmail(email)} ${(await findByEmail(context.db, email))?.password_hash}`,
     device: known?.kind === 'browser' ? known.hash : undefined,
     atKnownAddress: known?.kind === 'address',
   };

@@ -1,10 +1,12 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { findByEmail, replacePassword } from '../accounts/users';
 import { MINUTE } from '../clock';
 import type { Settings } from '../settings';
 import { createProject, ok, PASSWORD, type Answer } from '../testing/client';
 import { serverForTest } from '../testing/fixtures';
 import { pageUrl, submit } from '../testing/sign-in-page';
 import { WRONG_GUESSES } from './guess-limits';
+import { createPasswords } from './passwords';
 
 afterEach(() => vi.useRealTimers());
 
@@ -38,6 +40,15 @@ test('wrong passwords pause that account for a while, even in a burst, and not t
 
   vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 15 * MINUTE });
   expect((await signIn('ana', PASSWORD)).status).toBe(200);
+});
+
+test("the operator's reset, which reaches the server only through the database, ends the pause", async () => {
+  const { db, signIn } = await site();
+  await countStatuses(11, () => signIn('ana', 'a guess'));
+  expect((await signIn('ana', PASSWORD)).status).toBe(429);
+  const { id } = (await findByEmail(db, 'ana@example.com'))!;
+  await replacePassword(db, id, await createPasswords(4).hash('from the operator'));
+  expect((await signIn('ana', 'from the operator')).status).toBe(200);
 });
 
 test('honest traffic from one address is never limited', async () => {

@@ -19,8 +19,8 @@ export interface UsersTable {
 export interface SessionsTable {
   id: string;
   user_id: string;
-  /** It has changed the account's password. */
-  set_password: Generated<Flag>;
+  /** Of the password that this session last changed, by which a retry of that change is known. */
+  replaced_password_hash: string | null;
   expires_at: Instant;
 }
 

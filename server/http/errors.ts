@@ -12,6 +12,7 @@ const STATUS_BY_CODE = {
   not_found: 404,
   invite_invalid: 409,
   email_taken: 409,
+  changed_meanwhile: 409,
   update_needed: 409,
   too_large: 413,
   rate_limited: 429,

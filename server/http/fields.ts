@@ -1,5 +1,11 @@
 import { LIMITS } from '@/constants/limits';
-import { emailProblem, nameProblem, PASSWORD_MAX_BYTES, PASSWORD_MIN_LENGTH, passwordProblem } from '@/models/account';
+import {
+  nameProblem,
+  newEmailProblem,
+  PASSWORD_MAX_BYTES,
+  PASSWORD_MIN_LENGTH,
+  passwordProblem,
+} from '@/models/account';
 import { invalidField } from './errors';
 
 /** The rules that the forms apply, with the API's words for them. */
@@ -12,7 +18,7 @@ export function checkName(field: string, name: string, maxLength: number = LIMIT
 }
 
 export function checkEmail(field: string, email: string): void {
-  if (emailProblem(email)) throw invalidField(field, 'must be an address like name@example.com.');
+  if (newEmailProblem(email)) throw invalidField(field, 'must be an address like name@example.com.');
 }
 
 export function checkPassword(field: string, password: string): void {

@@ -122,8 +122,10 @@ test('a preview names the project, the role and the company, and the invite ends
     companyName,
     foremanName: null,
     isMember: false,
+    leavesCompanyName: null,
+    effect: 'admits',
   });
-  expect(await ok(preview(owner))).toMatchObject({ role: 'planner', isMember: true });
+  expect(await ok(preview(owner))).toMatchObject({ role: 'planner', isMember: true, effect: 'none' });
   expect(await rolesOf(user)).toEqual([]);
 
   await applyDrafts(owner, plan.projectId, [{ kind: 'company', targetId: plan.companyId, set: { deleted: true } }]);
@@ -194,6 +196,34 @@ describe('an invite for a foreman without an account', () => {
     await ok(user.call('POST', '/invites/preview', { code }));
     await ok(redeem(user, code));
     expect(await memberOf(user)).toMatchObject({ role: becomes, foremanIds: ['joe'] });
+  });
+
+  test('warns a foreman of another company that he would leave it, and later that he has used the code', async () => {
+    const { signUp, owner, project, code, send } = await named();
+    await send(owner, { kind: 'company', targetId: 'roofing', set: { name: 'Roofing', colour: '#112233' } });
+    const user = await join(await signUp(), owner, project.id, 'lastPlanner', 'roofing');
+    const preview = () => ok(user.call('POST', '/invites/preview', { code }));
+    expect(await preview()).toMatchObject({ leavesCompanyName: 'Roofing', effect: 'admits' });
+    await ok(redeem(user, code));
+    expect(await preview()).toMatchObject({ leavesCompanyName: null, effect: 'usedAlready' });
+  });
+
+  test.each(['member', 'former member'])('a planner gives the name back from a %s, for the right man', async (who) => {
+    const { signUp, owner, project, plan, code, make } = await named();
+    const [wrong, right] = [await signUp(), await signUp()];
+    const memberUrl = `/projects/${project.id}/members/${wrong.id}`;
+    const giveBack = ({ call }: TestUser) => call('DELETE', `${memberUrl}/foremen/joe`);
+    const ownerId = async () => (await plan.snapshot(owner)).activities[0].ownerId;
+    await ok(redeem(wrong, code));
+    expect((await giveBack(wrong)).status).toBe(403);
+    if (who === 'former member') await ok(owner.call('DELETE', memberUrl));
+
+    await ok(giveBack(owner));
+    await redeem(wrong, code);
+    expect(await ownerId()).toBe('joe');
+    await ok(redeem(right, (await ok(make())).code));
+    await ok(giveBack(owner));
+    expect(await ownerId()).toBe(right.id);
   });
 
   test('gives no other role, follows him to another company, and ends with him', async () => {

@@ -64,6 +64,8 @@ export const describeAdmission = ({ invite, setup, seat, member, spendsInvite }:
   companyName: companyOf(setup, seat.companyId)?.name ?? null,
   foremanName: (spendsInvite && memberOf(setup, invite.foremanId)?.displayName) || null,
   isMember: member !== undefined,
+  leavesCompanyName: (member?.companyId !== seat.companyId && companyOf(setup, member?.companyId)?.name) || null,
+  effect: spendsInvite ? 'admits' : invite.usedBy === null ? 'none' : 'usedAlready',
 });
 
 /** Judges the invite again under the project's lock, where a rival or a removal cannot come between. */

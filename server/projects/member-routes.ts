@@ -13,6 +13,8 @@ import { listMembersWithEmail, removeMember, updateMember } from './team';
 
 const URL_PATTERN = '/projects/:id/members/:userId';
 const params = Type.Object({ id: Text, userId: Text });
+const SEAT_FIELDS = ['role', 'companyId'] as const;
+const seat = Type.Partial(Type.Pick(Member, SEAT_FIELDS));
 
 const notAMember = (): HttpError => new HttpError('not_found', 'This person is not a member of the project.');
 
@@ -45,7 +47,13 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
       schema: {
         summary: "Change a member's role or company (planners only)",
         params,
-        body: Type.Partial(Type.Pick(Member, ['role', 'companyId'])),
+        body: Type.Object({
+          ...seat.properties,
+          was: Type.Optional({
+            ...seat,
+            description: 'What the caller means to replace. If that has changed, nothing is saved.',
+          }),
+        }),
         response: { 200: Member },
       },
     },
@@ -54,7 +62,10 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
         requirePlanner(access);
         const member = await getMember(trx, params);
         if (member.deleted) throw notAMember();
-        const { role = member.role, companyId = member.companyId } = body;
+        const { role = member.role, companyId = member.companyId, was = {} } = body;
+        // A retry finds the new value there.
+        if (SEAT_FIELDS.some((field) => field in was && ![was[field], body[field]].includes(member[field])))
+          throw new HttpError('changed_meanwhile', 'Somebody has changed this member meanwhile. Read them again.');
         if (role !== 'planner' && member.userId === access.project.ownerId) {
           throw new HttpError('forbidden', "The project's owner stays a planner.");
         }
@@ -67,6 +78,27 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
       });
       live.announce(params.id);
       return changed;
+    },
+  );
+
+  app.delete(
+    `${URL_PATTERN}/foremen/:foremanId`,
+    {
+      schema: {
+        summary: "Give back a foreman's name that a member, or a former one, has taken over (planners only)",
+        params: Type.Object({ ...params.properties, foremanId: Text }),
+        response: noContent,
+      },
+    },
+    async ({ userId, params }, reply) => {
+      await withLockedProject(db, params.id, userId, clock.now(), async (trx, access) => {
+        requirePlanner(access);
+        const member = await getMember(trx, params);
+        const kept = (member.foremanIds ?? []).filter((id) => id !== params.foremanId);
+        await updateMember(trx, member, { foreman_ids: JSON.stringify(kept) });
+      });
+      live.announce(params.id);
+      return reply.code(204).send();
     },
   );
 

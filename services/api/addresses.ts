@@ -1,3 +1,5 @@
+import { splitInviteLink } from '@/models/account';
+
 export interface InviteLink {
   code: string;
   /** Null for a link within the app. */
@@ -18,8 +20,7 @@ export function parseServer(text: string): string | null {
   }
 }
 
-/** Finds an invite link, also in the middle of a pasted message. The first release put the code in the path. */
 export function findInviteLink(text: string): InviteLink | null {
-  const link = /(?:^|[\s(<"“«])([^\s(<"“«]*)\/app\/join\/?[/#]([a-z\d-]+)/i.exec(text);
-  return link && { code: link[2], server: link[1].startsWith('weekboard:') ? null : parseServer(link[1]) };
+  const link = splitInviteLink(text);
+  return link && { code: link.code, server: link.address.startsWith('weekboard:') ? null : parseServer(link.address) };
 }

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import formbody from '@fastify/formbody';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { Type, type Static } from '@sinclair/typebox';
+import { normaliseInviteCode, splitInviteLink } from '@/models/account';
 import { OneOf, Text } from '@/models/schemas/values';
 import type { Routes } from '../../context';
 import { rememberBrowser } from '../known-devices';
@@ -84,7 +85,8 @@ export const signInPageRoutes: Routes = (app, context) => {
     async (request, reply) => {
       const { redirect_uri: redirectUri, code_challenge: challenge, state, prompt } = request.query;
       const values = { displayName: '', email: '', password: '', invite: '', ...request.body };
-      const result = await submitForm(context, request, values, prompt === 'create');
+      const invite = normaliseInviteCode(splitInviteLink(values.invite)?.code ?? values.invite);
+      const result = await submitForm(context, request, { ...values, invite }, prompt === 'create');
       if (typeof result !== 'string') {
         return sendForm(request, reply.code(result.status).headers(result.headers ?? {}), values, result.problems);
       }
@@ -95,6 +97,8 @@ export const signInPageRoutes: Routes = (app, context) => {
         await issueSignInCode(db, { userId: result, challenge, redirectUri }, clock.now()),
       );
       if (state !== undefined) target.searchParams.set('state', state);
+      // It may be another code than that of the link with which the visit began.
+      if (invite) target.hash = String(new URLSearchParams({ invite }));
       return reply.redirect(target.href, 303);
     },
   );

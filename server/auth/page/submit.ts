@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { emailProblem, nameProblem, passwordProblem } from '@/models/account';
+import { emailProblem, nameProblem, newEmailProblem, passwordProblem } from '@/models/account';
 import type { Context } from '../../context';
 import { HttpError, type ErrorCode } from '../../http/errors';
 import { checkCredentials, signUp } from '../credentials';
@@ -26,7 +26,7 @@ export async function submitForm(
   values: Values,
   creating: boolean,
 ): Promise<string | FormError> {
-  const problems: Problems = { email: emailProblem(values.email) ?? undefined };
+  const problems: Problems = { email: (creating ? newEmailProblem : emailProblem)(values.email) ?? undefined };
   if (creating) {
     problems.displayName = nameProblem(values.displayName) ?? undefined;
     problems.password = passwordProblem(values.password) ?? undefined;

@@ -4,6 +4,7 @@ import * as plan from './002-plan';
 import * as logBodies from './003-log-bodies';
 import * as rebuilds from './004-rebuilds';
 import * as team from './005-team';
+import * as replacedPassword from './006-replaced-password';
 
 /** Run in the order of their names. Once released, a migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '003-log-bodies': logBodies,
   '004-rebuilds': rebuilds,
   '005-team': team,
+  '006-replaced-password': replacedPassword,
 };
