@@ -2,7 +2,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useCallback } from 'react';
 
 import { OfferCard } from '@/components/account/OfferCard';
-import { useJoin } from '@/components/account/useJoin';
 import { useLinkedCode } from '@/components/account/useLinkedCode';
 import { useSignOut } from '@/components/account/useSignOut';
 import { TopBar } from '@/components/TopBar';
@@ -10,7 +9,6 @@ import { Banner, Button, Loading, Page, Text } from '@/components/ui';
 import type { RootParams } from '@/config/routes';
 import { useAccount, useUser } from '@/hooks/useAccount';
 import { useServerAnswer } from '@/hooks/useServerAnswer';
-import { useServerCall } from '@/hooks/useServerCall';
 import { useTranslation } from '@/hooks/useTranslation';
 import { previewInvite } from '@/services/api/calls';
 
@@ -39,9 +37,7 @@ export function JoinScreen({ navigation, route }: NativeStackScreenProps<RootPar
 function Invitation({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const { api } = useAccount();
-  const join = useJoin();
   const preview = useServerAnswer(useCallback(() => previewInvite(api, code), [api, code]));
-  const { run, busy, failure } = useServerCall();
   const offer = preview.answer;
 
   if (preview.failure) {
@@ -49,16 +45,5 @@ function Invitation({ code }: { code: string }): ReactElement {
     return <Banner tone="danger" message={preview.failure} action={preview.wasRefused ? undefined : retry} />;
   }
   if (!offer) return <Loading />;
-  const onlyOpens = offer.isMember && offer.foremanName === null;
-  return (
-    <>
-      <OfferCard offer={offer} title={t(onlyOpens ? 'account.join.member' : 'account.join.invited')} />
-      {failure && <Banner tone="danger" message={failure} />}
-      <Button
-        label={t(onlyOpens ? 'account.join.open' : 'account.join.action')}
-        busy={busy}
-        onPress={() => run(() => join(code))}
-      />
-    </>
-  );
+  return <OfferCard offer={offer} code={code} />;
 }

@@ -63,12 +63,13 @@ test('an invited foreman passes the gate with a code, however it is typed', asyn
   await signIn(page, await signUp(server.url, 'Tom Novak'));
   await button(page, 'I have an invite code').click();
   await page.getByRole('textbox', { name: 'Invite code' }).fill('ZZZZ9999');
-  await button(page, 'Join').click();
+  await button(page, 'Continue').click();
   await expect(shown(page, 'Invite invalid')).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('textbox', { name: 'Invite code' }).fill(` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase());
   await page.keyboard.press('Enter');
+  await button(page, 'Join').click();
   await expectIndicator(page, 'Synced');
   await chooseFromMenu(page, 'Projects');
   await expect(button(page, /Riverside Clinic.*Last-planner/)).toBeVisible();

@@ -1,4 +1,4 @@
-import { expect, expectAccessible, openTab, test, toast } from './support';
+import { expect, expectAccessible, openTab, seedProject, test, toast } from './support';
 import {
   button,
   card,
@@ -93,7 +93,9 @@ test('a refused change needs attention: it gives its cause, and can be saved, re
 
   await expectIndicator(page, '2 need attention');
   await page.getByTestId('sync-indicator').click();
-  await expect(page.getByTestId('queued-change').first()).toContainText('This now belongs to Concrete');
+  await expect(page.getByTestId('queued-change').first()).toContainText(
+    'This is the work of Concrete, and you are with Electrical',
+  );
   await button(page, 'Sync now').click();
   await expect(toast(page)).toContainText('2 of your changes need attention');
   const retried = page.waitForResponse(/changes$/);
@@ -116,6 +118,57 @@ test('a refused change needs attention: it gives its cause, and can be saved, re
     'complete',
     'committed',
   ]);
+});
+
+test('discarding a refused new activity takes its later edits with it @desktop', async ({ page, planner, project }) => {
+  const foreman = await project.addMember('Tom Novak', 'lastPlanner', 'Concrete');
+  await openSynced(page, foreman, project);
+  await page.context().setOffline(true);
+  await button(page, 'Add an activity…').click();
+  await page.locator('input:focus').fill('Set door frames');
+  await page.keyboard.press('Enter');
+  await rename(page, 'Set door frames', 'Hang doors');
+  await complete(page, 'Pour deck');
+  await planner.api('PATCH', `/projects/${project.id}/members/${foreman.id}`, { role: 'viewer' });
+  await page.context().setOffline(false);
+  await expectIndicator(page, '3 need attention');
+
+  await openTab(page, 'Offline');
+  await button(page, /^Discard: /)
+    .first()
+    .click();
+  await expect.soft(shown(page, '1 later change that needs it is discarded too')).toBeVisible();
+  await button(page, 'Discard').click();
+  await expect(page.getByTestId('queued-change')).toHaveText([/Pour deck.*Your role in this project/]);
+});
+
+test('sign-out warns of unsent changes while another project hangs @phone', async ({ page, planner, project }) => {
+  const other = await seedProject(planner, { name: 'Harbour School' });
+  await openSynced(page, planner, project);
+  await page.context().route(/:\d+\/projects/, () => {});
+  await complete(page, 'Pour deck');
+  await page.goto(other.path());
+  await chooseFromMenu(page, 'Sign out');
+  await expect(shown(page, '1 change has not been synced')).toBeVisible();
+  await expect(shown(page, 'signing in again needs a connection')).toBeVisible();
+});
+
+test('deleting a project takes its waiting edit with it @phone', async ({ page, planner, project }) => {
+  await openSynced(page, planner, project);
+  await page.context().setOffline(true);
+  await planner.api('DELETE', '/subscription');
+  await complete(page, 'Pour deck');
+  await page.context().setOffline(false);
+  await expect(shown(page, 'Read-only: your subscription has lapsed')).toBeVisible();
+  await openTab(page, 'Setup');
+  await button(page, 'Delete project').click();
+  await page.getByRole('textbox', { name: /name to confirm/ }).fill(project.name);
+  await button(page, 'Delete for good').click();
+  await expect(toast(page)).toContainText('Deleted: Riverside Clinic');
+  await expect(card(page, /Riverside Clinic|Former project/)).toHaveCount(0);
+  await chooseFromMenu(page, 'Sign out');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(shown(page, 'unsent change')).toHaveCount(0);
 });
 
 test('pending changes are listed in plain words @desktop', async ({ page, planner, project }) => {

@@ -149,6 +149,7 @@ test('the name, week start and time zone are edited offline and arrive later @ph
 }) => {
   const project = await seedProject(planner, { weekStartDay: 1 });
   await signIn(page, planner, project.path('setup'));
+  await button(page, 'Edit Riverside Clinic').click();
   await field(page, 'Project name').fill('');
   await context.setOffline(true);
   await page.getByRole('combobox', { name: 'Week start day' }).selectOption({ label: 'Sunday' });
@@ -174,6 +175,7 @@ test('a new start day shows its weeks first, and working days are chosen @phone'
 }) => {
   await project.addActivities([{ title: 'Pour deck', status: 'committed' }]);
   await signIn(page, planner, project.path('setup'));
+  await button(page, 'Edit Riverside Clinic').click();
   const weekStartDay = (project.weekStartDay + 1) % 7;
   await page.getByRole('combobox', { name: 'Week start day' }).selectOption(String(weekStartDay));
   const days = page.getByRole('group', { name: 'Working days' }).getByRole('checkbox');
@@ -184,8 +186,11 @@ test('a new start day shows its weeks first, and working days are chosen @phone'
 
   await context.setOffline(true);
   await button(page, 'Save').click();
-  await expect(dialog(page)).toContainText(/keep their days.*This week: .*\(7 days\).*Next week: .*\((8|1) days?\)/s);
+  await expect(dialog(page).last()).toContainText(
+    /keep their days.*This week: .*\(7 days\).*Next week: .*\((8|1) days?\)/s,
+  );
   await button(page, 'Change the start day').click();
+  await expect(dialog(page)).toHaveCount(0);
   await expect(page.getByText('This takes effect when it reaches the server')).toBeVisible();
   await context.setOffline(false);
   await expect.poll(async () => (await project.snapshot()).project).toMatchObject({ weekStartDay, workingDays: [6] });
@@ -208,5 +213,5 @@ test('after a lapse the setup can be read but not edited @phone', async ({ page,
   await planner.api('DELETE', '/subscription');
   await expect(field(page, 'New company')).toHaveCount(0);
   await expect(button(page, 'Edit Concrete')).toBeDisabled();
-  await expect(field(page, 'Project name')).not.toBeEditable();
+  await expect(button(page, 'Edit Riverside Clinic')).toBeDisabled();
 });

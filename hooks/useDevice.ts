@@ -1,10 +1,12 @@
 import { create } from 'zustand';
 
 import { currentLanguage } from '@/config/i18n';
-import { findInviteLink } from '@/services/api/addresses';
+import { findInviteLink, joinPath } from '@/services/api/addresses';
 import { send } from '@/services/api/transport';
+import { createAccount } from '@/services/platform/account';
+import type { PageAnswer } from '@/services/platform/authRequest';
 import { type Device, keepServer, openDevice } from '@/services/platform/device';
-import { askedLink } from '@/services/platform/links';
+import { askedLink, askForLink } from '@/services/platform/links';
 import { takeReturnedCredentials, visitSignInPage } from '@/services/platform/signInPage';
 
 interface DeviceState {
@@ -17,16 +19,31 @@ export const useDevice = create<DeviceState>(() => ({ device: 'opening', signInE
 
 const failSignIn = (signInError: unknown): void => useDevice.setState({ signInError });
 
-async function finishReturningSignIn({ session }: Device): Promise<void> {
-  const credentials = await takeReturnedCredentials();
-  if (credentials) await session.signIn(credentials);
+export const dismissSignInError = (): void => failSignIn(null);
+
+/** Somebody may be signed in already, since the browser's Back leads to the sign-in page again. */
+async function enter(device: Device, answer: PageAnswer | null): Promise<void> {
+  if (!answer) return;
+  const { session } = device;
+  const { invite, ...credentials } = answer;
+  const earlier = session.state.getState().user;
+  if (invite) askForLink(joinPath(invite));
+  if (earlier) await session.signOut();
+  try {
+    await session.signIn(credentials);
+  } finally {
+    if (earlier && earlier.id !== session.state.getState().user?.id)
+      await createAccount(device, earlier.id).workspace.forgetSnapshots();
+  }
 }
 
 /** Also the retry after `unreadable`. */
 export async function startDevice(): Promise<void> {
   try {
     const device = await openDevice();
-    await finishReturningSignIn(device).catch(failSignIn);
+    await takeReturnedCredentials()
+      .then((answer) => enter(device, answer))
+      .catch(failSignIn);
     useDevice.setState({ device });
   } catch {
     useDevice.setState({ device: 'unreadable' });
@@ -49,13 +66,15 @@ export async function askedInviteCode(): Promise<string | undefined> {
 
 /** Never rejects: a failure shows in `signInError`. */
 export async function signIn(server: string): Promise<void> {
-  failSignIn(null);
+  dismissSignInError();
   try {
-    const { transport, session } = await changeServer(server);
+    const device = await changeServer(server);
     // Without this, a wrong address or no signal would end on the browser's own error page, with no way to retry.
-    await send(transport, { method: 'GET', path: '/health' });
-    const credentials = await visitSignInPage({ server, language: currentLanguage(), invite: await askedInviteCode() });
-    if (credentials) await session.signIn(credentials);
+    await send(device.transport, { method: 'GET', path: '/health' });
+    await enter(
+      device,
+      await visitSignInPage({ server, language: currentLanguage(), invite: await askedInviteCode() }),
+    );
   } catch (error) {
     failSignIn(error);
   }

@@ -16,6 +16,7 @@ const WORDED_CODES = [
   'subscription_lapsed',
   'invite_invalid',
   'wrong_password',
+  'changed_meanwhile',
   'invalid_request',
   'rate_limited',
   'too_many_projects',

@@ -6,21 +6,23 @@ import { useAccount } from '@/hooks/useAccount';
 import { changeServer } from '@/hooks/useDevice';
 import { useServerCall } from '@/hooks/useServerCall';
 import { useTranslation } from '@/hooks/useTranslation';
+import type { Offer } from '@/models/schemas/invites';
 import { findInviteLink, joinPath } from '@/services/api/addresses';
+import { previewInvite } from '@/services/api/calls';
 import { askForLink } from '@/services/platform/links';
 
-import { useJoin } from './useJoin';
+import { OfferCard } from './OfferCard';
 import { useSignOut } from './useSignOut';
 
-/** Takes an invite code, or a whole invite link. */
+/** Takes an invite code, or a whole invite link, and shows what it would do before it is spent. */
 export function JoinSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
-  const join = useJoin();
   const signOut = useSignOut();
   const { run, busy, failure } = useServerCall();
   const [typed, setTyped] = useState('');
   const [missing, setMissing] = useState(false);
+  const [found, setFound] = useState<{ code: string; offer: Offer } | null>(null);
 
   async function moveTo(server: string, code: string): Promise<void> {
     const agreed = await confirm({
@@ -39,16 +41,23 @@ export function JoinSheet({ onClose }: { onClose: () => void }): ReactElement {
     if (!code) return;
     void run(async () => {
       if (CAN_CHANGE_SERVER && server && server !== account.server) return moveTo(server, code);
-      await join(code);
-      onClose();
+      setFound({ code, offer: await previewInvite(account.api, code) });
     });
+  }
+
+  if (found) {
+    return (
+      <Sheet title={t('account.join.title')} onClose={onClose}>
+        <OfferCard {...found} onJoined={onClose} />
+      </Sheet>
+    );
   }
 
   return (
     <Sheet
       title={t('account.join.title')}
       onClose={onClose}
-      footer={<Button label={t('account.join.action')} busy={busy} onPress={submit} />}
+      footer={<Button label={t('account.join.look')} busy={busy} onPress={submit} />}
     >
       <TextField
         autoFocus
@@ -58,7 +67,7 @@ export function JoinSheet({ onClose }: { onClose: () => void }): ReactElement {
         error={missing ? t('account.join.missing') : (failure ?? undefined)}
         autoCapitalize="characters"
         autoCorrect={false}
-        returnKeyType="join"
+        returnKeyType="go"
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={submit}

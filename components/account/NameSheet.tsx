@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button, Sheet, showToast, TextField } from '@/components/ui';
+import { FormSheet } from '@/components/FormSheet';
+import { Button, showToast, TextField } from '@/components/ui';
 import { LIMITS } from '@/constants/limits';
 import { useAccount, useUser } from '@/hooks/useAccount';
 import { useServerCall } from '@/hooks/useServerCall';
@@ -23,6 +24,8 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { field, fieldState } = useController({ control, name: 'name', rules: { validate } });
   const submit = handleSubmit(({ name }) =>
     run(async () => {
+      // Another device may have changed it since the sheet opened.
+      if (!fieldState.isDirty) return onClose();
       await session.updateUser(await renameAccount(api, name));
       onClose();
       showToast({ message: t('account.settings.nameSaved') });
@@ -30,7 +33,8 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 
   return (
-    <Sheet
+    <FormSheet
+      dirty={fieldState.isDirty}
       title={t('account.settings.name')}
       onClose={onClose}
       footer={<Button label={t('account.settings.saveName')} busy={busy} onPress={submit} />}
@@ -46,6 +50,6 @@ export function NameSheet({ onClose }: { onClose: () => void }): ReactElement {
         onChangeText={field.onChange}
         onSubmitEditing={() => submit()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { Banner, Button, Sheet, showToast, TextField, type TextFieldProps } from '@/components/ui';
+import { FormSheet } from '@/components/FormSheet';
+import { Banner, Button, showToast, TextField, type TextFieldProps } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useServerCall } from '@/hooks/useServerCall';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -16,7 +17,7 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
   const { t } = useTranslation();
   const { api } = useAccount();
   const { run, busy, failure } = useServerCall();
-  const { control, handleSubmit, setError } = useForm({ defaultValues: EMPTY });
+  const { control, formState, handleSubmit, setError } = useForm({ defaultValues: EMPTY });
 
   const submit = handleSubmit((passwords) =>
     run(async () => {
@@ -63,7 +64,8 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
   );
 
   return (
-    <Sheet
+    <FormSheet
+      dirty={formState.isDirty}
       title={t('account.settings.changePassword')}
       onClose={onClose}
       footer={<Button label={t('account.settings.savePassword')} busy={busy} onPress={submit} />}
@@ -78,6 +80,6 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
         hint: t('account.settings.passwordHint', LENGTHS),
       })}
       {failure && <Banner tone="danger" message={failure} />}
-    </Sheet>
+    </FormSheet>
   );
 }

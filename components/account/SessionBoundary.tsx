@@ -10,6 +10,8 @@ import { createAccount, openAccount } from '@/services/platform/account';
 import { clock } from '@/services/platform/clock';
 import type { Device } from '@/services/platform/device';
 
+import { StillSignedIn } from './StillSignedIn';
+
 interface Props {
   signIn: (device: Device) => ReactElement;
   children: ReactNode;
@@ -46,10 +48,11 @@ function UserSwitch({ device, signIn, children }: Props & { device: Device }): R
 function AccountProvider(props: { device: Device; userId: string; children: ReactNode }): ReactNode {
   const [account] = useState(() => createAccount(props.device, props.userId));
   const status = useStore(account.workspace.state, (state) => state.status);
+  const signInFailed = useDevice((state) => Boolean(state.signInError));
   useEffect(() => openAccount(account), [account]);
   useOutageToast(account.workspace);
 
   if (status === 'opening') return <Opening />;
   if (status === 'unreadable') return <StorageUnreadable onRetry={() => account.workspace.start()} />;
-  return <AccountContext value={account}>{props.children}</AccountContext>;
+  return <AccountContext value={account}>{signInFailed ? <StillSignedIn /> : props.children}</AccountContext>;
 }

@@ -6,6 +6,11 @@ import type { Workspace } from '@/services/sync/contracts';
 
 /** With one bar of signal a sync could take minutes. What it has not sent by then is kept all the same. */
 const LAST_SYNC_MS = 5_000;
+/** With nothing to send, the only question is whether signing in again would work. */
+const ASKING_MS = 2_000;
+
+const endsWithin = (ms: number, task: Promise<unknown>): Promise<boolean> =>
+  Promise.race([task.then(() => true), new Promise<boolean>((resolve) => setTimeout(resolve, ms, false))]);
 
 const countIn = ({ state }: Workspace, what: 'pending' | 'needsAttention'): number =>
   state.getState().projects.reduce((sum, project) => sum + project[what], 0);
@@ -16,15 +21,17 @@ export function useSignOut(): () => Promise<boolean> {
   const { session, workspace } = useAccount();
 
   return async function signOut() {
-    if (countIn(workspace, 'pending') > 0) {
-      showToast({ message: t('account.signOut.sending') });
-      await Promise.race([workspace.syncAll(), new Promise((resolve) => setTimeout(resolve, LAST_SYNC_MS))]);
-    }
+    await workspace.readQueues();
+    const sending = countIn(workspace, 'pending') > 0;
+    if (sending) showToast({ message: t('account.signOut.sending') });
+    const answered = await (sending
+      ? endsWithin(LAST_SYNC_MS, workspace.syncAll())
+      : endsWithin(ASKING_MS, workspace.refreshList()));
     hideToast();
     const pending = countIn(workspace, 'pending');
     const refused = countIn(workspace, 'needsAttention');
     const count = pending + refused;
-    const offline = workspace.state.getState().offline;
+    const offline = workspace.state.getState().offline || !answered;
     if (count > 0 || offline) {
       const agreed = await confirm({
         title: count > 0 ? t('account.signOut.unsent', { count }) : t('account.signOut.offline'),

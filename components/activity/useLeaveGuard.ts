@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { useRef } from 'react';
 
 import { askDiscard } from '@/components/activity/questions';
 
 import { useTranslation } from '@/hooks/useTranslation';
+import { useUnloadGuard } from '@/hooks/useUnloadGuard';
 
 /** Asks before the screen, or the browser's tab, closes over unsaved text. The result closes it without asking. */
 export function useLeaveGuard(unsaved: boolean): () => void {
@@ -16,12 +16,7 @@ export function useLeaveGuard(unsaved: boolean): () => void {
     if (finished.current || (await askDiscard(t))) navigation.dispatch(data.action);
   });
 
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !unsaved) return;
-    const warn = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', warn);
-    return () => window.removeEventListener('beforeunload', warn);
-  }, [unsaved]);
+  useUnloadGuard(unsaved);
 
   return () => {
     finished.current = true;

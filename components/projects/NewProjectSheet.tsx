@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { Banner, Button, Select, Sheet, TextField } from '@/components/ui';
+import { FormSheet } from '@/components/FormSheet';
+import { Banner, Button, Select, TextField } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { type NewProject, useCreateProject } from '@/hooks/useCreateProject';
 import { useProblemText } from '@/hooks/useProblemText';
@@ -22,7 +23,7 @@ export function NewProjectSheet({ onCreated, onClose }: Props): ReactElement {
   const problemText = useProblemText();
   const { createEmpty } = useCreateProject();
   const { run, busy, failure } = useServerCall();
-  const { control, handleSubmit } = useForm<NewProject>({ defaultValues: { name: '', weekStartDay: 1 } });
+  const { control, formState, handleSubmit } = useForm<NewProject>({ defaultValues: { name: '', weekStartDay: 1 } });
   const submit = handleSubmit((values) => run(async (requestId) => onCreated(await createEmpty(values, requestId))));
 
   function checkName(name: string): string | true {
@@ -31,7 +32,8 @@ export function NewProjectSheet({ onCreated, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet
+    <FormSheet
+      dirty={formState.isDirty}
       title={t('account.projects.new')}
       onClose={onClose}
       footer={<Button label={t('account.projects.create')} busy={busy} onPress={submit} />}
@@ -66,6 +68,6 @@ export function NewProjectSheet({ onCreated, onClose }: Props): ReactElement {
         )}
       />
       {failure && <Banner tone="danger" message={failure} />}
-    </Sheet>
+    </FormSheet>
   );
 }

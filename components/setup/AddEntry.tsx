@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
+import { useLeaveGuard } from '@/components/activity/useLeaveGuard';
 import { LinesField } from '@/components/import/LinesField';
 import { usePastedEntries } from '@/components/import/usePastedEntries';
 import { IconButton, Text, TextField, View } from '@/components/ui';
@@ -20,6 +21,12 @@ interface Props {
 }
 
 type Typed = Record<string, string>;
+
+/** A component, so that only a line with text in it listens to the navigator. */
+function LeaveGuard(): null {
+  useLeaveGuard(true);
+  return null;
+}
 
 /** The last line of a list. It empties at once, so that the next row can be typed while this one is being stored. */
 export function AddEntry({ kind, fields, more, buttonLabel, autoFocus }: Props): ReactElement | null {
@@ -84,6 +91,7 @@ export function AddEntry({ kind, fields, more, buttonLabel, autoFocus }: Props):
         })}
         <IconButton icon="add" label={buttonLabel} color={colors.roundButtonIcon} onPress={add} style={styles.add} />
       </View>
+      {Object.values(typed).some((text) => text.trim()) && <LeaveGuard />}
       {message ? (
         <Text role="alert" variant="small" color={colors.danger}>
           {message}

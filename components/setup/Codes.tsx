@@ -4,7 +4,7 @@ import { useSetup } from '@/hooks/useProject';
 import { useSetupEdits } from '@/components/setup/useSetupEdits';
 import { useSetupForm } from '@/components/setup/useSetupForm';
 import { useTranslation } from '@/hooks/useTranslation';
-import { codeOf, live } from '@/models/plan/setup';
+import { live, rowOf } from '@/models/plan/setup';
 import type { WorkBreakdown } from '@/models/types';
 
 import { AddEntry } from './AddEntry';
@@ -19,7 +19,7 @@ export function Codes(): ReactElement {
   const { t } = useTranslation();
   const setup = useSetup();
   const [openId, setOpenId] = useState<string | null>(null);
-  const open = codeOf(setup, openId);
+  const open = rowOf(setup.workBreakdowns, openId);
   return (
     <ListCard
       title={t('setup.codes.title')}
@@ -53,6 +53,7 @@ function CodeSheet({ row, onClose }: { row: WorkBreakdown; onClose: () => void }
     <EditSheet
       title={t('setup.codes.edit')}
       dirty={formState.isDirty}
+      gone={row.deleted}
       onSave={submit}
       onDelete={() => deleteCode(row)}
       onClose={onClose}

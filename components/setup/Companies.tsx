@@ -47,7 +47,7 @@ export function Companies(): ReactElement {
         more={() => ({ colour: nextCompanyColour(sync.state.getState().plan?.setup ?? setup) })}
         buttonLabel={t('setup.companies.add')}
       />
-      {open?.deleted === false && <CompanySheet company={open} onClose={() => setOpenId(null)} />}
+      {open && <CompanySheet company={open} onClose={() => setOpenId(null)} />}
     </ListCard>
   );
 }
@@ -63,6 +63,7 @@ function CompanySheet({ company, onClose }: { company: Company; onClose: () => v
     <EditSheet
       title={t('setup.companies.edit')}
       dirty={formState.isDirty || order.dirty}
+      gone={company.deleted}
       onSave={submit}
       onDelete={() => deleteCompany(company)}
       onClose={onClose}
@@ -71,18 +72,26 @@ function CompanySheet({ company, onClose }: { company: Company; onClose: () => v
       <Controller
         control={control}
         name="colour"
-        render={({ field }) => <Swatches value={field.value} onChange={field.onChange} />}
+        render={({ field, fieldState }) => (
+          <Swatches value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+        )}
       />
       {order.field}
     </EditSheet>
   );
 }
 
-function Swatches({ value, onChange }: { value: string; onChange: (colour: string) => void }): ReactElement {
+interface SwatchesProps {
+  value: string;
+  onChange: (colour: string) => void;
+  error?: string;
+}
+
+function Swatches({ value, onChange, error }: SwatchesProps): ReactElement {
   const { t } = useTranslation();
   const names = Object.keys(COMPANY_COLOURS) as (keyof typeof COMPANY_COLOURS)[];
   return (
-    <Field label={t('activity.field.colour')}>
+    <Field label={t('activity.field.colour')} error={error}>
       {(control) => (
         <View role="radiogroup" {...control} style={styles.swatches}>
           {names.map((name) => {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 
-import { askDiscard } from '@/components/activity/questions';
-import { Banner, Button, confirm, Select, Sheet, TextField } from '@/components/ui';
+import { FormSheet } from '@/components/FormSheet';
+import { Banner, Button, confirm, Select, TextField } from '@/components/ui';
 import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { live } from '@/models/plan/setup';
+import { companyOf, live } from '@/models/plan/setup';
 import type { Member } from '@/models/types';
 
 import { EditSheet } from './EditSheet';
@@ -22,15 +22,15 @@ export function NewForemanSheet({ id, onClose }: { id: string; onClose: () => vo
     { name: '', companyId: '' },
     onClose,
   );
-  const { isDirty } = formState;
   return (
-    <Sheet
+    <FormSheet
+      dirty={formState.isDirty}
       title={t('setup.foremen.add')}
-      onClose={async () => (!isDirty || (await askDiscard(t))) && onClose()}
+      onClose={onClose}
       footer={<Button label={t('setup.foremen.save')} onPress={submit} />}
     >
       <ForemanFields autoFocus control={control} onSubmit={submit} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -45,11 +45,9 @@ export function EditForemanSheet({ foreman, onInvite, onClose }: EditProps): Rea
   const { save } = useSetupEdits();
   const handOverText = useHandOverText();
   const { userId: targetId, displayName: name } = foreman;
-  const { control, formState, submit } = useSetupForm(
-    { kind: 'foreman', targetId },
-    { name, companyId: foreman.companyId ?? '' },
-    onClose,
-  );
+  const company = companyOf(useSetup(), foreman.companyId);
+  const companyId = company?.deleted === false ? company.id : '';
+  const { control, formState, submit } = useSetupForm({ kind: 'foreman', targetId }, { name, companyId }, onClose);
   const handOver = handOverText(targetId, { companyId: useWatch({ control, name: 'companyId' }) });
 
   async function remove(): Promise<boolean> {
@@ -66,17 +64,19 @@ export function EditForemanSheet({ foreman, onInvite, onClose }: EditProps): Rea
     <EditSheet
       title={t('setup.foremen.edit')}
       dirty={formState.isDirty}
+      gone={foreman.deleted || foreman.hasAccount !== false}
       onSave={submit}
       onDelete={remove}
       onClose={onClose}
     >
       <ForemanFields control={control} onSubmit={submit} />
       {handOver !== '' && <Banner tone="info" icon="swap-horizontal-outline" message={handOver} />}
+      {companyId === '' && <Banner message={t('setup.foremen.needsCompany', { name })} />}
       <Button
         variant="secondary"
         icon="person-add-outline"
         label={t('setup.foremen.invite', { name })}
-        disabled={formState.isDirty}
+        disabled={formState.isDirty || companyId === ''}
         onPress={onInvite}
       />
     </EditSheet>

@@ -3,12 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui';
 import { useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { companyOf } from '@/models/plan/setup';
+import { companyOf, memberOf } from '@/models/plan/setup';
 import { foremenWithoutAccounts } from '@/models/plan/team';
 
 import { EditForemanSheet, NewForemanSheet } from './ForemanSheets';
 import { ListCard } from './ListCard';
 import { PersonRow } from './PersonRow';
+import { TakenNames } from './TakenNames';
 
 /** They are part of the plan, not of the team on the server, so all but the invite works offline. */
 export function Foremen({ onInvite }: { onInvite: (foremanId: string) => void }): ReactElement {
@@ -19,7 +20,7 @@ export function Foremen({ onInvite }: { onInvite: (foremanId: string) => void })
   const [openId, setOpenId] = useState<string | null>(null);
   const [newId, setNewId] = useState<string | null>(null);
   const foremen = foremenWithoutAccounts(setup);
-  const open = foremen.find(({ userId }) => userId === openId);
+  const open = memberOf(setup, openId);
 
   const entries = foremen.map(({ userId, displayName, companyId }) => {
     const company = companyOf(setup, companyId);
@@ -40,6 +41,7 @@ export function Foremen({ onInvite }: { onInvite: (foremanId: string) => void })
         <PersonRow name={name} label={name} detail={company} onPress={() => setOpenId(id)} />
       )}
     >
+      <TakenNames holders={setup.members.filter(({ deleted }) => deleted)} />
       {!readOnly && (
         <Button variant="secondary" icon="add" label={t('setup.foremen.add')} onPress={() => setNewId(sync.newId())} />
       )}

@@ -80,7 +80,7 @@ export function Locations(): ReactElement {
         more={() => ({ parentId: null })}
         buttonLabel={t('setup.locations.add')}
       />
-      {open?.deleted === false && <LocationSheet location={open} onClose={() => setOpenId(null)} />}
+      {open && <LocationSheet location={open} onClose={() => setOpenId(null)} />}
     </ListCard>
   );
 }
@@ -99,6 +99,7 @@ function LocationSheet({ location, onClose }: { location: Location; onClose: () 
     <EditSheet
       title={t('setup.locations.edit')}
       dirty={formState.isDirty || order.dirty}
+      gone={location.deleted}
       onSave={submit}
       onDelete={() => deleteLocation(location)}
       onClose={onClose}

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { Banner, Button, Select, Sheet } from '@/components/ui';
+import { FormSheet } from '@/components/FormSheet';
+import { Banner, Button, Select } from '@/components/ui';
 import { useSetup } from '@/hooks/useProject';
 import { useServerCall } from '@/hooks/useServerCall';
 import { useTranslation } from '@/hooks/useTranslation';
-import { memberOf } from '@/models/plan/setup';
+import { companyOf } from '@/models/plan/setup';
 import { foremenWithoutAccounts } from '@/models/plan/team';
 import type { Invite } from '@/models/schemas/invites';
 
@@ -25,45 +26,50 @@ export function NewInviteSheet({ foremanId, onChange, onClose }: Props): ReactEl
   const setup = useSetup();
   const team = useTeamEdits();
   const call = useServerCall();
-  const { fields, choice, take } = useAssignmentFields({
-    role: 'lastPlanner',
-    companyId: memberOf(setup, foremanId)?.companyId ?? null,
-  });
+  const { fields, choice, edit, check } = useAssignmentFields({ role: 'lastPlanner', companyId: null });
   const [chosenId, setChosenId] = useState(foremanId);
   const [invite, setInvite] = useState<Invite | null>(null);
   if (invite) return <InviteSheet invite={invite} onChange={onChange} onClose={onClose} />;
 
-  const foremen = foremenWithoutAccounts(setup)
-    .filter(({ role, companyId }) => role === choice.role && companyId === choice.companyId)
-    .map(({ userId, displayName }) => ({ value: userId, label: displayName }));
-  const foreman = foremen.find(({ value }) => value === chosenId);
+  const foremen = foremenWithoutAccounts(setup);
+  const foreman = foremen.find(({ userId }) => userId === chosenId);
+  const company = companyOf(setup, foreman?.companyId);
+  // An invite that was meant for a name is never made without it.
+  const obstacle = foreman
+    ? company?.deleted !== false && t('setup.foremen.needsCompany', { name: foreman.displayName })
+    : chosenId !== null && t('setup.invite.foremanGone');
 
   function create(): void {
-    const assignment = take();
-    if (!assignment) return;
+    if (obstacle || !(foreman || check())) return;
+    const { role, companyId } = foreman ?? choice;
     void call.run(async (requestId) => {
-      setInvite(await team.invite({ ...assignment, foremanId: foreman?.value ?? null }, requestId));
+      setInvite(await team.invite({ role, companyId, foremanId: chosenId }, requestId));
       onChange();
     });
   }
 
   return (
-    <Sheet
+    <FormSheet
+      dirty={edit !== null || chosenId !== foremanId}
       title={t('setup.invite.open')}
       onClose={onClose}
       footer={<Button label={t('setup.invite.create')} busy={call.busy} onPress={create} />}
     >
-      {fields}
-      {foremen.length > 0 && (
+      {(foremen.length > 0 || chosenId !== null) && (
         <Select<string | null>
           label={t('setup.invite.whom')}
-          hint={foreman && t('setup.invite.takesOver', { name: foreman.label })}
-          value={foreman?.value ?? null}
-          options={[{ value: null, label: t('setup.invite.somebodyNew') }, ...foremen]}
+          hint={foreman && t('setup.invite.takesOver', { name: foreman.displayName, company: company?.name })}
+          error={obstacle || undefined}
+          value={chosenId}
+          options={[
+            { value: null, label: t('setup.invite.somebodyNew') },
+            ...foremen.map(({ userId, displayName }) => ({ value: userId, label: displayName })),
+          ]}
           onChange={setChosenId}
         />
       )}
+      {chosenId === null && fields}
       {call.failure && <Banner tone="danger" message={call.failure} />}
-    </Sheet>
+    </FormSheet>
   );
 }

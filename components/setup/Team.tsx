@@ -68,9 +68,7 @@ export function Team(): ReactElement {
       </Card>
       <Foremen onInvite={(foremanId) => setInviting({ foremanId })} />
       {inviting && <NewInviteSheet {...inviting} onChange={roster.reload} onClose={() => setInviting(null)} />}
-      {open?.deleted === false && (
-        <MemberSheet member={open} email={emails?.get(open.userId)} onClose={() => setOpenId(null)} />
-      )}
+      {open && <MemberSheet member={open} email={emails?.get(open.userId)} onClose={() => setOpenId(null)} />}
     </>
   );
 }

@@ -11,10 +11,9 @@ interface Props {
   value: readonly number[];
   onChange: (weekdays: number[]) => void;
   error?: string;
-  disabled: boolean;
 }
 
-export function WorkingDays({ value, onChange, error, disabled }: Props): ReactElement {
+export function WorkingDays({ value, onChange, error }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const toggle = (day: number): void =>
@@ -30,7 +29,6 @@ export function WorkingDays({ value, onChange, error, disabled }: Props): ReactE
               label={format.weekday(day).slice(0, 3)}
               aria-label={format.weekday(day)}
               selected={value.includes(day)}
-              disabled={disabled}
               onPress={() => toggle(day)}
               style={styles.day}
             />

@@ -5,23 +5,38 @@ import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { live } from '@/models/plan/setup';
 import { ROLES } from '@/models/types';
-import type { Assignment } from '@/services/api/calls';
+import type { Assignment, MemberEdit } from '@/services/api/calls';
+
+const UNTOUCHED: MemberEdit = { was: {} };
 
 interface AssignmentFields {
   fields: ReactElement;
   choice: Assignment;
-  /** The choice, or null after saying what it lacks. */
-  take(): Assignment | null;
+  /** What differs from `current`, with what the user saw there when they changed it. Null when nothing does. */
+  edit: MemberEdit | null;
+  /** False after saying what the choice lacks. */
+  check(): boolean;
+  reset(): void;
 }
 
-/** A role and a company, as an invite offers them and a member holds them. */
-export function useAssignmentFields(initial: Assignment, { fixedRole = false } = {}): AssignmentFields {
+/** A role and a company, as an invite offers them and a member holds them. A field follows `current` until touched. */
+export function useAssignmentFields(current: Assignment, { fixedRole = false } = {}): AssignmentFields {
   const { t } = useTranslation();
   const companies = live(useSetup().companies).map(({ id, name }) => ({ value: id, label: name }));
-  const [role, setRole] = useState(initial.role);
-  const [chosenId, setChosenId] = useState(initial.companyId);
+  const [touched, setTouched] = useState<MemberEdit>(UNTOUCHED);
   const [tried, setTried] = useState(false);
 
+  function choose<Field extends keyof Assignment>(field: Field, value: Assignment[Field]): void {
+    const { [field]: seen = current[field], ...othersSeen } = touched.was;
+    const isUndone = value === current[field];
+    setTouched({
+      ...touched,
+      [field]: isUndone ? undefined : value,
+      was: isUndone ? othersSeen : { ...othersSeen, [field]: seen },
+    });
+  }
+
+  const { role = current.role, companyId: chosenId = current.companyId } = touched;
   const companyId = companies.some(({ value }) => value === chosenId) ? chosenId : null;
   const choice = { role, companyId };
   const needsCompany = role === 'lastPlanner';
@@ -40,7 +55,7 @@ export function useAssignmentFields(initial: Assignment, { fixedRole = false } =
                   label={t(`common.role.${each}`)}
                   detail={t(`setup.team.can.${each}`)}
                   checked={each === role}
-                  onChange={() => setRole(each)}
+                  onChange={() => choose('role', each)}
                 />
               ))}
             </View>
@@ -51,7 +66,7 @@ export function useAssignmentFields(initial: Assignment, { fixedRole = false } =
         label={t('activity.field.companyId')}
         value={companyId}
         options={needsCompany ? companies : [{ value: null, label: t('common.none') }, ...companies]}
-        onChange={setChosenId}
+        onChange={(id) => choose('companyId', id)}
         error={
           tried && lacksCompany
             ? t(companies.length > 0 ? 'setup.team.companyRequired' : 'setup.team.addCompanyFirst')
@@ -64,9 +79,11 @@ export function useAssignmentFields(initial: Assignment, { fixedRole = false } =
   return {
     fields,
     choice,
-    take() {
+    edit: Object.keys(touched.was).length > 0 ? touched : null,
+    reset: () => setTouched(UNTOUCHED),
+    check() {
       setTried(true);
-      return lacksCompany ? null : choice;
+      return !lacksCompany;
     },
   };
 }

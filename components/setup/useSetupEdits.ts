@@ -60,11 +60,12 @@ export function useSetupEdits(): SetupEdits {
       const hasForemen = peopleOf(plan().setup).some(
         (member) => member.role === 'lastPlanner' && member.companyId === id,
       );
-      const foremen = hasForemen ? t('setup.companies.foremenLoseIt') : '';
+      const people =
+        `${hasForemen ? t('setup.companies.foremenLoseIt') : ''} ${t('setup.companies.invitesEnd')}`.trim();
       if (count === 0) {
         // Work that another device has yet to send still needs somewhere to go.
         const heir = others.at(0);
-        const message = [heir && t('setup.companies.unsentMoves', { heir: heir.name }), foremen]
+        const message = [heir && t('setup.companies.unsentMoves', { heir: heir.name }), people]
           .filter(Boolean)
           .join(' ');
         return (
@@ -79,7 +80,7 @@ export function useSetupEdits(): SetupEdits {
         options: others.map((company) => ({ value: company, label: company.name, icon: 'business-outline' })),
       });
       if (!heir) return false;
-      const message = `${t('setup.companies.activitiesMove', { count, heir: heir.name })} ${foremen}`.trim();
+      const message = `${t('setup.companies.activitiesMove', { count, heir: heir.name })} ${people}`;
       return (
         (await confirmDelete(name, message)) &&
         save({ kind: 'company', targetId: id, set: { deleted: true, reassignTo: heir.id } })

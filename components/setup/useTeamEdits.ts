@@ -5,7 +5,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useOpenProject, usePlan } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Invite } from '@/models/schemas/invites';
-import type { Member } from '@/models/types';
+import type { Foreman, Member } from '@/models/types';
 import * as calls from '@/services/api/calls';
 import { ApiError } from '@/services/api/types';
 
@@ -14,7 +14,9 @@ import { useHandOverText } from './useHandOverText';
 /** All of these need a connection, and reject with an `ApiError` without one. */
 export interface TeamEdits {
   invite(invite: calls.NewInvite, requestId: string): Promise<Invite>;
-  assign(member: Member, assignment: calls.Assignment): Promise<void>;
+  assign(member: Member, edit: calls.MemberEdit): Promise<void>;
+  /** Asks first. */
+  giveNameBack(holder: Member, foreman: Foreman): Promise<void>;
   /** False when the user cancelled. With oneself, it leaves the project. */
   remove(member: Member): Promise<boolean>;
   deleteProject(): Promise<void>;
@@ -39,7 +41,7 @@ export function useTeamEdits(): TeamEdits {
     showToast({ message });
   }
 
-  async function agreeToRemove({ userId: id, displayName: name }: Member): Promise<boolean> {
+  async function agreeToRemove({ userId: id, displayName: name, role }: Member): Promise<boolean> {
     // A former member's changes are refused, so they all have to arrive first.
     if (id === userId && sync.state.getState().queue.length > 0) {
       showToast({ message: t('setup.leave.unsent') });
@@ -50,7 +52,8 @@ export function useTeamEdits(): TeamEdits {
         ? [t('setup.leave.title', { project }), t('setup.leave.message'), t('setup.leave.action')]
         : [t('setup.team.removeTitle', { name }), t('setup.team.removeMessage'), t('setup.team.remove')];
     const handOver = handOverText(id, { deleted: true });
-    return confirm({ title, message: `${handOver} ${message}`.trim(), confirmLabel, destructive: true });
+    const invites = role === 'planner' && id !== userId ? t('setup.team.invitesEnd') : '';
+    return confirm({ title, message: `${handOver} ${message} ${invites}`.trim(), confirmLabel, destructive: true });
   }
 
   return {
@@ -59,10 +62,22 @@ export function useTeamEdits(): TeamEdits {
       return calls.createInvite(api, sync.id, { ...invite, requestId });
     },
 
-    async assign(member, assignment) {
+    async assign(member, edit) {
       await catchUp();
-      await calls.updateMember(api, sync.id, member.userId, assignment);
+      await calls.updateMember(api, sync.id, member.userId, edit);
       await Promise.all([sync.sync(), workspace.refreshList()]);
+    },
+
+    async giveNameBack(holder, { id, name }) {
+      const agreed = await confirm({
+        title: t('setup.foremen.giveBackTitle', { name }),
+        message: t('setup.foremen.giveBackMessage', { name, holder: holder.displayName }),
+        confirmLabel: t('setup.foremen.giveBack'),
+      });
+      if (!agreed) return;
+      await calls.giveNameBack(api, holder, id);
+      await sync.sync();
+      showToast({ message: t('setup.foremen.givenBack', { name }) });
     },
 
     async remove(member) {
@@ -80,9 +95,8 @@ export function useTeamEdits(): TeamEdits {
     },
 
     async deleteProject() {
-      // Changes still queued would otherwise wait on this device for a project that is gone.
-      await catchUp();
       await calls.deleteProject(api, sync.id);
+      await sync.forget();
       await exitProject(t('setup.delete.done', { project }));
     },
   };

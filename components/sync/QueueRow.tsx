@@ -5,9 +5,10 @@ import { Button, confirm, Icon, Text, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useProblemText } from '@/hooks/useProblemText';
-import { usePlan, useProjectState, useProjectSync } from '@/hooks/useProject';
+import { useMe, usePlan, useProjectState, useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { companyOf } from '@/models/plan/setup';
+import { discardedWith } from '@/services/sync/queue/refusals';
 import type { QueueItem } from '@/services/sync/types';
 
 import { useChangeText } from './useChangeText';
@@ -24,15 +25,30 @@ export function QueueRow({ item: { change, state, problem } }: { item: QueueItem
   const waiting = state === 'pending';
   // What the server has not taken shows nowhere else, so all that was typed is given.
   const { subject, action } = useChangeText()(change, !waiting);
+  const me = useMe();
   const owner = usePlan(({ setup }) => companyOf(setup, problem?.companyId)?.name);
-  const cause = owner ? t('sync.queue.belongsTo', { company: owner }) : problem && problemText(problem);
+  const own = usePlan(({ setup }) => companyOf(setup, me.companyId));
+
+  /** Says how things stand, since either the work or the user may have moved. */
+  function cause(): string {
+    if (!problem) return t('sync.queue.held');
+    if (!owner || me.role !== 'lastPlanner' || own?.id === problem.companyId) return problemText(problem);
+    return t(own?.deleted === false ? 'sync.queue.otherCompany' : 'sync.queue.noCompany', {
+      company: owner,
+      own: own?.name,
+    });
+  }
 
   async function discard(): Promise<void> {
+    const later = discardedWith(project.state.getState().queue, [change.id]).filter(
+      (item) => item.change.id !== change.id && !(change.together && item.change.together === change.together),
+    );
     const agreed = await confirm({
       title: t('sync.queue.discardTitle'),
       message: [
         `${subject}\n${action.slice(0, QUOTED_LENGTH)}`,
         change.together && t('sync.queue.tied'),
+        later.length > 0 && t('sync.queue.laterEdits', { count: later.length }),
         t('sync.queue.discardWarning'),
       ]
         .filter(Boolean)
@@ -59,7 +75,7 @@ export function QueueRow({ item: { change, state, problem } }: { item: QueueItem
         </Text>
         {!waiting && (
           <Text variant="small" bold color={colors.danger}>
-            {cause ?? t('sync.queue.held')}
+            {cause()}
           </Text>
         )}
         {(!waiting || removed) && (

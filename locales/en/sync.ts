@@ -32,7 +32,7 @@ export default {
     butRefused_other: 'The plan is up to date, but {{count}} of your changes need attention.',
     withoutHistory: 'The plan was downloaded, but not its history.',
   },
-  outage: 'The server is out of reach. Your changes are kept on this device.',
+  outage: 'The server is out of reach. The plans on this device still work.',
   notices: { title: 'Notices about this project', show: 'Show', hide: 'Hide' },
   stale: 'This snapshot is more than 7 days old: it was last synced {{ago}}.',
   lapsed: 'Read-only: the subscription has lapsed. Pending changes are kept until {{name}} renews it.',
@@ -110,8 +110,11 @@ export default {
     attention: 'Needs attention',
     attentionIntro:
       'The server did not take these changes. They are not part of the plan, and stay here until you decide.',
-    belongsTo: 'This now belongs to {{company}}.',
+    otherCompany: 'This is the work of {{company}}, and you are with {{own}}.',
+    noCompany: 'This is the work of {{company}}, and you have no company. Ask a planner for one.',
     retryAll: 'Retry all',
+    laterEdits_one: '1 later change that needs it is discarded too.',
+    laterEdits_other: '{{count}} later changes that need it are discarded too.',
     tied: 'The other parts of the same move are discarded with it.',
     refusedAtSignOut_one:
       '1 change needs attention and will not be sent as it is. It stays on this device for you to decide.',

@@ -1,9 +1,12 @@
-import type { Activity, Member, Setup } from '../types';
+import type { Activity, Foreman, Member, Setup } from '../types';
 import { peopleOf, withPresentOwners } from './owners';
-import { memberOf } from './setup';
+import { listOf, live, memberOf } from './setup';
 
 export const foremenWithoutAccounts = (setup: Setup): Member[] =>
   peopleOf(setup).filter(({ hasAccount }) => hasAccount === false);
+
+export const namesTakenBy = (setup: Setup, { foremanIds }: Member): Foreman[] =>
+  live(listOf(setup, 'foreman')).filter(({ id }) => foremanIds?.includes(id));
 
 /** What becomes of somebody: a new role or company, or their removal. */
 export type SeatChange = Partial<Pick<Member, 'role' | 'companyId' | 'deleted'>>;

@@ -72,8 +72,15 @@ export async function redeemInvite(api: Api, code: string): Promise<string> {
   return (await ask<{ projectId: string }>(api, { method: 'POST', path: '/invites/redeem', body: { code } })).projectId;
 }
 
-export const updateMember = (api: Api, projectId: string, userId: string, body: Assignment): Promise<Member> =>
+/** The fields that were changed, and in `was` what they replace. */
+export type MemberEdit = Partial<Assignment> & { was: Partial<Assignment> };
+
+export const updateMember = (api: Api, projectId: string, userId: string, body: MemberEdit): Promise<Member> =>
   ask(api, { method: 'PATCH', path: memberPath(projectId, userId), body });
+
+export async function giveNameBack(api: Api, { projectId, userId }: Member, foremanId: string): Promise<void> {
+  await api({ method: 'DELETE', path: `${memberPath(projectId, userId)}/foremen/${encodeURIComponent(foremanId)}` });
+}
 
 /** With one's own id, this leaves the project. */
 export async function removeMember(api: Api, projectId: string, userId: string): Promise<void> {

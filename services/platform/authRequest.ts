@@ -16,6 +16,9 @@ export interface Visit {
   returnTo: string | null;
 }
 
+/** `invite` is the code with which an account has just been made. */
+export type PageAnswer = Credentials & { invite?: string };
+
 const CLIENT_ID = 'weekboard';
 
 export const discoveryOf = (server: string): { authorizationEndpoint: string } => ({
@@ -37,14 +40,15 @@ export async function pageUrlOf(request: AuthRequest, { server, invite }: PageOp
 }
 
 /** Null when the user closed the page. Throws when the answer is an error, or belongs to another request. */
-export function credentialsFrom(result: AuthSessionResult, request: AuthRequest): Credentials | null {
+export function credentialsFrom(result: AuthSessionResult, request: AuthRequest): PageAnswer | null {
   if (result.type === 'error') throw result.error;
   if (result.type !== 'success') return null;
-  return { code: result.params.code, codeVerifier: request.codeVerifier as string, redirectUri: request.redirectUri };
+  const { code, invite } = result.params;
+  return { code, codeVerifier: request.codeVerifier as string, redirectUri: request.redirectUri, invite };
 }
 
 /** Without a visit the request gets a new random state, which no answer matches. */
-export function credentialsInReturn(url: string, redirectUri: string, visit: Visit | null): Credentials | null {
+export function credentialsInReturn(url: string, redirectUri: string, visit: Visit | null): PageAnswer | null {
   const request = new AuthRequest({ clientId: CLIENT_ID, redirectUri, state: visit?.state });
   request.codeVerifier = visit?.codeVerifier;
   return credentialsFrom(request.parseReturnUrl(url), request);

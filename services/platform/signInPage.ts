@@ -1,11 +1,11 @@
 import { makeRedirectUri } from 'expo-auth-session';
 import * as SecureStore from 'expo-secure-store';
-import type { Credentials } from '../session/types';
 import {
   credentialsFrom,
   credentialsInReturn,
   discoveryOf,
   newAuthRequest,
+  type PageAnswer,
   type PageOptions,
   pageUrlOf,
   type Visit,
@@ -17,7 +17,7 @@ const VISIT_KEY = 'signIn.visit';
 const redirectUri = (): string => makeRedirectUri({ scheme: 'weekboard', path: 'callback' });
 
 /** Shows the server's sign-in page. Null when it gave nothing back. */
-export async function visitSignInPage(options: PageOptions): Promise<Credentials | null> {
+export async function visitSignInPage(options: PageOptions): Promise<PageAnswer | null> {
   const request = newAuthRequest(redirectUri(), options);
   const url = await pageUrlOf(request, options);
   const returnTo = (await askedLink())?.match(/\/app\/.*/)?.[0] ?? null;
@@ -32,7 +32,7 @@ export async function visitSignInPage(options: PageOptions): Promise<Credentials
 }
 
 /** Reads what the sign-in page sent back, if that is what started the app, and restores the link first asked for. */
-export async function takeReturnedCredentials(): Promise<Credentials | null> {
+export async function takeReturnedCredentials(): Promise<PageAnswer | null> {
   const url = await askedLink();
   if (!url?.includes('callback?')) return null;
   const visit = JSON.parse((await SecureStore.getItemAsync(VISIT_KEY)) ?? 'null') as Visit | null;

@@ -23,12 +23,14 @@ export interface ProjectSync {
   historyOf(activityId: string): Promise<{ events: HistoryEvent[]; whole: boolean }>;
   /** This and `discardChanges` also take the changes that stand or fall with these. */
   retryChanges(changeIds: readonly string[]): Promise<void>;
-  /** For refused and held changes only, and for all of them during an `absence`. */
+  /** For refused and held changes only, and for all of them during an `absence`. Edits of what they made go too. */
   discardChanges(changeIds: readonly string[]): Promise<void>;
   /** The queue as JSON text, to save to a file. */
   exportQueue(): string;
   /** For a user who has no more need of a copy that the server has forgotten. */
   removeSnapshot(): Promise<void>;
+  /** For the user who has just deleted the project: removes its snapshot and its queue. */
+  forget(): Promise<void>;
   dismissNotice(changeId: string): void;
   setPreference(name: string, value: unknown): void;
 }
@@ -43,6 +45,8 @@ export interface Workspace {
   refreshList(): Promise<boolean>;
   /** The list, and every project with a snapshot or a queue. Call it on reconnect and on return to the foreground. */
   syncAll(): Promise<boolean>;
+  /** Reads every stored queue, with no call, so that `state` counts all that is unsent. */
+  readQueues(): Promise<void>;
   project(id: string): ProjectSync;
   /** For sign-out: stops, and removes this user's snapshots. Queued changes and last copies stay. */
   forgetSnapshots(): Promise<void>;

@@ -9,7 +9,7 @@ import { PlanApi } from './exchange/planApi';
 import { wireForm } from './queue/batches';
 import { Editor } from './queue/editor';
 import type { QueuedEntry } from './queue/queueItems';
-import { withTheirRuns } from './queue/refusals';
+import { discardedWith, withTheirRuns } from './queue/refusals';
 import { ProjectData } from './projectData';
 import { ProjectView } from './view/projectView';
 import type { RoundResult } from './exchange/exchange';
@@ -184,9 +184,12 @@ export class DeviceProject implements ProjectSync {
   async discardChanges(changeIds: readonly string[]): Promise<void> {
     await this.amendQueue(changeIds, (items) => {
       const discardable = items.filter(({ state }) => this.data.absence || state !== 'pending');
-      const ids = new Set<unknown>(discardable.map(({ change }) => change.id));
-      const undos = this.data.items().filter(({ change }) => ids.has(change.undoes));
-      return this.data.queue.remove([...undos, ...discardable].map(({ entry }) => entry));
+      const all = discardedWith(
+        this.data.items(),
+        discardable.map(({ change }) => change.id),
+      );
+      // Latest first, so that a kill leaves nothing without the change that it needs.
+      return this.data.queue.remove(all.map(({ entry }) => entry).reverse());
     });
     this.loop.nudge();
   }
@@ -221,6 +224,14 @@ export class DeviceProject implements ProjectSync {
   async removeSnapshot(): Promise<void> {
     await this.data.removeSnapshot().catch((error: unknown) => this.data.noteFailure('removing a snapshot', error));
     this.changed();
+  }
+
+  forget(): Promise<void> {
+    const { data } = this;
+    return this.amendQueue([], async () => {
+      await data.noteAbsence('removed');
+      await data.queue.remove(data.queue.entries);
+    });
   }
 
   stop(): void {

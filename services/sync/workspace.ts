@@ -89,6 +89,12 @@ class DeviceWorkspace implements Workspace {
     return synced.every(Boolean);
   }
 
+  async readQueues(): Promise<void> {
+    const keys = await this.storage.list().catch(() => []);
+    const queued = keys.flatMap((key) => splitKey(key) ?? []).filter(({ folder }) => folder === 'queue');
+    await Promise.all([...new Set(queued.map(({ projectId }) => projectId))].map((id) => this.project(id).read()));
+  }
+
   project(id: string): DeviceProject {
     const known = this.projects.get(id);
     if (known) return known;

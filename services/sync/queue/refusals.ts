@@ -2,6 +2,7 @@ import { reassignmentsOf, setupRowOf } from '@/models/changes/applySetupChange';
 import { seqOf } from '@/models/changes/cursor';
 import type { ProblemCode } from '@/models/changes/problems';
 import { memberOf } from '@/models/plan/setup';
+import type { Change } from '@/models/types';
 import type { Entry, StoredRefusal } from '../../storage/queueStore';
 import type { Replica } from '../snapshot/replica';
 import { type QueuedEntry, runsOf } from './queueItems';
@@ -31,6 +32,25 @@ export function mayPassNow({ change }: Entry, refusal: StoredRefusal, replica: R
 export function withTheirRuns(items: readonly QueuedEntry[], changeIds: readonly string[]): QueuedEntry[] {
   const ids = new Set(changeIds);
   return [...runsOf(items)].filter((run) => run.some(({ change }) => ids.has(change.id))).flat();
+}
+
+/** Those changes with their runs, and what means nothing without them: their Undos, and edits of what they made. */
+export function discardedWith<Item extends { change: Change }>(
+  items: readonly Item[],
+  changeIds: readonly string[],
+): Item[] {
+  const ids = new Set<unknown>(changeIds);
+  const unmade = new Set<string>();
+  const goes = ({ change }: Item): boolean =>
+    ids.has(change.id) || ids.has(change.undoes) || (!change.creates && unmade.has(change.targetId));
+  return [...runsOf(items)].flatMap((run) => {
+    const isDiscarded = run.some(goes);
+    for (const { change } of run) {
+      if (isDiscarded) ids.add(change.id);
+      if (change.creates) unmade[isDiscarded ? 'add' : 'delete'](change.targetId);
+    }
+    return isDiscarded ? run : [];
+  });
 }
 
 /** Changes that the server has not taken and that their author has undone, with their Undos: nothing is left to ask. */
