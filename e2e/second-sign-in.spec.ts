@@ -11,7 +11,7 @@ async function submitAs(page: Page, { email, password }: TestUser): Promise<void
 /** In one move, however many steps the app has added since. */
 async function backToSignInPage(page: Page): Promise<void> {
   await page.evaluate(
-    `void navigation.traverseTo(navigation.entries().findLast(({ url }) => url.includes('/auth/')).key)`,
+    `void navigation.traverseTo(navigation.entries().findLast(({ url }) => !url?.includes('/app/')).key)`,
   );
   await page.waitForURL(/\/auth\//);
 }

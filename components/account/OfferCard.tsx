@@ -20,13 +20,13 @@ export function OfferCard({ offer, code, onJoined }: Props): ReactElement {
   const { t } = useTranslation();
   const join = useJoin();
   const { run, busy, failure } = useServerCall();
-  const { projectName, role, companyName, foremanName, leavesCompanyName, isMember, effect } = offer;
+  const { projectName, role, companyName, foremanName, leavesCompanyName, effect } = offer;
   return (
     <>
       <Card style={styles.card}>
         <Icon name="mail-open-outline" size={32} color={colors.primary} />
         <Text secondary style={styles.centred}>
-          {t(isMember ? 'account.join.member' : 'account.join.invited')}
+          {t(effect === 'admits' ? 'account.join.invited' : 'account.join.member')}
         </Text>
         <Text variant="title" style={styles.centred}>
           {projectName}
