@@ -95,6 +95,10 @@ describe('a P6 .xer', () => {
     expect((await read(strToU8(file))).columns.company).toBeUndefined();
   });
 
+  test.each(['\n', '\r', ' \r\n'])('is the same with %j at the end of its lines', async (end) => {
+    expect(await tasksOf(xer(school).replaceAll('\r\n', end))).toEqual(await tasksOf(xer(school)));
+  });
+
   test('keeps its projects apart', async () => {
     const file = xer({
       ...school,

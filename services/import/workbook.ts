@@ -85,7 +85,8 @@ function cellsOf(sheet: WorkSheet, cellOf: (cell: CellObject) => Cell): Pick<Tab
   const merges = sheet['!merges']
     ?.filter(({ s }) => isKept(s.c))
     .map(({ s, e }) => ({ row: s.r, lastRow: e.r, column: placeOf(s.c), lastColumn: placeOf(e.c) }));
-  return { rows: rows.map((cells) => Array.from(cells)), fills, merges };
+  // `map` would pass over the holes, so an ordinary row has none. A very long one cannot afford to fill them.
+  return { rows: rows.map((cells) => (cells.length > 4 * NEAR_COLUMNS ? cells : Array.from(cells))), fills, merges };
 }
 
 /** The sheets that Excel shows, beginning with the one that was open when the file was saved. */

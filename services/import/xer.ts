@@ -51,16 +51,18 @@ function databaseOf(text: string): Database {
   let hasEnded = false;
   Papa.parse<string[]>(text, {
     delimiter: '\t',
+    newline: text.includes('\n') ? '\n' : '\r',
     fastMode: true,
     step({ data: fields }) {
       const mark = fields[0].trim();
       if (mark === '%T') name = fields[1]?.trim();
       else if (mark === '%E') hasEnded = true;
       else if (!tables.has(name)) return;
-      else if (mark === '%F') places = WANTED[name as Name].map((field) => [field, fields.indexOf(field)]);
+      else if (mark === '%F')
+        places = WANTED[name as Name].map((field) => [field, fields.findIndex((each) => each.trim() === field)]);
       else if (mark === '%R') {
         const record: Record<string, string> = {};
-        for (const [field, place] of places) record[field] = unescaped(fields[place] ?? '');
+        for (const [field, place] of places) record[field] = unescaped(fields[place]?.trim() ?? '');
         tables.get(name)?.push(record);
       }
     },
