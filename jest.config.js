@@ -1,7 +1,7 @@
 const [installed, ...neverTransformed] = require('jest-expo/jest-preset').transformIgnorePatterns;
 
 // Jest cannot load these as they are published.
-const ES_MODULES = 'entities|htmlparser2|dom(?:handler|utils|elementtype|-serializer)';
+const ES_MODULES = 'entities|jschardet|htmlparser2|dom(?:handler|utils|elementtype|-serializer)';
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
@@ -20,7 +20,11 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [installed.replace('(?!(', `(?!(${ES_MODULES}|`), ...neverTransformed],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // As in metro.config.js, a phone takes jschardet's build for browsers.
+  moduleNameMapper: {
+    '^jschardet$': '<rootDir>/node_modules/jschardet/dist/jschardet.esm.min.js',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
   setupFilesAfterEnv: ['<rootDir>/testing/nativeModules.ts'],
 });
 
