@@ -94,6 +94,7 @@ const VOCABULARY: Record<Role, Vocabulary> = {
     `percent complete, activity percent complete, physical percent complete, percent completado, porcentaje completado,
     percent completado real, phys complete pct, pct complete, percent done, percent comp, complete percent,
     percent progress, progress percent, progress, percent avance, avance percent, percent avance real, avance, percent`,
+    /^percent (complete|completado|avance) (actual|real|to date)\b/,
   ),
   actualFinish: vocabulary('actual finish, actual end, act end, act finish, fin real, termino real, real fin'),
   active: vocabulary('active, activo, activa'),
@@ -207,7 +208,8 @@ function likelihoodsOfText(text: string): Likelihoods {
     }
   }
   for (const role of ROLES) {
-    if (VOCABULARY[role].words?.test(words) && !ABOUT_SOMETHING_ELSE.test(words)) raise(role, NAMED / 2);
+    const isAboutIt = role === 'percent' || !ABOUT_SOMETHING_ELSE.test(words);
+    if (isAboutIt && VOCABULARY[role].words?.test(words)) raise(role, NAMED / 2);
   }
   return likelihoods;
 }
@@ -229,18 +231,7 @@ export function likelihoodsOf(cell: Cell, group: Cell = ''): Likelihoods {
 }
 
 /** `Complete`, `Active` or `Closed` is as likely to stand in a task's row. */
-const ALSO_VALUES = [
-  'done',
-  'active',
-  'constraintStatus',
-  'clearedOn',
-  'raisedOn',
-  'unit',
-  'quantity',
-  'note',
-  'rowId',
-  'percent',
-];
+const ALSO_VALUES = ['done', 'active', 'constraintStatus', 'clearedOn', 'raisedOn', 'note', 'rowId', 'percent'];
 
 /** How much a row looks like a header: a point for each known name, and half for each that only resembles one. */
 export function headerScore(row: readonly Cell[]): number {

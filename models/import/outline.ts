@@ -1,4 +1,6 @@
+import { LIMITS } from '../../constants/limits';
 import type { Columns } from './columns';
+import type { Header } from './header';
 import type { Line } from './sheetLines';
 import type { Scaffolding } from './structure';
 import { type Cell, textOf } from './table';
@@ -30,8 +32,8 @@ function depthsOf(lines: Line[], columns: Columns): number[] | null {
 export function headingsOver(lines: Line[], scaffolding: (Scaffolding | null)[], columns: Columns): string[][] {
   const names = lines.map(({ title, cells }, place) => {
     if (scaffolding[place] !== 'heading' && scaffolding[place] !== 'summary') return '';
-    const name = title || (cells.map(textOf).find((text) => /\p{L}/u.test(text)) ?? '');
-    return name.replace(/^[^\p{L}\p{N}"“]+|:$/gu, '');
+    const name = title || (cells.map(textOf).find((text) => /\p{L}/u.test(text) && text.length <= LIMITS.name) ?? '');
+    return name.replace(/^[^\p{L}\p{N}]+ |:$/gu, '');
   });
   const depths = names.some(Boolean) ? depthsOf(lines, columns) : null;
   let open: number[] = [];
@@ -55,4 +57,10 @@ export function headingsOver(lines: Line[], scaffolding: (Scaffolding | null)[],
     }
     return headings;
   });
+}
+
+/** A schedule's table has its headings in columns already. */
+export function headingsBeside(lines: Line[], { headings }: Header): string[][] {
+  const levels = headings.flatMap(({ label }, column) => (/^Heading \d+$/.test(label) ? column : []));
+  return lines.map(({ cells }) => levels.map((column) => textOf(cells[column])).filter(Boolean));
 }

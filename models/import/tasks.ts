@@ -1,11 +1,12 @@
 import type { WorkCalendar } from '../plan/workingDays';
+import type { Day } from '../types';
 import { crewOf } from './amounts';
 import { type ConstraintSources, constraintsReader } from './constraints';
 import { fillGroups, type GroupNames } from './groups';
 import type { Header } from './header';
 import type { Role } from './headings';
 import { linkRows } from './links';
-import { headingsOver } from './outline';
+import { headingsBeside, headingsOver } from './outline';
 import { pathMaker, PLACE_FIELDS } from './places';
 import { progressReader } from './progress';
 import { companyIn } from './resources';
@@ -19,6 +20,7 @@ interface Sources extends ConstraintSources {
   table: Table;
   header: Header;
   calendar: WorkCalendar;
+  today: Day;
 }
 
 export interface Tasks {
@@ -35,11 +37,11 @@ export function readTasks(lines: Line[], banners: ReadonlySet<number>, sources: 
   const { table, header, columns, dates } = sources;
   const labelOf = (role: Role): string => header.headings[columns[role] ?? -1]?.label ?? '';
   const spanOf = spanReader({ ...sources, durationHeading: labelOf('duration') });
-  const endingOf = progressReader(lines, columns, dates);
+  const endingOf = progressReader(lines, columns, dates, sources.today);
   const constraintsOf = constraintsReader(sources);
   const [crews, values] = [onceEach(crewOf), onceEach(valueOf)];
   const scaffolding = table.isProject ? [] : scaffoldingOf(lines, columns, banners);
-  const headings = headingsOver(lines, scaffolding, columns);
+  const headings = table.isProject ? headingsBeside(lines, header) : headingsOver(lines, scaffolding, columns);
   const tasks: Tasks = { rows: [], skipped: [], badValues: [], fillDown: null };
   const groups: GroupNames[] = [];
 

@@ -4,6 +4,7 @@ import * as plan from './002-plan';
 import * as logBodies from './003-log-bodies';
 import * as rebuilds from './004-rebuilds';
 import * as team from './005-team';
+import * as replacedPassword from './006-replaced-password';
 import * as days from './007-days';
 import * as pastSeats from './008-past-seats';
 
@@ -14,6 +15,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '003-log-bodies': logBodies,
   '004-rebuilds': rebuilds,
   '005-team': team,
+  '006-replaced-password': replacedPassword,
   '007-days': days,
   '008-past-seats': pastSeats,
 };
