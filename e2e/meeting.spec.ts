@@ -136,7 +136,7 @@ test('the search rises clear of a keyboard, and finds a deleted activity to rest
   await openBoard(page, project);
   await openTray(page);
   await expect(backlogCard(page, 'Form stair')).toHaveCount(0);
-  const search = page.getByLabel('Search the backlog');
+  const search = page.getByLabel('Search all tasks');
   await search.tap();
   await search.fill('stair');
   const restore = button(page, 'Restore: Form stair');

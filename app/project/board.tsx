@@ -21,7 +21,7 @@ export function BoardScreen({ route, navigation }: BottomTabScreenProps<TabParam
       <Board
         shown={shown}
         onWeek={setWeek}
-        onOpen={(activityId) => navigate('Activity', { activityId, week: shown.week })}
+        onOpen={(activityId, at = shown.week) => navigate('Activity', { activityId, week: at })}
       />
     </KeyboardAvoidingView>
   );

@@ -54,7 +54,13 @@ export function InsightsScreen(): ReactElement {
           {wide && <PrintInsightsButton shown={shown} />}
         </View>
         <View style={[styles.group, !wide && styles.choices]}>
-          <PpcSummary tally={total} filtered={companyId !== null} testID="insights-ppc" style={!wide && styles.whole} />
+          <PpcSummary
+            withFlattery
+            tally={total}
+            filtered={companyId !== null}
+            testID="insights-ppc"
+            style={!wide && styles.whole}
+          />
           <Figure
             testID="insights-kept"
             look={tones.warning}

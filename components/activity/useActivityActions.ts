@@ -12,7 +12,7 @@ import { createTools, type Tools } from './actions/tools';
 export { buzz } from './actions/tools';
 
 /** Each resolves to true once the change is stored, and to false when it was refused or the user cancelled. */
-export type ActivityActions = Pick<Tools, 'save' | 'task'> & MoveActions & MarkActions & BatchActions;
+export type ActivityActions = Pick<Tools, 'save' | 'task' | 'context'> & MoveActions & MarkActions & BatchActions;
 
 /** Keeps its identity until the language changes, and no change of the plan redraws its caller. */
 export function useActivityActions(): ActivityActions {
@@ -22,6 +22,13 @@ export function useActivityActions(): ActivityActions {
   return useMemo(() => {
     const tools = createTools({ sync, userId }, t, format);
     const moving = moveActions(tools);
-    return { save: tools.save, task: tools.task, ...moving, ...markActions(tools, moving), ...batchActions(tools) };
+    return {
+      save: tools.save,
+      task: tools.task,
+      context: tools.context,
+      ...moving,
+      ...markActions(tools, moving),
+      ...batchActions(tools),
+    };
   }, [sync, userId, t, format]);
 }

@@ -1,8 +1,17 @@
-import { memo, type ReactElement, useDeferredValue, useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import {
+  memo,
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, IconButton, Text, TextField, View } from '@/components/ui';
+import { Button, Text, TextField, View } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useHeldStill } from '@/hooks/board/useHeldStill';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
@@ -29,6 +38,8 @@ interface Props {
   onToggle: () => void;
   /** Left out for someone who may add nothing. */
   onAdd?: () => void;
+  /** Shown in its bar or rail while it is folded. */
+  tools?: ReactNode;
 }
 
 type OpenGroups = Record<BacklogGroup, boolean>;
@@ -36,10 +47,10 @@ type OpenGroups = Record<BacklogGroup, boolean>;
 const isEmpty = (groups: GroupedBacklog): boolean => BACKLOG_GROUPS.every((group) => groups[group].length === 0);
 
 export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement {
-  const { filter, week, width, beside, open, onToggle, onAdd } = props;
+  const { filter, week, width, beside, open, onToggle, onAdd, tools } = props;
   const { t, drag } = useBoardTools();
   const dragging = useStore(drag.state, ({ lifted }) => lifted !== null);
-  const aimedAt = useStore(drag.state, ({ target, lifted }) => target === 'backlog' && Boolean(lifted?.held.from));
+  const aimedAt = useStore(drag.state, ({ target, lifted }) => target === 'backlog' && Boolean(lifted?.held.card));
   const thisWeek = useProjectState((state) => state.thisWeek);
   const plan = useHeldStill(
     usePlan((whole) => whole),
@@ -49,7 +60,7 @@ export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement
   const [search, setSearch] = useState('');
   const searched = useDeferredValue(open ? search.trim() : '');
   const all = useMemo(() => groupBacklog(plan, week, thisWeek, setup.project), [plan, week, thisWeek, setup]);
-  const groups = useMemo(() => searchBacklog(all, setup, filter, searched), [all, setup, filter, searched]);
+  const groups = useMemo(() => searchBacklog(all, plan, filter, searched), [all, plan, filter, searched]);
   const frame = usePane({ cardAt: () => null, targetAt: () => 'backlog' });
 
   const [chosen, setChosen] = useState<Partial<OpenGroups>>({});
@@ -73,9 +84,7 @@ export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement
     onAdd?.();
   }
 
-  const hasSearch = !isEmpty(all) || search !== '';
-  const addLabel = t('moves.backlog.add');
-  const emptyText = !isEmpty(all) ? 'noMatch' : onAdd ? 'empty' : 'emptyForReader';
+  const emptyText = !isEmpty(all) || searched ? 'noMatch' : onAdd ? 'empty' : 'emptyForReader';
   return (
     <View
       ref={frame}
@@ -88,36 +97,39 @@ export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement
         aimedAt && styles.aimedAt,
       ]}
     >
-      <TrayHead {...{ open, beside, aimedAt, onToggle }} count={isWhole ? countWaiting(groups) : null} />
+      <TrayHead {...{ open, beside, aimedAt, onToggle, tools }} count={isWhole ? countWaiting(groups) : null} />
       {open && (
         <>
           <View style={styles.tools}>
-            {hasSearch && (
-              <TextField
-                hideLabel
-                label={t('moves.backlog.search')}
-                placeholder={t('moves.backlog.search')}
-                icon="search-outline"
-                inputMode="search"
-                autoCorrect={false}
-                value={search}
-                onChangeText={(text) => {
-                  setSearch(text);
-                  setChosen({});
-                }}
-                onFocus={() => setSearching(!beside)}
-                onSubmitEditing={() => setSearching(false)}
-                style={styles.grow}
+            <TextField
+              hideLabel
+              label={t('moves.backlog.search')}
+              placeholder={t('moves.backlog.search')}
+              icon="search-outline"
+              inputMode="search"
+              autoCorrect={false}
+              value={search}
+              onChangeText={(text) => {
+                setSearch(text);
+                setChosen({});
+              }}
+              onFocus={() => setSearching(!beside)}
+              onSubmitEditing={() => setSearching(false)}
+              style={styles.grow}
+            />
+            {onAdd && (
+              <Button
+                variant="secondary"
+                label={t('common.add')}
+                aria-label={t('moves.backlog.add')}
+                onPress={add}
+                style={styles.add}
               />
-            )}
-            {onAdd && hasSearch && <IconButton icon="add" label={addLabel} onPress={add} style={styles.addIcon} />}
-            {onAdd && !hasSearch && (
-              <Button variant="secondary" icon="add" label={addLabel} onPress={add} style={styles.grow} />
             )}
           </View>
           {/* A part of the plan would offer to carry or commit only some of the work. */}
           {isWhole && !isEmpty(groups) ? (
-            <BacklogList {...{ groups, openGroups, week, width }} onToggle={toggleGroup} />
+            <BacklogList {...{ plan, groups, openGroups, week, width }} onToggle={toggleGroup} />
           ) : (
             <Text variant="small" secondary style={styles.empty}>
               {t(isWhole ? `moves.backlog.${emptyText}` : 'common.loading')}
@@ -137,6 +149,6 @@ const styles = StyleSheet.create({
   aimedAt: { backgroundColor: colors.roundButton, boxShadow: `inset 0 0 0 2px ${colors.primary}` },
   grow: { flex: 1 },
   tools: { flexDirection: 'row', gap: TRAY.gap, paddingHorizontal: TRAY.pad, paddingBottom: 6 },
-  addIcon: { backgroundColor: colors.roundButton },
+  add: { paddingHorizontal: space.sm },
   empty: { paddingHorizontal: TRAY.pad, paddingVertical: space.sm },
 });

@@ -33,7 +33,7 @@ async function showBoard(activities, { loaded = true } = {}) {
   const plan = (isWhole: boolean) => ({
     ...{ setup, isWhole, hasWeek: () => isWhole, activity: (id) => index.byId.get(id) },
     ...{ week: (week) => index.week(week), backlog: () => index.backlog() },
-    ...{ weeks: () => index.weeks(), deleted: () => index.deleted() },
+    ...{ weeks: () => index.weeks(), deleted: () => index.deleted(), all: () => index.live() },
   });
   const state = createStore(() => ({
     ...{ plan: plan(loaded), today: DAYS[2], thisWeek: WEEK, pendingIds: new Set(), preferences: {}, absence: null },
@@ -113,7 +113,7 @@ it('adds a promise to a tapped day, and opens it', async () => {
   fireEvent.changeText(screen.getByLabelText('Title'), 'Set panels');
   await act(async () => fireEvent(screen.getByLabelText('Title'), 'submitEditing'));
   press(/^Set panels, Committed, Thu 7, .*Amir/);
-  expect(onOpen).toHaveBeenCalledWith('new-0');
+  expect(onOpen).toHaveBeenCalledWith('new-0', WEEK);
 });
 
 it('moves a card to the day on which the long press ends', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui';
 import { Text, View } from '@/components/ui/plain';
@@ -18,18 +18,8 @@ interface Props {
   selected?: boolean;
 }
 
-/** Fading the fill alone keeps the text readable. */
-export function cardSurface({ fill, mark, stripe, faded, warning }: CardFace): ViewStyle {
-  return {
-    backgroundColor: faded ? `${fill}59` : fill,
-    ...(faded && { borderColor: `${mark}80`, borderWidth: 1, borderStyle: 'dashed' }),
-    ...(warning && !faded && { boxShadow: `inset 0 0 0 2px ${mark}` }),
-    ...(stripe && { borderLeftColor: stripe, borderLeftWidth: CARD.stripe }),
-  };
-}
-
 /** Counted lines need no cutting off, and a browser works through every clipped element in each frame of a drag. */
-const limit = (lines: number): number | undefined => (MEASURES_EXACTLY ? undefined : lines);
+export const limit = (lines: number): number | undefined => (MEASURES_EXACTLY ? undefined : lines);
 
 export function CardContent({ face, fit, pending, selected }: Props): ReactElement {
   const icon = (
@@ -38,9 +28,7 @@ export function CardContent({ face, fit, pending, selected }: Props): ReactEleme
   const title = (
     <Text numberOfLines={fit ? limit(fit.titleLines) : 1} style={face.faded ? styles.fadedTitle : styles.title}>
       {face.title}
-      {!fit && (
-        <Text style={styles.aside}>{`  ${joinParts([...face.marks.map(({ text }) => text), face.context])}`}</Text>
-      )}
+      {!fit && <Text style={styles.aside}>{`  ${joinParts([face.context, face.note?.text])}`}</Text>}
     </Text>
   );
   const unsent = pending && <Icon name="cloud-upload-outline" {...SMALL_ICON} />;
@@ -69,11 +57,7 @@ export function CardContent({ face, fit, pending, selected }: Props): ReactEleme
             {text}
           </Text>
         ))}
-        {face.marks.map(({ text, alarming }) => (
-          <Text key={text} style={alarming ? styles.alarm : styles.pill}>
-            {text}
-          </Text>
-        ))}
+        {face.note && <Text style={face.note.alarming ? styles.alarm : styles.pill}>{face.note.text}</Text>}
         {(unsent || face.crew !== null || ownerBelow) && (
           <View style={styles.end}>
             {unsent}

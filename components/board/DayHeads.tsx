@@ -1,9 +1,16 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Icon, Text, Touchable, View } from '@/components/ui';
+import { PressTarget } from '@/components/ui/plain';
 import { colors, radius, space } from '@/constants/theme';
+import type { ShownWeek } from '@/hooks/board/useShownWeek';
+import { useFormat } from '@/hooks/useFormat';
+import { useSetup } from '@/hooks/useProject';
+import { isClosedDay } from '@/models/board/columns';
 import { shownColumns, spanBox } from '@/models/board/layout';
+import type { Day } from '@/models/types';
 
 import { useBoardTools } from './BoardContext';
 import { joinParts } from './cardFace';
@@ -11,8 +18,8 @@ import type { Geometry } from './metrics';
 
 interface Props {
   geometry: Geometry;
+  shown: ShownWeek;
   dayNames: readonly string[];
-  todayColumn: number;
   crew: readonly number[];
   /** False for someone who may select nothing. */
   selectable: boolean;
@@ -20,23 +27,31 @@ interface Props {
   daysOff: readonly string[];
   showsDaysOff: boolean;
   onDaysOff(): void;
+  /** What stands above the days. */
+  children?: ReactNode;
 }
 
 export function DayHeads(props: Props): ReactElement {
-  const { geometry, dayNames, todayColumn, crew, selectable, daysOff, showsDaysOff, onDaysOff } = props;
+  const { geometry, shown, dayNames, crew, selectable, daysOff, showsDaysOff, onDaysOff, children } = props;
   const { t } = useBoardTools();
-  const { edges, namesBeside, contentWidth, dayHead } = geometry;
+  const { project } = useSetup();
+  const { edges, namesBeside, contentWidth, dayHead, weekHead, isLookahead } = geometry;
   const end = edges[edges.length - 1];
   const days = daysOff.length > 2 ? t('board.daysOff.some', { count: daysOff.length }) : daysOff.join(', ');
   return (
     <View style={[styles.heads, { height: dayHead }]}>
+      {children}
       {shownColumns(edges).map((column) => (
         <DayHead
           key={column}
           {...{ column, selectable, ...spanBox(edges, { first: column, last: column }) }}
+          top={weekHead}
+          day={shown.days[column]}
           name={dayNames[column]}
           crew={crew[column]}
-          isToday={column === todayColumn}
+          isToday={column === shown.todayColumn}
+          isClosed={isClosedDay(shown.days[column], project)}
+          isNarrow={isLookahead}
         />
       ))}
       {daysOff.length > 0 && (
@@ -45,7 +60,7 @@ export function DayHeads(props: Props): ReactElement {
           onPress={onDaysOff}
           style={[styles.cell, namesBeside ? { left: 0, width: edges[0] } : { left: end, width: contentWidth - end }]}
         >
-          <Text variant="caption" color={colors.primaryText} style={styles.daysOff}>
+          <Text variant="caption" color={colors.primaryText} style={styles.centred}>
             {`${showsDaysOff ? '−' : '+'}\u00a0${days}`}
           </Text>
         </Touchable>
@@ -56,39 +71,60 @@ export function DayHeads(props: Props): ReactElement {
 
 interface HeadProps {
   column: number;
+  day: Day;
   name: string;
   crew: number;
   isToday: boolean;
+  isClosed: boolean;
+  /** Its crew stands below its name. */
+  isNarrow: boolean;
   selectable: boolean;
   left: number;
+  top: number;
   width: number;
 }
 
-const DayHead = memo(function DayHead({ column, name, crew, isToday, selectable, ...box }: HeadProps): ReactElement {
-  const { t, pressDay } = useBoardTools();
+/** From this width a narrow head has room for the day's short name, where it otherwise gives one letter. */
+const NAMED_DAY = 56;
+
+const DayHead = memo(function DayHead(props: HeadProps): ReactElement {
+  const { column, day, name, crew, isToday, isClosed, isNarrow, selectable, ...box } = props;
+  const { t, pressDay, selection } = useBoardTools();
+  const format = useFormat();
+  const isPicked = useStore(selection, ({ days }) => days.includes(day));
   const color = isToday ? colors.onPrimary : colors.textSecondary;
   const words = (
-    <View style={[styles.words, isToday && styles.today]}>
-      <Text testID="day-name" variant="small" bold color={isToday ? color : colors.text} style={styles.name}>
-        {name}
+    <View style={[isNarrow ? styles.stacked : styles.words, isPicked && styles.picked, isToday && styles.today]}>
+      <Text testID="day-name" variant={isNarrow ? 'caption' : 'small'} bold color={isToday ? color : colors.text}>
+        {isNarrow ? format.day(day, box.width < NAMED_DAY ? 'EEEEE d' : 'EEE d') : name}
       </Text>
-      {crew > 0 && <Icon name="people-outline" size={14} color={color} />}
-      {crew > 0 && (
-        <Text testID="day-crew" variant="caption" color={color}>
-          {crew}
-        </Text>
-      )}
+      <View style={styles.crew}>
+        {isClosed && (
+          <Text variant="caption" bold color={color} numberOfLines={1}>
+            {t('board.daysOff.closed')}
+          </Text>
+        )}
+        {crew > 0 && !isClosed && <Icon name="people-outline" size={isNarrow ? 11 : 14} color={color} />}
+        {crew > 0 && !(isClosed && isNarrow) && (
+          <Text testID="day-crew" variant="caption" color={color}>
+            {crew}
+          </Text>
+        )}
+      </View>
     </View>
   );
   const shared = {
     testID: `day-${column}`,
-    'aria-label': joinParts([name, crew > 0 && t('board.crew', { count: crew })], ', '),
-    style: [styles.cell, box],
+    'aria-label': joinParts(
+      [name, isClosed && t('board.daysOff.closed'), crew > 0 && t('board.crew', { count: crew })],
+      ', ',
+    ),
+    style: [styles.cell, isNarrow && styles.narrowCell, box],
   };
   return selectable ? (
-    <Touchable {...shared} accessibilityHint={t('board.select.day')} onPress={() => pressDay(column)}>
+    <PressTarget role="button" {...shared} accessibilityHint={t('board.select.day')} onPress={() => pressDay(day)}>
       {words}
-    </Touchable>
+    </PressTarget>
   ) : (
     <View {...shared} accessible role="img">
       {words}
@@ -96,27 +132,21 @@ const DayHead = memo(function DayHead({ column, name, crew, isToday, selectable,
   );
 });
 
-/** A line before each day, down the whole board, and a tint on the days off. */
-export const DayLines = memo(function DayLines(props: {
-  geometry: Geometry;
-  worked: readonly boolean[];
-}): ReactElement[] {
-  const { edges } = props.geometry;
-  return shownColumns(edges).map((column) => (
-    <View
-      key={column}
-      style={[styles.line, !props.worked[column] && styles.dayOff, spanBox(edges, { first: column, last: column })]}
-    />
-  ));
-});
-
 const styles = StyleSheet.create({
   heads: { position: 'relative', backgroundColor: colors.surface, boxShadow: `inset 0 -1px 0 ${colors.gridLine}` },
   cell: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center', paddingHorizontal: 3 },
-  words: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 3, paddingVertical: 6 },
-  today: { borderRadius: radius.sm, backgroundColor: colors.primary },
-  name: { marginRight: space.xs },
-  daysOff: { textAlign: 'center' },
-  line: { position: 'absolute', top: 0, bottom: 0, borderLeftWidth: 1, borderLeftColor: colors.border },
-  dayOff: { backgroundColor: colors.surfaceAlt },
+  narrowCell: { paddingHorizontal: 1 },
+  words: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingVertical: 6,
+    borderRadius: radius.sm,
+  },
+  stacked: { flex: 1, alignItems: 'center', marginBottom: 2, borderRadius: radius.sm },
+  crew: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  today: { backgroundColor: colors.primary },
+  picked: { backgroundColor: colors.roundButton, boxShadow: `inset 0 0 0 2px ${colors.text}` },
+  centred: { textAlign: 'center' },
 });

@@ -21,7 +21,7 @@ interface Props extends Pick<LaneViewProps, 'geometry' | 'faceOf' | 'dayNames' |
 export function DrawnLanes(props: Props): ReactElement[] {
   const { layout, offset, firstView, geometry, faceOf, dayNames, addingTo, addingOn, mayAddTo, onAdd } = props;
   const inHand = useStore(useBoardTools().drag.state, ({ lifted }) => lifted?.held ?? null);
-  const { from, to, ...part } = useDrawnPart(offset, layout, geometry.viewWidth, firstView);
+  const { from, to, ...part } = useDrawnPart(offset, layout, geometry, firstView);
   const heldFrom = inHand?.from?.lane.id;
   return layout.lanes
     .filter((placed) => overlaps(placed, from, to) || placed.lane.id === heldFrom)
@@ -33,7 +33,7 @@ export function DrawnLanes(props: Props): ReactElement[] {
           {...{ ...part, placed, geometry, faceOf, dayNames }}
           from={Math.max(from - top, 0)}
           to={Math.min(to - top, height)}
-          keepId={inHand && lane.id === heldFrom ? inHand.activity.id : null}
+          heldKey={inHand?.from && lane.id === heldFrom ? inHand.from.barKey : null}
           chosenColumn={lane.id === addingTo ? addingOn : null}
           onAdd={mayAddTo(lane) ? onAdd : undefined}
         />

@@ -29,7 +29,7 @@ export function SetupNeeded({ missing }: { missing: 'noCompanies' | 'noLocations
 }
 
 /** Says why the lanes are empty, and what to do about it. */
-export function EmptyWeek({ why }: { why: 'week' | 'weekForReader' | 'filtered' }): ReactElement {
+export function EmptyWeek({ why }: { why: 'week' | 'weeks' | 'weekForReader' | 'filtered' }): ReactElement {
   const { t } = useTranslation();
   const nothingWaits = usePlan((plan) => plan.isWhole && plan.backlog().length === 0);
   return (
@@ -37,7 +37,7 @@ export function EmptyWeek({ why }: { why: 'week' | 'weekForReader' | 'filtered' 
       <Text variant="small" secondary style={styles.text}>
         {t(`board.empty.${why}`)}
       </Text>
-      {why === 'week' && nothingWaits && <ImportButton variant="secondary" />}
+      {why !== 'filtered' && nothingWaits && <ImportButton variant="secondary" />}
     </View>
   );
 }
@@ -50,9 +50,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.md,
     paddingVertical: space.md,
-    paddingLeft: space.lg,
-    // Clear of the round button.
-    paddingRight: 72,
+    paddingHorizontal: space.lg,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surfaceAlt,

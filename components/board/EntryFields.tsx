@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Segmented, Select, TextField } from '@/components/ui';
+import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -11,7 +12,6 @@ import type { Entry } from '@/models/board/quickAdd';
 import { ownersFor } from '@/models/plan/owners';
 import { editableCompanies } from '@/models/plan/rights';
 import { live, locationPath, locationTree } from '@/models/plan/setup';
-import type { Day } from '@/models/types';
 
 import { joinParts } from './cardFace';
 import { ROOM_SCREEN } from './metrics';
@@ -22,12 +22,13 @@ interface Props {
 }
 
 /** Quick add's company, day, location and length. */
-export function PlaceFields({ entry, days, onChoose }: Props & { days: readonly Day[] }): ReactElement {
+export function PlaceFields({ entry, shown, onChoose }: Props & { shown: ShownWeek }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wide = useWindowDimensions().width >= ROOM_SCREEN;
   const setup = useSetup();
   const me = useMe();
+  const dayPattern = shown.weeks.length > 1 ? 'EEE d MMM' : 'EEE d';
   const length = {
     label: t('board.add.length'),
     value: entry.days,
@@ -52,7 +53,7 @@ export function PlaceFields({ entry, days, onChoose }: Props & { days: readonly 
         label={t('board.add.day')}
         value={entry.column}
         options={[
-          ...days.map((day, column) => ({ value: column, label: format.day(day, 'EEE d') })),
+          ...shown.days.map((day, column) => ({ value: column, label: format.day(day, dayPattern) })),
           { value: null, label: t('moves.backlog.title') },
         ]}
         onChange={(column) => onChoose({ column })}

@@ -7,16 +7,18 @@ import type { BoardChoices } from '@/hooks/board/useBoardChoices';
 import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useFormat } from '@/hooks/useFormat';
 import { useReadOnly } from '@/hooks/useProject';
-import { idleColumns } from '@/models/board/columns';
+import { idleColumns, type Load } from '@/models/board/columns';
 import type { DropContext } from '@/models/board/drop';
 import type { Lane } from '@/models/board/lanes';
 import { layOutWith, type Point } from '@/models/board/layout';
 import { filterSize } from '@/models/plan/filters';
 import { canEditWorkOf } from '@/models/plan/rights';
+import type { Week } from '@/models/types';
 
 import { useBoardTools } from './BoardContext';
-import { weekFaces } from './cardFace';
-import { DayHeads, DayLines } from './DayHeads';
+import { boardFaces } from './cardFace';
+import { DayHeads } from './DayHeads';
+import { DayLines } from './DayLines';
 import { DragSurface } from './drag/DragSurface';
 import { DropPreview } from './drag/DropPreview';
 import { gridPane } from './drag/gridPane';
@@ -27,10 +29,11 @@ import type { ScrollerHandle } from './scroll/types';
 import { useFirstView } from './scroll/useFirstView';
 import { spacingFor } from './spacing';
 import { useGeometry } from './useGeometry';
+import { WeekHeads } from './WeekHeads';
 
 interface Props {
   lanes: readonly Lane[];
-  crew: readonly number[];
+  load: Load;
   shown: ShownWeek;
   context: DropContext;
   choices: BoardChoices;
@@ -45,28 +48,34 @@ interface Props {
   addingOn: number | null;
   /** Left out for someone who may add nothing. */
   onAdd?: (laneId: string, column: number) => void;
+  /** Leaves the lookahead for that week. */
+  onWeekView(week: Week): void;
 }
-
-/** The last lane can be scrolled clear of the round button. */
-const END_ROOM = 40;
 
 /** The days and lanes. */
 export const Grid = memo(function Grid(props: Props): ReactElement {
-  const { lanes, crew, shown, context, choices, width, selectable, selecting } = props;
-  const { returnsToToday, addingTo, addingOn, onAdd } = props;
+  const { lanes, load, shown, context, choices, width, selectable, selecting } = props;
+  const { returnsToToday, addingTo, addingOn, onAdd, onWeekView } = props;
   const { setup, me, grouping } = context;
-  const { week, today, days, worked, todayColumn } = shown;
-  const { oneLine, daysOff, filter, choose } = choices;
+  const { week, today, days, todayColumn } = shown;
+  const { oneLine, span, daysOff, filter, choose } = choices;
   const { t } = useBoardTools();
   const format = useFormat();
   const readOnly = useReadOnly();
   const mayEdit = (companyId: string): boolean => !readOnly && canEditWorkOf(setup, me, companyId);
 
-  const dayNames = useMemo(() => days.map((day) => format.day(day, 'EEE d')), [days, format]);
-  const idle = useMemo(() => idleColumns(days, lanes, setup.project), [days, lanes, setup]);
-  const faceOf = useMemo(() => weekFaces({ setup, grouping, week, today }, t), [setup, grouping, week, today, t]);
+  const isLookahead = span > 1;
+  const dayNames = useMemo(
+    () => days.map((day) => format.day(day, isLookahead ? 'EEE d MMM' : 'EEE d')),
+    [days, isLookahead, format],
+  );
+  const idle = useMemo(() => idleColumns(days, load.work, setup.project), [days, load, setup]);
+  const faceOf = useMemo(
+    () => boardFaces({ setup, grouping, today, isLookahead }, t, format),
+    [setup, grouping, today, isLookahead, t, format],
+  );
   const takesRoom = days.map((_, column) => daysOff || column === addingOn || !idle.includes(column));
-  const room = { viewWidth: width, oneLine, shown: takesRoom, hasDaysOff: idle.length > 0, selecting };
+  const room = { viewWidth: width, oneLine, span, shown: takesRoom, hasDaysOff: idle.length > 0, selecting };
   const geometry = useGeometry(room, lanes, faceOf);
   const layOut = useMemo(() => layOutWith(spacingFor(geometry, faceOf, t, addingTo)), [geometry, faceOf, t, addingTo]);
 
@@ -77,7 +86,7 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
   const { edges, dayWidth, contentWidth, sideways } = geometry;
   const yesterday = edges[Math.max(todayColumn, 0)] - (width > 2 * dayWidth ? dayWidth : 0);
   const home = sideways ? Math.max(Math.min(yesterday, contentWidth - width), 0) : 0;
-  const visit = `${week} ${today} ${returnsToToday} ${width}`;
+  const visit = `${week} ${span} ${today} ${returnsToToday} ${width}`;
   const homed = useRef('');
   useLayoutEffect(() => {
     // Effects run again when the user comes back from another tab, which must not scroll.
@@ -85,12 +94,19 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
     homed.current = visit;
   }, [visit, home, offset]);
 
-  const firstView = useFirstView({ offset, width, subject: `${week} ${oneLine} ${filterSize(filter)}`, visit, home });
+  const firstView = useFirstView({
+    offset,
+    width,
+    subject: `${week} ${span} ${oneLine} ${filterSize(filter)}`,
+    visit,
+    home,
+  });
   const until = firstView ? firstView.top + firstView.height : Infinity;
   const layout = useMemo(() => layOut(lanes, until), [layOut, lanes, until]);
   const frame = usePane(
     gridPane({
       ...{ layout, geometry, offset, faceOf },
+      calendar: setup.project,
       scrollTo: (to) => scroller.current?.scrollTo(to),
       mayMove: ({ companyId }) => !selecting && mayEdit(companyId),
     }),
@@ -99,11 +115,14 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
   const mayAddTo = ({ id, deleted }: Lane): boolean => !deleted && (grouping === 'location' || mayEdit(id));
   const head = (
     <DayHeads
-      {...{ geometry, dayNames, todayColumn, crew, selectable }}
-      daysOff={idle.map((column) => format.day(days[column], 'EEE'))}
+      {...{ geometry, shown, dayNames, selectable }}
+      crew={load.crew}
+      daysOff={[...new Set(idle.map((column) => format.day(days[column], 'EEE')))]}
       showsDaysOff={daysOff}
       onDaysOff={() => choose('daysOff', !daysOff)}
-    />
+    >
+      {isLookahead && <WeekHeads {...{ geometry, shown, lanes, mayEdit }} onWeek={onWeekView} />}
+    </DayHeads>
   );
   return (
     <View ref={frame} collapsable={false} style={styles.fill}>
@@ -111,12 +130,12 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
         <Scroller
           ref={scroller}
           width={contentWidth}
-          height={layout.height + (sideways ? END_ROOM : 0)}
+          height={layout.height}
           onScroll={(to) => offset.setState(to)}
           {...{ sideways, head }}
         >
           <View style={[styles.lines, { height: layout.height }]}>
-            <DayLines geometry={geometry} worked={worked} />
+            <DayLines geometry={geometry} shown={shown} />
           </View>
           <DrawnLanes
             {...{ layout, offset, firstView, geometry, faceOf, dayNames, addingTo, addingOn, mayAddTo, onAdd }}

@@ -31,9 +31,11 @@ export const LaneLabel = memo(function LaneLabel(props: Props): ReactElement {
       <Text numberOfLines={namesBeside ? undefined : 1} style={styles.name}>
         {name}
       </Text>
-      <Text testID="lane-ppc" numberOfLines={namesBeside ? undefined : 1} style={styles.figures}>
-        {figures}
-      </Text>
+      {!geometry.isLookahead && (
+        <Text testID="lane-ppc" numberOfLines={namesBeside ? undefined : 1} style={styles.figures}>
+          {figures}
+        </Text>
+      )}
     </>
   );
   const verb = t(action === 'select' ? 'board.select.lane' : 'board.add.toLane', { lane: name });

@@ -5,13 +5,15 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { View } from '@/components/ui/plain';
 import { colors } from '@/constants/theme';
-import { useProjectState } from '@/hooks/useProject';
+import { useProjectState, useSetup } from '@/hooks/useProject';
+import type { ColumnSpan } from '@/models/board/bars';
+import { stretchesAt } from '@/models/board/drop';
+import { isPicked } from '@/models/board/selection';
 import { freeCellsOf, overlaps, type PlacedCard, type PlacedLane, spanBox } from '@/models/board/layout';
 
 import { ActivityCard } from './ActivityCard';
 import { useBoardTools } from './BoardContext';
 import type { FaceOf } from './cardFace';
-import { fitOf } from './cardFit';
 import { EmptyDay } from './EmptyDay';
 import { LaneLabel } from './LaneLabel';
 import type { Geometry } from './metrics';
@@ -24,55 +26,51 @@ export interface LaneViewProps extends DrawnPart {
   faceOf: FaceOf;
   dayNames: readonly string[];
   /** A card to draw even out of view: a browser ends a touch whose element has gone. */
-  keepId: string | null;
+  heldKey: string | null;
   chosenColumn: number | null;
   /** Left out where the user may change nothing. */
   onAdd?: (laneId: string, column: number) => void;
 }
 
-const idOf = ({ commitment }: PlacedCard): string => commitment.activity.id;
+const idOf = ({ bar }: PlacedCard): string => bar.activity.id;
 
 /** `from` and `to` count from the lane's own top. */
 export const LaneView = memo(function LaneView(props: LaneViewProps): ReactElement {
-  const { placed, geometry, faceOf, dayNames, keepId, chosenColumn, onAdd } = props;
-  const { from, to, firstDay, lastDay, wholeFrom, wholeTo, settled } = props;
+  const { placed, geometry, faceOf, dayNames, heldKey, chosenColumn, onAdd } = props;
+  const { from, to, left, right, wholeFrom, wholeTo, settled } = props;
   const { lane, top, height, cards } = placed;
-  const { edges, sideways, dayWidth, density } = geometry;
-  const { t, selectedIds } = useBoardTools();
-  const words = laneWords(lane, t);
+  const { edges, sideways, dayWidth, density, isLookahead } = geometry;
+  const { t, selection } = useBoardTools();
+  const { project } = useSetup();
+  const words = laneWords(lane, geometry, t);
   const pendingIds = useProjectState(useShallow((state) => cards.map(idOf).filter((id) => state.pendingIds.has(id))));
   const selected = useStore(
-    selectedIds,
-    useShallow(({ ids }) => ids && new Set(cards.map(idOf).filter((id) => ids.has(id)))),
+    selection,
+    useShallow(({ picks }) => picks && new Set(lane.bars.filter((bar) => isPicked(bar, picks)))),
   );
   const isDrawn = (card: PlacedCard): boolean =>
-    (overlaps(card, from, to) && card.last >= firstDay && card.first <= lastDay) || idOf(card) === keepId;
+    (overlaps(card, from, to) && card.left + card.width > left && card.left < right) || card.bar.key === heldKey;
 
   /** A long card's words keep to those of its days that are wholly in view. */
-  const partInView = ({ first, last }: PlacedCard): { slide: number; inView: number } => {
+  const partInView = ({ first, last }: ColumnSpan): { slide: number; inView: number } => {
     const start = Math.min(Math.max(wholeFrom, edges[first]), edges[last]);
     const end = Math.max(Math.min(wholeTo, edges[last + 1]), start + dayWidth);
     return { slide: start - edges[first], inView: end - start - density.gap };
   };
 
-  const drawCard = (card: PlacedCard): ReactElement => {
-    const { first, last, left, width, commitment } = card;
-    const face = faceOf(commitment);
-    return (
-      <ActivityCard
-        key={face.id}
-        {...{ face, left, width, top: card.top, height: card.height }}
-        {...(sideways && last > first && partInView(card))}
-        pending={pendingIds.includes(face.id)}
-        inHand={face.id === keepId}
-        selected={selected?.has(face.id)}
-        stretches={Boolean(onAdd) && !selected && commitment.standing === 'open'}
-        fit={fitOf(face, width, geometry)}
-        padY={density.padY}
-        when={first === last ? dayNames[first] : `${dayNames[first]} – ${dayNames[last]}`}
-      />
-    );
-  };
+  const drawCard = ({ bar, ...box }: PlacedCard): ReactElement => (
+    <ActivityCard
+      key={bar.key}
+      {...box}
+      {...(sideways && !isLookahead && bar.last > bar.first && partInView(bar))}
+      face={faceOf(bar)}
+      geometry={geometry}
+      pending={pendingIds.includes(bar.activity.id)}
+      inHand={bar.key === heldKey}
+      selected={selected?.has(bar)}
+      stretches={Boolean(onAdd) && !selected && stretchesAt('finish', bar, project)}
+    />
+  );
 
   const action = selected ? 'select' : onAdd ? 'add' : null;
   return (

@@ -17,18 +17,21 @@ interface Props {
   filtered?: boolean;
   /** In place of "PPC". */
   name?: string;
+  /** Also counts the slips, and what was added after. */
+  withFlattery?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A PPC with its basis. */
-export function PpcSummary({ tally, running, filtered, name, testID = 'ppc', style }: Props): ReactElement {
+export function PpcSummary(props: Props): ReactElement {
+  const { tally, running, filtered, name, withFlattery, testID = 'ppc', style } = props;
   const { t } = useTranslation();
   const wide = useIsWide();
   const named = name ?? t(running ? 'board.ppc.soFar' : 'board.ppc.name');
   const heading = filtered ? t('board.ppc.filtered', { name: named }) : named;
   const basis = tally ? basisParts(t, tally).join(' · ') || t('board.ppc.nothing') : t('common.loading');
-  const flattery = tally ? flatteryParts(t, tally).join(' · ') : '';
+  const flattery = tally && withFlattery ? flatteryParts(t, tally).join(' · ') : '';
   const lines = !flattery ? [heading, basis] : wide ? [`${heading} · ${basis}`, flattery] : [heading, basis, flattery];
   return <Figure value={tally && formatPpc(tally)} {...{ lines, testID, style }} />;
 }
@@ -71,6 +74,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   words: { flexShrink: 1, paddingVertical: 1 },
-  // Three lines take no more height than two, so the board does not shift when a promise slips.
+  // Three lines take no more height than two.
   tight: { lineHeight: 14 },
 });

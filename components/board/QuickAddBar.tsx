@@ -6,6 +6,7 @@ import { LinesField } from '@/components/import/LinesField';
 import { Button, IconButton } from '@/components/ui';
 import { NEW_ACTIVITY } from '@/config/routes';
 import { colors, radius, shadow, space } from '@/constants/theme';
+import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSetup } from '@/hooks/useProject';
@@ -13,7 +14,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { detailsOf, type Entry, fullFormValues } from '@/models/board/quickAdd';
 import { fieldProblems } from '@/models/changes/checkFields';
 import { linesOf } from '@/models/import/lines';
-import type { Day } from '@/models/types';
 
 import { useBoardTools } from './BoardContext';
 import { DetailFields, PlaceFields } from './EntryFields';
@@ -21,13 +21,13 @@ import type { QuickAdd } from './useQuickAdd';
 
 interface Props {
   quickAdd: QuickAdd;
-  days: readonly Day[];
+  shown: ShownWeek;
   /** Gives the keyboard's focus a new place. */
   onClosed(): void;
 }
 
 /** Stays mounted while closed, so that a half-typed title is still there when it opens again. */
-export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement | null {
+export function QuickAddBar({ quickAdd, shown, onClosed }: Props): ReactElement | null {
   const { entry, opening, change, add } = quickAdd;
   const { t } = useTranslation();
   const problemText = useProblemText();
@@ -63,7 +63,10 @@ export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement |
   };
   const openFullForm = (): void => {
     const [title = '', ...others] = linesOf(text);
-    handToFullForm({ values: fullFormValues(title, entry, days, project), onSaved: () => setText(others.join('\n')) });
+    handToFullForm({
+      values: fullFormValues(title, entry, shown.weeks, project),
+      onSaved: () => setText(others.join('\n')),
+    });
     openActivity(NEW_ACTIVITY);
   };
   const close = (): void => {
@@ -107,7 +110,7 @@ export function QuickAddBar({ quickAdd, days, onClosed }: Props): ReactElement |
         <IconButton icon="close" label={t('board.add.close')} color={colors.textSecondary} onPress={close} />
       </View>
       <View style={[styles.line, styles.fields]}>
-        <PlaceFields entry={entry} days={days} onChoose={choose} />
+        <PlaceFields entry={entry} shown={shown} onChoose={choose} />
         {!wide && (
           <IconButton
             icon={showsDetails ? 'chevron-up' : 'ellipsis-horizontal'}

@@ -1,56 +1,79 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { nameOf } from '@/components/activity/moveText';
 import { useActivityActions } from '@/components/activity/useActivityActions';
-import { Icon, IconButton, type IconName, Text, Touchable, View } from '@/components/ui';
+import { Icon, IconButton, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import type { Selection } from '@/hooks/board/useSelection';
 import { useIsShort } from '@/hooks/useIsShort';
+import { usePlan } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
+import type { Lane } from '@/models/board/lanes';
+import { chosenOf } from '@/models/board/selection';
+import { shiftMoves } from '@/models/board/selectionMoves';
+import type { Filter } from '@/models/plan/filters';
+import type { Week } from '@/models/types';
 
 import { SELECTION_BAR } from './metrics';
+import { ShiftSheet } from './ShiftSheet';
+import { type SelectionAction, useSelectionActions } from './useSelectionActions';
 
-const ACTIONS = {
-  push: 'arrow-forward',
-  completeAll: 'checkmark-circle-outline',
-  incompleteAll: 'close-circle-outline',
-  copyToNextWeek: 'copy-outline',
-  toBacklog: 'file-tray-outline',
-  changeOwner: 'person-outline',
-} as const satisfies Record<string, IconName>;
-type ActionName = keyof typeof ACTIONS;
-const [, ...LESSER] = Object.keys(ACTIONS) as ActionName[];
+/** From this width all its buttons share one line. */
+const ONE_LINE = 1000;
+/** With this much for each, their words stand beside their icons. */
+const FULL_BUTTON = 170;
+const NARROWEST_BUTTON = 68;
 
-/** From this width all its buttons share one line, and from the other their words stand at full size. */
-const ONE_LINE = 720;
-const FULL_WORDS = 1060;
 export const selectionBarHeight = (width: number): number =>
   width >= ONE_LINE ? SELECTION_BAR.oneLine : SELECTION_BAR.twoLines;
 
-/** Says how many cards are selected, and what can be done with them. A card that the filter hides is left alone. */
-export function SelectionBar({ selection, width }: { selection: Selection; width: number }): ReactElement {
-  const { t } = useTranslation();
-  const actions = useActivityActions();
-  const ids = useStore(selection.selectedIds, (state) => state.ids);
-  const all = selection.cardsIn('all');
-  const cards = all.filter(({ activity }) => ids?.has(activity.id));
-  const oneLine = useIsShort() || width >= ONE_LINE;
+interface Props {
+  selection: Selection;
+  lanes: readonly Lane[];
+  filter: Filter;
+  week: Week;
+  width: number;
+}
 
-  const button = (name: ActionName): ReactElement => {
-    const main = name === 'push';
-    const stacked = !main && width < FULL_WORDS;
-    const color = main ? colors.onPrimary : colors.primaryText;
+/** Says how much is selected, and what can be done with it. */
+export function SelectionBar({ selection, lanes, filter, week, width }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { moveChosen, context } = useActivityActions();
+  const plan = usePlan((latest) => latest);
+  const { picks, days } = useStore(selection.store);
+  const chosen = picks ? chosenOf(picks, days, lanes, plan, filter) : [];
+  const [asksShift, setAsksShift] = useState(false);
+  const [main, ...lesser] = useSelectionActions({ chosen, days, week }, () => setAsksShift(true));
+  const oneLine = useIsShort() || width >= ONE_LINE;
+  const isStacked = width < (lesser.length + 2) * FULL_BUTTON;
+  const lines = Math.ceil((lesser.length * NARROWEST_BUTTON) / (width - 2 * space.sm));
+  const share = { flexBasis: `${Math.floor(90 / Math.ceil(lesser.length / lines))}%` } as const;
+
+  const finish = async (done: Promise<boolean> | void): Promise<unknown> => (await done) && selection.end();
+  const shift = (count: number): Promise<unknown> => {
+    setAsksShift(false);
+    return finish(moveChosen(shiftMoves(chosen, count, context()), 'moved', chosen.length));
+  };
+
+  const button = (action: SelectionAction): ReactElement => {
+    const stacked = action !== main && isStacked;
+    const color = action === main ? colors.onPrimary : colors.primaryText;
     return (
       <Touchable
-        key={name}
-        disabled={cards.length === 0}
-        onPress={async () => (await actions[name](cards)) && selection.end()}
-        style={[styles.button, main && styles.main, stacked && styles.stacked]}
+        key={action.label}
+        onPress={() => finish(action.run())}
+        style={[
+          styles.button,
+          action === main ? styles.main : !oneLine && styles.growing,
+          stacked && styles.stacked,
+          stacked && !oneLine && share,
+        ]}
       >
-        {(main || stacked) && <Icon name={ACTIONS[name]} size={18} color={color} />}
+        <Icon name={action.icon} size={stacked ? 16 : 18} color={color} />
         <Text variant={stacked ? 'caption' : 'small'} color={color} style={stacked ? styles.smallLabel : styles.label}>
-          {t(`board.select.${name}`)}
+          {action.label}
         </Text>
       </Touchable>
     );
@@ -59,22 +82,32 @@ export function SelectionBar({ selection, width }: { selection: Selection; width
   return (
     <View role="toolbar" aria-label={t('board.select.region')} style={styles.bar}>
       <View style={styles.line}>
-        <Text aria-live="polite" variant="small" bold={cards.length > 0} color={colors.onPrimary} style={styles.count}>
-          {cards.length > 0 ? t('board.select.count', { count: cards.length }) : t('board.select.hint')}
+        <Text aria-live="polite" variant="small" bold={chosen.length > 0} color={colors.onPrimary} style={styles.count}>
+          {chosen.length > 0 ? t('board.select.count', { count: chosen.length }) : t('board.select.hint')}
         </Text>
-        {cards.length > 0 ? (
-          button('push')
+        {main ? (
+          button(main)
         ) : (
-          <Touchable disabled={all.length === 0} onPress={() => selection.toggle('all')} style={styles.all}>
+          <Touchable onPress={() => selection.toggle(selection.picksAt('all'))} style={styles.all}>
             <Text variant="small" bold color={colors.tabActive}>
               {t('board.select.all')}
             </Text>
           </Touchable>
         )}
-        {oneLine && LESSER.map(button)}
+        {oneLine && lesser.map(button)}
         <IconButton icon="close" label={t('board.select.end')} color={colors.onPrimary} onPress={selection.end} />
       </View>
-      {!oneLine && <View style={styles.lesser}>{LESSER.map(button)}</View>}
+      {!oneLine && lesser.length > 0 && <View style={styles.lesser}>{lesser.map(button)}</View>}
+      {asksShift && (
+        <ShiftSheet
+          subject={nameOf(
+            t,
+            chosen.map(({ activity }) => activity),
+          )}
+          onChoose={shift}
+          onClose={() => setAsksShift(false)}
+        />
+      )}
     </View>
   );
 }
@@ -82,8 +115,8 @@ export function SelectionBar({ selection, width }: { selection: Selection; width
 const styles = StyleSheet.create({
   bar: { gap: 6, padding: space.sm, backgroundColor: colors.text },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  lesser: { flexDirection: 'row', gap: space.xs },
-  count: { flex: 1, paddingLeft: 6 },
+  lesser: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  count: { flex: 1, minWidth: 64, paddingLeft: 6 },
   all: { justifyContent: 'center', paddingHorizontal: space.md },
   button: {
     flexDirection: 'row',
@@ -96,7 +129,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.roundButton,
   },
   main: { backgroundColor: colors.primary },
-  stacked: { flexGrow: 1, flexBasis: 0, flexDirection: 'column', gap: 0, minHeight: 58, paddingHorizontal: 2 },
+  growing: { flexGrow: 1 },
+  stacked: { flexDirection: 'column', gap: 0, minWidth: NARROWEST_BUTTON - space.xs, paddingHorizontal: space.xs },
   label: { flexShrink: 1, fontWeight: '600', textAlign: 'center' },
   smallLabel: { fontWeight: '600', lineHeight: 14, textAlign: 'center' },
 });

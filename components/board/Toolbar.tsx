@@ -2,23 +2,25 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { PrintButton } from '@/components/print/PrintButton';
-import { CheckRow, Chip, IconButton, type IconName, Text, View } from '@/components/ui';
+import { CheckRow, Chip, IconButton, type IconName, Segmented, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import type { BoardChoices } from '@/hooks/board/useBoardChoices';
 import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsShort } from '@/hooks/useIsShort';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
+import { SPANS } from '@/models/board/choices';
 import type { Week } from '@/models/types';
 import { addWeeks } from '@/models/plan/weeks';
 
 import { FilterChip } from './FilterChip';
 
 /** Window widths from which the tool bar has room for a single line, icons, the week's number, and all its words. */
-export const ONE_TOOL_ROW = 820;
-const WITH_ICONS = 1000;
-const ROOMY = 1200;
-const ALL_IN_WORDS = 1400;
+export const ONE_TOOL_ROW = 1100;
+const WITH_ICONS = 1560;
+const ROOMY = 1400;
+const ALL_IN_WORDS = 1760;
 
 interface WeekProps {
   shown: ShownWeek;
@@ -29,7 +31,7 @@ export const WeekSelector = memo(function WeekSelector({ shown, onWeek }: WeekPr
   const { t } = useTranslation();
   const format = useFormat();
   const roomy = useWindowDimensions().width >= ROOMY;
-  const { week, thisWeek, days } = shown;
+  const { week, weeks, thisWeek, days } = shown;
   const range = format.range(days[0], days[days.length - 1], { year: roomy });
   return (
     <View style={styles.week}>
@@ -42,12 +44,29 @@ export const WeekSelector = memo(function WeekSelector({ shown, onWeek }: WeekPr
         bold
         color={week === thisWeek ? undefined : colors.primaryText}
       >
-        {roomy ? `${range} · ${week.slice(5)}` : range}
+        {roomy && weeks.length === 1 ? `${range} · ${week.slice(5)}` : range}
       </Text>
       <IconButton icon="chevron-forward" label={t('board.week.next')} onPress={() => onWeek(addWeeks(week, 1))} />
     </View>
   );
 });
+
+/** Week, 3 weeks or 6 weeks. */
+export function SpanSwitch({ choices, compact }: { choices: BoardChoices; compact?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Segmented
+      label={t('board.span.label')}
+      value={choices.span}
+      onChange={(span) => choices.choose('span', span)}
+      options={SPANS.map((count) => ({
+        value: count,
+        label: t('board.span.weeks', { count }),
+        shortLabel: compact ? t('board.span.short', { count }) : undefined,
+      }))}
+    />
+  );
+}
 
 interface ChipsProps {
   week: Week;
@@ -61,7 +80,8 @@ interface ChipsProps {
 export const ViewChips = memo(function ViewChips(props: ChipsProps): ReactElement {
   const { week, choices, selecting, onToday, onSelect } = props;
   const { t } = useTranslation();
-  const wide = useIsWide();
+  const short = useIsShort();
+  const wide = useIsWide() && !short;
   const { width } = useWindowDimensions();
   const { filter, grouping, oneLine, choose } = choices;
   const icon = (name: IconName): IconName | undefined => (width >= WITH_ICONS ? name : undefined);
@@ -75,8 +95,10 @@ export const ViewChips = memo(function ViewChips(props: ChipsProps): ReactElemen
   } as const;
   return (
     <View style={[styles.chips, !wide && styles.snugChips]}>
+      {wide && <SpanSwitch choices={choices} />}
       {wide && today}
       <FilterChip style={snug} withIcon={width >= WITH_ICONS}>
+        {short && <SpanSwitch choices={choices} />}
         {!wide && <CheckRow label={t('board.oneLine')} checked={oneLine} onChange={(on) => choose('oneLine', on)} />}
       </FilterChip>
       <Chip

@@ -2,7 +2,7 @@
   display: none;
 }
 @media (any-hover: hover) {
-  .button:hover > .card-ends {
+  .button:hover .card-ends {
     display: contents;
   }
 }

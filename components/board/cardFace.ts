@@ -1,58 +1,47 @@
 import type { TFunction } from 'i18next';
 
-import { type Mark, reliabilityMarks, standingLook, type StandingLook } from '@/components/activity/standingLook';
+import { standingLook, type StandingLook } from '@/components/activity/standingLook';
+import { statusLook } from '@/constants/theme';
 import type { Format } from '@/hooks/useFormat';
-import type { Grouping } from '@/models/board/lanes';
+import type { Bar, ColumnSpan, Grouping, Part } from '@/models/board/bars';
 import { ownerTags } from '@/models/board/ownerTags';
-import type { BoardCard } from '@/models/board/packRows';
-import { isSelectable } from '@/models/board/selection';
-import type { Days } from '@/models/plan/days';
+import { runsOfDays } from '@/models/plan/days';
 import { peopleOf } from '@/models/plan/owners';
 import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';
-import { missReasonOf } from '@/models/ppc/promises';
 import { initialsOf } from '@/models/text';
-import type { Activity, Day, Setup, Week } from '@/models/types';
+import type { Day, Setup } from '@/models/types';
 
-/** All that a card shows. It keeps its identity while its activity is unchanged, which spares the card a redraw. */
+import { type MarkLook, markLook } from './markLook';
+import { BAR, CARD } from './metrics';
+
+/** A stretch of a bar: a promise's fill, an outline, or days on which the task is not worked. */
+export interface Stretch extends ColumnSpan {
+  fill: string | 'outline' | 'gap';
+}
+
+/** All that a card shows. It keeps its identity while its bar is unchanged, which spares the card a redraw. */
 export interface CardFace extends StandingLook {
-  id: string;
+  bar: Bar;
   title: string;
   /** What its lane does not say: the location, or else the company. */
   context: string;
-  /** For a screen reader: the company and the location. */
-  place: string;
   code: string;
-  marks: Mark[];
+  note: MarkLook | null;
   crew: number | null;
-  owner: string;
   initials: string;
   /** The company's colour, where no lane shows it. */
-  stripe: string | null;
+  stripe: { colour: string; width: number } | null;
+  padX: number;
   faded: boolean;
+  /** None of it is promised. */
+  isOutline: boolean;
+  stretches: Stretch[];
+  /** All of this in words, for a screen reader. */
+  spoken(): string;
 }
 
 export const joinParts = (parts: readonly (string | false | null | undefined)[], separator = ' · '): string =>
   parts.filter(Boolean).join(separator);
-
-export const rangeOf = (format: Format, days: Days): string =>
-  days.length > 0 ? format.range(days[0], days[days.length - 1]) : '';
-
-function marksOf(card: BoardCard, { label, warning }: StandingLook, t: TFunction): Mark[] {
-  const { activity, promise, movedOn, continues } = card;
-  const reason = missReasonOf(promise);
-  const week = activity.committedWeek?.slice(5);
-  const alarms = [warning, reason && t(`common.reason.${reason.category}`)];
-  const notes = [
-    !isSelectable(card) && label,
-    movedOn && (week ? t('board.card.movedTo', { week }) : t('board.card.movedToBacklog')),
-    continues && t('board.card.continues'),
-  ];
-  return [
-    ...alarms.flatMap((text) => (text ? [{ text, alarming: true }] : [])),
-    ...reliabilityMarks(t, promise),
-    ...notes.flatMap((text) => (text ? [{ text }] : [])),
-  ];
-}
 
 /** A viewer owns nothing, and so makes nobody's initials longer. */
 function tagsIn(setup: Setup): Map<string, string> {
@@ -60,48 +49,78 @@ function tagsIn(setup: Setup): Map<string, string> {
   return ownerTags(owners.map(({ userId, displayName }) => ({ id: userId, name: displayName })));
 }
 
-export type FaceOf = (card: BoardCard) => CardFace;
+function stretchesOf({ parts }: Bar, fillOf: (part: Part) => string): Stretch[] {
+  const stretches: Stretch[] = [];
+  for (const part of parts) {
+    const fill = part.card ? fillOf(part) : 'outline';
+    for (const column of part.columns) {
+      const before = stretches.at(-1);
+      if (before?.fill === fill && before.last === column - 1) {
+        before.last = column;
+      } else {
+        if (before && before.last < column - 1)
+          stretches.push({ first: before.last + 1, last: column - 1, fill: 'gap' });
+        stretches.push({ first: column, last: column, fill });
+      }
+    }
+  }
+  return stretches;
+}
 
-/** The faces hold for this week and day only, since a promise's standing depends on both. */
+export type FaceOf = (bar: Bar) => CardFace;
+
+/** The faces hold for this day only, since a promise's look depends on it. */
 interface FaceScope {
   setup: Setup;
   grouping: Grouping;
-  week: Week;
   today: Day;
+  isLookahead: boolean;
 }
 
-export function weekFaces({ setup, grouping, today }: FaceScope, t: TFunction): FaceOf {
+export function boardFaces({ setup, grouping, today, isLookahead }: FaceScope, t: TFunction, format: Format): FaceOf {
   const tags = tagsIn(setup);
+  const sizes = isLookahead ? BAR : CARD;
+  const outline = { ...statusLook.backlog, icon: 'ellipse-outline', label: t('board.card.outline') } as const;
+  const lookOf = ({ card }: Part): StandingLook => (card ? standingLook(t, card, today) : outline);
+  const dayName = (day: Day): string => format.day(day, isLookahead ? 'EEE d MMM' : 'EEE d');
+  const when = ({ days }: Part): string[] =>
+    runsOfDays(days).map((run) => joinParts([dayName(run[0]), run.length > 1 && dayName(run[run.length - 1])], ' – '));
 
-  function faceOf(card: BoardCard): CardFace {
-    const { activity, promise, movedOn } = card;
-    const look = standingLook(t, card, today);
-    const owner = memberOf(setup, promise.ownerId);
-    const company = grouping === 'location' ? companyOf(setup, promise.companyId) : undefined;
-    const location = locationPath(setup, promise.locationId);
+  function faceOf(bar: Bar): CardFace {
+    const { activity, parts, lead, mark } = bar;
+    const owner = memberOf(setup, (lead.card?.promise ?? activity).ownerId ?? '');
+    const company = grouping === 'location' ? companyOf(setup, lead.companyId) : undefined;
+    const location = locationPath(setup, lead.locationId);
+    const title = activity.title.replace(/\s+/g, ' ');
+    const code = codeOf(setup, activity.wbsId)?.code ?? '';
+    const note = mark && markLook(mark, t);
+    const crew = lead.crewSize;
+    const spoken = (): string => {
+      const [label, ...days] = parts.flatMap((part) => [lookOf(part).label, ...when(part)]);
+      const people = crew !== null && t('board.crew', { count: crew });
+      const place = joinParts([company?.name, location]);
+      return joinParts(
+        [title, label, note?.text !== label && note?.text, ...days, place, code, people, owner?.displayName],
+        ', ',
+      );
+    };
     return {
-      ...look,
-      id: activity.id,
-      title: activity.title.replace(/\s+/g, ' '),
+      ...lookOf(lead),
+      ...{ bar, title, code, note, crew, spoken },
       context: company?.name ?? location,
-      place: joinParts([company?.name, location]),
-      code: codeOf(setup, activity.wbsId)?.code ?? '',
-      marks: marksOf(card, look, t),
-      crew: promise.crewSize,
-      owner: owner?.displayName ?? '',
       initials: owner ? (tags.get(owner.userId) ?? initialsOf(owner.displayName)) : '',
-      stripe: company?.colour ?? null,
-      faded: movedOn,
+      stripe: company ? { colour: company.colour, width: sizes.stripe } : null,
+      padX: sizes.padX,
+      faded: Boolean(lead.card?.movedOn),
+      isOutline: parts.every(({ card }) => !card),
+      stretches: stretchesOf(bar, (part) => lookOf(part).fill),
     };
   }
 
-  const known = new WeakMap<Activity, { continues?: boolean; face: CardFace }>();
-  return (card) => {
-    const { activity, continues } = card;
-    const before = known.get(activity);
-    if (before && before.continues === continues) return before.face;
-    const face = faceOf(card);
-    known.set(activity, { continues, face });
+  const known = new WeakMap<Bar, CardFace>();
+  return (bar) => {
+    let face = known.get(bar);
+    if (!face) known.set(bar, (face = faceOf(bar)));
     return face;
   };
 }

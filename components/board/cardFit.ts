@@ -15,14 +15,11 @@ export interface CardFit {
   height: number;
 }
 
-/** The least that is left of the place, where it is cut to make the week fit the screen. */
-const SHORTEST_DETAIL = 44;
-
 const pillWidth = (text: string): number => widthOf.pill(text) + 2 * CARD.pillPad;
 
 /** What a card's border and padding take of its width. */
-export const frameWidth = ({ stripe, faded }: CardFace): number =>
-  2 * CARD.padX + (stripe ? CARD.stripe : 0) + (faded ? 2 : 0);
+export const frameWidth = ({ padX, stripe, faded }: CardFace): number =>
+  2 * padX + (stripe?.width ?? 0) + (faded ? 2 : 0);
 
 function measure(face: CardFace, width: number, { fontScale, density }: Geometry, ownerOnTop: boolean): CardFit {
   const room = (width - frameWidth(face)) / fontScale;
@@ -31,10 +28,11 @@ function measure(face: CardFace, width: number, { fontScale, density }: Geometry
 
   const crew = face.crew === null ? 0 : CARD.smallIcon + widthOf.detail(` ${face.crew}`) + CARD.gap;
   const end = crew + (ownerOnTop ? 0 : owner);
-  const marks = face.marks.map(({ text }) => pillWidth(text));
+  const notes = face.note ? [face.note.text] : [];
+  const marks = notes.map(pillWidth);
   const joined = joinParts([face.context, face.code]);
   const left = room - end - marks.reduce((sum, each) => sum + each + CARD.gap, 0);
-  const oneRow = widthOf.detail(joined) <= left || (density.cutsDetails && left >= SHORTEST_DETAIL);
+  const oneRow = widthOf.detail(joined) <= left || (density.cutsDetails && left >= widthOf.detail(`${face.context} …`));
   const details = oneRow || widthOf.detail(joined) <= room ? [joined] : [face.context, face.code].filter(Boolean);
 
   // The mark of an unsent edit has its room at all times, so that a sync moves nothing.
@@ -42,7 +40,7 @@ function measure(face: CardFace, width: number, { fontScale, density }: Geometry
   const rows = oneRow ? 1 : rowCount(pieces, CARD.gap, room);
   const wrapped = [
     ...(oneRow ? [] : details.map((text) => lineCount(text, widthOf.detail, room))),
-    ...face.marks.map(({ text }) => lineCount(text, widthOf.pill, room - 2 * CARD.pillPad)),
+    ...notes.map((text) => lineCount(text, widthOf.pill, room - 2 * CARD.pillPad)),
   ].reduce((sum, lines) => sum + lines - 1, 0);
   const text = titleLines * TITLE.lineHeight + (rows + wrapped) * DETAIL.lineHeight;
   const frame = (rows - 1) * CARD.rowGap + 2 * density.padY + (face.faded ? 2 : 0);

@@ -1,4 +1,5 @@
 import { colors, fontSize, size, space } from '@/constants/theme';
+import type { BoardSpan } from '@/models/board/choices';
 import { columnEdges, type Edges } from '@/models/board/layout';
 
 import { measureText } from './measureText';
@@ -7,13 +8,22 @@ import { measureText } from './measureText';
 export const TITLE = { fontSize: fontSize.small, lineHeight: 18 } as const;
 export const DETAIL = { fontSize: fontSize.caption, lineHeight: 16 } as const;
 export const PILL = { fontSize: 11, lineHeight: DETAIL.lineHeight } as const;
+export const BAR_TITLE = { fontSize: 13, lineHeight: 16 } as const;
+export const BAR_DETAIL = { fontSize: fontSize.caption, lineHeight: 14 } as const;
 export const widthOf = {
+  barTitle: measureText(BAR_TITLE.fontSize, 'bold'),
+  barDetail: measureText(BAR_DETAIL.fontSize, 'normal'),
+  barNote: measureText(BAR_DETAIL.fontSize, 'bold'),
   title: measureText(TITLE.fontSize, 'bold'),
   detail: measureText(DETAIL.fontSize, 'normal'),
   pill: measureText(PILL.fontSize, 'bold'),
 };
 export const GRIP = { width: 2, height: 14, inset: 3, colour: `${colors.text}2e` };
 export const CARD = { padX: space.sm, gap: 4, rowGap: 2, icon: 16, smallIcon: 14, pillPad: 6, stripe: 10 } as const;
+/** A card in the lookahead. */
+export const BAR = { padX: 5, gap: 2, icon: 13, stripe: 5 } as const;
+/** The width of a stripe on a day without work. */
+export const HATCH = 4;
 export const LANE = { stripe: 6, padX: 8 } as const;
 export const TRAY = { width: 296, rail: 48, bar: 48, pad: 10, gap: space.sm } as const;
 export const SELECTION_BAR = { oneLine: 60, twoLines: 124 } as const;
@@ -24,7 +34,7 @@ export interface Density {
   /** Between cards. */
   gap: number;
   padY: number;
-  /** A card's place and code are cut short where they would take a further line. */
+  /** A card's code is cut short where it would take a further line. */
   cutsDetails: boolean;
 }
 
@@ -37,8 +47,12 @@ export const DENSITIES: readonly Density[] = [
 
 /** Room for a scroll bar beside the last day. */
 const GUTTER = 8;
-const SCROLLED_DAY = 150;
-const NARROWEST_DAY = { besideNames: 136, belowNames: 110 };
+/** By span: the narrowest that a day may be beside the lanes' names and below them, and its width once the days scroll. */
+const DAY_WIDTHS = {
+  1: { besideNames: 136, belowNames: 110, scrolled: 150 },
+  3: { besideNames: 48, belowNames: 40, scrolled: 48 },
+  6: { besideNames: 34, belowNames: 32, scrolled: 34 },
+};
 const DAYS_OFF_BUTTON = 52;
 
 export interface Geometry {
@@ -47,6 +61,8 @@ export interface Geometry {
   contentWidth: number;
   /** Lane names stand beside their lanes. Otherwise each is a strip above its lane. */
   namesBeside: boolean;
+  /** More than a week is shown. */
+  isLookahead: boolean;
   /** The week does not fit, so the days scroll. */
   sideways: boolean;
   oneLine: boolean;
@@ -54,7 +70,9 @@ export interface Geometry {
   density: Density;
   edges: Edges;
   dayWidth: number;
+  /** All that stands above the lanes, and the part of it that names the weeks. */
   dayHead: number;
+  weekHead: number;
   laneHead: number;
   /** The height of a one-line card, and of the empty row that quick add offers. */
   slimRow: number;
@@ -64,7 +82,8 @@ export interface Room {
   viewWidth: number;
   fontScale: number;
   oneLine: boolean;
-  /** For each day of the week, whether it takes room. */
+  span: BoardSpan;
+  /** For each day, whether it takes room. */
   shown: readonly boolean[];
   /** Some days can be shown or hidden, by a button among the day heads. */
   hasDaysOff: boolean;
@@ -73,27 +92,32 @@ export interface Room {
 }
 
 export function geometryFor(room: Room, wanted: Density): Geometry {
-  const { viewWidth, fontScale, oneLine, shown, hasDaysOff, selecting } = room;
+  const { viewWidth, fontScale, oneLine, span, shown, hasDaysOff, selecting } = room;
+  const widths = DAY_WIDTHS[span];
+  const isLookahead = span > 1;
   const count = shown.filter(Boolean).length;
-  const label = (oneLine ? 176 : 128) * fontScale;
-  const namesBeside = (viewWidth - label - GUTTER) / count >= NARROWEST_DAY.besideNames * fontScale;
+  const label = (oneLine && !isLookahead ? 176 : 128) * fontScale;
+  const namesBeside = (viewWidth - label - GUTTER) / count >= widths.besideNames * fontScale;
   const before = namesBeside ? label : 0;
   const after = hasDaysOff && !namesBeside ? DAYS_OFF_BUTTON * fontScale : GUTTER;
   const share = (viewWidth - before - after) / count;
-  const sideways = share < NARROWEST_DAY.belowNames * fontScale;
-  const dayWidth = sideways ? Math.round(SCROLLED_DAY * Math.min(fontScale, 1.5)) : share;
+  const sideways = share < widths.belowNames * fontScale;
+  const dayWidth = sideways ? Math.round(widths.scrolled * Math.min(fontScale, 1.5)) : share;
   // Only a meeting room's screen, worked by mouse, gets one-line cards lower than a finger needs.
   const packed = oneLine && namesBeside;
   const strip = Math.ceil(10 + TITLE.lineHeight * fontScale);
+  const weekHead = isLookahead ? Math.max(namesBeside ? 0 : size.target, strip) : 0;
   return {
-    ...{ viewWidth, namesBeside, sideways, oneLine, fontScale, dayWidth },
+    ...{ isLookahead, weekHead, viewWidth, namesBeside, sideways, oneLine, fontScale, dayWidth },
     contentWidth: sideways ? Math.max(count * dayWidth + after, viewWidth) : viewWidth,
     density: packed ? DENSITIES[DENSITIES.length - 1] : wanted,
     edges: columnEdges(
       before,
       shown.map((isShown) => (isShown ? dayWidth : 0)),
     ),
-    dayHead: Math.max(size.target, Math.ceil(16 + 20 * fontScale)),
+    dayHead: isLookahead
+      ? weekHead + Math.ceil(4 + 2 * DETAIL.lineHeight * fontScale)
+      : Math.max(size.target, Math.ceil(16 + 20 * fontScale)),
     laneHead: namesBeside ? 0 : Math.max(strip, selecting ? size.target : 0),
     slimRow: Math.max(packed ? 24 : size.target, Math.ceil(6 + TITLE.lineHeight * fontScale)),
   };

@@ -5,6 +5,7 @@ import type { Lane } from '@/models/board/lanes';
 import { layOutWith, type Spacing } from '@/models/board/layout';
 import { lineCount } from '@/models/board/textFit';
 
+import { barFitOf } from './barFit';
 import type { FaceOf } from './cardFace';
 import { fitOf } from './cardFit';
 import {
@@ -26,20 +27,21 @@ export interface LaneWords {
   figures: string;
 }
 
-export const laneWords = (lane: Lane, t: TFunction): LaneWords => ({
+/** A PPC is one week's, so a lane has none in the lookahead. */
+export const laneWords = (lane: Lane, { isLookahead }: Geometry, t: TFunction): LaneWords => ({
   name: lane.deleted ? t('board.deletedLane', { name: lane.name }) : lane.name,
-  figures: laneFigures(t, lane.tally).join(' · '),
+  figures: isLookahead ? '' : laneFigures(t, lane.tally).join(' · '),
 });
 
 export const labelPadding = ({ density }: Geometry): number => density.gap + density.padY - 2;
 
 /** The height of a lane's name and figures where they stand beside it. */
 export function labelHeight({ name, figures }: LaneWords, geometry: Geometry): number {
-  const { edges, fontScale } = geometry;
+  const { edges, fontScale, isLookahead } = geometry;
   const width = (edges[0] - LANE.stripe - LANE.padX) / fontScale;
   const text =
     lineCount(name, widthOf.title, width) * TITLE.lineHeight +
-    lineCount(figures, widthOf.detail, width) * DETAIL.lineHeight;
+    (isLookahead ? 0 : lineCount(figures, widthOf.detail, width) * DETAIL.lineHeight);
   return Math.ceil(text * fontScale) + 2 * labelPadding(geometry);
 }
 
@@ -51,19 +53,25 @@ export function spacingFor(geometry: Geometry, faceOf: FaceOf, t: TFunction, add
     edges,
     gap: density.gap,
     laneHead,
-    cardHeight: ({ commitment }, width) => fitOf(faceOf(commitment), width, geometry)?.height ?? slimRow,
+    fitOf: (bar, width) =>
+      geometry.isLookahead
+        ? barFitOf(faceOf(bar), width, geometry)
+        : { height: fitOf(faceOf(bar), width, geometry)?.height ?? slimRow, beside: 0 },
     laneHeight: (lane, cardsEnd) =>
       Math.max(
         cardsEnd + (lane.id === addingTo ? slimRow : 0),
-        lane.rows.length === 0 ? emptyLane : 0,
-        namesBeside ? labelHeight(laneWords(lane, t), geometry) : 0,
+        lane.bars.length === 0 ? emptyLane : 0,
+        namesBeside ? labelHeight(laneWords(lane, geometry, t), geometry) : 0,
       ),
   };
 }
 
 const LOWEST_ROW = TITLE.lineHeight + DETAIL.lineHeight;
 
-/** The loosest density at which the whole week is `height` high at most. A week far too long for that is not squeezed. */
+/**
+ * The loosest density at which the whole week is `height` high at most. A week far too long for that is not squeezed, but
+ * the lookahead is, since it is there to show much at once.
+ */
 export function densityToFit(
   height: number,
   lanes: readonly Lane[],
@@ -71,11 +79,12 @@ export function densityToFit(
   faceOf: FaceOf,
   t: TFunction,
 ): Density {
-  const rows = lanes.reduce((sum, lane) => sum + Math.max(lane.rows.length, 1), 0);
-  if (rows * LOWEST_ROW > height) return DENSITIES[0];
-  const heights = DENSITIES.map(
-    (each) => layOutWith(spacingFor(geometryFor(room, each), faceOf, t, null))(lanes).height,
-  );
+  const rows = lanes.reduce((sum, lane) => sum + Math.max(...lane.work, 1), 0);
+  if (rows * LOWEST_ROW > height) return DENSITIES[room.span > 1 ? DENSITIES.length - 1 : 0];
+  const heights = DENSITIES.map((each) => {
+    const geometry = geometryFor(room, each);
+    return geometry.dayHead + layOutWith(spacingFor(geometry, faceOf, t, null))(lanes).height;
+  });
   // A week that is nearly too long is squeezed one step, which leaves room for the selection's bar.
   const loosest = heights.findIndex((each, step) => each + (step === 0 ? SELECTION_BAR.oneLine : 0) <= height);
   return DENSITIES[loosest === -1 ? DENSITIES.length - 1 : loosest];

@@ -8,18 +8,26 @@ import type { FaceOf } from './cardFace';
 import { DENSITIES, type Geometry, geometryFor, type Room, ROOM_SCREEN } from './metrics';
 import { densityToFit } from './spacing';
 
-/** What the header, tool bar, day heads and tabs take of a wide window's height. */
-const AROUND_LANES = 232;
+/** What the header, tool bar and tabs take of a wide window's height. */
+const AROUND_LANES = 188;
 
 /** Keeps its identity while the sizes stay, since a new one lays out every lane again. */
 export function useGeometry(given: Omit<Room, 'fontScale'>, lanes: readonly Lane[], faceOf: FaceOf): Geometry {
-  const { viewWidth, oneLine, shown, hasDaysOff, selecting } = given;
+  const { viewWidth, oneLine, span, shown, hasDaysOff, selecting } = given;
   const { t } = useBoardTools();
   const { width, height, fontScale } = useWindowDimensions();
   const pattern = shown.map(Number).join('');
   const room = useMemo(
-    () => ({ viewWidth, fontScale, oneLine, hasDaysOff, selecting, shown: [...pattern].map((each) => each === '1') }),
-    [viewWidth, fontScale, oneLine, hasDaysOff, selecting, pattern],
+    () => ({
+      viewWidth,
+      fontScale,
+      oneLine,
+      span,
+      hasDaysOff,
+      selecting,
+      shown: [...pattern].map((each) => each === '1'),
+    }),
+    [viewWidth, fontScale, oneLine, span, hasDaysOff, selecting, pattern],
   );
   const squeezes = width >= ROOM_SCREEN && !oneLine;
   const density = useMemo(

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { restText } from '@/components/activity/moveText';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFormat } from '@/hooks/useFormat';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
@@ -9,7 +10,7 @@ import { addEntry, carriedOver, detailsOf, type Entry, type EntryRequest, fillEn
 import { type Filter, matchesFilter } from '@/models/plan/filters';
 import type { Week } from '@/models/types';
 
-import { joinParts, rangeOf } from './cardFace';
+import { joinParts } from './cardFace';
 
 export interface QuickAdd {
   /** False for someone who may add nothing. */
@@ -25,7 +26,7 @@ export interface QuickAdd {
   add(titles: readonly string[]): Promise<boolean>;
 }
 
-export function useQuickAdd(week: Week, filter: Filter, dayCount: number): QuickAdd {
+export function useQuickAdd(weeks: readonly Week[], filter: Filter, dayCount: number): QuickAdd {
   const { t } = useTranslation();
   const format = useFormat();
   const sync = useProjectSync();
@@ -66,14 +67,14 @@ export function useQuickAdd(week: Week, filter: Filter, dayCount: number): Quick
     async add(titles) {
       if (!entry) return false;
       remember(entry);
-      const added = titles.map((title) => addEntry(sync.newId(), title, entry, week, setup));
+      const added = titles.map((title) => addEntry(sync.newId(), title, entry, weeks, setup));
       const [{ rest }] = added;
       const message = joinParts(
         [
           titles.length > 1
             ? t('board.add.addedMany', { count: titles.length })
             : t('board.add.added', { title: titles[0] }),
-          rest.length > 0 && t('board.drop.rest', { dates: rangeOf(format, rest) }),
+          restText(t, format, rest),
           !matchesFilter(filter, setup, detailsOf(entry)) && t('board.add.hidden'),
         ],
         '. ',

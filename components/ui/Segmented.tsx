@@ -12,7 +12,8 @@ interface Props<T> {
   /** The group's name to a screen reader. */
   label: string;
   value: T;
-  options: readonly Option<T>[];
+  /** Where room is short, a choice shows its `shortLabel`. A screen reader still hears the whole one. */
+  options: readonly (Option<T> & { shortLabel?: string })[];
   onChange: (value: NoInfer<T>) => void;
   /** Its choices are views of the screen, not values. */
   tabs?: boolean;
@@ -36,11 +37,12 @@ export function Segmented<T extends string | number>({
           <Touchable
             key={option.value}
             {...(tabs ? { role: 'tab', 'aria-selected': checked } : { role: 'radio', 'aria-checked': checked })}
+            aria-label={option.shortLabel && option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, checked && styles.checked]}
+            style={[styles.segment, Boolean(option.shortLabel) && styles.snug, checked && styles.checked]}
           >
             <Text variant="small" bold color={checked ? colors.onPrimary : colors.text} style={styles.label}>
-              {option.label}
+              {option.shortLabel ?? option.label}
             </Text>
           </Touchable>
         );
@@ -64,6 +66,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.round,
   },
+  snug: { paddingHorizontal: 6 },
   checked: { backgroundColor: colors.primary },
   label: { textAlign: 'center' },
 });

@@ -1,18 +1,20 @@
 import { useMemo } from 'react';
 
 import { useProjectState, useSetup } from '@/hooks/useProject';
+import { daysOfWeeks } from '@/models/board/bars';
+import { readSpan } from '@/models/board/choices';
+import { addWeeks, isWeek } from '@/models/plan/weeks';
 import type { Day, Week } from '@/models/types';
-import { daysOf, isWeek } from '@/models/plan/weeks';
-import { isWorkingDay } from '@/models/plan/workingDays';
 
 export interface ShownWeek {
+  /** The first of `weeks`. */
   week: Week;
+  weeks: readonly Week[];
   thisWeek: Week;
   today: Day;
+  /** Of all those weeks. */
   days: readonly Day[];
-  /** For each day, whether it is a working day. */
-  worked: boolean[];
-  /** -1 in any week but this one. */
+  /** -1 when today is not among them. */
   todayColumn: number;
 }
 
@@ -21,10 +23,11 @@ export function useShownWeek(asked: string | undefined): ShownWeek {
   const calendar = useSetup().project;
   const today = useProjectState((state) => state.today);
   const thisWeek = useProjectState((state) => state.thisWeek);
+  const span = useProjectState(({ preferences }) => readSpan(preferences.span));
   const week = asked && isWeek(asked) ? asked : thisWeek;
   return useMemo(() => {
-    const days = daysOf(week, calendar);
-    const worked = days.map((day) => isWorkingDay(day, calendar));
-    return { week, thisWeek, today, days, worked, todayColumn: days.indexOf(today) };
-  }, [week, thisWeek, calendar, today]);
+    const weeks = Array.from({ length: span }, (_, index) => addWeeks(week, index));
+    const days = daysOfWeeks(weeks, calendar);
+    return { week, weeks, thisWeek, today, days, todayColumn: days.indexOf(today) };
+  }, [week, span, thisWeek, calendar, today]);
 }

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import * as moves from '../changes/drafts';
-import { on, Site, span } from '../moves/testing/site';
+import { jans, on, Site, span } from '../moves/testing/site';
 import { NO_FILTER } from '../plan/filters';
 import { searchBacklog } from './backlog';
-import { groupBacklog, type GroupedBacklog, promisableIn } from './backlogGroups';
+import { groupBacklog, type GroupedBacklog, promisableIn, weekToDismiss, weekToOpen } from './backlogGroups';
 import { electrician, planner, setup, WEEK } from './testing/plan';
 
 const [LAST, NEXT] = ['2026-W53', '2027-W02'];
@@ -26,8 +26,8 @@ describe('the groups', () => {
     site.wait('Undated');
     site.save([moves.remove(site.wait('Gone'))]);
     const rest = { undated: ['Undated'], deleted: ['Gone'] };
-    expect(titles(groupsOf(site))).toEqual({ planned: ['Stale', 'Friday'], later: ['Next'], ...rest });
-    expect(titles(groupsOf(site, NEXT))).toEqual({ planned: ['Stale', 'Friday', 'Next'], ...rest });
+    expect(titles(groupsOf(site))).toEqual({ planned: ['Friday'], earlier: ['Stale'], later: ['Next'], ...rest });
+    expect(titles(groupsOf(site, NEXT))).toEqual({ planned: ['Next'], earlier: ['Stale', 'Friday'], ...rest });
   });
 
   it('list misses of every earlier week, until they are re-planned or dismissed', () => {
@@ -43,7 +43,7 @@ describe('the groups', () => {
       site.save([moves.incomplete(activity, activity.committedWeek as string, reason)]);
     }
     site.save([moves.edit(site.get('Dismissed'), { dismissedMiss: LAST })]);
-    site.move([{ kind: 'place', activity: site.get('Replanned'), to: on(7) }]);
+    site.move([{ kind: 'place', activity: site.get('Replanned'), week: null, to: on(7) }]);
     expect(titles(groupsOf(site))).toEqual({ missed: ['Unmarked', 'Marked'], dismissed: ['Dismissed'] });
     expect(titles(groupsOf(site, NEXT)).missed).toEqual(['Unmarked', 'Marked', 'Today']);
     expect(site.cards(LAST).map(({ standing }) => standing)).toEqual(['incomplete', 'incomplete', 'incomplete']);
@@ -51,7 +51,10 @@ describe('the groups', () => {
 
   it('keep a miss that went to the backlog among the misses, for a later week', () => {
     const site = new Site();
-    site.move([{ kind: 'place', activity: site.promise('Pour', span(6)), to: null }], { leave: 'missed', reason });
+    site.move([{ kind: 'toBacklog', activity: site.promise('Pour', span(6)), week: WEEK }], {
+      leave: 'missed',
+      reason,
+    });
     const { missed } = groupsOf(site);
     expect(promisableIn(missed, WEEK, setup, planner)).toEqual([]);
     expect(promisableIn(missed, NEXT, setup, planner)).toEqual([site.get('Pour')]);
@@ -62,17 +65,26 @@ describe('the groups', () => {
     const site = new Site();
     const cards = [site.promise('Cut', span(7, 8)), site.promise('Whole', span(8))];
     site.move(
-      cards.map((activity) => ({ kind: 'push', activity })),
+      cards.map((activity) => ({ kind: 'push', activity, week: WEEK, day: site.today })),
       { reason },
     );
     expect(titles(groupsOf(site, NEXT))).toEqual({ planned: ['Cut', 'Whole'] });
   });
 
-  it('do not offer to restore a remainder whose days went back to its card', () => {
+  it('list the rest of a promised task as the same task, which opens at the week of those days', () => {
     const site = new Site();
-    site.promise('Pour', span(11, 13));
-    for (const date of [15, 11]) site.move([{ kind: 'place', activity: site.get('Pour'), to: on(date) }]);
-    expect(titles(groupsOf(site))).toEqual({});
+    site.wait('Pour', { ...span(7, 12), ownerId: 'Maria' });
+    site.move([{ kind: 'commit', activity: site.get('Pour'), week: null, into: WEEK }]);
+    const [row] = groupsOf(site).later;
+    expect(row).toMatchObject({ activity: site.get('Pour'), days: jans(11, 12), continues: true });
+    expect(weekToOpen(row, setup.project)).toBe(NEXT);
+  });
+
+  it('put earlier work aside when it is dismissed', () => {
+    const site = new Site();
+    const stale = site.wait('Stale', span(-10));
+    site.save([moves.edit(stale, { dismissedMiss: weekToDismiss(groupsOf(site).earlier[0], setup.project) })]);
+    expect(titles(groupsOf(site))).toEqual({ dismissed: ['Stale'] });
   });
 });
 
@@ -80,14 +92,22 @@ describe('the search', () => {
   const site = new Site();
   site.wait('slab', { title: 'Hormigón de losa', wbsId: 'code' });
   site.wait('feeders', { title: 'Pull feeders', companyId: 'Electrical', locationId: 'East' });
-  const found = (search: string, filter = NO_FILTER) =>
-    titles(searchBacklog(groupsOf(site), setup, filter, search)).undated ?? [];
+  site.promise('Set anchors', span(5), { description: 'Use the new template', reference: 'A1040' });
+  site.save([moves.complete(site.get('Set anchors'), WEEK)]);
+  const found = (search: string, filter = NO_FILTER, group = 'undated') =>
+    titles(searchBacklog(groupsOf(site), site.plan, filter, search))[group] ?? [];
 
   it('finds words in any order, case and accent, in the title, place, company and code', () => {
     expect(found('  LOSA   hormigon ')).toEqual(['Hormigón de losa']);
     expect(found('03-100 formwork')).toEqual(['Hormigón de losa']);
     expect(found('level electrical')).toEqual(['Pull feeders']);
     expect(found('losa east')).toEqual([]);
+  });
+
+  it('finds finished work by its note or reference, and work that the filter hides, apart from the backlog', () => {
+    for (const words of ['TEMPLATE', 'a1040']) expect(found(words, NO_FILTER, 'elsewhere')).toEqual(['Set anchors']);
+    expect(found('losa', { ...NO_FILTER, companyIds: ['Electrical'] }, 'elsewhere')).toEqual(['Hormigón de losa']);
+    expect(found('losa', NO_FILTER, 'elsewhere')).toEqual([]);
   });
 
   it('obeys the board’s filter', () => {

@@ -1,5 +1,7 @@
+import { compareText } from '../lists';
 import { type Filter, filterSize, matchesFilter } from '../plan/filters';
 import { codeOf, companyOf, locationPath } from '../plan/setup';
+import { missReasonOf } from '../ppc/promises';
 import { foldText } from '../text';
 import type { Activity, Setup } from '../types';
 import { BACKLOG_GROUPS, type BacklogEntry, type BacklogGroup, type GroupedBacklog } from './backlogGroups';
@@ -12,19 +14,40 @@ function searchText(activity: Activity, setup: Setup): string {
   if (known?.setup === setup) return known.text;
   const code = codeOf(setup, activity.wbsId);
   const company = companyOf(setup, activity.companyId);
-  const parts = [activity.title, locationPath(setup, activity.locationId), company?.name, code?.code, code?.title];
-  const text = foldText(parts.join(' '));
+  const { title, description, reference, promises } = activity;
+  const place = locationPath(setup, activity.locationId);
+  const notes = promises.map((promise) => missReasonOf(promise)?.note);
+  const text = foldText(
+    [title, place, company?.name, code?.code, code?.title, description, reference, ...notes].join(' '),
+  );
   searchTexts.set(activity, { setup, text });
   return text;
 }
 
-/** Every word of the search must occur in the title, location, company or code. */
-export function searchBacklog(groups: GroupedBacklog, setup: Setup, filter: Filter, search: string): GroupedBacklog {
+/**
+ * The rows that the filter and the search leave. Every word must occur in the title, location, company, code, notes or
+ * reference. Whatever else the search finds in the plan, promised, finished or hidden by the filter, is `elsewhere`.
+ */
+export function searchBacklog(
+  groups: GroupedBacklog,
+  plan: { setup: Setup; all(): Iterable<Activity> },
+  filter: Filter,
+  search: string,
+): GroupedBacklog {
+  const { setup } = plan;
   const words = foldText(search).split(' ').filter(Boolean);
   if (words.length === 0 && filterSize(filter) === 0) return groups;
-  const isShown = ({ activity }: BacklogEntry): boolean =>
-    matchesFilter(filter, setup, activity) && words.every((word) => searchText(activity, setup).includes(word));
-  return Object.fromEntries(BACKLOG_GROUPS.map((group) => [group, groups[group].filter(isShown)])) as GroupedBacklog;
+  const isFound = (activity: Activity): boolean => words.every((word) => searchText(activity, setup).includes(word));
+  const isShown = ({ activity }: BacklogEntry): boolean => matchesFilter(filter, setup, activity) && isFound(activity);
+  const shown = Object.fromEntries(BACKLOG_GROUPS.map((group) => [group, groups[group].filter(isShown)]));
+  if (words.length === 0) return shown as GroupedBacklog;
+
+  const listed = new Set(Object.values(shown).flatMap((entries) => entries.map(({ activity }) => activity)));
+  const elsewhere = [...plan.all()]
+    .filter((activity) => !listed.has(activity) && isFound(activity))
+    .sort((a, b) => compareText(b.days[0] ?? '', a.days[0] ?? '') || compareText(a.id, b.id))
+    .map((activity): BacklogEntry => ({ group: 'elsewhere', activity, days: activity.days }));
+  return { ...(shown as GroupedBacklog), elsewhere };
 }
 
 /** What waits to be promised, without what has been put aside. */

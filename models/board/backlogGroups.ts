@@ -6,8 +6,17 @@ import { firstDayOf, weekOf } from '../plan/weeks';
 import { type Commitment, commitmentOf, lastingStanding } from '../ppc/promises';
 import type { Activity, Member, Setup, Week, WeekRules } from '../types';
 
-/** `earlier` is unfinished work with no day from the shown week on. It moves only when asked. */
-export const BACKLOG_GROUPS = ['missed', 'planned', 'earlier', 'later', 'undated', 'dismissed', 'deleted'] as const;
+/** `earlier` is unfinished work with no day from the shown week on. It moves only when asked. `elsewhere` is for a search. */
+export const BACKLOG_GROUPS = [
+  'missed',
+  'planned',
+  'earlier',
+  'later',
+  'undated',
+  'elsewhere',
+  'dismissed',
+  'deleted',
+] as const;
 export type BacklogGroup = (typeof BACKLOG_GROUPS)[number];
 
 /** A task with a miss and unpromised days has a row for each. */
@@ -102,6 +111,12 @@ export function groupBacklog(plan: BacklogSource, week: Week, thisWeek: Week, ca
 /** The value of `dismissedMiss` that puts the row aside. */
 export const weekToDismiss = ({ days }: BacklogEntry, calendar: WeekRules): Week =>
   weekOf(days[days.length - 1], calendar);
+
+/** The week at which a row's activity opens, where that is not the one shown. */
+export function weekToOpen({ group, activity, days, continues }: BacklogEntry, calendar: WeekRules): Week | undefined {
+  if (group === 'elsewhere') return activity.committedWeek ?? undefined;
+  return continues ? weekOf(days[0], calendar) : undefined;
+}
 
 /** What a group's "Carry all" or "Commit all" takes to `week`. A miss of that same week has to wait for a later one. */
 export const promisableIn = (entries: readonly BacklogEntry[], week: Week, setup: Setup, me: Member): Activity[] =>

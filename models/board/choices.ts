@@ -11,6 +11,12 @@ export function readFilter(stored: unknown): Filter {
   return { companyIds: ids('companyIds'), locationIds: ids('locationIds'), wbsIds: ids('wbsIds') };
 }
 
+/** How many weeks the board can show. */
+export const SPANS = [1, 3, 6] as const;
+export type BoardSpan = (typeof SPANS)[number];
+
+export const readSpan = (stored: unknown): BoardSpan => SPANS.find((span) => span === stored) ?? 1;
+
 export const LENGTHS = [1, 2, 3, 4, 5, 6, 7];
 
 /** What quick add remembers from one entry to the next. */

@@ -1,23 +1,47 @@
-import { isWorkingDay, type WorkCalendar } from '../plan/workingDays';
+import { weekdayOf } from '../plan/weeks';
+import { isWorkingDay, type WorkCalendar, workingDaysOf } from '../plan/workingDays';
+import type { Commitment } from '../ppc/promises';
 import type { Day } from '../types';
-import type { Lane } from './lanes';
-import type { PackedCard } from './packRows';
+import type { Bar } from './bars';
 
-/** Work that only passes over a day off is not on site that day. */
-export const isOnSite = ({ first, last }: PackedCard, column: number, worked: boolean): boolean =>
-  worked ? first <= column && column <= last : first === column || last === column;
+/** What a lane holds on each of the days that are shown. */
+export interface Load {
+  crew: number[];
+  /** How many bars have a day there. */
+  work: number[];
+}
 
-/** The columns of the days off that hold no work. A week that has no other days keeps them all. */
-export function idleColumns(
-  days: readonly Day[],
-  lanes: readonly Pick<Lane, 'rows'>[],
-  calendar: WorkCalendar,
-): number[] {
-  const holdsWork = (column: number): boolean =>
-    lanes.some(({ rows }) => rows.some((row) => row.some((card) => isOnSite(card, column, false))));
-  const idle = days.flatMap((day, column) => (isWorkingDay(day, calendar) || holdsWork(column) ? [] : [column]));
+/** Work that was done in another week, or has left unfinished, brings nobody. */
+export const bringsCrew = ({ standing, movedOn }: Commitment): boolean =>
+  standing !== 'done' && (!movedOn || standing === 'complete');
+
+/** A gap in a task's days has no crew. Days that nobody has promised have the task's. */
+export function loadOf(bars: readonly Bar[], dayCount: number): Load {
+  const load: Load = { crew: Array(dayCount).fill(0), work: Array(dayCount).fill(0) };
+  for (const { parts } of bars) {
+    for (const { card, columns, crewSize } of parts) {
+      const crew = !card || bringsCrew(card) ? (crewSize ?? 0) : 0;
+      for (const column of columns) {
+        load.crew[column] += crew;
+        load.work[column] += 1;
+      }
+    }
+  }
+  return load;
+}
+
+/** The columns of the weekdays off that hold no work. Weeks that have no other days keep them all. */
+export function idleColumns(days: readonly Day[], work: readonly number[], calendar: WorkCalendar): number[] {
+  const idle = days.flatMap((day, column) => (isWorkingWeekday(day, calendar) || work[column] > 0 ? [] : [column]));
   return idle.length < days.length ? idle : [];
 }
+
+const isWorkingWeekday = (day: Day, calendar: WorkCalendar): boolean =>
+  workingDaysOf(calendar).includes(weekdayOf(day));
+
+/** A date on which the site does not work, although it does on that day of the week. It keeps its column. */
+export const isClosedDay = (day: Day, calendar: WorkCalendar): boolean =>
+  isWorkingWeekday(day, calendar) && !isWorkingDay(day, calendar);
 
 /** Where new work goes unless a day is named: the first working day that is not past, or else today. */
 export function firstOpenColumn(days: readonly Day[], today: Day, calendar: WorkCalendar): number {
@@ -25,16 +49,3 @@ export function firstOpenColumn(days: readonly Day[], today: Day, calendar: Work
   const column = days.findIndex((day, each) => each >= from && isWorkingDay(day, calendar));
   return column === -1 ? from : column;
 }
-
-/** Work that was withdrawn, was done in another week, or has left unfinished brings nobody. */
-function crewOf({ commitment: { activity, standing, movedOn } }: PackedCard): number {
-  const hasLeft = standing === 'done' || (movedOn && standing !== 'complete');
-  return hasLeft ? 0 : (activity.crewSize ?? 0);
-}
-
-/** How many people these cards bring on each day. */
-export const crewByDay = (cards: readonly PackedCard[], days: readonly Day[], calendar: WorkCalendar): number[] =>
-  days.map((day, column) => {
-    const worked = isWorkingDay(day, calendar);
-    return cards.reduce((sum, card) => (isOnSite(card, column, worked) ? sum + crewOf(card) : sum), 0);
-  });

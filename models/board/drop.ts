@@ -1,43 +1,66 @@
-import type { Move, MoveContext, Moved, Obstacle } from '../moves/moveTypes';
-import { previewMove } from '../moves/planMove';
+// What is picked up, where it is held, and what letting go means.
+import type { Move } from '../moves/moveTypes';
+import type { Days } from '../plan/days';
 import { canEditWorkOf } from '../plan/rights';
-import { daysOf } from '../plan/weeks';
-import type { Standing } from '../ppc/promises';
+import { addWorkingDays, type WorkCalendar } from '../plan/workingDays';
+import { type Commitment, isOpen } from '../ppc/promises';
 import type { Activity, Member, Setup, Week } from '../types';
-import type { Grouping, Lane } from './lanes';
-import { type BoardLayout, columnAt, type Edges, laneAt, type PlacedCard, type Point, shownColumns } from './layout';
-import type { ColumnSpan } from './packRows';
+import type { BacklogEntry } from './backlogGroups';
+import { type Bar, type ColumnSpan, daysOfWeeks, type Grouping, laneIdOf, type Part, pieceOf } from './bars';
+import type { Lane } from './lanes';
+import { type BoardLayout, columnAt, type Edges, laneAt, type Point, shownColumns } from './layout';
 
-/** A card in the hand. */
+/** Work in the hand, as it was when it was picked up. */
 export interface Held {
   activity: Activity;
+  days: Days;
+  /** The promise that is held. Left out for an outline and for a row of the backlog. */
+  card?: Commitment;
+  /** A row whose days are left over. */
+  isMiss?: boolean;
   /** One of its ends, or else which of its days in view is under the finger, from 0. */
   grip: 'start' | 'finish' | number;
-  /** Null for a card from the backlog. */
-  from: (ColumnSpan & { lane: Lane; standing: Standing }) | null;
+  /** Null for a row of the backlog. */
+  from: (ColumnSpan & { lane: Lane; barKey: string }) | null;
 }
 
-export const heldFromBacklog = (activity: Activity): Held => ({ activity, grip: 0, from: null });
+export function heldFromBacklog({ activity, days, group }: BacklogEntry): Held {
+  return { activity, days, isMiss: group === 'missed', grip: 0, from: null };
+}
 
-/** How much of a card's width, at each end, stretches it. */
-export const END_GRIP = { start: 12, finish: 20 } as const;
+/** How much of a bar's width, at each end, stretches it. A narrow bar keeps half of itself to be moved by. */
+export const END_GRIP = { start: 14, finish: 22 } as const;
 
-/** A card of the board, taken at `x` in the layout's coordinates. Only an open promise stretches. */
-export function heldAt(x: number, card: PlacedCard, lane: Lane, edges: Edges): Held {
-  const { first, last, left, width } = card;
-  const { activity, standing } = card.commitment;
-  const from = { lane, first, last, standing };
-  if (standing === 'open' && x < left + END_GRIP.start) return { activity, from, grip: 'start' };
-  if (standing === 'open' && x >= left + width - END_GRIP.finish) return { activity, from, grip: 'finish' };
+/** An open promise stretches, and so does an outline, but not where the edge of the board has cut it off. */
+export function stretchesAt(end: 'start' | 'finish', { activity, parts }: Bar, calendar: WorkCalendar): boolean {
+  const { card, days } = parts[end === 'start' ? 0 : parts.length - 1];
+  if (card) return card.standing === 'open';
+  if (end === 'finish') return activity.days[activity.days.length - 1] === days[days.length - 1];
+  const before = addWorkingDays(days[0], -1, calendar);
+  return !activity.days.includes(before) || activity.promises.some(({ plannedFinish }) => plannedFinish === before);
+}
+
+/** The part of the bar that is taken at `x`, in the layout's coordinates. Words beside a bar count as the bar. */
+export function heldAt(x: number, bar: Bar, lane: Lane, edges: Edges, calendar: WorkCalendar): Held {
+  const [left, right] = [edges[bar.first], edges[bar.last + 1]];
+  const column = Math.min(Math.max(columnAt(edges, x), bar.first), bar.last);
+  const part = bar.parts.filter(({ first }) => first <= column).at(-1) as Part;
+  const piece = pieceOf(bar, part);
+  const from = { lane, barKey: bar.key, first: piece[0].first, last: piece[piece.length - 1].last };
+  const held = { activity: bar.activity, days: piece.flatMap(({ days }) => days), card: part.card, from };
+  const isAt = (end: 'start' | 'finish', distance: number): boolean =>
+    distance >= 0 && distance < Math.min(END_GRIP[end], (right - left) / 4) && stretchesAt(end, bar, calendar);
+  if (isAt('start', x - left)) return { ...held, grip: 'start' };
+  if (isAt('finish', right - x)) return { ...held, grip: 'finish' };
   const shown = shownColumns(edges);
-  return { activity, from, grip: shown.indexOf(columnAt(edges, x)) - shown.indexOf(first) };
+  return { ...held, grip: shown.indexOf(column) - shown.indexOf(from.first) };
 }
 
 export const isStretching = ({ grip }: Held): boolean => typeof grip === 'string';
 
 export interface DayTarget {
   lane: Lane;
-  /** Where the card would start, or where the end that is held would come to lie. */
+  /** Where the work would start, or where the end that is held would come to lie. */
   column: number;
 }
 export type DropTarget = DayTarget | 'backlog';
@@ -59,51 +82,54 @@ export const isSameTarget = (a: DropTarget | null, b: DropTarget | null): boolea
 export interface DropContext {
   setup: Setup;
   me: Member;
-  week: Week;
+  weeks: readonly Week[];
+  thisWeek: Week;
   grouping: Grouping;
 }
 
-/** `counted`: the promise stays with the company that it counts for, so the card would spring back to its lane. */
-export type LaneObstacle = 'otherCompany' | 'deletedLane' | 'counted';
-export type DropObstacle = LaneObstacle | Obstacle;
+/**
+ * `counted`: the promise keeps the lane in which it counts, so the card would spring back.
+ * `partlyPromised`: a new lane for the outline would be one for the task's open promise too.
+ */
+export type LaneObstacle = 'otherCompany' | 'deletedLane' | 'counted' | 'partlyPromised';
 
-function obstacleTo({ from }: Held, lane: Lane, { setup, me, grouping }: DropContext): LaneObstacle | null {
+function obstacleIn(lane: Lane, move: Move, { activity, card }: Held, context: DropContext): LaneObstacle | null {
+  const { setup, me, thisWeek, grouping } = context;
   if (lane.deleted) return 'deletedLane';
-  if (grouping === 'location') return null;
-  if (!canEditWorkOf(setup, me, lane.id)) return 'otherCompany';
-  return from && from.standing !== 'open' ? 'counted' : null;
+  if (grouping === 'company' && !canEditWorkOf(setup, me, lane.id)) return 'otherCompany';
+  if (card && card.standing !== 'open') return 'counted';
+  const isPromised = activity.promises.some((promise) => isOpen(promise, thisWeek));
+  return move.kind === 'schedule' && isPromised ? 'partlyPromised' : null;
 }
 
-/** What letting go there means. Null when the card stays. The move names the activity as it was picked up. */
+/** An outline stays one. A row is promised in the week view, and so is a miss anywhere, since carrying it promises it. */
+function moveTo(column: number, held: Held, { weeks, setup }: DropContext): Move {
+  const { activity, days, card, isMiss, from, grip } = held;
+  const day = daysOfWeeks(weeks, setup.project)[column];
+  const work = { activity, week: card?.promise.week ?? null };
+  if (isStretching(held)) {
+    const [plannedStart, plannedFinish] = grip === 'start' ? [day, days[days.length - 1]] : [days[0], day];
+    const span = { plannedStart, plannedFinish };
+    return card ? { ...work, kind: 'stretch', span } : { ...work, kind: 'stretchOutline', days, span };
+  }
+  const promises = card || isMiss || (!from && weeks.length === 1);
+  const to = { start: day };
+  return promises ? { ...work, kind: 'place', to } : { ...work, kind: 'schedule', to, from: days[0] };
+}
+
+/** Null when the work stays. The move names the task as it was picked up, so it cannot undo a move made meanwhile. */
 export function dropOn(target: DropTarget | null, held: Held, context: DropContext): Move | LaneObstacle | null {
-  const { activity, from, grip } = held;
-  const { week, grouping, setup } = context;
-  const card = { activity, week: from && week };
+  const { activity, card, from, grip } = held;
   if (target === null) return null;
-  if (target === 'backlog') return from && { ...card, kind: 'toBacklog' };
+  if (target === 'backlog') return card ? { kind: 'toBacklog', activity, week: card.promise.week } : null;
 
   const { lane, column } = target;
-  const days = daysOf(week, setup.project);
-  const placed = { ...card, kind: 'place', to: { start: days[column] } } as const;
-  if (lane.id === from?.lane.id) {
-    if (column === (grip === 'finish' ? from.last : from.first)) return null;
-    if (!isStretching(held)) return placed;
-    const [first, last] = grip === 'start' ? [column, from.last] : [from.first, column];
-    return { ...card, kind: 'stretch', span: { plannedStart: days[first], plannedFinish: days[last] } };
+  const move = moveTo(column, held, context);
+  if (lane.id === (from?.lane.id ?? laneIdOf(activity, context.grouping))) {
+    return column === (grip === 'finish' ? from?.last : from?.first) ? null : move;
   }
-  const edits = grouping === 'company' ? { companyId: lane.id } : { locationId: lane.id };
-  return obstacleTo(held, lane, context) ?? { ...placed, edits };
-}
-
-/** What a drop on a day would do, or why it would be refused. Null when it would change nothing. */
-export function landingOn(
-  target: DayTarget,
-  held: Held,
-  context: DropContext,
-  moment: MoveContext,
-): Moved | DropObstacle | null {
-  const drop = dropOn(target, held, context);
-  return drop === null || typeof drop === 'string' ? drop : previewMove(drop, moment);
+  const edits = context.grouping === 'company' ? { companyId: lane.id } : { locationId: lane.id };
+  return obstacleIn(lane, move, held, context) ?? { ...move, edits };
 }
 
 const EDGE_ZONE = 48;

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
+import { spanOf } from '../plan/days';
 import { NO_FILTER } from '../plan/filters';
 import { daysOf } from '../plan/weeks';
-import { commitmentsIn } from '../ppc/promises';
 import { type Lane, laneBuilder, withLaneFor } from './lanes';
-import { electrician, lanesOf, promised, QUERY, setup, waiting, WEEK } from './testing/plan';
+import { electrician, lanesOf, ON_MONDAY, promised, QUERY, setup, waiting, WEEK } from './testing/plan';
 
 const names = ({ lanes }: { lanes: Lane[] }) => lanes.map(({ name }) => name);
-const titles = (lane: Lane) => lane.rows.map((row) => row.map(({ commitment }) => commitment.activity.title));
+const titles = (lane: Lane) => lane.bars.map(({ activity }) => activity.title);
 
 describe('lanes', () => {
   it('gives every live company a lane, a last-planner’s own first', () => {
@@ -43,7 +43,7 @@ describe('lanes', () => {
       ],
       { filter: { ...NO_FILTER, companyIds: ['Concrete'], locationIds: ['Level 1'] } },
     );
-    expect(week.lanes.map(titles)).toEqual([[['Both']]]);
+    expect(week.lanes.map(titles)).toEqual([['Both']]);
     expect(week.tally).toMatchObject({ committed: 1, completed: 1, open: 0 });
   });
 
@@ -71,6 +71,11 @@ describe('lanes', () => {
     expect(lanes.map(({ name }) => name)).toEqual(['Concrete', 'Electrical']);
   });
 
+  it('shows every location under a filter by company, since its work can go to any', () => {
+    const filter = { ...NO_FILTER, companyIds: ['Concrete'] };
+    expect(names(lanesOf([promised('Pour', 0)], { filter, grouping: 'location' }))).toEqual(['Level 1 › East', 'Roof']);
+  });
+
   it('leaves a card in its row when it is marked', () => {
     const [a, b] = [promised('A', 0, 1), promised('B', 0, 1)];
     const marked = promised('A', 0, 1, { updatedAt: 9 }, { outcome: 'complete' });
@@ -80,18 +85,18 @@ describe('lanes', () => {
   it('keeps a lane that an edit leaves alone, and counts it again when its week ends', () => {
     const build = laneBuilder(QUERY);
     const wire = promised('Wire', 0, 0, { companyId: 'Electrical' });
-    const before = build(commitmentsIn([wire], WEEK, WEEK));
-    const after = build(commitmentsIn([wire, promised('Pour', 0)], WEEK, WEEK));
+    const before = build([wire], ON_MONDAY);
+    const after = build([wire, promised('Pour', 0)], ON_MONDAY);
     expect(after.lanes[1]).toBe(before.lanes[1]);
-    expect(build(commitmentsIn([wire], WEEK, '2027-W02')).lanes[1].tally).toMatchObject({ open: 0, unmarked: 1 });
+    expect(lanesOf([wire], { thisWeek: '2027-W02' }).lanes[1].tally).toMatchObject({ open: 0, unmarked: 1 });
   });
 
   it('gives a week of ten days ten columns', () => {
     const project = { ...setup.project, weekStartDay: 4, startChanges: [{ through: '2026-W53', day: 1, seq: 1 }] };
     const days = daysOf(WEEK, project);
-    const late = promised('Late', 0, 0, { crewSize: 3 }, { plannedStart: days.at(-2), plannedFinish: days.at(-1) });
+    const late = promised('Late', 0, 0, { crewSize: 3 }, { days: days.slice(-2), ...spanOf(days.slice(-2)) });
     const { lanes, crew } = lanesOf([late], { setup: { ...setup, project } });
-    expect(lanes[0].rows[0][0]).toMatchObject({ first: 8, last: 9 });
+    expect(lanes[0].bars[0]).toMatchObject({ first: 8, last: 9 });
     expect(crew).toEqual([0, 0, 0, 0, 0, 0, 0, 0, 3, 3]);
   });
 });

@@ -1,15 +1,12 @@
-import { filterSize, matchesFilter, matchesLocation, type Filter } from '../plan/filters';
-import { groupBy, sameItems } from '../lists';
-import { tally, type Tally } from '../ppc/ppc';
-import type { Commitment } from '../ppc/promises';
+import { compareText, groupBy, sameItems } from '../lists';
+import { filterSize, matchesLocation } from '../plan/filters';
 import { locationPath, locationTree } from '../plan/setup';
-import { daysOf } from '../plan/weeks';
-import type { Activity, Member, Setup, Week } from '../types';
-import { crewByDay } from './columns';
+import { tally, type Tally } from '../ppc/ppc';
+import type { Activity, Member } from '../types';
+import { type Bar, type BarScope, barsOf, daysOfWeeks, laneIdOf } from './bars';
+import { type Load, loadOf } from './columns';
+import { isSameMark, type MarkContext, markOf } from './mark';
 import { inLaneOrder } from './order';
-import { type BoardCard, packRows, type PackedCard } from './packRows';
-
-export type Grouping = 'company' | 'location';
 
 interface LaneSubject {
   /** A company's or a location's id. */
@@ -21,24 +18,16 @@ interface LaneSubject {
 }
 
 /** One company's or one location's band across the board. */
-export interface Lane extends LaneSubject {
-  rows: PackedCard[][];
+export interface Lane extends LaneSubject, Load {
+  /** By their first day. */
+  bars: Bar[];
+  /** Of the first week that is shown. */
   tally: Tally;
-  /** For each day of the week. */
-  crew: number[];
 }
 
-export interface LaneQuery {
-  setup: Setup;
+export interface LaneQuery extends BarScope {
   me: Pick<Member, 'role' | 'companyId'>;
-  week: Week;
-  grouping: Grouping;
-  filter: Filter;
 }
-
-/** A card lies in the lane of the company that its promise counts for, so that a lane's PPC is that of its cards. */
-export const laneIdOf = ({ promise }: Commitment, grouping: Grouping): string =>
-  grouping === 'company' ? promise.companyId : promise.locationId;
 
 type HasCards = (laneId: string) => boolean;
 
@@ -56,8 +45,11 @@ function companyLanes({ setup, me, filter }: LaneQuery, hasCards: HasCards): Lan
 function locationLanes({ setup, filter }: LaneQuery, hasCards: HasCards): LaneSubject[] {
   const tree = locationTree(setup);
   const parents = new Set(tree.map((location) => location.parentId));
+  // A company's work can go to any location, so a filter by company hides none of them.
   const chosen = (id: string): boolean =>
-    filterSize(filter) === 0 || (filter.locationIds.length > 0 && matchesLocation(filter, setup, id));
+    filter.locationIds.length > 0
+      ? matchesLocation(filter, setup, id)
+      : filter.companyIds.length > 0 || filter.wbsIds.length === 0;
   return [...tree, ...setup.locations.filter((location) => location.deleted)]
     .filter(({ id, deleted }) => hasCards(id) || (!deleted && !parents.has(id) && chosen(id)))
     .map(({ id, deleted }) => ({ id, name: locationPath(setup, id), colour: null, deleted }));
@@ -68,45 +60,60 @@ const subjectsOf = (query: LaneQuery, hasCards: HasCards): LaneSubject[] =>
 
 /** Work in the hand needs a lane to be dropped on, although a filter hides empty ones. It comes last, so nothing moves. */
 export function withLaneFor(activity: Activity, lanes: readonly Lane[], query: LaneQuery): readonly Lane[] {
-  const id = query.grouping === 'company' ? activity.companyId : activity.locationId;
+  const id = laneIdOf(activity, query.grouping);
   if (lanes.some((lane) => lane.id === id)) return lanes;
   const own = subjectsOf(query, (each) => each === id).filter((subject) => subject.id === id);
-  return [...lanes, ...own.map((subject) => ({ ...subject, rows: [], tally: tally([]), crew: [] }))];
+  return [...lanes, ...own.map((subject) => ({ ...subject, bars: [], tally: tally([]), crew: [], work: [] }))];
 }
 
-export interface WeekLanes {
+export interface BoardLanes extends Load {
   lanes: Lane[];
   tally: Tally;
-  crew: number[];
 }
 
-const isUnchanged = (a: BoardCard, b: BoardCard): boolean =>
-  a.activity === b.activity && a.standing === b.standing && a.continues === b.continues;
+/** Leaves out the status, so that marking a card never moves it, and ends on the key, so that all devices agree. */
+const boardOrder = (a: Bar, b: Bar): number =>
+  a.first - b.first || b.last - a.last || compareText(a.activity.title, b.activity.title) || compareText(a.key, b.key);
 
 /**
- * Gives the lanes of one week from all of that week's commitments. A lane keeps its identity while its own are
- * unchanged, so an edit packs, lays out and draws one lane.
+ * Gives the lanes from all tasks that may have a bar. A bar and a lane keep their identity while they are unchanged,
+ * so an edit lays out one lane and draws one card.
  */
-export function laneBuilder(query: LaneQuery): (commitments: readonly BoardCard[]) => WeekLanes {
-  const { setup, week, grouping, filter } = query;
-  const days = daysOf(week, setup.project);
-  const known = new Map<string, { own: BoardCard[]; lane: Lane }>();
+export function laneBuilder(query: LaneQuery): (tasks: Iterable<Activity>, context: MarkContext) => BoardLanes {
+  const days = daysOfWeeks(query.weeks, query.setup.project);
+  const knownBars = new WeakMap<Activity, Bar[]>();
+  const knownLanes = new Map<string, { own: Bar[]; lane: Lane }>();
+  let latest: BoardLanes | undefined;
 
-  function laneOf(subject: LaneSubject, own: BoardCard[]): Lane {
-    const before = known.get(subject.id);
-    if (before && sameItems(before.own, own, isUnchanged)) return before.lane;
-    const rows = packRows(own, week, setup.project);
-    const lane = { ...subject, rows, tally: tally(own), crew: crewByDay(rows.flat(), days, setup.project) };
-    known.set(subject.id, { own, lane });
+  const tallyOf = (bars: readonly Bar[]): Tally =>
+    tally(bars.flatMap(({ cards: [card] }) => (card?.promise.week === query.weeks[0] ? card : [])));
+
+  function addBars(activity: Activity, context: MarkContext, all: Bar[]): void {
+    let bars = knownBars.get(activity);
+    if (!bars) knownBars.set(activity, (bars = barsOf(activity, query)));
+    for (const [index, bar] of bars.entries()) {
+      const mark = markOf(bar, context);
+      if (!isSameMark(mark, bar.mark)) bars[index] = { ...bar, mark };
+      all.push(bars[index]);
+    }
+  }
+
+  function laneOf(subject: LaneSubject, own: Bar[]): Lane {
+    const before = knownLanes.get(subject.id);
+    if (before && sameItems(before.own, own)) return before.lane;
+    const lane = { ...subject, ...loadOf(own, days.length), bars: [...own].sort(boardOrder), tally: tallyOf(own) };
+    knownLanes.set(subject.id, { own, lane });
     return lane;
   }
 
-  return (commitments) => {
-    const shown = commitments.filter(({ activity, promise }) => matchesFilter(filter, setup, activity, promise));
-    const byLane = groupBy(shown, (commitment) => laneIdOf(commitment, grouping));
-    const subjects = subjectsOf(query, (id) => byLane.has(id));
-    const lanes = subjects.map((subject) => laneOf(subject, byLane.get(subject.id) ?? []));
-    const crew = days.map((_, column) => lanes.reduce((sum, lane) => sum + lane.crew[column], 0));
-    return { lanes, tally: tally(shown), crew };
+  return (tasks, context) => {
+    const bars: Bar[] = [];
+    for (const activity of tasks) addBars(activity, context, bars);
+    const byLane = groupBy(bars, ({ laneId }) => laneId);
+    const lanes = subjectsOf(query, (id) => byLane.has(id)).map((each) => laneOf(each, byLane.get(each.id) ?? []));
+    if (latest && sameItems(latest.lanes, lanes)) return latest;
+    const sum = (of: keyof Load): number[] =>
+      days.map((_, column) => lanes.reduce((total, lane) => total + lane[of][column], 0));
+    return (latest = { lanes, tally: tallyOf(bars), crew: sum('crew'), work: sum('work') });
   };
 }

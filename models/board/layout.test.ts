@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { commitmentsIn } from '../ppc/promises';
 import { laneBuilder } from './lanes';
 import { type Box, cardAt, freeCellsOf, laneAt, layOutWith, spanBox } from './layout';
-import { layoutOf, promised, QUERY, SPACING, WEEK } from './testing/plan';
+import { lanesOf, layoutOf, ON_MONDAY, promised, QUERY, SPACING } from './testing/plan';
 
 const weeks = fc
   .array(fc.tuple(fc.nat(6), fc.nat(6), fc.nat(30), fc.constantFrom('Concrete', 'Electrical')), { maxLength: 40 })
@@ -19,9 +18,10 @@ const collide = (a: Box, b: Box) =>
   a.left < b.left + b.width && b.left < a.left + a.width && a.top < b.top + b.height && b.top < a.top + a.height;
 
 describe('the layout of any week', () => {
-  it('keeps cards and empty days apart, and inside their lane', () =>
+  it.each([0, 130])('keeps cards with %i px of words beside them and empty days apart, and on the board', (beside) =>
     forAnyWeek((activities) => {
-      const { lanes, edges } = layoutOf(activities);
+      const fitOf = ({ first, last }) => ({ height: 60, beside: first === last ? beside : 0 });
+      const { lanes, edges } = layOutWith({ ...SPACING, fitOf })(lanesOf(activities).lanes);
       for (const lane of lanes) {
         const { cards, height } = lane;
         const cells = freeCellsOf(lane, 0, edges).map((cell) => ({
@@ -30,15 +30,18 @@ describe('the layout of any week', () => {
         }));
         const boxes: Box[] = [...cards, ...cells];
         expect(boxes.filter((a) => boxes.some((b) => a !== b && collide(a, b)))).toEqual([]);
-        expect(boxes.filter((box) => box.top + box.height > height)).toEqual([]);
+        expect(boxes.filter((box) => box.top + box.height > height || box.left + box.width > edges[7])).toEqual([]);
       }
-    }));
+    }),
+  );
 
   it('uses no more rows than its busiest day has cards', () =>
     forAnyWeek((activities) => {
-      for (const { lane, cards } of layoutOf(activities).lanes) {
-        const perDay = [0, 1, 2, 3, 4, 5, 6].map((day) => cards.filter((c) => c.first <= day && day <= c.last).length);
-        expect(lane.rows).toHaveLength(Math.max(...perDay));
+      for (const { cards } of layoutOf(activities).lanes) {
+        const perDay = [0, 1, 2, 3, 4, 5, 6].map(
+          (day) => cards.filter(({ bar }) => bar.first <= day && day <= bar.last).length,
+        );
+        expect(new Set(cards.map(({ top }) => top)).size).toBe(Math.max(...perDay));
       }
     }));
 
@@ -54,7 +57,7 @@ describe('the layout of any week', () => {
         index === 0 ? { ...each, promises: [{ ...each.promises[0], outcome: 'complete' as const }] } : each,
       );
       for (const version of [activities, marked, marked.slice(2), activities]) {
-        expect(layOut(build(commitmentsIn(version, WEEK, WEEK)).lanes)).toEqual(layoutOf(version));
+        expect(layOut(build(version, ON_MONDAY).lanes)).toEqual(layoutOf(version));
       }
     }));
 

@@ -1,5 +1,5 @@
+import type { Bar, ColumnSpan } from './bars';
 import type { Lane } from './lanes';
-import type { ColumnSpan, PackedCard } from './packRows';
 
 export interface Point {
   x: number;
@@ -40,10 +40,14 @@ export interface Spacing {
   laneHead: number;
   /** `cardsEnd` is the least that it may answer. */
   laneHeight(lane: Lane, cardsEnd: number): number;
-  cardHeight(card: PackedCard, width: number): number;
+  /** For a bar of that width. `beside` is the room that its words need outside it, if they do not fit inside. */
+  fitOf(bar: Bar, width: number): { height: number; beside: number };
 }
 
-export type PlacedCard = PackedCard & Box;
+/** The box holds the bar and any words beside it. */
+export interface PlacedCard extends Box {
+  bar: Bar;
+}
 
 /** A stretch of one day that no card covers. */
 export interface FreeCell extends Band {
@@ -70,7 +74,7 @@ export function freeCellsOf({ cards, height }: PlacedLane, from: number, edges: 
   const cells: FreeCell[] = [];
   for (const column of shownColumns(edges)) {
     let top = from;
-    const covering = cards.filter(({ first, last }) => first <= column && column <= last);
+    const covering = cards.filter(({ left, width }) => left < edges[column + 1] && left + width > edges[column]);
     for (const card of [...covering, { top: height, height: 0 }]) {
       if (card.top - top >= MIN_CELL_HEIGHT) cells.push({ column, top, height: card.top - top });
       top = card.top + card.height;
@@ -79,21 +83,36 @@ export function freeCellsOf({ cards, height }: PlacedLane, from: number, edges: 
   return cells;
 }
 
+/** Words stand after their bar, or before it at the end of the board. */
+function boxOf(bar: Bar, { edges, gap, fitOf }: Spacing): PlacedCard {
+  const { left, width } = spanBox(edges, bar, gap / 2);
+  const { height, beside } = fitOf(bar, width);
+  const isBefore = left + width + beside > edges[edges.length - 1];
+  return { bar, left: isBefore ? left - beside : left, width: width + beside, top: 0, height };
+}
+
+/** Puts each card in the highest row that has room. Taken from the left, this needs the fewest rows possible. */
+function packRows(cards: PlacedCard[]): PlacedCard[][] {
+  const rows: PlacedCard[][] = [];
+  const endOf = (row: PlacedCard[]): number => row[row.length - 1].left + row[row.length - 1].width;
+  for (const card of cards.sort((a, b) => a.left - b.left)) {
+    const row = rows.find((each) => endOf(each) <= card.left);
+    if (row) row.push(card);
+    else rows.push([card]);
+  }
+  return rows;
+}
+
 function placeLane(lane: Lane, laneTop: number, spacing: Spacing): PlacedLane {
-  const { edges, gap, laneHead } = spacing;
-  const cards: PlacedCard[] = [];
+  const { gap, laneHead } = spacing;
+  const rows = packRows(lane.bars.map((bar) => boxOf(bar, spacing)));
   let top = laneHead + gap;
-  for (const row of lane.rows) {
-    const boxed = row.map((card): PlacedCard => {
-      const { left, width } = spanBox(edges, card, gap / 2);
-      return { commitment: card.commitment, first: card.first, last: card.last, left, width, top, height: 0 };
-    });
-    const height = Math.max(...boxed.map((card) => spacing.cardHeight(card, card.width)));
-    for (const card of boxed) card.height = height;
-    cards.push(...boxed);
+  for (const row of rows) {
+    const height = Math.max(...row.map((card) => card.height));
+    for (const card of row) Object.assign(card, { top, height });
     top += height + gap;
   }
-  return { lane, top: laneTop, height: spacing.laneHeight(lane, top), cards };
+  return { lane, top: laneTop, height: spacing.laneHeight(lane, top), cards: rows.flat() };
 }
 
 /** Lanes that would begin below `until` are left out, and the height is then a guess. */

@@ -36,19 +36,29 @@ describe('quick add', () => {
     expect(carriedOver(before, 'Concrete', { column: 3, companyId: 'Electrical' })).not.toHaveProperty('crew');
   });
 
-  it('promises what fits the week and sends the rest to the backlog, where new work has no owner', () => {
-    const sets = (asked) => addEntry('id', 'Pour', entryOf(asked), WEEK, setup).drafts.map(({ set }) => set);
-    expect(sets({ column: 4, crew: ' 6 ' })).toMatchObject([
-      { ownerId: 'Maria', committedWeek: WEEK, plannedStart: DAYS[4], plannedFinish: DAYS[4], crewSize: 6 },
-      { plannedStart: '2027-01-11', plannedFinish: '2027-01-12', crewSize: 6 },
-    ]);
-    const [waits] = sets({ column: null });
+  const added = (asked, weeks = [WEEK]) => addEntry('id', 'Pour', entryOf(asked), weeks, setup);
+  const fromFriday = [DAYS[4], '2027-01-11', '2027-01-12'];
+
+  it('makes one task, of which it promises what fits the week', () => {
+    expect(added({ column: 4, crew: ' 6 ' })).toMatchObject({
+      draft: { set: { ownerId: 'Maria', committedWeek: WEEK, days: fromFriday, crewSize: 6 } },
+      rest: fromFriday.slice(1),
+    });
+  });
+
+  it('only gives days to work that is added in the lookahead', () => {
+    const { set } = added({ column: 4 }, [WEEK, '2027-W02', '2027-W03']).draft;
+    expect([set.days, set.committedWeek]).toEqual([fromFriday, undefined]);
+  });
+
+  it('gives work in the backlog no owner', () => {
+    const waits = added({ column: null }).draft.set;
     expect(waits).toMatchObject({ title: 'Pour', companyId: 'Concrete', locationId: 'Roof' });
     expect([waits.ownerId ?? null, waits.committedWeek ?? null]).toEqual([null, null]);
   });
 
   it('hands all that it holds to the full form', () => {
-    expect(fullFormValues('Pour', entryOf({ column: 4, wbsId: 'code', crew: '6' }), DAYS, setup.project)).toEqual({
+    expect(fullFormValues('Pour', entryOf({ column: 4, wbsId: 'code', crew: '6' }), [WEEK], setup.project)).toEqual({
       ...{ title: 'Pour', companyId: 'Concrete', locationId: 'Roof', wbsId: 'code', crewSize: 6, ownerId: 'Maria' },
       ...{ status: 'committed', plannedStart: DAYS[4], plannedFinish: '2027-01-12' },
     });

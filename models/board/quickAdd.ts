@@ -6,9 +6,9 @@ import { matchesLocation, type Filter } from '../plan/filters';
 import { defaultOwnerId, ownersFor } from '../plan/owners';
 import { editableCompanies } from '../plan/rights';
 import { codeOf, locationTree } from '../plan/setup';
-import { daysOf } from '../plan/weeks';
 import type { WorkCalendar } from '../plan/workingDays';
 import type { Activity, ActivitySet, Day, Member, Setup, Week } from '../types';
+import { daysOfWeeks } from './bars';
 import type { LastEntry } from './choices';
 import { inLaneOrder } from './order';
 
@@ -21,7 +21,7 @@ export interface Entry {
   ownerId: string | null;
   /** As typed. */
   crew: string;
-  /** The day of the shown week, from 0. Null is the backlog. */
+  /** Which of the shown days, from 0. Null is the backlog. */
   column: number | null;
   /** Working days. */
   days: number;
@@ -80,11 +80,23 @@ export const detailsOf = ({ companyId, locationId, wbsId, crew }: Entry): Detail
   crewSize: readWholeNumber(crew),
 });
 
-/** All that quick add holds, as the full form takes it. `days` are those of the shown week. */
-export function fullFormValues(title: string, entry: Entry, days: readonly Day[], calendar: WorkCalendar): ActivitySet {
+/** In the week view, work on a day is promised. In a longer span it is only given its days. */
+const isPromising = (weeks: readonly Week[]): boolean => weeks.length === 1;
+
+const daysOfEntry = ({ column, days }: Entry, weeks: readonly Week[], calendar: WorkCalendar): Day[] =>
+  column === null ? [] : runFrom(daysOfWeeks(weeks, calendar)[column], days, calendar);
+
+/** All that quick add holds, as the full form takes it. */
+export function fullFormValues(
+  title: string,
+  entry: Entry,
+  weeks: readonly Week[],
+  calendar: WorkCalendar,
+): ActivitySet {
   const values = { title, ...detailsOf(entry), ownerId: entry.ownerId };
-  if (entry.column === null) return values;
-  return { ...values, status: 'committed', ...spanOf(runFrom(days[entry.column], entry.days, calendar)) };
+  const days = daysOfEntry(entry, weeks, calendar);
+  if (days.length === 0) return values;
+  return { ...values, ...spanOf(days), ...(isPromising(weeks) && { status: 'committed' }) };
 }
 
 export interface Added {
@@ -93,11 +105,12 @@ export interface Added {
   rest: Days;
 }
 
-/** On a day the work is promised. */
-export function addEntry(id: string, title: string, entry: Entry, week: Week, { project }: Setup): Added {
-  const { column, ownerId } = entry;
+export function addEntry(id: string, title: string, entry: Entry, weeks: readonly Week[], { project }: Setup): Added {
+  const { ownerId } = entry;
+  const [week] = weeks;
   const details = { title, ...detailsOf(entry) };
-  if (column === null || !ownerId) return { draft: create(id, { ...details, ownerId }), rest: [] };
-  const days = runFrom(daysOf(week, project)[column], entry.days, project);
+  const days = daysOfEntry(entry, weeks, project);
+  if (days.length === 0) return { draft: create(id, { ...details, ownerId }), rest: [] };
+  if (!isPromising(weeks)) return { draft: create(id, { ...details, ownerId, days }), rest: [] };
   return { draft: create(id, details, { week, days, ownerId }), rest: daysAfter(days, week, project) };
 }

@@ -102,17 +102,29 @@ export function continueAt(to: Destination | null, task: Task): MoveSet {
   return to ? { days, committedWeek: weekOf(start, calendar) } : { days };
 }
 
-function schedule(to: Destination, task: Task): MoveSet | Obstacle {
-  const { activity, calendar, thisWeek, today } = task;
-  const isUnpromised = (day: Day): boolean => {
-    const promise = promiseFor(activity, weekOf(day, calendar));
-    return !promise || !isOpen(promise, thisWeek);
-  };
-  const moving = daysToMove(task).filter(isUnpromised);
-  if (to.start < today && to.start !== moving[0]) return 'past';
-  if (isClosed(task, weekOf(to.start, calendar))) return 'hasResult';
-  if (!isUnpromised(to.start)) return 'promised';
-  return { days: laidAt(moving, to, task, isUnpromised), keepsPromises: true };
+function isUnpromised(day: Day, { activity, calendar, thisWeek }: Task): boolean {
+  const promise = promiseFor(activity, weekOf(day, calendar));
+  return !promise || !isOpen(promise, thisWeek);
+}
+
+function obstacleToOutline(day: Day, task: Task): Obstacle | undefined {
+  if (isClosed(task, weekOf(day, task.calendar))) return 'hasResult';
+  return isUnpromised(day, task) ? undefined : 'promised';
+}
+
+function schedule(to: Destination, from: Day | undefined, task: Task): MoveSet | Obstacle {
+  const moving = daysToMove(task).filter((day) => isUnpromised(day, task) && day >= (from ?? day));
+  if (to.start < task.today && to.start !== moving[0]) return 'past';
+  const isFree: IsFree = (day) => isUnpromised(day, task);
+  return obstacleToOutline(to.start, task) ?? { days: laidAt(moving, to, task, isFree), keepsPromises: true };
+}
+
+function stretchOutline(outline: Days, span: Span, task: Task): MoveSet | Obstacle {
+  const laid = withSpan(outline, span, task.calendar);
+  const added = without(laid, outline);
+  if (added[0] < task.today) return 'past';
+  const days = inOrder([...without(task.activity.days, outline), ...laid]);
+  return added.map((day) => obstacleToOutline(day, task)).find(Boolean) ?? { days, keepsPromises: true };
 }
 
 function withNewSpan(moving: Days, span: Span | null, task: Task): MoveSet | Obstacle {
@@ -147,7 +159,9 @@ export function setFor(move: Exclude<Move, { kind: 'copy' }>, task: Task): MoveS
     case 'place':
       return place(move.to, task);
     case 'schedule':
-      return schedule(move.to, task);
+      return schedule(move.to, move.from, task);
+    case 'stretchOutline':
+      return stretchOutline(move.days, move.span, task);
     case 'stretch': {
       const card = openCardOf(task);
       return card ? withNewSpan(card, move.span, task) : 'hasResult';

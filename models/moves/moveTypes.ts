@@ -20,8 +20,10 @@ export type Move = {
   | { kind: 'commit'; into: Week }
   /** A drag, or a miss that is carried. It promises the week of the drop. */
   | { kind: 'place'; to: Destination }
-  /** Other days for what nobody has promised. It promises nothing. */
-  | { kind: 'schedule'; to: Destination }
+  /** Other days for what nobody has promised, or for as much of that as lies on `from` or later. It promises nothing. */
+  | { kind: 'schedule'; to: Destination; from?: Day }
+  /** A new first and last day for these days, which nobody has promised. */
+  | { kind: 'stretchOutline'; days: Days; span: Span }
   | { kind: 'toBacklog' }
   /** A new first and last day for the card alone. */
   | { kind: 'stretch'; span: Span }

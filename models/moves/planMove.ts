@@ -126,18 +126,21 @@ function reasonNeedOf(
   return promise?.slipped && promise.plannedFinish > atStake!.plannedFinish ? 'slip' : undefined;
 }
 
-/** "Missed" must not overwrite the "complete" that somebody tapped while a question was open. */
-function isOvertaken(seen: Activity, activity: Activity, week: Week | null): boolean {
+const promisedWeeks = ({ promises }: Activity): Week[] => promises.flatMap(({ week, left }) => (left ? [] : week));
+
+/** "Missed" must not overwrite the "complete" that somebody tapped while a question was open, or a card was in the hand. */
+function isOvertaken({ activity: seen, week, kind }: Move, activity: Activity): boolean {
   const [was, is] = [promiseFor(seen, week), promiseFor(activity, week)];
-  return (
-    activity.deleted || !sameItems(seen.days, activity.days) || was?.outcome !== is?.outcome || was?.left !== is?.left
-  );
+  if (activity.deleted || !sameItems(seen.days, activity.days)) return true;
+  // The days that were unpromised may have been promised since.
+  if (!week) return kind !== 'commit' && !sameItems(promisedWeeks(seen), promisedWeeks(activity));
+  return was?.outcome !== is?.outcome || was?.left !== is?.left;
 }
 
 export function planMove(move: Move, answers: Answers, context: MoveContext): MovePlan | Obstacle {
   if (move.kind === 'copy') return planCopy(move, answers, context);
   const activity = context.plan.activity(move.activity.id) ?? move.activity;
-  if (isOvertaken(move.activity, activity, move.week)) return 'overtaken';
+  if (isOvertaken(move, activity)) return 'overtaken';
   const task: Task = { ...context, activity, week: move.week, calendar: context.plan.setup.project };
   const wanted = setFor(move, task);
   if (typeof wanted === 'string') return wanted;

@@ -38,7 +38,7 @@ test('a day off is printed only when it holds work, and withdrawn work shades no
     [
       promised('Pour deck', 0, 1, { crewSize: 8 }),
       promised('Cure', 4, 6, { crewSize: 2 }),
-      promised('Patch', 1, 1, { crewSize: 5, committedWeek: null }, { withdrawn: true }),
+      promised('Patch', 1, 1, { crewSize: 5, committedWeek: null }, { left: true, withdrawn: true }),
     ],
     WEEK,
     WEEK,

@@ -1,7 +1,7 @@
-import { crewByDay, idleColumns, isOnSite } from '../board/columns';
-import { type PackedCard, packRows } from '../board/packRows';
+import { counts } from '../board/bars';
+import { bringsCrew, idleColumns } from '../board/columns';
 import { daysOf } from '../plan/weeks';
-import { isWorkingDay, type WorkCalendar } from '../plan/workingDays';
+import type { WorkCalendar } from '../plan/workingDays';
 import type { Commitment } from '../ppc/promises';
 import type { Day, Week } from '../types';
 
@@ -14,21 +14,21 @@ export interface WeekGrid {
   crews(commitments: readonly Commitment[]): number[];
 }
 
+const on = (day: Day, commitments: readonly Commitment[]): Commitment[] =>
+  commitments.filter(({ promise }) => promise.days.includes(day));
+
 /** The days of a printed week, by the board's own rules. */
 export function weekGrid(shown: readonly Commitment[], week: Week, calendar: WorkCalendar): WeekGrid {
   const weekDays = daysOf(week, calendar);
-  const rows = packRows(shown, week, calendar);
-  const cards = new Map(rows.flat().map((card) => [card.commitment, card]));
-  const cardOf = (commitment: Commitment): PackedCard => cards.get(commitment) as PackedCard;
-  const idle = idleColumns(weekDays, [{ rows }], calendar);
-  const printed = <Item>(items: readonly Item[]): Item[] => items.filter((_, column) => !idle.includes(column));
-  const worked = weekDays.map((day) => isWorkingDay(day, calendar));
+  const work = weekDays.map((day) => on(day, shown).length);
+  const idle = idleColumns(weekDays, work, calendar);
+  const days = weekDays.filter((_, column) => !idle.includes(column));
   return {
-    days: printed(weekDays),
-    daysOn(commitment) {
-      const stands = commitment.standing !== 'withdrawn' && commitment.standing !== 'done';
-      return printed(worked.map((isWorked, column) => stands && isOnSite(cardOf(commitment), column, isWorked)));
-    },
-    crews: (commitments) => printed(crewByDay(commitments.map(cardOf), weekDays, calendar)),
+    days,
+    daysOn: (card) => days.map((day) => counts(card) && card.promise.days.includes(day)),
+    crews: (commitments) =>
+      days.map((day) =>
+        on(day, commitments.filter(bringsCrew)).reduce((sum, { promise }) => sum + (promise.crewSize ?? 0), 0),
+      ),
   };
 }

@@ -18,6 +18,8 @@ import { refuse, type Tools } from './tools';
 export interface MoveActions {
   /** Asks what it must, and saves all as one edit with one Undo. `rev` is that of a form which replaces newer values. */
   move(wanted: Move | readonly Move[], verb?: Verb, rev?: Draft['rev']): Promise<boolean>;
+  /** The same for a selection of `chosen` tasks. The toast counts those that no move was for. */
+  moveChosen(wanted: readonly Move[], verb: Verb, chosen: number): Promise<boolean>;
   /** What the move would do, before anything is asked. */
   preview(wanted: Move): Moved | Obstacle;
   /** Promises the days that each task has in that week. */
@@ -106,6 +108,7 @@ export function moveActions(tools: Tools): MoveActions {
 
   return {
     move,
+    moveChosen: (wanted, verb, chosen) => runMoves(tools, verb, wanted, { chosen }),
     preview: (wanted) => previewMove(wanted, context()),
     commitAll: (activities, week) =>
       runMoves(tools, 'committed', commitAll(activities, week, context()), countsOf(activities)),

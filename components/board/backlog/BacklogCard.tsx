@@ -2,53 +2,59 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Icon, IconButton, Text, View } from '@/components/ui';
+import { Icon, IconButton, type IconName, Text, View } from '@/components/ui';
 import { PressTarget } from '@/components/ui/plain';
 import { colors, radius, size } from '@/constants/theme';
 import { useProjectState } from '@/hooks/useProject';
 
 import { useBoardTools } from '../BoardContext';
 import { joinParts } from '../cardFace';
-import { DETAIL, TITLE, TRAY } from '../metrics';
-import { BACKLOG_CARD, type BacklogFace } from './backlogFace';
+import { CARD, DETAIL, TITLE, TRAY } from '../metrics';
+import { BACKLOG_CARD, type BacklogFace, type BacklogFit } from './backlogFace';
 
 /** What the button beside a card does. */
 export type SideAction = 'dismiss' | 'restore';
 
-interface FaceProps extends BacklogFace {
-  lines: number;
-}
+type FaceProps = BacklogFace & BacklogFit;
 
 interface Props extends FaceProps {
   id: string;
-  height: number;
+  /** Names the row, since a task can have two. */
+  rowKey: string;
+  movable: boolean;
   side?: SideAction;
-  onSide(id: string): unknown;
+  onPress(rowKey: string): void;
+  onSide(rowKey: string): unknown;
 }
 
-export const BacklogCard = memo(function BacklogCard({ id, height, side, onSide, ...face }: Props): ReactElement {
-  const { t, drag, openActivity } = useBoardTools();
+export const BacklogCard = memo(function BacklogCard(props: Props): ReactElement {
+  const { id, rowKey, movable, side, onPress, onSide, ...face } = props;
+  const { t, drag, selection } = useBoardTools();
   const pending = useProjectState((state) => state.pendingIds.has(id));
   const inHand = useStore(drag.state, ({ lifted }) => lifted?.held.activity.id === id);
-  const { title, dates, note, place, missed } = face;
-  const status = t(missed ? 'moves.backlog.group.missed' : 'common.status.backlog');
+  const selected = useStore(selection, ({ picks }) => (picks && movable ? picks.get(id) === null : undefined));
+  const { title, status, dates, note, place, height } = face;
   return (
-    <View style={[styles.card, styles.inList, { height }, inHand && styles.inHand]}>
+    <View style={[styles.card, styles.inList, { height }, selected && styles.selected, inHand && styles.inHand]}>
       <PressTarget
-        role="button"
+        role={selected === undefined ? 'button' : 'checkbox'}
+        aria-checked={selected}
         testID="backlog-card"
-        aria-label={joinParts([title, status, note, dates, place, pending && t('board.card.pending')], ', ')}
-        onPress={() => drag.isTap() && openActivity(id)}
+        aria-label={joinParts(
+          [title, status, note !== status && note, dates, place, pending && t('board.card.pending')],
+          ', ',
+        )}
+        onPress={() => drag.isTap() && onPress(rowKey)}
         style={styles.body}
       >
-        <Words {...face} pending={pending} />
+        <Words {...face} icon={selected ? 'checkbox' : pending ? 'cloud-upload-outline' : undefined} />
       </PressTarget>
       {side && (
         <IconButton
           icon={side === 'dismiss' ? 'close' : 'arrow-undo-outline'}
           color={side === 'dismiss' ? colors.textMuted : colors.primary}
           label={t(`moves.backlog.${side}`, { title })}
-          onPress={() => onSide(id)}
+          onPress={() => onSide(rowKey)}
           style={styles.side}
         />
       )}
@@ -59,27 +65,19 @@ export const BacklogCard = memo(function BacklogCard({ id, height, side, onSide,
 export function LiftedBacklogCard(face: FaceProps): ReactElement {
   return (
     <View style={[styles.card, styles.body]}>
-      <Words {...face} pending={false} />
+      <Words {...face} />
     </View>
   );
 }
 
-function Words({
-  title,
-  dates,
-  place,
-  note,
-  missed,
-  colour,
-  lines,
-  pending,
-}: FaceProps & { pending: boolean }): ReactElement {
+function Words(props: FaceProps & { icon?: IconName }): ReactElement {
+  const { title, dates, place, note, alarming, colour, titleLines, detailLines, icon } = props;
   return (
     <>
       <View style={[styles.stripe, { backgroundColor: colour }]} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text bold numberOfLines={lines} style={styles.title}>
+          <Text bold numberOfLines={titleLines} style={styles.title}>
             {title}
           </Text>
           {dates ? (
@@ -88,16 +86,22 @@ function Words({
             </Text>
           ) : null}
         </View>
-        <View style={styles.line}>
-          <Text secondary numberOfLines={1} style={styles.place}>
+        <View style={styles.details}>
+          <Text secondary numberOfLines={detailLines} style={styles.place}>
             {place}
+            {note ? (
+              <Text bold color={alarming ? colors.danger : colors.badgeText} style={styles.note}>
+                {` · ${note}`}
+              </Text>
+            ) : null}
           </Text>
-          {note ? (
-            <Text bold numberOfLines={1} color={missed ? colors.danger : colors.badgeText} style={styles.note}>
-              {note}
-            </Text>
-          ) : null}
-          {pending && <Icon name="cloud-upload-outline" size={14} color={colors.textSecondary} />}
+          {icon && (
+            <Icon
+              name={icon}
+              size={CARD.smallIcon}
+              color={icon === 'checkbox' ? colors.primary : colors.textSecondary}
+            />
+          )}
         </View>
       </View>
     </>
@@ -114,6 +118,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   inList: { marginHorizontal: TRAY.pad, marginBottom: BACKLOG_CARD.gap },
+  selected: { borderColor: colors.primary, backgroundColor: colors.badge },
   inHand: { opacity: 0.3 },
   body: { flex: 1, flexDirection: 'row' },
   stripe: { width: BACKLOG_CARD.stripe },
@@ -121,7 +126,8 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: BACKLOG_CARD.gap },
   title: { ...TITLE, flex: 1 },
   dates: { ...DETAIL, lineHeight: TITLE.lineHeight },
-  place: { ...DETAIL, flexShrink: 1 },
-  note: { ...DETAIL, flexShrink: 0, maxWidth: '70%' },
+  details: { flexDirection: 'row', alignItems: 'flex-end' },
+  place: { ...DETAIL, flex: 1 },
+  note: DETAIL,
   side: { width: size.target, borderRadius: 0 },
 });

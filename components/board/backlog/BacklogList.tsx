@@ -1,15 +1,24 @@
 import { memo, type ReactElement, useRef, useState } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { View } from '@/components/ui';
 import { size } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
-import { useMe, useProjectState, useReadOnly, useSetup } from '@/hooks/useProject';
-import { type BacklogGroup, type GroupedBacklog, promisableIn } from '@/models/board/backlogGroups';
+import { useMe, useProjectState, useReadOnly } from '@/hooks/useProject';
+import {
+  type BacklogGroup,
+  type GroupedBacklog,
+  promisableIn,
+  weekToDismiss,
+  weekToOpen,
+} from '@/models/board/backlogGroups';
 import { heldFromBacklog } from '@/models/board/drop';
 import { edit, restore } from '@/models/changes/drafts';
+import type { PlanView } from '@/models/moves/moveTypes';
+import { canEditWorkOf } from '@/models/plan/rights';
 import { firstOpenDay } from '@/models/moves/suggestions';
 import type { Activity, Week } from '@/models/types';
 
@@ -18,10 +27,11 @@ import { DragSurface } from '../drag/DragSurface';
 import { usePane } from '../drag/usePane';
 import { TRAY } from '../metrics';
 import { BacklogCard, LiftedBacklogCard } from './BacklogCard';
-import { GroupHeading } from './GroupHeading';
-import { type BacklogRow, useBacklogRows } from './useBacklogRows';
+import { type GroupAction, GroupHeading } from './GroupHeading';
+import { type BacklogRow, type CardRow, useBacklogRows } from './useBacklogRows';
 
 interface Props {
+  plan: PlanView;
   groups: GroupedBacklog;
   openGroups: Record<BacklogGroup, boolean>;
   onToggle(group: BacklogGroup): void;
@@ -35,62 +45,84 @@ const ROWS_IN_VIEW = { beside: 14, below: 5 };
 const keyOf = ({ key }: BacklogRow): string => key;
 
 export const BacklogList = memo(function BacklogList({
+  plan,
   groups,
   openGroups,
   onToggle,
   week,
   width,
 }: Props): ReactElement {
-  const { t } = useBoardTools();
+  const { t, selection, pressRow, selectRows } = useBoardTools();
+  const selecting = useStore(selection, ({ picks }) => picks !== null);
   const actions = useActivityActions();
   const wide = useIsWide();
-  const setup = useSetup();
+  const { setup } = plan;
   const me = useMe();
   const readOnly = useReadOnly();
   const today = useProjectState((state) => state.today);
   const scrolled = useRef(0);
   const cardWidth = width - 2 * TRAY.pad;
   const [limit, setLimit] = useState(PAGE);
-  const rows = useBacklogRows(groups, openGroups, cardWidth, limit);
+  const rows = useBacklogRows(groups, openGroups, cardWidth, limit, { plan, today });
 
   const canPromise = !readOnly && firstOpenDay(week, setup.project, today) !== undefined;
   const promisable = (group: BacklogGroup): Activity[] =>
     canPromise && (group === 'missed' || group === 'planned') ? promisableIn(groups[group], week, setup, me) : [];
-  const promiseAll = useLatestCallback((group: BacklogGroup) =>
-    (group === 'missed' ? actions.carryAll : actions.commitAll)(promisable(group), week),
-  );
+  const selectable = (group: BacklogGroup): Activity[] =>
+    (group === 'deleted' || group === 'elsewhere' ? [] : groups[group])
+      .map(({ activity }) => activity)
+      .filter(({ companyId }) => canEditWorkOf(setup, me, companyId));
+  const actionOf = (group: BacklogGroup): GroupAction | undefined => {
+    if ((selecting ? selectable : promisable)(group).length === 0) return undefined;
+    return selecting ? 'selectAll' : group === 'missed' ? 'carryAll' : 'commitAll';
+  };
+  const pressAction = useLatestCallback((group: BacklogGroup) => {
+    const action = actionOf(group);
+    return action === 'selectAll' ? selectRows(selectable(group)) : action && actions[action](promisable(group), week);
+  });
 
-  const pressSide = useLatestCallback((id: string) => {
-    const { card } = rows.find((row) => row.card?.entry.activity.id === id) ?? {};
+  const cardOf = (rowKey: string): CardRow | undefined => rows.find(({ key }) => key === rowKey)?.card;
+  const pressCard = useLatestCallback((rowKey: string) => {
+    const card = cardOf(rowKey);
+    if (card) pressRow(card.entry.activity, weekToOpen(card.entry, setup.project), card.movable);
+  });
+  const pressSide = useLatestCallback((rowKey: string) => {
+    const card = cardOf(rowKey);
     if (!card) return;
-    const { activity, miss } = card.entry;
-    const dismissing = card.side === 'dismiss';
-    const draft = miss ? edit(activity, { dismissedMiss: dismissing ? miss.promise.week : null }) : restore(activity);
-    const message = t(dismissing ? 'moves.done.dismissed' : 'moves.done.restored', { title: activity.title });
-    return actions.save(draft ? [draft] : [], { message });
+    const { group, activity } = card.entry;
+    const dismissedMiss = card.side === 'dismiss' ? weekToDismiss(card.entry, setup.project) : null;
+    const draft = group === 'deleted' ? restore(activity) : edit(activity, { dismissedMiss });
+    const done = !dismissedMiss
+      ? 'moves.done.restored'
+      : group === 'missed'
+        ? 'moves.done.dismissed'
+        : 'board.dismissed';
+    return actions.save(draft ? [draft] : [], { message: t(done, { title: activity.title }) });
   });
 
   const frame = usePane({
     cardAt(point) {
       const y = point.y + scrolled.current;
       const { card, top = 0 } = rows.find((row) => y >= row.top && y < row.top + row.length) ?? {};
-      if (!card?.canEdit || card.entry.activity.deleted) return null;
+      if (!card?.movable || selecting) return null;
       return {
-        held: heldFromBacklog(card.entry.activity),
+        held: heldFromBacklog(card.entry),
         drawing: <LiftedBacklogCard {...card.face} />,
-        box: { left: TRAY.pad, top: top - scrolled.current, width: cardWidth, height: card.height },
+        box: { left: TRAY.pad, top: top - scrolled.current, width: cardWidth, height: card.face.height },
       };
     },
     targetAt: () => 'backlog',
   });
 
-  const drawRow = ({ item: { group, length, card } }: ListRenderItemInfo<BacklogRow>): ReactElement =>
+  const drawRow = ({ item: { key, group, length, card } }: ListRenderItemInfo<BacklogRow>): ReactElement =>
     card ? (
       <BacklogCard
         {...card.face}
         id={card.entry.activity.id}
-        height={card.height}
-        side={card.side}
+        rowKey={key}
+        movable={card.movable}
+        onPress={pressCard}
+        side={selecting ? undefined : card.side}
         onSide={pressSide}
       />
     ) : (
@@ -99,7 +131,8 @@ export const BacklogList = memo(function BacklogList({
         count={groups[group].length}
         open={openGroups[group]}
         height={length}
-        onPromise={promisable(group).length > 0 ? promiseAll : undefined}
+        action={actionOf(group)}
+        onAction={pressAction}
       />
     );
 
@@ -108,6 +141,7 @@ export const BacklogList = memo(function BacklogList({
       <DragSurface style={styles.fill}>
         <FlatList
           data={rows}
+          extraData={selecting}
           keyExtractor={keyOf}
           renderItem={drawRow}
           getItemLayout={(_, index) => ({ index, offset: rows[index].top, length: rows[index].length })}

@@ -8,21 +8,24 @@ import type { BacklogGroup } from '@/models/board/backlogGroups';
 import { useBoardTools } from '../BoardContext';
 import { TRAY } from '../metrics';
 
+export type GroupAction = 'carryAll' | 'commitAll' | 'selectAll';
+
 interface Props {
   group: BacklogGroup;
   count: number;
   open: boolean;
   height: number;
   onToggle(group: BacklogGroup): void;
-  /** "Carry all" or "Commit all", where the group has something that the user can promise. */
-  onPromise?(group: BacklogGroup): unknown;
+  /** Its button, where the group has something that the user can promise or select. */
+  action?: GroupAction;
+  onAction(group: BacklogGroup): unknown;
 }
 
 /** Room for a name of two lines beside its button. */
 export const headingHeight = (fontScale: number): number => Math.ceil(size.target * fontScale) + space.xs;
 
 export const GroupHeading = memo(function GroupHeading(props: Props): ReactElement {
-  const { group, count, open, height, onToggle, onPromise } = props;
+  const { group, count, open, height, onToggle, action, onAction } = props;
   const { t } = useBoardTools();
   return (
     <View style={[styles.heading, { height }]}>
@@ -31,16 +34,16 @@ export const GroupHeading = memo(function GroupHeading(props: Props): ReactEleme
           {t(`moves.backlog.group.${group}`)}
         </Text>
         <Badge label={String(count)} />
-        {!(open && onPromise) && (
+        {!(open && action) && (
           <View style={styles.chevron}>
             <Icon name={open ? 'chevron-up' : 'chevron-down'} color={colors.text} />
           </View>
         )}
       </Touchable>
-      {open && onPromise && (
-        <Touchable onPress={() => onPromise(group)} style={styles.button}>
+      {open && action && (
+        <Touchable onPress={() => onAction(group)} style={styles.button}>
           <Text variant="small" bold color={colors.primaryText} numberOfLines={2} style={styles.label}>
-            {t(group === 'missed' ? 'moves.backlog.carryAll' : 'moves.backlog.commitAll')}
+            {t(`moves.backlog.${action}`)}
           </Text>
         </Touchable>
       )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ImportButton } from '@/components/import/ImportButton';
@@ -16,14 +16,21 @@ interface Props {
   /** A card from the board is held over the tray. */
   aimedAt: boolean;
   onToggle(): void;
+  /** The board's own tools, for the room that the folded tray has to spare. */
+  tools?: ReactNode;
 }
 
 /** Folded, this is all there is of the tray: a bar below the board, or a rail beside it. */
-export function TrayHead({ count, open, beside, aimedAt, onToggle }: Props): ReactElement {
+export function TrayHead({ count, open, beside, aimedAt, onToggle, tools }: Props): ReactElement {
   const { t } = useBoardTools();
   const badge = count !== null && !aimedAt && <Badge label={String(count)} style={styles.badge} />;
   const title = (
-    <Text variant={beside && !aimedAt ? 'body' : 'small'} bold style={styles.shrink}>
+    <Text
+      variant={beside && !aimedAt ? 'body' : 'small'}
+      bold
+      numberOfLines={aimedAt ? undefined : 1}
+      style={styles.shrink}
+    >
       {t(aimedAt ? 'moves.backlog.dropHere' : 'moves.backlog.title')}
     </Text>
   );
@@ -45,12 +52,13 @@ export function TrayHead({ count, open, beside, aimedAt, onToggle }: Props): Rea
         </View>
       ) : (
         <Touchable aria-expanded={open} onPress={onToggle} style={[styles.name, styles.bar]}>
-          <Icon name="file-tray-outline" />
+          {(open || !tools) && <Icon name="file-tray-outline" />}
           {title}
           {badge}
           <Icon name={open ? 'chevron-down' : 'chevron-up'} color={colors.text} />
         </Touchable>
       )}
+      {!open && !aimedAt && tools}
       {/* Mounted while hidden, since it also takes a file that is dropped on the board. */}
       <ImportButton
         variant="secondary"
@@ -68,8 +76,8 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', alignItems: 'center' },
   headBeside: { minHeight: 56, paddingLeft: TRAY.pad },
   name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  bar: { minHeight: TRAY.bar, paddingHorizontal: space.lg },
-  rail: { flex: 1, alignItems: 'center', gap: space.md, paddingTop: space.md },
+  bar: { minHeight: TRAY.bar, paddingLeft: space.md, paddingRight: space.xs },
+  rail: { flex: 1, alignItems: 'center', overflow: 'hidden', gap: space.md, paddingTop: space.md },
   import: { gap: space.xs, paddingHorizontal: space.sm },
   last: { marginVertical: space.xs, marginRight: TRAY.pad },
   hidden: { display: 'none' },

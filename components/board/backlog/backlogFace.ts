@@ -4,12 +4,13 @@ import { size, space } from '@/constants/theme';
 import type { Format } from '@/hooks/useFormat';
 import type { BacklogEntry } from '@/models/board/backlogGroups';
 import { lineCount } from '@/models/board/textFit';
+import type { Mark } from '@/models/board/mark';
 import { companyOf, locationPath } from '@/models/plan/setup';
-import { missReasonOf } from '@/models/ppc/promises';
 import type { Setup } from '@/models/types';
 
-import { joinParts, rangeOf } from '../cardFace';
-import { DETAIL, TITLE, widthOf } from '../metrics';
+import { joinParts } from '../cardFace';
+import { markLook } from '../markLook';
+import { CARD, DETAIL, TITLE, widthOf } from '../metrics';
 
 export const BACKLOG_CARD = { stripe: 5, padX: space.sm, padY: 5, gap: 6 } as const;
 
@@ -18,37 +19,53 @@ export interface BacklogFace {
   title: string;
   dates: string;
   place: string;
-  /** Why it was missed, or that it continues earlier work. */
+  status: string;
+  /** Its one mark. */
   note: string;
-  missed: boolean;
+  alarming: boolean;
   colour: string | undefined;
 }
 
-export function backlogFace(entry: BacklogEntry, setup: Setup, t: TFunction, format: Format): BacklogFace {
-  const { activity, days, miss, continues } = entry;
+export function backlogFace(
+  entry: BacklogEntry,
+  mark: Mark | null,
+  setup: Setup,
+  t: TFunction,
+  format: Format,
+): BacklogFace {
+  const { group, activity, days, miss } = entry;
   const company = companyOf(setup, activity.companyId);
-  const dates = rangeOf(format, days);
-  const face = {
-    title: activity.title.replace(/\s+/g, ' '),
-    place: joinParts([company?.name, locationPath(setup, activity.locationId)]),
-    colour: company?.colour,
-    missed: Boolean(miss),
-  };
-  if (!miss) return { ...face, dates, note: continues ? t('moves.backlog.continued') : '' };
-  const reason = missReasonOf(miss.promise);
+  const dates = days.length > 0 ? format.range(days[0], days[days.length - 1]) : '';
+  const status = t(`common.status.${group === 'elsewhere' ? activity.status : 'backlog'}`);
+  const look =
+    mark?.kind === 'continues' ? { text: t('moves.backlog.continued'), alarming: false } : mark && markLook(mark, t);
   return {
-    ...face,
-    dates: t('moves.backlog.was', { dates }),
-    note: reason ? t(`common.reason.${reason.category}`) : t('board.card.needsReason'),
+    title: activity.title.replace(/\s+/g, ' '),
+    dates: miss ? t('moves.backlog.was', { dates }) : dates,
+    place: joinParts([company?.name, locationPath(setup, activity.locationId)]),
+    status: miss ? t('moves.backlog.group.missed') : status,
+    note: look?.text ?? (group === 'elsewhere' ? status : ''),
+    alarming: look?.alarming ?? false,
+    colour: company?.colour,
   };
 }
 
+export interface BacklogFit {
+  titleLines: number;
+  /** Of the place and the mark together. */
+  detailLines: number;
+  height: number;
+}
+
 /** Worked out rather than measured, so that the drag knows where every card lies. */
-export function backlogFit(face: BacklogFace, width: number, fontScale: number): { lines: number; height: number } {
+export function backlogFit(face: BacklogFace, width: number, fontScale: number): BacklogFit {
   const { stripe, padX, padY, gap } = BACKLOG_CARD;
   const textWidth = (width - stripe - 2 * padX - 2) / fontScale;
   const titleWidth = textWidth - (face.dates ? widthOf.detail(face.dates) + gap : 0);
-  const lines = lineCount(face.title, widthOf.title, Math.max(titleWidth, size.target));
-  const text = (lines * TITLE.lineHeight + DETAIL.lineHeight) * fontScale;
-  return { lines, height: Math.ceil(text + 2 * padY + 2) };
+  const titleLines = lineCount(face.title, widthOf.title, Math.max(titleWidth, size.target));
+  // A mark is bold, which is a tenth wider at most.
+  const detailWidth = textWidth - CARD.smallIcon - widthOf.detail(face.note) / 10;
+  const detailLines = lineCount(joinParts([face.place, face.note]), widthOf.detail, detailWidth);
+  const text = (titleLines * TITLE.lineHeight + detailLines * DETAIL.lineHeight) * fontScale;
+  return { titleLines, detailLines, height: Math.ceil(text + 2 * padY + 2) };
 }

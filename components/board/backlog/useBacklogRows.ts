@@ -3,25 +3,26 @@ import { useWindowDimensions } from 'react-native';
 
 import { size } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
-import { useMe, useReadOnly, useSetup } from '@/hooks/useProject';
+import { useMe, useReadOnly } from '@/hooks/useProject';
 import {
   BACKLOG_GROUPS,
   type BacklogEntry,
   type BacklogGroup,
   type GroupedBacklog,
 } from '@/models/board/backlogGroups';
+import { type MarkContext, markOf } from '@/models/board/mark';
 import { canEditWorkOf } from '@/models/plan/rights';
 
 import { useBoardTools } from '../BoardContext';
 import type { SideAction } from './BacklogCard';
-import { BACKLOG_CARD, type BacklogFace, backlogFace, backlogFit } from './backlogFace';
+import { BACKLOG_CARD, type BacklogFace, backlogFace, type BacklogFit, backlogFit } from './backlogFace';
 import { headingHeight } from './GroupHeading';
 
 export interface CardRow {
   entry: BacklogEntry;
-  face: BacklogFace & { lines: number };
-  height: number;
-  canEdit: boolean;
+  face: BacklogFace & BacklogFit;
+  /** It can be dragged and selected. */
+  movable: boolean;
   side?: SideAction;
 }
 
@@ -36,6 +37,7 @@ export interface BacklogRow {
 
 const SIDE_ACTIONS: Partial<Record<BacklogGroup, SideAction>> = {
   missed: 'dismiss',
+  earlier: 'dismiss',
   dismissed: 'restore',
   deleted: 'restore',
 };
@@ -46,10 +48,11 @@ export function useBacklogRows(
   openGroups: Record<BacklogGroup, boolean>,
   cardWidth: number,
   limit: number,
+  { plan, today }: MarkContext,
 ): BacklogRow[] {
   const { t } = useBoardTools();
   const format = useFormat();
-  const setup = useSetup();
+  const { setup } = plan;
   const me = useMe();
   const readOnly = useReadOnly();
   const { fontScale } = useWindowDimensions();
@@ -65,14 +68,17 @@ export function useBacklogRows(
       if (groups[group].length === 0 || rows.length >= limit) continue;
       add({ key: group, group, length: headingHeight(fontScale) });
       for (const entry of openGroups[group] ? groups[group].slice(0, limit - rows.length) : []) {
-        const canEdit = !readOnly && canEditWorkOf(setup, me, entry.activity.companyId);
+        const { activity, miss, continues = false } = entry;
+        const canEdit = !readOnly && canEditWorkOf(setup, me, activity.companyId);
         const side = canEdit ? SIDE_ACTIONS[group] : undefined;
-        const face = backlogFace(entry, setup, t, format);
-        const { lines, height } = backlogFit(face, cardWidth - (side ? size.target : 0), fontScale);
-        const card = { entry, face: { ...face, lines }, height, canEdit, side };
-        add({ key: `${group}/${entry.activity.id}`, group, length: height + BACKLOG_CARD.gap, card });
+        const mark = markOf({ activity, cards: miss ? [miss] : [], continues }, { plan, today });
+        const face = backlogFace(entry, mark, setup, t, format);
+        const fit = backlogFit(face, cardWidth - (side ? size.target : 0), fontScale);
+        const movable = canEdit && group !== 'deleted' && group !== 'elsewhere';
+        const card = { entry, face: { ...face, ...fit }, movable, side };
+        add({ key: `${group}/${activity.id}`, group, length: fit.height + BACKLOG_CARD.gap, card });
       }
     }
     return rows;
-  }, [groups, openGroups, cardWidth, limit, setup, me, readOnly, fontScale, t, format]);
+  }, [groups, openGroups, cardWidth, limit, plan, today, setup, me, readOnly, fontScale, t, format]);
 }

@@ -7,8 +7,7 @@ import { useFormat } from '@/hooks/useFormat';
 import type { DropContext } from '@/models/board/drop';
 
 import { useBoardTools } from '../BoardContext';
-import { joinParts, rangeOf } from '../cardFace';
-import { obstacleText } from './obstacleText';
+import { landingText } from './landingText';
 import { useLanding } from './useLanding';
 
 export const CAPTION_WIDTH = 320;
@@ -19,19 +18,16 @@ export function DropCaption({ context }: { context: DropContext }): ReactElement
   const format = useFormat();
   const landing = useLanding(context);
   if (!landing) return null;
-  const obstacle = typeof landing === 'string' ? landing : null;
-  const { promised, rest } = typeof landing === 'string' ? { promised: [], rest: [] } : landing;
-  const days = joinParts([rangeOf(format, promised), t('board.add.days', { count: promised.length })]);
-  const notes = [rest.length > 0 && t('board.drop.rest', { dates: rangeOf(format, rest) })];
+  const [heading, effects] = landingText(landing, context.setup, t, format);
   return (
     <View style={styles.place}>
-      <View testID="drop-caption" style={[styles.caption, obstacle && styles.refused]}>
+      <View testID="drop-caption" style={[styles.caption, landing.obstacle && styles.refused]}>
         <Text variant="small" bold color={colors.onPrimary}>
-          {obstacle ? obstacleText(t, obstacle) : days}
+          {heading}
         </Text>
-        {!obstacle && notes.some(Boolean) && (
+        {effects !== '' && (
           <Text variant="small" color={colors.onPrimary}>
-            {joinParts(notes, '\n')}
+            {effects}
           </Text>
         )}
       </View>

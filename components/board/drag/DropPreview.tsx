@@ -6,8 +6,6 @@ import { Icon, View } from '@/components/ui';
 import { colors, radius } from '@/constants/theme';
 import type { DropContext } from '@/models/board/drop';
 import { type BoardLayout, spanBox } from '@/models/board/layout';
-import { columnOf } from '@/models/plan/weeks';
-import type { Day } from '@/models/types';
 
 import { useBoardTools } from '../BoardContext';
 import { useLanding } from './useLanding';
@@ -23,18 +21,20 @@ export function DropPreview({ layout, laneHead, context }: Props): ReactElement 
   const laneId = useStore(useBoardTools().drag.state, ({ target }) => target !== 'backlog' && target?.lane.id);
   const landing = useLanding(context);
   const placed = layout.lanes.find(({ lane }) => lane.id === laneId);
-  if (!landing || typeof landing === 'string' || !landing.week || !placed) return null;
-  const { promised, rest } = landing;
-  const column = (day: Day): number => columnOf(day, context.week, context.setup.project);
-  const colour = colors.primary;
+  if (!landing || !placed) return null;
+  const { obstacle, continues } = landing;
+  const colour = obstacle ? colors.danger : colors.primary;
   const box = {
-    ...spanBox(layout.edges, { first: column(promised[0]), last: column(promised[promised.length - 1]) }),
+    ...spanBox(layout.edges, landing),
     top: placed.top + laneHead + 1,
     height: placed.height - laneHead - 3,
   };
   return (
-    <View testID="drop-preview" style={[styles.preview, { borderColor: colour, backgroundColor: `${colour}24` }, box]}>
-      {rest.length > 0 && <Icon name="arrow-forward" />}
+    <View
+      testID={obstacle ? 'drop-refused' : 'drop-preview'}
+      style={[styles.preview, { borderColor: colour, backgroundColor: `${colour}24` }, box]}
+    >
+      {continues && <Icon name="arrow-forward" />}
     </View>
   );
 }

@@ -2,11 +2,11 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { dayTargetAt, edgeSpeed, heldAt } from '@/models/board/drop';
 import { type BoardLayout, cardAt, laneAt, type Point } from '@/models/board/layout';
+import type { WorkCalendar } from '@/models/plan/workingDays';
 import type { Activity } from '@/models/types';
 
 import { LiftedCard } from '../ActivityCard';
 import type { FaceOf } from '../cardFace';
-import { fitOf } from '../cardFit';
 import type { Geometry } from '../metrics';
 import type { Pane } from './createDrag';
 
@@ -16,12 +16,13 @@ interface Parts {
   offset: StoreApi<Point>;
   scrollTo(offset: Point): void;
   faceOf: FaceOf;
+  calendar: WorkCalendar;
   mayMove(activity: Activity): boolean;
 }
 
 /** The lanes as a pane of the drag. */
-export function gridPane({ layout, geometry, offset, scrollTo, faceOf, mayMove }: Parts): Pane {
-  const { dayHead, sideways, density } = geometry;
+export function gridPane({ layout, geometry, offset, scrollTo, faceOf, calendar, mayMove }: Parts): Pane {
+  const { dayHead, sideways } = geometry;
   // Over the day heads, the lane just below them is meant.
   const inLayout = ({ x, y }: Point): Point => ({
     x: x + offset.getState().x,
@@ -32,15 +33,13 @@ export function gridPane({ layout, geometry, offset, scrollTo, faceOf, mayMove }
       const point = inLayout(local);
       const placed = local.y > dayHead ? laneAt(layout, point.y) : undefined;
       const card = placed && cardAt(placed, point);
-      if (!card || card.commitment.movedOn || !mayMove(card.commitment.activity)) return null;
-      const { left, top, width, height } = card;
+      if (!card || card.bar.lead.card?.movedOn || !mayMove(card.bar.activity)) return null;
+      const { bar, left, top, width, height } = card;
       const { x, y } = offset.getState();
-      const face = faceOf(card.commitment);
-      const fit = fitOf(face, width, geometry);
       return {
-        drawing: <LiftedCard face={face} fit={fit} padY={density.padY} hidden={Math.max(x - left, 0)} />,
+        drawing: <LiftedCard face={faceOf(bar)} geometry={geometry} left={left} hidden={Math.max(x - left, 0)} />,
         box: { left: left - x, top: dayHead + placed.top + top - y, width, height },
-        held: heldAt(point.x, card, placed.lane, layout.edges),
+        held: heldAt(point.x, bar, placed.lane, layout.edges, calendar),
       };
     },
     targetAt: (local, held) => dayTargetAt(layout, inLayout(local), held),

@@ -8,7 +8,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { type DropContext, dropOn } from '@/models/board/drop';
 
 import { createDrag, type Drag } from './createDrag';
-import { obstacleText } from './obstacleText';
+import { obstacleText } from './landingText';
 
 /** The board's drag, with what a drop does. */
 export function useDrag(context: DropContext): Drag {

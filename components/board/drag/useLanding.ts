@@ -1,22 +1,20 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { createTools } from '@/components/activity/actions/tools';
-import { useFormat } from '@/hooks/useFormat';
-import { useOpenProject, usePlan } from '@/hooks/useProject';
-import { type DropContext, landingOn } from '@/models/board/drop';
+import { useActivityActions } from '@/components/activity/useActivityActions';
+import { usePlan } from '@/hooks/useProject';
+import type { DropContext } from '@/models/board/drop';
+import { type Landing, landingOn } from '@/models/board/landing';
 
 import { useBoardTools } from '../BoardContext';
 
-/** What the card in the hand would become if it were let go now. Null unless it is over a day. */
-export function useLanding(context: DropContext): ReturnType<typeof landingOn> {
-  const { t, drag } = useBoardTools();
-  const project = useOpenProject();
-  const format = useFormat();
-  const { target, lifted } = useStore(drag.state);
+/** What the work in the hand would become if it were let go now. Null unless it is over a day. */
+export function useLanding(context: DropContext): Landing | null {
+  const { target, lifted } = useStore(useBoardTools().drag.state);
+  const { preview } = useActivityActions();
   const plan = usePlan((latest) => lifted && latest);
-  return useMemo(() => {
-    if (!plan || !lifted || !target || target === 'backlog') return null;
-    return landingOn(target, lifted.held, context, createTools(project, t, format).context());
-  }, [target, lifted, context, plan, project, t, format]);
+  return useMemo(
+    () => (plan && lifted && target && target !== 'backlog' ? landingOn(target, lifted.held, context, preview) : null),
+    [target, lifted, context, plan, preview],
+  );
 }

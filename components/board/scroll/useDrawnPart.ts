@@ -2,9 +2,9 @@ import { startTransition, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 
-import { type BoardLayout, type Box, columnAt, type Point } from '@/models/board/layout';
+import { type BoardLayout, type Box, type Point } from '@/models/board/layout';
 
-import { CARD } from '../metrics';
+import { CARD, type Geometry } from '../metrics';
 import { useViewHeight } from './useFirstView';
 
 /** Each step paints the lanes again, so it adds a few rows of cards at once. */
@@ -15,9 +15,9 @@ export interface DrawnPart {
   /** The stretch of the lanes to draw. */
   from: number;
   to: number;
-  /** The days to draw. */
-  firstDay: number;
-  lastDay: number;
+  /** The same from side to side. */
+  left: number;
+  right: number;
   /** Where the days that are wholly in view begin and end. */
   wholeFrom: number;
   wholeTo: number;
@@ -28,10 +28,11 @@ export interface DrawnPart {
 export function useDrawnPart(
   offset: StoreApi<Point>,
   layout: BoardLayout,
-  viewWidth: number,
+  { viewWidth, isLookahead }: Geometry,
   firstView: Box | null,
 ): DrawnPart {
-  const { edges } = layout;
+  // The lookahead's days pass too quickly to draw the lanes again for each.
+  const edges = isLookahead ? [0] : layout.edges;
   const wholeFrom = useStore(offset, ({ x }) => edges.find((edge) => edge >= (firstView?.left ?? x) - CARD.padX) ?? 0);
   const wholeTo = useStore(offset, ({ x }) => {
     const right = (firstView?.left ?? x) + viewWidth + CARD.padX;
@@ -54,8 +55,8 @@ export function useDrawnPart(
     return {
       from: from - DRAWN_AHEAD,
       to: to + STEP + DRAWN_AHEAD,
-      firstDay: 0,
-      lastDay: Infinity,
+      left: 0,
+      right: Infinity,
       wholeFrom,
       wholeTo,
       settled: true,
@@ -65,8 +66,8 @@ export function useDrawnPart(
   return {
     from,
     to,
-    firstDay: columnAt(edges, left),
-    lastDay: columnAt(edges, left + width),
+    left,
+    right: left + width,
     wholeFrom,
     wholeTo,
     settled: false,

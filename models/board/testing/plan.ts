@@ -3,7 +3,6 @@ import { withMirror } from '../../changes/steps/mirror';
 import { daysOfSpan } from '../../plan/days';
 import { blanks } from '../../plan/fields';
 import { NO_FILTER } from '../../plan/filters';
-import { commitmentsIn } from '../../ppc/promises';
 import type { Activity, Member, Setup, WeekPromise } from '../../types';
 import { daysOf } from '../../plan/weeks';
 import { laneBuilder, type LaneQuery } from '../lanes';
@@ -71,17 +70,25 @@ export const waiting = (title: string, values: Partial<Activity> = {}): Activity
   ...{ title, companyId: 'Concrete', locationId: 'Roof', ...values },
 });
 
-export const QUERY: LaneQuery = { setup, me: planner, week: WEEK, grouping: 'company', filter: NO_FILTER };
+export const QUERY: LaneQuery = {
+  setup,
+  me: planner,
+  weeks: [WEEK],
+  thisWeek: WEEK,
+  grouping: 'company',
+  filter: NO_FILTER,
+};
+export const ON_MONDAY = { plan: { setup, activity: () => undefined }, today: DAYS[0] };
 
 export const lanesOf = (activities: Activity[], query: Partial<LaneQuery> = {}) =>
-  laneBuilder({ ...QUERY, ...query })(commitmentsIn(activities, WEEK, WEEK));
+  laneBuilder({ ...QUERY, ...query })(activities, ON_MONDAY);
 
 /** Days of 100 px after a label of 50; cards 60 high, and lanes 100 at least. */
 export const SPACING: Spacing = {
   edges: columnEdges(50, Array(7).fill(100)),
   gap: 6,
   laneHead: 0,
-  cardHeight: ({ commitment }) => 60 + commitment.activity.title.length,
+  fitOf: ({ activity }) => ({ height: 60 + activity.title.length, beside: 0 }),
   laneHeight: (_, cardsEnd) => Math.max(cardsEnd, 100),
 };
 

@@ -36,6 +36,7 @@ export class Site {
     week: (week: Week) =>
       this.live.filter(({ promises }) => promises.some((p) => p.week === week && lastingStanding(p))),
     weeks: () => [...new Set(this.live.flatMap(({ promises }) => promises.map(({ week }) => week)))].sort(),
+    all: () => this.live,
     backlog: () => this.live.filter(mayNeedPlanning),
     deleted: () => [...this.activities.values()].filter(({ deleted }) => deleted),
   };

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useActivityActions } from '@/components/activity/useActivityActions';
+import { Text, View } from '@/components/ui';
+import { PressTarget } from '@/components/ui/plain';
+import { colors, space } from '@/constants/theme';
+import type { ShownWeek } from '@/hooks/board/useShownWeek';
+import { useFormat } from '@/hooks/useFormat';
+import { useSetup } from '@/hooks/useProject';
+import type { Lane } from '@/models/board/lanes';
+import { spanBox } from '@/models/board/layout';
+import { groupBy } from '@/models/lists';
+import { firstOpenDay } from '@/models/moves/suggestions';
+import { daysOf } from '@/models/plan/weeks';
+import type { Week } from '@/models/types';
+
+import { useBoardTools } from './BoardContext';
+import { joinParts } from './cardFace';
+import type { Geometry } from './metrics';
+
+interface Props {
+  geometry: Geometry;
+  shown: ShownWeek;
+  lanes: readonly Lane[];
+  mayEdit(companyId: string): boolean;
+  /** Shows that week by itself. */
+  onWeek(week: Week): void;
+}
+
+/** From this width a week's head has room to say that it is this week. */
+const ROOMY = 250;
+
+/** Above the days of the lookahead: each week's name, and the button that promises its outlines. */
+export function WeekHeads({ geometry, shown, lanes, mayEdit, onWeek }: Props): ReactElement[] {
+  const { t } = useBoardTools();
+  const format = useFormat();
+  const { project } = useSetup();
+  const { commitAll } = useActivityActions();
+  const outlines = groupBy(
+    lanes
+      .flatMap(({ bars }) => bars)
+      .flatMap(({ activity, parts }) => parts.filter(({ card }) => !card).map(({ week }) => ({ week, activity }))),
+    ({ week }) => week,
+  );
+  return shown.weeks.map((week) => {
+    const days = daysOf(week, project);
+    const first = shown.days.indexOf(days[0]);
+    const box = spanBox(geometry.edges, { first, last: first + days.length - 1 });
+    const start = format.day(days[0], 'd MMM');
+    const isThisWeek = week === shown.thisWeek;
+    const open = firstOpenDay(week, project, shown.today) ? (outlines.get(week) ?? []) : [];
+    const unpromised = open.map(({ activity }) => activity).filter(({ companyId }) => mayEdit(companyId));
+    const commit = t('board.span.commit', { count: unpromised.length });
+    return (
+      <View key={week} testID="week-head" style={[styles.head, { ...box, height: geometry.weekHead }]}>
+        <PressTarget
+          role="button"
+          aria-label={t('board.span.showWeek', { start })}
+          onPress={() => onWeek(week)}
+          style={[styles.part, styles.name]}
+        >
+          <Text variant="small" bold numberOfLines={1} color={isThisWeek ? colors.primaryText : colors.text}>
+            {joinParts([start, isThisWeek && box.width >= ROOMY && t('board.week.thisWeek')])}
+          </Text>
+        </PressTarget>
+        {unpromised.length > 0 && (
+          <PressTarget
+            role="button"
+            aria-label={t('board.span.commitWeek', { commit, start })}
+            onPress={() => void commitAll(unpromised, week)}
+            style={styles.part}
+          >
+            <Text variant="caption" bold numberOfLines={1} color={colors.primaryText} style={styles.commit}>
+              {commit}
+            </Text>
+          </PressTarget>
+        )}
+      </View>
+    );
+  });
+}
+
+const styles = StyleSheet.create({
+  head: { position: 'absolute', top: 0, flexDirection: 'row', borderLeftWidth: 1, borderLeftColor: colors.gridLine },
+  part: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.xs },
+  name: { flexGrow: 1, flexShrink: 0 },
+  commit: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: 6, backgroundColor: colors.roundButton },
+});
