@@ -98,7 +98,7 @@ export const memberRoutes: Routes = (app, { db, clock, live }) => {
         requirePlanner(access);
         const member = await getMember(trx, params);
         const kept = (member.foremanIds ?? []).filter((id) => id !== params.foremanId);
-        await updateMember(trx, member, { foreman_ids: JSON.stringify(kept) });
+        await updateMember(trx, member, { foreman_ids: JSON.stringify(kept) }, clock.now());
       });
       live.announce(params.id);
       return reply.code(204).send();
