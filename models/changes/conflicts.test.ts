@@ -1,8 +1,8 @@
 import { beforeEach, expect, it } from 'vitest';
-import { setup } from '../board/testing/plan';
+import { electrician, planner, setup } from '../board/testing/plan';
 import { jans, on, Site, span } from '../moves/testing/site';
 import type { Conflict } from '../types';
-import { contestedFields, putBack } from './conflicts';
+import { causeOfLoss, contestedFields, putBack } from './conflicts';
 import * as drafts from './drafts';
 
 const W01 = '2027-W01';
@@ -53,4 +53,17 @@ it('offers no way back once that week has ended', () => {
   losePush();
   site.at(11);
   expect(putMineBack()).toBeNull();
+});
+
+it('lets only a planner put a result back over one of an ended week, and says why', () => {
+  site.promise('Wire', span(7, 8), { companyId: 'Electrical' });
+  site.save([drafts.incomplete(site.get('Wire'), W01, RAIN)]);
+  site.at(11);
+  const [wire, complete] = [site.get('Wire'), lost({ status: 'complete' })];
+  const as = (me) => ({ ...site.context, setup, me });
+  expect([putBack(wire, complete, as(electrician)), causeOfLoss(wire, complete, as(electrician))]).toEqual([
+    null,
+    'weekEnded',
+  ]);
+  expect(putBack(wire, complete, as(planner))).toMatchObject({ week: W01, set: { status: 'complete' } });
 });

@@ -150,7 +150,6 @@ export function planMove(move: Move, answers: Answers, context: MoveContext): Mo
     return [change, change ? afterDraft(activity, change, context) : activity];
   };
   let [change, after] = tryOut(wanted);
-  if (change?.set.keepsPromises && sameItems(after.days, activity.days) && !activity.finished) return 'promised';
   if (wanted.keepsPromises && wanted.days && !sameItems(wanted.days, after.days)) return 'promised';
   const atStake = promiseAtStake(activity, context);
   // A push is a miss whatever it takes, so it has nothing to choose.
