@@ -5,7 +5,7 @@ import type { Activity, HistoryEvent } from '@/models/types';
 import { useProjectState, useProjectSync } from './useProject';
 
 export interface History {
-  events: HistoryEvent[];
+  events: readonly HistoryEvent[];
   whole: boolean;
 }
 

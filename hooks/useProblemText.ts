@@ -35,7 +35,7 @@ function wordingOf({ code, field }: Problem): ProblemCode | Particular {
   if (code === 'week_closed' && (field === 'closeDays' || field === 'openDays')) return 'day_closed';
   if (field === 'workingDays') return 'no_working_day';
   if (code === 'invalid' && ruleOf(field)?.type.includes('integer')) return 'out_of_range';
-  if (code === 'invalid' && (field === 'plannedStart' || field === 'plannedFinish')) return 'invalid_date';
+  if (code === 'invalid' && ['plannedStart', 'plannedFinish', 'neededBy'].includes(field ?? '')) return 'invalid_date';
   const namesLimit = code === 'too_long' || code === 'out_of_range';
   return namesLimit && !FIELD_LIMITS[field ?? ''] ? 'invalid' : code;
 }

@@ -1,12 +1,14 @@
 import { create } from 'zustand';
 
-import type { Reason } from '@/models/types';
+import type { Activity, Reason } from '@/models/types';
 
 export interface ReasonQuestion {
   /** Of the activity that was missed. */
   title: string;
   /** In place of "Why was it missed?". */
   heading?: string;
+  /** What they were waiting for is offered first. */
+  about: readonly Activity[];
   given: Reason | null;
   /** False keeps the picker open with its note, as after a save that failed. */
   accept: (reason: Reason) => Promise<boolean>;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FilterChip } from '@/components/board/FilterChip';
@@ -8,6 +8,8 @@ import { AgendaFooter } from '@/components/commitments/AgendaFooter';
 import { AgendaHeading } from '@/components/commitments/AgendaHeading';
 import { CommitmentRow } from '@/components/commitments/CommitmentRow';
 import { Button, EmptyState, Loading, Segmented, View } from '@/components/ui';
+import { ConstraintList } from '@/components/waiting/ConstraintList';
+import { DueSoonLine } from '@/components/waiting/DueSoonLine';
 import { size, space } from '@/constants/theme';
 import { useCommitments } from '@/hooks/useCommitments';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -15,7 +17,7 @@ import { useMe } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { commitmentKey, scopesFor } from '@/models/ppc/commitments';
 
-const VIEWS = ['week', 'huddle'] as const;
+const VIEWS = ['week', 'huddle', 'constraints'] as const;
 /** Room to scroll the last row's buttons clear of a toast. */
 const TOAST_ROOM = 80;
 /** On a narrow screen a row's buttons lie below its text. */
@@ -29,8 +31,29 @@ export function CommitmentsScreen(): ReactElement {
   const { height } = useWindowDimensions();
   const wide = useIsWide();
   const rowHeight = wide ? LEAST_ROW.wide : LEAST_ROW.narrow;
+  // Not remembered: whoever opens the app to mark work finds it there.
+  const [showsConstraints, setShowsConstraints] = useState(false);
   if (!agenda) return <Loading />;
   const { sections, tally, elsewhere } = agenda;
+
+  function show(chosen: (typeof VIEWS)[number]): void {
+    setShowsConstraints(chosen === 'constraints');
+    if (chosen !== 'constraints') setView(chosen);
+  }
+  const choices = (
+    <View style={styles.choices}>
+      <Segmented
+        tabs
+        label={t('commitments.view.label')}
+        value={showsConstraints ? 'constraints' : view}
+        options={VIEWS.map((value) => ({ value, label: t(`commitments.view.${value}`) }))}
+        onChange={show}
+        style={styles.scope}
+      />
+      <FilterChip withIcon={wide} />
+    </View>
+  );
+  if (showsConstraints) return <ConstraintList style={styles.list}>{choices}</ConstraintList>;
 
   return (
     <SectionList
@@ -44,17 +67,8 @@ export function CommitmentsScreen(): ReactElement {
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.top}>
-          <View style={styles.choices}>
-            <Segmented
-              tabs
-              label={t('commitments.view.label')}
-              value={view}
-              options={VIEWS.map((value) => ({ value, label: t(`commitments.view.${value}`) }))}
-              onChange={setView}
-              style={styles.scope}
-            />
-            <FilterChip />
-          </View>
+          {choices}
+          {view === 'huddle' && <DueSoonLine onShow={() => show('constraints')} style={styles.ownLine} />}
           {view === 'week' && scopes.length > 1 && (
             <Segmented
               label={t('commitments.scope.label')}

@@ -10,6 +10,7 @@ import { ReasonBars } from '@/components/charts/ReasonBars';
 import { WeekList } from '@/components/charts/WeekList';
 import { PrintInsightsButton } from '@/components/print/PrintInsightsButton';
 import { BelowTheFold, Card, EmptyState, Loading, Page, Select, Text, View } from '@/components/ui';
+import { HoldUps } from '@/components/waiting/HoldUps';
 import { space, tones } from '@/constants/theme';
 import { type InsightsChoice, useInsights } from '@/hooks/useInsights';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -91,6 +92,8 @@ export function InsightsScreen(): ReactElement {
           <BelowTheFold>
             <View style={styles.side}>
               <ReasonBars kind="misses" causes={report.misses} />
+              <HoldUps kind="constraints" report={report} />
+              <HoldUps kind="lateCompanies" report={report} />
               <ReasonBars kind="slips" causes={report.slips} />
             </View>
             <Card title={t('insights.weeks')} style={styles.whole}>

@@ -9,6 +9,7 @@ import { ProjectCard } from '@/components/setup/ProjectCard';
 import { DeleteProject } from '@/components/setup/DeleteProject';
 import { Team } from '@/components/setup/Team';
 import { BelowTheFold, Page, View } from '@/components/ui';
+import { DaysOffCard } from '@/components/waiting/DaysOffCard';
 import { space } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 
@@ -29,6 +30,7 @@ export function SetupScreen(): ReactElement {
           <BelowTheFold>
             <Team />
             <ProjectCard />
+            <DaysOffCard />
             <DeleteProject />
           </BelowTheFold>
         </View>

@@ -3,6 +3,7 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { Banner, BelowTheFold, Sheet, Text } from '@/components/ui';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useActivityForm } from '@/components/activity/useActivityForm';
+import { WaitsForPanel } from '@/components/waiting/WaitsForPanel';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useLeaveGuard } from '@/components/activity/useLeaveGuard';
@@ -98,6 +99,7 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
       {(!commitment || activity.status === 'backlog') && !activity.deleted && (
         <BacklogPanel {...{ activity, shownWeek, onShowWeek }} control={form.control} run={canEdit ? run : undefined} />
       )}
+      {activity.waitsFor.length > 0 && <WaitsForPanel {...{ activity, canEdit, run }} />}
       {canEdit && <MoreActions {...{ task, shownWeek, run, onShowWeek }} onDeleted={leave} />}
       <TaskWeeks
         task={task}

@@ -5,7 +5,7 @@ import { Badge, Banner, Button, Loading, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
-import { useHistory } from '@/hooks/useHistory';
+import { type History, useHistory } from '@/hooks/useHistory';
 import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { initialsOf } from '@/models/text';
@@ -15,10 +15,13 @@ import { historyLines } from './historyLines';
 
 const PAGE = 20;
 
-/** Newest first, with times in the project's zone. */
 export const HistoryLog = memo(function HistoryLog({ activity }: { activity: Activity }): ReactElement {
+  return <HistoryEvents history={useHistory(activity)} />;
+});
+
+/** Newest first, with times in the project's zone. */
+export function HistoryEvents({ history }: { history: History | null }): ReactElement {
   const { t } = useTranslation();
-  const history = useHistory(activity);
   const [shown, setShown] = useState(PAGE);
   const events = history?.events.filter(({ edits }) => edits.length > 0).reverse() ?? [];
   const more = Math.min(events.length - shown, PAGE);
@@ -42,7 +45,7 @@ export const HistoryLog = memo(function HistoryLog({ activity }: { activity: Act
       )}
     </View>
   );
-});
+}
 
 const Entry = memo(function Entry({ event }: { event: HistoryEvent }): ReactElement {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip, View } from '@/components/ui';
+import { WaitsForSheet } from '@/components/waiting/WaitsForSheet';
 import { space } from '@/constants/theme';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -22,7 +23,7 @@ interface Props {
   onDeleted: () => void;
 }
 
-/** Days left, Move, Duplicate, To backlog and Delete. */
+/** Days left, Move, Waits for, Duplicate, To backlog and Delete. */
 export const MoreActions = memo(function MoreActions({
   task,
   shownWeek,
@@ -33,6 +34,7 @@ export const MoreActions = memo(function MoreActions({
   const { t } = useTranslation();
   const actions = useActivityActions();
   const [placing, setPlacing] = useState<PlaceMode | null>(null);
+  const [isLinking, setIsLinking] = useState(false);
   const { activity, week } = task;
   const toBacklog = (): Promise<boolean> => actions.move({ ...actions.task(activity, week), kind: 'toBacklog' });
 
@@ -47,6 +49,9 @@ export const MoreActions = memo(function MoreActions({
         <Chip icon="hourglass-outline" label={t('moves.daysLeft')} onPress={() => run(() => setPlacing('carry'))} />
       )}
       <Chip icon="move-outline" label={t('activity.action.move')} onPress={() => run(() => setPlacing('move'))} />
+      {!activity.finished && (
+        <Chip icon="flag-outline" label={t('waiting.title')} onPress={() => run(() => setIsLinking(true))} />
+      )}
       <Chip
         icon="copy-outline"
         label={t('activity.action.duplicate')}
@@ -56,6 +61,7 @@ export const MoreActions = memo(function MoreActions({
         <Chip icon="file-tray-outline" label={t('activity.action.toBacklog')} onPress={() => run(toBacklog)} />
       )}
       {isDeletable(activity) && <Chip icon="trash-outline" label={t('common.delete')} onPress={() => run(deleteIt)} />}
+      {isLinking && <WaitsForSheet activities={[activity]} onClose={() => setIsLinking(false)} />}
       {placing && (
         <PlaceSheet
           mode={placing}

@@ -2,15 +2,17 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Select, Text, View } from '@/components/ui';
+import { reasonText } from '@/components/waiting/wording';
 import { space } from '@/constants/theme';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
-import { useProjectState, useReadOnly } from '@/hooks/useProject';
+import { useProjectState, useReadOnly, useSetup } from '@/hooks/useProject';
 import { askReason } from '@/hooks/useReasonQuestion';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type Commitment, missReasonOf } from '@/models/ppc/promises';
 import { REASON_CATEGORIES, type Reason } from '@/models/types';
+import { withCategory } from '@/models/waiting/choices';
 
 import { MarkButtons, type RunAction } from './MarkButtons';
 import { PromiseNotes } from './PromiseNotes';
@@ -28,6 +30,7 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
   const { t } = useTranslation();
   const format = useFormat();
   const text = useFieldText();
+  const setup = useSetup();
   const actions = useActivityActions();
   const today = useProjectState((state) => state.today);
   const { activity, promise } = commitment;
@@ -47,7 +50,9 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
       detail={`${when} · ${text.value('ownerId', promise.ownerId)}`}
     >
       <PromiseNotes commitment={commitment} />
-      {reason && !mayChange && <Text bold>{text.value('reason', reason.category)}</Text>}
+      {reason && (!mayChange || reason.constraintId || reason.companyId) && (
+        <Text bold>{reasonText(t, setup, reason)}</Text>
+      )}
       {reason && mayChange && (
         <View style={styles.reason}>
           <Select
@@ -55,14 +60,14 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
             label={text.name('reason')}
             value={reason.category}
             options={REASON_CATEGORIES.map((value) => ({ value, label: text.value('reason', value) }))}
-            onChange={(category) => correct({ ...reason, category })}
+            onChange={(category) => correct(withCategory(reason, category))}
             style={styles.category}
           />
           <Button
             variant="danger"
             icon="create-outline"
             label={t('activity.action.editReason')}
-            onPress={() => askReason({ title: activity.title, given: reason, accept: correct })}
+            onPress={() => askReason({ title: activity.title, about: [activity], given: reason, accept: correct })}
           />
         </View>
       )}

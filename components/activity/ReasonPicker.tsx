@@ -2,13 +2,15 @@ import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, hideToast, Icon, Sheet, Text, TextField, Touchable, View } from '@/components/ui';
+import { LateCompanyButton, NamedCauses } from '@/components/waiting/NamedCauses';
 import { colors, LARGE_TEXT, radius, space, tones } from '@/constants/theme';
 import { useProblemText } from '@/hooks/useProblemText';
 import { type OpenReasonQuestion, useReasonQuestion } from '@/hooks/useReasonQuestion';
 import { useTranslation } from '@/hooks/useTranslation';
 import { draftProblems } from '@/models/changes/checkFields';
 import { cleanText } from '@/models/text';
-import { REASON_CATEGORIES, type ReasonCategory } from '@/models/types';
+import { REASON_CATEGORIES, type Reason } from '@/models/types';
+import { withCategory } from '@/models/waiting/choices';
 
 import { askDiscard } from './questions';
 import { REASON_ICONS } from './reasonIcons';
@@ -20,7 +22,7 @@ export function ReasonPickerHost(): ReactElement | null {
   return question && <ReasonPicker {...question} />;
 }
 
-function ReasonPicker({ title, heading, given, accept, skip, close }: OpenReasonQuestion): ReactElement {
+function ReasonPicker({ title, heading, about, given, accept, skip, close }: OpenReasonQuestion): ReactElement {
   const { t } = useTranslation();
   const problemText = useProblemText();
   const [typed, setTyped] = useState(given?.note ?? '');
@@ -37,13 +39,13 @@ function ReasonPicker({ title, heading, given, accept, skip, close }: OpenReason
     saving.current = false;
   }
 
-  async function pick(category: ReasonCategory): Promise<void> {
-    if (!problem) await answer(() => accept({ category, note }));
+  async function pick(reason: Reason): Promise<void> {
+    if (!problem) await answer(() => accept({ ...reason, note }));
   }
 
   const hasLargeText = useWindowDimensions().fontScale > LARGE_TEXT;
   const isEdited = note !== (given?.note ?? null);
-  const saveNote = (): unknown => given && (isEdited ? pick(given.category) : close(false));
+  const saveNote = (): unknown => given && (isEdited ? pick(given) : close(false));
   const mayDropNote = async (): Promise<boolean> => !isEdited || askDiscard(t);
 
   async function cancel(): Promise<void> {
@@ -64,6 +66,7 @@ function ReasonPicker({ title, heading, given, accept, skip, close }: OpenReason
         onSubmitEditing={saveNote}
         error={problem && problemText(problem)}
       />
+      <NamedCauses about={about} onPick={pick} />
       <Text variant="small" bold secondary>
         {t(`activity.reasonPicker.${given ? 'change' : 'prompt'}`)}
       </Text>
@@ -73,7 +76,7 @@ function ReasonPicker({ title, heading, given, accept, skip, close }: OpenReason
           return (
             <Touchable
               key={category}
-              onPress={() => pick(category)}
+              onPress={() => pick(withCategory(given, category))}
               style={[styles.tile, hasLargeText && styles.ownRow, isGiven && styles.given]}
             >
               <Icon name={REASON_ICONS[category]} size={24} color={isGiven ? tones.danger.mark : colors.primary} />
@@ -84,6 +87,7 @@ function ReasonPicker({ title, heading, given, accept, skip, close }: OpenReason
           );
         })}
       </View>
+      <LateCompanyButton onPick={pick} />
       {skip && (
         <Button
           variant="secondary"

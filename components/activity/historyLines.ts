@@ -23,6 +23,7 @@ function sentence(t: TFunction, text: FieldText, event: HistoryEvent, edit: Fiel
   if (edit.field === 'created') return t('activity.history.created', values);
   if (edit.field === 'undone') return t('activity.history.undid', { at: values.to });
   if (edit.field === 'deleted') return t(edit.to === 'true' ? 'activity.history.deleted' : 'activity.history.restored');
+  if (edit.field === 'cleared') return t(edit.to === 'true' ? 'waiting.history.cleared' : 'waiting.history.reopened');
   if (edit.field === 'committedWeek') {
     return t(`activity.history.${!edit.to ? 'toBacklog' : edit.from ? 'replanned' : 'committed'}`, values);
   }

@@ -7,6 +7,7 @@ import { PromiseNotes } from '@/components/activity/PromiseNotes';
 import { standingLook } from '@/components/activity/standingLook';
 import { joinParts } from '@/components/board/cardFace';
 import { Badge, Icon, Text, Touchable, View } from '@/components/ui';
+import { reasonText, someNames } from '@/components/waiting/wording';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -14,6 +15,7 @@ import { useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { type Commitment, missReasonOf } from '@/models/ppc/promises';
 import { companyOf, locationPath, memberOf } from '@/models/plan/setup';
+import { openConstraintsOf } from '@/models/waiting/constraints';
 
 import { WeekMarked } from './WeekMarked';
 
@@ -37,6 +39,7 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, namesWeek, ..
   const look = standingLook(t, commitment, today);
   const company = companyOf(setup, promise.companyId);
   const reason = missReasonOf(promise);
+  const awaited = promise.outcome || reason ? [] : openConstraintsOf(activity, setup).map(({ name }) => name);
 
   return (
     <View testID="commitment" style={[styles.row, { backgroundColor: look.fill }, look.warning ? styles.late : null]}>
@@ -76,10 +79,18 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, namesWeek, ..
             ])}
           </Text>
           <PromiseNotes commitment={commitment} />
+          {awaited.length > 0 && (
+            <View style={styles.head}>
+              <Icon name="flag" size={14} color={colors.danger} label={t('waiting.title')} />
+              <Text variant="small" bold color={colors.danger} style={styles.title}>
+                {someNames(t, awaited)}
+              </Text>
+            </View>
+          )}
           {reason && (
             <Text variant="small" numberOfLines={3}>
               <Text variant="small" bold color={look.mark}>
-                {t(`common.reason.${reason.category}`)}
+                {reasonText(t, setup, reason)}
               </Text>
               {reason.note ? ` · ${reason.note}` : ''}
             </Text>

@@ -19,7 +19,7 @@ export interface SetupEdits {
   /** What is wrong with the draft, by field. Empty when it can be saved. */
   check(draft: SetupDraft): FieldErrors;
   /** These resolve to true once the change is stored. A refusal shows as a toast. */
-  save(draft: SetupDraft): Promise<boolean>;
+  save(draft: SetupDraft, message?: string): Promise<boolean>;
   deleteCompany(company: Company): Promise<boolean>;
   deleteLocation(location: Location): Promise<boolean>;
   deleteCode(code: WorkBreakdown): Promise<boolean>;
@@ -33,7 +33,7 @@ export function useSetupEdits(): SetupEdits {
 
   const plan = (): Plan => sync.state.getState().plan as Plan;
   const countWhere = (matches: (activity: Activity) => boolean): number => [...plan().all()].filter(matches).length;
-  const save = (draft: SetupDraft): Promise<boolean> => actions.save([draft]);
+  const save = (draft: SetupDraft, message?: string): Promise<boolean> => actions.save([draft], { message });
   const deleteTitle = (name: string): string => t('setup.deleteTitle', { name });
   const confirmDelete = (name: string, message?: string): Promise<boolean> =>
     confirm({ title: deleteTitle(name), message, confirmLabel: t('common.delete'), destructive: true });

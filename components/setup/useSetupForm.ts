@@ -13,10 +13,10 @@ interface SetupForm<Values extends FieldValues> extends UseFormReturn<Values> {
 
 /**
  * Edits a row of the setup. What others change meanwhile flows into the fields that the user has not touched.
- * In a field that the user has touched, it stops the first Save.
+ * In a field that the user has touched, it stops the first Save. With a `message`, a save is toasted with Undo.
  */
 export function useSetupForm<Values extends FieldValues>(
-  target: Pick<SetupDraft, 'kind' | 'targetId'>,
+  { message: toast, ...target }: Pick<SetupDraft, 'kind' | 'targetId'> & { message?: string },
   values: Values,
   onSaved: () => void,
   mayChange: (changed: Partial<Values>) => boolean | Promise<boolean> = () => true,
@@ -46,7 +46,7 @@ export function useSetupForm<Values extends FieldValues>(
     const errors = Object.entries({ ...tellOfUnseen(changed), ...edits.check(draft) });
     for (const [field, message] of errors) form.setError(field as Path<Values>, { message }, { shouldFocus: true });
     if (errors.length > 0 || !(await mayChange(draft.set as Partial<Values>))) return;
-    if (changed.length > 0 && !(await edits.save(draft))) return;
+    if (changed.length > 0 && !(await edits.save(draft, toast))) return;
     form.reset(typed as DefaultValues<Values>, { keepDirtyValues: false });
     onSaved();
   }

@@ -19,7 +19,7 @@ export default {
     ownerId: 'Owner',
     status: 'Status',
     reason: 'Reason',
-    category: 'Reason',
+    category: 'Kind',
     reasonNote: 'Note',
     note: 'Note',
     created: 'Created',

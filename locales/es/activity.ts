@@ -21,7 +21,7 @@ export default {
     ownerId: 'Responsable',
     status: 'Estado',
     reason: 'Causa',
-    category: 'Causa',
+    category: 'Tipo',
     reasonNote: 'Nota',
     note: 'Nota',
     created: 'Creada',

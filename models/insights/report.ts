@@ -1,7 +1,7 @@
 import { groupBy } from '../lists';
 import { commitmentsFor, countOf, type Insights, type InsightsQuery, summarise } from '../ppc/insights';
 import { tally, type Tally } from '../ppc/ppc';
-import { type Commitment, isMiss } from '../ppc/promises';
+import { type Commitment, isMiss, missReasonOf } from '../ppc/promises';
 import { type Activity, REASON_CATEGORIES, type ReasonCategory, type Week } from '../types';
 
 /** So many promises of one company, or in one location. */
@@ -26,7 +26,7 @@ export interface CompanyFigures extends Tally {
 }
 
 /** What the owner's meeting asks. Causes are commonest first, and companies best first. */
-export interface Report extends Pick<Insights, 'weeks' | 'total'> {
+export interface Report extends Pick<Insights, 'weeks' | 'total' | 'constraints' | 'lateCompanies'> {
   companies: CompanyFigures[];
   misses: Cause[];
   slips: Cause[];
@@ -66,7 +66,7 @@ function commonestOf(companyId: string, misses: Cause[]): CompanyFigures['common
 /** `activitiesOf` gives at least every activity that has a promise for the week. */
 export function reportOf(activitiesOf: (week: Week) => Iterable<Activity>, query: InsightsQuery): Report {
   const commitments = commitmentsFor(activitiesOf, query);
-  const { weeks, total, reasons } = summarise(commitments.map(countOf), query);
+  const { reasons, ...figures } = summarise(commitments.map(countOf), query);
   const missed = groupBy(
     commitments.filter(({ standing }) => isMiss(standing)),
     (miss) => countOf(miss).category,
@@ -75,5 +75,12 @@ export function reportOf(activitiesOf: (week: Week) => Iterable<Activity>, query
   const companies = [...groupBy(commitments, ({ promise }) => promise.companyId)]
     .map(([companyId, own]) => ({ companyId, ...tally(own), commonest: commonestOf(companyId, misses) }))
     .sort((a, b) => (b.ppc ?? -1) - (a.ppc ?? -1) || b.committed - a.committed || (a.companyId < b.companyId ? -1 : 1));
-  return { weeks, total, companies, misses, slips: slipCauses(commitments) };
+  return { ...figures, companies, misses, slips: slipCauses(commitments) };
 }
+
+/** The misses whose reason names that constraint or company. */
+export const missesNaming = ({ misses }: Report, field: 'constraintId' | 'companyId', id: string): Cause =>
+  causeOf(
+    null,
+    misses.flatMap(({ commitments }) => commitments.filter(({ promise }) => missReasonOf(promise)?.[field] === id)),
+  );

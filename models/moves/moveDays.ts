@@ -137,13 +137,16 @@ function withNewSpan(moving: Days, span: Span | null, task: Task): MoveSet | Obs
 }
 
 /** The card loses that day, or its first if it starts later, and the task gains one at its end. */
-function push(day: Day, task: Task): MoveSet | Obstacle {
+function push(day: Day, alsoOff: Days, task: Task): MoveSet | Obstacle {
   const { activity, calendar, week } = task;
   const card = openCardOf(task) ?? (week ? [] : daysOfTask(task).planned);
   const lost = card.find((each, index) => each === day || (index === 0 && each > day));
   if (!lost) return 'noDays';
   const next = addWorkingDays(activity.days[activity.days.length - 1], 1, calendar);
-  const days = [...without(activity.days, [lost]), ...runFrom(next, 1, calendar, freeBeside([], task))];
+  const { promised, planned } = daysOfTask(task);
+  const allLost = [lost, ...[...promised, ...planned].filter((each) => alsoOff.includes(each))];
+  const gained = runFrom(next, allLost.length, calendar, freeBeside(alsoOff, task));
+  const days = [...without(activity.days, allLost), ...gained];
   return week ? { days, committedWeek: week } : { days, keepsPromises: true };
 }
 
@@ -169,7 +172,7 @@ export function setFor(move: Exclude<Move, { kind: 'copy' }>, task: Task): MoveS
     case 'redate':
       return withNewSpan(daysToMove(task), move.span, task);
     case 'push':
-      return push(move.day, task);
+      return push(move.day, move.alsoOff ?? [], task);
     case 'toBacklog': {
       const carries = weeksOf(daysToCarry(task), task.calendar);
       return { committedWeek: null, ...(carries.length > 0 && { carries }) };

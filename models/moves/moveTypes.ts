@@ -29,7 +29,8 @@ export type Move = {
   | { kind: 'stretch'; span: Span }
   /** A new first and last day for all that is still to do, or none. */
   | { kind: 'redate'; span: Span | null }
-  | { kind: 'push'; day: Day }
+  /** It keeps off the days of `alsoOff` too, and gains one for each of them that it loses. */
+  | { kind: 'push'; day: Day; alsoOff?: Days }
   /** A new task, in the backlog without `to`. With an `id`, two people who make the same copy make one. */
   | { kind: 'copy'; to: Destination | null; id?: string }
 );

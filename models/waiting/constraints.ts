@@ -1,6 +1,6 @@
 import { compareText } from '../lists';
 import { inOrder, type Days } from '../plan/days';
-import { constraintOf, listOf } from '../plan/setup';
+import { constraintOf, listOf, live } from '../plan/setup';
 import { taskDaysOf } from '../plan/taskDays';
 import { weekOf } from '../plan/weeks';
 import { addWorkingDays } from '../plan/workingDays';
@@ -62,11 +62,17 @@ export function constraintRowOf(constraint: Constraint, plan: ConstraintSource, 
   return { constraint, tasks: dated.map(({ activity }) => activity), neededBy };
 }
 
-/** By the date on which they are needed, so late ones come first, and those with no date last. */
-export const openConstraintRows = (plan: ConstraintSource, thisWeek: Week): ConstraintRow[] =>
-  listOf(plan.setup, 'constraint')
-    .filter(isOpenConstraint)
+const rowsOf = (constraints: readonly Constraint[], plan: ConstraintSource, thisWeek: Week): ConstraintRow[] =>
+  constraints
     .map((constraint) => constraintRowOf(constraint, plan, thisWeek))
     .sort(
       (a, b) => compareText(a.neededBy ?? '~', b.neededBy ?? '~') || a.constraint.createdAt - b.constraint.createdAt,
     );
+
+/** By the date on which they are needed, so late ones come first, and those with no date last. */
+export const openConstraintRows = (plan: ConstraintSource, thisWeek: Week): ConstraintRow[] =>
+  rowsOf(listOf(plan.setup, 'constraint').filter(isOpenConstraint), plan, thisWeek);
+
+/** The same, with the cleared ones among them. */
+export const constraintRows = (plan: ConstraintSource, thisWeek: Week): ConstraintRow[] =>
+  rowsOf(live(listOf(plan.setup, 'constraint')), plan, thisWeek);

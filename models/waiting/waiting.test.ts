@@ -3,15 +3,18 @@ import { LIMITS } from '../../constants/limits';
 import { groupBacklog } from '../board/backlogGroups';
 import { electrician } from '../board/testing/plan';
 import * as drafts from '../changes/drafts';
+import { idsOf } from '../lists';
 import { carryAll, commitAll, copyToNextWeek } from '../moves/batches';
 import { closeDay, openDay, pushesOff } from '../moves/daysOff';
 import { jan, jans, on, Site, span } from '../moves/testing/site';
 import { constraintOf } from '../plan/setup';
 import { addWorkingDays, countWorkingDays } from '../plan/workingDays';
 import { countsOf, summarise } from '../ppc/insights';
-import { openConstraintRows } from './constraints';
+import { namedCausesOf, tasksToFollow } from './choices';
+import { constraintRows, openConstraintRows } from './constraints';
 import { brokenHandOffsOf, followOn } from './handOffs';
 import { attach } from './links';
+import { dueSoon } from './log';
 
 const [W1, W2] = ['2027-W01', '2027-W02'];
 
@@ -121,6 +124,49 @@ describe('a constraint', () => {
   });
 });
 
+describe('what is offered', () => {
+  it('for a miss is what all of the work waited for, unless that was out of the way before it began', () => {
+    raise('early');
+    raise('late', { companyId: 'Electrical' });
+    raise('own');
+    site.promise('A', span(7, 8));
+    site.promise('B', span(8));
+    wait('before', 6, 7, { companyId: 'Electrical' });
+    for (const id of ['early', 'late', 'own', 'before']) link('A', id);
+    link('B', 'own');
+    site.setUp(constraint('early', { cleared: true }));
+    site.at(8).setUp(constraint('late', { cleared: true }));
+    const offered = (...ids: string[]) =>
+      namedCausesOf(
+        ids.map((id) => site.get(id)),
+        site.plan.setup,
+        site.plan.activity,
+      ).map(({ reason }) => reason);
+    expect(offered('A')).toEqual([
+      { category: 'materials', constraintId: 'own' },
+      { category: 'materials', constraintId: 'late', companyId: 'Electrical' },
+      { category: 'prerequisiteWork', companyId: 'Electrical' },
+    ]);
+    expect(offered('A', 'B')).toEqual([{ category: 'materials', constraintId: 'own' }]);
+  });
+
+  it('to follow is the nearest earlier work, or whatever is searched for', () => {
+    wait('first', 7);
+    wait('second', 11);
+    wait('Tabiquería', 20);
+    const waiting = [wait('T', 13)];
+    expect(idsOf(tasksToFollow(waiting, '', site.plan))).toEqual(['second', 'first']);
+    expect(idsOf(tasksToFollow(waiting, ' TABIQUERIA roof', site.plan))).toEqual(['Tabiquería']);
+  });
+
+  it('in the huddle is what is late or needed within three working days', () => {
+    for (const date of [5, 11, 12]) raise(`by${date}`, { neededBy: jan(date) });
+    raise('cleared', { neededBy: jan(6), cleared: true });
+    const due = dueSoon(constraintRows(site.plan, W1), jan(6), site.plan.setup.project);
+    expect(due.map(({ constraint: { id } }) => id)).toEqual(['by5', 'by11']);
+  });
+});
+
 describe('a hand-off', () => {
   it('warns when what it follows ends too late, is missed or waits, and at no other time', () => {
     raise('RFI');
@@ -193,6 +239,14 @@ describe('a day off', () => {
     ]);
     site.setUp(openDay(site.plan.setup.project, jan(7)));
     expect([site.plan.setup.project.daysOff, site.get('outline').days]).toEqual([jans(11), jans(8)]);
+  });
+
+  it('pushes work past all of several days at once', () => {
+    site.promise('both', span(6, 8));
+    wait('endsThere', 7);
+    site.promise('goesOn', jans(8, 11, 12));
+    site.move(pushesOff(jans(7, 8, 11), site.plan.backlog(), site.context), { reason: { category: 'weather' } });
+    expect(site.live.map(({ days }) => days)).toEqual([jans(6, 12, 13), jans(12), jans(12, 13, 14)]);
   });
 
   it('is left out when working days are counted, both ways', () => {

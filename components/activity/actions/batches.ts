@@ -63,6 +63,7 @@ export function batchActions(tools: Tools): BatchActions {
     incompleteAll: batch('incomplete', (current, chosen) =>
       askReason({
         title: nameOf(t, activitiesOf(current())),
+        about: activitiesOf(current()),
         given: null,
         accept(reason) {
           const drafts = current().map(({ activity, promise }) => moves.incomplete(activity, promise.week, reason));

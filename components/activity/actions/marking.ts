@@ -81,7 +81,7 @@ export function markActions(tools: Tools, { replanAction }: MoveActions): MarkAc
     markIncomplete(activity, week) {
       const seen = latest(activity);
       const accept = (reason: Reason): Promise<boolean> => giveReason(seen, week, reason, drafts.incomplete);
-      return askReason({ title: seen.title, given: null, accept });
+      return askReason({ title: seen.title, about: [seen], given: null, accept });
     },
     correctReason: (activity, week, reason) => giveReason(activity, week, reason, drafts.correctReason),
     reopen: (activity, week) =>

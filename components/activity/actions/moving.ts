@@ -1,4 +1,5 @@
 import type { Action } from '@/components/ui';
+import { followOnAfter, stayingText } from '@/components/waiting/followOnOffer';
 import { askReason } from '@/hooks/useReasonQuestion';
 import { carryAll, commitAll } from '@/models/moves/batches';
 import { daysToCarry } from '@/models/moves/moveDays';
@@ -10,6 +11,7 @@ import { canEditWorkOf } from '@/models/plan/rights';
 import { weekOf } from '@/models/plan/weeks';
 import type { Activity, Draft, Reason, Week } from '@/models/types';
 import { isWaiting } from '@/models/waiting/constraints';
+import type { FollowOn } from '@/models/waiting/handOffs';
 
 import { movedText, reasonWords, sentences, skippedText, type Verb } from '../moveText';
 import { askAgain, askLeave, askOwner, askWaiting } from '../questions';
@@ -39,6 +41,10 @@ interface RunOptions {
   /** How many of those were left out because they wait for a constraint. */
   waiting?: number;
   rev?: Draft['rev'];
+  /** What is saved before the moves, under the same Undo. */
+  first?: { drafts: readonly Draft[]; message: string };
+  /** For moves that follow others: the tasks that could not. */
+  staying?: readonly Activity[];
 }
 
 export function runMoves(
@@ -48,17 +54,35 @@ export function runMoves(
   options: RunOptions = {},
 ): Promise<boolean> {
   const { t, save, context, text } = tools;
-  const { chosen = wanted.length, waiting = 0, rev } = options;
+  const { chosen = wanted.length, waiting = 0, rev, first, staying } = options;
   const leftOut = waiting > 0 && t('waiting.leftOut', { count: waiting });
 
   async function finish({ drafts, moved, obstacles: [obstacle] }: PlannedMoves, answers: Answers): Promise<Ending> {
-    if (drafts.length === 0 && (obstacle || wanted.length === 0)) {
+    if (!first && drafts.length === 0 && (obstacle || wanted.length === 0)) {
       refuse((!obstacle && leftOut) || t(`moves.obstacle.${obstacle ?? 'noDays'}`));
       return 'dropped';
     }
     const skipped = skippedText(t, chosen - waiting - moved.length);
-    const message = sentences([movedText(tools, verb, moved, answers), leftOut, skipped]);
-    const saved = await save(rev ? drafts.map((draft) => ({ ...draft, rev })) : drafts, { message });
+    const said = [
+      first?.message,
+      (!first || moved.length > 0) && movedText(tools, verb, moved, answers),
+      leftOut,
+      skipped,
+    ];
+    const following = (): FollowOn => (staying ? { moves: [], left: [...staying] } : followOnAfter(tools, moved));
+    function message(): string {
+      const { moves, left } = following();
+      // While there is an offer, its own toast will name them.
+      return sentences([...said, moves.length === 0 && stayingText(tools, left)]);
+    }
+    function moveFollowing(): Promise<boolean> {
+      const { moves, left } = following();
+      return runMoves(tools, 'moved', moves, { staying: left });
+    }
+    const offer = (): Action | undefined =>
+      following().moves.length > 0 ? { label: t('waiting.followOn.offer'), onPress: moveFollowing } : undefined;
+    const own = rev ? drafts.map((draft) => ({ ...draft, rev })) : drafts;
+    const saved = await save([...(first?.drafts ?? []), ...own], { message, offer });
     return saved ? 'saved' : 'failed';
   }
 
@@ -68,7 +92,13 @@ export function runMoves(
     const accept = async (reason: Reason | null): Promise<boolean> =>
       (ending = await proceed({ ...answers, reason })) !== 'failed';
     const skip = question.need === 'miss' ? undefined : () => accept(null);
-    await askReason({ ...reasonWords(t, question, answers.leave === 'missed'), given: null, accept, skip });
+    await askReason({
+      ...reasonWords(t, question, answers.leave === 'missed'),
+      about: question.about,
+      given: null,
+      accept,
+      skip,
+    });
     return ending;
   }
 
