@@ -7,13 +7,10 @@ import { chardet } from 'jschardet';
 import { type Encoding, ENCODINGS, type Spelling } from '@/models/import/encodings';
 
 /**
- * Other scripts are easy to tell apart. The other Latin and the Greek and Hebrew encodings are left to the user's choice:
- * one "ñ" or "½" is little evidence, so each of them spoils some English and Spanish files.
+ * The rest are left to the user's choice. One "ñ" or "½" is little evidence, so each further encoding that is expected
+ * spoils some English and Spanish files, the East Asian ones on phones only.
  */
-const EXPECTED = [
-  ...['utf-8', 'utf-8-sig', 'utf-16', 'windows-1252'],
-  ...['windows-1251', 'windows-1256', 'gb18030', 'big5', 'shift_jis', 'euc-kr'],
-];
+const EXPECTED = ['utf-8', 'utf-8-sig', 'utf-16', 'windows-1252', 'windows-1251', 'windows-1256'];
 /** P6 writes only in its computer's code page, and a schedule has enough names to tell more apart. */
 const EXPECTED_OF_P6 = [...EXPECTED, 'windows-1255'];
 /** The library judges by this much, and an .xer begins with currencies and calendars. */
