@@ -69,7 +69,8 @@ export function ColumnChoices({ table, reading, onChange, onChangeKind }: Props)
 
   function menus(): ReactElement[] {
     const inGrid = new Set(grid?.columns.map(({ column }) => column));
-    const firstRows = table.rows.slice(firstDataRow, firstDataRow + ROWS_SAMPLED);
+    const firstWork = reading.rows[0] ? reading.rows[0].row - 1 : firstDataRow;
+    const firstRows = table.rows.slice(firstWork, firstWork + ROWS_SAMPLED);
     const optionOf = (value: number, example: string): { value: number; label: string } => ({
       value,
       label: example ? `${nameOf(value)} (${example.slice(0, EXAMPLE_LENGTH)})` : nameOf(value),

@@ -124,6 +124,8 @@ const EXPORTED: readonly Role[] = [
   'week',
 ];
 const OF_A_CONSTRAINT: readonly Role[] = ['neededBy', 'clearedOn', 'kind', 'clearedBy', 'constraintStatus'];
+/** What may stand for a status, so that the user sees it as that and can take it away. */
+const PROGRESS: readonly Role[] = ['done', 'percent', 'actualFinish', 'active'];
 const OF_A_TASK = /activi|task|tarea|partida/i;
 /** A log needs no word of constraints in its headings. These stand for what no heading names more exactly. */
 const IN_A_LOG: [Role, RegExp][] = [
@@ -206,6 +208,7 @@ export function findColumns(
 
   for (const role of Object.keys(fits) as Role[]) {
     if (OF_A_CONSTRAINT.includes(role) && columns.constraint === undefined) continue;
+    if (PROGRESS.includes(role) && 'status' in chosen) continue;
     if (role === 'location') takePath();
     takeNamed(role);
     // Titles such as `Pour 1` may all look like ids, where no other column claims to hold them.
@@ -214,6 +217,11 @@ export function findColumns(
   }
   if (columns.constraint !== undefined)
     take('neededBy', ({ label, sample }) => /^due\b/i.test(label) && sample.some(dates));
+  const status = columns.status ?? PROGRESS.map((role) => columns[role]).find((column) => column !== undefined);
+  if (status !== undefined) columns.status = status;
+  const picked = all.find(({ column }) => column === chosen.status);
+  const pickedAs = picked && PROGRESS.find((role) => role !== 'active' && fits[role](picked.sample, picked.label));
+  if (pickedAs) columns[pickedAs] = status;
 
   const isUnnamed = ({ likelihoods, label }: Candidate): boolean =>
     Object.keys(likelihoods).length === 0 && !REMARKS.test(label);

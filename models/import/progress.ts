@@ -41,12 +41,13 @@ export function progressReader(
 ): (cells: readonly Cell[]) => SheetRow['ended'] {
   const { status = -1, done = -1, percent = -1, actualFinish = -1, finish = -1, active = -1 } = columns;
   const [endings, ticks, percents] = [onceEach(endingIn), onceEach(isYes), onceEach(percentIn)];
+  const hasWords = ![done, percent, actualFinish, active].includes(status);
   // A workbook holds 100% as 1.
   const isFraction = (cell: Cell): boolean => !textOf(cell).endsWith('%') && (percents(cell) ?? 0) <= 1;
   const whole = percent >= 0 && lines.every(({ cells }) => isFraction(cells[percent])) ? 1 : 100;
   return (cells) => {
     if (/^(no|false|falso|0)$/i.test(textOf(cells[active]))) return 'cancelled';
-    if (valueOf(cells[status]) !== '') return endings(cells[status]) ?? (ticks(cells[done]) ? 'finished' : null);
+    if (hasWords && valueOf(cells[status]) !== '') return endings(cells[status]) ?? (ticks(cells[done]) ? 'finished' : null);
     if (valueOf(cells[done]) !== '') return ticks(cells[done]) ? 'finished' : null;
     const share = percents(cells[percent]);
     if (share !== null) return share >= whole ? 'finished' : null;

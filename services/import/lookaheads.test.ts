@@ -104,6 +104,13 @@ describe('work that has ended', () => {
     expect(each(reading, 'ended')).toEqual(['cancelled', 'cancelled', 'cancelled', null]);
   });
 
+  test('the user can say which column tells, or that none does', async () => {
+    const sheet = csv('Task,% Complete,Signed off', 'Set tile,100,N', 'Grout,40,Y');
+    expect((await read(sheet)).columns.status).toBe(1);
+    expect(each(await read(sheet, { columns: { status: 2 } }), 'ended')).toEqual([null, 'finished']);
+    expect(each(await read(sheet, { columns: { status: null } }), 'ended')).toEqual([null, null]);
+  });
+
   test('hidden rows are read, and known as hidden', async () => {
     const book = workbook({ Plan: lookahead(3, '2027-01-11', 1) }, { hiddenRows: [2] });
     expect(each(await read(book), 'hidden')).toEqual([false, true, false]);
