@@ -1,5 +1,6 @@
 import { foldText } from '../text';
-import { type Columns, looksLikeCode } from './columns';
+import type { Columns } from './columns';
+import { looksLikeCode } from './columnValues';
 import { type ConstraintSources, namesConstraint, particularsReader } from './constraints';
 import type { Header } from './header';
 import type { Role } from './headings';

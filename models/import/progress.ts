@@ -47,7 +47,8 @@ export function progressReader(
   const whole = percent >= 0 && lines.every(({ cells }) => isFraction(cells[percent])) ? 1 : 100;
   return (cells) => {
     if (/^(no|false|falso|0)$/i.test(textOf(cells[active]))) return 'cancelled';
-    if (hasWords && valueOf(cells[status]) !== '') return endings(cells[status]) ?? (ticks(cells[done]) ? 'finished' : null);
+    if (hasWords && valueOf(cells[status]) !== '')
+      return endings(cells[status]) ?? (ticks(cells[done]) ? 'finished' : null);
     if (valueOf(cells[done]) !== '') return ticks(cells[done]) ? 'finished' : null;
     const share = percents(cells[percent]);
     if (share !== null) return share >= whole ? 'finished' : null;

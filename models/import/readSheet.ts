@@ -1,7 +1,8 @@
 import type { WorkCalendar } from '../plan/workingDays';
 import type { Day } from '../types';
 import { rowsIn } from './blocks';
-import { type Columns, findColumns, type KnownNames, looksLikeCode, sampleOf } from './columns';
+import { type Columns, findColumns, type KnownNames, sampleOf } from './columns';
+import { looksLikeCode } from './columnValues';
 import { type DateDoubt, type DateOrder, type DateReader, dateReader, OrderEvidence } from './dates';
 import { namesDays } from './grid';
 import { findHeader, type Header } from './header';

@@ -1,5 +1,6 @@
 import { foldText } from '../text';
-import { type Columns, looksLikeId } from './columns';
+import type { Columns } from './columns';
+import { looksLikeId } from './columnValues';
 import { indentsOf, LEAST_INDENT } from './outline';
 import type { Line } from './sheetLines';
 import { type Cell, isBlank, textOf, valueOf } from './table';
