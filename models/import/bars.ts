@@ -38,18 +38,25 @@ function shadingTest(
       (counts.get(colour) as number[])[place]++;
     });
   }
-  const isFull = grid.columns.map(
-    (_, place) => painted.filter((colours) => colours[place]).length >= 0.9 * painted.length,
-  );
   const isWeekend = grid.columns.map(
     ({ day }) => !grid.weekly && (!isWorkingDay(day, calendar) || weekdayOf(day) % SATURDAY === 0),
+  );
+  // A heading row may have the weekend's shade and nothing else.
+  const onWeekdays = painted.filter((colours) => colours.some((colour, place) => colour && !isWeekend[place]));
+  const isFull = grid.columns.map(
+    (_, place) => onWeekdays.filter((colours) => colours[place]).length >= 0.8 * onWeekdays.length,
   );
   const untitled = [grid.row, ...indexes.filter((index) => isBlank(rows[index][titleAt]))];
 
   const shades = new Set<string>();
+  const placesOf = new Map<string, number[]>();
   for (const [colour, inColumns] of counts) {
     const places = inColumns.flatMap((count, place) => (count > 0 && !isWeekend[place] ? place : []));
-    if (places.length === 0 || !places.every((place) => isFull[place])) continue;
+    if (places.length > 0) placesOf.set(colour, places);
+  }
+  for (const [colour, places] of placesOf) {
+    const inColumns = counts.get(colour) as number[];
+    if (!places.every((place) => isFull[place])) continue;
     // Shading goes on into the heading or the spare rows, where no bar does.
     const goesOn = untitled.some((index) => {
       const has = grid.columns.map(({ column }) => table.fills?.get(index)?.get(column) === colour);
@@ -57,9 +64,9 @@ function shadingTest(
     });
     const cells = places.reduce((sum, place) => sum + inColumns[place], 0);
     const liesBehind =
-      (hasMarks || counts.size > 1) &&
-      painted.length >= FEWEST_SHADED_ROWS &&
-      cells >= 0.7 * places.length * painted.length;
+      (hasMarks || placesOf.size > 1) &&
+      onWeekdays.length >= FEWEST_SHADED_ROWS &&
+      cells >= 0.7 * places.length * onWeekdays.length;
     if (goesOn || liesBehind) shades.add(colour);
   }
   return (colour, place) => {

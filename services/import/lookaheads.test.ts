@@ -282,6 +282,23 @@ describe('grids', () => {
       expect(await daysIn([bar, bar], [other, other, _, _, other])).toEqual(['14 15', '14 15 18']);
     });
 
+    test('a tint behind all the days is none, and equal bars beside a shaded weekend are work', async () => {
+      const [tinted, weekend] = [
+        [other, other, grey, grey, other, other, other],
+        [_, _, grey, grey],
+      ];
+      expect(await daysIn(weekend, ['X', ...tinted.slice(1)], tinted, tinted, tinted, tinted)).toEqual([
+        '',
+        '14',
+        '',
+        '',
+        '',
+        '',
+      ]);
+      const equal = [bar, bar, grey, grey];
+      expect(await daysIn(equal, equal, equal)).toEqual(['14 15', '14 15', '14 15']);
+    });
+
     test('a crew that is written once labels its bar, and a stripe across the sheet is no bar', () => {
       const paint = (colour: string, ...columns: number[]) => new Map(columns.map((column) => [column, colour]));
       const rows = [heading, ['Frame', 'Birch', 4], ['Hang', 'Birch']];
