@@ -104,6 +104,13 @@ describe('work that has ended', () => {
     expect(each(reading, 'ended')).toEqual(['cancelled', 'cancelled', 'cancelled', null]);
   });
 
+  test('the user can say which column tells, or that none does', async () => {
+    const sheet = csv('Task,% Complete,Signed off', 'Set tile,100,N', 'Grout,40,Y');
+    expect((await read(sheet)).columns.status).toBe(1);
+    expect(each(await read(sheet, { columns: { status: 2 } }), 'ended')).toEqual([null, 'finished']);
+    expect(each(await read(sheet, { columns: { status: null } }), 'ended')).toEqual([null, null]);
+  });
+
   test('hidden rows are read, and known as hidden', async () => {
     const book = workbook({ Plan: lookahead(3, '2027-01-11', 1) }, { hiddenRows: [2] });
     expect(each(await read(book), 'hidden')).toEqual([false, true, false]);
@@ -273,6 +280,23 @@ describe('grids', () => {
         await daysIn([bar, bar, _, _, grey, _, _], [_, bar, _, _, grey, bar, _], [_, bar, _, _, grey, _, _]),
       ).toEqual(['14 15', '15 19', '15']);
       expect(await daysIn([bar, bar], [other, other, _, _, other])).toEqual(['14 15', '14 15 18']);
+    });
+
+    test('a tint behind all the days is none, and equal bars beside a shaded weekend are work', async () => {
+      const [tinted, weekend] = [
+        [other, other, grey, grey, other, other, other],
+        [_, _, grey, grey],
+      ];
+      expect(await daysIn(weekend, ['X', ...tinted.slice(1)], tinted, tinted, tinted, tinted)).toEqual([
+        '',
+        '14',
+        '',
+        '',
+        '',
+        '',
+      ]);
+      const equal = [bar, bar, grey, grey];
+      expect(await daysIn(equal, equal, equal)).toEqual(['14 15', '14 15', '14 15']);
     });
 
     test('a crew that is written once labels its bar, and a stripe across the sheet is no bar', () => {
