@@ -8,11 +8,11 @@ import { type Encoding, ENCODINGS, type Spelling } from '@/models/import/encodin
 
 /**
  * The rest are left to the user's choice. One "ñ" or "½" is little evidence, so each further encoding that is expected
- * spoils some English and Spanish files, the East Asian ones on phones only.
+ * spoils some English and Spanish files.
  */
-const EXPECTED = ['utf-8', 'utf-8-sig', 'utf-16', 'windows-1252', 'windows-1251', 'windows-1256'];
-/** P6 writes only in its computer's code page, and a schedule has enough names to tell more apart. */
-const EXPECTED_OF_P6 = [...EXPECTED, 'windows-1255'];
+const EXPECTED = ['utf-8', 'utf-8-sig', 'utf-16', 'windows-1252'];
+/** P6 writes only in its computer's code page, and a schedule has enough names to tell these apart. */
+const EXPECTED_OF_P6 = [...EXPECTED, 'windows-1251', 'windows-1255', 'windows-1256'];
 /** The library judges by this much, and an .xer begins with currencies and calendars. */
 const JUDGED_BYTES = 16_384;
 const P6_NAMES = '%T\tPROJWBS';
