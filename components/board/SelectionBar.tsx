@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { nameOf } from '@/components/activity/moveText';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { Icon, IconButton, Text, Touchable, View } from '@/components/ui';
+import { WaitsForSheet } from '@/components/waiting/WaitsForSheet';
 import { colors, radius, space } from '@/constants/theme';
 import type { Selection } from '@/hooks/board/useSelection';
 import { useIsShort } from '@/hooks/useIsShort';
@@ -18,7 +19,7 @@ import type { Week } from '@/models/types';
 
 import { SELECTION_BAR } from './metrics';
 import { ShiftSheet } from './ShiftSheet';
-import { type SelectionAction, useSelectionActions } from './useSelectionActions';
+import { type SelectionAction, type SelectionQuestion, useSelectionActions } from './useSelectionActions';
 
 /** From this width all its buttons share one line. */
 const ONE_LINE = 1000;
@@ -44,8 +45,8 @@ export function SelectionBar({ selection, lanes, filter, week, width }: Props): 
   const plan = usePlan((latest) => latest);
   const { picks, days } = useStore(selection.store);
   const chosen = picks ? chosenOf(picks, days, lanes, plan, filter) : [];
-  const [asksShift, setAsksShift] = useState(false);
-  const [main, ...lesser] = useSelectionActions({ chosen, days, week }, () => setAsksShift(true));
+  const [asking, setAsking] = useState<SelectionQuestion | null>(null);
+  const [main, ...lesser] = useSelectionActions({ chosen, days, week }, setAsking);
   const oneLine = useIsShort() || width >= ONE_LINE;
   const isStacked = width < (lesser.length + 2) * FULL_BUTTON;
   const lines = Math.ceil((lesser.length * NARROWEST_BUTTON) / (width - 2 * space.sm));
@@ -53,7 +54,7 @@ export function SelectionBar({ selection, lanes, filter, week, width }: Props): 
 
   const finish = async (done: Promise<boolean> | void): Promise<unknown> => (await done) && selection.end();
   const shift = (count: number): Promise<unknown> => {
-    setAsksShift(false);
+    setAsking(null);
     return finish(moveChosen(shiftMoves(chosen, count, context()), 'moved', chosen.length));
   };
 
@@ -98,14 +99,20 @@ export function SelectionBar({ selection, lanes, filter, week, width }: Props): 
         <IconButton icon="close" label={t('board.select.end')} color={colors.onPrimary} onPress={selection.end} />
       </View>
       {!oneLine && lesser.length > 0 && <View style={styles.lesser}>{lesser.map(button)}</View>}
-      {asksShift && (
+      {asking === 'waitsFor' && (
+        <WaitsForSheet
+          activities={chosen.flatMap(({ activity }) => (activity.finished ? [] : activity))}
+          onClose={(saved) => (saved ? selection.end() : setAsking(null))}
+        />
+      )}
+      {asking === 'shift' && (
         <ShiftSheet
           subject={nameOf(
             t,
             chosen.map(({ activity }) => activity),
           )}
           onChoose={shift}
-          onClose={() => setAsksShift(false)}
+          onClose={() => setAsking(null)}
         />
       )}
     </View>

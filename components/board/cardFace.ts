@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { standingLook, type StandingLook } from '@/components/activity/standingLook';
-import { statusLook } from '@/constants/theme';
+import { colors, statusLook } from '@/constants/theme';
 import type { Format } from '@/hooks/useFormat';
 import type { Bar, ColumnSpan, Grouping, Part } from '@/models/board/bars';
 import { ownerTags } from '@/models/board/ownerTags';
@@ -100,12 +100,22 @@ export function boardFaces({ setup, grouping, today, isLookahead }: FaceScope, t
       const people = crew !== null && t('board.crew', { count: crew });
       const place = joinParts([company?.name, location]);
       return joinParts(
-        [title, label, note?.text !== label && note?.text, ...days, place, code, people, owner?.displayName],
+        [
+          title,
+          label,
+          note?.text !== label && (note?.waiting ?? note?.text),
+          ...days,
+          place,
+          code,
+          people,
+          owner?.displayName,
+        ],
         ', ',
       );
     };
     return {
       ...lookOf(lead),
+      ...(note?.waiting && { warning: note.waiting, mark: colors.danger }),
       ...{ bar, title, code, note, crew, spoken },
       context: company?.name ?? location,
       initials: owner ? (tags.get(owner.userId) ?? initialsOf(owner.displayName)) : '',

@@ -1,6 +1,7 @@
 import { nameOf, sentences, skippedText } from '@/components/activity/moveText';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import type { IconName } from '@/components/ui';
+import { useDayOffAction } from '@/components/waiting/useDayOffAction';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Chosen } from '@/models/board/selection';
 import { canCommit, canDelete, canPush, commitMoves, pushMoves } from '@/models/board/selectionMoves';
@@ -22,6 +23,9 @@ export interface Selected {
   week: Week;
 }
 
+/** The actions that open a sheet of their own. */
+export type SelectionQuestion = 'shift' | 'waitsFor';
+
 const ON_CARDS = {
   completeAll: 'checkmark-circle-outline',
   incompleteAll: 'close-circle-outline',
@@ -31,10 +35,14 @@ const ON_CARDS = {
 } as const;
 
 /** The buttons that apply to some of what is selected. The first is the main one. */
-export function useSelectionActions({ chosen, days, week }: Selected, askShift: () => void): SelectionAction[] {
+export function useSelectionActions(
+  { chosen, days, week }: Selected,
+  ask: (question: SelectionQuestion) => void,
+): SelectionAction[] {
   const { t } = useTranslation();
   const actions = useActivityActions();
   const { moveChosen, context, save } = actions;
+  const dayOff = useDayOffAction(days);
   const cards = chosen.flatMap(({ card }) => card ?? []);
   const deletable = chosen.filter(canDelete).map(({ activity }) => activity);
 
@@ -49,8 +57,13 @@ export function useSelectionActions({ chosen, days, week }: Selected, askShift: 
     run: () => moveChosen(commitMoves(chosen, week, context()), 'committed', chosen.length),
   };
   const all: (SelectionAction | false)[] = [
-    ...(cards.length > 0 || days.length > 0 ? [push, commit] : [commit, push]),
-    chosen.length > 0 && { label: t('board.select.shift'), icon: 'swap-horizontal', run: askShift },
+    ...(cards.length > 0 || days.length > 0 ? [push, dayOff, commit] : [commit, push]),
+    chosen.length > 0 && { label: t('board.select.shift'), icon: 'swap-horizontal', run: () => ask('shift') },
+    chosen.some(({ activity }) => !activity.finished) && {
+      label: t('waiting.title'),
+      icon: 'flag-outline',
+      run: () => ask('waitsFor'),
+    },
     ...(Object.keys(ON_CARDS) as (keyof typeof ON_CARDS)[]).map(
       (name) =>
         cards.length > 0 && { label: t(`board.select.${name}`), icon: ON_CARDS[name], run: () => actions[name](cards) },

@@ -8,6 +8,7 @@ import { useWording } from '@/hooks/useWording';
 import type { ConstraintRow } from '@/models/waiting/constraints';
 
 import { ConstraintLine } from './ConstraintLine';
+import { MoveTasksButton } from './MoveTasksButton';
 import { taskDetail } from './wording';
 
 const TASKS_AT_FIRST = 3;
@@ -42,6 +43,7 @@ export function ConstraintCard({ row, onOpen, onMark }: Props): ReactElement {
               ? t('waiting.list.noTasks')
               : t(constraint.cleared ? 'waiting.list.freed' : 'waiting.list.tasks', { count: tasks.length })}
           </Text>
+          <MoveTasksButton {...row} />
         </View>
         {shown.map((task) => (
           <Row

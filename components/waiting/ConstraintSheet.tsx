@@ -70,6 +70,7 @@ function ConstraintForm({ constraint, onClose }: Props): ReactElement {
     <EditSheet
       title={t('waiting.constraint')}
       dirty={formState.isDirty}
+      gone={constraint.deleted}
       onSave={submit}
       onDelete={() => actions.remove(constraint)}
       onClose={onClose}

@@ -26,9 +26,15 @@ export default {
     cleared: 'Cleared {{day}}',
     none: 'No date yet',
   },
+  mark: {
+    constraint: 'Waits for {{name}}',
+    late: 'Before {{name}} ends',
+    missed: '{{name}} is behind',
+    waiting: '{{name}} is waiting',
+  },
   trouble: {
     late: 'Ends after this starts',
-    missed: 'Missed, and not re-planned',
+    missed: 'Not done, and not re-planned',
     waiting: 'Waits for a constraint itself',
   },
   done: {

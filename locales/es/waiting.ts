@@ -28,9 +28,15 @@ export default {
     cleared: 'Liberada el {{day}}',
     none: 'Aún sin fecha',
   },
+  mark: {
+    constraint: 'Espera a {{name}}',
+    late: 'Antes de terminar {{name}}',
+    missed: '{{name}} va con retraso',
+    waiting: '{{name}} está en espera',
+  },
   trouble: {
     late: 'Termina después de que esta empiece',
-    missed: 'Incumplida y sin replanificar',
+    missed: 'Sin hacer y sin replanificar',
     waiting: 'Espera a su vez a una restricción',
   },
   done: {

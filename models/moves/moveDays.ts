@@ -1,6 +1,6 @@
 // Which days each kind of move gives its task.
 import { daysAfter, daysIn, inOrder, weeksOf, without, type Days } from '../plan/days';
-import { isClosedFor, taskDaysOf, type TaskDays } from '../plan/taskDays';
+import { heldOverOf, isClosedFor, taskDaysOf, type TaskDays } from '../plan/taskDays';
 import { addWeeks, firstDayOf, weekOf } from '../plan/weeks';
 import { addWorkingDays, workingDaysIn } from '../plan/workingDays';
 import { isDone, isOpen, promiseFor } from '../ppc/promises';
@@ -113,7 +113,10 @@ function obstacleToOutline(day: Day, task: Task): Obstacle | undefined {
 }
 
 function schedule(to: Destination, from: Day | undefined, task: Task): MoveSet | Obstacle {
-  const moving = daysToMove(task).filter((day) => isUnpromised(day, task) && day >= (from ?? day));
+  const held = heldOverOf(task.activity, daysOfTask(task), task.calendar);
+  const moving = inOrder([...held, ...daysToMove(task)]).filter(
+    (day) => isUnpromised(day, task) && day >= (from ?? day),
+  );
   if (to.start < task.today && to.start !== moving[0]) return 'past';
   const isFree: IsFree = (day) => isUnpromised(day, task);
   return obstacleToOutline(to.start, task) ?? { days: laidAt(moving, to, task, isFree), keepsPromises: true };

@@ -1,6 +1,6 @@
 // What each of a task's days stands for.
 import { isCutShort, isDone, isFixed, lastingStanding, promiseFor } from '../ppc/promises';
-import type { Activity, Day, Week, WeekRules } from '../types';
+import type { Activity, Day, Week, WeekPromise, WeekRules } from '../types';
 import { daysIn } from './days';
 import { weekOf } from './weeks';
 
@@ -19,12 +19,15 @@ export interface TaskDays {
   stayed: Day[];
 }
 
+const isAnsweredFor = (promise: WeekPromise | undefined): boolean =>
+  Boolean(promise && !promise.doneIn && lastingStanding(promise));
+
 function kindOf(day: Day, activity: Activity, thisWeek: Week, rules: WeekRules): keyof TaskDays {
   if (activity.promises.some((each) => isDone(each) && each.days.includes(day))) return 'done';
   const week = weekOf(day, rules);
   const promise = promiseFor(activity, week);
   const notDone = week <= (activity.dismissedMiss ?? '') ? 'dismissed' : 'leftOver';
-  if (!promise || promise.doneIn || !lastingStanding(promise)) {
+  if (!promise || !isAnsweredFor(promise)) {
     return week >= thisWeek ? 'planned' : activity.heldDays?.includes(day) ? notDone : 'passed';
   }
   if (!isFixed(promise, thisWeek) && week >= thisWeek) return promise.left ? 'planned' : 'promised';
@@ -36,6 +39,11 @@ export function taskDaysOf(activity: Activity, thisWeek: Week, rules: WeekRules)
   const days: TaskDays = { done: [], promised: [], planned: [], passed: [], leftOver: [], dismissed: [], stayed: [] };
   for (const day of activity.days) days[kindOf(day, activity, thisWeek, rules)].push(day);
   return days;
+}
+
+/** The days left over that no promise covers: a constraint held them up. None while a miss is left over too. */
+export function heldOverOf(activity: Activity, { leftOver }: TaskDays, rules: WeekRules): Day[] {
+  return leftOver.some((day) => isAnsweredFor(promiseFor(activity, weekOf(day, rules)))) ? [] : leftOver;
 }
 
 /** The week whose Complete finishes the task: its last, if all its days there are done. */

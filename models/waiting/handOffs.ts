@@ -2,7 +2,7 @@
 import type { Move, MoveContext } from '../moves/moveTypes';
 import { previewMove } from '../moves/planMove';
 import { canEditWorkOf } from '../plan/rights';
-import { taskDaysOf } from '../plan/taskDays';
+import { heldOverOf, taskDaysOf } from '../plan/taskDays';
 import { addWorkingDays } from '../plan/workingDays';
 import type { Activity, Day, Setup, Week } from '../types';
 import { daysStillToDo, isWaiting } from './constraints';
@@ -25,10 +25,9 @@ interface Plan {
 function troubleWith(before: Activity, start: Day, setup: Setup, thisWeek: Week): HandOffTrouble | undefined {
   const days = daysStillToDo(before, thisWeek, setup);
   if (days.length === 0 && before.days.length > 0) return undefined;
-  const { leftOver } = taskDaysOf(before, thisWeek, setup.project);
-  const isMissed =
-    leftOver.some((day) => !before.heldDays?.includes(day)) || (leftOver.length > 0 && !isWaiting(before, setup));
-  if (isMissed) return 'missed';
+  const kinds = taskDaysOf(before, thisWeek, setup.project);
+  const isHeld = heldOverOf(before, kinds, setup.project).length > 0 && isWaiting(before, setup);
+  if (kinds.leftOver.length > 0 && !isHeld) return 'missed';
   if (days[days.length - 1] > start) return 'late';
   return isWaiting(before, setup) ? 'waiting' : undefined;
 }

@@ -15,6 +15,7 @@ import { constraintRows, openConstraintRows } from './constraints';
 import { brokenHandOffsOf, followOn } from './handOffs';
 import { attach } from './links';
 import { dueSoon } from './log';
+import { movesBehind } from './moveBehind';
 
 const [W1, W2] = ['2027-W01', '2027-W02'];
 
@@ -67,6 +68,20 @@ describe('a constraint', () => {
     site.move(carryAll(site.live, W2, site.context));
     expect(site.get('T').days).toEqual(jans(-2, -1, 0, 1, 11, 12, 13, 14, 15, 18, 19));
     expect(site.cards(W1)).toEqual([]);
+  });
+
+  it('has its tasks moved whole, with the days that it held up, and promises none of them', () => {
+    wait('held', 7, 12);
+    wait('allHeld', 4, 5);
+    wait('ahead', 21, 22);
+    raise('RFI');
+    for (const { id } of site.live) link(id, 'RFI');
+    site.at(13).move(movesBehind(site.live, 5, site.context));
+    expect(site.live.map(({ days, promises }) => [days, promises])).toEqual([
+      [jans(14, 15, 18, 19), []],
+      [jans(13, 14), []],
+      [jans(28, 29), []],
+    ]);
   });
 
   it('is edited by the company that raised it or must clear it', () => {
