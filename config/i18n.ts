@@ -3,9 +3,11 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import en from '@/locales/en';
+import { inAmericanSpelling } from '@/locales/en/american';
 import es from '@/locales/es';
 
-import { deviceLanguages } from './deviceLanguages';
+import { deviceLanguages } from './deviceLocale';
+import { SPELLS_AMERICAN } from './region';
 
 /** Each language under its own name. */
 export const LANGUAGES = { en: 'English', es: 'Español' } as const;
@@ -26,7 +28,7 @@ function isLanguage(code: string | null): code is Language {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en }, es: { translation: es } },
+  resources: { en: { translation: SPELLS_AMERICAN ? inAmericanSpelling(en) : en }, es: { translation: es } },
   lng: deviceLanguages().find(isLanguage) ?? 'en',
   fallbackLng: 'en',
   initAsync: false,

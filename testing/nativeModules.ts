@@ -13,3 +13,5 @@ jest.mock('react-native-reanimated', () => {
   return { ...mock, useScrollOffset: () => mock.useSharedValue(0) };
 });
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+// The library's stand-in is a phone in the United States, and the tests spell their dates the British way.
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', regionCode: 'GB' }] }));

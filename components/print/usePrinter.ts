@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 
+import { USUAL_PAPER } from '@/config/region';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { usePlan, useProjectState, useProjectSync } from '@/hooks/useProject';
-import { defaultPaper, type Paper, type Printout } from '@/models/print/printout';
+import type { Paper, Printout } from '@/models/print/printout';
 import { answerSystemPrint, print } from '@/services/platform/print';
 
 export interface Printer {
@@ -18,9 +19,8 @@ export interface Printer {
 export function usePrinter(printoutNow: () => Printout): Printer {
   const sync = useProjectSync();
   const ready = usePlan((plan) => plan.isWhole);
-  const timeZone = usePlan((plan) => plan.setup.project.timeZone);
   const stored = useProjectState(({ preferences }) => preferences.paper);
-  const paper = stored === 'letter' || stored === 'a4' ? stored : defaultPaper(timeZone);
+  const paper = stored === 'letter' || stored === 'a4' ? stored : USUAL_PAPER;
   const latest = useLatestCallback(printoutNow);
   useEffect(() => (ready ? answerSystemPrint(latest) : undefined), [ready, latest]);
   return { ready, paper, setPaper: (next) => sync.setPreference('paper', next), print: () => print(latest(), paper) };

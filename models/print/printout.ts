@@ -25,6 +25,3 @@ export const PAGE = {
   width: Math.floor((PAPERS.letter.width - 2 * MARGIN_POINTS) * PIXELS_PER_POINT),
   height: Math.floor((PAPERS.a4.height - 2 * MARGIN_POINTS) * PIXELS_PER_POINT),
 };
-
-/** Most of the Americas' sites use Letter, and the rest of the world A4. The user can choose the other. */
-export const defaultPaper = (timeZone: string): Paper => (/^(America|US|Canada)\//.test(timeZone) ? 'letter' : 'a4');
