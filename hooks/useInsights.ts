@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { type Month, monthsOf, type Period, weeksOf } from '@/models/insights/period';
+import { type Month, monthsOf, NAMED_PERIODS, type Period, weeksOf } from '@/models/insights/period';
 import { type Report, reportOf } from '@/models/insights/report';
 import type { Company } from '@/models/types';
 import type { Plan } from '@/services/sync/types';
@@ -38,7 +38,7 @@ export function useInsights(choice: InsightsChoice): ShownInsights | null {
     const timeline = { promisedWeeks: plan.weeks(), thisWeek, rules: plan.setup.project };
     const months = monthsOf(timeline);
     const companies = companiesOnOffer(plan);
-    const period = (['job', ...months] as const).find((each) => each === choice.period) ?? 'recent';
+    const period = [...NAMED_PERIODS, ...months].find((each) => each === choice.period) ?? 'recent';
     const companyId = companies.find(({ id }) => id === choice.companyId)?.id ?? null;
     const report = reportOf((week) => plan.week(week), { weeks: weeksOf(period, timeline), thisWeek, companyId });
     return { period, companyId, months, companies, report };

@@ -15,6 +15,7 @@ import { space, tones } from '@/constants/theme';
 import { type InsightsChoice, useInsights } from '@/hooks/useInsights';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useWording } from '@/hooks/useWording';
+import { NAMED_PERIODS } from '@/models/insights/period';
 
 export function InsightsScreen(): ReactElement {
   const wording = useWording();
@@ -34,7 +35,7 @@ export function InsightsScreen(): ReactElement {
             hideLabel
             label={t('insights.period.label')}
             value={period}
-            options={(['recent', 'job', ...shown.months] as const).map((value) => ({
+            options={[...NAMED_PERIODS, ...shown.months].map((value) => ({
               value,
               label: periodName(wording, value),
             }))}

@@ -14,7 +14,7 @@ export function companyName({ t, setup }: Wording, companyId: string): string {
 }
 
 export function periodName({ t, format }: Wording, period: Period): string {
-  if (period === 'recent' || period === 'job') return t(`insights.period.${period}`);
+  if (period === 'lastWeek' || period === 'recent' || period === 'job') return t(`insights.period.${period}`);
   const month = format.day(`${period}-01`, 'LLLL yyyy');
   return month[0].toUpperCase() + month.slice(1);
 }

@@ -3,7 +3,7 @@ import type { Wording } from '@/hooks/useWording';
 import type { Filter } from '@/models/plan/filters';
 import { codeOf, companyOf, locationPath } from '@/models/plan/setup';
 
-const NAMES_OF_A_KIND = 3;
+const NAMES_OF_A_KIND = 8;
 
 /** `all companies`, or `Concrete, Drywall · Level 2 · 03-100` */
 export function filterWording(wording: Wording, { companyIds, locationIds, wbsIds }: Filter): string {

@@ -13,14 +13,17 @@ import {
 import { colors, tones } from '@/constants/theme';
 import type { ShownInsights } from '@/hooks/useInsights';
 import type { Wording } from '@/hooks/useWording';
-import { fileName } from '@/models/export/fileName';
 import type { Cause, CompanyFigures, Report } from '@/models/insights/report';
+import { firstDayOf } from '@/models/plan/weeks';
 import { formatPpc } from '@/models/ppc/ppc';
 import { PAGE, type Printout } from '@/models/print/printout';
 import type { Instant } from '@/models/types';
 
+import { fileNameFor } from './handouts';
 import { type Markup, markup } from './markup';
-import { columns, header, HEADER_HEIGHT, lineCounter, PAGE_CSS, printedAt, RULE } from './page';
+import { missPages } from './missPages';
+import { columns, header, HEADER_HEIGHT, lineCounter, RULE } from './page';
+import { numbered, TABLE_CSS } from './table';
 
 const GAP = 20;
 const HALF = (PAGE.width - GAP) / 2;
@@ -41,10 +44,10 @@ const CAUSE_COLUMNS = [118, 166, 166];
 const LINES = { least: 2, most: 3 };
 const MOST_PADDING = 6;
 
-const CSS = `${PAGE_CSS}
-  header p, .one { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
+const CSS = `${TABLE_CSS}
+  .summary header p, .one { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
   header > div { min-width: 0; }
-  aside { width: 200px; }
+  .summary aside { width: 270px; }
   main { display: flex; border-top: 1px solid ${RULE}; }
   main > div { flex: 1; min-width: 0; }
   main > div + div { margin-left: ${GAP}px !important; }
@@ -57,9 +60,9 @@ const CSS = `${PAGE_CSS}
   .figures > div { display: flex; flex: 1; align-items: center; }
   .figures > div:first-child { flex: 1.5; padding-right: 8px; }
   .figures strong { padding-right: 8px; font-size: 30px; white-space: nowrap; }
-  table, .none { font-size: ${FONT}px; line-height: ${LINE}px; }
-  th, td { padding: 2px 5px; border-bottom: 1px solid #c4c9d1; vertical-align: top; }
-  td { padding-top: var(--padding); padding-bottom: var(--padding); }
+  main table, .none { font-size: ${FONT}px; line-height: ${LINE}px; }
+  main th, main td { padding: 2px 5px; border-bottom: 1px solid #c4c9d1; vertical-align: top; }
+  main td { padding-top: var(--padding); padding-bottom: var(--padding); }
   .clamped { display: -webkit-box; -webkit-box-orient: vertical; overflow: hidden; }
   .number { text-align: right; }
   .cause { display: flex; justify-content: space-between; }
@@ -104,16 +107,26 @@ function companyTable(wording: Wording, companies: CompanyFigures[], room: numbe
   const fitting = Math.floor(room / COMPANY_ROW);
   const busiest = [...companies].sort((a, b) => b.committed - a.committed);
   const left = new Set(companies.length > fitting ? busiest.slice(fitting - 1) : []);
+  const countLines = lineCounter(FONT);
+  const widths = [140, 38, 52, 98, 122];
+  const linesOf = (each: CompanyFigures): number =>
+    Math.max(
+      countLines(companyName(wording, each.companyId), widths[0] - AROUND.x),
+      countLines(commonestReason(wording, each), widths[4] - AROUND.x),
+    );
+  const wrapped = companies.reduce((sum, each) => sum + AROUND.y + LINE * linesOf(each), 0);
+  // Names are cut only when the rows have no room to wrap.
+  const [names, needed] = wrapped <= room ? ['', wrapped] : ['one', companies.length * COMPANY_ROW];
   const rows = companies
     .filter((each) => !left.has(each))
     .map(
-      (each) => markup`<tr><td class="one">${companyName(wording, each.companyId)}</td>
+      (each) => markup`<tr><td class="${names}">${companyName(wording, each.companyId)}</td>
         <td class="number one"><b>${formatPpc(each)}</b></td><td class="one">${each.completed}/${each.committed}</td>
-        <td class="number one"><b>${formatKept(each)}</b></td><td class="one">${commonestReason(wording, each)}</td></tr>`,
+        <td class="number one"><b>${formatKept(each)}</b></td><td class="${names}">${commonestReason(wording, each)}</td></tr>`,
     );
   const rest =
     left.size > 0 && markup`<tr><td colspan="5">${t('print.insights.others', { count: left.size })}</td></tr>`;
-  return markup`<h2>${t('insights.companies')}</h2><table style="${padded(room - companies.length * COMPANY_ROW, companies.length)}">${columns([128, 38, 52, 98, 134])}
+  return markup`<h2>${t('insights.companies')}</h2><table style="${padded(room - needed, companies.length)}">${columns(widths)}
     <thead><tr><th>${t('insights.column.company')}</th><th class="number">${t('insights.column.ppc')}</th><th></th>
       <th class="number one">${t('insights.column.kept')}</th><th>${t('insights.column.commonest')}</th></tr></thead>
     <tbody>${rows}${rest}</tbody></table>`;
@@ -144,7 +157,7 @@ function causeTable(wording: Wording, kind: CauseKind, causes: Cause[], lines: n
     <th>${t('insights.companies')}</th><th>${t('insights.locations')}</th></tr></thead><tbody>${rows}</tbody></table>`;
 }
 
-/** Insights on one page, however much there is: the chart and the lists of names give way to the rows. */
+/** Insights on one page, however much there is: the chart and the names give way to the rows. The misses follow. */
 export function insightsPage(wording: Wording, { period, companyId, report }: ShownInsights, now: Instant): Printout {
   const { t, setup } = wording;
   const { weeks, companies, misses, slips } = report;
@@ -157,16 +170,22 @@ export function insightsPage(wording: Wording, { period, companyId, report }: Sh
   const title = `${t('print.insights.title')} · ${periodName(wording, period)}`;
   const dates = weekDates(wording, weeks[0].week, weeks[weeks.length - 1].week);
   const whose = companyId ? companyName(wording, companyId) : t('print.allCompanies');
-  const body = markup`<section class="page">
-    ${header(title, [dates, whose, setup.project.name].join(' · '), null, printedAt(wording, now))}
+  const subject = [dates, whose, setup.project.name].join(' · ');
+  const summary = (stamp: string): Markup => markup`<section class="page summary">
+    ${header(title, subject, null, stamp)}
     <main>
       <div>${figures(wording, report)}${chart(wording, report, chartHeight)}${companyTable(wording, companies, shared - chartHeight)}
         <footer>${t('insights.keptMeans')}</footer></div>
       <div style="${padded(causeRow - AROUND.y - lines * LINE, 1)}">${causeTable(wording, 'misses', misses, lines)}${causeTable(wording, 'slips', slips, lines)}</div>
     </main></section>`;
   return {
-    name: fileName(setup.project.name, t('print.insights.title'), periodName(wording, period)),
+    name: fileNameFor(
+      wording,
+      companyId ? [companyId] : [],
+      t('print.insights.title'),
+      `${firstDayOf(weeks[0].week, setup.project)} ${periodName(wording, period)}`,
+    ),
     css: CSS,
-    body: body.text,
+    body: numbered(wording, [summary, ...missPages(wording, misses, subject)], now),
   };
 }

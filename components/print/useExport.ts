@@ -1,38 +1,47 @@
 import { useProjectSync } from '@/hooks/useProject';
-import { useTranslation } from '@/hooks/useTranslation';
-import { fileName } from '@/models/export/fileName';
+import { useWording } from '@/hooks/useWording';
 import { type Filter, NO_FILTER } from '@/models/plan/filters';
 import { firstDayOf } from '@/models/plan/weeks';
 import type { Week } from '@/models/types';
-import { saveFile } from '@/services/platform/saveFile';
+import { constraintTable, lookaheadTable } from '@/services/export/lookaheadTables';
 import { exportTables } from '@/services/export/tables';
+import { saveFile } from '@/services/platform/saveFile';
 import { loadSheets } from '@/services/sheets/load';
 import type { Plan } from '@/services/sync/types';
 
-/** A workbook holds both tables, and a CSV file can hold only one. */
-export const EXPORTS = ['workbook', 'plan', 'ppc'] as const;
-export type Export = (typeof EXPORTS)[number];
+import { fileNameFor } from './handouts';
 
-/** One week under a filter, or null for the whole job. */
-export type ExportScope = { week: Week; filter: Filter } | null;
+/** A workbook holds two tables, and a CSV file can hold only one. */
+export type Export = 'workbook' | 'lookahead' | 'plan' | 'ppc' | 'constraints';
+
+/** The weeks on the board under its filter, or null for the whole job. */
+export type ExportScope = { weeks: readonly Week[]; filter: Filter } | null;
 
 export function useExport(): (kind: Export, scope: ExportScope) => Promise<void> {
-  const { t } = useTranslation();
+  const wording = useWording();
+  const { t } = wording;
   const sync = useProjectSync();
   return async (kind, scope) => {
     const { writeCsv, writeXlsx } = await loadSheets();
     const { thisWeek, today, ...state } = sync.state.getState();
     const plan = state.plan as Plan;
-    const { project } = plan.setup;
-    const weeks = scope ? [scope.week] : plan.weeks();
-    const tables = exportTables(t, plan, weeks, { thisWeek, filter: scope?.filter ?? NO_FILTER });
+    const { weeks = plan.weeks(), filter = NO_FILTER } = scope ?? {};
+    const selection = { thisWeek, filter };
     const when = scope
-      ? t('print.export.weekOf', { day: firstDayOf(scope.week, project) })
+      ? t('print.export.weeksFrom', { count: weeks.length, day: firstDayOf(weeks[0], plan.setup.project) })
       : `${t('print.export.job')} ${today}`;
+    const nameOf = (what: string): string => fileNameFor(wording, filter.companyIds, what, when);
+
     if (kind === 'workbook') {
-      await saveFile(`${fileName(project.name, when)}.xlsx`, 'xlsx', writeXlsx([tables.plan, tables.ppc]));
+      const tables = exportTables(t, plan, weeks, selection);
+      await saveFile(`${nameOf('')}.xlsx`, 'xlsx', writeXlsx([tables.plan, tables.ppc]));
+    } else if (kind === 'lookahead') {
+      const tables = [lookaheadTable(t, plan, weeks, selection), constraintTable(t, plan, selection)];
+      await saveFile(`${nameOf(tables[0].name)}.xlsx`, 'xlsx', writeXlsx(tables));
     } else {
-      await saveFile(`${fileName(project.name, tables[kind].name, when)}.csv`, 'csv', writeCsv(tables[kind]));
+      const table =
+        kind === 'constraints' ? constraintTable(t, plan, selection) : exportTables(t, plan, weeks, selection)[kind];
+      await saveFile(`${nameOf(table.name)}.csv`, 'csv', writeCsv(table));
     }
   };
 }

@@ -1,7 +1,7 @@
 export default {
   allCompanies: 'All companies',
   deletedCompany: '{{name}} (deleted)',
-  period: { label: 'Period', recent: 'Last 12 weeks', job: 'Whole job' },
+  period: { label: 'Period', lastWeek: 'Last week', recent: 'Last 12 weeks', job: 'Whole job' },
   slipped_one: '{{count}} slipped',
   slipped_other: '{{count}} slipped',
   addedAfter_one: '{{count}} added after',

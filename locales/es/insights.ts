@@ -3,7 +3,7 @@ import type en from '../en/insights';
 export default {
   allCompanies: 'Toda la obra',
   deletedCompany: '{{name}} (eliminada)',
-  period: { label: 'Periodo', recent: 'Últimas 12 semanas', job: 'Desde el inicio' },
+  period: { label: 'Periodo', lastWeek: 'Semana pasada', recent: 'Últimas 12 semanas', job: 'Desde el inicio' },
   slipped_one: '{{count}} aplazada',
   slipped_other: '{{count}} aplazadas',
   addedAfter_one: '{{count}} añadida después',

@@ -5,8 +5,10 @@ import type { Week, WeekRules } from '../types';
 /** `2027-01` */
 export type Month = `${number}-${number}`;
 
-/** The last 12 weeks, the whole job, or a calendar month. */
-export type Period = 'recent' | 'job' | Month;
+/** Last week, the last 12 weeks and the whole job. */
+export const NAMED_PERIODS = ['lastWeek', 'recent', 'job'] as const;
+
+export type Period = (typeof NAMED_PERIODS)[number] | Month;
 
 export interface Timeline {
   /** Every week that has a promise, oldest first. */
@@ -37,6 +39,7 @@ export function monthsOf({ promisedWeeks, thisWeek, rules }: Timeline): Month[] 
 
 /** Oldest first, never empty for a month of `monthsOf`, and never past this week. */
 export function weeksOf(period: Period, timeline: Timeline): Week[] {
+  if (period === 'lastWeek') return [addWeeks(timeline.thisWeek, -1)];
   if (period === 'recent') return insightWeeks(timeline.thisWeek);
   const weeks = jobWeeks(timeline);
   return period === 'job' ? weeks : weeks.filter((week) => monthOf(week, timeline.rules) === period);

@@ -49,8 +49,13 @@ export function tally(commitments: Iterable<Counted>): Tally {
 }
 
 /** Rounded to the nearest whole percent, but 100% only when all was done and 0% only when nothing was. */
-export function formatPpc({ committed, completed }: Pick<Tally, 'committed' | 'completed'>): string {
-  if (committed === 0) return '—';
+export function percentOf({ committed, completed }: Pick<Tally, 'committed' | 'completed'>): number | null {
+  if (committed === 0) return null;
   const percent = Math.round((100 * completed) / committed);
-  return `${Math.min(Math.max(percent, completed > 0 ? 1 : 0), completed < committed ? 99 : 100)}%`;
+  return Math.min(Math.max(percent, completed > 0 ? 1 : 0), completed < committed ? 99 : 100);
+}
+
+export function formatPpc(figures: Pick<Tally, 'committed' | 'completed'>): string {
+  const percent = percentOf(figures);
+  return percent === null ? '—' : `${percent}%`;
 }

@@ -4,11 +4,13 @@ import { backlogOf, type PlanSource, promisesByCompany, type Selection } from '@
 import type { Cell, Table } from '@/models/export/table';
 import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';
 import { firstDayOf, lastDayOf } from '@/models/plan/weeks';
-import { tally, type Tally } from '@/models/ppc/ppc';
+import { percentOf, tally, type Tally } from '@/models/ppc/ppc';
 import { type Commitment, missReasonOf } from '@/models/ppc/promises';
-import type { Activity, Day, Reason, Setup, Week } from '@/models/types';
+import type { Activity, Reason, Setup, Week } from '@/models/types';
 
-/** Each column's width in characters, in the order of the sheet. Import knows the headings of the plan's. */
+import { dayCell, tableOf } from './columns';
+
+/** Import knows these headings. */
 const PLAN_COLUMNS = {
   week: 10,
   title: 40,
@@ -51,25 +53,11 @@ const PPC_COLUMNS = {
 type PlanRow = Partial<Record<keyof typeof PLAN_COLUMNS, Cell>>;
 type PpcRow = Record<keyof typeof PPC_COLUMNS, Cell>;
 
-function tableOf<Column extends keyof PlanRow | keyof PpcRow>(
-  t: TFunction,
-  name: 'plan' | 'ppc',
-  widths: Record<Column, number>,
-  rows: Partial<Record<Column, Cell>>[],
-): Table {
-  const columns = Object.keys(widths) as Column[];
-  return {
-    name: t(`print.export.sheet.${name}`),
-    columns: columns.map((column: keyof PlanRow | keyof PpcRow) => ({
-      heading: t(`print.export.column.${column}`),
-      width: widths[column as Column],
-    })),
-    rows: rows.map((row) => columns.map((column) => row[column] ?? null)),
-  };
+/** Rounded as on the screens, where 249 of 250 is 99%. */
+function shareCell(completed: number, committed: number): Cell {
+  const percent = percentOf({ completed, committed });
+  return percent === null ? null : { share: percent / 100 };
 }
-
-const dayCell = (day: Day | null): Cell => (day === null ? null : { day });
-const shareCell = (share: number | null): Cell => (share === null ? null : { share });
 
 type Planned = Pick<Activity, 'companyId' | 'locationId' | 'crewSize' | 'ownerId' | 'days'>;
 
@@ -79,8 +67,8 @@ const workCells = (setup: Setup, activity: Activity, planned: Planned): PlanRow 
   location: locationPath(setup, planned.locationId),
   code: codeOf(setup, activity.wbsId)?.code,
   owner: memberOf(setup, planned.ownerId)?.displayName,
-  start: dayCell(planned.days[0] ?? null),
-  finish: dayCell(planned.days.at(-1) ?? null),
+  start: dayCell(planned.days[0]),
+  finish: dayCell(planned.days.at(-1)),
   crew: planned.crewSize,
   description: activity.description,
   reference: activity.reference,
@@ -113,8 +101,8 @@ const ppcRow = ({ project }: Setup, week: Week, company: string, figures: Tally)
   company,
   firstDay: dayCell(firstDayOf(week, project)),
   lastDay: dayCell(lastDayOf(week, project)),
-  ppc: shareCell(figures.ppc),
-  kept: shareCell(figures.keptAsPromised),
+  ppc: shareCell(figures.completed, figures.committed),
+  kept: shareCell(figures.kept, figures.keptOf),
 });
 
 export interface ExportTables {
