@@ -83,25 +83,35 @@ test('80 promises print whole on either paper, under the filter, and a page for 
   expect(handouts[1]).toContain('Riverside Clinic · Electrical · Level 2');
 });
 
-test('Insights prints on one page, however many companies and reasons it has @desktop', async ({ page, planner }) => {
+test('Insights prints on one page, however many companies and reasons it has, and its misses follow @desktop', async ({
+  page,
+  planner,
+}) => {
   const companies = Array.from({ length: 40 }, (_, number) => `${TRADES[number % 3]} ${number}`);
   const project = await seedProject(planner, { companies });
+  const weekOf = (number: number) => addWeeks(project.thisWeek, -1 - (number % 30));
   const ids = await project.addActivities(
     Array.from({ length: 160 }, (_, number): ActivitySeed => ({
       title: `Task ${number}`,
       company: companies[number % 40],
-      week: addWeeks(project.thisWeek, -1 - (number % 30)),
-      status: number % 7 < 4 ? 'complete' : number % 7 < 6 ? 'incomplete' : 'committed',
-      reason: { category: REASON_CATEGORIES[number % 8] },
+      week: weekOf(number),
     })),
   );
   await project.send(
     ids.slice(0, 90).map((targetId, number) => {
-      const week = addWeeks(project.thisWeek, -1 - (number % 30));
-      const day = daysOf(week, project)[1];
+      const week = weekOf(number);
+      const [, day] = daysOf(week, project);
       const category = REASON_CATEGORIES[number % 9];
-      const set = { plannedStart: day, plannedFinish: day };
-      return { kind: 'activity', targetId, week, set, ...(category && { reason: { category } }) };
+      const slip = { set: { plannedStart: day, plannedFinish: day }, ...(category && { reason: { category } }) };
+      return { kind: 'activity', targetId, week, at: `${day}T12:00:00Z`, ...slip };
+    }),
+  );
+  await project.send(
+    ids.flatMap((targetId, number) => {
+      const result = { kind: 'activity', targetId, week: weekOf(number) } as const;
+      if (number % 7 < 4) return { ...result, set: { status: 'complete' } };
+      const reason = { category: REASON_CATEGORIES[number % 8] };
+      return number % 7 < 6 ? { ...result, set: { status: 'incomplete' }, reason } : [];
     }),
   );
   await signIn(page, planner, project.path());
@@ -109,11 +119,48 @@ test('Insights prints on one page, however many companies and reasons it has @de
   await field(page, 'Period').selectOption({ label: 'Whole job' });
   for (const format of ['Letter', 'A4'] as const) {
     const pages = await printed(page, format);
-    expect(pages).toHaveLength(1);
+    for (const text of pages.slice(1)) expect(text).toContain('Misses and their notes');
+    expect(
+      pages
+        .slice(1)
+        .join()
+        .match(/Task \d+/g),
+    ).toHaveLength(160 - 92);
     expect(pages[0]).toMatch(
       /Whole job.*92 of 160.*And \d+ more companies.*No reason yet.*Reasons for slips.*No reason given/s,
     );
   }
+});
+
+test('six weeks and the constraints print in the other language, and export @desktop', async ({ page, project }) => {
+  const [id] = await project.addActivities([{ title: 'Frame walls' }, { title: 'Pour deck', status: 'committed' }]);
+  const days = [1, 2, 3].flatMap((count) => daysOf(addWeeks(project.thisWeek, count), project).slice(0, 5));
+  await project.send([
+    { kind: 'constraint', targetId: 'rfi', set: { name: 'RFI 042', responsible: 'Architect', note: 'Sleeve at C4' } },
+    { kind: 'activity', targetId: id, set: { days, attach: ['rfi'] } },
+  ]);
+  await signIn(page, project.owner, project.path());
+  await page.getByRole('radio', { name: '6 weeks' }).click();
+  await button(page, 'Print or share').click();
+  const options = sheet(page, 'Print or share');
+  await expect(button(options, 'Print')).toBeEnabled();
+  expect(await printed(page, 'Letter')).toEqual([
+    expect.stringMatching(/6-week lookahead.*Pour deck.*Frame walls.*RFI 042/s),
+  ]);
+  await options.getByRole('radio', { name: 'Constraints' }).click();
+  await options.getByRole('radio', { name: 'Español' }).click();
+  expect(await printed(page, 'A4')).toEqual([
+    expect.stringMatching(/Restricciones abiertas.*RFI 042.*Architect.*Frame walls.*Sleeve at C4/s),
+  ]);
+
+  const [download] = await Promise.all([page.waitForEvent('download'), button(options, /^Lookahead/).click()]);
+  expect(download.suggestedFilename()).toMatch(/^Riverside Clinic - Lookahead - 6 weeks from [\d-]+\.xlsx$/);
+  const { Sheets } = read(await readFile(await download.path()));
+  expect(utils.sheet_to_json(Sheets.Lookahead, { raw: false })).toMatchObject([
+    { Activity: 'Pour deck', [project.today]: 'X' },
+    { Activity: 'Frame walls', Constraints: 'RFI 042', [days[0]]: 'o', Finish: days.at(-1) },
+  ]);
+  expect(utils.sheet_to_json(Sheets.Constraints)).toMatchObject([{ Constraint: 'RFI 042', Status: 'Open' }]);
 });
 
 test('the week and the whole job export with no signal @phone', async ({ page, context, project }) => {

@@ -22,7 +22,7 @@ import {
   TICK_BOX,
 } from './table';
 
-const OTHERS = [100, 110, 84, 230, 160, 56];
+const OTHERS = [126, 110, 84, 220, 150, 62];
 const WIDTHS = [firstColumnBeside(OTHERS), ...OTHERS];
 const COLUMNS = ['constraint', 'kind', 'responsible', 'neededBy', 'tasks', 'note', 'cleared'] as const;
 const TASKS_NAMED = 6;

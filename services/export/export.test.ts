@@ -29,6 +29,14 @@ const backlog = [waiting('Año nuevo'), waiting("'-1 level", { days: ['2027-03-2
 const source = { setup, week: () => promises, backlog: () => backlog };
 const tablesUnder = (filter = NO_FILTER) => exportTables(i18n.t, source, [WEEK], { thisWeek: WEEK, filter });
 
+test('a PPC is rounded as on the screens', () => {
+  const many = Array.from({ length: 250 }, (_, index) =>
+    promised(`T${index}`, 0, 0, {}, { outcome: index ? 'complete' : 'incomplete' }),
+  );
+  const { ppc } = exportTables(i18n.t, { ...source, week: () => many }, [WEEK], { thisWeek: WEEK, filter: NO_FILTER });
+  expect(utils.sheet_to_json(read(writeXlsx([ppc])).Sheets.PPC, { raw: false })[0]).toMatchObject({ PPC: '99%' });
+});
+
 test('a workbook has every promise, the backlog and PPC, with dates as dates and formulas as text', () => {
   const { plan, ppc } = tablesUnder();
   const book = read(writeXlsx([plan, ppc]), { cellNF: true });
