@@ -77,7 +77,9 @@ export function stampOf(
 
   const promised = promisedAt(change, log, ahead);
   if (promised === undefined || promised < at) return at;
-  return change.order === undefined ? promised + 1 : null;
+  if (change.order === undefined) return promised + 1;
+  // Under a new start day, the commit that made the promise may have named another week.
+  return change.starts ? at : null;
 }
 
 /** Puts each change that was stamped ahead just before the first that follows from it. `log` is in order of arrival. */

@@ -91,6 +91,15 @@ describe('a late Complete', () => {
     expect(shown(site)).toEqual(['11', 'unmarked: 8', 'complete: 11']);
   });
 
+  it('adds no days when two people complete the card on different days', () => {
+    const site = siteWith(jans(5, 6)).at(4);
+    const phone = site.offline().at(8);
+    drag(site, 7, { reason: null });
+    complete(site.at(8, 9));
+    complete(phone);
+    expect(shown(site.sync(phone))).toEqual(['7 8', 'complete, slipped: 7 8']);
+  });
+
   it('takes only the days that were carried', () => {
     const site = siteWith().at(11);
     site.move([{ ...card(site), kind: 'place', to: on(11, 1) }], { reason: null });
@@ -125,6 +134,11 @@ describe('carrying', () => {
     for (const each of [site.sync(phone), alone]) {
       expect(shown(each)).toEqual(['11 12 13 14 15', 'incomplete: 7 8', 'open: 11 12 13 14 15']);
     }
+  });
+
+  it('cannot be got round by scheduling the miss', () => {
+    const site = siteWith(jans(5, 6)).at(11);
+    expect(site.move([{ ...card(site, null), kind: 'schedule', to: on(18) }]).obstacles).toEqual(['noDays']);
   });
 
   it('keeps the distance between misses', () => {

@@ -117,6 +117,8 @@ function schedule(to: Destination, from: Day | undefined, task: Task): MoveSet |
   const moving = inOrder([...held, ...daysToMove(task)]).filter(
     (day) => isUnpromised(day, task) && day >= (from ?? day),
   );
+  // A miss is carried, or its days would be planned twice.
+  if (moving.length === 0 && task.activity.days.length > 0 && !task.activity.finished) return 'noDays';
   if (to.start < task.today && to.start !== moving[0]) return 'past';
   const isFree: IsFree = (day) => isUnpromised(day, task);
   return obstacleToOutline(to.start, task) ?? { days: laidAt(moving, to, task, isFree), keepsPromises: true };

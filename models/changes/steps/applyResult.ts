@@ -18,7 +18,9 @@ function complete(promise: WeekPromise, activity: Working, step: Step, calendar:
   const { cardDays = promise.days, cutShort, allDone } = step.set;
   const [before, cutFor] = [activity.days, promise.cutShort];
   const wasComplete = promise.outcome === 'complete';
-  const days = wasComplete ? inOrder([...promise.days, ...cardDays]) : cardDays;
+  // Two people may have seen the same work on different days. It is done once.
+  const more = without(cardDays, promise.days).slice(0, Math.max(cardDays.length - promise.days.length, 0));
+  const days = wasComplete ? inOrder([...promise.days, ...more]) : cardDays;
   fixDays(promise, days);
   if (!cutShort) Object.assign(promise, { cutShort: null, cutFrom: 0 });
   else if (!isCutShort(promise) && !wasComplete)
