@@ -1,9 +1,8 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import * as moves from '@/models/changes/drafts';
 import { type ImportOptions, planImport } from '@/models/import/planImport';
-import { remainderDraft, remainderId } from '@/models/moves/remainders';
 import { companyOf, live, locationPath, memberOf } from '@/models/plan/setup';
-import { placed, W01, W53 } from '@/models/testing/story';
+import { place, placed, W01, W53 } from '@/models/testing/story';
 import { read } from '@/services/import/testing/sheets';
 import type { Device } from './testing/device';
 import { startJob } from './testing/job';
@@ -35,6 +34,7 @@ async function bringIn(device: Device, lines: string[], options?: Options) {
 const backlog = ({ tab }: Device) =>
   tab.plan
     .backlog()
+    .filter(({ status }) => status === 'backlog')
     .map(({ title, plannedStart, plannedFinish }) => `${title} ${plannedStart?.slice(5)} ${plannedFinish?.slice(5)}`)
     .sort();
 const titled = ({ tab }: Device, title: string) => [...tab.plan.all()].find((each) => each.title === title)!;
@@ -84,7 +84,7 @@ describe('a first import', () => {
     const sheet = [...SHEET, ',Clean up,Volt,Level 1,,2027-01-08,,', ',Clean up,Volt,Level 1,,2027-01-15,,'];
     phone.online = false;
     await bringIn(office, sheet);
-    await office.tab.edit(moves.place(titled(office, 'Patch slab'), placed(W01, 3, site.users[0].id)));
+    await office.tab.edit(place(titled(office, 'Patch slab'), placed(W01, 3, site.users[0].id)));
     await world.timeline.runFor(MINUTE);
     await bringIn(phone, sheet, { user: 1 });
     phone.online = true;
@@ -145,15 +145,14 @@ describe('a first import', () => {
 });
 
 describe("next week's file", () => {
-  test('changes backlog work by its id, and gives the rest of a split task the days after its promise', async () => {
+  test('changes backlog work by its id, and leaves promised days alone', async () => {
     const { office } = await startJob(site);
     await bringIn(office, SHEET);
     const ownerId = site.users[0].id;
     const hang = titled(office, 'Hang board');
     await office.tab.edit(
-      moves.place(titled(office, 'Patch slab'), placed(W01, 1, ownerId)),
-      moves.place(hang, { week: W01, plannedStart: '2027-01-07', plannedFinish: '2027-01-08', ownerId }),
-      remainderDraft(remainderId(hang.id, W01), hang, { plannedStart: '2027-01-11', plannedFinish: '2027-01-13' }),
+      place(titled(office, 'Patch slab'), placed(W01, 1, ownerId)),
+      moves.draft(hang.id, null, { committedWeek: W01, ownerId }),
     );
     expect((await bringIn(office, SHEET)).counts).toEqual([0, 0, 3]);
 
@@ -164,8 +163,8 @@ describe("next week's file", () => {
       'A110,Hang board,Peña Drywall,Level 1,09-200,2027-01-08,2027-01-15,6',
       'A200,Patch slab,Concrete,Level 1,,2027-01-20,2027-01-20,9',
     ]);
-    expect(result).toMatchObject({ counts: [0, 2, 0], leftOut: ['promised'] });
-    expect(backlog(office)).toEqual(['Frame all walls 01-05 01-07', 'Hang board 01-11 01-15']);
+    expect(result).toMatchObject({ counts: [0, 1, 0], leftOut: ['promised', 'promised'] });
+    expect(backlog(office)).toEqual(['Frame all walls 01-05 01-07']);
     expect(titled(office, 'Frame all walls').crewSize).toBe(5);
     expect(office.tab.plan.week(W01)).toEqual(promised);
   });
@@ -204,7 +203,7 @@ describe("next week's file", () => {
     ];
     await bringIn(office, sheet('2026-12-30', '2027-01-06'));
     const first = office.tab.plan.backlog().find(({ plannedStart }) => plannedStart === '2026-12-30')!;
-    await office.tab.edit(moves.place(first, placed(W53, 2, site.users[0].id)), moves.complete(first, W53));
+    await office.tab.edit(place(first, placed(W53, 2, site.users[0].id)), moves.complete(first, W53));
     expect((await bringIn(office, sheet('2027-01-06', '2027-01-13'))).counts).toEqual([1, 0, 1]);
     expect(backlog(office)).toEqual(['Sweep 01-06 01-06', 'Sweep 01-13 01-13']);
   });

@@ -1,5 +1,8 @@
-/** Bugs that an offline app could well have. `npm run simulation:planted` shows that the simulation catches each. */
-export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: string }> = {
+/**
+ * Bugs that an offline app could well have. `npm run simulation:planted` shows that the simulation catches each,
+ * and by that `check` where one is named.
+ */
+export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: string; check?: string }> = {
   'a retry is applied again': {
     file: 'server/plan/batch.ts',
     right: 'const earlier = answered.get(change.id);',
@@ -25,11 +28,6 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     right: "randomBytes(4).toString('base64url')",
     wrong: "'same'",
   },
-  'a re-plan forgets an unmarked miss': {
-    file: 'models/changes/applyChange.ts',
-    right: 'promise.heldAtEnd = true',
-    wrong: 'promise.heldAtEnd = false',
-  },
   "the socket's difference is taken whatever it follows": {
     file: 'services/sync/exchange/exchange.ts',
     right: 'live.after !== snapshot.cursor',
@@ -39,5 +37,35 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     file: 'services/sync/scheduler.ts',
     right: 'againInMs !== null && !this.stopped',
     wrong: 'againInMs !== null && succeeded && !this.stopped',
+  },
+  'a push adds no day at the end': {
+    file: 'models/moves/moveDays.ts',
+    right: '...runFrom(next, 1,',
+    wrong: '...runFrom(next, 0,',
+    check: 'No day is lost',
+  },
+  'the backlog forgets the rest of promised work': {
+    file: 'models/ppc/promises.ts',
+    right: "!finished || status === 'backlog'",
+    wrong: "status === 'backlog'",
+    check: 'Unfinished work is on some list',
+  },
+  'a late Complete leaves the carried card to be completed too': {
+    file: 'models/changes/steps/doneDays.ts',
+    right: 'later.week > promise.week && hasLostAll',
+    wrong: 'false',
+    check: 'Work is complete once',
+  },
+  'a re-plan forgets an unmarked miss': {
+    file: 'models/ppc/promises.ts',
+    right: '(week < thisWeek && enteredIn <= week)',
+    wrong: 'false',
+    check: 'A miss vanishes',
+  },
+  'a new start day that is sent again leaves other weeks alone': {
+    file: 'server/plan/project-changes.ts',
+    right: 'if (!first) return undefined;',
+    wrong: 'return undefined;',
+    check: 'Another order of arrival',
   },
 };

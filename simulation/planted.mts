@@ -1,9 +1,15 @@
 // Runs the simulation once for each planted bug, swapped in as the code is loaded. No file is changed.
+// An argument chooses the bugs whose names contain it.
 import { createVitest } from 'vitest/node';
 import config from '../vitest.config.mjs';
 import { PLANTED_BUGS } from './planted-bugs.mjs';
 
-async function firstFailingSeed({ file, right, wrong }: (typeof PLANTED_BUGS)[string]): Promise<string | undefined> {
+async function firstFailingSeed({
+  file,
+  right,
+  wrong,
+  check,
+}: (typeof PLANTED_BUGS)[string]): Promise<string | undefined> {
   let planted = false;
   const transform = (code: string, id: string): string | undefined => {
     if (!id.endsWith(`/${file}`) || !code.includes(right)) return;
@@ -13,20 +19,31 @@ async function firstFailingSeed({ file, right, wrong }: (typeof PLANTED_BUGS)[st
   const vitest = await createVitest(
     'test',
     // Vitest hands no plugin on to the projects of a config file.
-    { config: false, watch: false, bail: 1, reporters: [{}], testTimeout: config.test?.testTimeout },
+    {
+      config: false,
+      watch: false,
+      bail: 1,
+      reporters: [{}],
+      testTimeout: config.test?.testTimeout,
+      testNamePattern: check ? 'keeps' : 'loses',
+    },
     { resolve: config.resolve, plugins: [{ name: 'plant', enforce: 'pre', transform }] },
   );
   const { testModules } = await vitest.start(['simulation/seeds']);
   await vitest.close();
   if (!planted) throw new Error(`${file} no longer holds: ${right}`);
-  return [...testModules[0].children.allTests('failed')][0]?.name;
+  const [failed] = testModules[0].children.allTests('failed');
+  const message = failed?.result().errors?.[0].message ?? '';
+  if (failed && !message.startsWith(check ?? '')) console.log(`Another check failed first: ${message.slice(0, 100)}`);
+  else return failed?.name;
 }
 
 async function main(): Promise<void> {
   let missed = 0;
   for (const [name, bug] of Object.entries(PLANTED_BUGS)) {
+    if (!name.includes(process.argv[2] ?? '')) continue;
     const failed = await firstFailingSeed(bug);
-    console.log(failed ? `Caught: ${name} (${failed.replace(' loses nothing', '')})` : `MISSED: ${name}`);
+    console.log(failed ? `Caught: ${name} (${/seed \d+/.exec(failed)})` : `MISSED: ${name}`);
     if (!failed) missed++;
   }
   process.exit(missed);

@@ -72,5 +72,9 @@ export function naiveCount(activities, week: string, thisWeek: string) {
   };
 }
 
-export const naiveTitle = (log, id: string) =>
-  standingChanges(log.filter((change) => change.targetId === id)).findLast(({ set }) => set.title).set.title;
+/** The last title that was typed, and those of later imports, which leave promised work alone. */
+export function naiveTitles(log, id: string) {
+  const titled = standingChanges(log.filter((change) => change.targetId === id)).filter(({ set }) => set.title);
+  const typed = titled.findLastIndex(({ creates, backlogOnly }) => !creates && !backlogOnly);
+  return titled.slice(Math.max(typed, 0)).map(({ set }) => set.title);
+}

@@ -2,13 +2,13 @@ import type { Draft } from '@/models/types';
 import { batchOf, ok, PASSWORD, type TestUser } from '@/server/testing/client';
 import type { Device } from './device';
 import { NETWORK_FAULTS } from './network';
-import { someEdit } from './people';
+import { byWeight, someEdit, ZONES } from './people';
+import { checkLengths } from './superintendent';
 import type { Tab } from './tab';
 import { DAY, HOUR, MINUTE, SECOND } from './timeline';
 import type { Site, World } from './world';
 
 const STEPS = 70;
-const ZONES = ['UTC', 'America/Los_Angeles', 'Pacific/Auckland', 'Asia/Kolkata'];
 
 export interface SavedEdit {
   id: string;
@@ -17,6 +17,19 @@ export interface SavedEdit {
   /** By the true clock. */
   madeAt: number;
   undoes?: string;
+}
+
+/** Three companies and three locations, a second planner, and two foremen of one company. */
+export async function setUpProject(site: Site, seed: number) {
+  const world = await site.newWorld(seed, { weekStartDay: seed % 7, timeZone: ZONES[seed % ZONES.length] });
+  const { random } = world;
+  const rows = (kind, name: string) =>
+    [1, 2, 3].map((number): Draft => ({ kind, targetId: random.id(), set: { name: `${name} ${number}` } }));
+  const drafts = [...rows('company', 'Company'), ...rows('location', 'Level')];
+  await ok((await world.owner()).call('POST', `${world.path}/changes`, batchOf(drafts, world.timeline.time)));
+  await world.invite(site.users[1], 'planner');
+  for (const user of site.users.slice(2)) await world.invite(user, 'lastPlanner', drafts[0].targetId);
+  return world;
 }
 
 /** One seed: people edit while faults are drawn at random, then the faults stop. */
@@ -37,8 +50,7 @@ export class Run {
   ) {}
 
   static async start(site: Site, seed: number) {
-    const world = await site.newWorld(seed, { weekStartDay: seed % 7, timeZone: ZONES[seed % ZONES.length] });
-    const run = new Run(world, seed % 3 === 0);
+    const run = new Run(await setUpProject(site, seed), seed % 3 === 0);
     await run.setUp();
     return run;
   }
@@ -70,14 +82,6 @@ export class Run {
   private async setUp() {
     const { world } = this;
     const { random, site } = world;
-    const companyIds = [random.id(), random.id(), random.id()];
-    const drafts: Draft[] = [
-      ...companyIds.map((targetId): Draft => ({ kind: 'company', targetId, set: { name: 'Company' } })),
-      ...[1, 2, 3].map((): Draft => ({ kind: 'location', targetId: random.id(), set: { name: 'Location' } })),
-    ];
-    await ok((await world.owner()).call('POST', `${world.path}/changes`, batchOf(drafts, world.timeline.time)));
-    await world.invite(site.users[1], 'planner');
-    for (const user of site.users.slice(2)) await world.invite(user, 'lastPlanner', companyIds[0]);
     for (let count = random.between(3, 5), index = 0; index < count; index++) {
       const device = world.addDevice();
       device.clockError = random.pick([0, 0, 365 * DAY, -HOUR, 7 * MINUTE]);
@@ -112,7 +116,10 @@ export class Run {
       return result;
     };
     const undoAfter = random.chance(0.2) ? random.pick([0, 300, 5 * SECOND]) : undefined;
-    void save(someEdit(tab).filter(Boolean) as Draft[]).then((result) => {
+    const edit = someEdit(tab);
+    if (!edit) return;
+    checkLengths(edit, tab.plan);
+    void save(edit.drafts).then((result) => {
       if (undoAfter !== undefined && result.saved)
         timeline.after(undoAfter, () => void (tab.alive && this.isPlaying && save(result.undo)));
     });
@@ -167,8 +174,7 @@ export class Run {
       'server restart': [0.2, () => site.restart()],
       ...(this.clocksGoWrong && this.clockFaults(device)),
     };
-    let ticket = random.next() * Object.values(faults).reduce((sum, [weight]) => sum + weight, 0);
-    const [name, [, cause]] = Object.entries(faults).find(([, [weight]]) => (ticket -= weight) <= 0)!;
+    const [name, [, cause]] = byWeight(random, faults);
     this.faults.add(name);
     await cause();
   }

@@ -99,8 +99,8 @@ export class World {
     return rows.map(({ body }) => JSON.parse(body));
   }
 
-  async snapshot() {
-    return ok((await this.owner()).call('GET', `${this.path}/snapshot`));
+  async snapshot(query = '') {
+    return ok((await this.owner()).call('GET', `${this.path}/snapshot${query}`));
   }
 
   announce(projectId: string, cursor?: string, live?: unknown) {
