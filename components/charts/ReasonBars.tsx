@@ -1,15 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { REASON_ICONS } from '@/components/activity/reasonIcons';
-import { Card, Icon, Text, Touchable, View, type ViewProps } from '@/components/ui';
-import { colors, space, tones } from '@/constants/theme';
+import { Card, Text, View, type ViewProps } from '@/components/ui';
+import { colors, tones } from '@/constants/theme';
 import { useWording } from '@/hooks/useWording';
 import type { Cause } from '@/models/insights/report';
 
-import { Bar } from './Bar';
 import { CauseSheet } from './CauseSheet';
 import { type CauseKind, causeName, causeShares, firstOf } from './insightsWording';
+import { RankedBar } from './RankedBar';
 
 const LOOK = {
   misses: { color: colors.danger, testID: 'reason-bar' },
@@ -40,33 +39,17 @@ export function ReasonBars({ kind, causes, style }: Props): ReactElement {
           const { category, commitments } = cause;
           const { companies, locations } = causeShares(wording, cause);
           return (
-            <Touchable
+            <RankedBar
               key={category ?? 'none'}
               testID={LOOK[kind].testID}
-              aria-label={counted(cause)}
+              name={causeName(wording, kind, cause)}
+              count={commitments.length}
+              most={causes[0].commitments.length}
+              icon={category ? REASON_ICONS[category] : 'help-circle-outline'}
+              color={category ? LOOK[kind].color : colors.textMuted}
+              caption={[companies, locations].map((names) => firstOf(wording, names, NAMES_UNDER_BAR)).join('\n')}
               onPress={() => setOpenCategory(category)}
-              style={styles.row}
-            >
-              <Icon name={category ? REASON_ICONS[category] : 'help-circle-outline'} size={24} />
-              <View style={styles.figure}>
-                <View style={styles.words}>
-                  <Text variant="small" bold style={styles.name}>
-                    {causeName(wording, kind, cause)}
-                  </Text>
-                  <Text variant="small" bold>
-                    {commitments.length}
-                  </Text>
-                </View>
-                <Bar
-                  share={commitments.length / causes[0].commitments.length}
-                  color={category ? LOOK[kind].color : colors.textMuted}
-                />
-                <Text variant="caption" secondary>
-                  {[companies, locations].map((names) => firstOf(wording, names, NAMES_UNDER_BAR)).join('\n')}
-                </Text>
-              </View>
-              <Icon name="chevron-forward" size={16} color={colors.textMuted} />
-            </Touchable>
+            />
           );
         })}
       </View>
@@ -83,10 +66,3 @@ export function ReasonBars({ kind, causes, style }: Props): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
-  figure: { flex: 1, gap: 3 },
-  words: { flexDirection: 'row', gap: space.sm },
-  name: { flex: 1 },
-});

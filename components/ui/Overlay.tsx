@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useState } from 'react';
 import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from 'zustand';
@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { noteSystemSheetClosed, systemSheet } from '@/services/platform/systemSheet';
 
+import { SheetIsShown } from './FocusOnceShown';
 import { Framed, FramedContent } from './Framed';
 import { useOpenSheet } from './openSheets';
 
@@ -23,6 +24,7 @@ export function Overlay({ label, onClose, hasAddress, children }: Props): ReactE
   const { covered } = useOpenSheet(hasAddress ? null : close);
   // A sheet makes room only for a keyboard that opens after it. Its own field takes the focus later, once it is drawn.
   useLayoutEffect(() => void (Platform.OS !== 'web' && Keyboard.dismiss()), []);
+  const [isShown, setIsShown] = useState(false);
   const modal = useMemo(
     () => (
       <Modal
@@ -32,6 +34,7 @@ export function Overlay({ label, onClose, hasAddress, children }: Props): ReactE
         aria-label={label}
         aria-hidden={covered}
         onRequestClose={close}
+        onShow={() => setIsShown(Platform.OS === 'web')}
       >
         <FramedContent />
       </Modal>
@@ -40,7 +43,11 @@ export function Overlay({ label, onClose, hasAddress, children }: Props): ReactE
   );
   // iOS presents one Modal per view controller, so a dialog asked for from a sheet would never appear.
   if (Platform.OS === 'ios') return <OnWindow>{children}</OnWindow>;
-  return <Framed frame={modal}>{children}</Framed>;
+  return (
+    <SheetIsShown value={isShown}>
+      <Framed frame={modal}>{children}</Framed>
+    </SheetIsShown>
+  );
 }
 
 function OnWindow({ children }: { children: ReactNode }): ReactElement {

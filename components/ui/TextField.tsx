@@ -1,9 +1,10 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors, space } from '@/constants/theme';
 
 import { controlStyles, Field, type FieldProps } from './Field';
+import { FocusOnceShown } from './FocusOnceShown';
 import { Icon, type IconName } from './Icon';
 import { View } from './plain';
 
@@ -23,13 +24,18 @@ export function TextField({
   style,
   icon,
   keepFocus,
+  ref,
   ...input
 }: TextFieldProps): ReactElement {
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current as TextInput, []);
   return (
     <Field {...{ label, hideLabel, error, hint, style }}>
       {(control) => (
         <View style={styles.around}>
+          {input.autoFocus && <FocusOnceShown field={field} />}
           <TextInput
+            ref={field}
             placeholderTextColor={colors.textMuted}
             // react-native-web knows only the older of these two.
             {...(keepFocus && { submitBehavior: 'submit', blurOnSubmit: false })}

@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Bar } from '@/components/charts/Bar';
 import { CauseSheet } from '@/components/charts/CauseSheet';
 import { companyName } from '@/components/charts/insightsWording';
-import { Button, Card, Icon, Text, Touchable, View } from '@/components/ui';
-import { colors, space } from '@/constants/theme';
+import { RankedBar } from '@/components/charts/RankedBar';
+import { Button, Card, View } from '@/components/ui';
+import { colors } from '@/constants/theme';
 import { useWording } from '@/hooks/useWording';
 import { missesNaming, type Report } from '@/models/insights/report';
 import { constraintOf } from '@/models/plan/setup';
@@ -27,6 +26,8 @@ export function HoldUps({ kind, report }: { kind: keyof typeof RANKINGS; report:
   if (costs.length === 0) return null;
   const { field, icon } = RANKINGS[kind];
   const opened = costs.find(({ id }) => id === openId);
+  // Once its last miss is gone, the sheet must not open by itself on the next one.
+  if (openId && !opened) setOpenId(null);
   const nameOf = (id: string): string =>
     kind === 'constraints' ? (constraintOf(setup, id)?.name ?? t('activity.unknown')) : companyName(wording, id);
 
@@ -34,21 +35,14 @@ export function HoldUps({ kind, report }: { kind: keyof typeof RANKINGS; report:
     <Card role="region" aria-label={t(`waiting.insights.${kind}`)} title={t(`waiting.insights.${kind}`)}>
       <View>
         {(showsAll ? costs : costs.slice(0, AT_FIRST)).map(({ id, count }) => (
-          <Touchable key={id} aria-label={`${nameOf(id)} (${count})`} onPress={() => setOpenId(id)} style={styles.row}>
-            <Icon name={icon} size={24} />
-            <View style={styles.figure}>
-              <View style={styles.words}>
-                <Text variant="small" bold style={styles.name}>
-                  {nameOf(id)}
-                </Text>
-                <Text variant="small" bold>
-                  {count}
-                </Text>
-              </View>
-              <Bar share={count / costs[0].count} color={colors.danger} />
-            </View>
-            <Icon name="chevron-forward" size={16} color={colors.textMuted} />
-          </Touchable>
+          <RankedBar
+            key={id}
+            {...{ count, icon }}
+            name={nameOf(id)}
+            most={costs[0].count}
+            color={colors.danger}
+            onPress={() => setOpenId(id)}
+          />
         ))}
       </View>
       {!showsAll && costs.length > AT_FIRST && (
@@ -64,10 +58,3 @@ export function HoldUps({ kind, report }: { kind: keyof typeof RANKINGS; report:
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
-  figure: { flex: 1, gap: 3 },
-  words: { flexDirection: 'row', gap: space.sm },
-  name: { flex: 1 },
-});

@@ -2,9 +2,9 @@ import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { nameOf } from '@/components/activity/moveText';
-import { askDiscard } from '@/components/activity/questions';
 import { REASON_ICONS } from '@/components/activity/reasonIcons';
-import { Chip, Row, Sheet, Text, TextField, View } from '@/components/ui';
+import { FormSheet } from '@/components/FormSheet';
+import { Chip, Row, Text, TextField, View } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useProblemText } from '@/hooks/useProblemText';
 import { usePlan } from '@/hooks/useProject';
@@ -17,7 +17,7 @@ import { constraintsToWaitFor, tasksToFollow } from '@/models/waiting/choices';
 import { useWaitingActions } from './useWaitingActions';
 import { kindAndClearer, taskDetail } from './wording';
 
-const MOST_OFFERED = 5;
+const MOST_OFFERED = 4;
 
 interface Props {
   activities: readonly Activity[];
@@ -73,7 +73,7 @@ export function WaitsForSheet({ activities, onClose }: Props): ReactElement {
     );
 
   return (
-    <Sheet large title={t('waiting.title')} onClose={async () => (!name || (await askDiscard(t))) && onClose(false)}>
+    <FormSheet large title={t('waiting.title')} dirty={name !== ''} onClose={() => onClose(false)}>
       <Text secondary>{nameOf(t, activities)}</Text>
       <TextField
         autoFocus
@@ -91,37 +91,45 @@ export function WaitsForSheet({ activities, onClose }: Props): ReactElement {
           ))}
         </View>
       </View>
-      {offered(
-        t('waiting.add.constraints'),
-        constraints.slice(0, MOST_OFFERED).map((constraint) => (
-          <Row
-            key={constraint.id}
-            icon="flag-outline"
-            label={constraint.name}
-            detail={kindAndClearer(wording, constraint)}
-            onPress={() => answer(() => actions.waitFor(activities, constraint))}
-          />
-        )),
-        constraints.length,
-      )}
-      {offered(
-        t('waiting.add.tasks'),
-        tasks.slice(0, MOST_OFFERED).map((task) => (
-          <Row
-            key={task.id}
-            icon="git-branch-outline"
-            label={task.title}
-            detail={taskDetail(wording, task)}
-            onPress={() => answer(() => actions.waitFor(activities, { id: task.id, name: task.title }))}
-          />
-        )),
-        tasks.length,
-      )}
-    </Sheet>
+      <View style={styles.offers}>
+        {offered(
+          t('waiting.add.constraints'),
+          constraints
+            .slice(0, MOST_OFFERED)
+            .map((constraint) => (
+              <Row
+                key={constraint.id}
+                icon="flag-outline"
+                label={constraint.name}
+                detail={kindAndClearer(wording, constraint)}
+                onPress={() => answer(() => actions.waitFor(activities, constraint))}
+              />
+            )),
+          constraints.length,
+        )}
+        {offered(
+          t('waiting.add.tasks'),
+          tasks
+            .slice(0, MOST_OFFERED)
+            .map((task) => (
+              <Row
+                key={task.id}
+                icon="git-branch-outline"
+                label={task.title}
+                detail={taskDetail(wording, task)}
+                onPress={() => answer(() => actions.waitFor(activities, { id: task.id, name: task.title }))}
+              />
+            )),
+          tasks.length,
+        )}
+      </View>
+    </FormSheet>
   );
 }
 
 const styles = StyleSheet.create({
+  // Tall enough for all of them, so that the field stays put while the matches dwindle.
+  offers: { minHeight: 460, gap: space.md },
   section: { gap: space.xs },
   kinds: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -180,7 +180,7 @@ test('Setup closes a day, pushes its work for one reason, and reopens it', async
     await field(card, 'Day off').fill(dayOf(project, 3));
     await button(card, 'No work').click();
     await expect(page.getByRole('dialog')).toContainText(/2 activities.*1 firm promise a miss/);
-    await button(page, 'Close and push the work').click();
+    await button(page, 'Yes, and push the work').click();
     await button(page, 'Weather').click();
     await expect.poll(daysOff).toEqual([dayOf(project, 3)]);
     await expect.poll(daysOnServer(project, 'Pour')).toEqual([dayOf(project, 4), dayOf(project, 7)]);

@@ -59,7 +59,7 @@ for (const offline of [false, true]) {
       const taps = await count(page, async () => {
         await page.getByTestId('day-2').click();
         await button(page, 'No work').click();
-        await button(page, 'Close and push the work').click();
+        await button(page, 'Yes, and push the work').click();
         await button(page, 'Weather').click();
         await expect(toast(page)).toContainText(/No work on .*Pushed 2 activities.*1 counts as missed/);
       });

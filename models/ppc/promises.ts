@@ -33,7 +33,7 @@ export const missReasonOf = (promise: WeekPromise): Reason | null => promise.rea
 /** Equal for two promises that have the same result, reason and note. */
 export function resultOf(promise: WeekPromise | undefined): string {
   const reason = promise && missReasonOf(promise);
-  return JSON.stringify([promise?.outcome, reason?.category, reason?.note]);
+  return JSON.stringify([promise?.outcome, reason?.category, reason?.note, reason?.constraintId, reason?.companyId]);
 }
 
 /** How a promise counts for as long as its week has not ended. Null when it counts as nothing and is not shown. */
