@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Button, View } from '@/components/ui';
 import { colors, shadow, space } from '@/constants/theme';
 import { useActivityActions } from '@/components/activity/useActivityActions';
+import { useReadOnly } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Commitment } from '@/models/ppc/promises';
 
@@ -28,7 +29,8 @@ export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactE
   const { t } = useTranslation();
   const actions = useActivityActions();
   const { activity, promise, standing } = commitment;
-  const { week, outcome } = promise;
+  const { week } = promise;
+  const isReadOnly = useReadOnly();
   const rights = useMarkRights(commitment);
 
   const button = (label: string, action: () => unknown, look: Look): ReactElement => (
@@ -41,8 +43,8 @@ export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactE
     />
   );
 
-  if (standing === 'done' || !rights.mark) return null;
-  if (!outcome) {
+  if (standing === 'done' || isReadOnly) return null;
+  if (rights.mark) {
     return (
       <View style={[styles.buttons, style]}>
         {button(t('activity.action.complete'), () => actions.markComplete(activity, week), LOOKS.complete)}

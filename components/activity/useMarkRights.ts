@@ -1,5 +1,5 @@
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
-import { canChangeResult, canMark } from '@/models/plan/rights';
+import { canChangeResult, canGiveResult, canMark } from '@/models/plan/rights';
 import type { Commitment } from '@/models/ppc/promises';
 
 export interface MarkRights {
@@ -17,7 +17,8 @@ export function useMarkRights({ activity, promise }: Commitment): MarkRights {
   const me = useMe();
   const thisWeek = useProjectState((state) => state.thisWeek);
   const isOwn = useProjectState(() => Boolean(sync.undoOf(activity.id, promise.week)));
-  const mark = !useReadOnly() && canMark(setup, me, promise);
-  const change = mark && canChangeResult(setup, me, promise, thisWeek);
-  return { mark, change, undo: change || (mark && isOwn) };
+  const isTheirs = !useReadOnly() && canMark(setup, me, promise);
+  const mark = isTheirs && canGiveResult(setup, me, promise, thisWeek);
+  const change = isTheirs && canChangeResult(setup, me, promise, thisWeek);
+  return { mark, change, undo: change || (isTheirs && isOwn) };
 }

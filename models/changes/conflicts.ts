@@ -102,6 +102,6 @@ export function causeOfLoss(
   if (isMove(set)) return activity.finished || promise?.outcome === 'complete' ? 'complete' : undefined;
   if (!marks(set) || !promise) return undefined;
   if (!canMark(setup, me, promise)) return 'otherCompany';
-  const hasResult = promise.outcome ?? promise.cutShort;
+  const hasResult = promise.outcome ?? missReasonOf(promise);
   return hasResult && !canChangeResult(setup, me, promise, thisWeek) ? 'weekEnded' : undefined;
 }

@@ -68,6 +68,7 @@ export class Losses {
   private readonly found = new Map<Logged, Loss>();
   private lastMove: Logged | undefined;
   private lastResult: Logged | undefined;
+  private lastResultOrReason: Logged | undefined;
   private lastHandOver: Logged | undefined;
   private deletion: Logged | undefined;
 
@@ -83,6 +84,7 @@ export class Losses {
     if (obstacle) return;
     if (isMove(change.set)) this.lastMove = change;
     if (writesOutcome(change.set)) this.lastResult = change;
+    if (writesOutcome(change.set) || change.reason) this.lastResultOrReason = change;
     if (change.set.companyId) this.lastHandOver = change;
   }
 
@@ -99,7 +101,8 @@ export class Losses {
   }
 
   private followObstacle(change: Logged, obstacle: StepObstacle): void {
-    const winner = { otherCompany: this.lastHandOver, promised: this.lastMove }[obstacle as string] ?? this.lastResult;
+    const winners = { otherCompany: this.lastHandOver, promised: this.lastMove, weekClosed: this.lastResultOrReason };
+    const winner = winners[obstacle as keyof typeof winners] ?? this.lastResult;
     this.lose(change, marks(change.set) ? 'outcome' : 'move', winner ?? change);
   }
 
@@ -110,8 +113,8 @@ export class Losses {
       this.write('move', DAYS, String(after.days), change);
       // A push or a drag of a card that was complete already.
       const isOverruled = !hasTwoDates(set) && !sameItems(set.days, after.days);
-      if (isOverruled && promiseFor(after, week)?.outcome === 'complete')
-        this.lose(change, 'move', this.lastResult ?? change);
+      const isComplete = [week, change.week].some((each) => promiseFor(after, each)?.outcome === 'complete');
+      if (isOverruled && isComplete) this.lose(change, 'move', this.lastResult ?? change);
     } else if (week && !isPromised(after, week)) {
       this.lose(change, 'move', this.lastMove ?? change);
     }
@@ -128,7 +131,7 @@ export class Losses {
     // A Complete overrules the moves of its own card, and every move once it finishes the task.
     const moves = sameItems(before.days, after.days) ? [] : (this.standing.get(`move/${DAYS}`)?.writers ?? []);
     const takenBack = isPromised(before, week) ? [] : (this.standing.get(`move/${week}`)?.writers ?? []);
-    const overruled = moves.filter((move) => after.finished || weekWritten(move) === week);
+    const overruled = moves.filter((move) => after.finished || [weekWritten(move), move.week].includes(week));
     for (const move of [...overruled, ...takenBack.filter((each) => !each.set.days)]) {
       if (!hasSeen(change, move)) this.lose(move, 'move', change);
     }

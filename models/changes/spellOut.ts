@@ -5,7 +5,7 @@ import { withPresentOwners } from '../plan/owners';
 import { memberOf } from '../plan/setup';
 import { daysBetween, fitsWeek, isDay, weekOf } from '../plan/weeks';
 import { isCutShort, promiseFor } from '../ppc/promises';
-import type { Activity, ActivitySet, Draft, Project, Setup, Span, Week } from '../types';
+import type { Activity, ActivitySet, Draft, Project, Setup, Span, Week, WeekPromise } from '../types';
 import { startsOf, startsThatFit } from './newWeekStart';
 import { hasTwoDates, isMove, setsWeek, weekWritten, writesOutcome } from './steps/step';
 
@@ -83,12 +83,21 @@ function withWhatWasSeen(draft: ActivityDraft, known: Known): ActivityDraft {
   if (isMove(set)) return seen ? { ...draft, set: { ...whatAMoveKnew(set, seen), ...set } } : draft;
   const card = [seen, known.activity].map((each) => each && promiseFor(each, week)).find(Boolean);
   if (!card || set.cardDays) return draft;
-  const isMissed = set.status === 'complete' && isCutShort(card);
-  return {
-    ...draft,
-    set: { ...set, cardDays: card.days, ...(isMissed && { cutShort: true as const }) },
-    reason: isMissed ? card.cutShort : draft.reason,
-  };
+  return stillCutShort({ ...draft, set: { ...set, cardDays: card.days } }, card);
+}
+
+const stillCutShort = (draft: ActivityDraft, card: WeekPromise | undefined): ActivityDraft =>
+  draft.set.status === 'complete' && card && isCutShort(card)
+    ? { ...draft, set: { ...draft.set, cutShort: true }, reason: card.cutShort }
+    : draft;
+
+/** A Complete cannot mend a miss that its `rev` has seen by leaving `cutShort` out. A restore forgets what that was. */
+function withMissSeen(draft: ActivityDraft & { resent?: boolean }, { activity, seen }: Known): ActivityDraft {
+  const { set, week, resent } = draft;
+  const card = activity && promiseFor(activity, week);
+  const isInDoubt = set.status === 'complete' && !set.cutShort && !resent && card && isCutShort(card);
+  const asSeen = isInDoubt && seen?.();
+  return asSeen ? stillCutShort(draft, promiseFor(asSeen, week)) : draft;
 }
 
 /** A result closes the promise under the owner that people saw. */
@@ -116,5 +125,6 @@ export function spellOut(given: ActivityDraft, known: Known): ActivityDraft {
   const explainsMove = isMove(set) && !(hasTwoDates(set) && setsWeek(set) && set.committedWeek !== week);
   const reason = set.status === 'incomplete' || set.cutShort || explainsMove ? given.reason : undefined;
   const draft = { ...given, week: activity || writesOutcome(set) ? week : null, set, reason };
-  return draft.starts === undefined ? withWhatWasSeen(withStarts(draft, activity, setup.project), known) : draft;
+  const isSpeltOut = draft.starts !== undefined;
+  return withMissSeen(isSpeltOut ? draft : withWhatWasSeen(withStarts(draft, activity, setup.project), known), known);
 }

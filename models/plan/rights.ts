@@ -31,6 +31,11 @@ export const canMark = (setup: Setup, member: Who, { companyId }: WeekPromise): 
 export const canChangeResult = (setup: Setup, member: Who, promise: WeekPromise, thisWeek: Week): boolean =>
   isPlanner(member) || (canMark(setup, member, promise) && promise.week >= thisWeek);
 
+/** Whether the member may tap Complete or Incomplete. A miss that was given its reason when it was carried is marked. */
+export const canGiveResult = (setup: Setup, member: Who, promise: WeekPromise, thisWeek: Week): boolean =>
+  !promise.outcome &&
+  (promise.reason ? canChangeResult(setup, member, promise, thisWeek) : canMark(setup, member, promise));
+
 /** A last-planner edits and clears those that their company raised or must clear. */
 export const canEditConstraint = (setup: Setup, member: Who, { raisedBy, companyId }: Constraint): boolean =>
   isPlanner(member) || [raisedBy, companyId].some((id) => id && canEditWorkOf(setup, member, heirOf(setup, id)));

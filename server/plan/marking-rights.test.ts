@@ -1,11 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { join } from '../testing/client';
-import { diariesOnOneServer, jan, RAIN, W01 } from './testing/diary';
+import { diariesOnOneServer, jan, RAIN, W01, W02 } from './testing/diary';
 
 const newDiary = diariesOnOneServer();
 const [complete, reopen] = [{ status: 'complete' }, { status: 'committed' }];
 const week = { week: W01 };
 const NOTE = { ...RAIN, note: 'Crew never came' };
+const CARRIED = { days: ['2027-01-11', '2027-01-12'], committedWeek: W02, carries: [W01] };
 const miss = (who) => who.make('a', { status: 'incomplete' }, { ...week, reason: NOTE });
 
 /** Concrete's promise for Tuesday and Wednesday. It is Wednesday. */
@@ -42,6 +43,31 @@ describe.each(['planner', 'foreman'])("when the %s's change arrives first", (fir
     expect(promises).toMatchObject([{ outcome: 'incomplete', reason: NOTE }]);
     expect(conflicts).toMatchObject(sets.map(() => ({ by: fran.id, lostTo: maria.id })));
   });
+
+  test('so does one who completes a miss that was carried with a reason', async () => {
+    const diary = await promised();
+    diary.at(jan(11));
+    const carried = diary.maria.make('a', CARRIED, { reason: NOTE });
+    await arrive(diary, [carried], [diary.fran.make('a', complete, week)]);
+    expect(await diary.onDevice('a')).toMatchObject({
+      promises: [{ outcome: null, reason: NOTE }, { doneIn: null }],
+      conflicts: [{ by: diary.fran.id, lostTo: diary.maria.id }],
+    });
+  });
+
+  test.each([complete, { ...complete, allDone: true }])(
+    'so does %j on an earlier week, if it would erase the miss of an ended one',
+    async (set) => {
+      const diary = await promised();
+      diary.at(jan(11));
+      await diary.maria.does('a', CARRIED);
+      const marked = diary.maria.make('a', { status: 'incomplete' }, { week: W02, reason: NOTE });
+      diary.at(jan(18));
+      await arrive(diary, [marked], [diary.fran.make('a', set, week)]);
+      expect(await diary.week(W02)).toMatchObject({ committed: 1, completed: 0 });
+      expect((await diary.onDevice('a'))?.conflicts).toMatchObject([{ by: diary.fran.id, lostTo: diary.maria.id }]);
+    },
+  );
 
   test("a foreman's result that was given in its week replaces an earlier one, however late it syncs", async () => {
     const diary = await promised();
@@ -106,6 +132,17 @@ test("an ended week's promise is marked by its own company after a hand-over, bu
   await fran.does('a', complete, week);
   expect(await figures(W01)).toMatchObject({ ppc: 1 });
 });
+
+test.each([{}, { starts: 0, order: undefined }, { starts: 0 }])(
+  'a Complete that leaves out what its author saw, with %j, does not mend a card that was cut short',
+  async (rest) => {
+    const { maria, fran, week: figures } = await promised();
+    await maria.does('a', { days: ['2027-01-05', '2027-01-11'], committedWeek: W01 }, { ...week, reason: NOTE });
+    await fran.look();
+    await fran.does('a', { ...complete, cardDays: ['2027-01-05'] }, { ...week, ...rest });
+    expect(await figures(W01)).toMatchObject({ committed: 1, completed: 0 });
+  },
+);
 
 test('a role is checked when a result arrives, and a merged company marks nothing afterwards', async () => {
   const { maria, fran } = await promised();

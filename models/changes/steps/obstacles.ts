@@ -2,10 +2,11 @@
 // which devices sync does not matter.
 import { sameItems } from '../../lists';
 import { daysIn } from '../../plan/days';
-import { isOpen, lastingStanding, promiseFor } from '../../ppc/promises';
-import type { Activity } from '../../types';
+import { isMiss, isOpen, lastingStanding, promiseFor } from '../../ppc/promises';
+import type { Activity, Calendar } from '../../types';
 import { inPresentWeeks } from '../newWeekStart';
-import { hasTwoDates, isMove, marks, setsWeek, successorOf, type Rules, type Step } from './step';
+import { applyResult } from './applyResult';
+import { hasTwoDates, isMove, marks, setsWeek, successorOf, workingCopyOf, type Rules, type Step } from './step';
 import { withAllDays } from './twoDates';
 
 /**
@@ -15,7 +16,18 @@ import { withAllDays } from './twoDates';
  */
 export type StepObstacle = 'committed' | 'otherCompany' | 'weekClosed' | 'finished' | 'promised';
 
-function obstacleToMarking(activity: Activity, step: Step, { reassignments }: Rules): StepObstacle | null {
+/** A Complete makes later promises "already done", and one of them may be a miss of a week that has ended. */
+function erasesEndedMiss(activity: Activity, step: Step, calendar: Calendar): boolean {
+  const misses = activity.promises.filter(
+    (each) => each.week > (step.week ?? '') && each.week < step.atWeek && isMiss(lastingStanding(each) ?? 'open'),
+  );
+  if (step.set.status !== 'complete' || misses.length === 0) return false;
+  const after = workingCopyOf(activity);
+  applyResult(after, step, calendar);
+  return misses.some(({ week }) => promiseFor(after, week)?.doneIn);
+}
+
+function obstacleToMarking(activity: Activity, step: Step, { reassignments, calendar }: Rules): StepObstacle | null {
   const { forCompany, set, week, atWeek } = step;
   if (!forCompany) return null;
   const promise = promiseFor(activity, week);
@@ -23,7 +35,8 @@ function obstacleToMarking(activity: Activity, step: Step, { reassignments }: Ru
     successorOf(companyId, reassignments) === successorOf(forCompany, reassignments);
   if (!isTheirs((promise ?? activity).companyId) || (set.allDone && !isTheirs(activity.companyId)))
     return 'otherCompany';
-  const replaced = set.status ? promise?.outcome : promise?.cutShort;
+  if (erasesEndedMiss(activity, step, calendar)) return 'weekClosed';
+  const replaced = set.status ? (promise?.outcome ?? promise?.reason) : promise?.cutShort;
   // "All of it is done" on a card that is complete already changes no result.
   const isSame =
     replaced === 'complete' && set.status === 'complete' && Boolean(set.cutShort) === Boolean(promise?.cutShort);
