@@ -1,4 +1,4 @@
-import { addWeeks } from '../../models/plan/weeks';
+import { addDays, addWeeks } from '../../models/plan/weeks';
 import { expect, expectAccessible, signIn, test, toast } from '../support';
 import { chooseFromMenu, expectIndicator, openSynced, rename, WORK } from '../support/account';
 import { card, ppc } from '../support/board';
@@ -54,6 +54,19 @@ test('Undo of a wrong Complete on a withdrawn card is exact after a reload @phon
   await button(detail, 'Close').click();
   await expectIndicator(page, 'Synced');
   await expect(ppc(page)).toContainText(/—.*1 withdrawn/);
+});
+
+test('Undo on a row takes back a Complete together with "All of it is done" @phone', async ({ page, project }) => {
+  const days = [0, 7].map((offset) => addDays(project.today, offset));
+  await project.addActivities([
+    { title: 'Pour deck', owner: project.owner, set: { days, committedWeek: project.thisWeek } },
+  ]);
+  await signIn(page, project.owner, project.path('commitments'));
+  await button(page, 'Complete: Pour deck').click();
+  await button(toast(page), 'All of it is done').click();
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ finished: true });
+  await button(page, 'Undo: Pour deck').click();
+  await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ days, status: 'committed' });
 });
 
 test('in an ended week a foreman marks what is unmarked, and undoes only that @phone', async ({ page, project }) => {

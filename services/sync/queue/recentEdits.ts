@@ -1,4 +1,4 @@
-import { weekWritten } from '@/models/changes/steps/step';
+import { weekWritten, writesOutcome } from '@/models/changes/steps/step';
 import { UNDO_WITHIN_MS } from '@/models/changes/undone';
 import { promiseFor, resultOf } from '@/models/ppc/promises';
 import type { Activity, Change, Draft, Instant, Week } from '@/models/types';
@@ -28,7 +28,8 @@ function resultsOf({ changes, before, after }: MadeEdit): StoredEdit['results'] 
     const week = change.kind === 'activity' && !change.undoes && weekWritten(change);
     if (!week) continue;
     const [was, is] = [before(change.targetId), after(change.targetId)].map((each) => each && promiseFor(each, week));
-    if (resultOf(was) === resultOf(is)) continue;
+    // "All of it is done" repeats a Complete, and would stand in its place if only that were undone.
+    if (resultOf(was) === resultOf(is) && !(change.kind === 'activity' && writesOutcome(change.set))) continue;
     results[resultKey(change.targetId, week)] = { result: resultOf(is), keptOutcome: was?.outcome === is?.outcome };
   }
   return results;
@@ -60,7 +61,7 @@ export class RecentEdits {
     });
   }
 
-  /** Reaches back past edits of the reason alone. Undefined when the result that stands is not the user's own. */
+  /** Reaches back past edits that kept the outcome. Undefined when the result that stands is not the user's own. */
   undoOf(activity: Activity, week: Week, now: Instant): Draft[] | undefined {
     const promise = promiseFor(activity, week);
     if (!promise?.outcome) return undefined;
