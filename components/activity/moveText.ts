@@ -71,9 +71,12 @@ function manyMoved(t: TFunction, verb: Verb, moved: readonly Moved[], { leave }:
   const missed = moved.filter((each) => each.missed).length;
   const copies = moved.filter(({ copied }) => copied).length;
   const staying = leave === 'continue' ? moved.filter(({ after }) => after.status !== 'backlog').length : 0;
-  const others = moved.length - copies - staying;
+  // Of the cards to copy, a task that goes on next week is promised instead, and a miss is carried.
+  const hasSameDays = ({ activity, after, copied }: Moved): boolean => !copied && sameItems(activity.days, after.days);
+  const promised = verb === 'copied' ? moved.filter(hasSameDays).length : 0;
+  const others = moved.length - copies - staying - promised;
   return [
-    // A miss among the cards to copy is carried instead.
+    promised > 0 && t('moves.many.committed', { count: promised }),
     others > 0 && t(`moves.many.${verb === 'copied' ? 'carried' : verb}`, { count: others }),
     copies > 0 && t('moves.many.copied', { count: copies }),
     staying + continuing > 0 && t('moves.many.continuing', { count: staying || continuing }),

@@ -42,7 +42,7 @@ export default {
     push: 'Nothing was pushed: only open promises that you may edit can be',
     complete: 'Nothing was marked: only open promises that you may edit can be',
     incomplete: 'Nothing was marked: only open promises that you may edit can be',
-    copy: 'Nothing was copied: this work is another company’s, or already done',
+    copy: 'Nothing was copied: this work is another company’s, already done, or committed there already',
     toBacklog: 'Nothing was moved: this work is complete, has moved on, or is another company’s',
     owner: 'Nothing was changed: only open promises that you may edit take a new owner',
   },

@@ -44,7 +44,7 @@ export default {
     push: 'No se aplazó nada: solo se aplazan compromisos abiertos que puedas editar',
     complete: 'No se marcó nada: solo se marcan compromisos abiertos que puedas editar',
     incomplete: 'No se marcó nada: solo se marcan compromisos abiertos que puedas editar',
-    copy: 'No se copió nada: este trabajo es de otra empresa o ya está hecho',
+    copy: 'No se copió nada: este trabajo es de otra empresa, ya está hecho o ya está comprometido allí',
     toBacklog: 'No se movió nada: este trabajo está completado, ya se movió o es de otra empresa',
     owner: 'No cambió nada: solo cambian de responsable los compromisos abiertos que puedas editar',
   },

@@ -1,7 +1,7 @@
 import { compareText } from '../lists';
 import { daysIn, type Days } from '../plan/days';
 import { canEditWorkOf } from '../plan/rights';
-import { taskDaysOf } from '../plan/taskDays';
+import { countedIn, taskDaysOf } from '../plan/taskDays';
 import { firstDayOf, weekOf } from '../plan/weeks';
 import { type Commitment, commitmentOf, lastingStanding } from '../ppc/promises';
 import type { Activity, Member, Setup, Week, WeekRules } from '../types';
@@ -42,7 +42,7 @@ export interface BacklogSource {
 function entriesOf(activity: Activity, week: Week, thisWeek: Week, calendar: WeekRules): BacklogEntry[] {
   const { leftOver, dismissed, planned, promised, passed, stayed } = taskDaysOf(activity, thisWeek, calendar);
   const missIn = (days: Days): Commitment | undefined =>
-    commitmentOf(activity, weekOf(days[days.length - 1], calendar), thisWeek);
+    commitmentOf(activity, countedIn(activity, days[days.length - 1], calendar), thisWeek);
   const entries: BacklogEntry[] = [];
 
   const isLeftOver = leftOver.length > 0 && !activity.finished;
@@ -108,9 +108,13 @@ export function groupBacklog(plan: BacklogSource, week: Week, thisWeek: Week, ca
   return groups;
 }
 
+/** Days of a week that has yet to end are still planned there, whichever week is shown. */
+export const isDismissable = ({ group, days }: BacklogEntry, thisWeek: Week, calendar: WeekRules): boolean =>
+  group === 'missed' || (group === 'earlier' && weekOf(days[days.length - 1], calendar) < thisWeek);
+
 /** The value of `dismissedMiss` that puts the row aside. */
-export const weekToDismiss = ({ days }: BacklogEntry, calendar: WeekRules): Week =>
-  weekOf(days[days.length - 1], calendar);
+export const weekToDismiss = ({ activity, days }: BacklogEntry, calendar: WeekRules): Week =>
+  countedIn(activity, days[days.length - 1], calendar);
 
 /** The week at which a row's activity opens, where that is not the one shown. */
 export function weekToOpen({ group, activity, days, continues }: BacklogEntry, calendar: WeekRules): Week | undefined {

@@ -1,7 +1,7 @@
-import { daysAfter } from '../plan/days';
+import { daysAfter, weeksOf } from '../plan/days';
 import { blanks, DETAIL_FIELDS } from '../plan/fields';
 import { weekAt } from '../plan/weeks';
-import { isCutShort, isDeletable, isOpen, promiseFor } from '../ppc/promises';
+import { isCutShort, isDeletable, isOpen, lastingStanding, promiseFor } from '../ppc/promises';
 import type { Activity, Calendar, Reassignment } from '../types';
 import { inPresentWeeks } from './newWeekStart';
 import { applyMove, overruleMove } from './steps/applyMove';
@@ -52,10 +52,23 @@ function writeLinks(activity: Working, { set: { attach = [], detach = [] }, atWe
   activity.waitsFor = [...kept, ...added.map((id) => ({ id, since: atWeek }))];
 }
 
-/** Any edit after a delete restores the activity. What it showed in weeks that have ended stays. */
+/** Any edit after a delete restores the activity. Its withdrawal goes and comes back with it, until that week ends. */
 function writeDeletion(activity: Working, { set, atWeek }: Step): void {
+  const wasDeleted = activity.deleted;
   activity.deleted = set.deleted === true && isDeletable(activity);
-  if (activity.deleted) for (const promise of activity.promises) if (promise.week >= atWeek) promise.withdrawn = false;
+  for (const promise of activity.promises) {
+    if (promise.week < atWeek) continue;
+    if (activity.deleted) promise.withdrawn = false;
+    else if (wasDeleted && promise.firm && !promise.doneIn && !lastingStanding(promise)) promise.withdrawn = true;
+  }
+}
+
+/** A dismissal is for what had been missed by then. A promise that is open again, or new, has yet to be. */
+function endDismissal(activity: Working, { atWeek }: Step, calendar: Calendar): void {
+  const { dismissedMiss, promises, days } = activity;
+  const open = dismissedMiss && promises.find((each) => each.week >= atWeek && isOpen(each, atWeek));
+  if (!open || open.week > dismissedMiss) return;
+  activity.dismissedMiss = weeksOf(days, calendar).findLast((week) => week < open.week) ?? null;
 }
 
 /**
@@ -83,6 +96,7 @@ export function applyChange(before: Activity, given: Step, rules: Rules): Activi
     passDetailsOn(activity, step, calendar);
   }
 
+  endDismissal(activity, given, calendar);
   writeDeletion(activity, given);
   activity.updatedAt = given.at;
   activity.updatedBy = given.by;
@@ -95,5 +109,5 @@ export function applyReassignment(activity: Activity, event: Reassignment, rules
   const atWeek =
     rules.calendar.startChanges || rules.calendar.pastZones ? weekAt(event.at, rules.calendar) : event.atWeek;
   const step: Step = { targetId: activity.id, set: {}, at: event.at, atWeek, by: event.by };
-  return { ...applyChange(activity, step, rules), deleted: activity.deleted };
+  return { ...applyChange({ ...activity, deleted: false }, step, rules), deleted: activity.deleted };
 }

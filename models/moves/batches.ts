@@ -1,11 +1,11 @@
 import { handTo, type ActivityDraft } from '../changes/drafts';
 import { groupBy } from '../lists';
 import { daysIn } from '../plan/days';
-import { canEditWorkOf, canMark } from '../plan/rights';
+import { canEditWorkOf, canGiveResult } from '../plan/rights';
 import { taskDaysOf } from '../plan/taskDays';
 import { addDays, addWeeks, daysOf, weekdayOf, weekOf } from '../plan/weeks';
 import { countWorkingDays, workingDaysIn } from '../plan/workingDays';
-import { commitmentOf, isOpen, type Commitment } from '../ppc/promises';
+import { commitmentOf, isMiss, isOpen, type Commitment } from '../ppc/promises';
 import type { Activity, Day, Week } from '../types';
 import { isWaiting } from '../waiting/constraints';
 import { daysToCarry } from './moveDays';
@@ -17,6 +17,8 @@ export type BatchAction = 'push' | 'complete' | 'incomplete' | 'copy' | 'toBackl
 
 const hasNoResult = ({ promise, standing }: Commitment): boolean => !promise.outcome && standing !== 'withdrawn';
 const isStillOpen = ({ promise }: Commitment, thisWeek: Week): boolean => isOpen(promise, thisWeek);
+const isPromisedOn = ({ activity, promise }: Commitment, thisWeek: Week): boolean =>
+  activity.promises.some((each) => each.week === addWeeks(promise.week, 1) && isOpen(each, thisWeek));
 
 /** A result is changed card by card: a tap on a whole lane must not overwrite one. */
 const APPLIES: Record<BatchAction, (card: Commitment, thisWeek: Week) => boolean> = {
@@ -24,7 +26,7 @@ const APPLIES: Record<BatchAction, (card: Commitment, thisWeek: Week) => boolean
   // Complete would take days from the week to which the work has gone.
   complete: (card) => hasNoResult(card) && !card.movedOn,
   incomplete: hasNoResult,
-  copy: ({ movedOn }) => !movedOn,
+  copy: (card, thisWeek) => !card.movedOn && (isMiss(card.standing) || !isPromisedOn(card, thisWeek)),
   toBacklog: ({ movedOn, activity }) => !movedOn && !activity.finished && activity.status !== 'backlog',
   owner: isStillOpen,
 };
@@ -34,7 +36,7 @@ export function cardsFor(action: BatchAction, chosen: readonly Commitment[], con
   const { plan, me, thisWeek } = context;
   const isAllowed = ({ activity, promise }: Commitment): boolean =>
     action === 'complete' || action === 'incomplete'
-      ? canMark(plan.setup, me, promise)
+      ? canGiveResult(plan.setup, me, promise, thisWeek)
       : canEditWorkOf(plan.setup, me, activity.companyId);
   return chosen
     .flatMap(
@@ -53,17 +55,22 @@ function copyId(id: string, week: Week): string {
   return `${stem.length > LONGEST_STEM ? stem.slice(0, LONGEST_STEM - 9) + digest.toString(36) : stem}_copy-${week}`;
 }
 
-/** To the same weekdays of the next week. A miss is carried there instead, or the same work would be planned twice. */
+/**
+ * To the same weekdays of the next week. So that no work is planned twice, a miss is carried there instead, and a task
+ * that goes on there is promised the days that it has.
+ */
 export function copyToNextWeek({ activity, promise }: Commitment, context: MoveContext): Move {
   const { plan, today, thisWeek } = context;
   const calendar = plan.setup.project;
-  const isMiss = daysToCarry({ activity, week: promise.week, calendar, today, thisWeek }).length > 0;
-  const into = isMiss ? replanWeek(activity, promise.week, calendar, context) : addWeeks(promise.week, 1);
+  const isCarried = daysToCarry({ activity, week: promise.week, calendar, today, thisWeek }).length > 0;
+  const into = isCarried ? replanWeek(activity, promise.week, calendar, context) : addWeeks(promise.week, 1);
+  if (!isCarried && daysIn(activity.days, into, calendar).length > 0)
+    return { kind: 'commit', activity, week: null, into };
   const days = daysOf(into, calendar).filter((day) => into !== thisWeek || day >= today);
   const sameWeekday = days.find((day) => weekdayOf(day) === weekdayOf(promise.plannedStart));
   const to = { start: sameWeekday ?? firstOpenDay(into, calendar, today) ?? days[0] };
   const card = { activity, week: promise.week, to };
-  return isMiss ? { ...card, kind: 'place' } : { ...card, kind: 'copy', id: copyId(activity.id, into) };
+  return isCarried ? { ...card, kind: 'place' } : { ...card, kind: 'copy', id: copyId(activity.id, into) };
 }
 
 export const ownerDrafts = (cards: readonly Commitment[], owner: OwnerAnswer, context: MoveContext): ActivityDraft[] =>

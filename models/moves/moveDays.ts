@@ -1,6 +1,6 @@
 // Which days each kind of move gives its task.
 import { daysAfter, daysIn, inOrder, weeksOf, without, type Days } from '../plan/days';
-import { heldOverOf, isClosedFor, taskDaysOf, type TaskDays } from '../plan/taskDays';
+import { heldOverOf, isClosedFor, taskDaysOf, weeksCounting, type TaskDays } from '../plan/taskDays';
 import { addWeeks, firstDayOf, weekOf } from '../plan/weeks';
 import { addWorkingDays, workingDaysIn } from '../plan/workingDays';
 import { isDone, isOpen, promiseFor } from '../ppc/promises';
@@ -57,7 +57,7 @@ export function lengthToMove(task: Task): number {
 
 function carry(leftOver: Days, { start, length = leftOver.length }: Destination, task: Task): MoveSet | Obstacle {
   const { activity, calendar } = task;
-  const carries = weeksOf(leftOver, calendar);
+  const carries = weeksCounting(activity, leftOver, calendar);
   const committedWeek = weekOf(start, calendar);
   if (committedWeek <= carries[carries.length - 1]) return 'notLater';
   const { passed, planned } = daysOfTask(task);
@@ -65,7 +65,7 @@ function carry(leftOver: Days, { start, length = leftOver.length }: Destination,
   const worked = leftOver.slice(0, Math.max(leftOver.length - length, 0));
   const staying = without(activity.days, [...without(leftOver, worked), ...between]);
   const days = inOrder([...staying, ...runFrom(start, length + between.length, calendar, freeBeside(staying, task))]);
-  const dismissedMiss = weeksOf(worked, calendar).at(-1);
+  const dismissedMiss = weeksCounting(activity, worked, calendar).at(-1);
   return { days, committedWeek, carries, ...(dismissedMiss && { dismissedMiss }) };
 }
 
@@ -179,7 +179,7 @@ export function setFor(move: Exclude<Move, { kind: 'copy' }>, task: Task): MoveS
     case 'push':
       return push(move.day, move.alsoOff ?? [], task);
     case 'toBacklog': {
-      const carries = weeksOf(daysToCarry(task), task.calendar);
+      const carries = weeksCounting(task.activity, daysToCarry(task), task.calendar);
       return { committedWeek: null, ...(carries.length > 0 && { carries }) };
     }
   }

@@ -1,4 +1,4 @@
-import { weekOf } from '../plan/weeks';
+import { countedIn } from '../plan/taskDays';
 import { promiseFor } from '../ppc/promises';
 import type { Week } from '../types';
 import { daysToCarry, lengthToMove, type Task } from './moveDays';
@@ -15,6 +15,6 @@ export function firstOffer(mode: PlaceMode, task: Task, shownWeek: Week): Requir
   const length = mode === 'duplicate' ? (card ?? activity).days.length || 1 : lengthToMove(task);
   if (card && !card.left && mode !== 'carry') return { start: card.plannedStart, length };
   const missed = daysToCarry(task).at(-1);
-  const into = missed ? replanWeek(activity, weekOf(missed, calendar), calendar, task) : shownWeek;
+  const into = missed ? replanWeek(activity, countedIn(activity, missed, calendar), calendar, task) : shownWeek;
   return { start: suggestStart(task, into), length };
 }

@@ -1,6 +1,6 @@
 // Where work goes unless the user says otherwise.
 import { daysIn } from '../plan/days';
-import { isClosedFor, taskDaysOf } from '../plan/taskDays';
+import { countedIn, isClosedFor, taskDaysOf } from '../plan/taskDays';
 import { addWeeks, daysBetween, daysOf, weekdayOf, weekOf } from '../plan/weeks';
 import { isWorkingDay, workingDaysIn, type WorkCalendar } from '../plan/workingDays';
 import type { Activity, Calendar, Day, Week } from '../types';
@@ -48,7 +48,7 @@ export function commitMove(activity: Activity, shownWeek: Week, calendar: Calend
     const into = daysIn(planned, shownWeek, calendar).length > 0 ? shownWeek : weekOf(planned[0], calendar);
     return { kind: 'commit', activity, week: null, into };
   }
-  const earliest = leftOver ? addWeeks(weekOf(leftOver, calendar), 1) : shownWeek;
+  const earliest = leftOver ? addWeeks(countedIn(activity, leftOver, calendar), 1) : shownWeek;
   const isShownOpen = earliest <= shownWeek && !isClosedFor(activity, shownWeek, moment.thisWeek);
   const week = isShownOpen ? shownWeek : firstOpenWeek(activity, earliest, calendar, moment);
   return { kind: 'place', activity, week: null, to: { start: suggestStart(task, week) } };

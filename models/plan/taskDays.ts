@@ -1,7 +1,7 @@
 // What each of a task's days stands for.
 import { isCutShort, isDone, isFixed, lastingStanding, promiseFor } from '../ppc/promises';
 import type { Activity, Day, Week, WeekPromise, WeekRules } from '../types';
-import { daysIn } from './days';
+import { daysIn, type Days } from './days';
 import { weekOf } from './weeks';
 
 export interface TaskDays {
@@ -22,9 +22,20 @@ export interface TaskDays {
 const isAnsweredFor = (promise: WeekPromise | undefined): boolean =>
   Boolean(promise && !promise.doneIn && lastingStanding(promise));
 
+/** The week that answers for a day. That is its own, except that a card of release 0.1.0 may lie outside its week. */
+export function countedIn(activity: Activity, day: Day, rules: WeekRules): Week {
+  const week = weekOf(day, rules);
+  if (isAnsweredFor(promiseFor(activity, week))) return week;
+  return activity.promises.find((each) => isAnsweredFor(each) && each.days.includes(day))?.week ?? week;
+}
+
+export const weeksCounting = (activity: Activity, days: Days, rules: WeekRules): Week[] => [
+  ...new Set(days.map((day) => countedIn(activity, day, rules))),
+];
+
 function kindOf(day: Day, activity: Activity, thisWeek: Week, rules: WeekRules): keyof TaskDays {
   if (activity.promises.some((each) => isDone(each) && each.days.includes(day))) return 'done';
-  const week = weekOf(day, rules);
+  const week = countedIn(activity, day, rules);
   const promise = promiseFor(activity, week);
   const notDone = week <= (activity.dismissedMiss ?? '') ? 'dismissed' : 'leftOver';
   if (!promise || !isAnsweredFor(promise)) {
@@ -43,7 +54,7 @@ export function taskDaysOf(activity: Activity, thisWeek: Week, rules: WeekRules)
 
 /** The days left over that no promise covers: a constraint held them up. None while a miss is left over too. */
 export function heldOverOf(activity: Activity, { leftOver }: TaskDays, rules: WeekRules): Day[] {
-  return leftOver.some((day) => isAnsweredFor(promiseFor(activity, weekOf(day, rules)))) ? [] : leftOver;
+  return leftOver.some((day) => isAnsweredFor(promiseFor(activity, countedIn(activity, day, rules)))) ? [] : leftOver;
 }
 
 /** The week whose Complete finishes the task: its last, if all its days there are done. */

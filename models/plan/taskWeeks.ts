@@ -1,9 +1,8 @@
 // One task as its sheet shows it.
 import { type Commitment, commitmentOf } from '../ppc/promises';
 import type { Activity, Week, WeekRules } from '../types';
-import { daysIn, type Days, weeksOf } from './days';
-import { taskDaysOf } from './taskDays';
-import { weekOf } from './weeks';
+import { daysIn, type Days } from './days';
+import { countedIn, taskDaysOf, weeksCounting } from './taskDays';
 
 export interface TaskWeek {
   week: Week;
@@ -14,7 +13,10 @@ export interface TaskWeek {
 
 /** Every week in which the task has a day or a card, in order. */
 export function weeksOfTask(activity: Activity, thisWeek: Week, rules: WeekRules): TaskWeek[] {
-  const weeks = new Set([...weeksOf(activity.days, rules), ...activity.promises.map(({ week }) => week)]);
+  const weeks = new Set([
+    ...weeksCounting(activity, activity.days, rules),
+    ...activity.promises.map(({ week }) => week),
+  ]);
   return [...weeks].sort().flatMap((week) => {
     const card = commitmentOf(activity, week, thisWeek);
     const days = card?.promise.days ?? daysIn(activity.days, week, rules);
@@ -28,5 +30,5 @@ export function cardToShow(activity: Activity, week: Week, thisWeek: Week, rules
   const { leftOver, planned } = taskDaysOf(activity, thisWeek, rules);
   if (own || daysIn(planned, week, rules).length > 0) return own;
   const missed = activity.finished ? undefined : leftOver.at(-1);
-  return commitmentOf(activity, missed ? weekOf(missed, rules) : activity.committedWeek, thisWeek);
+  return commitmentOf(activity, missed ? countedIn(activity, missed, rules) : activity.committedWeek, thisWeek);
 }

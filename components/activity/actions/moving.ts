@@ -1,4 +1,4 @@
-import type { Action } from '@/components/ui';
+import { type Action, showToast } from '@/components/ui';
 import { followOnAfter, stayingText } from '@/components/waiting/followOnOffer';
 import { askReason } from '@/hooks/useReasonQuestion';
 import { carryAll, commitAll } from '@/models/moves/batches';
@@ -8,7 +8,7 @@ import { previewMove } from '@/models/moves/planMove';
 import { planMoves } from '@/models/moves/planMoves';
 import { replanWeek, suggestStart } from '@/models/moves/suggestions';
 import { canEditWorkOf } from '@/models/plan/rights';
-import { weekOf } from '@/models/plan/weeks';
+import { weeksCounting } from '@/models/plan/taskDays';
 import type { Activity, Draft, Reason, Week } from '@/models/types';
 import { isWaiting } from '@/models/waiting/constraints';
 import type { FollowOn } from '@/models/waiting/handOffs';
@@ -62,6 +62,8 @@ export function runMoves(
       refuse((!obstacle && leftOut) || t(`moves.obstacle.${obstacle ?? 'noDays'}`));
       return 'dropped';
     }
+    // Its later days are where they were asked to be, so there is nothing to save.
+    if (drafts.length === 0 && answers.leave === 'continue') showToast({ message: t('moves.done.stays') });
     const skipped = skippedText(t, chosen - waiting - moved.length);
     const said = [
       first?.message,
@@ -147,7 +149,7 @@ export function moveActions(tools: Tools): MoveActions {
     replanAction(activity, week) {
       const { plan, me, thisWeek } = context();
       const missed = task(activity, week);
-      const weeks = daysToCarry(missed).map((day) => weekOf(day, missed.calendar));
+      const weeks = weeksCounting(missed.activity, daysToCarry(missed), missed.calendar);
       if (!weeks.includes(week) || !canEditWorkOf(plan.setup, me, missed.activity.companyId)) return undefined;
       const target = replanWeek(missed.activity, weeks[weeks.length - 1], missed.calendar, missed);
       const onPress = (): Promise<boolean> =>

@@ -6,12 +6,14 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMe, useReadOnly } from '@/hooks/useProject';
 import {
   BACKLOG_GROUPS,
+  isDismissable,
   type BacklogEntry,
   type BacklogGroup,
   type GroupedBacklog,
 } from '@/models/board/backlogGroups';
 import { type MarkContext, markOf } from '@/models/board/mark';
 import { canEditWorkOf } from '@/models/plan/rights';
+import { weekOf } from '@/models/plan/weeks';
 
 import { useBoardTools } from '../BoardContext';
 import type { SideAction } from './BacklogCard';
@@ -36,8 +38,6 @@ export interface BacklogRow {
 }
 
 const SIDE_ACTIONS: Partial<Record<BacklogGroup, SideAction>> = {
-  missed: 'dismiss',
-  earlier: 'dismiss',
   dismissed: 'restore',
   deleted: 'restore',
 };
@@ -70,7 +70,10 @@ export function useBacklogRows(
       for (const entry of openGroups[group] ? groups[group].slice(0, limit - rows.length) : []) {
         const { activity, miss, continues = false } = entry;
         const canEdit = !readOnly && canEditWorkOf(setup, me, activity.companyId);
-        const side = canEdit ? SIDE_ACTIONS[group] : undefined;
+        const action = isDismissable(entry, weekOf(today, setup.project), setup.project)
+          ? 'dismiss'
+          : SIDE_ACTIONS[group];
+        const side = canEdit ? action : undefined;
         const mark = markOf({ activity, cards: miss ? [miss] : [], continues }, { plan, today });
         const face = backlogFace(entry, mark, setup, t, format);
         const fit = backlogFit(face, cardWidth - (side ? size.target : 0), fontScale);

@@ -4,14 +4,18 @@ import { isClosedFor } from '../../plan/taskDays';
 import { isCutShort, isFixed, isOpen, missReasonOf, promiseFor, standingOf } from '../../ppc/promises';
 import type { Calendar, Week, WeekPromise } from '../../types';
 import { markAlreadyDone, writeAroundDone } from './doneDays';
-import { startFirstHour } from './firmness';
+import { setDays, startFirstHour } from './firmness';
 import { addPromise, endsInThePast, leave, takeShare } from './shares';
 import { reasonOf, type Step, type Working } from './step';
 
 function make(promise: WeekPromise, activity: Working, step: Step, calendar: Calendar): void {
   const share = daysIn(activity.days, promise.week, calendar);
   if (isClosedFor(activity, promise.week, step.atWeek)) return;
-  if (share.length > 0) promise.doneIn = null;
+  if (share.length > 0 && promise.doneIn) {
+    // It counted as nothing, so it has no days to slip from.
+    Object.assign(promise, { doneIn: null, firmDays: null, slipped: false, slippedDays: 0, slipReason: null });
+    setDays(promise, share);
+  }
   if (!promise.left || (share.length === 0 && !promise.doneIn)) return;
   promise.left = false;
   promise.enteredIn = step.atWeek;
