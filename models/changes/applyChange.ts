@@ -1,7 +1,7 @@
 import { daysAfter, weeksOf } from '../plan/days';
 import { blanks, DETAIL_FIELDS } from '../plan/fields';
 import { weekAt } from '../plan/weeks';
-import { isCutShort, isDeletable, isOpen, lastingStanding, promiseFor } from '../ppc/promises';
+import { isCutShort, isDeletable, isFixed, isOpen, lastingStanding, promiseFor } from '../ppc/promises';
 import type { Activity, Calendar, Reassignment } from '../types';
 import { inPresentWeeks } from './newWeekStart';
 import { applyMove, overruleMove } from './steps/applyMove';
@@ -33,7 +33,7 @@ function passDetailsOn(activity: Working, step: Step, calendar: Calendar): void 
 /** With two dates it is a miss for good. Alone it corrects the reason, and days that come back still mend the miss. */
 function markCutShort(activity: Working, step: Step): void {
   const promise = promiseFor(activity, step.week);
-  if (!promise) return;
+  if (!promise || (isMove(step.set) && isFixed(promise, step.atWeek))) return;
   promise.cutShort = reasonOf(step);
   if (isMove(step.set)) promise.cutFrom = 0;
 }

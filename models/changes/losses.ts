@@ -78,7 +78,7 @@ export class Losses {
       this.followFields(change, after, obstacle);
       if (obstacle) this.followObstacle(change, obstacle);
       else if (isMove(change.set)) this.followMove(change, before, after);
-      else if (writesOutcome(change.set)) this.followResult(change, before, after);
+      if (!obstacle && writesOutcome(change.set)) this.followResult(change, before, after);
       this.followDeletion(change, before, after);
     }
     if (obstacle) return;

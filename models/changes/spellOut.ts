@@ -7,7 +7,7 @@ import { daysBetween, fitsWeek, isDay, weekOf } from '../plan/weeks';
 import { isCutShort, promiseFor } from '../ppc/promises';
 import type { Activity, ActivitySet, Draft, Project, Setup, Span, Week, WeekPromise } from '../types';
 import { startsOf, startsThatFit } from './newWeekStart';
-import { hasTwoDates, isMove, setsWeek, weekWritten, writesOutcome } from './steps/step';
+import { givesResult, hasTwoDates, isMove, setsWeek, weekWritten, writesOutcome } from './steps/step';
 
 type ActivityDraft = Draft<'activity'>;
 
@@ -78,12 +78,13 @@ function whatAMoveKnew(set: ActivitySet, seen: Activity): ActivitySet {
 /** What the app writes with every move and result, and a script need not: what its author saw. */
 function withWhatWasSeen(draft: ActivityDraft, known: Known): ActivityDraft {
   const { set, week } = draft;
-  if (!isMove(set) && set.status !== 'complete' && set.status !== 'incomplete') return draft;
+  if (!isMove(set) && !givesResult(set)) return draft;
   const seen = known.seen ? known.seen() : known.activity;
-  if (isMove(set)) return seen ? { ...draft, set: { ...whatAMoveKnew(set, seen), ...set } } : draft;
+  if (!givesResult(set)) return seen ? { ...draft, set: { ...whatAMoveKnew(set, seen), ...set } } : draft;
   const card = [seen, known.activity].map((each) => each && promiseFor(each, week)).find(Boolean);
   if (!card || set.cardDays) return draft;
-  return stillCutShort({ ...draft, set: { ...set, cardDays: card.days } }, card);
+  // Beside two dates, it is for the card as those leave it.
+  return stillCutShort(isMove(set) ? draft : { ...draft, set: { ...set, cardDays: card.days } }, card);
 }
 
 const stillCutShort = (draft: ActivityDraft, card: WeekPromise | undefined): ActivityDraft =>
@@ -114,8 +115,7 @@ export function spellOut(given: ActivityDraft, known: Known): ActivityDraft {
   const week = given.week === undefined ? (activity?.committedWeek ?? null) : given.week;
   let set: ActivitySet = { ...given.set };
   if (set.status === 'backlog') set.committedWeek ??= null;
-  if ((set.status === 'complete' || set.status === 'incomplete') && set.committedWeek === week)
-    delete set.committedWeek;
+  if (givesResult(set) && set.committedWeek === week) delete set.committedWeek;
   if (setsWeek(set)) set.status ??= set.committedWeek ? 'committed' : 'backlog';
   if (writesOutcome(set)) set = { ...ownerSeen(week, known), ...set };
   set = withDays(set, known);

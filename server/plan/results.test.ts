@@ -175,3 +175,38 @@ test('a notice names whoever wrote the value that stands, also in the setup', as
     conflicts: [{ by: maria.id, lostTo: third.id, set: { name: 'Iron' } }],
   });
 });
+
+describe('a script that sends two dates', () => {
+  async function promised(today: number) {
+    const diary = await newDiary();
+    await diary.promise('a', W01, 5, 6);
+    diary.at(jan(today));
+    return diary;
+  }
+
+  test.each([
+    ['complete', 7, dates(5, 7)],
+    ['incomplete', 7, dates(5, 7)],
+    ['complete', 11, dates(5, 6)],
+  ])('beside "%s", on day %i, gives that result', async (status, today, stored) => {
+    const { fran, activity } = await promised(today);
+    await fran.send(fran.make('a', { ...dates(5, 7), status, committedWeek: W01 }, { week: W01, reason: RAIN }));
+    expect(await activity('a')).toMatchObject({ status, ...stored, promises: [{ outcome: status }] });
+  });
+
+  test('beside "complete" does not mend a card that was cut short', async () => {
+    const { maria, fran, week } = await promised(6);
+    await maria.does('a', { ...dates(5), cutShort: true }, { week: W01, reason: RAIN });
+    await fran.does('a', { ...dates(5), ...complete }, { week: W01, rev: null });
+    expect(await week(W01)).toMatchObject({ committed: 1, completed: 0 });
+  });
+
+  test('cuts nothing short in a week that has ended', async () => {
+    const { at, maria, fran, commit, week } = await promised(6);
+    await maria.does('a', complete, { week: W01 });
+    at(jan(11));
+    await fran.look();
+    await fran.send(fran.make('a', { ...commit(W01, 5, 6), cutShort: true }, { week: W01, reason: RAIN }));
+    expect(await week(W01)).toMatchObject({ ppc: 1 });
+  });
+});

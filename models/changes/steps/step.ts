@@ -43,6 +43,7 @@ export const workingCopyOf = (activity: Activity): Working => ({
 /** It promises a week, or sends the task to the backlog. */
 export const setsWeek = (set: ActivitySet): boolean => set.committedWeek !== undefined;
 export const writesOutcome = (set: ActivitySet): boolean => set.status !== undefined && !setsWeek(set);
+export const givesResult = ({ status }: ActivitySet): boolean => status === 'complete' || status === 'incomplete';
 export const isMove = (set: ActivitySet): boolean => setsWeek(set) || set.days !== undefined;
 /** Its `days` replace only those of its week. Scripts write this form. */
 export const hasTwoDates = (set: ActivitySet): boolean => set.plannedStart !== undefined;

@@ -4,7 +4,7 @@ import { daysIn, inOrder, without, type Days } from '../../plan/days';
 import { taskDaysOf } from '../../plan/taskDays';
 import type { Activity, Calendar, Week } from '../../types';
 import { rulesKnownTo } from '../newWeekStart';
-import { hasTwoDates, setsWeek, type Step } from './step';
+import { givesResult, hasTwoDates, setsWeek, type Step } from './step';
 
 function replacedDays(activity: Activity, step: Step, calendar: Calendar): Days {
   const { done, leftOver, dismissed, passed, planned, promised } = taskDaysOf(activity, step.atWeek, calendar);
@@ -21,5 +21,6 @@ export function withAllDays(activity: Activity, step: Step, calendar: Calendar):
   const { set, week } = step;
   if (!hasTwoDates(set) || !set.days) return step;
   const days = inOrder([...without(activity.days, replacedDays(activity, step, calendar)), ...set.days]);
-  return { ...step, set: { ...set, days, ...(week && !setsWeek(set) && { committedWeek: week }) } };
+  const promises = week && !setsWeek(set) && !givesResult(set);
+  return { ...step, set: { ...set, days, ...(promises && { committedWeek: week }) } };
 }
