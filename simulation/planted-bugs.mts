@@ -40,8 +40,8 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
   },
   'a push adds no day at the end': {
     file: 'models/moves/moveDays.ts',
-    right: '...runFrom(next, 1,',
-    wrong: '...runFrom(next, 0,',
+    right: 'runFrom(next, allLost.length,',
+    wrong: 'runFrom(next, 0,',
     check: 'No day is lost',
   },
   'the backlog forgets the rest of promised work': {
@@ -50,10 +50,10 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     wrong: "status === 'backlog'",
     check: 'Unfinished work is on some list',
   },
-  'a late Complete leaves the carried card to be completed too': {
-    file: 'models/changes/steps/doneDays.ts',
-    right: 'later.week > promise.week && hasLostAll',
-    wrong: 'false',
+  'work that is already done counts again when it is completed': {
+    file: 'models/changes/steps/applyResult.ts',
+    right: "{ outcome: 'complete', reason: null,",
+    wrong: "{ outcome: 'complete', doneIn: null, reason: null,",
     check: 'Work is complete once',
   },
   'a re-plan forgets an unmarked miss': {

@@ -1,5 +1,6 @@
 // Runs the simulation once for each planted bug, swapped in as the code is loaded. No file is changed.
 // An argument chooses the bugs whose names contain it.
+import { readFileSync } from 'node:fs';
 import { createVitest } from 'vitest/node';
 import config from '../vitest.config.mjs';
 import { PLANTED_BUGS } from './planted-bugs.mjs';
@@ -10,12 +11,9 @@ async function firstFailingSeed({
   wrong,
   check,
 }: (typeof PLANTED_BUGS)[string]): Promise<string | undefined> {
-  let planted = false;
-  const transform = (code: string, id: string): string | undefined => {
-    if (!id.endsWith(`/${file}`) || !code.includes(right)) return;
-    planted = true;
-    return code.replace(right, wrong);
-  };
+  if (!readFileSync(file, 'utf8').includes(right)) throw new Error(`${file} no longer holds: ${right}`);
+  const transform = (code: string, id: string): string | undefined =>
+    id.endsWith(`/${file}`) ? code.replace(right, wrong) : undefined;
   const vitest = await createVitest(
     'test',
     // Vitest hands no plugin on to the projects of a config file.
@@ -31,7 +29,6 @@ async function firstFailingSeed({
   );
   const { testModules } = await vitest.start(['simulation/seeds']);
   await vitest.close();
-  if (!planted) throw new Error(`${file} no longer holds: ${right}`);
   const [failed] = testModules[0].children.allTests('failed');
   const message = failed?.result().errors?.[0].message ?? '';
   if (failed && !message.startsWith(check ?? '')) console.log(`Another check failed first: ${message.slice(0, 100)}`);

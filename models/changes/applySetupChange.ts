@@ -1,6 +1,7 @@
 import { blanks } from '../plan/fields';
 import { canMake, listNameOf } from '../plan/kinds';
-import { companyOf, listOf, locationOf, rowOf, withRow } from '../plan/setup';
+import { canTakeOver } from '../plan/rights';
+import { listOf, locationOf, rowOf, withRow } from '../plan/setup';
 import { inOrder, without, type Days } from '../plan/days';
 import { constraintAfter } from './constraintAfter';
 import type {
@@ -49,11 +50,13 @@ function newRow(setup: Setup, kind: RowKind, { targetId, at }: SetupStep): Setup
   return { ...blanks[kind], id: targetId, createdAt };
 }
 
-/** The first delete stands. A second, to another company, could send work round in a circle. */
+/** The delete that was made first stands. */
 function withReassignment(setup: Setup, before: Company, changed: Values, step: SetupStep): Values {
-  const { reassignTo, ...company } = changed;
+  const { reassignTo: _, ...company } = changed;
+  const { reassignTo } = step.set as SetByKind['company'];
   if (!company.deleted) return { ...company, reassignment: null };
-  if (before.deleted || companyOf(setup, reassignTo as string)?.deleted !== false) return company;
+  const isFirst = !before.deleted || step.at < (before.reassignment?.at ?? 0);
+  if (!isFirst || !reassignTo || !canTakeOver(setup, step.targetId, reassignTo, step.at)) return company;
   const { id: changeId, targetId: from, at, atWeek, by, seq = 0, resent } = step;
   return {
     ...company,

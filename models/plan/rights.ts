@@ -1,5 +1,5 @@
 import { companyOf, live } from './setup';
-import type { Company, Constraint, Member, Setup, Week, WeekPromise } from '../types';
+import type { Company, Instant, Constraint, Member, Setup, Week, WeekPromise } from '../types';
 
 type Who = Pick<Member, 'role' | 'companyId' | 'deleted'> | undefined;
 
@@ -21,6 +21,14 @@ export const editableCompanies = (setup: Setup, member: Who): Company[] =>
 export function heirOf(setup: Setup, companyId: string): string {
   const to = companyOf(setup, companyId)?.reassignment?.to;
   return to ? heirOf(setup, to) : companyId;
+}
+
+/** Whether a company was there to take over another's work at that time. A later merge must not send it round in a circle. */
+export function canTakeOver(setup: Setup, from: string, to: string, at: Instant): boolean {
+  const company = companyOf(setup, to);
+  if (!company || to === from) return false;
+  const merge = company.reassignment;
+  return !company.deleted || Boolean(merge && merge.at > at && canTakeOver(setup, from, merge.to, at));
 }
 
 /** A promise is marked by the company that it counts for, whoever has the task by now. */

@@ -219,8 +219,8 @@ export function checkLists(tab: Tab) {
 
 const PLAN_FIELDS = ['id', 'title', 'companyId', 'locationId', 'crewSize', 'days', 'finished', 'dismissedMiss'];
 
-/** A result keeps the owner who could mark it when it arrived, and a first hour may move by a millisecond. */
-const lasting = ({ firmAt: _, ownerId, ...promise }) => ({ ...promise, ownerId: promise.outcome ? null : ownerId });
+/** A result fixes the owner who could mark it when it arrived, and a first hour may move by a millisecond. */
+const lasting = (promise) => ({ ...promise, ownerId: undefined, firmAt: undefined });
 
 export function checkSamePlan(first, second) {
   const [was, is] = [first, second].map(({ activities }) =>

@@ -1,6 +1,6 @@
 // What is particular to each kind of the setup. `checkChange` has seen to its fields, its writer and its making.
 import { LIMITS } from '../../../constants/limits';
-import { canEditConstraint, canEditWorkOf, heirOf } from '../../plan/rights';
+import { canEditConstraint, canEditWorkOf, canTakeOver, heirOf } from '../../plan/rights';
 import { companyOf, constraintOf, listOf, locationOf, rowOf } from '../../plan/setup';
 import { weekOf } from '../../plan/weeks';
 import type { Draft } from '../../types';
@@ -22,12 +22,20 @@ export function projectProblem(
 export const foremanProblem = ({ targetId, set }: Draft<'foreman'>, { setup }: CheckContext): Found =>
   !set.companyId && !rowOf(listOf(setup, 'foreman'), targetId) && { code: 'required', field: 'companyId' };
 
-export function companyProblem({ targetId, set }: Draft<'company'>, { setup }: CheckContext): Found {
+export function companyProblem(
+  { targetId, set, at }: Draft<'company'> & { at?: string },
+  { setup }: CheckContext,
+): Found {
   const { deleted, reassignTo } = set;
   if (!companyOf(setup, targetId) && deleted) return unknownTarget;
   if (!reassignTo) return;
   if (!deleted || reassignTo === targetId) return { code: 'invalid', field: 'reassignTo' };
-  return companyOf(setup, reassignTo)?.deleted && { code: 'unknown_id', field: 'reassignTo' };
+  return (
+    !canTakeOver(setup, targetId, reassignTo, at ? Date.parse(at) : Infinity) && {
+      code: 'unknown_id',
+      field: 'reassignTo',
+    }
+  );
 }
 
 export function locationProblem({ targetId, set: { parentId } }: Draft<'location'>, { setup }: CheckContext): Found {

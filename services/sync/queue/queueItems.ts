@@ -34,15 +34,18 @@ export function* runsOf<Item extends { change: Change }>(items: readonly Item[])
 
 /** A refused change holds back only its run, and the changes that depend on that. */
 export function classify(entries: readonly Entry[], refusals: ReadonlyMap<string, StoredRefusal>): QueuedEntry[] {
-  const blocked = new Set<unknown>();
+  /** With whether its change had once been accepted. One that had not was never needed by one that had. */
+  const blocked = new Map<unknown, boolean>();
   const items: QueuedEntry[] = [];
   for (const run of runsOf(entries)) {
-    const held = blocked.size > 0 && run.some((entry) => needs(entry).some((need) => blocked.has(need)));
+    const held =
+      blocked.size > 0 &&
+      run.some((entry) => needs(entry).some((need) => (entry.resent ? blocked.get(need) : blocked.has(need))));
     const problems = run.flatMap(({ change }) => refusals.get(change.id)?.problem ?? []);
     const problem = problems.find(({ code }) => code !== 'split_refused') ?? problems.at(0);
     for (const entry of run) {
       const { change } = entry;
-      if (held || problem) for (const name of provides(entry)) blocked.add(name);
+      if (held || problem) for (const name of provides(entry)) blocked.set(name, Boolean(entry.resent));
       // A later commit to the same week makes the promise after all.
       else if (blocked.size > 0) for (const name of provides(entry)) blocked.delete(name);
       if (held) items.push({ entry, change, state: 'held' });
