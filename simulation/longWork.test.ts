@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import * as drafts from '@/models/changes/drafts';
 import { jan, RAIN, startCrew, W1, W2, W3 } from './testing/crew';
+import { Person } from './testing/person';
 import { startSite, type Site } from './testing/world';
 
 let site: Site;
@@ -217,6 +218,21 @@ describe.each(['office', 'foreman'])('when the %s syncs first', (first) => {
         office.set('project', world.project.id, { timeZone: 'Pacific/Auckland' }),
       'a second import': ({ office }) => office.importSheet(sheet(14)),
     };
+
+    test('when an edit comes back before the first of two makings', async () => {
+      const { world, at, sync, office, foreman, restore, shown } = await startCrew(site, first);
+      await at(4, 6);
+      await office.importSheet(sheet(5));
+      await sync();
+      await foreman.commitAll(W1);
+      await restore();
+      await at(12);
+      const desk = await world.addDevice().signIn(site.users[0]);
+      await desk.edit(...new Person(desk, () => ({})).importSheet(sheet(12)));
+      await desk.sync();
+      world.devices.pop();
+      expect(await shown()).toEqual(['5 6', 'unmarked: 5 6']);
+    });
 
     test.each(Object.keys(endings))('after a push and %s', async (ending) => {
       const crew = await withTask();

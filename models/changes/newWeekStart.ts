@@ -26,13 +26,17 @@ export function startsThatFit({ plannedStart, plannedFinish }: Span, week: Week,
 /** One step for each week that the given one now stands for. */
 export function inPresentWeeks(step: Step, activity: Activity, rules: WeekRules): Step[] {
   const known = rulesKnownTo(step, rules);
-  if (known === rules) return [step];
   const { set } = step;
+  // After a restore, its author may have known another start day than any that the project has now.
+  const isAstray =
+    step.starts && step.week && set.cardDays && daysIn(set.cardDays, step.week, known).length < set.cardDays.length;
+  if (known === rules && !isAstray) return [step];
   const weeksFor = (week: Week, days: readonly string[]): Week[] => {
     const weeks = weeksOf(daysIn(days, week, known), rules);
     return weeks.length > 0 ? weeks : [week];
   };
-  const seen = step.week ? weeksFor(step.week, set.cardDays ?? activity.days) : [];
+  const named = step.week ? weeksFor(step.week, set.cardDays ?? activity.days) : [];
+  const seen = isAstray ? weeksOf(set.cardDays ?? [], rules) : named;
 
   if (writesOutcome(set)) {
     return seen.map((week, index) => {

@@ -9,7 +9,7 @@ const EARLIEST = Date.UTC(2001, 0, 1);
 /** A stamp may pass the server's clock by a millisecond for each change before it in a batch. */
 const CLOCK_SLACK_MS = 5_000;
 
-type Arriving = Draft & Pick<LoggedChange, 'seenSeq' | 'deviceId' | 'by' | 'order' | 'creates' | 'resent'>;
+type Arriving = Draft & Pick<LoggedChange, 'seenSeq' | 'deviceId' | 'by' | 'order' | 'creates'>;
 
 /**
  * No change was made after a later one had arrived, or after now. One that says so was stamped while the server's
@@ -66,8 +66,8 @@ export function stampOf(
   log: readonly LoggedChange[],
 ): Instant | null {
   const ahead = stampedAhead(log, now);
-  // The making that it first followed may be another device's, and yet to come back. See `afterTheirMaking`.
-  const making = change.resent && change.kind === 'activity' ? undefined : makingIn(log);
+  // The making that the app's edit follows may be another device's, and yet to come back. See `afterTheirMaking`.
+  const making = change.order !== undefined && change.kind === 'activity' ? undefined : makingIn(log);
   let floor = EARLIEST;
   for (const earlier of log) {
     if (ahead.has(earlier)) floor += 1;
@@ -94,10 +94,10 @@ export function withTrueTimes<Logged extends LoggedChange>(log: readonly Logged[
   return mended;
 }
 
-/** An edit that a restored server has got back may be older than the only making that it has. */
+/** On a restored server, an edit may be older than the only making that has come back. */
 function afterTheirMaking<Logged extends LoggedChange>(log: readonly Logged[]): readonly Logged[] {
   const making = makingIn(log);
-  const early = log.filter(({ resent, creates, at }) => resent && !creates && making && at <= making.at);
+  const early = log.filter((each) => making && each !== making && !each.creates && each.at <= making.at);
   if (!making || early.length === 0) return log;
   const { at, atWeek, atDay } = making;
   early.sort((a, b) => a.at - b.at);

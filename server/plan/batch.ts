@@ -112,7 +112,7 @@ export class Batch {
     const activityOf = (id: string): Activity | undefined => plan.activity(id);
     const context = { setup, member, activity, seen, thisWeek, activityOf, named: namedIn(log) };
     let checked = checkChange(change, context);
-    if (checked.problem?.companyId) checked = checkChange(change, asWhenMade(change, log, context));
+    if (checked.problem?.code === 'forbidden') checked = checkChange(change, asWhenMade(change, log, context));
     if (checked.problem) return checked.problem;
     const stored = this.stamp(checked.draft, log);
     if (!stored) return { code: 'no_promise', field: 'week' };

@@ -34,18 +34,17 @@ export function* runsOf<Item extends { change: Change }>(items: readonly Item[])
 
 /** A refused change holds back only its run, and the changes that depend on that. */
 export function classify(entries: readonly Entry[], refusals: ReadonlyMap<string, StoredRefusal>): QueuedEntry[] {
-  /** With whether its change had once been accepted. One that had not was never needed by one that had. */
-  const blocked = new Map<unknown, boolean>();
+  const blocked = new Set<unknown>();
   const items: QueuedEntry[] = [];
   for (const run of runsOf(entries)) {
+    // What a restored server once accepted may have relied on somebody else's change, so the server judges it.
     const held =
-      blocked.size > 0 &&
-      run.some((entry) => needs(entry).some((need) => (entry.resent ? blocked.get(need) : blocked.has(need))));
+      blocked.size > 0 && run.some((entry) => !entry.resent && needs(entry).some((need) => blocked.has(need)));
     const problems = run.flatMap(({ change }) => refusals.get(change.id)?.problem ?? []);
     const problem = problems.find(({ code }) => code !== 'split_refused') ?? problems.at(0);
     for (const entry of run) {
       const { change } = entry;
-      if (held || problem) for (const name of provides(entry)) blocked.set(name, Boolean(entry.resent));
+      if (held || problem) for (const name of provides(entry)) blocked.add(name);
       // A later commit to the same week makes the promise after all.
       else if (blocked.size > 0) for (const name of provides(entry)) blocked.delete(name);
       if (held) items.push({ entry, change, state: 'held' });
