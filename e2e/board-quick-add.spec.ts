@@ -100,6 +100,19 @@ test('quick add takes the filter’s code, an owner, a crew and pasted lines, an
   await expect(title(page)).toHaveValue('');
 });
 
+test('another company starts without the last one’s code and crew @desktop', async ({ page, project }) => {
+  await signIn(page, project.owner, project.path());
+  await page.getByRole('button', { name: 'New activity' }).click();
+  await form(page).getByRole('combobox', { name: 'Code' }).selectOption({ index: 1 });
+  await form(page).getByRole('textbox', { name: 'Crew' }).fill('4');
+  await form(page).getByLabel('Location').selectOption({ label: 'Level 2' });
+  await enter(page, 'Pour deck');
+  await form(page).getByLabel('Company').selectOption({ label: 'Electrical' });
+  await enter(page, 'Set panels');
+  await expect.poll(() => project.activity('Set panels')).toMatchObject({ wbsId: null, crewSize: null });
+  expect(await project.activity('Pour deck')).toMatchObject({ wbsId: project.codes['03-100'], crewSize: 4 });
+});
+
 test('added in the tray it has no owner, and the search finds it', async ({ page, project }) => {
   await project.addActivities([{ title: 'Light fixtures' }]);
   await signIn(page, project.owner, project.path());

@@ -52,7 +52,7 @@ function draw({ face, geometry, left, pending, selected, stretches }: Drawn): Dr
     : [styles.layered, padding, { paddingLeft: face.padX + before, paddingRight: face.padX + after }];
   const needs = barFit ? barFit.wordsWidth + frameWidth(face) : Infinity;
   return {
-    style: [styles.card, frame, barFit && (oneLine || barFit.beside > 0) && styles.centred],
+    style: [styles.card, frame, barFit && oneLine && styles.centred, Boolean(barFit?.beside) && styles.withWordsBeside],
     surface: isPlain ? null : (
       <CardSurface {...{ face, edges, selected, stretches }} left={bar.left - left} width={bar.width} />
     ),
@@ -82,6 +82,9 @@ export const ActivityCard = memo(function ActivityCard(props: Props): ReactEleme
   );
   const inView = props.inView ?? (geometry.sideways ? needs : undefined);
   const slide = props.slide ?? width - (inView ?? width);
+  // A bar has no room among its words to say that it is selected or unsent.
+  const hasCorner = geometry.isLookahead && (selected || pending);
+  const barEnd = geometry.edges[face.bar.last + 1];
   // The company's colour slides along with the words, once the card's own edge is out of view.
   const stripe = props.slide && face.stripe ? [styles.slidingStripe, { borderLeftColor: face.stripe.colour }] : null;
   return (
@@ -93,7 +96,7 @@ export const ActivityCard = memo(function ActivityCard(props: Props): ReactEleme
       onPress={() => drag.isTap() && pressCard(face)}
       style={[
         style,
-        inView === undefined && !surface && styles.clipped,
+        inView === undefined && !surface && !hasCorner && styles.clipped,
         inHand && styles.inHand,
         { left, top, width, height },
       ]}
@@ -113,8 +116,8 @@ export const ActivityCard = memo(function ActivityCard(props: Props): ReactEleme
           {words}
         </Pinned>
       )}
-      {geometry.isLookahead && (selected || pending) && (
-        <View style={styles.corner}>
+      {hasCorner && (
+        <View style={[styles.corner, { left: barEnd - left - BAR.icon }]}>
           <Icon name={selected ? 'checkbox' : 'cloud-upload-outline'} size={BAR.icon} color={colors.primary} />
         </View>
       )}
@@ -138,13 +141,15 @@ const styles = StyleSheet.create({
   card: { position: 'absolute', borderRadius: radius.sm },
   // Keeps its surface above the lane.
   layered: { zIndex: 0 },
+  // The tint says which bar the words belong to.
+  withWordsBeside: { justifyContent: 'center', backgroundColor: `${colors.page}b3` },
   centred: { justifyContent: 'center' },
   // For a browser that is set to draw text larger than it was measured.
   clipped: Platform.select({ web: { overflow: 'clip' as 'hidden' }, default: {} }),
   sliding: { flex: 1 },
   slidingStripe: { borderLeftWidth: CARD.stripe - CARD.gap, paddingLeft: CARD.gap },
   selected: { boxShadow: `inset 0 0 0 2px ${colors.primary}, 0 0 0 1px ${colors.primary}` },
-  corner: { position: 'absolute', right: 2, bottom: 2, borderRadius: 2, backgroundColor: colors.surface },
+  corner: { position: 'absolute', top: -3, borderRadius: 2, backgroundColor: colors.surface },
   inHand: { opacity: 0.3 },
   lifted: { inset: 0 },
 });

@@ -174,7 +174,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const trayTools = useMemo(
     () =>
       (short || !wide) && (
-        <View style={styles.trayTools}>
+        <View style={[styles.trayTools, !short && styles.inBar]}>
           {!short && <SpanSwitch compact choices={choices} />}
           {add}
         </View>
@@ -276,5 +276,6 @@ const styles = StyleSheet.create({
   lanes: { flex: 1.25, overflow: 'hidden', borderRadius: radius.md, backgroundColor: colors.surface, ...shadow },
   lanesOnPhone: { marginLeft: space.md, borderRadius: 0, borderTopLeftRadius: radius.md },
   add: { backgroundColor: colors.primary },
+  inBar: { paddingRight: space.sm },
   trayTools: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: 2 },
 });

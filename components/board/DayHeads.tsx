@@ -84,8 +84,9 @@ interface HeadProps {
   width: number;
 }
 
-/** From this width a narrow head has room for the day's short name, where it otherwise gives one letter. */
-const NAMED_DAY = 56;
+/** `Wed 13`, `W 13` or `W13`. */
+const narrowPattern = (width: number): string => (width >= 56 ? 'EEE d' : width >= 34 ? 'EEEEE d' : 'EEEEEd');
+const WITH_CREW_ICON = 40;
 
 const DayHead = memo(function DayHead(props: HeadProps): ReactElement {
   const { column, day, name, crew, isToday, isClosed, isNarrow, selectable, ...box } = props;
@@ -95,8 +96,13 @@ const DayHead = memo(function DayHead(props: HeadProps): ReactElement {
   const color = isToday ? colors.onPrimary : colors.textSecondary;
   const words = (
     <View style={[isNarrow ? styles.stacked : styles.words, isPicked && styles.picked, isToday && styles.today]}>
-      <Text testID="day-name" variant={isNarrow ? 'caption' : 'small'} bold color={isToday ? color : colors.text}>
-        {isNarrow ? format.day(day, box.width < NAMED_DAY ? 'EEEEE d' : 'EEE d') : name}
+      <Text
+        testID="day-name"
+        variant={isNarrow ? 'caption' : 'small'}
+        bold={box.width >= WITH_CREW_ICON}
+        color={isToday ? color : colors.text}
+      >
+        {isNarrow ? format.day(day, narrowPattern(box.width)) : name}
       </Text>
       <View style={styles.crew}>
         {isClosed && (
@@ -104,7 +110,9 @@ const DayHead = memo(function DayHead(props: HeadProps): ReactElement {
             {t('board.daysOff.closed')}
           </Text>
         )}
-        {crew > 0 && !isClosed && <Icon name="people-outline" size={isNarrow ? 11 : 14} color={color} />}
+        {crew > 0 && !isClosed && box.width >= WITH_CREW_ICON && (
+          <Icon name="people-outline" size={isNarrow ? 11 : 14} color={color} />
+        )}
         {crew > 0 && !(isClosed && isNarrow) && (
           <Text testID="day-crew" variant="caption" color={color}>
             {crew}

@@ -85,7 +85,7 @@ export const Grid = memo(function Grid(props: Props): ReactElement {
   // Yesterday shows beside today, since its work is what a foreman marks in the morning.
   const { edges, dayWidth, contentWidth, sideways } = geometry;
   const yesterday = edges[Math.max(todayColumn, 0)] - (width > 2 * dayWidth ? dayWidth : 0);
-  const home = sideways ? Math.max(Math.min(yesterday, contentWidth - width), 0) : 0;
+  const home = sideways && !isLookahead ? Math.max(Math.min(yesterday, contentWidth - width), 0) : 0;
   const visit = `${week} ${span} ${today} ${returnsToToday} ${width}`;
   const homed = useRef('');
   useLayoutEffect(() => {

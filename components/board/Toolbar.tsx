@@ -9,18 +9,22 @@ import type { ShownWeek } from '@/hooks/board/useShownWeek';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsShort } from '@/hooks/useIsShort';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPANS } from '@/models/board/choices';
 import type { Week } from '@/models/types';
-import { addWeeks } from '@/models/plan/weeks';
+import { addWeeks, lastDayOf } from '@/models/plan/weeks';
 
 import { FilterChip } from './FilterChip';
 
-/** Window widths from which the tool bar has room for a single line, icons, the week's number, and all its words. */
-export const ONE_TOOL_ROW = 1100;
+/** Window widths from which the tool bar has room for a single line, the spans' names, icons, the week's number, and all its words. */
+export const ONE_TOOL_ROW = 1020;
+const SPANS_IN_FULL = 1200;
 const WITH_ICONS = 1560;
 const ROOMY = 1400;
 const ALL_IN_WORDS = 1760;
+/** A narrower window names only the first week, to leave room for its PPC. */
+const WHOLE_RANGE = 380;
 
 interface WeekProps {
   shown: ShownWeek;
@@ -30,9 +34,13 @@ interface WeekProps {
 export const WeekSelector = memo(function WeekSelector({ shown, onWeek }: WeekProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const roomy = useWindowDimensions().width >= ROOMY;
+  const { width } = useWindowDimensions();
+  const { project } = useSetup();
+  const roomy = width >= ROOMY;
   const { week, weeks, thisWeek, days } = shown;
-  const range = format.range(days[0], days[days.length - 1], { year: roomy });
+  const range = format.range(days[0], width < WHOLE_RANGE ? lastDayOf(week, project) : days[days.length - 1], {
+    year: roomy,
+  });
   return (
     <View style={styles.week}>
       <IconButton icon="chevron-back" label={t('board.week.previous')} onPress={() => onWeek(addWeeks(week, -1))} />
@@ -85,7 +93,7 @@ export const ViewChips = memo(function ViewChips(props: ChipsProps): ReactElemen
   const { width } = useWindowDimensions();
   const { filter, grouping, oneLine, choose } = choices;
   const icon = (name: IconName): IconName | undefined => (width >= WITH_ICONS ? name : undefined);
-  const snug = !wide && styles.snug;
+  const snug = wide ? width < SPANS_IN_FULL && styles.tight : styles.snug;
   const today = <Chip style={snug} label={t(wide ? 'board.week.thisWeek' : 'board.week.today')} onPress={onToday} />;
   const oneLineSwitch = {
     role: 'switch',
@@ -95,7 +103,7 @@ export const ViewChips = memo(function ViewChips(props: ChipsProps): ReactElemen
   } as const;
   return (
     <View style={[styles.chips, !wide && styles.snugChips]}>
-      {wide && <SpanSwitch choices={choices} />}
+      {wide && <SpanSwitch choices={choices} compact={width < SPANS_IN_FULL} />}
       {wide && today}
       <FilterChip style={snug} withIcon={width >= WITH_ICONS}>
         {short && <SpanSwitch choices={choices} />}
@@ -151,5 +159,6 @@ const styles = StyleSheet.create({
   // A phone's chips share one line.
   snugChips: { columnGap: space.xs },
   snug: { flexGrow: 1, paddingHorizontal: 6 },
+  tight: { paddingHorizontal: space.sm },
   switchOn: { backgroundColor: colors.primary },
 });

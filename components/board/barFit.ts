@@ -3,7 +3,7 @@ import { lineCount } from '@/models/board/textFit';
 
 import { type CardFace, joinParts } from './cardFace';
 import { frameWidth } from './cardFit';
-import { BAR, BAR_DETAIL, BAR_TITLE, DENSITIES, type Geometry, widthOf } from './metrics';
+import { BAR, type BarType, DENSITIES, type Geometry } from './metrics';
 
 /** How the words of a bar in the lookahead lie. */
 export interface BarFit {
@@ -13,6 +13,7 @@ export interface BarFit {
   titleLines: number;
   detailLines: number;
   height: number;
+  type: BarType;
 }
 
 const MOST_LINES_INSIDE = 3;
@@ -22,35 +23,40 @@ const WIDEST_BESIDE = { twoLines: 168, oneLine: 260 };
 export const hasIcon = ({ bar: { lead }, warning }: CardFace): boolean =>
   Boolean(lead.card && (lead.card.standing !== 'open' || warning));
 
+/** A bar that runs off the board needs only the arrow. */
+export const noteOf = ({ bar, note }: CardFace): string | undefined =>
+  bar.mark?.kind === 'continues' ? '→' : note?.text;
+
 function measure(
   face: CardFace,
   barWidth: number,
-  { fontScale, density, oneLine, slimRow, namesBeside }: Geometry,
+  { fontScale, density, barType: type, oneLine, slimRow, namesBeside }: Geometry,
 ): BarFit {
   const { title, context, note } = face;
+  const { widthOf } = type;
   const icon = hasIcon(face) ? BAR.icon + BAR.gap : 0;
-  const detail = joinParts([context, note?.text]);
-  const detailWidth = note ? widthOf.barNote : widthOf.barDetail;
-  const [titleRoom, detailRoom] = [icon + widthOf.barTitle(title), detailWidth(detail)];
+  const detail = joinParts([context, noteOf(face)], ' ');
+  const detailWidth = note ? widthOf.note : widthOf.detail;
+  const [titleRoom, detailRoom] = [icon + widthOf.title(title), detailWidth(detail)];
   const wanted = oneLine ? titleRoom + detailWidth(`  ${detail}`) : Math.max(titleRoom, detailRoom);
   const linesIn = (room: number): [number, number] =>
-    oneLine ? [1, 0] : [lineCount(title, widthOf.barTitle, room - icon), lineCount(detail, detailWidth, room)];
+    oneLine ? [1, 0] : [lineCount(title, widthOf.title, room - icon), lineCount(detail, detailWidth, room)];
 
   const inside = (barWidth - frameWidth(face)) / fontScale;
   const outside = Math.min(wanted, WIDEST_BESIDE[oneLine ? 'oneLine' : 'twoLines']);
   const wrapsWell = (): boolean =>
-    title.split(' ').every((word) => icon + widthOf.barTitle(word) <= inside) &&
+    title.split(' ').every((word) => icon + widthOf.title(word) <= inside) &&
     detail.split(' ').every((word) => detailWidth(word) <= inside) &&
     linesIn(inside).reduce((sum, lines) => sum + lines) <= MOST_LINES_INSIDE;
   const isInside = inside >= outside || (!oneLine && wrapsWell());
   const room = isInside ? Math.min(inside, wanted) : outside;
   // The sums above can round against words that fill their room exactly.
   const [titleLines, detailLines] = linesIn(room + 0.01);
-  const text = Math.ceil((titleLines * BAR_TITLE.lineHeight + detailLines * BAR_DETAIL.lineHeight) * fontScale);
+  const text = Math.ceil((titleLines * type.title.lineHeight + detailLines * type.detail.lineHeight) * fontScale);
   const lowest = oneLine ? slimRow : density === DENSITIES[0] && !namesBeside ? size.target : 0;
   const wordsWidth = Math.ceil(room * fontScale);
   const height = Math.max(text + 2 * density.padY + (face.faded ? 2 : 0), lowest);
-  return { titleLines, detailLines, wordsWidth, beside: isInside ? 0 : wordsWidth + 2 * BAR.padX, height };
+  return { type, titleLines, detailLines, wordsWidth, beside: isInside ? 0 : wordsWidth + 2 * BAR.padX, height };
 }
 
 const fits = new WeakMap<CardFace, Map<string, BarFit>>();
@@ -58,7 +64,7 @@ const fits = new WeakMap<CardFace, Map<string, BarFit>>();
 /** Title and place are never cut: they wrap inside the bar, or else stand beside it. */
 export function barFitOf(face: CardFace, barWidth: number, geometry: Geometry): BarFit {
   const known = fits.get(face) ?? new Map<string, BarFit>();
-  const key = `${barWidth} ${geometry.fontScale} ${geometry.density.padY} ${geometry.oneLine}`;
+  const key = `${barWidth} ${geometry.fontScale} ${DENSITIES.indexOf(geometry.density)} ${geometry.namesBeside} ${geometry.barType.title.fontSize} ${geometry.oneLine}`;
   const fit = known.get(key) ?? measure(face, barWidth, geometry);
   fits.set(face, known.set(key, fit));
   return fit;

@@ -1,6 +1,7 @@
 import { colors, fontSize, size, space } from '@/constants/theme';
 import type { BoardSpan } from '@/models/board/choices';
 import { columnEdges, type Edges } from '@/models/board/layout';
+import type { Measure } from '@/models/board/textFit';
 
 import { measureText } from './measureText';
 
@@ -8,16 +9,31 @@ import { measureText } from './measureText';
 export const TITLE = { fontSize: fontSize.small, lineHeight: 18 } as const;
 export const DETAIL = { fontSize: fontSize.caption, lineHeight: 16 } as const;
 export const PILL = { fontSize: 11, lineHeight: DETAIL.lineHeight } as const;
-export const BAR_TITLE = { fontSize: 13, lineHeight: 16 } as const;
-export const BAR_DETAIL = { fontSize: fontSize.caption, lineHeight: 14 } as const;
 export const widthOf = {
-  barTitle: measureText(BAR_TITLE.fontSize, 'bold'),
-  barDetail: measureText(BAR_DETAIL.fontSize, 'normal'),
-  barNote: measureText(BAR_DETAIL.fontSize, 'bold'),
   title: measureText(TITLE.fontSize, 'bold'),
   detail: measureText(DETAIL.fontSize, 'normal'),
   pill: measureText(PILL.fontSize, 'bold'),
 };
+
+export interface BarType {
+  title: { fontSize: number; lineHeight: number };
+  detail: { fontSize: number; lineHeight: number };
+  widthOf: Record<'title' | 'detail' | 'note', Measure>;
+}
+
+const barType = (title: BarType['title'], detail: BarType['detail']): BarType => ({
+  ...{ title, detail },
+  widthOf: {
+    title: measureText(title.fontSize, 'bold'),
+    detail: measureText(detail.fontSize, 'normal'),
+    note: measureText(detail.fontSize, 'bold'),
+  },
+});
+
+/** The lookahead's words. */
+const BAR_TYPE = barType({ fontSize: 13, lineHeight: 16 }, { fontSize: fontSize.caption, lineHeight: 14 });
+const SMALL_BAR_TYPE = barType({ fontSize: fontSize.caption, lineHeight: 14 }, { fontSize: 11, lineHeight: 12 });
+
 export const GRIP = { width: 2, height: 14, inset: 3, colour: `${colors.text}2e` };
 export const CARD = { padX: space.sm, gap: 4, rowGap: 2, icon: 16, smallIcon: 14, pillPad: 6, stripe: 10 } as const;
 /** A card in the lookahead. */
@@ -38,11 +54,12 @@ export interface Density {
   cutsDetails: boolean;
 }
 
-/** Loosest first. Only the first gives cards the height that a finger needs. */
+/** Loosest first. Only the first gives cards the height that a finger needs. The last is for the lookahead. */
 export const DENSITIES: readonly Density[] = [
   { gap: 6, padY: 5, cutsDetails: false },
   { gap: 4, padY: 3, cutsDetails: true },
   { gap: 2, padY: 1, cutsDetails: true },
+  { gap: 1, padY: 1, cutsDetails: true },
 ];
 
 /** Room for a scroll bar beside the last day. */
@@ -51,8 +68,10 @@ const GUTTER = 8;
 const DAY_WIDTHS = {
   1: { besideNames: 136, belowNames: 110, scrolled: 150 },
   3: { besideNames: 48, belowNames: 40, scrolled: 48 },
-  6: { besideNames: 34, belowNames: 32, scrolled: 34 },
+  6: { besideNames: 34, belowNames: 29, scrolled: 34 },
 };
+/** On narrower days a smaller type keeps more words inside their bars. */
+const SMALL_TYPE_BELOW = 50;
 const DAYS_OFF_BUTTON = 52;
 
 export interface Geometry {
@@ -68,6 +87,7 @@ export interface Geometry {
   oneLine: boolean;
   fontScale: number;
   density: Density;
+  barType: BarType;
   edges: Edges;
   dayWidth: number;
   /** All that stands above the lanes, and the part of it that names the weeks. */
@@ -106,11 +126,12 @@ export function geometryFor(room: Room, wanted: Density): Geometry {
   // Only a meeting room's screen, worked by mouse, gets one-line cards lower than a finger needs.
   const packed = oneLine && namesBeside;
   const strip = Math.ceil(10 + TITLE.lineHeight * fontScale);
-  const weekHead = isLookahead ? Math.max(namesBeside ? 0 : size.target, strip) : 0;
+  const weekHead = isLookahead ? Math.max(namesBeside ? 0 : size.target, strip - 4) : 0;
   return {
     ...{ isLookahead, weekHead, viewWidth, namesBeside, sideways, oneLine, fontScale, dayWidth },
     contentWidth: sideways ? Math.max(count * dayWidth + after, viewWidth) : viewWidth,
-    density: packed ? DENSITIES[DENSITIES.length - 1] : wanted,
+    density: packed ? DENSITIES[2] : wanted,
+    barType: dayWidth < SMALL_TYPE_BELOW * fontScale || wanted === DENSITIES[3] ? SMALL_BAR_TYPE : BAR_TYPE,
     edges: columnEdges(
       before,
       shown.map((isShown) => (isShown ? dayWidth : 0)),

@@ -66,7 +66,7 @@ export function spacingFor(geometry: Geometry, faceOf: FaceOf, t: TFunction, add
   };
 }
 
-const LOWEST_ROW = TITLE.lineHeight + DETAIL.lineHeight;
+const LOWEST_ROW = { week: TITLE.lineHeight + DETAIL.lineHeight, lookahead: 28 };
 
 /**
  * The loosest density at which the whole week is `height` high at most. A week far too long for that is not squeezed, but
@@ -80,12 +80,13 @@ export function densityToFit(
   t: TFunction,
 ): Density {
   const rows = lanes.reduce((sum, lane) => sum + Math.max(...lane.work, 1), 0);
-  if (rows * LOWEST_ROW > height) return DENSITIES[room.span > 1 ? DENSITIES.length - 1 : 0];
-  const heights = DENSITIES.map((each) => {
-    const geometry = geometryFor(room, each);
-    return geometry.dayHead + layOutWith(spacingFor(geometry, faceOf, t, null))(lanes).height;
-  });
+  if (rows * LOWEST_ROW[room.span > 1 ? 'lookahead' : 'week'] > height) return DENSITIES[room.span > 1 ? 2 : 0];
   // A week that is nearly too long is squeezed one step, which leaves room for the selection's bar.
-  const loosest = heights.findIndex((each, step) => each + (step === 0 ? SELECTION_BAR.oneLine : 0) <= height);
-  return DENSITIES[loosest === -1 ? DENSITIES.length - 1 : loosest];
+  const fits = (density: Density, step: number): boolean => {
+    const geometry = geometryFor(room, density);
+    const needed = geometry.dayHead + layOutWith(spacingFor(geometry, faceOf, t, null))(lanes).height;
+    return needed + (step === 0 ? SELECTION_BAR.oneLine : 0) <= height;
+  };
+  const tightest = room.span > 1 ? 3 : 2;
+  return DENSITIES.slice(0, tightest).find(fits) ?? DENSITIES[tightest];
 }

@@ -10,6 +10,7 @@ const titled = (page: Page, testId: string, title: string) =>
   page.getByTestId(testId).and(page.getByLabel(startingWith(title)));
 
 export const card = (page: Page, title: string) => titled(page, 'card', title);
+export const outline = (page: Page, title: string) => titled(page, 'outline', title);
 export const backlogCard = (page: Page, title: string) => titled(page, 'backlog-card', title);
 export const lane = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 export const tray = (page: Page) => page.getByRole('region', { name: 'Backlog' });
@@ -17,6 +18,9 @@ export const scroller = (page: Page) => page.getByTestId('board-scroller');
 export const ppc = (page: Page) => page.getByTestId('ppc');
 
 export const isPhone = (page: Page) => page.viewportSize().width < 768;
+
+export const showSpan = (page: Page, name: 'Week' | '3 weeks' | '6 weeks') =>
+  page.getByRole('radio', { name, exact: true }).click();
 
 /** On a phone the tray starts as a bar. */
 export async function openTray(page: Page): Promise<void> {

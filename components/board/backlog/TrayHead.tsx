@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ImportButton } from '@/components/import/ImportButton';
 import { Badge, Icon, IconButton, Text, Touchable, View } from '@/components/ui';
@@ -20,9 +20,14 @@ interface Props {
   tools?: ReactNode;
 }
 
+/** Below this width the bar has room for its name and the tools only. */
+const CROWDED_BAR = 360;
+
 /** Folded, this is all there is of the tray: a bar below the board, or a rail beside it. */
 export function TrayHead({ count, open, beside, aimedAt, onToggle, tools }: Props): ReactElement {
   const { t } = useBoardTools();
+  const { width, fontScale } = useWindowDimensions();
+  const isCrowded = !open && Boolean(tools) && width < CROWDED_BAR * fontScale;
   const badge = count !== null && !aimedAt && <Badge label={String(count)} style={styles.badge} />;
   const title = (
     <Text
@@ -54,8 +59,8 @@ export function TrayHead({ count, open, beside, aimedAt, onToggle, tools }: Prop
         <Touchable aria-expanded={open} onPress={onToggle} style={[styles.name, styles.bar]}>
           {(open || !tools) && <Icon name="file-tray-outline" />}
           {title}
-          {badge}
-          <Icon name={open ? 'chevron-down' : 'chevron-up'} color={colors.text} />
+          {!isCrowded && badge}
+          {!isCrowded && <Icon name={open ? 'chevron-down' : 'chevron-up'} color={colors.text} />}
         </Touchable>
       )}
       {!open && !aimedAt && tools}
