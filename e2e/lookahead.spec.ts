@@ -60,12 +60,14 @@ test('six weeks take one tap, offline too, with a task as one bar and each dayâ€
   expect(await tapsFor(page, () => showSpan(page, '6 weeks'))).toBe(1);
   await expect(page.getByTestId('week-head')).toHaveCount(6);
   await expect(card(page, 'Frame walls')).toHaveAccessibleName(/Committed, .*Not promised, /);
+  await scroller(page).evaluate((view) => view.scrollTo({ left: view.scrollWidth }));
   await expect(outline(page, 'Set tile')).toHaveText(/Set tileLevel 2/);
   await expect(page.getByTestId('day-crew')).toHaveText(Array(6).fill('4'));
   await expect(ppc(page)).toHaveText('â€”PPC so far1 open');
   await expectAccessible(page);
 
   await button(page, 'By company').click();
+  await scroller(page).evaluate((view) => view.scrollTo({ left: view.scrollWidth }));
   await expect(lane(page, 'Level 2').getByTestId('outline')).toContainText('Electrical');
   await button(page, 'Filter').click();
   await page.getByRole('checkbox', { name: 'Electrical' }).click();

@@ -48,22 +48,35 @@ export function CardSurface({ face, edges, left, width, selected, stretches }: P
   const { bar, stripe, faded, warning, mark } = face;
   const whole = spanBox(edges, bar);
   const origin = whole.left + (whole.width - width) / 2;
+  const shown = stretchesShown(face, edges);
+  const isOneFill = shown.length === 1;
   const ring = selected ? colors.primary : warning && !faded && mark;
-  const shadows = [...(faded ? [] : [OUTLINE]), ...(ring ? [`0 0 0 2px ${ring}`] : [])];
+  const shadows = [
+    ...(shown.some(({ fill }) => fill === 'outline') ? [OUTLINE] : []),
+    ...(ring ? [`0 0 0 2px ${ring}`] : []),
+  ];
   return (
     <View
-      style={[styles.surface, fadedEdge(face), { boxShadow: shadows.join() }, stretches && withEnds, { left, width }]}
+      style={[
+        styles.surface,
+        isOneFill && { backgroundColor: fillOf(face.fill, faded) },
+        fadedEdge(face),
+        { boxShadow: shadows.join() || undefined },
+        stretches && withEnds,
+        { left, width },
+      ]}
     >
-      {stretchesShown(face, edges).map((stretch) => {
-        const { first, last, fill } = stretch;
-        const box = { left: edges[first] - origin, width: edges[last + 1] - edges[first] };
-        if (fill === 'gap') return <Hatch key={first} {...box} />;
-        return (
-          fill !== 'outline' && (
-            <View key={first} style={[styles.fill, { backgroundColor: fillOf(fill, faded) }, box]} />
-          )
-        );
-      })}
+      {!isOneFill &&
+        shown.map((stretch) => {
+          const { first, last, fill } = stretch;
+          const box = { left: edges[first] - origin, width: edges[last + 1] - edges[first] };
+          if (fill === 'gap') return <Hatch key={first} {...box} />;
+          return (
+            fill !== 'outline' && (
+              <View key={first} style={[styles.fill, { backgroundColor: fillOf(fill, faded) }, box]} />
+            )
+          );
+        })}
       {stripe && <View style={[styles.fill, { backgroundColor: stripe.colour }, { left: 0, width: stripe.width }]} />}
       {stretches && <CardEnds />}
     </View>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -39,14 +39,21 @@ export const LaneView = memo(function LaneView(props: LaneViewProps): ReactEleme
   const { placed, geometry, faceOf, dayNames, heldKey, chosenColumn, onAdd } = props;
   const { from, to, left, right, wholeFrom, wholeTo, settled } = props;
   const { lane, top, height, cards } = placed;
-  const { edges, sideways, dayWidth, density, isLookahead } = geometry;
+  const { edges, sideways, dayWidth, density, laneHead, isLookahead } = geometry;
   const { t, selection } = useBoardTools();
   const { project } = useSetup();
   const words = laneWords(lane, geometry, t);
-  const pendingIds = useProjectState(useShallow((state) => cards.map(idOf).filter((id) => state.pendingIds.has(id))));
+  const pendingIds = useProjectState(
+    useShallow((state) => (state.pendingIds.size > 0 ? cards.map(idOf).filter((id) => state.pendingIds.has(id)) : [])),
+  );
   const selected = useStore(
     selection,
     useShallow(({ picks }) => picks && new Set(lane.bars.filter((bar) => isPicked(bar, picks)))),
+  );
+  const takesWork = Boolean(onAdd) && settled && !selected;
+  const freeCells = useMemo(
+    () => (takesWork ? freeCellsOf(placed, laneHead, edges) : []),
+    [takesWork, placed, laneHead, edges],
   );
   const isDrawn = (card: PlacedCard): boolean =>
     (overlaps(card, from, to) && card.left + card.width > left && card.left < right) || card.bar.key === heldKey;
@@ -77,10 +84,8 @@ export const LaneView = memo(function LaneView(props: LaneViewProps): ReactEleme
     <View role="group" aria-label={words.name} testID="lane" style={[styles.lane, { top, height }]}>
       <LaneLabel {...words} id={lane.id} colour={lane.colour} {...{ top, height, geometry, action }} />
       {onAdd &&
-        settled &&
-        !selected &&
-        freeCellsOf(placed, geometry.laneHead, edges)
-          .filter((cell) => overlaps(cell, from, to))
+        freeCells
+          .filter((cell) => overlaps(cell, from, to) && edges[cell.column + 1] > left && edges[cell.column] < right)
           .map(({ column, ...cell }) => (
             <EmptyDay
               key={`${column} ${cell.top}`}

@@ -10,10 +10,9 @@ import { useFormat } from '@/hooks/useFormat';
 import { useSetup } from '@/hooks/useProject';
 import type { Lane } from '@/models/board/lanes';
 import { spanBox } from '@/models/board/layout';
-import { groupBy } from '@/models/lists';
 import { firstOpenDay } from '@/models/moves/suggestions';
 import { daysOf } from '@/models/plan/weeks';
-import type { Week } from '@/models/types';
+import type { Activity, Week } from '@/models/types';
 
 import { useBoardTools } from './BoardContext';
 import { joinParts } from './cardFace';
@@ -35,22 +34,23 @@ const ROOMY = 250;
 export function WeekHeads({ geometry, shown, lanes, mayEdit, onWeek }: Props): ReactElement[] {
   const { t } = useBoardTools();
   const format = useFormat();
-  const { project } = useSetup();
+  const { project, companies } = useSetup();
   const { commitAll } = useActivityActions();
-  const outlines = groupBy(
-    lanes
-      .flatMap(({ bars }) => bars)
-      .flatMap(({ activity, parts }) => parts.filter(({ card }) => !card).map(({ week }) => ({ week, activity }))),
-    ({ week }) => week,
-  );
+  const outlines = new Map(shown.weeks.map((week) => [week, [] as Activity[]]));
+  const editable = new Set(companies.map(({ id }) => id).filter(mayEdit));
+  for (const { bars } of lanes) {
+    for (const { activity, parts } of bars) {
+      for (const { week, card } of parts)
+        if (!card && editable.has(activity.companyId)) outlines.get(week)?.push(activity);
+    }
+  }
   return shown.weeks.map((week) => {
     const days = daysOf(week, project);
     const first = shown.days.indexOf(days[0]);
     const box = spanBox(geometry.edges, { first, last: first + days.length - 1 });
     const start = format.day(days[0], 'd MMM');
     const isThisWeek = week === shown.thisWeek;
-    const open = firstOpenDay(week, project, shown.today) ? (outlines.get(week) ?? []) : [];
-    const unpromised = open.map(({ activity }) => activity).filter(({ companyId }) => mayEdit(companyId));
+    const unpromised = (firstOpenDay(week, project, shown.today) && outlines.get(week)) || [];
     const commit = t('board.span.commit', { count: unpromised.length });
     return (
       <View key={week} testID="week-head" style={[styles.head, { ...box, height: geometry.weekHead }]}>

@@ -1,7 +1,7 @@
 import { size } from '@/constants/theme';
-import { lineCount } from '@/models/board/textFit';
+import { lineCount, type Measure } from '@/models/board/textFit';
 
-import { type CardFace, joinParts } from './cardFace';
+import type { CardFace } from './cardFace';
 import { frameWidth } from './cardFit';
 import { BAR, type BarType, DENSITIES, type Geometry } from './metrics';
 
@@ -27,31 +27,34 @@ export const hasIcon = ({ bar: { lead }, warning }: CardFace): boolean =>
 export const noteOf = ({ bar, note }: CardFace): string | undefined =>
   bar.mark?.kind === 'continues' ? '→' : note?.text;
 
-function measure(
-  face: CardFace,
-  barWidth: number,
-  { fontScale, density, barType: type, oneLine, slimRow, namesBeside }: Geometry,
-): BarFit {
-  const { title, context, note } = face;
-  const { widthOf } = type;
+/** The lines that a text takes in that room, or Infinity if a word of it would have to be broken. */
+const wholeLines = (text: string, widthOf: Measure, room: number): number =>
+  text.split(' ').some((word) => widthOf(word) > room) ? Infinity : lineCount(text, widthOf, room);
+
+function measure(face: CardFace, barWidth: number, geometry: Geometry): BarFit {
+  const { fontScale, density, barType: type, oneLine, slimRow, namesBeside } = geometry;
+  const { title, context } = face;
+  const note = noteOf(face);
   const icon = hasIcon(face) ? BAR.icon + BAR.gap : 0;
-  const detail = joinParts([context, noteOf(face)], ' ');
-  const detailWidth = note ? widthOf.note : widthOf.detail;
-  const [titleRoom, detailRoom] = [icon + widthOf.title(title), detailWidth(detail)];
-  const wanted = oneLine ? titleRoom + detailWidth(`  ${detail}`) : Math.max(titleRoom, detailRoom);
-  const linesIn = (room: number): [number, number] =>
-    oneLine ? [1, 0] : [lineCount(title, widthOf.title, room - icon), lineCount(detail, detailWidth, room)];
+  const detail = note ? `${context} ${note}` : context;
+  const titleWidth = type.widthOf.title;
+  const detailWidth = note ? type.widthOf.note : type.widthOf.detail;
+  const wanted = oneLine
+    ? icon + titleWidth(title) + detailWidth(`  ${detail}`)
+    : Math.max(icon + titleWidth(title), detailWidth(detail));
 
   const inside = (barWidth - frameWidth(face)) / fontScale;
-  const outside = Math.min(wanted, WIDEST_BESIDE[oneLine ? 'oneLine' : 'twoLines']);
-  const wrapsWell = (): boolean =>
-    title.split(' ').every((word) => icon + widthOf.title(word) <= inside) &&
-    detail.split(' ').every((word) => detailWidth(word) <= inside) &&
-    linesIn(inside).reduce((sum, lines) => sum + lines) <= MOST_LINES_INSIDE;
-  const isInside = inside >= outside || (!oneLine && wrapsWell());
+  const outside = Math.min(wanted, oneLine ? WIDEST_BESIDE.oneLine : WIDEST_BESIDE.twoLines);
+  const mayWrap = !oneLine && 2 * inside >= wanted;
+  const isInside =
+    inside >= outside ||
+    (mayWrap &&
+      wholeLines(title, titleWidth, inside - icon) + wholeLines(detail, detailWidth, inside) <= MOST_LINES_INSIDE);
   const room = isInside ? Math.min(inside, wanted) : outside;
-  // The sums above can round against words that fill their room exactly.
-  const [titleLines, detailLines] = linesIn(room + 0.01);
+  const wraps = !oneLine && room < wanted;
+  const titleLines = wraps ? lineCount(title, titleWidth, room - icon) : 1;
+  const detailLines = wraps ? lineCount(detail, detailWidth, room) : Number(!oneLine);
+
   const text = Math.ceil((titleLines * type.title.lineHeight + detailLines * type.detail.lineHeight) * fontScale);
   const lowest = oneLine ? slimRow : density === DENSITIES[0] && !namesBeside ? size.target : 0;
   const wordsWidth = Math.ceil(room * fontScale);
@@ -59,13 +62,19 @@ function measure(
   return { type, titleLines, detailLines, wordsWidth, beside: isInside ? 0 : wordsWidth + 2 * BAR.padX, height };
 }
 
-const fits = new WeakMap<CardFace, Map<string, BarFit>>();
+const fits = new WeakMap<CardFace, { barWidth: number; geometry: Geometry; fit: BarFit }[]>();
+
+const isAlike = (a: Geometry, b: Geometry): boolean =>
+  a === b ||
+  (['fontScale', 'density', 'barType', 'oneLine', 'namesBeside'] as const).every((size) => a[size] === b[size]);
 
 /** Title and place are never cut: they wrap inside the bar, or else stand beside it. */
 export function barFitOf(face: CardFace, barWidth: number, geometry: Geometry): BarFit {
-  const known = fits.get(face) ?? new Map<string, BarFit>();
-  const key = `${barWidth} ${geometry.fontScale} ${DENSITIES.indexOf(geometry.density)} ${geometry.namesBeside} ${geometry.barType.title.fontSize} ${geometry.oneLine}`;
-  const fit = known.get(key) ?? measure(face, barWidth, geometry);
-  fits.set(face, known.set(key, fit));
+  const known = fits.get(face) ?? [];
+  const found = known.find((each) => each.barWidth === barWidth && isAlike(each.geometry, geometry));
+  if (found) return found.fit;
+  const fit = measure(face, barWidth, geometry);
+  // One for each density that the board may try.
+  fits.set(face, [{ barWidth, geometry, fit }, ...known.slice(0, DENSITIES.length)]);
   return fit;
 }

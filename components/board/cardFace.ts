@@ -8,6 +8,7 @@ import { ownerTags } from '@/models/board/ownerTags';
 import { runsOfDays } from '@/models/plan/days';
 import { peopleOf } from '@/models/plan/owners';
 import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';
+import { remembered } from '@/models/remembered';
 import { initialsOf } from '@/models/text';
 import type { Day, Setup } from '@/models/types';
 
@@ -83,6 +84,7 @@ export function boardFaces({ setup, grouping, today, isLookahead }: FaceScope, t
   const outline = { ...statusLook.backlog, icon: 'ellipse-outline', label: t('board.card.outline') } as const;
   const lookOf = ({ card }: Part): StandingLook => (card ? standingLook(t, card, today) : outline);
   const dayName = (day: Day): string => format.day(day, isLookahead ? 'EEE d MMM' : 'EEE d');
+  const crewTexts = remembered<string>();
   const when = ({ days }: Part): string[] =>
     runsOfDays(days).map((run) => joinParts([dayName(run[0]), run.length > 1 && dayName(run[run.length - 1])], ' – '));
 
@@ -97,7 +99,7 @@ export function boardFaces({ setup, grouping, today, isLookahead }: FaceScope, t
     const crew = lead.crewSize;
     const spoken = (): string => {
       const [label, ...days] = parts.flatMap((part) => [lookOf(part).label, ...when(part)]);
-      const people = crew !== null && t('board.crew', { count: crew });
+      const people = crew !== null && crewTexts(String(crew), () => t('board.crew', { count: crew }));
       const place = joinParts([company?.name, location]);
       return joinParts(
         [
@@ -113,10 +115,19 @@ export function boardFaces({ setup, grouping, today, isLookahead }: FaceScope, t
         ', ',
       );
     };
+    const look = lookOf(lead);
     return {
-      ...lookOf(lead),
-      ...(note?.waiting && { warning: note.waiting, mark: colors.danger }),
-      ...{ bar, title, code, note, crew, spoken },
+      bar,
+      title,
+      code,
+      note,
+      crew,
+      spoken,
+      fill: look.fill,
+      icon: look.icon,
+      label: look.label,
+      mark: note?.waiting ? colors.danger : look.mark,
+      warning: note?.waiting ?? look.warning,
       context: company?.name ?? location,
       initials: owner ? (tags.get(owner.userId) ?? initialsOf(owner.displayName)) : '',
       stripe: company ? { colour: company.colour, width: sizes.stripe } : null,

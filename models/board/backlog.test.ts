@@ -110,6 +110,12 @@ describe('the search', () => {
     expect(found('losa', NO_FILTER, 'elsewhere')).toEqual([]);
   });
 
+  it('finds work by what it waits for', () => {
+    site.setUp({ kind: 'constraint', targetId: 'rfi', set: { name: 'RFI 042', category: 'materials' } });
+    site.save([moves.draft('feeders', null, { attach: ['rfi'] })]);
+    expect(found('rfi 042')).toEqual(['Pull feeders']);
+  });
+
   it('obeys the board’s filter', () => {
     expect(found('', { ...NO_FILTER, locationIds: ['Level 1'] })).toEqual(['Pull feeders']);
   });

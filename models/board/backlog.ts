@@ -4,6 +4,7 @@ import { codeOf, companyOf, locationPath } from '../plan/setup';
 import { missReasonOf } from '../ppc/promises';
 import { foldText } from '../text';
 import type { Activity, Setup } from '../types';
+import { constraintsOf } from '../waiting/constraints';
 import { BACKLOG_GROUPS, type BacklogEntry, type BacklogGroup, type GroupedBacklog } from './backlogGroups';
 
 const searchTexts = new WeakMap<Activity, { setup: Setup; text: string }>();
@@ -18,15 +19,25 @@ function searchText(activity: Activity, setup: Setup): string {
   const place = locationPath(setup, activity.locationId);
   const notes = promises.map((promise) => missReasonOf(promise)?.note);
   const text = foldText(
-    [title, place, company?.name, code?.code, code?.title, description, reference, ...notes].join(' '),
+    [
+      title,
+      place,
+      company?.name,
+      code?.code,
+      code?.title,
+      description,
+      reference,
+      ...notes,
+      ...constraintsOf(activity, setup).map(({ name }) => name),
+    ].join(' '),
   );
   searchTexts.set(activity, { setup, text });
   return text;
 }
 
 /**
- * The rows that the filter and the search leave. Every word must occur in the title, location, company, code, notes or
- * reference. Whatever else the search finds in the plan, promised, finished or hidden by the filter, is `elsewhere`.
+ * The rows that the filter and the search leave. Every word must occur in the title, location, company, code, notes,
+ * reference or constraints. Whatever else the search finds in the plan, promised, finished or hidden by the filter, is `elsewhere`.
  */
 export function searchBacklog(
   groups: GroupedBacklog,

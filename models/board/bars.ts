@@ -1,5 +1,5 @@
 // A task on the board: one bar across the weeks that are shown, with a part for each of them.
-import { daysIn, type Days } from '../plan/days';
+import type { Days } from '../plan/days';
 import { type Filter, matchesFilter } from '../plan/filters';
 import { taskDaysOf } from '../plan/taskDays';
 import { columnOf, daysOf } from '../plan/weeks';
@@ -53,23 +53,41 @@ export const daysOfWeeks = (weeks: readonly Week[], rules: WeekRules): Day[] =>
 /** A promise that was withdrawn, or done in another week, counts as nothing and gives way to its task's outline. */
 export const counts = ({ standing }: Commitment): boolean => standing !== 'withdrawn' && standing !== 'done';
 
-function partsOf(activity: Activity, cards: readonly Commitment[], { setup, weeks, thisWeek }: BarScope): Part[] {
-  const calendar = setup.project;
-  const planned = activity.deleted ? [] : taskDaysOf(activity, thisWeek, calendar).planned;
+interface ShownWeek {
+  week: Week;
+  days: Days;
+  /** The column of its first day. */
+  offset: number;
+}
+
+function partsOf(
+  activity: Activity,
+  cards: readonly Commitment[],
+  shown: readonly ShownWeek[],
+  scope: BarScope,
+): Part[] {
+  const calendar = scope.setup.project;
+  const planned = activity.deleted ? [] : taskDaysOf(activity, scope.thisWeek, calendar).planned;
   const parts: Part[] = [];
-  let offset = 0;
-  for (const week of weeks) {
-    const outline = planned.length > 0 ? daysIn(planned, week, calendar) : planned;
+  for (const { week, days: all, offset } of shown) {
+    const outline = planned.filter((day) => day >= all[0] && day <= all[all.length - 1]);
     const promised = cards.find(({ promise }) => promise.week === week);
     const card = promised && (outline.length === 0 || counts(promised)) ? promised : undefined;
     const days = card?.promise.days ?? outline;
-    if (days.length > 0) {
-      const { companyId, locationId, crewSize } = card?.promise ?? activity;
-      const columns = days.map((day) => offset + columnOf(day, week, calendar));
-      const [first, last] = [columns[0], columns[columns.length - 1]];
-      parts.push({ week, days, columns, first, last, card, companyId, locationId, crewSize });
-    }
-    offset += daysOf(week, calendar).length;
+    if (days.length === 0) continue;
+    const { companyId, locationId, crewSize } = card?.promise ?? activity;
+    const columns = days.map((day) => offset + (all.includes(day) ? all.indexOf(day) : columnOf(day, week, calendar)));
+    parts.push({
+      week,
+      days,
+      columns,
+      first: columns[0],
+      last: columns[columns.length - 1],
+      card,
+      companyId,
+      locationId,
+      crewSize,
+    });
   }
   return parts;
 }
@@ -96,21 +114,29 @@ function barOf(activity: Activity, parts: Part[], cards: readonly Commitment[], 
   };
 }
 
-/** The bars have no mark yet, since that can depend on more than their task. */
-export function barsOf(activity: Activity, scope: BarScope): Bar[] {
+/** Gives a task's bars. They have no mark yet, since that can depend on more than the task. */
+export function barMaker(scope: BarScope): (activity: Activity) => Bar[] {
   const { setup, weeks, thisWeek, grouping, filter } = scope;
-  const cards = weeks.flatMap((week) => commitmentOf(activity, week, thisWeek) ?? []);
-  const runs: Part[][] = [];
-  let before: Part | undefined;
-  for (const part of partsOf(activity, cards, scope)) {
-    if (!matchesFilter(filter, setup, activity, part.card?.promise)) continue;
-    const joins =
-      before && laneIdOf(before, grouping) === laneIdOf(part, grouping) && !before.card?.movedOn && !part.card?.movedOn;
-    if (joins) runs[runs.length - 1].push(part);
-    else runs.push([part]);
-    before = part;
-  }
-  return runs.map((parts) => barOf(activity, parts, cards, grouping));
+  const shown = weeks.map((week, index) => ({
+    week,
+    days: daysOf(week, setup.project),
+    offset: daysOfWeeks(weeks.slice(0, index), setup.project).length,
+  }));
+  const joins = (before: Part, part: Part): boolean =>
+    laneIdOf(before, grouping) === laneIdOf(part, grouping) && !before.card?.movedOn && !part.card?.movedOn;
+  return (activity) => {
+    const cards = activity.promises.flatMap(
+      ({ week }) => (weeks.includes(week) && commitmentOf(activity, week, thisWeek)) || [],
+    );
+    const runs: Part[][] = [];
+    for (const part of partsOf(activity, cards, shown, scope)) {
+      if (!matchesFilter(filter, setup, activity, part.card?.promise)) continue;
+      const run = runs.at(-1);
+      if (run && joins(run[run.length - 1], part)) run.push(part);
+      else runs.push([part]);
+    }
+    return runs.map((parts) => barOf(activity, parts, cards, grouping));
+  };
 }
 
 /** The part and those that join it without a promise between. A promise stands alone. */

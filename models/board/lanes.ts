@@ -3,7 +3,7 @@ import { filterSize, matchesLocation } from '../plan/filters';
 import { locationPath, locationTree } from '../plan/setup';
 import { tally, type Tally } from '../ppc/ppc';
 import type { Activity, Member } from '../types';
-import { type Bar, type BarScope, barsOf, daysOfWeeks, laneIdOf } from './bars';
+import { type Bar, barMaker, type BarScope, daysOfWeeks, laneIdOf } from './bars';
 import { type Load, loadOf } from './columns';
 import { isSameMark, type MarkContext, markOf } from './mark';
 import { inLaneOrder } from './order';
@@ -81,6 +81,7 @@ const boardOrder = (a: Bar, b: Bar): number =>
  */
 export function laneBuilder(query: LaneQuery): (tasks: Iterable<Activity>, context: MarkContext) => BoardLanes {
   const days = daysOfWeeks(query.weeks, query.setup.project);
+  const barsOf = barMaker(query);
   const knownBars = new WeakMap<Activity, Bar[]>();
   const knownLanes = new Map<string, { own: Bar[]; lane: Lane }>();
   let latest: BoardLanes | undefined;
@@ -90,8 +91,9 @@ export function laneBuilder(query: LaneQuery): (tasks: Iterable<Activity>, conte
 
   function addBars(activity: Activity, context: MarkContext, all: Bar[]): void {
     let bars = knownBars.get(activity);
-    if (!bars) knownBars.set(activity, (bars = barsOf(activity, query)));
-    for (const [index, bar] of bars.entries()) {
+    if (!bars) knownBars.set(activity, (bars = barsOf(activity)));
+    for (let index = 0; index < bars.length; index++) {
+      const bar = bars[index];
       const mark = markOf(bar, context);
       if (!isSameMark(mark, bar.mark)) bars[index] = { ...bar, mark };
       all.push(bars[index]);

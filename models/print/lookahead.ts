@@ -1,4 +1,4 @@
-import { barsOf, type BarSource, counts, daysOfWeeks, tasksIn } from '../board/bars';
+import { barMaker, type BarSource, counts, daysOfWeeks, tasksIn } from '../board/bars';
 import { bringsCrew, idleColumns, loadOf } from '../board/columns';
 import { inLaneOrder } from '../board/order';
 import type { Selection } from '../export/selection';
@@ -29,7 +29,7 @@ export function lookaheadOf(
   const { setup } = plan;
   const scope = { ...selection, setup, weeks, grouping: 'company' } as const;
   const bars = [...tasksIn(plan, weeks, setup.project)]
-    .flatMap((activity) => barsOf(activity, scope))
+    .flatMap(barMaker(scope))
     // A card that the work has left says nothing of what is to come.
     .filter(({ parts }) => parts.some(({ card }) => !card || (counts(card) && bringsCrew(card))))
     .sort(

@@ -1,4 +1,4 @@
-import { type CSSProperties, type ReactElement, useImperativeHandle, useRef } from 'react';
+import { type CSSProperties, type ReactElement, useEffect, useImperativeHandle, useRef } from 'react';
 
 import type { ScrollerProps } from './types';
 
@@ -6,6 +6,13 @@ import type { ScrollerProps } from './types';
 export function Scroller({ ref, width, height, sideways, head, children, onScroll }: ScrollerProps): ReactElement {
   const element = useRef<HTMLDivElement>(null);
   useImperativeHandle(ref, () => ({ scrollTo: ({ x, y }) => element.current?.scrollTo({ left: x, top: y }) }), []);
+  useEffect(() => {
+    // The drag's gesture would measure the page at every turn of the wheel.
+    const listening = new AbortController();
+    const options = { passive: true, signal: listening.signal };
+    element.current?.addEventListener('wheel', (event) => event.stopPropagation(), options);
+    return () => listening.abort();
+  }, []);
   return (
     <div
       ref={element}

@@ -8,8 +8,9 @@ import { CARD, type Geometry } from '../metrics';
 import { useViewHeight } from './useFirstView';
 
 /** Each step paints the lanes again, so it adds a few rows of cards at once. */
-const STEP = 200;
-const DRAWN_AHEAD = 240;
+const WEEK = { step: 200, ahead: 240 };
+/** A row of the lookahead holds many more cards, and on a phone most of them lie to the side. */
+const LOOKAHEAD = { step: 100, ahead: 150 };
 
 export interface DrawnPart {
   /** The stretch of the lanes to draw. */
@@ -38,25 +39,30 @@ export function useDrawnPart(
     const right = (firstView?.left ?? x) + viewWidth + CARD.padX;
     return Math.max(...edges.filter((edge) => edge <= right));
   });
-  const [step, setStep] = useState(0);
-  useEffect(
-    () =>
-      offset.subscribe(({ y }, before) => {
-        const next = Math.floor(y / STEP);
-        if (next !== Math.floor(before.y / STEP)) startTransition(() => setStep(next));
-      }),
-    [offset],
-  );
-  const top = firstView?.top ?? step * STEP;
+  const { step, ahead } = isLookahead ? LOOKAHEAD : WEEK;
+  const [corner, setCorner] = useState<Point>({ x: 0, y: 0 });
+  useEffect(() => {
+    const stepped = (at: number): number => at - (at % step);
+    let last: Point | undefined;
+    const follow = ({ x, y }: Point): void => {
+      const next = { x: isLookahead ? stepped(x) : 0, y: stepped(y) };
+      if (next.x === last?.x && next.y === last.y) return;
+      last = next;
+      startTransition(() => setCorner((now) => (now.x === next.x && now.y === next.y ? now : next)));
+    };
+    follow(offset.getState());
+    return offset.subscribe(follow);
+  }, [offset, step, isLookahead]);
+  const top = firstView?.top ?? corner.y;
   const to = top + useViewHeight();
   // A shorter week pulls the scroll position back, and is drawn before the scroller has said so.
   const from = Math.min(top, Math.max(layout.height - useWindowDimensions().height, 0));
   if (!firstView) {
     return {
-      from: from - DRAWN_AHEAD,
-      to: to + STEP + DRAWN_AHEAD,
-      left: 0,
-      right: Infinity,
+      from: from - ahead,
+      to: to + step + ahead,
+      left: corner.x - ahead,
+      right: isLookahead ? corner.x + viewWidth + step + ahead : Infinity,
       wholeFrom,
       wholeTo,
       settled: true,
