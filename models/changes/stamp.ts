@@ -4,7 +4,7 @@ import { writesToPromise } from './steps/step';
 import { hasSeen } from './losses';
 
 /** No plan is older, and week labels need a four-digit year that starts with 2. */
-const EARLIEST = Date.UTC(2001, 0, 1);
+export const EARLIEST = Date.UTC(2001, 0, 1);
 
 /** A stamp may pass the server's clock by a millisecond for each change before it in a batch. */
 const CLOCK_SLACK_MS = 5_000;

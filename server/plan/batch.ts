@@ -4,7 +4,7 @@ import { checkChange, type CheckContext } from '@/models/changes/checkChange';
 import { cursorOf, seqOf } from '@/models/changes/cursor';
 import type { Problem } from '@/models/changes/problems';
 import { hasSeen } from '@/models/changes/losses';
-import { stampOf } from '@/models/changes/stamp';
+import { EARLIEST, stampOf } from '@/models/changes/stamp';
 import { marks } from '@/models/changes/steps/step';
 import { UNDO_WITHIN_MS, weighUndos } from '@/models/changes/undone';
 import { canMake, KINDS, referencesIn } from '@/models/plan/kinds';
@@ -108,7 +108,7 @@ export class Batch {
 
     const activity = plan.activity(change.targetId);
     const seen = (): Activity | null => this.seenBy(change, log);
-    const thisWeek = weekAt(Math.min(Date.parse(change.at), this.input.now), setup.project);
+    const thisWeek = weekAt(Math.max(EARLIEST, Math.min(Date.parse(change.at), this.input.now)), setup.project);
     const activityOf = (id: string): Activity | undefined => plan.activity(id);
     const context = { setup, member, activity, seen, thisWeek, activityOf, named: namedIn(log) };
     let checked = checkChange(change, context);
