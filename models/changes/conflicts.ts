@@ -85,10 +85,13 @@ export function putBack(activity: Activity, conflict: Conflict, context: PutBack
   const after = applyChange(activity, step, rulesOf(setup));
   const isOver = (each: Week): boolean => each < thisWeek || isClosedFor(activity, each, thisWeek);
   const promised = again.set.committedWeek;
+  // A carry with fewer days left keeps the first ones as worked, which plans nothing.
+  const planned = weeksOf(without(after.days, activity.days), setup.project).filter(
+    (each) => each > (set.dismissedMiss ?? ''),
+  );
   const plansThePast =
     isMove(set) &&
-    (weeksOf(without(after.days, activity.days), setup.project).some(isOver) ||
-      (promised && isOver(promised) && daysIn(after.days, promised, setup.project).length > 0));
+    (planned.some(isOver) || (promised && isOver(promised) && daysIn(after.days, promised, setup.project).length > 0));
   return plansThePast || contestedFields(after, conflict).length > 0 ? null : again;
 }
 

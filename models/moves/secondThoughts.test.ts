@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { groupBacklog, isDismissable } from '../board/backlogGroups';
 import { promised, setup } from '../board/testing/plan';
+import { putBack } from '../changes/conflicts';
 import * as drafts from '../changes/drafts';
 import { carryAll, copyToNextWeek } from './batches';
 import { planMoves } from './planMoves';
@@ -122,4 +123,15 @@ it.each([
   const context = { ...site.context, plan };
   const [{ after }] = planMoves(carryAll([task], W2, context), { reason: RAIN, owner: 'foremen' }, context).moved;
   expect(after).toMatchObject({ days: jans(12, 13), promises: [{ days }, { days: jans(12, 13) }] });
+});
+
+it('a re-plan with fewer days left that loses to Carry all can be put back', () => {
+  const office = siteWith(4, 5).at(11);
+  const phone = office.offline().at(11, 13);
+  phone.move([{ ...card(phone), kind: 'place', to: on(13, 1) }], { reason: null });
+  office.at(11, 14).move(carryAll(office.live, W2, office.context), { reason: null });
+  const task = office.sync(phone).at(11, 15).get('T');
+  office.save([putBack(task, task.conflicts[0], { ...office.context, setup })]);
+  expect(office.get('T').days).toEqual(jans(4, 13));
+  expect(backlog(office).missed).toEqual([]);
 });
