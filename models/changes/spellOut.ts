@@ -3,7 +3,7 @@ import { LIMITS } from '../../constants/limits';
 import { daysOfSpan, inOrder } from '../plan/days';
 import { withPresentOwners } from '../plan/owners';
 import { memberOf } from '../plan/setup';
-import { daysBetween, fitsWeek, isDay, weekOf } from '../plan/weeks';
+import { daysBetween, fitsWeek, isDay, isWeek, weekOf } from '../plan/weeks';
 import { isCutShort, promiseFor } from '../ppc/promises';
 import type { Activity, ActivitySet, Draft, Project, Setup, Span, Week, WeekPromise } from '../types';
 import { startsOf, startsThatFit } from './newWeekStart';
@@ -44,7 +44,7 @@ function withDays(given: ActivitySet, { activity, setup }: Known): ActivitySet {
 /** A change that does not say under which start day it was made tells that by its card, or by its dates. */
 function withStarts(draft: ActivityDraft, activity: Activity | undefined, project: Project): ActivityDraft {
   const [{ set }, week] = [draft, weekWritten(draft)];
-  const isGone = activity && draft.week && !promiseFor(activity, draft.week);
+  const isGone = activity && isWeek(draft.week ?? '') && !promiseFor(activity, draft.week);
   const earlier = (isGone ? activity.promises : [])
     .map(({ plannedStart }) =>
       startsThatFit({ plannedStart, plannedFinish: plannedStart }, draft.week as Week, project),
@@ -52,7 +52,7 @@ function withStarts(draft: ActivityDraft, activity: Activity | undefined, projec
     .find((count) => count !== undefined);
   if (earlier !== undefined) return { ...draft, starts: earlier };
   const present = { ...draft, starts: startsOf(project) };
-  if (!week || !isSpan(set)) return present;
+  if (!week || !isWeek(week) || !isSpan(set)) return present;
   const starts = startsThatFit(set, week, project);
   if (starts !== undefined) return { ...draft, starts };
   // Release 0.1.0 moved every week at once, on its own device first.
