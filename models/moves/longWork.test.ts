@@ -273,6 +273,13 @@ describe('one record', () => {
     expect([site.get('T').description, site.get('T').promises[0].crewSize]).toEqual(['Gate 2', 4]);
   });
 
+  it('gains no days when a card that its days have left is dragged', () => {
+    const site = siteWith(jans(19, 20));
+    drag(site, 12, {}, W3);
+    drag(site, 14, {}, W3);
+    expect(shown(site)).toEqual(['14 15', 'open: 14 15']);
+  });
+
   it('promises only the days that lie in the week', () => {
     const site = new Site().at(11);
     site.wait('T', span(6, 11));

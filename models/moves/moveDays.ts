@@ -38,6 +38,8 @@ export function daysToMove(task: Task): Days {
   const from = card?.[0] ?? (week ? firstDayOf(week, calendar) : planned[0]);
   const toDo = inOrder([...(card ?? []), ...promised, ...planned]).filter((day) => from && day >= from);
   if (toDo.length > 0 || activity.finished) return toDo;
+  // A card whose days have all gone stands for the work wherever it is now.
+  if (week && promised.length + planned.length > 0) return inOrder([...promised, ...planned]);
   // Work with no day to do moves when asked, with the days on which it ended.
   const lastPromised = inOrder([...done, ...dismissed, ...stayed, ...promised]).at(-1) ?? '';
   const trailing = passed.filter((day) => day > lastPromised);

@@ -102,7 +102,7 @@ function checkMisses({ change, before, after, calendar }: Turn, evidence) {
     const isMarked = isResult(change) && isFor(was.week);
     const isDoneEarlier = Boolean(is.doneIn) && cardIn(after, is.doneIn!)?.outcome === 'complete';
     if (then === 'missed' && now !== 'missed') {
-      const haveComeBack = was.week === atWeek && !was.outcome && was.cutFrom > 0 && is.days.length >= was.cutFrom;
+      const haveComeBack = was.week >= atWeek && !was.outcome && was.cutFrom > 0 && is.days.length >= was.cutFrom;
       insist(
         isMarked || isDoneEarlier || haveComeBack || isAddedAfter,
         'misses',
