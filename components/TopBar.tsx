@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View as NativeView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSignOut } from '@/components/account/useSignOut';
 import { LeaveProject } from '@/components/setup/LeaveProject';
 import { RecentChanges } from '@/components/sync/RecentChanges';
-import { IconButton, Row, Sheet, Text, View } from '@/components/ui';
+import { IconButton, Row, Sheet, Text, ToastPlace, View } from '@/components/ui';
 import { colors, size, space } from '@/constants/theme';
 import { useUser } from '@/hooks/useAccount';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -29,6 +29,7 @@ export function TopBar({ title, back, inProject, children }: Props): ReactElemen
   const wide = useIsWide();
   const sideWidth = !children ? size.target : wide ? 280 : 104;
   const [sheet, setSheet] = useState<'menu' | 'recent' | null>(null);
+  const [endWidth, setEndWidth] = useState(sideWidth);
 
   return (
     <View role="banner" style={[styles.header, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
@@ -44,9 +45,22 @@ export function TopBar({ title, back, inProject, children }: Props): ReactElemen
           {title}
         </Text>
         <View style={styles.side}>
-          <View style={[styles.side, styles.end, { minWidth: sideWidth }]}>{children}</View>
+          <View style={[styles.side, styles.end, { minWidth: sideWidth }]}>
+            <NativeView style={styles.status} onLayout={({ nativeEvent }) => setEndWidth(nativeEvent.layout.width)}>
+              {children}
+            </NativeView>
+          </View>
         </View>
       </View>
+      {inProject && (
+        <>
+          <ToastPlace
+            at="title"
+            style={{ top: top + 2, left: left + size.header, right: right + endWidth + space.sm }}
+          />
+          <ToastPlace at="belowHeader" style={{ top: top + size.header + 2 }} />
+        </>
+      )}
       {sheet === 'menu' && (
         <Menu inProject={inProject} onRecent={() => setSheet('recent')} onClose={() => setSheet(null)} />
       )}
@@ -93,11 +107,19 @@ function Menu({ inProject, onRecent, onClose }: MenuProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderBottomColor: colors.border },
+  // Above the screen, which a toast may overhang.
+  header: {
+    position: 'relative',
+    zIndex: 1,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.header - 1, paddingHorizontal: space.xs },
   // Both sides start equally wide, which centres the title; a long title then pushes into the emptier one.
   side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   start: { flexShrink: 1000, minWidth: size.target },
   end: { justifyContent: 'flex-end' },
+  status: { flexDirection: 'row', alignItems: 'center' },
   title: { flexShrink: 1, textAlign: 'center', paddingHorizontal: space.xs },
 });

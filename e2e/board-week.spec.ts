@@ -187,8 +187,8 @@ test('a long card keeps its title and owner in view, and the toast covers no car
   await openTray(page);
   await (await handOn(page)).drag(backlogCard(page, 'Form stair'), await pointIn(page, 'Concrete', 4));
   await expect(toast(page)).toBeVisible();
-  const { y, height } = await toast(page).boundingBox();
-  expect(y + height).toBeLessThan((await scroller(page).boundingBox()).y);
+  const { y, height } = await scroller(page).boundingBox();
+  expect(y + height).toBeLessThan((await toast(page).boundingBox()).y);
 });
 
 test('lanes follow the order set in Setup, and owners with the same initials differ @desktop', async ({

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
 import { filterSize, NO_FILTER } from '@/models/plan/filters';
+import { addWeeks } from '@/models/plan/weeks';
 import {
   agendaOf,
   type AgendaSection,
@@ -50,8 +51,8 @@ export interface Commitments {
   isFiltered: boolean;
   /** Shows all that the user can mark. */
   showAll: () => void;
-  /** Null until the whole plan has been read. */
-  agenda: { sections: AgendaSection[]; tally: Tally; elsewhere: LeftToMark } | null;
+  /** Null until the whole plan has been read. While `closingOut`, the tally is last week's. */
+  agenda: { sections: AgendaSection[]; tally: Tally; closingOut: boolean; elsewhere: LeftToMark } | null;
   /** Keeps this row in its place, however it is marked, until the user leaves the screen. */
   hold: (commitment: Commitment) => void;
 }
@@ -78,9 +79,14 @@ export function useCommitments(): Commitments {
     if (!plan.isWhole) return null;
     const query = { member, scope, filter, setup: plan.setup, today, thisWeek };
     const sections = (view === 'huddle' ? huddleOf : agendaOf)(plan, query, held);
+    const lastWeek = addWeeks(thisWeek, -1);
+    // Rows that have just been marked keep their section, so the last tap shows the week's final figure.
+    const closingOut = sections.some((section) => section.kind === 'needsReason' && section.week === lastWeek);
+    const week = closingOut ? lastWeek : thisWeek;
     return {
       sections,
-      tally: tally(commitmentsIn(plan.week(thisWeek), thisWeek, thisWeek).filter((each) => isShown(each, query))),
+      closingOut,
+      tally: tally(commitmentsIn(plan.week(week), week, thisWeek).filter((each) => isShown(each, query))),
       elsewhere: leftElsewhere(plan, query, sections),
     };
   }, [plan, member, view, scope, filter, today, thisWeek, held]);

@@ -19,8 +19,6 @@ export interface FieldText {
   /** Ids as names, and dates, weeks, statuses and reasons in words. Empty text and null are "None". */
   value: (field: string, value: Value) => string;
   /** `4–10 Jan` */
-  weekDates: (week: Week) => string;
-  /** `4–10 Jan · W01` */
   week: (week: Week) => string;
 }
 
@@ -29,9 +27,7 @@ export function fieldName(t: TFunction, field = 'other'): string {
 }
 
 export function fieldText(t: TFunction, format: Format, setup: Setup, activityOf?: ActivityOf): FieldText {
-  const weekDates = (week: Week): string =>
-    format.range(firstDayOf(week, setup.project), lastDayOf(week, setup.project));
-  const week = (label: Week): string => t('activity.weekLabel', { dates: weekDates(label), number: label.slice(-2) });
+  const week = (name: Week): string => format.range(firstDayOf(name, setup.project), lastDayOf(name, setup.project));
 
   function worded(field: string, text: string): string | undefined {
     switch (field) {
@@ -98,7 +94,6 @@ export function fieldText(t: TFunction, format: Format, setup: Setup, activityOf
       if (text === '') return t(field === 'committedWeek' ? 'common.status.backlog' : 'common.none');
       return worded(field, text) || t('activity.unknown');
     },
-    weekDates,
     week,
   };
 }

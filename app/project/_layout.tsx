@@ -1,5 +1,5 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Activity as Pausable, type ReactElement, type ReactNode, useEffect } from 'react';
 
@@ -9,6 +9,7 @@ import { ProjectHeader } from '@/components/sync/ProjectHeader';
 import { ProjectProvider } from '@/components/sync/ProjectProvider';
 import { UndoKey } from '@/components/sync/UndoKey';
 import { TabBar } from '@/components/TabBar';
+import { ToastPlace, useOwnToastPlaces } from '@/components/ui';
 import type { ProjectParams, RootParams, TabParams } from '@/config/routes';
 import { useNeedsReasonCount } from '@/hooks/useCommitments';
 import { useMe, usePlan } from '@/hooks/useProject';
@@ -44,7 +45,18 @@ function ActivityPreloader(): null {
 }
 
 function CountedTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} counts={{ Commitments: useNeedsReasonCount() }} />;
+  return (
+    <>
+      <ToastPlace at="foot" />
+      <TabBar {...props} counts={{ Commitments: useNeedsReasonCount() }} />
+    </>
+  );
+}
+
+/** Stands outside the project's stack, so that opening an activity does not take the focus from it. */
+function OwnToastPlaces(): null {
+  useOwnToastPlaces(useIsFocused());
+  return null;
 }
 
 /** A screen that is asked for through a function is not evaluated until it is first shown. */
@@ -85,6 +97,7 @@ export function ProjectLayout({ route }: NativeStackScreenProps<RootParams, 'Pro
         />
       </Stack.Navigator>
       <ReasonPickerHost />
+      <OwnToastPlaces />
       <UndoKey />
       <ActivityPreloader />
     </ProjectProvider>

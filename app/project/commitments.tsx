@@ -7,6 +7,7 @@ import { PpcSummary } from '@/components/board/PpcSummary';
 import { AgendaFooter } from '@/components/commitments/AgendaFooter';
 import { AgendaHeading } from '@/components/commitments/AgendaHeading';
 import { CommitmentRow } from '@/components/commitments/CommitmentRow';
+import { HuddleRow } from '@/components/commitments/HuddleRow';
 import { Button, EmptyState, Loading, Segmented, View } from '@/components/ui';
 import { ConstraintList } from '@/components/waiting/ConstraintList';
 import { DueSoonLine } from '@/components/waiting/DueSoonLine';
@@ -18,10 +19,8 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { commitmentKey, scopesFor } from '@/models/ppc/commitments';
 
 const VIEWS = ['week', 'huddle', 'constraints'] as const;
-/** Room to scroll the last row's buttons clear of a toast. */
-const TOAST_ROOM = 80;
 /** On a narrow screen a row's buttons lie below its text. */
-const LEAST_ROW = { wide: 90, narrow: 130 };
+const LEAST_ROW = { huddle: 56, wide: 90, narrow: 130 };
 
 export function CommitmentsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,11 +29,12 @@ export function CommitmentsScreen(): ReactElement {
   const { view, setView, scope, setScope, isFiltered, showAll, agenda, hold } = useCommitments();
   const { height } = useWindowDimensions();
   const wide = useIsWide();
-  const rowHeight = wide ? LEAST_ROW.wide : LEAST_ROW.narrow;
+  const rowHeight = view === 'huddle' ? LEAST_ROW.huddle : wide ? LEAST_ROW.wide : LEAST_ROW.narrow;
   // Not remembered: whoever opens the app to mark work finds it there.
   const [showsConstraints, setShowsConstraints] = useState(false);
   if (!agenda) return <Loading />;
-  const { sections, tally, elsewhere } = agenda;
+  const { sections, tally, closingOut, elsewhere } = agenda;
+  const Row = view === 'huddle' ? HuddleRow : CommitmentRow;
 
   function show(chosen: (typeof VIEWS)[number]): void {
     setShowsConstraints(chosen === 'constraints');
@@ -59,7 +59,7 @@ export function CommitmentsScreen(): ReactElement {
     <SectionList
       sections={sections}
       keyExtractor={commitmentKey}
-      renderItem={({ item }) => <CommitmentRow {...item} onMark={hold} namesWeek={view === 'huddle'} />}
+      renderItem={({ item }) => <Row {...item} onMark={hold} />}
       renderSectionHeader={({ section }) => <AgendaHeading section={section} />}
       stickySectionHeadersEnabled={false}
       initialNumToRender={Math.ceil(height / rowHeight)}
@@ -78,13 +78,16 @@ export function CommitmentsScreen(): ReactElement {
               style={styles.scope}
             />
           )}
-          <PpcSummary
-            running
-            tally={tally}
-            filtered={isFiltered || scope !== 'everyone'}
-            testID="commitments-ppc"
-            style={!wide && styles.ownLine}
-          />
+          {view === 'week' && (
+            <PpcSummary
+              running
+              name={closingOut ? t('commitments.lastWeekPpc') : undefined}
+              tally={tally}
+              filtered={isFiltered || scope !== 'everyone'}
+              testID="commitments-ppc"
+              style={!wide && styles.ownLine}
+            />
+          )}
         </View>
       }
       ListFooterComponent={<AgendaFooter {...{ sections, elsewhere }} onShowAll={showAll} />}
@@ -102,10 +105,10 @@ export function CommitmentsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { alignSelf: 'center', width: '100%', maxWidth: size.page + 160, padding: space.md, paddingBottom: TOAST_ROOM },
+  list: { alignSelf: 'center', width: '100%', maxWidth: size.page + 160, padding: space.md },
   top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
-  choices: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm, width: '100%' },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm, width: '100%' },
   // Beside the choices it would wrap as its words grow, and push every row down under the finger.
   ownLine: { width: '100%' },
-  scope: { flexGrow: 1, flexShrink: 1, maxWidth: 400 },
+  scope: { flexBasis: 270, flexGrow: 1, flexShrink: 1, maxWidth: 400 },
 });

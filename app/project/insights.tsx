@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Figure, PpcSummary } from '@/components/board/PpcSummary';
-import { formatKept, keptShare } from '@/components/board/ppcWording';
+import { flatteryParts, formatKept, keptShare } from '@/components/board/ppcWording';
 import { CompanyTable } from '@/components/charts/CompanyTable';
 import { companyName, periodName } from '@/components/charts/insightsWording';
 import { PpcChart } from '@/components/charts/PpcChart';
@@ -57,17 +57,9 @@ export function InsightsScreen(): ReactElement {
         </View>
         <View style={[styles.group, !wide && styles.choices]}>
           <PpcSummary
-            withFlattery
             tally={total}
             filtered={companyId !== null}
             testID="insights-ppc"
-            style={!wide && styles.whole}
-          />
-          <Figure
-            testID="insights-kept"
-            look={tones.warning}
-            value={formatKept(total)}
-            lines={[t('insights.series.kept'), t('board.ppc.counted', keptShare(total))]}
             style={!wide && styles.choice}
           />
           {!wide && <PrintInsightsButton shown={shown} />}
@@ -77,24 +69,30 @@ export function InsightsScreen(): ReactElement {
         <EmptyState icon="stats-chart-outline" title={t('insights.empty')} message={t('insights.emptyHelp')} />
       ) : (
         <View style={styles.columns}>
-          <View style={styles.main}>
-            <Card title={t('insights.byWeek')}>
-              <PpcChart weeks={report.weeks} height={wide ? 280 : 220} />
-              <Text variant="caption" secondary>
-                {t('insights.keptMeans')}
-              </Text>
-            </Card>
-            <BelowTheFold>
+          <Card title={t('insights.byWeek')} style={styles.main}>
+            <PpcChart weeks={report.weeks} height={wide ? 320 : 220} />
+          </Card>
+          <BelowTheFold>
+            <ReasonBars kind="misses" causes={report.misses} style={styles.side} />
+            <View style={styles.main}>
+              <HoldUps kind="constraints" report={report} />
+              <HoldUps kind="lateCompanies" report={report} />
               <Card title={t('insights.companies')}>
                 <CompanyTable companies={report.companies} />
               </Card>
-            </BelowTheFold>
-          </View>
-          <BelowTheFold>
+            </View>
             <View style={styles.side}>
-              <ReasonBars kind="misses" causes={report.misses} />
-              <HoldUps kind="constraints" report={report} />
-              <HoldUps kind="lateCompanies" report={report} />
+              <Card title={t('insights.series.kept')}>
+                <Figure
+                  testID="insights-kept"
+                  look={tones.warning}
+                  value={formatKept(total)}
+                  lines={[[t('board.ppc.counted', keptShare(total)), ...flatteryParts(t, total)].join(' · ')]}
+                />
+                <Text variant="small" secondary>
+                  {t('insights.keptMeans')}
+                </Text>
+              </Card>
               <ReasonBars kind="slips" causes={report.slips} />
             </View>
             <Card title={t('insights.weeks')} style={styles.whole}>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { Button, View } from '@/components/ui';
-import { colors, shadow, space } from '@/constants/theme';
+import { Button, IconButton, View } from '@/components/ui';
+import { colors, radius, shadow, space, tones } from '@/constants/theme';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useReadOnly } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -18,6 +18,8 @@ interface Props {
   run: RunAction;
   /** In a list, each button's name also says whose it is. */
   nameEach?: boolean;
+  /** Icons alone and no Re-plan, to stand beside a row's words on a phone. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,7 +27,7 @@ interface Props {
  * Complete and Incomplete for one week's promise, or Undo once it is marked. Undo never takes the place of Complete,
  * where a double tap would press it. It offers only what the user may do.
  */
-export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactElement | null {
+export function MarkButtons({ commitment, run, nameEach, compact, style }: Props): ReactElement | null {
   const { t } = useTranslation();
   const actions = useActivityActions();
   const { activity, promise, standing } = commitment;
@@ -33,15 +35,12 @@ export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactE
   const isReadOnly = useReadOnly();
   const rights = useMarkRights(commitment);
 
-  const button = (label: string, action: () => unknown, look: Look): ReactElement => (
-    <Button
-      {...look}
-      label={label}
-      aria-label={nameEach ? `${label}: ${activity.title}` : undefined}
-      onPress={() => run(action)}
-      style={[styles.button, look.style]}
-    />
-  );
+  function button(label: string, action: () => unknown, { icon, color, variant, style: fit }: Look): ReactElement {
+    const name = nameEach ? `${label}: ${activity.title}` : label;
+    const onPress = (): void => run(action);
+    if (compact) return <IconButton {...{ icon, color, onPress }} label={name} style={styles.icon} />;
+    return <Button {...{ icon, variant, label, onPress }} aria-label={name} style={[styles.button, fit]} />;
+  }
 
   if (standing === 'done' || isReadOnly) return null;
   if (rights.mark) {
@@ -52,7 +51,7 @@ export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactE
       </View>
     );
   }
-  const replan = actions.replanAction(activity, week);
+  const replan = !compact && actions.replanAction(activity, week);
   if (!replan && !rights.undo) return null;
   return (
     <View style={[styles.buttons, style]}>
@@ -65,6 +64,7 @@ export function MarkButtons({ commitment, run, nameEach, style }: Props): ReactE
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
   button: { minHeight: 52, paddingHorizontal: space.sm, backgroundColor: colors.surface, ...shadow },
+  icon: { width: 52, height: 48, borderRadius: radius.sm, backgroundColor: colors.surface, ...shadow },
   fill: { flex: 1 },
   // A single word cannot wrap, so in large type these two stack.
   whole: { flexGrow: 1 },
@@ -72,9 +72,9 @@ const styles = StyleSheet.create({
 });
 
 const LOOKS = {
-  complete: { icon: 'checkmark-circle', variant: 'success', style: styles.whole },
-  incomplete: { icon: 'close-circle', variant: 'danger', style: styles.whole },
-  replan: { icon: 'arrow-redo-outline', variant: 'secondary', style: styles.fill },
-  undo: { icon: 'arrow-undo-outline', variant: 'secondary', style: styles.undo },
+  complete: { icon: 'checkmark-circle', variant: 'success', color: tones.success.mark, style: styles.whole },
+  incomplete: { icon: 'close-circle', variant: 'danger', color: tones.danger.mark, style: styles.whole },
+  replan: { icon: 'arrow-redo-outline', variant: 'secondary', color: colors.primaryText, style: styles.fill },
+  undo: { icon: 'arrow-undo-outline', variant: 'secondary', color: colors.primaryText, style: styles.undo },
 } as const;
 type Look = (typeof LOOKS)[keyof typeof LOOKS];

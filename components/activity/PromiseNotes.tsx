@@ -9,8 +9,14 @@ import type { Reason } from '@/models/types';
 
 import { restText } from './moveText';
 
-/** What a card's marks mean, in sentences. Most promises have none. */
-export function PromiseNotes({ commitment }: { commitment: Commitment }): ReactElement {
+interface Props {
+  commitment: Commitment;
+  /** Also that it slipped or was added after. */
+  tellsSlips?: boolean;
+}
+
+/** What befell a promise, in sentences. Most have none. */
+export function PromiseNotes({ commitment, tellsSlips }: Props): ReactElement {
   const { t } = useTranslation();
   const text = useFieldText();
   const format = useFormat();
@@ -23,9 +29,9 @@ export function PromiseNotes({ commitment }: { commitment: Commitment }): ReactE
   const slip = slippedDays > 0 ? t('moves.note.slipped', { count: slippedDays }) : t('moves.note.shortened');
   const notes = [
     commitment.standing === 'done' && doneIn && t('moves.note.done', { week: text.week(doneIn) }),
-    cutShort ? t('moves.note.cutShort') : slipped && because(slip, slipReason),
+    cutShort ? t('moves.note.cutShort') : tellsSlips && slipped && because(slip, slipReason),
     cutShort && outcome === 'complete' && t('moves.note.partComplete'),
-    addedAfter && t('moves.note.addedAfter'),
+    tellsSlips && addedAfter && t('moves.note.addedAfter'),
     continues(commitment) &&
       restText(
         t,

@@ -38,8 +38,6 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
   const reason = missReasonOf(promise);
   const mayChange = useMarkRights(commitment).change;
   const allDone = !useReadOnly() && actions.allDoneAction(activity, week);
-  const dates = format.days(promise.days);
-  const when = t('activity.weekLabel', { dates, number: week.slice(-2) });
 
   const correct = (next: Reason): Promise<boolean> => actions.correctReason(activity, week, next);
 
@@ -47,9 +45,9 @@ export const PromisePanel = memo(function PromisePanel({ commitment, run }: Prop
     <StatusPanel
       testID="status"
       look={standingLook(t, commitment, today)}
-      detail={`${when} · ${text.value('ownerId', promise.ownerId)}`}
+      detail={`${format.days(promise.days)} · ${text.value('ownerId', promise.ownerId)}`}
     >
-      <PromiseNotes commitment={commitment} />
+      <PromiseNotes tellsSlips commitment={commitment} />
       {reason && (!mayChange || reason.constraintId || reason.companyId) && (
         <Text bold>{reasonText(t, setup, reason)}</Text>
       )}

@@ -12,6 +12,7 @@ import { weeksOfTask } from '@/models/plan/taskWeeks';
 import { missReasonOf } from '@/models/ppc/promises';
 import type { Week } from '@/models/types';
 
+import { replannedText } from './moveText';
 import { standingLook } from './standingLook';
 
 interface Props {
@@ -48,13 +49,13 @@ export function TaskWeeks({ task, shownWeek, onShowWeek }: Props): ReactElement 
           >
             <Icon name={look.icon} color={look.mark} />
             <Text variant="small" bold style={styles.days}>
-              {t('activity.weekLabel', { dates: format.days(days), number: week.slice(-2) })}
+              {format.days(days)}
             </Text>
             <Text variant="small" secondary style={styles.result}>
               {joinParts([
                 look.warning ?? look.label,
                 reason && text.value('reason', reason.category),
-                card?.movedOn && t('commitments.movedOn'),
+                card && replannedText(t, card),
               ])}
             </Text>
           </Touchable>

@@ -70,7 +70,7 @@ test('the history names people and values, and marks what lost, came late or is 
     'Location: Roof → Level 1 › East',
     'Replaced by another change',
     'Reached the server 6 Jan 2027, 10:00',
-    'Moved it from 4–10 Jan · W01 to the backlog',
+    'Moved it from 4–10 Jan to the backlog',
     'Work breakdown cleared (was 03-100 · Formwork)',
     'Older history is on the server. Connect to see it.',
   ]) {

@@ -5,7 +5,7 @@ import { sameItems } from '@/models/lists';
 import type { Answers, Moved, ReasonNeed } from '@/models/moves/moveTypes';
 import { isFarFrom } from '@/models/moves/suggestions';
 import type { Days } from '@/models/plan/days';
-import { promiseFor } from '@/models/ppc/promises';
+import { type Commitment, promiseFor } from '@/models/ppc/promises';
 import type { Activity } from '@/models/types';
 
 import type { Tools } from './actions/tools';
@@ -20,6 +20,10 @@ export const sentences = (parts: Sentence[]): string => parts.filter(Boolean).jo
 /** `Continues 11–12 Jan`, or nothing for no days. */
 export const restText = (t: TFunction, format: Format, rest: Days): string =>
   rest.length > 0 ? t('moves.continues', { dates: format.days(rest) }) : '';
+
+/** For a promise whose days have since been planned for another time. */
+export const replannedText = (t: TFunction, { movedOn, activity, promise }: Commitment): string =>
+  movedOn && activity.days.some((day) => !promise.days.includes(day)) ? t('commitments.replanned') : '';
 
 export const skippedText = (t: TFunction, count: number): Sentence => count > 0 && t('moves.many.skipped', { count });
 
@@ -79,7 +83,8 @@ function manyMoved(t: TFunction, verb: Verb, moved: readonly Moved[], { leave }:
     promised > 0 && t('moves.many.committed', { count: promised }),
     others > 0 && t(`moves.many.${verb === 'copied' ? 'carried' : verb}`, { count: others }),
     copies > 0 && t('moves.many.copied', { count: copies }),
-    staying + continuing > 0 && t('moves.many.continuing', { count: staying || continuing }),
+    staying > 0 && t('moves.many.staying', { count: staying }),
+    staying === 0 && continuing > 0 && t('moves.many.continuing', { count: continuing }),
     missed > 0 && t('moves.many.missed', { count: missed }),
   ];
 }

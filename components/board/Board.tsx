@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, type View as NativeView } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { IconButton, Loading, showToast, useToastAtTop, useToastClearance, View } from '@/components/ui';
+import { IconButton, Loading, showToast, useToastAboveKeyboard, View } from '@/components/ui';
 import { colors, LARGE_TEXT, radius, shadow, space } from '@/constants/theme';
 import { useBoardChoices } from '@/hooks/board/useBoardChoices';
 import { useHeldStill } from '@/hooks/board/useHeldStill';
@@ -33,7 +33,7 @@ import { Grid } from './Grid';
 import { ROOM_SCREEN, TRAY } from './metrics';
 import { PpcSummary } from './PpcSummary';
 import { QuickAddBar } from './QuickAddBar';
-import { SelectionBar, selectionBarHeight } from './SelectionBar';
+import { SelectionBar } from './SelectionBar';
 import { ONE_TOOL_ROW, SpanSwitch, ViewChips, WeekSelector } from './Toolbar';
 import { useQuickAdd } from './useQuickAdd';
 
@@ -86,9 +86,7 @@ export function Board({ shown, onWeek, onOpen }: Props): ReactElement {
   const toggleTray = useLatestCallback(() =>
     keepsTray ? choices.choose('trayOpen', !trayOpen) : setTrayWanted(!trayOpen),
   );
-  // On a phone the foot of the screen holds cards to drag, or the keyboard.
-  useToastAtTop(!wide || short);
-  useToastClearance(wide && selecting ? selectionBarHeight(width) + space.md : 0);
+  useToastAboveKeyboard(Boolean(entry));
 
   const laneField = grouping === 'company' ? 'companyId' : 'locationId';
   const openColumn = firstOpenColumn(days, today, setup.project);

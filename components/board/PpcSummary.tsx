@@ -3,11 +3,10 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Text, View } from '@/components/ui';
 import { radius, size, space, tones } from '@/constants/theme';
-import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
 import { formatPpc, type Tally } from '@/models/ppc/ppc';
 
-import { basisParts, flatteryParts } from './ppcWording';
+import { basisParts } from './ppcWording';
 
 interface Props {
   /** Null while the week is still being read: then no figure shows, not even a dash. */
@@ -17,23 +16,18 @@ interface Props {
   filtered?: boolean;
   /** In place of "PPC". */
   name?: string;
-  /** Also counts the slips, and what was added after. */
-  withFlattery?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A PPC with its basis. */
 export function PpcSummary(props: Props): ReactElement {
-  const { tally, running, filtered, name, withFlattery, testID = 'ppc', style } = props;
+  const { tally, running, filtered, name, testID = 'ppc', style } = props;
   const { t } = useTranslation();
-  const wide = useIsWide();
   const named = name ?? t(running ? 'board.ppc.soFar' : 'board.ppc.name');
   const heading = filtered ? t('board.ppc.filtered', { name: named }) : named;
   const basis = tally ? basisParts(t, tally).join(' · ') || t('board.ppc.nothing') : t('common.loading');
-  const flattery = tally && withFlattery ? flatteryParts(t, tally).join(' · ') : '';
-  const lines = !flattery ? [heading, basis] : wide ? [`${heading} · ${basis}`, flattery] : [heading, basis, flattery];
-  return <Figure value={tally && formatPpc(tally)} {...{ lines, testID, style }} />;
+  return <Figure value={tally && formatPpc(tally)} lines={[heading, basis]} {...{ testID, style }} />;
 }
 
 interface FigureProps extends Pick<Props, 'testID' | 'style'> {
@@ -54,7 +48,7 @@ export function Figure({ value, lines, look = tones.info, testID, style }: Figur
       )}
       <View style={styles.words}>
         {lines.map((line) => (
-          <Text key={line} variant="caption" color={look.mark} style={lines.length > 2 && styles.tight}>
+          <Text key={line} variant="caption" color={look.mark}>
             {line}
           </Text>
         ))}
@@ -74,6 +68,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   words: { flexShrink: 1, paddingVertical: 1 },
-  // Three lines take no more height than two.
-  tight: { lineHeight: 14 },
 });

@@ -17,7 +17,6 @@ import { shiftMoves } from '@/models/board/selectionMoves';
 import type { Filter } from '@/models/plan/filters';
 import type { Week } from '@/models/types';
 
-import { SELECTION_BAR } from './metrics';
 import { ShiftSheet } from './ShiftSheet';
 import { type SelectionAction, type SelectionQuestion, useSelectionActions } from './useSelectionActions';
 
@@ -26,9 +25,6 @@ const ONE_LINE = 1000;
 /** With this much for each, their words stand beside their icons. */
 const FULL_BUTTON = 170;
 const NARROWEST_BUTTON = 68;
-
-export const selectionBarHeight = (width: number): number =>
-  width >= ONE_LINE ? SELECTION_BAR.oneLine : SELECTION_BAR.twoLines;
 
 interface Props {
   selection: Selection;

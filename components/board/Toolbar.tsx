@@ -37,7 +37,7 @@ export const WeekSelector = memo(function WeekSelector({ shown, onWeek }: WeekPr
   const { width } = useWindowDimensions();
   const { project } = useSetup();
   const roomy = width >= ROOMY;
-  const { week, weeks, thisWeek, days } = shown;
+  const { week, thisWeek, days } = shown;
   const range = format.range(days[0], width < WHOLE_RANGE ? lastDayOf(week, project) : days[days.length - 1], {
     year: roomy,
   });
@@ -52,7 +52,7 @@ export const WeekSelector = memo(function WeekSelector({ shown, onWeek }: WeekPr
         bold
         color={week === thisWeek ? undefined : colors.primaryText}
       >
-        {roomy && weeks.length === 1 ? `${range} · ${week.slice(5)}` : range}
+        {range}
       </Text>
       <IconButton icon="chevron-forward" label={t('board.week.next')} onPress={() => onWeek(addWeeks(week, 1))} />
     </View>

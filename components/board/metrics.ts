@@ -42,7 +42,7 @@ export const BAR = { padX: 5, gap: 2, icon: 13, stripe: 5 } as const;
 export const HATCH = 4;
 export const LANE = { stripe: 6, padX: 8 } as const;
 export const TRAY = { width: 296, rail: 48, bar: 48, pad: 10, gap: space.sm } as const;
-export const SELECTION_BAR = { oneLine: 60, twoLines: 124 } as const;
+export const SELECTION_BAR = 60;
 /** From this window width the screen is a desk's or a meeting room's, and not a tablet. */
 export const ROOM_SCREEN = 1200;
 

@@ -85,7 +85,7 @@ export function densityToFit(
   const fits = (density: Density, step: number): boolean => {
     const geometry = geometryFor(room, density);
     const needed = geometry.dayHead + layOutWith(spacingFor(geometry, faceOf, t, null))(lanes).height;
-    return needed + (step === 0 ? SELECTION_BAR.oneLine : 0) <= height;
+    return needed + (step === 0 ? SELECTION_BAR : 0) <= height;
   };
   const tightest = room.span > 1 ? 3 : 2;
   return DENSITIES.slice(0, tightest).find(fits) ?? DENSITIES[tightest];

@@ -25,7 +25,7 @@ export function CauseSheet({ title, cause, onClose }: Props): ReactElement {
       <FlatList
         data={[...cause.commitments].sort((a, b) => byDueDate(b, a))}
         keyExtractor={commitmentKey}
-        renderItem={({ item }) => <CommitmentRow {...item} />}
+        renderItem={({ item }) => <CommitmentRow {...item} tellsSlips />}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.shares}>

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { formatKept } from '@/components/board/ppcWording';
 import { Text, View } from '@/components/ui';
-import { colors, space } from '@/constants/theme';
+import { colors, space, tones } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useWording } from '@/hooks/useWording';
 import type { CompanyFigures } from '@/models/insights/report';
 import { companyOf } from '@/models/plan/setup';
 import { formatPpc } from '@/models/ppc/ppc';
 
-import { SERIES } from './chartShapes';
 import { commonestReason, companyName } from './insightsWording';
 
 const COLUMNS = ['company', 'ppc', 'kept', 'commonest'] as const;
@@ -17,10 +17,12 @@ const COLUMNS = ['company', 'ppc', 'kept', 'commonest'] as const;
 export function CompanyTable({ companies }: { companies: CompanyFigures[] }): ReactElement {
   const wording = useWording();
   const { t, setup } = wording;
+  // On a phone the commonest reason stands under the company's name.
+  const wide = useIsWide();
   return (
     <View role="table" aria-label={t('insights.companies')}>
       <View role="row" style={styles.row}>
-        {COLUMNS.map((column) => (
+        {COLUMNS.filter((column) => wide || column !== 'commonest').map((column) => (
           <View key={column} role="columnheader" style={styles[column]}>
             <Text variant="caption" bold secondary>
               {t(`insights.column.${column}`)}
@@ -39,6 +41,7 @@ export function CompanyTable({ companies }: { companies: CompanyFigures[] }): Re
             </Text>
             <Text variant="caption" secondary>
               {t('board.ppc.counted', { completed: figures.completed, committed: figures.committed })}
+              {!wide && figures.commonest && ` · ${commonestReason(wording, figures)}`}
             </Text>
           </View>
           <View role="cell" style={styles.ppc}>
@@ -47,13 +50,15 @@ export function CompanyTable({ companies }: { companies: CompanyFigures[] }): Re
             </Text>
           </View>
           <View role="cell" style={styles.kept}>
-            <Text bold color={SERIES.kept.color}>
+            <Text bold color={tones.warning.mark}>
               {formatKept(figures)}
             </Text>
           </View>
-          <View role="cell" style={styles.commonest}>
-            <Text variant="caption">{commonestReason(wording, figures)}</Text>
-          </View>
+          {wide && (
+            <View role="cell" style={styles.commonest}>
+              <Text variant="caption">{commonestReason(wording, figures)}</Text>
+            </View>
+          )}
         </View>
       ))}
     </View>
@@ -64,8 +69,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: 6 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
   striped: { paddingLeft: space.sm, borderLeftWidth: 4 },
-  company: { width: '30%' },
-  ppc: { width: '13%' },
-  kept: { width: '20%' },
+  company: { flex: 1 },
+  ppc: { width: '17%' },
+  kept: { width: '25%' },
   commonest: { flex: 1 },
 });

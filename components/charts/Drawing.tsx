@@ -1,5 +1,5 @@
 import type { ElementType, ReactElement } from 'react';
-import Svg, { Circle, Line, Polygon, Rect, Text } from 'react-native-svg';
+import Svg, { Circle, Line, Polygon, Text } from 'react-native-svg';
 
 import type { Shape } from './chartShapes';
 
@@ -13,7 +13,6 @@ const ELEMENTS: Record<Shape['tag'], ElementType> = {
   line: Line,
   polygon: Polygon,
   circle: Circle,
-  rect: Rect,
   text: Text,
 };
 

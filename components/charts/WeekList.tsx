@@ -4,13 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { formatKept, ppcBasis } from '@/components/board/ppcWording';
 import { Button, Text, Touchable, View } from '@/components/ui';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, radius, space, tones } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useWording } from '@/hooks/useWording';
 import type { Report } from '@/models/insights/report';
 import { formatPpc } from '@/models/ppc/ppc';
 
-import { SERIES } from './chartShapes';
 import { weekDates } from './insightsWording';
 
 const FIRST_SHOWN = 12;
@@ -47,7 +46,7 @@ export function WeekList({ weeks }: { weeks: Report['weeks'] }): ReactElement {
                 {formatPpc(tally)}
               </Text>
               {tally.keptAsPromised !== null && (
-                <Text variant="caption" color={SERIES.kept.color}>
+                <Text variant="caption" color={tones.warning.mark}>
                   {t('insights.keptShort', { share: formatKept(tally) })}
                 </Text>
               )}

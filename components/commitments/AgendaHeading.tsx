@@ -31,18 +31,32 @@ export function AgendaHeading({ section }: { section: AgendaSection }): ReactEle
   const late = section.data.some((each) => isOverdue(each, today));
   const company = section.kind === 'company' ? companyOf(setup, section.companyId) : undefined;
   return (
-    <View style={styles.heading}>
+    <View testID="agenda-heading" style={[styles.heading, company && styles.low]}>
       {company && <View style={[styles.dot, { backgroundColor: company.colour }]} />}
-      <Text variant="heading" color={late && !company ? colors.danger : undefined} style={styles.title}>
+      <Text
+        variant={company ? 'body' : 'heading'}
+        role="heading"
+        bold
+        color={late && !company ? colors.danger : undefined}
+        style={styles.title}
+      >
         {title()}
       </Text>
-      {count > 0 && <Badge tone={late ? 'danger' : 'neutral'} label={String(count)} />}
+      {section.kind === 'company'
+        ? section.crew > 0 && (
+            <Text variant="small" secondary style={styles.crew}>
+              {t('commitments.crewToday', { count: section.crew })}
+            </Text>
+          )
+        : count > 0 && <Badge tone={late ? 'danger' : 'neutral'} label={String(count)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.md, paddingBottom: space.sm },
+  low: { paddingTop: 2, paddingBottom: 2 },
+  crew: { marginLeft: 'auto' },
   dot: { width: 14, height: 14, borderRadius: radius.round },
   title: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MarkButtons } from '@/components/activity/MarkButtons';
+import { replannedText } from '@/components/activity/moveText';
 import { PromiseNotes } from '@/components/activity/PromiseNotes';
 import { standingLook } from '@/components/activity/standingLook';
 import { joinParts } from '@/components/board/cardFace';
@@ -17,18 +18,16 @@ import { type Commitment, missReasonOf } from '@/models/ppc/promises';
 import { companyOf, locationPath, memberOf } from '@/models/plan/setup';
 import { openConstraintsOf } from '@/models/waiting/constraints';
 
-import { WeekMarked } from './WeekMarked';
-
 interface Props extends Commitment {
   /** Called as one of the row's buttons is pressed. Without it the row has no buttons. */
   onMark?: (commitment: Commitment) => void;
-  /** For a list whose headings do not say which week a row is of. */
-  namesWeek?: boolean;
+  /** For Insights: also says that it slipped or was added after. */
+  tellsSlips?: boolean;
 }
 
 /** One promise in a list. Takes the commitment's parts as props, so an edit redraws only its own row. */
-export const CommitmentRow = memo(function CommitmentRow({ onMark, namesWeek, ...commitment }: Props): ReactElement {
-  const { activity, promise, movedOn } = commitment;
+export const CommitmentRow = memo(function CommitmentRow({ onMark, tellsSlips, ...commitment }: Props): ReactElement {
+  const { activity, promise } = commitment;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -72,13 +71,9 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, namesWeek, ..
             ) : null}
           </View>
           <Text variant="small" secondary>
-            {joinParts([
-              company?.name,
-              memberOf(setup, promise.ownerId)?.displayName,
-              movedOn && t('commitments.movedOn'),
-            ])}
+            {joinParts([company?.name, memberOf(setup, promise.ownerId)?.displayName, replannedText(t, commitment)])}
           </Text>
-          <PromiseNotes commitment={commitment} />
+          <PromiseNotes {...{ commitment, tellsSlips }} />
           {awaited.length > 0 && (
             <View style={styles.head}>
               <Icon name="flag" size={14} color={colors.danger} label={t('waiting.title')} />
@@ -95,7 +90,6 @@ export const CommitmentRow = memo(function CommitmentRow({ onMark, namesWeek, ..
               {reason.note ? ` · ${reason.note}` : ''}
             </Text>
           )}
-          {namesWeek && <WeekMarked commitment={commitment} />}
         </Touchable>
         {onMark && (
           <MarkButtons

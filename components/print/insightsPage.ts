@@ -1,5 +1,5 @@
 import { formatKept, keptShare, ppcBasis } from '@/components/board/ppcWording';
-import { chartShapes, KEY_SIZE, keyShapes, type Shape } from '@/components/charts/chartShapes';
+import { chartShapes, type Shape } from '@/components/charts/chartShapes';
 import {
   type CauseKind,
   causeName,
@@ -51,10 +51,7 @@ const CSS = `${TABLE_CSS}
   main { display: flex; border-top: 1px solid ${RULE}; }
   main > div { flex: 1; min-width: 0; }
   main > div + div { margin-left: ${GAP}px !important; }
-  h2 { display: flex; padding: 8px 0 3px; font-size: 13px; }
-  h2 b { flex: 1; }
-  h2 span { padding-left: 12px; font-size: ${FONT}px; font-weight: normal; }
-  h2 svg { margin-right: 4px !important; vertical-align: middle; }
+  h2 { padding: 8px 0 3px; font-size: 13px; }
   .chart { display: block; width: 100%; }
   .figures { display: flex; height: ${FIGURES_HEIGHT}px; padding-top: 8px; font-size: ${FONT}px; line-height: ${LINE}px; }
   .figures > div { display: flex; flex: 1; align-items: center; }
@@ -90,14 +87,10 @@ function figures({ t }: Wording, { total }: Report): Markup {
 
 function chart(wording: Wording, { weeks }: Report, height: number): Markup {
   const { t } = wording;
-  const keys = (['ppc', 'kept'] as const).map(
-    (series) =>
-      markup`<span><svg width="${KEY_SIZE.width}" height="${KEY_SIZE.height}">${drawn(keyShapes(series))}</svg>${t(`insights.series.${series}`)}</span>`,
-  );
   // Drawn larger and scaled down, which leaves twelve weeks room for their dates.
   const drawnHeight = (height * CHART.width) / HALF;
   const shapes = drawn(chartShapes(wording, weeks, CHART.width, drawnHeight));
-  return markup`<h2><b>${t('insights.byWeek')}</b>${keys}</h2>
+  return markup`<h2>${t('insights.byWeek')}</h2>
     <svg class="chart" height="${height}" viewBox="0 0 ${CHART.width} ${drawnHeight}">${shapes}</svg>`;
 }
 

@@ -14,6 +14,7 @@ function showOutage(workspace: Workspace): void {
   };
   showToast({
     topic: OUTAGE,
+    waits: true,
     message: i18n.t('sync.outage'),
     action: { label: i18n.t('common.retry'), onPress: retry },
   });

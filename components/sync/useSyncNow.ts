@@ -16,7 +16,7 @@ export function useSyncNow(action: 'sync' | 'download' = 'sync'): () => Promise<
     const message = count > 0 ? t('sync.done.butRefused', { count }) : t(`sync.done.${action}`);
     if (succeeded) return showToast({ message });
     showToast({
-      topic: pause === 'offline' ? OUTAGE : undefined,
+      ...(pause === 'offline' && { topic: OUTAGE, waits: true }),
       message: t(pause ? `sync.pause.${pause}` : 'sync.done.withoutHistory'),
       action: { label: t('common.retry'), onPress: syncNow },
     });

@@ -39,7 +39,7 @@ export function Segmented<T extends string | number>({
             {...(tabs ? { role: 'tab', 'aria-selected': checked } : { role: 'radio', 'aria-checked': checked })}
             aria-label={option.shortLabel && option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, Boolean(option.shortLabel) && styles.snug, checked && styles.checked]}
+            style={[styles.segment, (tabs || Boolean(option.shortLabel)) && styles.snug, checked && styles.checked]}
           >
             <Text variant="small" bold color={checked ? colors.onPrimary : colors.text} style={styles.label}>
               {option.shortLabel ?? option.label}

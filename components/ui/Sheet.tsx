@@ -68,14 +68,10 @@ function Panel({ title, onClose, children, footer, large, scroll = true }: Props
           ) : (
             <View style={[styles.body, styles.ownList]}>{children}</View>
           )}
-          {fullScreen && (
-            <View style={styles.anchor}>
-              <ToastOutlet style={{ bottom: space.sm }} />
-            </View>
-          )}
+          {fullScreen && <ToastOutlet />}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </NativeView>
-        {!fullScreen && <ToastOutlet style={wide ? { bottom: space.sm } : { top: insets.top + space.sm }} />}
+        {!fullScreen && <ToastOutlet floating={wide ? { bottom: space.sm } : { top: insets.top + space.sm }} />}
       </View>
     </KeyboardAvoidingView>
   );

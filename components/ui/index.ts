@@ -18,5 +18,13 @@ export { type Option, Select } from './Select';
 export { Sheet } from './Sheet';
 export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
-export { hideToast, showToast, type Toast, ToastHost, useToastAtTop, useToastClearance } from './Toast';
+export {
+  hideToast,
+  showToast,
+  type Toast,
+  ToastHost,
+  ToastPlace,
+  useOwnToastPlaces,
+  useToastAboveKeyboard,
+} from './Toast';
 export { Touchable } from './Touchable';

@@ -1,6 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, addWeeks } from '../../models/plan/weeks';
-import { expect, expectAccessible, openTab, signIn, test, toast } from '../support';
+import { expect, expectAccessible, openTab, seedProject, signIn, test, toast } from '../support';
 import { button, onServer, reasonPicker, row } from './steps';
 
 const tab = (page) => page.getByRole('tab', { name: 'Commitments' });
@@ -25,6 +25,7 @@ test('a past week is closed out from Commitments', async ({ page, project }) => 
   await button(reasonPicker(page), 'Materials').click();
   await button(page, 'Complete: Strip forms').dblclick();
   await expect(tab(page)).not.toContainText(/\d/);
+  await expect(page.getByTestId('commitments-ppc')).toHaveText(/50%PPC last week.*1 of 2/);
   await expect(page.getByTestId('commitment')).toContainText(['Set panels', 'Strip forms', 'Pour deck']);
 
   const lastWeek = async () => (await project.owner.api('GET', `/projects/${project.id}/insights`)).weeks.at(-2);
@@ -33,6 +34,7 @@ test('a past week is closed out from Commitments', async ({ page, project }) => 
   await openTab(page, 'Commitments');
   await expect(page.getByTestId('commitment')).toHaveCount(1);
   await expect(button(page, 'Complete: Pour deck')).toBeVisible();
+  await expect(page.getByTestId('commitments-ppc')).toHaveText(/PPC so far.*1 open/);
 });
 
 test('a foreman marks their own work with one tap and no signal, and can undo it', async ({ page, project }) => {
@@ -127,6 +129,29 @@ test('the huddle lists today’s and overdue work by company, and every view tak
   await expect(rows).toHaveText([/Set panels/, /Pour deck/, /Pull wire/, /Test circuits/]);
 });
 
+test('the huddle shows seven companies on a phone, each with its crew for the day @phone', async ({
+  page,
+  planner,
+}) => {
+  const companies = ['Concrete', 'Framing', 'Electrical', 'Plumbing', 'Mechanical', 'Drywall', 'Painting'];
+  const project = await seedProject(planner, { companies, locations: ['Level 2', 'Level 2 › East wing'] });
+  const work = { location: 'Level 2 › East wing', day: project.today };
+  await project.addActivities([
+    ...companies.map((company) => ({ title: `${company} rough-in`, company, ...work, set: { crewSize: 3 } })),
+    { title: 'Touch up', company: 'Painting', ...work, set: { crewSize: 2 } },
+    { title: 'Top coat', company: 'Painting', day: addDays(project.today, 1), set: { crewSize: 9 } },
+  ]);
+  await signIn(page, planner, project.path('commitments'));
+  await openTab(page, 'Daily huddle');
+  const headings = page.getByTestId('agenda-heading');
+  await expect(headings.first()).toHaveText('ConcreteCrew today: 3');
+  await expect(headings.last()).toHaveText('PaintingCrew today: 5');
+  await expect(page.getByTestId('commitment').nth(6)).toBeInViewport({ ratio: 1 });
+  await button(page, 'Complete: Concrete rough-in').click();
+  await expect(button(page, 'Undo: Concrete rough-in')).toBeVisible();
+  await expect(page.getByTestId('commitment').nth(6)).toBeInViewport({ ratio: 1 });
+});
+
 test('a row shows work that is already done, and its Undo never hides a miss @phone', async ({ page, project }) => {
   const foreman = await project.addMember('Juan Ortiz', 'lastPlanner', 'Concrete');
   const week = addWeeks(project.thisWeek, -1);
@@ -145,7 +170,7 @@ test('a row shows work that is already done, and its Undo never hides a miss @ph
   await expect(button(page, /: Strip forms$/)).toHaveCount(0);
 
   await button(page, 'Re-plan next week: Pour deck').click();
-  await expect(row(page, 'Pour deck')).toContainText('Has moved on');
+  await expect(row(page, 'Pour deck')).toContainText('Re-planned');
   await button(page, 'Undo: Pour deck').click();
   await expect(row(page, 'Pour deck')).toContainText('Needs reason');
   await expect(ppc).toContainText('0 of 1');

@@ -61,7 +61,7 @@ for (const offline of [false, true]) {
         await button(page, 'No work').click();
         await button(page, 'Yes, and push the work').click();
         await button(page, 'Weather').click();
-        await expect(toast(page)).toContainText(/No work on .*Pushed 2 activities.*1 counts as missed/);
+        await expect(toast(page)).toContainText(/No work on .*Pushed 2 activities.*1 of them counts as missed/);
       });
       expect(taps).toBe(4);
       await expect(page.getByTestId('day-2')).toContainText('Off');

@@ -2,7 +2,6 @@ export default {
   title: 'Activity',
   newTitle: 'New activity',
   fullForm: 'Open the full form',
-  weekLabel: '{{dates}} · W{{number}}',
   formerMember: '{{name}} (former member)',
   unknown: 'Unknown',
   field: {

@@ -5,7 +5,9 @@ export default {
   due: 'Due {{day}}',
   dueToday: 'Due today',
   marked: 'Marked this week',
-  movedOn: 'Has moved on',
+  replanned: 'Re-planned',
+  lastWeekPpc: 'PPC last week',
+  crewToday: 'Crew today: {{count, number}}',
   empty: {
     mine: 'You have no commitments this week',
     company: 'Your company has no commitments this week',
@@ -21,7 +23,4 @@ export default {
   listMarked_one: 'This list is marked. Another promise is still open this week.',
   listMarked_other: 'This list is marked. {{count, number}} other promises are still open this week.',
   allMarked: 'Everything is marked. Nothing is left to close out.',
-  forThisWeek: 'This marks this week.',
-  forWeek: 'This marks {{week}}.',
-  otherWeek: '{{week}} still needs a reason.',
 };

@@ -10,8 +10,8 @@ export default {
   series: { ppc: 'PPC', kept: 'Kept as promised' },
   keptShort: '{{share}} as promised',
   keptMeans:
-    'Kept as promised is stricter than PPC: slipped and withdrawn promises count against it, and work added after the fact is left out.',
-  chart: 'Line chart of PPC and kept as promised, by week. The list “Week by week” has the same figures.',
+    'Stricter than PPC: slipped and withdrawn promises count against it. Work added after it was due is left out.',
+  chart: 'Line chart of PPC by week. The list “Week by week” has the same figures.',
   soFar: 'so far',
   weeks: 'Week by week',
   earlierWeeks: 'Show earlier weeks',

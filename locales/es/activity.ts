@@ -4,7 +4,6 @@ export default {
   title: 'Actividad',
   newTitle: 'Nueva actividad',
   fullForm: 'Abrir el formulario completo',
-  weekLabel: '{{dates}} · S{{number}}',
   formerMember: '{{name}} (ya no es miembro)',
   unknown: 'Desconocido',
   field: {

@@ -7,7 +7,9 @@ export default {
   due: 'Para el {{day}}',
   dueToday: 'Para hoy',
   marked: 'Marcadas esta semana',
-  movedOn: 'Ya se movió',
+  replanned: 'Replanificada',
+  lastWeekPpc: 'PPC de la semana pasada',
+  crewToday: 'Cuadrilla hoy: {{count, number}}',
   empty: {
     mine: 'No tienes compromisos esta semana',
     company: 'Tu empresa no tiene compromisos esta semana',
@@ -23,7 +25,4 @@ export default {
   listMarked_one: 'Esta lista está marcada. Queda otro compromiso abierto esta semana.',
   listMarked_other: 'Esta lista está marcada. Quedan otros {{count, number}} compromisos abiertos esta semana.',
   allMarked: 'Todo está marcado. No queda nada por cerrar.',
-  forThisWeek: 'Se marca esta semana.',
-  forWeek: 'Se marca {{week}}.',
-  otherWeek: 'Falta la causa de {{week}}.',
 } satisfies typeof en;

@@ -36,7 +36,7 @@ export default {
     materials: 'Materiales',
     equipment: 'Equipos',
     labour: 'Mano de obra',
-    informationDesign: 'Información/diseño',
+    informationDesign: 'Información o diseño',
     weather: 'Clima',
     inspection: 'Inspección',
     other: 'Otro',

@@ -52,6 +52,15 @@ test('each company has its PPC, what it kept as promised, and its commonest reas
   ]);
 });
 
+test('a miss is not counted again among the slips, and stays in the location that was promised', () => {
+  const late = promised('Pour', 1, 1, {}, { outcome: 'incomplete', reason: { category: 'weather' }, ...slip });
+  const { week, locationId } = late.promises[0];
+  const { total, misses, slips } = reportOf(() => [{ ...late, locationId: 'Roof' }], { weeks: [week], thisWeek: week });
+  expect(total).toMatchObject({ committed: 1, slipped: 0 });
+  expect(slips).toEqual([]);
+  expect(misses).toMatchObject([{ locations: [{ id: locationId }] }]);
+});
+
 test('a reason names the companies and locations behind it, and slips are ranked apart from misses', () => {
   const { misses, slips } = report();
   expect(misses.map(({ category }) => category)).toEqual(['materials', 'labour']);

@@ -1,6 +1,6 @@
 import { groupBy } from '../lists';
 import { commitmentsFor, countOf, type Insights, type InsightsQuery, summarise } from '../ppc/insights';
-import { tally, type Tally } from '../ppc/ppc';
+import { countsAsSlip, tally, type Tally } from '../ppc/ppc';
 import { type Commitment, isMiss, missReasonOf } from '../ppc/promises';
 import { type Activity, REASON_CATEGORIES, type ReasonCategory, type Week } from '../types';
 
@@ -41,12 +41,11 @@ const causeOf = (category: Cause['category'], commitments: Commitment[]): Cause 
   category,
   commitments,
   companies: sharesOf(commitments, ({ promise }) => promise.companyId),
-  locations: sharesOf(commitments, ({ activity }) => activity.locationId),
+  locations: sharesOf(commitments, ({ promise }) => promise.locationId),
 });
 
 function slipCauses(commitments: Commitment[]): Cause[] {
-  const slipped = commitments.filter(({ promise, standing }) => promise.slipped && standing !== 'done');
-  const byCategory = groupBy(slipped, ({ promise }) => promise.slipReason?.category ?? null);
+  const byCategory = groupBy(commitments.filter(countsAsSlip), ({ promise }) => promise.slipReason?.category ?? null);
   return [...REASON_CATEGORIES, null]
     .map((category) => causeOf(category, byCategory.get(category) ?? []))
     .filter((cause) => cause.commitments.length > 0)

@@ -1,3 +1,4 @@
+import { bringsCrew } from '../board/columns';
 import { inLaneOrder } from '../board/order';
 import { compareText, groupBy } from '../lists';
 import { commitmentsIn, type Commitment } from './promises';
@@ -91,7 +92,8 @@ export type AgendaHeading =
   /** `day` is the finish date: the day by which the work was promised. */
   | { kind: 'due'; day: Day }
   | { kind: 'marked' }
-  | { kind: 'company'; companyId: string };
+  /** `crew` is how many people its promises bring today. */
+  | { kind: 'company'; companyId: string; crew: number };
 
 export type AgendaSection = AgendaHeading & { key: string; data: Commitment[] };
 
@@ -151,9 +153,14 @@ export function huddleOf(plan: WeekLists, query: AgendaQuery, held: Held): Agend
   const latest = new Map(rows.map((row) => [row.activity.id, row]));
   const once = rows.filter((row) => latest.get(row.activity.id) === row);
   const byCompany = groupBy(once, ({ promise }) => promise.companyId);
+  const working = begun.filter((each) => bringsCrew(each) && each.promise.days.includes(today));
   return inLaneOrder(setup.companies).flatMap(({ id }) => {
     const data = byCompany.get(id);
-    return data ? { kind: 'company', key: id, companyId: id, data } : [];
+    const crew = working.reduce(
+      (sum, { promise }) => sum + (promise.companyId === id ? (promise.crewSize ?? 0) : 0),
+      0,
+    );
+    return data ? { kind: 'company', key: id, companyId: id, crew, data } : [];
   });
 }
 

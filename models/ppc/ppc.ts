@@ -1,5 +1,5 @@
 import type { WeekPromise } from '../types';
-import type { Standing } from './promises';
+import { isMiss, type Standing } from './promises';
 
 export interface Tally {
   /** PPC's denominator: complete plus missed. */
@@ -11,6 +11,7 @@ export interface Tally {
   withdrawn: number;
   /** Misses that have no reason yet. They are part of `committed`. */
   unmarked: number;
+  /** Those that are not misses as well. */
   slipped: number;
   addedAfter: number;
   /** Complete, and neither slipped nor added after. */
@@ -28,6 +29,10 @@ export interface Counted {
   count?: number;
 }
 
+/** A miss is not counted again among the slips. */
+export const countsAsSlip = ({ standing, promise }: Counted): boolean =>
+  promise.slipped && standing !== 'done' && !isMiss(standing);
+
 /** Pass the commitments of several weeks for their joint PPC: it divides the totals. */
 export function tally(commitments: Iterable<Counted>): Tally {
   const counts = { complete: 0, incomplete: 0, unmarked: 0, open: 0, withdrawn: 0 };
@@ -35,7 +40,7 @@ export function tally(commitments: Iterable<Counted>): Tally {
   for (const { standing, promise, count = 1 } of commitments) {
     if (standing === 'done') continue;
     counts[standing] += count;
-    if (promise.slipped) marks.slipped += count;
+    if (countsAsSlip({ standing, promise })) marks.slipped += count;
     if (promise.addedAfter) marks.addedAfter += count;
     if (promise.addedAfter || standing === 'open') continue;
     marks.keptOf += count;

@@ -66,7 +66,7 @@ export function naiveCount(activities, week: string, thisWeek: string) {
   return {
     ...{ committed, completed: count('complete'), ppc: committed === 0 ? null : count('complete') / committed },
     ...{ open: count('open'), withdrawn: count('withdrawn') },
-    slipped: promises.filter(({ slipped }) => slipped).length,
+    slipped: promises.filter(({ slipped, standing }) => slipped && standing !== 'missed').length,
     addedAfter: promises.filter(({ addedAfter }) => addedAfter).length,
     keptAsPromised: inTime.length === 0 ? null : kept.length / inTime.length,
   };

@@ -4,7 +4,7 @@ import { backlogOf, type PlanSource, promisesByCompany, type Selection } from '@
 import type { Cell, Table } from '@/models/export/table';
 import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';
 import { firstDayOf, lastDayOf } from '@/models/plan/weeks';
-import { percentOf, tally, type Tally } from '@/models/ppc/ppc';
+import { countsAsSlip, percentOf, tally, type Tally } from '@/models/ppc/ppc';
 import { type Commitment, missReasonOf } from '@/models/ppc/promises';
 import type { Activity, Reason, Setup, Week } from '@/models/types';
 
@@ -78,7 +78,7 @@ const workCells = (setup: Setup, activity: Activity, planned: Planned): PlanRow 
 function promiseRow(t: TFunction, setup: Setup, { activity, promise, standing }: Commitment): PlanRow {
   const named = (reason?: Reason | null): Cell => (reason ? t(`common.reason.${reason.category}`) : null);
   const missReason = standing === 'incomplete' ? missReasonOf(promise) : null;
-  const slip = promise.slipped && {
+  const slip = countsAsSlip({ standing, promise }) && {
     slipped: t('activity.yes'),
     slippedDays: promise.slippedDays,
     slipReason: named(promise.slipReason),

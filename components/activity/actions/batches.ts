@@ -56,9 +56,13 @@ export function batchActions(tools: Tools): BatchActions {
     completeAll: batch('complete', (current, chosen) => {
       const cards = current();
       const drafts = cards.map(({ activity, promise }) => moves.complete(activity, promise.week));
-      const count = cards.filter(({ promise }) => isCutShort(promise)).length;
-      const said = t('activity.done.complete', { title: nameOf(t, activitiesOf(cards)) });
-      return saveEach(drafts, chosen, sentences([said, count > 0 && t('moves.many.missed', { count })]));
+      const kept = cards.filter(({ promise }) => !isCutShort(promise));
+      const count = cards.length - kept.length;
+      const said = [
+        kept.length > 0 && t('activity.done.complete', { title: nameOf(t, activitiesOf(kept)) }),
+        count > 0 && t('moves.many.doneButMissed', { count }),
+      ];
+      return saveEach(drafts, chosen, sentences(said));
     }),
     incompleteAll: batch('incomplete', (current, chosen) =>
       askReason({
