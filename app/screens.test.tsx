@@ -62,6 +62,21 @@ test('Commitments', async () => {
   await shows('Pour stair');
 });
 
+test('A constraint is raised from an activity, and listed in Commitments', async () => {
+  await open(planner, seeded.project.path(`activities/${seeded.openId}`));
+  await press('Waits for');
+  // Android gives the inner sheet a window of its own, but in Jest's tree it lies within the hidden one.
+  const nested = { includeHiddenElements: true };
+  fireEvent.changeText(await screen.findByLabelText('What is missing?', nested, PATIENT), 'RFI 042');
+  fireEvent.press(screen.getByText('Information/design', nested));
+  await shows('Place deck rebar waits for RFI 042');
+  await press('Close');
+  await press(/Commitments/, 'tab');
+  await press('Constraints', 'tab');
+  await press(/^RFI 042/);
+  await shows(/Created “RFI 042”/);
+});
+
 test('Insights', async () => {
   await open(planner, seeded.project.path('insights'));
   await shows('PPC by week');

@@ -46,7 +46,11 @@ export function CommitmentsScreen(): ReactElement {
         tabs
         label={t('commitments.view.label')}
         value={showsConstraints ? 'constraints' : view}
-        options={VIEWS.map((value) => ({ value, label: t(`commitments.view.${value}`) }))}
+        options={VIEWS.map((value) => ({
+          value,
+          label: t(`commitments.view.${value}`),
+          shortLabel: wide ? undefined : t(`commitments.shortView.${value}`),
+        }))}
         onChange={show}
         style={styles.scope}
       />

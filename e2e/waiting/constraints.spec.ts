@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addWeeks } from '../../models/plan/weeks';
 import { button, field, onServer, reasonPicker, row, sheet } from '../activity/steps';
 import { expect, expectAccessible, openTab, signIn, test, toast } from '../support';
@@ -100,6 +101,46 @@ test('Commit all leaves out what waits, and promising it singly asks once', asyn
   await expect(sheet(page, 'This work is not ready')).toContainText('RFI 042');
   await button(page, 'Promise anyway').click();
   await expect.poll(onServer(project, 'Duct')).toMatchObject({ status: 'committed' });
+});
+
+test('days that were held up last week are left over, and move with their task', async ({ page, project }) => {
+  const [targetId, constraintId] = [randomUUID(), randomUUID()];
+  const at = `${dayOf(project, -10)}T12:00:00Z`;
+  const place = { companyId: project.companies.Concrete, locationId: project.locations['Level 1'] };
+  const days = [-4, -3, 0].map((count) => dayOf(project, count));
+  await project.send([
+    { at, kind: 'constraint', targetId: constraintId, set: { name: 'Permit' } },
+    { at, kind: 'activity', targetId, week: null, set: { title: 'Lift', ...place, days, attach: [constraintId] } },
+  ]);
+  await signIn(page, project.owner, project.path());
+  await openTray(page);
+  await button(tray(page), /^Carry all/).click();
+  await expect(toast(page)).toHaveText(/^1 left out: it waits for a constraint/);
+  await openTab(page, 'Commitments');
+  await openTab(page, 'Constraints');
+  await button(page, 'Move its tasks: Permit').click();
+  await button(page, '1 week later').click();
+  await expect
+    .poll(onServer(project, 'Lift'))
+    .toMatchObject({ days: [3, 4, 7].map((count) => dayOf(project, count)), promises: [] });
+});
+
+test('an edit of a constraint that loses to a colleague’s is told, and can be put back', async ({ page, project }) => {
+  const targetId = await addConstraint(project, { name: 'Permit' });
+  const colleague = await project.addMember('Ines Duarte', 'planner');
+  await signIn(page, colleague, project.path('commitments'));
+  await openTab(page, 'Constraints');
+  await button(page, /^Permit/).click();
+  await page.context().setOffline(true);
+  await field(page, 'Their name').fill('City');
+  await button(page, 'Save').click();
+  await openTab(page, 'Offline');
+  await expect(page.getByText('Who must clear it: City')).toBeVisible();
+  await project.send([{ kind: 'constraint', targetId, set: { responsible: 'County' } }]);
+  await page.context().setOffline(false);
+  await button(page, 'Review').click();
+  await button(page, 'Put mine back').click();
+  await expect.poll(constraintsOnServer(project)).toMatchObject([{ responsible: 'City' }]);
 });
 
 test('a hand-off warns, refuses a circle, and moves what follows with one Undo', async ({ page, project }) => {

@@ -54,7 +54,7 @@ export default {
     day: 'Elige las tarjetas de este día',
     nothingThere: 'Ahí no hay nada que puedas cambiar.',
     push: 'Aplazar 1 día hábil',
-    commit: 'Comprometer',
+    commit: 'Prometer',
     shift: 'Antes o después',
     delete: 'Eliminar',
     deleted: 'Se eliminó: {{title}}',

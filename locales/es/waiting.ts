@@ -78,7 +78,7 @@ export default {
       open: 'Nada detiene el trabajo',
       cleared: 'No se ha liberado ninguna restricción',
       filtered: 'Ninguna restricción coincide con el filtro',
-      help: 'Si a un trabajo le falta un plano, una entrega o un permiso, abre su tarjeta y elige Espera a.',
+      help: 'Si a un trabajo le falta un plano, una entrega o un permiso, abre su tarjeta y elige «Espera a».',
     },
   },
   huddle: {
