@@ -53,7 +53,12 @@ export function ConstraintLine({ row, onOpen, onMark, children }: Props): ReactE
         </View>
       </Touchable>
       {canEdit && (
-        <Button variant={cleared ? 'plain' : 'secondary'} label={label} aria-label={`${label}: ${name}`} onPress={mark} />
+        <Button
+          variant={cleared ? 'plain' : 'secondary'}
+          label={label}
+          aria-label={`${label}: ${name}`}
+          onPress={mark}
+        />
       )}
       {children}
     </View>

@@ -60,7 +60,14 @@ export function DaysOffCard(): ReactElement {
     >
       {!readOnly && (
         <View style={styles.add}>
-          <DateField hideLabel label={t('waiting.dayOff.date')} value={typed} onChange={type} error={error} style={styles.fill} />
+          <DateField
+            hideLabel
+            label={t('waiting.dayOff.date')}
+            value={typed}
+            onChange={type}
+            error={error}
+            style={styles.fill}
+          />
           <Button variant="secondary" label={t('waiting.dayOff.close')} onPress={add} />
         </View>
       )}

@@ -20,7 +20,10 @@ export function DueSoonLine({ onShow, style }: { onShow(): void; style: StylePro
     late > 0 && t('waiting.huddle.late', { count: late }),
     late < due.length && t('waiting.huddle.soon', { count: due.length - late }),
   ];
-  const names = someNames(t, due.map(({ constraint }) => constraint.name));
+  const names = someNames(
+    t,
+    due.map(({ constraint }) => constraint.name),
+  );
   return (
     <Banner
       icon="flag"

@@ -17,6 +17,9 @@ export function followOnAfter({ sync, context, latest }: Tools, moved: readonly 
 
 /** Names what starts too early and cannot be moved along. Empty when there is none. */
 export function stayingText({ t }: Tools, staying: readonly Activity[]): string {
-  const names = someNames(t, staying.map(({ title }) => title));
+  const names = someNames(
+    t,
+    staying.map(({ title }) => title),
+  );
   return names && t('waiting.followOn.staying', { count: staying.length, names });
 }

@@ -28,7 +28,11 @@ export interface WaitingActions extends DayOffActions {
   remove(constraint: Constraint): Promise<boolean>;
 }
 
-const constraintDraft = (targetId: string, set: SetByKind['constraint']): Draft => ({ kind: 'constraint', targetId, set });
+const constraintDraft = (targetId: string, set: SetByKind['constraint']): Draft => ({
+  kind: 'constraint',
+  targetId,
+  set,
+});
 
 function waitingActions(tools: Tools): WaitingActions {
   const { t, save, context, latest } = tools;
@@ -53,7 +57,9 @@ function waitingActions(tools: Tools): WaitingActions {
       return link(activities, { id, name }, [constraintDraft(id, { name, category })]);
     },
     setCleared: ({ id, name }, cleared) =>
-      save([constraintDraft(id, { cleared })], { message: t(`waiting.done.${cleared ? 'cleared' : 'reopened'}`, { name }) }),
+      save([constraintDraft(id, { cleared })], {
+        message: t(`waiting.done.${cleared ? 'cleared' : 'reopened'}`, { name }),
+      }),
     remove: ({ id, name }) =>
       save([constraintDraft(id, { deleted: true })], { message: t('activity.done.deleted', { title: name }) }),
   };

@@ -36,5 +36,13 @@ export const taskDetail = ({ format, setup }: Wording, { companyId, locationId, 
   ]);
 
 /** `Materials · Switchgear delivery · Volt Electric` */
-export const reasonText = (t: TFunction, setup: Setup, { category, constraintId, companyId }: Omit<Reason, 'note'>): string =>
-  joinParts([t(`common.reason.${category}`), constraintOf(setup, constraintId)?.name, companyOf(setup, companyId)?.name]);
+export const reasonText = (
+  t: TFunction,
+  setup: Setup,
+  { category, constraintId, companyId }: Omit<Reason, 'note'>,
+): string =>
+  joinParts([
+    t(`common.reason.${category}`),
+    constraintOf(setup, constraintId)?.name,
+    companyOf(setup, companyId)?.name,
+  ]);

@@ -39,7 +39,13 @@ export function tasksToFollow(waiting: readonly Activity[], search: string, plan
   const isMeant = (task: Activity): boolean =>
     words.length === 0
       ? places.has(task.locationId) && isBefore(task)
-      : hasEvery(words, task.title, task.reference, locationPath(setup, task.locationId), companyOf(setup, task.companyId)?.name);
+      : hasEvery(
+          words,
+          task.title,
+          task.reference,
+          locationPath(setup, task.locationId),
+          companyOf(setup, task.companyId)?.name,
+        );
   const rank = (task: Activity): number => (places.has(task.locationId) ? 0 : 2) + (isBefore(task) ? 0 : 1);
   return plan
     .backlog()
@@ -66,7 +72,11 @@ function causesOf(activity: Activity, setup: Setup, activityOf: ActivityOf): Nam
     }));
   const tasks = tasksFollowedBy(activity, activityOf)
     .filter(({ finished, days }) => !finished || days[days.length - 1] >= start)
-    .map(({ id, title, companyId }): NamedCause => ({ id, name: title, reason: { category: 'prerequisiteWork', companyId } }));
+    .map(({ id, title, companyId }): NamedCause => ({
+      id,
+      name: title,
+      reason: { category: 'prerequisiteWork', companyId },
+    }));
   return [...constraints, ...tasks];
 }
 
