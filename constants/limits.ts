@@ -12,6 +12,8 @@ export const LIMITS = {
   daysPerTask: 3_660,
   /** The constraints and other tasks that one task waits for. */
   linksPerTask: 50,
+  /** A task remembers what this many sources of imports said, and forgets the longest silent. */
+  sourcesPerTask: 20,
   daysOff: 1_000,
   locationDepth: 3,
   projectsPerOwner: 200,

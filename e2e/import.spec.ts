@@ -184,3 +184,106 @@ test('a P6 file asks which project, and keeps it when other letters are chosen',
     .poll(async () => (await project.snapshot()).activities)
     .toMatchObject([{ title: 'Albañilería', reference: 'A1000' }]);
 });
+
+test('next week’s file keeps an edit made on site, asks about a repeat, and offers what has left it', async ({
+  page,
+  project,
+}) => {
+  const monday = firstDayOf(addWeeks(weekOf(project.today, { weekStartDay: 1 }), 1), { weekStartDay: 1 });
+  const row = (title: string, offset: number, rest = ',,,') =>
+    `${title},Concrete,Level 1,${addDays(monday, offset)},${rest}`;
+  const bringIn = async (...rows: string[]) => {
+    await tray(page).getByRole('button', { name: 'Import' }).click();
+    await chooseFile(
+      page,
+      `${rows.length}.csv`,
+      ['Activity,Company,Location,Start,Crew,Foreman,Pred,Constraints', ...rows, ''].join('\n'),
+    );
+  };
+  const check = (name: RegExp) => sheet(page).getByRole('checkbox', { name });
+  await project.addActivities([{ title: 'Cure slab', status: 'committed' }]);
+  await signIn(page, project.owner, project.path());
+  await openTray(page);
+  await bringIn(
+    row('Frame walls', 0, '4,Luis Peña,,RFI 042'),
+    row('Hang board', 1, '4,Luis Peña,Frame walls,RFI 042'),
+    row('Sweep', 0),
+    row('Sweep', 7),
+    row('Mock-up', 2),
+    row('Lunch', 2),
+  );
+  await expect(sheet(page).getByLabel('Source')).toHaveValue('Concrete');
+  await sheet(page).getByLabel('Source').fill('Site lookahead');
+  await expect(sheet(page)).toContainText('Constraints to add (1)');
+  await expect(sheet(page)).toContainText('Hand-offs to add (1)');
+  await expect(check(/^Add 1 foreman without an account/)).toBeChecked();
+  await check(/^6 of 6 ticked/).click();
+  await expect(button(page, 'Nothing changes. Close')).toBeVisible();
+  await check(/^0 of 6 ticked/).click();
+  await check(/^Lunch/).click();
+  await button(page, 'Import 5 rows').click();
+  await expect.poll(() => project.activity('Hang board')).toMatchObject({ waitsFor: { length: 2 } });
+  expect(await project.snapshot()).toMatchObject({
+    constraints: [{ name: 'RFI 042' }],
+    foremen: [{ name: 'Luis Peña' }],
+  });
+
+  const edits = await Promise.all(['Frame walls', 'Hang board'].map((title) => project.activity(title)));
+  await project.send(edits.map(({ id }) => ({ kind: 'activity', targetId: id, set: { crewSize: 6 } })));
+  await bringIn(
+    row('Frame walls', 2, '5,Luis Peña,,RFI 042'),
+    row('Hang board', 3, '5,Luis Peña,Frame walls,RFI 042'),
+    row('Sweep', 7),
+    row('Sweep', 14),
+  );
+  await expect(sheet(page).getByLabel('Source').locator('option:checked')).toHaveText('Site lookahead');
+  await expectCounts(page, 'New: 1', 'Changed: 2', 'The same: 1');
+  await expect(sheet(page).getByRole('radio', { name: 'A new one' })).toBeChecked();
+  await sheet(page).getByRole('radio', { name: 'The same task' }).click();
+  await expectCounts(page, 'New: 0', 'Changed: 3');
+  await check(/^Remove “Mock-up”/).click();
+  await check(/^Crew: take the file’s, 5/)
+    .last()
+    .click();
+  await expectAccessible(page);
+  await button(page, 'Import 3 rows · Remove 1 task').click();
+  await expect(toast(page)).toContainText('1 task removed');
+  const tasks = async () =>
+    (await project.snapshot()).activities
+      .filter(({ status }) => status === 'backlog')
+      .map(({ title, plannedStart, crewSize }) => `${title} ${plannedStart} ${crewSize}`)
+      .sort();
+  await expect
+    .poll(tasks)
+    .toEqual([
+      `Frame walls ${addDays(monday, 2)} 6`,
+      `Hang board ${addDays(monday, 3)} 5`,
+      `Sweep ${addDays(monday, 7)} null`,
+      `Sweep ${addDays(monday, 14)} null`,
+    ]);
+  await button(page, 'Undo').click();
+  await expect.poll(tasks).toContain(`Mock-up ${addDays(monday, 2)} null`);
+});
+
+test('a constraint log comes in as constraints, attached to the task that it names', async ({ page, project }) => {
+  await project.addActivities([{ title: 'Set pump', status: 'committed' }]);
+  await signIn(page, project.owner, project.path());
+  await openTray(page);
+  await tray(page).getByRole('button', { name: 'Import' }).click();
+  await chooseFile(
+    page,
+    'Log.csv',
+    'Activity,Constraint,Date identified,Need by,Status\nSet pump,Valve,2026-12-14,2099-01-22,Open\n,Gate drawing,2026-12-15,,Closed\n',
+  );
+  await expectCounts(page, 'New: 2');
+  await button(page, 'Import 2 constraints').click();
+  await expect
+    .poll(() => project.snapshot())
+    .toMatchObject({
+      activities: [{ waitsFor: { length: 1 } }],
+      constraints: expect.arrayContaining([
+        expect.objectContaining({ name: 'Valve', neededBy: '2099-01-22', cleared: false }),
+        expect.objectContaining({ name: 'Gate drawing', cleared: true }),
+      ]),
+    });
+});

@@ -38,6 +38,7 @@ export type Span = Static<typeof activity.Span>;
 export type WeekPromise = Static<typeof activity.WeekPromise>;
 export type Conflict = Static<typeof activity.Conflict>;
 export type Activity = Static<typeof activity.Activity>;
+export type Said = Static<typeof activity.Said>;
 export type ActivitySet = Static<typeof activity.ActivitySet>;
 
 export type User = Static<typeof setup.User>;

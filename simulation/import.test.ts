@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import * as moves from '@/models/changes/drafts';
-import { type ImportOptions, planImport } from '@/models/import/planImport';
+import { type ImportOptions, planImport } from '@/models/import/plan/planImport';
 import { companyOf, live, locationPath, memberOf } from '@/models/plan/setup';
 import { place, placed, W01, W53 } from '@/models/testing/story';
 import { read } from '@/services/import/testing/sheets';
@@ -18,8 +18,8 @@ type Options = Partial<ImportOptions> & { user?: number };
 
 async function preview({ tab }: Device, lines: string[], { user = 0, ...options }: Options = {}) {
   const me = memberOf(tab.plan.setup, site.users[user].id)!;
-  const { rows } = await read(`${lines.join('\n')}\n`);
-  return planImport(rows, tab.plan, { me, today: tab.state!.today, fallbacks: {}, whole: false, ...options });
+  const usual = { me, today: tab.state!.today, fallbacks: {}, whole: false, usualSource: 'Lookahead' };
+  return planImport(await read(`${lines.join('\n')}\n`), tab.plan, { ...usual, ...options });
 }
 
 async function bringIn(device: Device, lines: string[], options?: Options) {
@@ -84,7 +84,10 @@ describe('a first import', () => {
     const sheet = [...SHEET, ',Clean up,Volt,Level 1,,2027-01-08,,', ',Clean up,Volt,Level 1,,2027-01-15,,'];
     phone.online = false;
     await bringIn(office, sheet);
-    await office.tab.edit(place(titled(office, 'Patch slab'), placed(W01, 3, site.users[0].id)));
+    await office.tab.edit(
+      place(titled(office, 'Patch slab'), placed(W01, 3, site.users[0].id)),
+      moves.edit(titled(office, 'Hang board'), { crewSize: 2 }),
+    );
     await world.timeline.runFor(MINUTE);
     await bringIn(phone, sheet, { user: 1 });
     phone.online = true;
@@ -96,6 +99,7 @@ describe('a first import', () => {
       'Frame walls 01-04 01-06',
       'Hang board 01-07 01-13',
     ]);
+    expect(titled(phone, 'Hang board').crewSize).toBe(2);
     expect(titled(phone, 'Patch slab')).toMatchObject({ status: 'committed', plannedStart: '2027-01-07' });
     expect(names(phone.tab.plan.setup.companies)).toEqual(['Concrete', 'Peña Drywall', 'Volt']);
     expect([phone.tab.state!.queue, phone.tab.state!.notices, office.tab.state!.notices]).toEqual([[], [], []]);
@@ -145,28 +149,53 @@ describe('a first import', () => {
 });
 
 describe("next week's file", () => {
-  test('changes backlog work by its id, and leaves promised days alone', async () => {
-    const { office } = await startJob(site);
+  test('leaves alone a week that was promised while it was queued, and shows the difference next time', async () => {
+    const { world, office, phone } = await startJob(site);
     await bringIn(office, SHEET);
-    const ownerId = site.users[0].id;
-    const hang = titled(office, 'Hang board');
-    await office.tab.edit(
-      place(titled(office, 'Patch slab'), placed(W01, 1, ownerId)),
-      moves.draft(hang.id, null, { committedWeek: W01, ownerId }),
-    );
-    expect((await bringIn(office, SHEET)).counts).toEqual([0, 0, 3]);
+    await world.timeline.runFor(MINUTE);
+    phone.online = false;
+    await office.tab.edit(place(titled(office, 'Frame walls'), placed(W01, 1, site.users[0].id)));
+    await world.timeline.runFor(MINUTE);
+    const { promises } = titled(office, 'Frame walls');
+    const next = SHEET.with(1, 'A100,Frame all walls,Peña Drywall,Level 1,09-200,2027-01-11,2027-01-13,9');
+    expect((await bringIn(phone, next, { user: 1 })).counts).toEqual([0, 1, 2]);
+    phone.online = true;
+    await phone.tab.sync();
+    await world.timeline.runFor(MINUTE);
 
-    const promised = structuredClone(office.tab.plan.week(W01));
-    const result = await bringIn(office, [
-      SHEET[0],
-      'a100,Frame all walls,Peña Drywall,,,2027-01-05,2027-01-07,',
-      'A110,Hang board,Peña Drywall,Level 1,09-200,2027-01-08,2027-01-15,6',
-      'A200,Patch slab,Concrete,Level 1,,2027-01-20,2027-01-20,9',
+    expectEqualToServer(phone.tab, await world.snapshot());
+    expect(titled(office, 'Frame all walls')).toMatchObject({
+      promises,
+      days: ['2027-01-05'],
+      sources: [{ source: 'Lookahead', start: '2027-01-11', crewSize: 9 }],
+    });
+    expect([phone.tab.state!.notices.length, office.tab.state!.notices.length]).toEqual([1, 0]);
+    const { differing, drafts } = await preview(office, next);
+    expect([differing[0].differences.map(({ field }) => field), drafts]).toEqual([
+      ['days', 'locationId', 'crewSize'],
+      [],
     ]);
-    expect(result).toMatchObject({ counts: [0, 1, 0], leftOut: ['promised', 'promised'] });
-    expect(backlog(office)).toEqual(['Frame all walls 01-05 01-07']);
-    expect(titled(office, 'Frame all walls').crewSize).toBe(5);
-    expect(office.tab.plan.week(W01)).toEqual(promised);
+  });
+
+  test('from two sources on two offline devices is remembered for each, with no history, notice or restoring', async () => {
+    const { world, office, phone } = await startJob(site);
+    const row = 'Pour deck,Concrete,Level 1,2026-12-31';
+    await office.tab.edit(moves.create('b', { title: 'Strip', companyId: 'concrete', locationId: 'level' }));
+    await world.timeline.runFor(MINUTE);
+    phone.online = false;
+    const sheet = ['Task,Company,Area,Start', row, 'Strip,Concrete,Level 1,'];
+    await bringIn(office, sheet, { source: 'Schedule' });
+    await office.tab.edit(moves.remove(titled(office, 'Strip')));
+    await world.timeline.runFor(MINUTE);
+    const { history } = await world.snapshot();
+    await bringIn(phone, sheet, { user: 1, source: 'Concrete' });
+    phone.online = true;
+    await phone.tab.sync();
+    await world.timeline.runFor(MINUTE);
+    expect(titled(office, 'Pour deck').sources.map(({ source }) => source)).toEqual(['Schedule', 'Concrete']);
+    expect(office.tab.plan.activity('b')!.deleted).toBe(true);
+    expect((await world.snapshot()).history).toEqual(history);
+    expect([phone.tab.state!.notices, office.tab.state!.notices]).toEqual([[], []]);
   });
 
   test('without ids pairs equal rows in date order, whatever their row numbers and later edits', async () => {
@@ -175,10 +204,7 @@ describe("next week's file", () => {
       'ID,Task,Company,Area,Start',
       ...rows.map((row, index) => `${index + 1},${row.replace(' on ', ',Concrete,Level 1,')}`),
     ];
-    await bringIn(
-      office,
-      sheet('Sweep on 2027-01-15', 'Sweep on 2027-01-08', 'Cure on 2027-01-04', 'Pour deck on 2027-01-04'),
-    );
+    await bringIn(office, sheet('Sweep on 2027-01-15', 'Sweep on 2027-01-08', 'Cure on 2027-01-04'));
     await office.tab.edit(moves.edit(titled(office, 'Cure'), { title: 'Cure and cover' }));
     const first = office.tab.plan.backlog().find(({ plannedStart }) => plannedStart === '2027-01-08')!;
     const result = await bringIn(
@@ -188,9 +214,9 @@ describe("next week's file", () => {
     expect(result.counts).toEqual([1, 3, 0]);
     expect(backlog(office)).toEqual([
       'Cure and cover 01-05 01-05',
+      'SWEEP 01-18 01-18',
       'Saw 01-04 01-04',
       'Sweep 01-11 01-11',
-      'Sweep 01-18 01-18',
     ]);
     expect(office.tab.plan.activity(first.id)!.plannedStart).toBe('2027-01-11');
   });

@@ -20,7 +20,9 @@ export function ImportOffer(): ReactElement | null {
   // What comes next is to commit the first week that has work.
   const importing = useImport(({ added }) => {
     const { today } = sync.state.getState();
-    const [first] = added.flatMap(({ start, finish }) => (start && finish && finish >= today ? start : [])).sort();
+    const [first] = added
+      .flatMap(({ entry, isTicked }) => (entry && isTicked && entry.signs.finish >= today ? entry.signs.start : []))
+      .sort();
     navigation.navigate('Board', { week: weekOf(first > today ? first : today, project) });
   });
   if (!importing) return null;

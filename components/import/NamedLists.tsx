@@ -1,27 +1,33 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Text, View } from '@/components/ui';
+import { Button, CheckRow, Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Named } from '@/models/import/names';
+import type { ImportPlan } from '@/models/import/plan/outcome';
+
+import type { Chooser } from './useChoices';
 
 const KINDS = ['company', 'location', 'workBreakdown'] as const;
 const NAMES_SHOWN = 8;
 
-/** The companies, locations and codes that the import adds, and those of the project that it uses. */
-export function NamedLists({ named }: { named: readonly Named[] }): ReactElement | null {
+/** What the import adds beside tasks, and the companies, locations and codes of the project that it uses. */
+export function NamedLists({ outcome, chooser }: { outcome: ImportPlan; chooser: Chooser }): ReactElement | null {
+  const { named, constraints, foremen, handOffs, droppedLinks } = outcome;
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
-  const lines = KINDS.flatMap((kind) =>
+  const ofSetup = KINDS.flatMap((kind) =>
     (['adds', 'matches'] as const).map((verb) => ({
       label: t(`import.lists.${verb}.${kind}`),
       names: named
         .filter((each) => each.kind === kind && Boolean(each.adds) === (verb === 'adds'))
         .map(({ name }) => name),
     })),
-  ).filter(({ names }) => names.length > 0);
-  if (lines.length === 0) return null;
+  );
+  const lines = [...ofSetup, { label: t('import.lists.adds.constraint'), names: constraints }].filter(
+    ({ names }) => names.length > 0,
+  );
+  if (lines.length + foremen.length + handOffs + droppedLinks === 0) return null;
 
   const listed = (names: string[]): string =>
     showsAll || names.length <= NAMES_SHOWN
@@ -40,7 +46,17 @@ export function NamedLists({ named }: { named: readonly Named[] }): ReactElement
           </Text>
         </View>
       ))}
-      {!showsAll && lines.some(({ names }) => names.length > NAMES_SHOWN) && (
+      {handOffs > 0 && <Text variant="small" bold>{`${t('import.lists.adds.handOff')} (${handOffs})`}</Text>}
+      {droppedLinks > 0 && <Text variant="small">{t('import.droppedLinks', { count: droppedLinks })}</Text>}
+      {foremen.length > 0 && (
+        <CheckRow
+          label={t('import.foremen', { count: foremen.length })}
+          detail={listed(foremen)}
+          checked={chooser.choices.addsForemen !== false}
+          onChange={(addsForemen) => chooser.choose({ addsForemen })}
+        />
+      )}
+      {!showsAll && [...lines, { names: foremen }].some(({ names }) => names.length > NAMES_SHOWN) && (
         <Button variant="plain" label={t('import.lists.showAll')} onPress={() => setShowsAll(true)} />
       )}
     </View>

@@ -1,25 +1,34 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Text, Touchable, View } from '@/components/ui';
+import { Banner, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, space, tones } from '@/constants/theme';
-import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ImportPlan } from '@/models/import/planImport';
+import type { ImportPlan, Outcome } from '@/models/import/plan/outcome';
 import type { Reading } from '@/models/import/readSheet';
-import type { Setup } from '@/models/types';
 
-import { type Note, type RowText, rowWording } from './rowWording';
+import { LongList } from './LongList';
+import { PlainRow } from './PlainRow';
+import type { Note, RowWording } from './rowWording';
+import { TickedRows } from './TickedRows';
+import type { Chooser } from './useChoices';
 
 interface Props {
   reading: Reading;
   outcome: ImportPlan | null;
-  setup: Setup;
+  wording: RowWording;
+  chooser: Chooser;
   /** Stands between the counts and the rows that are shown first. */
   children: ReactNode;
 }
 
-const TONES = { new: 'success', changed: 'warning', same: 'neutral', leftOut: 'neutral' } as const;
+const TONES = {
+  new: 'success',
+  changed: 'warning',
+  differing: 'neutral',
+  same: 'neutral',
+  leftOut: 'neutral',
+} as const;
 type Count = keyof typeof TONES;
 const COUNTS = Object.keys(TONES) as Count[];
 
@@ -31,42 +40,37 @@ const FAULTS: readonly Note['why'][] = [
   'badDate',
   'badDuration',
   'finishBeforeStart',
+  'tooLong',
 ];
 const isFault = ({ why }: Note): boolean => FAULTS.includes(why);
 const urgencyOf = (note: Note): number => (isFault(note) ? 0 : note.why === 'later' ? 2 : 1);
 
-const FIRST_ROWS = 8;
-const MORE_ROWS = 100;
+const isContested = ({ differences }: Outcome): boolean => differences.some(({ cause }) => cause === 'both');
+const NONE: Outcome[] = [];
 
-/** How many rows are new, changed, the same and left out. Each count opens its rows. */
-export function OutcomeRows({ reading, outcome, setup, children }: Props): ReactElement {
+/** How many rows are new, changed, different, the same and left out. Each count opens its rows. */
+export function OutcomeRows({ reading, outcome, wording, chooser, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const wording = rowWording(t, useFormat(), setup);
-  const { leftOut, remarks } = useMemo(() => {
+  const lists = useMemo(() => {
     const inOrder = (notes: Note[]): Note[] => notes.sort((a, b) => urgencyOf(a) - urgencyOf(b) || a.row - b.row);
+    const { added = NONE, changed = NONE, differing = NONE, same = NONE } = outcome ?? {};
     return {
+      new: added,
+      changed,
+      differing,
+      same,
+      contested: [...changed, ...differing].filter(isContested),
+      hidden: [...added, ...changed, ...differing].filter(({ unticked }) => unticked),
       leftOut: inOrder([...reading.skipped, ...(outcome?.leftOut ?? [])]),
       remarks: inOrder([...reading.badValues, ...(outcome?.remarks ?? [])]),
     };
   }, [reading, outcome]);
-  const listOf = <Item,>(items: readonly Item[] = [], word: (item: Item) => RowText) => ({
-    length: items.length,
-    first: (count: number): RowText[] => items.slice(0, count).map(word),
-  });
-  const lists = {
-    new: listOf(outcome?.added, wording.entry),
-    changed: listOf(outcome?.changed, wording.update),
-    same: listOf(outcome?.same, wording.entry),
-    leftOut: listOf(leftOut, wording.note),
-    remarks: listOf(remarks, wording.note),
-  };
-  const [asked, setAsked] = useState<{ kind?: keyof typeof lists; rows: number }>({ rows: FIRST_ROWS });
+  const [asked, open] = useState<keyof typeof lists>();
   const firstKind = COUNTS.find((each) => lists[each].length > 0) ?? 'new';
-  const kind = asked.kind ?? firstKind;
-  const open = (chosen: keyof typeof lists): void => setAsked({ kind: chosen, rows: FIRST_ROWS });
-  const faults = leftOut.filter(isFault).length;
-  const hidden = lists[kind].length - asked.rows;
-  const notice = (list: 'leftOut' | 'remarks', message: string): ReactElement => (
+  const kind = asked ?? firstKind;
+  const faults = lists.leftOut.filter(isFault).length;
+  const ended = lists.leftOut.filter(({ why }) => why === 'finished' || why === 'cancelled').length;
+  const notice = (list: keyof typeof lists, message: string): ReactElement => (
     <Banner
       message={message}
       action={kind === list ? undefined : { label: t('import.show'), onPress: () => open(list) }}
@@ -76,7 +80,7 @@ export function OutcomeRows({ reading, outcome, setup, children }: Props): React
   return (
     <>
       <View role="radiogroup" aria-label={t('import.rows')} style={styles.counts}>
-        {COUNTS.map((each) => {
+        {COUNTS.filter((each) => each !== 'differing' || lists.differing.length > 0).map((each) => {
           const { length } = lists[each];
           const { fill, mark } = tones[length > 0 ? TONES[each] : 'neutral'];
           return (
@@ -103,40 +107,32 @@ export function OutcomeRows({ reading, outcome, setup, children }: Props): React
         })}
       </View>
       {faults > 0 && notice('leftOut', t('import.faults', { count: faults }))}
-      {remarks.length > 0 && notice('remarks', t('import.remarks', { count: remarks.length }))}
+      {ended > 0 && notice('leftOut', t('import.ended', { count: ended }))}
+      {(['contested', 'hidden', 'remarks'] as const).map((list) => (
+        <Fragment key={list}>
+          {lists[list].length > 0 && notice(list, t(`import.${list}`, { count: lists[list].length }))}
+        </Fragment>
+      ))}
       {kind === firstKind && children}
       {lists[kind].length === 0 ? (
         <Text secondary>{t('import.noneOfKind')}</Text>
+      ) : kind === 'leftOut' || kind === 'remarks' ? (
+        <LongList key={kind} items={lists[kind]} keyOf={({ row, why, value }) => `${row} ${why} ${value}`}>
+          {(note) => <PlainRow title={note.title} detail={wording.note(note)} />}
+        </LongList>
+      ) : kind === 'same' ? (
+        <LongList key={kind} items={lists.same} keyOf={({ row }) => row}>
+          {(same) => <PlainRow title={same.title} detail={wording.outcome(same)} />}
+        </LongList>
       ) : (
-        <View role="list">
-          {lists[kind].first(asked.rows).map(({ row, title, detail }) => (
-            <View key={`${row} ${detail}`} role="listitem" style={styles.row}>
-              <Text variant="caption" secondary style={styles.number}>
-                {t('import.row', { row })}
-              </Text>
-              <View style={styles.words}>
-                <Text numberOfLines={3}>{title}</Text>
-                <Text variant="small" secondary>
-                  {detail}
-                </Text>
-              </View>
-            </View>
-          ))}
-        </View>
-      )}
-      {hidden > 0 && (
-        <Button
-          variant="plain"
-          label={t('import.more', { count: hidden })}
-          onPress={() => setAsked({ kind, rows: asked.rows + MORE_ROWS })}
-        />
+        <TickedRows key={kind} outcomes={lists[kind]} wording={wording} chooser={chooser} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', gap: space.sm },
+  counts: { flexDirection: 'row', gap: space.xs },
   count: {
     flex: 1,
     alignItems: 'center',
@@ -148,13 +144,4 @@ const styles = StyleSheet.create({
   chosen: { borderColor: colors.primary },
   figure: { fontSize: 20, lineHeight: 26 },
   caption: { textAlign: 'center' },
-  row: {
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-  number: { minWidth: 52, paddingTop: space.xs },
-  words: { flex: 1 },
 });

@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { Banner, Button, CheckRow, Icon, Loading, Segmented, Select, Sheet, Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { usePlan } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { ImportPlan } from '@/models/import/planImport';
+import type { ImportPlan } from '@/models/import/plan/outcome';
 import { IMPORT_LIMITS } from '@/models/import/table';
 import type { PickedFile } from '@/services/platform/pickFile';
 import type { Plan } from '@/services/sync/types';
@@ -16,8 +17,12 @@ import { ColumnChoices } from './ColumnChoices';
 import { DateOrderQuestion } from './DateOrderQuestion';
 import { EncodingChoice } from './EncodingChoice';
 import { FallbackQuestion } from './FallbackQuestion';
+import { MissingTasks } from './MissingTasks';
 import { NamedLists } from './NamedLists';
 import { OutcomeRows } from './OutcomeRows';
+import { rowWording } from './rowWording';
+import { SameTaskQuestions } from './SameTaskQuestions';
+import { SourceChoice } from './SourceChoice';
 import { useFileDrop } from './useFileDrop';
 import { usePreview } from './usePreview';
 import type { Opened } from './useSource';
@@ -38,17 +43,26 @@ export function Preview({ opened, onBack, onClose, onDrop, onImported }: Props):
   // While it is being saved the preview stands still, or its own rows would turn it into "nothing changes".
   const [savedOnto, setSavedOnto] = useState<Plan | null>(null);
   const plan = usePlan((latest) => savedOnto ?? latest);
-  const { answers, answer, chooseSheet, reading, outcome, isStale, remember } = usePreview(opened, plan);
-  const count = outcome ? outcome.added.length + outcome.changed.length : 0;
+  const { answers, answer, chooseSheet, chooser, reading, outcome, isStale, remember } = usePreview(opened, plan);
+  const wording = rowWording(t, useFormat(), plan.setup);
+  const { count = 0, removed = 0, lacks } = outcome ?? {};
+  const summary = (tense: 'save' | 'done'): string =>
+    [
+      count > 0 && t(reading.isLog ? `import.${tense}Log` : `import.${tense}`, { count }),
+      removed > 0 && t(`import.missing.${tense}`, { count: removed }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
   const { spelling } = opened.tables[answers.sheet];
   const isSaving = useRef(false);
 
   async function confirm(): Promise<void> {
-    if (!outcome?.drafts || isSaving.current) return;
+    if (!outcome?.drafts || isStale || isSaving.current) return;
     isSaving.current = true;
     setSavedOnto(plan);
     remember();
-    if (await save(outcome.drafts, { message: t('import.done', { count }) })) {
+    // With nothing to change, the tasks still note what their source said.
+    if (await save(outcome.drafts, { message: summary('done') || undefined })) {
       onClose();
       return onImported?.(outcome);
     }
@@ -56,13 +70,12 @@ export function Preview({ opened, onBack, onClose, onDrop, onImported }: Props):
     setSavedOnto(null);
   }
 
-  const missing = outcome?.drafts === null && (outcome.added.some(({ company }) => !company) ? 'company' : 'location');
   const footer =
-    outcome && count === 0 ? (
+    outcome && count + removed === 0 ? (
       <Button variant="secondary" label={t('import.nothingChanges')} onPress={confirm} />
     ) : (
       <Button
-        label={missing ? t(`import.ask.first.${missing}`) : outcome ? t('import.save', { count }) : t('import.open')}
+        label={lacks ? t(`import.ask.first.${lacks}`) : outcome ? summary('save') : t('import.open')}
         disabled={!outcome?.drafts || isStale}
         busy={savedOnto !== null}
         onPress={confirm}
@@ -93,6 +106,14 @@ export function Preview({ opened, onBack, onClose, onDrop, onImported }: Props):
           doubt={reading.doubt}
           value={answers.dateOrder}
           onChange={(dateOrder) => answer({ dateOrder })}
+        />
+      )}
+      {outcome?.source && (
+        <SourceChoice
+          key={`source ${answers.sheet}`}
+          source={outcome.source}
+          known={outcome.sources}
+          onChange={(source) => chooser.choose({ source })}
         />
       )}
       {reading.hasUnreadDays && <Banner message={t('import.unreadDays')} />}
@@ -135,9 +156,11 @@ export function Preview({ opened, onBack, onClose, onDrop, onImported }: Props):
         />
       )}
       {!plan.isWhole && <Loading />}
+      {outcome && <SameTaskQuestions questions={outcome.questions} wording={wording} chooser={chooser} />}
+      {outcome && <MissingTasks missing={outcome.missing} wording={wording} chooser={chooser} />}
       {(outcome || reading.skipped.length > 0) && (
-        <OutcomeRows reading={reading} outcome={outcome} setup={plan.setup}>
-          {outcome && <NamedLists named={outcome.named} />}
+        <OutcomeRows reading={reading} outcome={outcome} wording={wording} chooser={chooser}>
+          {outcome && <NamedLists outcome={outcome} chooser={chooser} />}
         </OutcomeRows>
       )}
     </Sheet>

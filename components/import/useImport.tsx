@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useMe, useReadOnly, useSetup } from '@/hooks/useProject';
-import type { ImportPlan } from '@/models/import/planImport';
+import type { ImportPlan } from '@/models/import/plan/outcome';
 import { editableCompanies, isPlanner } from '@/models/plan/rights';
 
 import { Preview } from './Preview';

@@ -2,8 +2,8 @@ import { useDeferredValue, useMemo, useState } from 'react';
 
 import { useMe, useProjectState, useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Fallbacks } from '@/models/import/entries';
-import type { ImportPlan } from '@/models/import/planImport';
+import type { Fallbacks } from '@/models/import/plan/entries';
+import type { ImportPlan } from '@/models/import/plan/outcome';
 import type { Layout, Reading, SheetChoices } from '@/models/import/readSheet';
 import { nameKey } from '@/models/import/table';
 import { isPlanner } from '@/models/plan/rights';
@@ -11,6 +11,7 @@ import { live, locationPath } from '@/models/plan/setup';
 import type { Setup } from '@/models/types';
 import type { Plan } from '@/services/sync/types';
 
+import { type Chooser, useChoices } from './useChoices';
 import type { Opened } from './useSource';
 
 interface Answers extends SheetChoices {
@@ -23,6 +24,7 @@ export interface PreviewState {
   answers: Answers;
   answer(values: Partial<Answers>): void;
   chooseSheet(sheet: number): void;
+  chooser: Chooser;
   reading: Reading;
   /** Null while the sheet has no rows to give, or the project is still being read from storage. */
   outcome: ImportPlan | null;
@@ -80,21 +82,29 @@ export function usePreview({ tables, library }: Opened, plan: Plan): PreviewStat
     [library, tables, sheet, columns, dateOrder, fillDown, isLog, context],
   );
   const fallbacks = useDeferredValue(answers.fallbacks);
+  const chooser = useChoices();
+  const choices = useDeferredValue(chooser.choices);
+  const isSchedule = tables[sheet].isProject;
+  const usualSource = t(isSchedule ? 'import.source.schedule' : 'import.source.lookahead');
   const outcome = useMemo(
     () =>
-      plan.isWhole && reading.rows.length > 0
-        ? library.planImport(reading.rows, plan, { me, today, fallbacks, whole })
+      plan.isWhole && reading.rows.length + reading.constraints.length > 0
+        ? library.planImport(reading, plan, { ...choices, me, today, fallbacks, whole, usualSource, isSchedule })
         : null,
-    [library, reading, plan, me, today, fallbacks, whole],
+    [library, reading, plan, choices, me, today, fallbacks, whole, usualSource, isSchedule],
   );
 
   return {
     answers,
     answer,
-    chooseSheet: (chosen) => answer(forSheet(chosen)),
+    chooseSheet(chosen) {
+      answer(forSheet(chosen));
+      chooser.reset();
+    },
+    chooser,
     reading,
     outcome,
-    isStale: fallbacks !== answers.fallbacks,
+    isStale: fallbacks !== answers.fallbacks || choices !== chooser.choices,
     remember() {
       sync.setPreference(PREFERENCE, {
         corrections: library.withCorrections(

@@ -1,15 +1,16 @@
+import { LIMITS } from '../../constants/limits';
 import { daysAfter, weeksOf } from '../plan/days';
 import { blanks, DETAIL_FIELDS } from '../plan/fields';
 import { weekAt } from '../plan/weeks';
 import { isCutShort, isDeletable, isFixed, isOpen, lastingStanding, promiseFor } from '../ppc/promises';
-import type { Activity, Calendar, Reassignment } from '../types';
+import type { Activity, Calendar, Reassignment, Said } from '../types';
 import { inPresentWeeks } from './newWeekStart';
 import { applyMove, overruleMove } from './steps/applyMove';
 import { applyResult } from './steps/applyResult';
 import { firmUp } from './steps/firmness';
 import { withMirror } from './steps/mirror';
 import { obstacleTo, type StepObstacle } from './steps/obstacles';
-import { isMove, reasonOf, successorOf, workingCopyOf, writesOutcome } from './steps/step';
+import { isMove, onlyRemembers, reasonOf, successorOf, workingCopyOf, writesOutcome } from './steps/step';
 import type { Rules, Step, Working } from './steps/step';
 import { withAllDays } from './steps/twoDates';
 
@@ -52,6 +53,9 @@ function writeLinks(activity: Working, { set: { attach = [], detach = [] }, atWe
   activity.waitsFor = [...kept, ...added.map((id) => ({ id, since: atWeek }))];
 }
 
+const withSaid = ({ sources }: Activity, said: Said): Said[] =>
+  [...sources.filter(({ source }) => source !== said.source), said].slice(-LIMITS.sourcesPerTask);
+
 /** Any edit after a delete restores the activity. Its withdrawal goes and comes back with it, until that week ends. */
 function writeDeletion(activity: Working, { set, atWeek }: Step): void {
   const wasDeleted = activity.deleted;
@@ -80,6 +84,8 @@ export function applyChange(before: Activity, given: Step, rules: Rules): Activi
   if (obstacle === 'committed') return before;
   const { calendar } = rules;
   const activity = workingCopyOf(before);
+  if (given.set.said) activity.sources = withSaid(before, given.set.said);
+  if (onlyRemembers(given.set)) return activity;
   for (const promise of activity.promises) if (!promise.left) firmUp(promise, given);
   writeDetails(activity, given, obstacle, rules);
   if (given.set.attach ?? given.set.detach) writeLinks(activity, given);

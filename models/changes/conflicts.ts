@@ -10,7 +10,7 @@ import { draft, type ActivityDraft } from './drafts';
 import { startsOf } from './newWeekStart';
 import { hasTwoDates, isMove, marks, setsWeek, weekWritten } from './steps/step';
 
-type Value = ActivitySet[keyof ActivitySet];
+type Value = ActivitySet[Exclude<keyof ActivitySet, 'said'>];
 type Values = Record<string, Value>;
 
 export interface ContestedField {
@@ -50,7 +50,7 @@ export function contestedFields(activity: Activity, conflict: Conflict): Contest
   const standing = standingValues(activity, conflict);
   const written: Values = {
     ...(activity.deleted && { deleted: false }),
-    ...set,
+    ...(set as Values),
     ...(marks(set) && set.status !== 'complete' && reasonFields(reason)),
   };
   const unshown = [...COMMANDS, ...(isMove(set) ? ['status', 'dismissedMiss'] : []), hasTwoDates(set) && 'days'];

@@ -1,7 +1,7 @@
 import { sameItems } from '../lists';
 import { promiseFor } from '../ppc/promises';
 import type { StepObstacle } from './steps/obstacles';
-import { hasTwoDates, isMove, marks, setsWeek, weekWritten, writesOutcome } from './steps/step';
+import { hasTwoDates, isMove, marks, onlyRemembers, setsWeek, weekWritten, writesOutcome } from './steps/step';
 import { DETAIL_FIELDS, type DetailField } from '../plan/fields';
 import type { WeighedLog } from './undone';
 import type { Activity, Conflict, LoggedChange, Week } from '../types';
@@ -73,6 +73,7 @@ export class Losses {
   private deletion: Logged | undefined;
 
   follow(change: Logged, before: Activity, after: Activity, obstacle: StepObstacle | null): void {
+    if (onlyRemembers(change.set)) return;
     // Whoever edits an activity has seen it made, so the first change never loses.
     if (before.title !== '') {
       this.followFields(change, after, obstacle);

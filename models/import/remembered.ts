@@ -1,5 +1,5 @@
 import type { Columns } from './columns';
-import type { Fallbacks } from './entries';
+import type { Fallbacks } from './plan/entries';
 import type { Header } from './header';
 import { HEADING_LEVELS } from './outline';
 import type { Layout, SheetChoices } from './readSheet';

@@ -1,12 +1,16 @@
-// An activity without what goes without saying: blank fields, and the fields of a promise that mirror its activity's.
-// It is less than half as long, and is what the server stores and what a chunk's columns hold.
-import { sameItems } from '../lists';
+// An activity without what goes without saying: blank fields, and the fields of a promise or a source that mirror its
+// activity's. It is less than half as long, and is what the server stores and what a chunk's columns hold.
+import { idsOf, sameItems } from '../lists';
 import { plainRun } from '../plan/days';
 import { blanks } from '../plan/fields';
-import type { Activity, WeekPromise } from '../types';
+import type { Activity, Said, WeekPromise } from '../types';
 import { isUsual, type Row } from './table';
 
-export type BriefActivity = Partial<Omit<Activity, 'promises'>> & { id: string; promises: Partial<WeekPromise>[] };
+export type BriefActivity = Partial<Omit<Activity, 'promises' | 'sources'>> & {
+  id: string;
+  promises: Partial<WeekPromise>[];
+  sources?: Partial<Said>[];
+};
 
 type Dated = Pick<Activity, 'days' | 'plannedStart' | 'plannedFinish'>;
 
@@ -26,6 +30,39 @@ export const usualPromise = (activity: Omit<Activity, 'promises'>): WeekPromise 
   outcome: activity.status === 'complete' || activity.status === 'incomplete' ? activity.status : null,
 });
 
+/** Most tasks are as their source said, so most entries shrink to its name, which a chunk holds once. */
+function usualSaid({
+  title,
+  reference,
+  companyId,
+  locationId,
+  wbsId,
+  crewSize,
+  days,
+  waitsFor,
+}: Activity): Omit<Said, 'source'> {
+  const [start, finish] = [days[0] ?? null, days.at(-1) ?? null];
+  return {
+    title,
+    reference,
+    companyId,
+    locationId,
+    wbsId,
+    crewSize,
+    ownerId: null,
+    start,
+    finish,
+    links: idsOf(waitsFor),
+  };
+}
+
+function unusualSources(activity: Activity): Partial<Said>[] {
+  const usual: Row = usualSaid(activity);
+  const isUnusual = ([name, value]: [string, unknown]): boolean =>
+    JSON.stringify(value) !== JSON.stringify(usual[name]);
+  return activity.sources.map((said) => Object.fromEntries(Object.entries(said).filter(isUnusual)));
+}
+
 /** Its days are left out where its two dates give them. */
 function unusualPartOf<Whole extends Row & Dated>(row: Whole, usual: Whole): Partial<Whole> {
   const part: Partial<Whole> = {};
@@ -41,6 +78,7 @@ export function inBrief(activity: Activity): BriefActivity {
     finished: activity.status === 'complete',
   }) as BriefActivity;
   brief.promises = activity.promises.map((promise) => unusualPartOf(promise, usual));
+  if (brief.sources) brief.sources = unusualSources(activity);
   return brief;
 }
 
@@ -54,6 +92,8 @@ export function fillIn(activity: Activity): Activity {
   activity.days ??= usualDays(activity);
   activity.finished ??= activity.status === 'complete';
   for (const promise of activity.promises) promise.days ??= usualDays(promise);
+  if (activity.sources.length > 0)
+    activity.sources = activity.sources.map((said) => ({ ...usualSaid(activity), ...said }));
   return activity;
 }
 

@@ -49,6 +49,36 @@ export const ActivityFields = Type.Object({
 
 const Yes = Type.Literal(true);
 
+/** With no NUL and no half of an emoji, which the database cannot store. */
+const Storable = (maxLength: number) =>
+  Type.String({ minLength: 1, maxLength, pattern: '^[^\\u0000\\ud800-\\udfff]*$' });
+
+/** What one source of imports last said of a task. An empty cell leaves the value that it gave before. */
+export const Said = Type.Object(
+  {
+    source: Storable(LIMITS.name),
+    title: Storable(LIMITS.title),
+    reference: OrNull(Storable(LIMITS.title)),
+    companyId: OrNull(Id),
+    locationId: OrNull(Id),
+    wbsId: OrNull(Id),
+    crewSize: WorkFields.properties.crewSize,
+    ownerId: OrNull(Id),
+    start: OrNull(Day),
+    finish: OrNull(Day),
+    /** Only where they are not the working days from `start` to `finish`. */
+    days: Type.Optional(List(Day, { maxItems: LIMITS.daysPerTask })),
+    /** The constraints and tasks that it waits for. */
+    links: List(Id, { maxItems: LIMITS.linksPerTask }),
+    /** The cell was empty, and the id is what the source gave earlier, or the user's answer for the whole sheet. */
+    noCompany: Type.Optional(Yes),
+    noLocation: Type.Optional(Yes),
+    /** The source no longer has the task. */
+    gone: Type.Optional(Yes),
+  },
+  CLOSED,
+);
+
 export const ActivitySet = Type.Partial(
   Type.Object({
     ...ActivityFields.properties,
@@ -68,6 +98,8 @@ export const ActivitySet = Type.Partial(
     detach: List(Id, { minItems: 1, maxItems: LIMITS.linksPerTask }),
     /** The promise is a miss, with the change's reason. */
     cutShort: Yes,
+    /** From an import. It replaces that source's entry in `sources`, and is no edit. */
+    said: Said,
   }),
   CLOSED,
 );
@@ -154,6 +186,7 @@ export const Activity = Type.Object({
   /** In the order of their weeks. */
   promises: List(WeekPromise),
   waitsFor: List(Link),
+  sources: List(Said),
   /** Worked out on a device, and never stored: the days on which a constraint held it up. */
   heldDays: Type.Optional(Days),
   /** All its days in its last week are done. */

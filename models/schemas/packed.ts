@@ -1,7 +1,7 @@
 // What the server sends to the app. What a column's numbers hold is checked as it is unpacked.
 import { Type, type Static, type TProperties } from '@sinclair/typebox';
 import type { ProblemCode } from '../changes/problems';
-import { Activity, Conflict, Span, WeekPromise } from './activity';
+import { Activity, Conflict, Said, Span, WeekPromise } from './activity';
 import { ProjectListing, Setup, WeekRules } from './setup';
 import { Count, Flag, List, OneOf, OrNull, Rev, Text, Week } from './values';
 
@@ -42,12 +42,21 @@ function columnsOf(fields: TProperties) {
   });
 }
 
+/** Without the values that are its task's. */
+const BriefSaid = Type.Object({ ...Type.Partial(Said).properties, source: Said.properties.source });
+
 export const Chunk = Type.Object({
   /** Release 0.2.0 stored version 2, whose rows have two dates in place of days. */
   version: Type.Union([Type.Literal(2), Type.Literal(3)]),
   /** Every week that has a promise. */
   weeks: Type.Array(Week),
-  columns: columnsOf({ ...Activity.properties, promises: Count, seq: Count, rev: OrNull(Text) }),
+  columns: columnsOf({
+    ...Activity.properties,
+    promises: Count,
+    sources: List(BriefSaid),
+    seq: Count,
+    rev: OrNull(Text),
+  }),
   promiseColumns: columnsOf({ ...WeekPromise.properties, firmDates: OrNull(Span) }),
   ids: PackedIds,
 });

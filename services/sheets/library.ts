@@ -1,6 +1,6 @@
 // Everything that needs a spreadsheet library. The app reaches it only through `loadSheets`.
 export { writeCsv, writeXlsx } from '../export/writeFiles';
-export { planImport } from '@/models/import/planImport';
+export { planImport } from '@/models/import/plan/planImport';
 export { layoutOf, readSheet } from '@/models/import/readSheet';
 export { likeliestSheet } from '@/models/import/sheetChoice';
 export { knownNames } from '@/models/import/names';

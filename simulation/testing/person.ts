@@ -1,5 +1,5 @@
 import { type BacklogGroup, groupBacklog, promisableIn } from '@/models/board/backlogGroups';
-import { planImport } from '@/models/import/planImport';
+import { planImport } from '@/models/import/plan/planImport';
 import { readSheet } from '@/models/import/readSheet';
 import { carryAll, commitAll } from '@/models/moves/batches';
 import type { Answers, Move, MoveContext, Question } from '@/models/moves/moveTypes';
@@ -60,7 +60,7 @@ export class Person {
     const { me, today } = this.context;
     const { plan } = this.tab;
     const sheet = readSheet({ name: 'Schedule', rows }, {}, { today, calendar: plan.setup.project });
-    return planImport(sheet.rows, plan, { me, today, fallbacks: {}, whole: true }).drafts ?? [];
+    return planImport(sheet, plan, { me, today, fallbacks: {}, whole: true, usualSource: 'Schedule' }).drafts ?? [];
   }
 
   private listed(group: BacklogGroup, week: Week) {

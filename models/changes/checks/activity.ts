@@ -3,7 +3,7 @@ import { daysIn } from '../../plan/days';
 import { KINDS } from '../../plan/kinds';
 import { canEditWorkOf, canMark, heirOf } from '../../plan/rights';
 import { companyOf, constraintOf, memberOf } from '../../plan/setup';
-import { daysBetween, fitsWeek, isWeek } from '../../plan/weeks';
+import { daysBetween, fitsWeek, isDay, isWeek } from '../../plan/weeks';
 import { promiseFor } from '../../ppc/promises';
 import type { Draft, Setup, Week } from '../../types';
 import { circleThrough } from '../../waiting/links';
@@ -101,6 +101,12 @@ function daysProblem({ set, week, starts }: ActivityDraft, setup: Setup): Found 
   return !isCard && { code: 'invalid', field: 'cardDays' };
 }
 
+function saidProblem({ set: { said } }: ActivityDraft): Found {
+  const days = said?.start ? [said.start, ...(said.days ?? []), said.finish ?? ''] : [];
+  const isWrong = days.length > 0 && (!days.every(isDay) || isTooLong(days[0], days[days.length - 1]));
+  return isWrong && { code: 'invalid', field: 'said' };
+}
+
 export function activityProblem(draft: ActivityDraft, context: CheckContext): Found {
   const { setup, activity, named } = context;
   const { set } = draft;
@@ -122,6 +128,7 @@ export function activityProblem(draft: ActivityDraft, context: CheckContext): Fo
     (!activity && missing(set, KINDS.activity.needs)) ||
     (('plannedStart' in set || 'plannedFinish' in set) && missing(set, ['plannedStart', 'plannedFinish'])) ||
     daysProblem(draft, setup) ||
+    saidProblem(draft) ||
     unknownIds(setup, draft) ||
     linkProblem(draft, context) ||
     (week !== null && promiseProblem(draft, week, context))

@@ -63,6 +63,8 @@ function obstacleToMove(activity: Activity, step: Step, { calendar }: Rules): St
 export function obstacleTo(activity: Activity, step: Step, rules: Rules): StepObstacle | null {
   // A second making must not change what has been promised since the first.
   if (step.creates && !activity.deleted && activity.promises.some(lastingStanding)) return 'committed';
+  // Nor may a second import of the same row put back what has been edited since.
+  if (step.creates && step.set.said && !activity.deleted && activity.title !== '') return 'committed';
   if (step.backlogOnly && activity.committedWeek) return 'committed';
   if (marks(step.set)) {
     const obstacles = inPresentWeeks(step, activity, rules.calendar).map((each) =>

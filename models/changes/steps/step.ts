@@ -48,6 +48,9 @@ export const isMove = (set: ActivitySet): boolean => setsWeek(set) || set.days !
 /** Its `days` replace only those of its week. Scripts write this form. */
 export const hasTwoDates = (set: ActivitySet): boolean => set.plannedStart !== undefined;
 
+/** It notes what an import's source said and edits nothing, so it restores no deleted task and never loses. */
+export const onlyRemembers = (set: ActivitySet): boolean => set.said !== undefined && Object.keys(set).length === 1;
+
 /** It gives or clears a result, or corrects the reason for which a promise was cut short. */
 export const marks = (set: ActivitySet): boolean => writesOutcome(set) || (set.cutShort === true && !isMove(set));
 

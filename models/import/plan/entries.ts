@@ -1,26 +1,29 @@
-import { LIMITS } from '../../constants/limits';
-import { ownersFor } from '../plan/owners';
-import { isPlanner } from '../plan/rights';
-import { companyOf } from '../plan/setup';
-import type { Member, Setup } from '../types';
-import { cutTo, type Named, namesIn, pathKey } from './names';
-import type { Seeker } from './pairing';
-import type { SheetRow } from './readSheet';
-import { nameKey, onceEach, textOf } from './table';
+import { LIMITS } from '../../../constants/limits';
+import type { Days } from '../../plan/days';
+import { isPlanner } from '../../plan/rights';
+import { companyOf } from '../../plan/setup';
+import type { Member, Setup } from '../../types';
+import { cutTo, type Named, namesIn, pathKey } from '../names';
+import { daysOfRow, type SheetRow } from '../rows';
+import { nameKey, onceEach, textOf } from '../table';
+import type { Signs } from './tasks';
 
 /** The user's answer for the rows that name no company, or no location. */
 export type Fallbacks = Partial<Record<'company' | 'location', string>>;
 
 /** A row, with its names looked up in the project. */
-export interface Entry extends Seeker {
+export interface Entry {
   row: SheetRow;
   title: string;
   reference: string | null;
   /** What the row names, or else the fallback. Null where there is neither, or a last-planner names another company. */
   company: Named | null;
   location: Named | null;
-  statesLocation: boolean;
   code: Named | null;
+  days: Days;
+  signs: Signs;
+  /** Its title, company and location as the sheet writes them. */
+  writtenKey: string;
 }
 
 export function entriesOf(rows: readonly SheetRow[], setup: Setup, me: Member, fallbacks: Fallbacks): Entry[] {
@@ -33,6 +36,9 @@ export function entriesOf(rows: readonly SheetRow[], setup: Setup, me: Member, f
   };
   const otherwise = { company: ownCompany ?? answerTo('company'), location: answerTo('location') };
   const [companyKey, locationKey] = [onceEach(nameKey), onceEach(pathKey)];
+  const daysFromTo = onceEach((start: string) =>
+    onceEach((finish: string) => daysOfRow({ days: null, start, finish }, setup.project)),
+  );
   return rows.map((row) => {
     const title = cutTo(LIMITS.title, row.title);
     const reference = row.reference && cutTo(LIMITS.title, row.reference);
@@ -41,6 +47,7 @@ export function entriesOf(rows: readonly SheetRow[], setup: Setup, me: Member, f
     const stated = row.location ? names.location(row.location) : null;
     const location = stated ?? otherwise.location;
     const titleKey = nameKey(title);
+    const [start, finish] = [row.start ?? '', row.finish ?? ''];
     return {
       row,
       title,
@@ -48,24 +55,17 @@ export function entriesOf(rows: readonly SheetRow[], setup: Setup, me: Member, f
       company,
       location,
       code: row.code ? names.workBreakdown(row.code) : null,
-      start: row.start,
-      finish: row.finish,
-      referenceKey: reference && nameKey(reference),
-      titleKey,
+      days: row.days ?? daysFromTo(start)(finish),
+      signs: {
+        title,
+        titleKey,
+        reference: nameKey(reference ?? ''),
+        company: (row.company ?? own) ? (company?.id ?? companyKey(row.company ?? '')) : '',
+        place: stated?.id ?? '',
+        start,
+        finish,
+      },
       writtenKey: `${titleKey}\n${companyKey(row.company ?? company?.name ?? '')}\n${locationKey(row.location ?? location?.name ?? '')}`,
-      companyId: company?.id,
-      locationId: location?.id,
-      statesCompany: Boolean(row.company ?? own),
-      statesLocation: stated !== null,
     };
   });
-}
-
-/** Finds an owner by name among those who can mark that company's work. */
-export function ownerFinder(setup: Setup): (name: string, companyId: string) => string | undefined {
-  const ownersOf = onceEach(
-    (companyId: string) =>
-      new Map([...ownersFor(setup, companyId)].reverse().map((owner) => [nameKey(owner.displayName), owner.userId])),
-  );
-  return (name, companyId) => ownersOf(companyId).get(nameKey(name));
 }

@@ -1,0 +1,69 @@
+import { groupBy } from '../../lists';
+import type { Entry } from './entries';
+import type { Signs, Task } from './tasks';
+
+export interface Match {
+  task: Task;
+  /** Otherwise it could be this task or a new one, and the user is asked. */
+  isSure: boolean;
+}
+
+export type Verdict = 'same' | 'ask' | null;
+export type Judge = (row: Entry, task: Task) => Verdict;
+export type Key = (signs: Signs) => string | null;
+
+/** How many tasks with its key a row is held against, where titles must be compared one by one. */
+const MOST_COMPARED = 30;
+
+/** The rows and tasks that have yet to be paired. */
+export class Pairs {
+  readonly matches = new Map<Entry, Match>();
+
+  constructor(
+    public rows: Entry[],
+    public tasks: Task[],
+  ) {}
+
+  /** Gives `pair` the rows and tasks of each key, both in date order. */
+  byKey(
+    ofRow: (row: Entry) => string | null,
+    ofTask: (task: Task) => string | null,
+    pair: (rows: Entry[], tasks: Task[]) => void,
+  ): void {
+    if (this.rows.length === 0 || this.tasks.length === 0) return;
+    const tasks = groupBy(this.tasks, ofTask);
+    for (const [key, rows] of groupBy(this.rows, ofRow)) {
+      if (key !== null && tasks.has(key)) pair(rows, tasks.get(key) as Task[]);
+    }
+    const taken = new Set(Array.from(this.matches.values(), ({ task }) => task));
+    this.rows = this.rows.filter((row) => !this.matches.has(row));
+    this.tasks = this.tasks.filter((task) => !taken.has(task));
+  }
+
+  bySigns(key: Key, pair: (rows: Entry[], tasks: Task[]) => void): void {
+    const keyOf = ({ signs }: { signs: Signs }): string | null => key(signs);
+    this.byKey(keyOf, keyOf, pair);
+  }
+
+  /** Each row takes the first task that `judge` allows. */
+  judgedBy(judge: Judge): (rows: Entry[], tasks: Task[]) => void {
+    return (rows, tasks) => {
+      const waiting = tasks.slice(0, MOST_COMPARED);
+      let next = waiting.length;
+      for (const row of rows) {
+        for (const [place, task] of waiting.entries()) {
+          const verdict = judge(row, task);
+          // Nobody is asked about work that is over or deleted.
+          if (!verdict || (verdict === 'ask' && (row.row.ended || task.activity.deleted))) continue;
+          this.matches.set(row, { task, isSure: verdict === 'same' });
+          waiting.splice(place, 1);
+          break;
+        }
+        // The window moves on with the rows, past tasks that none of them took.
+        if (next < tasks.length && waiting.length === MOST_COMPARED && waiting[0].signs.finish < row.signs.start)
+          waiting.shift();
+        if (next < tasks.length && waiting.length < MOST_COMPARED) waiting.push(tasks[next++]);
+      }
+    };
+  }
+}
