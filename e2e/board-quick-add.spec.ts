@@ -120,7 +120,7 @@ test('added in the tray it has no owner, and the search finds it', async ({ page
   await page.getByRole('button', { name: 'Add an activity…' }).click();
   await enter(page, 'Hormigón de losa');
   await expect.poll(() => project.activity('Hormigón de losa')).toMatchObject({ status: 'backlog', ownerId: null });
-  await page.getByLabel('Search all tasks').fill(' LOSA hormigon');
+  await page.getByLabel('Search all activities').fill(' LOSA hormigon');
   await expect(page.getByTestId('backlog-card')).toHaveCount(1);
   await expect(backlogCard(page, 'Hormigón de losa')).toBeVisible();
 });

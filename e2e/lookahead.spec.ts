@@ -59,7 +59,7 @@ test('six weeks take one tap, offline too, with a task as one bar and each dayâ€
 
   expect(await tapsFor(page, () => showSpan(page, '6 weeks'))).toBe(1);
   await expect(page.getByTestId('week-head')).toHaveCount(6);
-  await expect(card(page, 'Frame walls')).toHaveAccessibleName(/Committed, .*Not promised, /);
+  await expect(card(page, 'Frame walls')).toHaveAccessibleName(/Committed, .*Not committed, /);
   await scroller(page).evaluate((view) => view.scrollTo({ left: view.scrollWidth }));
   await expect(outline(page, 'Set tile')).toHaveText(/Set tileLevel 2/);
   await expect(page.getByTestId('day-crew')).toHaveText(Array(6).fill('4'));
@@ -80,7 +80,7 @@ test('six weeks take one tap, offline too, with a task as one bar and each dayâ€
     .click();
   await expect(page.getByRole('radio', { name: 'Week', exact: true })).toBeChecked();
   await expect(outline(page, 'Set tile')).toBeVisible();
-  await expect(ppc(page)).toContainText('No promises');
+  await expect(ppc(page)).toContainText('No commitments');
 });
 
 test('an outline is dragged and stretched offline, promises nothing, and keeps out of the past and of a promised week', async ({
@@ -100,9 +100,9 @@ test('an outline is dragged and stretched offline, promises nothing, and keeps o
   await hand.moveTo(await on(page, 1, walls));
   await expect(caption(page)).toContainText('that day is over');
   await hand.moveTo(await on(page, 2, walls));
-  await expect(caption(page)).toContainText('promised week');
+  await expect(caption(page)).toContainText('committed week');
   await hand.moveTo(await on(page, 8, walls));
-  await expect(caption(page)).toContainText('Not promised');
+  await expect(caption(page)).toContainText('Not committed');
   await hand.up();
   await expect(toast(page)).toContainText('Planned for');
 
@@ -207,7 +207,7 @@ test('the search finds finished work of another week by its note, and opens it t
   ]);
   await signIn(page, project.owner, project.path());
   await openTray(page);
-  await page.getByLabel('Search all tasks').fill('TEMPLATE');
+  await page.getByLabel('Search all activities').fill('TEMPLATE');
   await expect(backlogCard(page, 'Set anchors')).toContainText('Complete');
   await backlogCard(page, 'Set anchors').click();
   await expect(sheet(page, 'Set anchors').getByTestId('status')).toContainText('Complete');

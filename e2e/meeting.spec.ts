@@ -74,7 +74,7 @@ test('eight misses are carried in two taps, one Undo takes all back, and one can
 
   await button(toast(page), 'Undo').click();
   await expect(group(page, 'Missed, not re-planned')).toContainText('8');
-  await expect(ppc(page)).toContainText('No promises');
+  await expect(ppc(page)).toContainText('No commitments');
 
   await button(page, 'Dismiss: Miss 2').click();
   await expect(group(page, 'Missed, not re-planned')).toContainText('7');
@@ -132,7 +132,7 @@ test('the search rises clear of a keyboard, and finds a deleted activity to rest
   await openBoard(page, project);
   await openTray(page);
   await expect(backlogCard(page, 'Form stair')).toHaveCount(0);
-  const search = page.getByLabel('Search all tasks');
+  const search = page.getByLabel('Search all activities');
   await search.tap();
   await search.fill('stair');
   const restore = button(page, 'Restore: Form stair');

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Figure, PpcSummary } from '@/components/board/PpcSummary';
 import { flatteryParts, formatKept, keptShare } from '@/components/board/ppcWording';
@@ -17,15 +17,28 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useWording } from '@/hooks/useWording';
 import { NAMED_PERIODS } from '@/models/insights/period';
 
+const TWO_COLUMNS = 980;
+
 export function InsightsScreen(): ReactElement {
   const wording = useWording();
   const { t } = wording;
   const wide = useIsWide();
+  const twoColumns = useWindowDimensions().width >= TWO_COLUMNS;
   const [choice, setChoice] = useState<InsightsChoice>({ period: 'recent', companyId: null });
   const shown = useInsights(choice);
   if (!shown) return <Loading />;
   const { period, companyId, report } = shown;
   const { total } = report;
+  const tables = (
+    <>
+      <Card title={t('insights.companies')}>
+        <CompanyTable companies={report.companies} />
+      </Card>
+      <Card title={t('insights.weeks')}>
+        <WeekList weeks={report.weeks} />
+      </Card>
+    </>
+  );
 
   return (
     <Page maxWidth={1280}>
@@ -69,19 +82,17 @@ export function InsightsScreen(): ReactElement {
         <EmptyState icon="stats-chart-outline" title={t('insights.empty')} message={t('insights.emptyHelp')} />
       ) : (
         <View style={styles.columns}>
-          <Card title={t('insights.byWeek')} style={styles.main}>
-            <PpcChart weeks={report.weeks} height={wide ? 320 : 220} />
-          </Card>
+          <View style={styles.main}>
+            <Card title={t('insights.byWeek')}>
+              <PpcChart weeks={report.weeks} height={wide ? 280 : 220} />
+            </Card>
+            {twoColumns && tables}
+          </View>
           <BelowTheFold>
-            <ReasonBars kind="misses" causes={report.misses} style={styles.side} />
-            <View style={styles.main}>
+            <View style={styles.side}>
+              <ReasonBars kind="misses" causes={report.misses} />
               <HoldUps kind="constraints" report={report} />
               <HoldUps kind="lateCompanies" report={report} />
-              <Card title={t('insights.companies')}>
-                <CompanyTable companies={report.companies} />
-              </Card>
-            </View>
-            <View style={styles.side}>
               <Card title={t('insights.series.kept')}>
                 <Figure
                   testID="insights-kept"
@@ -94,10 +105,8 @@ export function InsightsScreen(): ReactElement {
                 </Text>
               </Card>
               <ReasonBars kind="slips" causes={report.slips} />
+              {!twoColumns && tables}
             </View>
-            <Card title={t('insights.weeks')} style={styles.whole}>
-              <WeekList weeks={report.weeks} />
-            </Card>
           </BelowTheFold>
         </View>
       )}
@@ -111,7 +120,6 @@ const styles = StyleSheet.create({
   choices: { flexBasis: 560, flexGrow: 1, maxWidth: 720 },
   period: { flexBasis: 190, flexGrow: 1 },
   choice: { flexBasis: 160, flexGrow: 1 },
-  whole: { width: '100%' },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
   main: { flexBasis: 600, flexGrow: 2, flexShrink: 1, gap: space.md },
   side: { flexBasis: 320, flexGrow: 1, flexShrink: 1, gap: space.md },

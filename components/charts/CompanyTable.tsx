@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   striped: { paddingLeft: space.sm, borderLeftWidth: 4 },
   company: { flex: 1 },
   ppc: { width: '17%' },
-  kept: { width: '25%' },
-  commonest: { flex: 1 },
+  kept: { width: '24%' },
+  commonest: { width: '28%' },
 });

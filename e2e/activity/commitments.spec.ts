@@ -111,7 +111,7 @@ test('the huddle lists today’s and overdue work by company, and every view tak
   await signIn(page, project.owner, project.path('commitments'));
   const rows = page.getByTestId('commitment');
   await button(page, 'Complete: Pour deck').click();
-  await expect(page.getByText('A promise that is not in this list needs a reason.')).toBeVisible();
+  await expect(page.getByText('A commitment that is not in this list needs a reason.')).toBeVisible();
   await expect(page.getByText('Nothing is left to close out')).toBeHidden();
 
   await openTab(page, 'Daily huddle');

@@ -153,7 +153,7 @@ test('the reason and note of a miss that was cut short show wherever the miss do
   await button(page, 'Save').click();
   await field(page, 'Note (optional)').fill('Frost');
   await button(page, 'Weather').click();
-  await expect(page.getByTestId('history')).toContainText(/Cut short, and so missed: Weather.*Note: Frost/);
+  await expect(page.getByTestId('history')).toContainText(/Ran past its week: Weather.*Note: Frost/);
   await page.goto(project.path('commitments'));
   await expect(row(page, 'Pour deck')).toContainText('Weather · Frost');
   await openTab(page, 'Insights');
@@ -165,7 +165,7 @@ test('"All of it is done" drops the later days, and more work on it asks first @
   const id = await promiseTask(project, 'Pour deck', project.thisWeek, [1, 2, 5, 6]);
   await signIn(page, project.owner, project.path(`activities/${id}`));
   const detail = sheet(page, 'Pour deck');
-  await expect(detail.getByTestId('task-weeks')).toContainText(/4 days in all.*Committed.*Not promised/);
+  await expect(detail.getByTestId('task-weeks')).toContainText(/4 days in all.*Committed.*Not committed/);
   await button(detail, 'All of it is done').click();
   await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ days: days(project, 1, 2), finished: true });
   await expect(field(detail, 'Planned finish')).toBeDisabled();

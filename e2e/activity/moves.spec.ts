@@ -100,7 +100,7 @@ test.describe('leaving a running week', () => {
     await button(detail, 'To backlog').click();
     await expect(detail.getByTestId('backlog-status')).toBeVisible();
     await button(detail, 'Close').click();
-    await expect(page.getByTestId('ppc')).toContainText('No promises');
+    await expect(page.getByTestId('ppc')).toContainText('No commitments');
   });
 
   test('a last-planner cannot withdraw work that is already late @phone', async ({ page, project }) => {

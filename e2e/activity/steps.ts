@@ -10,7 +10,7 @@ export const field = (within: Pick<Page, 'getByLabel'>, name: string) => within.
 
 export const reasonPicker = (page: Page) => sheet(page, 'Why was it missed?');
 
-export const leaveQuestion = (page: Page) => sheet(page, 'What happens to this promise?');
+export const leaveQuestion = (page: Page) => sheet(page, 'What happens to this commitment?');
 
 export const row = (page: Page, title: string) => page.getByTestId('commitment').filter({ hasText: title });
 

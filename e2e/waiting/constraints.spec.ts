@@ -42,7 +42,7 @@ test('a constraint is raised, edited, cleared and undone, and keeps its history'
   await openTab(page, 'Daily huddle');
   await expect(page.getByText('1 constraint late: RFI 042')).toBeVisible();
   await button(page, 'Show').click();
-  await expect(page.getByTestId('constraint')).toContainText([/2 tasks wait.*Duct.*Pipe/]);
+  await expect(page.getByTestId('constraint')).toContainText([/2 activities wait.*Duct.*Pipe/]);
   await expect(page.getByTestId('constraint-count')).toHaveText('1 open · 1 late');
   await expectAccessible(page);
   await button(page, 'Clear: RFI 042').click();
@@ -99,7 +99,7 @@ test('Commit all leaves out what waits, and promising it singly asks once', asyn
   await page.goto(project.path(`activities/${id}?week=${week}`));
   await button(sheet(page, 'Duct'), 'Commit').click();
   await expect(sheet(page, 'This work is not ready')).toContainText('RFI 042');
-  await button(page, 'Promise anyway').click();
+  await button(page, 'Commit anyway').click();
   await expect.poll(onServer(project, 'Duct')).toMatchObject({ status: 'committed' });
 });
 
@@ -194,7 +194,7 @@ test('root causes keep their names, and Insights ranks them', async ({ page, pro
 
   await openTab(page, 'Insights');
   await expect(button(page.getByRole('region', { name: 'Companies that held' }), 'Electrical (1)')).toBeVisible();
-  await button(page.getByRole('region', { name: 'Constraints that cost' }), 'RFI 042 (2)').click();
+  await button(page.getByRole('region', { name: 'Constraints that caused misses' }), 'RFI 042 (2)').click();
   await expect(sheet(page, 'RFI 042 (2)').getByTestId('commitment')).toHaveCount(2);
 
   // A note keeps the name, and another category drops it.
@@ -220,7 +220,7 @@ test('Setup closes a day, pushes its work for one reason, and reopens it', async
   async function closeAndPush() {
     await field(card, 'Day off').fill(dayOf(project, 3));
     await button(card, 'No work').click();
-    await expect(page.getByRole('dialog')).toContainText(/2 activities.*1 firm promise a miss/);
+    await expect(page.getByRole('dialog')).toContainText(/2 activities.*1 commitment counts as missed/);
     await button(page, 'Yes, and push the work').click();
     await button(page, 'Weather').click();
     await expect.poll(daysOff).toEqual([dayOf(project, 3)]);

@@ -43,7 +43,7 @@ for (const offline of [false, true]) {
       const taps = await count(page, async () => {
         await openTab(page, 'Commitments');
         await openTab(page, 'Constraints');
-        await button(page, 'Move its tasks: RFI 042').click();
+        await button(page, 'Move its activities: RFI 042').click();
         await button(page, '1 week later').click();
         await expect(toast(page)).toContainText('Moved 14 activities');
       });

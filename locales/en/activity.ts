@@ -39,9 +39,9 @@ export default {
     openDays: 'Work again on',
     reference: 'Reference',
     continues: 'Continues earlier work',
-    dismissedMiss: 'Miss not to be re-planned',
+    dismissedMiss: 'Miss dismissed',
     slipReason: 'Reason for the slip',
-    cutShort: 'Cut short, and so missed',
+    cutShort: 'Ran past its week',
     workingDays: 'Working days',
     position: 'Order',
     other: 'This entry',
@@ -83,7 +83,7 @@ export default {
   },
   action: {
     commit: 'Commit',
-    commitHint: 'Commit promises it for {{dates}}',
+    commitHint: 'It will be committed for {{dates}}',
     complete: 'Complete',
     incomplete: 'Incomplete',
     editReason: 'Edit note',
@@ -94,7 +94,7 @@ export default {
     restore: 'Restore',
     duplicate: 'Duplicate',
     allDone: 'All of it is done',
-    commitTyped: 'Commit saves your dates, and promises their first week',
+    commitTyped: 'Your dates will be saved, and their first week committed',
   },
   done: {
     saved: 'Saved',
@@ -112,12 +112,12 @@ export default {
     undone: 'Undone',
     allDone: 'All done: {{title}}',
   },
-  owner: { question: 'Who promises “{{title}}”?' },
+  owner: { question: 'Who commits to “{{title}}”?' },
   leave: {
-    title: 'What happens to this promise?',
-    message: '“{{title}}” is promised for {{week}}.',
+    title: 'What happens to this commitment?',
+    message: '“{{title}}” is committed for {{week}}.',
     continue: 'Continue',
-    continueDetail: 'It stays in its week, and more days are added there',
+    continueDetail: 'It stays in its week, and more days are added later',
     missed: 'Missed',
     missedDetail: 'It moves, and counts as a miss with a reason',
     withdrawn: 'Withdrawn',
@@ -126,9 +126,9 @@ export default {
   reasonPicker: {
     title: 'Why was it missed?',
     note: 'Note (optional)',
-    change: 'Or choose another root cause',
+    change: 'Or choose another reason',
     skip: 'Skip',
-    prompt: 'Choose the root cause to save',
+    prompt: 'Choose the reason to save',
   },
   discard: {
     title: 'Discard what you typed?',
@@ -168,14 +168,14 @@ export default {
   calendar: {
     startOn: 'Start weeks on {{day}}?',
     begunWeeksStay: 'Weeks that have begun keep their days and their results.',
-    atOnce: 'No week that has begun holds a promise, so all weeks change at once.',
+    atOnce: 'No week that has begun holds a commitment, so all weeks change at once.',
     thisWeek: 'This week',
     nextWeek: 'Next week',
     weekAfter: 'Then',
     week_one: '{{name}}: {{first}} (1 day)',
     week_other: '{{name}}: {{first}} – {{last}} ({{count}} days)',
     promisesFollow:
-      'Every promise keeps its dates. One in a week that has not begun goes to the week in which it starts.',
+      'Every commitment keeps its dates. One in a week that has not begun goes to the week in which it starts.',
     change: 'Change the start day',
     waiting: 'This takes effect when it reaches the server. Weeks that have begun by then keep their days.',
     workingDaysHint: 'Lengths and moves count these days. Work can still be put on any other.',
@@ -205,6 +205,6 @@ export default {
   weeks: {
     title_one: '1 day in all',
     title_other: '{{count}} days in all',
-    notPromised: 'Not promised',
+    notPromised: 'Not committed',
   },
 };

@@ -1,5 +1,4 @@
 export default {
-  title: 'Board',
   ppc: {
     name: 'PPC',
     soFar: 'PPC so far',
@@ -12,7 +11,7 @@ export default {
     withdrawn_other: '{{count}} withdrawn',
     unmarked_one: '{{count}} unmarked',
     unmarked_other: '{{count}} unmarked',
-    nothing: 'No promises',
+    nothing: 'No commitments',
   },
   week: { previous: 'Previous week', next: 'Next week', thisWeek: 'This week', today: 'Today' },
   grouping: { company: 'By company', location: 'By location', hint: 'Switches the lanes' },
@@ -68,7 +67,7 @@ export default {
     shortened: 'Slipped: shorter',
     addedAfter: 'Added after',
     continues: 'Continues →',
-    outline: 'Not promised',
+    outline: 'Not committed',
     needsReason: 'Needs reason',
     overdue: 'Overdue',
     withdrawn: 'Withdrawn',
@@ -79,9 +78,9 @@ export default {
     far: 'Far from its own dates, {{dates}}',
     otherCompany: 'You can only plan your own company’s work.',
     deletedLane: 'That lane has been deleted and takes no new work.',
-    counted: 'This promise has its result, so it stays in its lane.',
-    partlyPromised: 'Part of this task is promised. Drag its filled part to change the lane.',
-    promises: 'Promises these days',
+    counted: 'This commitment has its result, so it stays in its lane.',
+    partlyPromised: 'Part of this activity is committed. Drag its filled part to change the lane.',
+    promises: 'Commits these days',
   },
   add: {
     open: 'New activity',
@@ -124,9 +123,9 @@ export default {
     setUp: 'Each company gets a lane, and each activity has a location. Add them in Setup, then plan the week here.',
     askPlanner: 'The week can be planned once a planner has added companies and locations.',
     openSetup: 'Open setup',
-    week: 'Nothing is promised for this week. Tap a day to add work, or drag it in from the backlog.',
+    week: 'Nothing is committed for this week. Tap a day to add work, or drag it in from the backlog.',
     weeks: 'Nothing is planned for these weeks. Tap a day to add work, or drag it in from the backlog.',
-    weekForReader: 'Nothing is promised for this week.',
+    weekForReader: 'Nothing is committed for this week.',
     filtered: 'No cards this week match the filter.',
   },
 };

@@ -10,14 +10,14 @@ export default {
   series: { ppc: 'PPC', kept: 'Kept as promised' },
   keptShort: '{{share}} as promised',
   keptMeans:
-    'Stricter than PPC: slipped and withdrawn promises count against it. Work added after it was due is left out.',
+    'Stricter than PPC: slipped and withdrawn commitments count against it. Work added after it was due is left out.',
   chart: 'Line chart of PPC by week. The list “Week by week” has the same figures.',
   soFar: 'so far',
   weeks: 'Week by week',
   earlierWeeks: 'Show earlier weeks',
   companies: 'Companies',
   locations: 'Locations',
-  column: { company: 'Company', ppc: 'PPC', kept: 'Kept as promised', commonest: 'Commonest reason' },
+  column: { company: 'Company', ppc: 'PPC', kept: 'Kept as promised', commonest: 'Main reason' },
   andMore: '{{names}} +{{others}}\u00a0more',
   misses: {
     title: 'Reasons for misses',
@@ -28,8 +28,8 @@ export default {
   },
   slips: {
     title: 'Reasons for slips',
-    hint: 'A promise slips when it is moved later or shortened once it is firm.',
-    none: 'No promise slipped in this period.',
+    hint: 'A commitment slips when it is moved later or shortened. Misses are not counted again here.',
+    none: 'No commitment slipped in this period.',
     noReason: 'No reason given',
     sheet: 'Slips: {{reason}}',
   },

@@ -26,14 +26,14 @@ export default {
     done: 'Done',
     reason: 'Reason if not',
     crew: 'crew {{count}}',
-    nothing: 'Nothing is promised for this week.',
-    key: 'Shaded days are promised; the number is the crew. → continues after this week.',
+    nothing: 'Nothing is committed for this week.',
+    key: 'Shaded days are committed; the number is the crew. → continues after this week.',
     reasons: 'Reasons: {{reasons}}',
   },
   lookahead: {
     title: '{{count}}-week lookahead',
     nothing: 'Nothing is planned for these weeks.',
-    key: 'Shaded days are promised, and outlined days are planned. The number is the crew, and the head adds them up. → continues after these weeks.',
+    key: 'Shaded days are committed, and outlined days are planned. The number is the crew, and the head adds them up. → continues after these weeks.',
   },
   constraints: {
     title: 'Open constraints',
@@ -58,12 +58,12 @@ export default {
     weeksFrom_other: '{{count}} weeks from {{day}}',
     file: {
       workbook: 'Excel workbook (.xlsx)',
-      plan: 'Promises and backlog (.csv)',
+      plan: 'Commitments and backlog (.csv)',
       ppc: 'PPC by week and company (.csv)',
       lookahead: 'Lookahead (.xlsx)',
       constraints: 'Constraints (.csv)',
     },
-    holds: { workbook: 'Promises, backlog and PPC', lookahead: 'Tasks by day, and constraints' },
+    holds: { workbook: 'Commitments, backlog and PPC', lookahead: 'Activities by day, and constraints' },
     sheet: { plan: 'Plan', ppc: 'PPC', lookahead: 'Lookahead', constraints: 'Constraints' },
     total: 'Total',
     column: {

@@ -1,9 +1,9 @@
 import type en from '../en/insights';
 
 export default {
-  allCompanies: 'Toda la obra',
+  allCompanies: 'Todas las empresas',
   deletedCompany: '{{name}} (eliminada)',
-  period: { label: 'Periodo', lastWeek: 'Semana pasada', recent: 'Últimas 12 semanas', job: 'Desde el inicio' },
+  period: { label: 'Periodo', lastWeek: 'Semana pasada', recent: 'Últimas 12 semanas', job: 'Toda la obra' },
   slipped_one: '{{count}} aplazada',
   slipped_other: '{{count}} aplazadas',
   addedAfter_one: '{{count}} añadida después',
@@ -19,7 +19,7 @@ export default {
   earlierWeeks: 'Mostrar semanas anteriores',
   companies: 'Empresas',
   locations: 'Ubicaciones',
-  column: { company: 'Empresa', ppc: 'PPC', kept: 'Según lo prometido', commonest: 'Causa más frecuente' },
+  column: { company: 'Empresa', ppc: 'PPC', kept: 'Según lo prometido', commonest: 'Causa principal' },
   andMore: '{{names}} y\u00a0{{others}}\u00a0más',
   misses: {
     title: 'Causas de incumplimiento',
@@ -30,7 +30,7 @@ export default {
   },
   slips: {
     title: 'Causas de aplazamiento',
-    hint: 'Un compromiso se aplaza cuando, ya en firme, se retrasa o se acorta.',
+    hint: 'Un compromiso se aplaza cuando se retrasa o se acorta. Los incumplidos no se cuentan otra vez aquí.',
     none: 'Ningún compromiso se aplazó en este periodo.',
     noReason: 'Sin causa indicada',
     sheet: 'Aplazamientos: {{reason}}',

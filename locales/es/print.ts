@@ -65,7 +65,7 @@ export default {
       lookahead: 'Plan a varias semanas (.xlsx)',
       constraints: 'Restricciones (.csv)',
     },
-    holds: { workbook: 'Compromisos, trabajo por planificar y PPC', lookahead: 'Tareas por día, y restricciones' },
+    holds: { workbook: 'Compromisos, trabajo por planificar y PPC', lookahead: 'Actividades por día, y restricciones' },
     sheet: { plan: 'Plan', ppc: 'PPC', lookahead: 'Próximas semanas', constraints: 'Restricciones' },
     total: 'Total',
     column: {
