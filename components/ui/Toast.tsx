@@ -134,7 +134,6 @@ function ToastBar({ toast: latest, style }: { toast: Toast | null; style: StyleP
             {toast.message}
           </Text>
           <View style={styles.actions}>
-            {' '}
             {[toast.secondAction, toast.action].map(
               (action) =>
                 action && (
