@@ -8,6 +8,13 @@ export const sameItems = <Item>(
   same: (a: Item, b: Item) => boolean = Object.is,
 ): boolean => a.length === b.length && a.every((item, index) => same(item, b[index]));
 
+/** As `flat`, which takes ten times as long. */
+export function joined<Item>(lists: Iterable<readonly Item[]>): Item[] {
+  const items: Item[] = [];
+  for (const list of lists) for (const item of list) items.push(item);
+  return items;
+}
+
 export const idsOf = (rows: readonly { id: string }[]): string[] => rows.map(({ id }) => id);
 
 /** By code unit, so that every device agrees whatever its language. */

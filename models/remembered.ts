@@ -2,10 +2,11 @@
 export function remembered<Value>(): (key: string, compute: () => Value) => Value {
   const known = new Map<string, Value>();
   return (key, compute) => {
-    if (!known.has(key)) {
+    let value = known.get(key);
+    if (value === undefined) {
       if (known.size >= 5_000) known.clear();
-      known.set(key, compute());
+      known.set(key, (value = compute()));
     }
-    return known.get(key) as Value;
+    return value;
   };
 }

@@ -74,7 +74,20 @@ const declared = {
   },
 };
 
-write('fields.js', ...Object.entries(declared).map(([name, value]) => `exports.${name} = ${JSON.stringify(value)};`));
+/** A literal that names every field is several times quicker than a spread, and gives all copies one shape. */
+function copierOf({ properties, required = [] }: TObject): string {
+  const fields = required.map((name) => `${name}: row.${name}`);
+  const optional = Object.keys(properties).filter((name) => !required.includes(name));
+  const added = optional.map((name) => `if (row.${name} !== undefined) copy.${name} = row.${name};`);
+  return `(row) => { const copy = { ${fields.join(', ')} }; ${added.join(' ')} return copy; }`;
+}
+
+write(
+  'fields.js',
+  ...Object.entries(declared).map(([name, value]) => `exports.${name} = ${JSON.stringify(value)};`),
+  `exports.copyActivity = ${copierOf(Activity)};`,
+  `exports.copyPromise = ${copierOf(WeekPromise)};`,
+);
 write(
   'fields.d.ts',
   "import type { OwnFields, WorkFields } from '../schemas/activity';",
@@ -86,4 +99,6 @@ write(
   'export const workFields: Record<keyof typeof WorkFields.properties, FieldRule>;',
   'export const ownFields: Record<keyof typeof OwnFields.properties, FieldRule>;',
   'export const blanks: Readonly<{ activity: Activity; promise: WeekPromise } & RowByKind>;',
+  'export const copyActivity: (activity: Activity) => Activity;',
+  'export const copyPromise: (promise: WeekPromise) => WeekPromise;',
 );

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../constants/limits';
 import { daysAfter, weeksOf } from '../plan/days';
-import { blanks, DETAIL_FIELDS } from '../plan/fields';
+import { blanks, copyActivity, DETAIL_FIELDS } from '../plan/fields';
 import { weekAt } from '../plan/weeks';
 import { isCutShort, isDeletable, isFixed, isOpen, lastingStanding, promiseFor } from '../ppc/promises';
 import type { Activity, Calendar, Reassignment, Said } from '../types';
@@ -14,7 +14,7 @@ import { isMove, onlyRemembers, reasonOf, successorOf, workingCopyOf, writesOutc
 import type { Rules, Step, Working } from './steps/step';
 import { withAllDays } from './steps/twoDates';
 
-export const blankActivity = (id: string): Activity => ({ ...blanks.activity, id });
+export const blankActivity = (id: string): Activity => Object.assign(copyActivity(blanks.activity), { id });
 
 /** Open promises follow their task. So do the place and crew of a marked card, until its week ends or the work goes on. */
 function passDetailsOn(activity: Working, step: Step, calendar: Calendar): void {

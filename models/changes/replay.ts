@@ -1,4 +1,6 @@
+import { joined } from '../lists';
 import { datesOf } from '../plan/days';
+import { copyActivity } from '../plan/fields';
 import { promiseFor } from '../ppc/promises';
 import type { Activity, ActivitySet, Conflict, HistoryEvent, HistoryField, LoggedChange, Reassignment } from '../types';
 import { applyChange, applyReassignment, blankActivity } from './applyChange';
@@ -149,7 +151,7 @@ class Replay {
       for (const part of loss.parts) markLost(taken.event, change, taken.before, part);
       conflicts.push(lostPartOf(change, loss));
     }
-    if (this.activity.title !== '') return { ...this.activity, conflicts };
+    if (this.activity.title !== '') return Object.assign(copyActivity(this.activity), { conflicts });
     const gone = { deleted: true, unmade: true, committedWeek: null, status: 'backlog', promises: [] } as const;
     return { ...this.activity, ...this.unmade, ...gone, finished: false };
   }
@@ -176,7 +178,7 @@ export function replay(logged: readonly Logged[], rules: Rules): Replayed {
   }
 
   const activity = walk.finish();
-  const earlier = log.flatMap(({ converted }) => converted?.conflicts ?? []);
+  const earlier = joined(log.map(({ converted }) => converted?.conflicts ?? []));
   activity.conflicts = [...earlier, ...activity.conflicts, ...lostUndoConflicts(weighed)];
   return { activity, history: walk.history.filter((event) => event.edits.length > 0), ignored: walk.ignored };
 }

@@ -1,10 +1,10 @@
 import type { Static } from '@sinclair/typebox';
 import { cursorOf, seqOf, tagOf } from '../changes/cursor';
-import { idsOf } from '../lists';
+import { idsOf, joined } from '../lists';
 import { blanks } from '../plan/fields';
 import { weekAt } from '../plan/weeks';
 import type * as packed from '../schemas/packed';
-import type { Activity, Calendar, Span, WeekPromise } from '../types';
+import type { Activity, Calendar, Span, Week, WeekPromise } from '../types';
 import { fillIn, inBrief, unreadActivity, unreadPromise, type BriefActivity } from './brief';
 import { MalformedData } from './dictionary';
 import { unpackFirstVersion } from './firstVersion';
@@ -46,11 +46,13 @@ export function packBriefs(activities: readonly BriefActivity[]): Static<typeof 
       columnOf(({ rev }) => rev && tagOf(rev)),
     );
   table.delete('id');
-  const promises = activities.flatMap((activity) => activity.promises);
-  const weeks = activities.flatMap((activity) => activity.promises.map(({ week }) => week ?? activity.committedWeek!));
+  const promises = joined(activities.map((activity) => activity.promises));
+  const weeks = new Set<Week>();
+  for (const { promises, committedWeek } of activities)
+    for (const { week } of promises) weeks.add(week ?? committedWeek!);
   return {
     version: 3,
-    weeks: [...new Set(weeks)],
+    weeks: [...weeks],
     columns: packTable(table, { ...blanks.activity, ...BLANK_COUNTS }, NEAR),
     promiseColumns: packTable(tableOf(promises), blanks.promise, NEAR),
     ids: packIds(idsOf(activities)),

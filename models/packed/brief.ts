@@ -2,7 +2,7 @@
 // activity's. It is less than half as long, and is what the server stores and what a chunk's columns hold.
 import { idsOf, sameItems } from '../lists';
 import { plainRun } from '../plan/days';
-import { blanks } from '../plan/fields';
+import { blanks, copyActivity, copyPromise } from '../plan/fields';
 import type { Activity, Said, WeekPromise } from '../types';
 import { isUsual, type Row } from './table';
 
@@ -18,17 +18,20 @@ const usualDays = ({ plannedStart, plannedFinish }: Omit<Dated, 'days'>): Dated[
   plainRun(plannedStart, plannedFinish);
 
 /** Most promises are their activity's only one, which mirrors them. */
-export const usualPromise = (activity: Omit<Activity, 'promises'>): WeekPromise => ({
-  ...blanks.promise,
-  week: activity.committedWeek ?? '',
-  plannedStart: activity.plannedStart ?? '',
-  plannedFinish: activity.plannedFinish ?? '',
-  ownerId: activity.ownerId ?? '',
-  companyId: activity.companyId,
-  locationId: activity.locationId,
-  crewSize: activity.crewSize,
-  outcome: activity.status === 'complete' || activity.status === 'incomplete' ? activity.status : null,
-});
+export function usualPromise(activity: Omit<Activity, 'promises'>): WeekPromise {
+  const promise = copyPromise(blanks.promise);
+  promise.week = activity.committedWeek ?? '';
+  promise.plannedStart = activity.plannedStart ?? '';
+  promise.plannedFinish = activity.plannedFinish ?? '';
+  promise.ownerId = activity.ownerId ?? '';
+  promise.companyId = activity.companyId;
+  promise.locationId = activity.locationId;
+  promise.crewSize = activity.crewSize;
+  promise.outcome = activity.status === 'complete' || activity.status === 'incomplete' ? activity.status : null;
+  return promise;
+}
+
+const FINISHED: Activity = { ...blanks.activity, finished: true };
 
 /** Most tasks are as their source said, so most entries shrink to its name, which a chunk holds once. */
 function usualSaid({
@@ -73,10 +76,7 @@ function unusualPartOf<Whole extends Row & Dated>(row: Whole, usual: Whole): Par
 
 export function inBrief(activity: Activity): BriefActivity {
   const usual = usualPromise(activity);
-  const brief = unusualPartOf(activity, {
-    ...blanks.activity,
-    finished: activity.status === 'complete',
-  }) as BriefActivity;
+  const brief = unusualPartOf(activity, activity.status === 'complete' ? FINISHED : blanks.activity) as BriefActivity;
   brief.promises = activity.promises.map((promise) => unusualPartOf(promise, usual));
   if (brief.sources) brief.sources = unusualSources(activity);
   return brief;
@@ -84,7 +84,7 @@ export function inBrief(activity: Activity): BriefActivity {
 
 /** A row to read into, without the values that follow from others. `fillIn` then adds those that are still missing. */
 export const unreadActivity = (id: string): Activity =>
-  ({ ...blanks.activity, id, days: undefined, finished: undefined }) as unknown as Activity;
+  Object.assign(copyActivity(blanks.activity), { id, days: undefined, finished: undefined });
 export const unreadPromise = (activity: Activity): WeekPromise =>
   Object.assign(usualPromise(activity), { days: undefined });
 

@@ -1,5 +1,5 @@
 import type { Static } from '@sinclair/typebox';
-import { groupBy } from '../lists';
+import { groupBy, joined } from '../lists';
 import type * as packed from '../schemas/packed';
 import type { HistoryEvent, HistoryField } from '../types';
 import { MalformedData } from './dictionary';
@@ -30,13 +30,14 @@ const BLANK_EDIT = { field: '' as HistoryField, from: '', to: '', lost: false };
 
 export function packHistories(histories: readonly (readonly [id: string, LazyHistory])[]): PackedHistories {
   const lists = histories.map(([, { read }]) => read());
-  const events = lists.flat().map(({ seq, at, arrivedAt, by, week, undone = false, edits }) => {
+  const all = joined(lists);
+  const events = all.map(({ seq, at, arrivedAt, by, week, undone = false, edits }) => {
     // The app shows it to the minute, and events that arrived in one minute then share a word.
     arrivedAt &&= arrivedAt - (arrivedAt % 60_000);
     return { seq: seq ?? 0, at, arrivedAt, by, week, undone, edits: edits.length };
   });
   const counts = histories.map(([, { from }], row) => ({ from, events: lists[row].length }));
-  const edits = lists.flat().flatMap((event) => event.edits);
+  const edits = joined(all.map((event) => event.edits));
   return {
     version: 2,
     ids: packIds(histories.map(([id]) => id)),
@@ -53,7 +54,7 @@ const MOST_ROWS = 5_000_000;
 function unpackLists<Blank extends object>(columns: Columns, blank: Blank, counts: readonly number[]): Blank[][] {
   if (counts.reduce((sum, count) => sum + count, 0) > MOST_ROWS) throw new MalformedData('Too many rows');
   const lists = counts.map((length) => Array.from({ length }, () => ({ ...blank })));
-  unpackTable(columns, lists.flat() as Row[]);
+  unpackTable(columns, joined(lists) as Row[]);
   return lists;
 }
 
@@ -72,7 +73,7 @@ export function indexHistories(packed: PackedHistories): [id: string, LazyHistor
     const edits = unpackLists(
       packed.edits,
       BLANK_EDIT,
-      events.flat().map((event) => event.edits),
+      joined(events).map((event) => event.edits),
     );
     let next = 0;
     return events.map((list) =>

@@ -15,7 +15,9 @@ const HEX = '0123456789abcdef';
 const PLACES = [0, 1, 2, 3, 4, 5, 6, 7, 9, 10, 11, 12, 15, 16, 17, 20, 21, 22];
 for (let place = 24; place < 36; place++) PLACES.push(place);
 
-const digitAt = (id: string, place: number): number => HEX.indexOf(id[PLACES[place]]);
+/** `0` has the code 48, and `a` 97. */
+const valueOfHex = (code: number): number => code - (code < 97 ? 48 : 87);
+const digitAt = (id: string, place: number): number => valueOfHex(id.charCodeAt(PLACES[place]));
 
 export function packIds(ids: readonly string[]): PackedIds {
   const kinds = new ColumnWriter();

@@ -45,11 +45,13 @@ export function daysOfSpan(
 }
 
 const PLAIN_WEEK: WorkCalendar = { weekStartDay: 1 };
-const plainRuns = remembered<Days>();
+const plainRunsFrom = remembered<ReturnType<typeof remembered<Days>>>();
 
 /** The same, Monday to Friday. Most lists are such a run, so their two ends are enough to store and to show. */
 export const plainRun = (first: Day | null, last: Day | null): Days =>
-  plainRuns(`${first}/${last}`, () => daysOfSpan({ plannedStart: first, plannedFinish: last }, PLAIN_WEEK));
+  plainRunsFrom(first ?? '', remembered)(last ?? '', () =>
+    daysOfSpan({ plannedStart: first, plannedFinish: last }, PLAIN_WEEK),
+  );
 
 /** The list cut where it has a gap. A weekend that is not worked is none. */
 export function runsOfDays(days: Days): Day[][] {

@@ -1,7 +1,7 @@
 // What follows from the declarations in `models/schemas`.
 import { ownFields, workFields } from '../generated/fields';
 
-export { blanks } from '../generated/fields';
+export { blanks, copyActivity, copyPromise } from '../generated/fields';
 
 /** The JSON schema of each plain field: its type and its limits. */
 export const FIELD_RULES = { ...workFields, ...ownFields };

@@ -1,5 +1,5 @@
 import { addDays as addCalendarDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { getISOWeekYear } from 'date-fns/getISOWeekYear';
 import { isValid } from 'date-fns/isValid';
@@ -16,9 +16,10 @@ const sums = remembered<Day>();
 export const addDays = (day: Day, days: number): Day =>
   sums(`${day}+${days}`, () => dayOf(addCalendarDays(dateOf(day), days)));
 
-export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(dateOf(to), dateOf(from));
+// A day alone is read as midnight in UTC, where no clock changes.
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 
-export const weekdayOf = (day: Day): number => dateOf(day).getDay();
+export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();
 
 const validDays = remembered<boolean>();
 export const isDay = (text: string): boolean =>

@@ -1,5 +1,5 @@
 import { sql, type AliasedRawBuilder } from 'kysely';
-import { slicesOf } from '@/models/lists';
+import { joined, slicesOf } from '@/models/lists';
 
 /** Short enough for the statement cache, long enough that a batch is a few round trips to PostgreSQL. */
 export const ROWS_PER_INSERT = 100;
@@ -11,7 +11,7 @@ export async function selectInSlices<Key, Row>(
 ): Promise<Row[]> {
   const pages: Row[][] = [];
   for (const slice of slicesOf([...new Set(keys)], IDS_PER_QUERY)) pages.push(await select(slice));
-  return pages.flat();
+  return joined(pages);
 }
 
 /** Selects a column of JSON from all rows as one text, which is fetched and parsed in far less time than row by row. */

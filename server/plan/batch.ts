@@ -41,10 +41,14 @@ export const isProblem = (value: Problem | { kind: string }): value is Problem =
 
 const hasUndo = (log: readonly StoredChange[]): boolean => log.some(({ undoes }) => undoes);
 
-const namedIn = (log: readonly StoredChange[]): CheckContext['named'] => ({
-  weeks: log.flatMap(({ set }) => ('committedWeek' in set && set.committedWeek) || []),
-  companyIds: log.flatMap(({ set }) => ('companyId' in set && set.companyId) || []),
-});
+function namedIn(log: readonly StoredChange[]): CheckContext['named'] {
+  const named = { weeks: [] as Week[], companyIds: [] as string[] };
+  for (const { set } of log) {
+    if ('committedWeek' in set && set.committedWeek) named.weeks.push(set.committedWeek);
+    if ('companyId' in set && set.companyId) named.companyIds.push(set.companyId);
+  }
+  return named;
+}
 
 /** Takes a batch's changes in memory: checks each, gives it its place in time, and logs it. */
 export class Batch {

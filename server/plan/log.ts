@@ -26,9 +26,9 @@ export const tagAfter = (access: Access): string =>
 export const cursorAt = ({ seq, tag }: Access): string => cursorOf(seq, tag);
 
 export function replayStored(log: readonly StoredChange[], rules: Rules): ReplayedLog {
-  const replayed = replay(log as readonly LoggedChange<'activity'>[], rules);
-  replayed.activity.rev = log[log.length - 1].rev;
-  return { ...replayed, log };
+  const { activity, history, ignored } = replay(log as readonly LoggedChange<'activity'>[], rules);
+  activity.rev = log[log.length - 1].rev;
+  return { activity, history, ignored, log };
 }
 
 const CHANGES_PER_PAGE = 2_000;

@@ -1,4 +1,5 @@
 import { datesOf, inOrder, spanOf } from '../../plan/days';
+import { copyActivity } from '../../plan/fields';
 import { finishedIn, taskDaysOf } from '../../plan/taskDays';
 import { isFixed } from '../../ppc/promises';
 import type { Activity, Week, WeekRules } from '../../types';
@@ -15,9 +16,13 @@ export function withMirror(activity: Activity, thisWeek: Week, rules: WeekRules)
   const promise = mirrored(activity, thisWeek);
   if (promise) {
     const status = promise.outcome ?? (promise.reason ? 'incomplete' : 'committed');
-    return { ...activity, finished, status, committedWeek: promise.week, ...spanOf(promise.days) };
+    return Object.assign(
+      copyActivity(activity),
+      { finished, status, committedWeek: promise.week },
+      spanOf(promise.days),
+    );
   }
   const days = activity.promises.length > 0 && taskDaysOf(activity, thisWeek, rules);
   const toDo = days ? inOrder([...days.leftOver, ...days.dismissed, ...days.passed, ...days.planned]) : activity.days;
-  return { ...activity, finished, status: 'backlog', committedWeek: null, ...datesOf(toDo) };
+  return Object.assign(copyActivity(activity), { finished, status: 'backlog', committedWeek: null }, datesOf(toDo));
 }

@@ -1,3 +1,4 @@
+import { copyActivity, copyPromise } from '../../plan/fields';
 import type {
   Activity,
   ActivitySet,
@@ -35,10 +36,8 @@ export interface Rules {
 /** A step's own copy of its activity, which it may write to, promises included. */
 export type Working = Activity & { promises: WeekPromise[] };
 
-export const workingCopyOf = (activity: Activity): Working => ({
-  ...activity,
-  promises: activity.promises.map((promise) => ({ ...promise })),
-});
+export const workingCopyOf = (activity: Activity): Working =>
+  Object.assign(copyActivity(activity), { promises: activity.promises.map(copyPromise) });
 
 /** It promises a week, or sends the task to the backlog. */
 export const setsWeek = (set: ActivitySet): boolean => set.committedWeek !== undefined;
