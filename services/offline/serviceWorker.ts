@@ -10,7 +10,6 @@ declare const BUILD: { version: string; files: { url: string; integrity: string 
 
 /** The app's pages. The API and the sign-in page are left to the server. */
 const APP_PAGE = /^\/(app(\/[^.?]*)?)?(\?.*)?$/;
-const CACHE_OF_FIRST_RELEASE = `workbox-precache-v2-${self.registration.scope}`;
 
 const cacheName = VERSION_PREFIX + BUILD.version;
 const precache = new PrecacheController({
@@ -25,15 +24,6 @@ function load(path: string, event: ExtendableEvent): Promise<Response> {
   const url = new URL(path, self.location.href);
   const params = { cacheKey: url.href, integrity: precache.getIntegrityForCacheKey(url.href) };
   return precache.strategy.handle({ request: new Request(url), event, params, url });
-}
-
-/** Release 0.1.0 never looks for an update, so the tab that was just reloaded is sent on to the new app. */
-async function replaceFirstRelease(): Promise<void> {
-  if (!(await caches.delete(CACHE_OF_FIRST_RELEASE))) return;
-  const tabs = await self.clients.matchAll({ type: 'window' });
-  const inView = tabs.find((tab) => tab.visibilityState === 'visible' && APP_PAGE.test(new URL(tab.url).pathname));
-  // Not awaited: the page that it asks for waits until this worker is active.
-  void inView?.navigate(inView.url);
 }
 
 /** A version's files stay while any tab runs it, since that tab may yet load a part that it has not needed so far. */
@@ -54,7 +44,7 @@ async function checkFiles(event: ExtendableMessageEvent): Promise<void> {
 }
 
 self.addEventListener('install', (event) => void precache.install(event).then(() => self.skipWaiting()));
-self.addEventListener('activate', (event) => event.waitUntil(replaceFirstRelease().then(() => self.clients.claim())));
+self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 self.addEventListener('message', (event) => event.waitUntil(checkFiles(event)));
 
 registerRoute(
