@@ -13,7 +13,7 @@ import { renderOnPhone } from '@/testing/render';
 import { PrintButton } from './PrintButton';
 
 // Jest cannot run an `import()`.
-jest.mock('@/services/sheets/load', () => ({ loadSheets: async () => require('@/services/export/writeFiles') }));
+jest.mock('@/services/sheets/load', () => ({ loadSheets: async () => require('@/services/export/writeInBackground') }));
 
 const activities = Array.from({ length: 80 }, (_, number) => promised(`<i>Job ${number}.`, number % 5));
 

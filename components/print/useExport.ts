@@ -6,6 +6,7 @@ import type { Week } from '@/models/types';
 import { constraintTable, lookaheadTable } from '@/services/export/lookaheadTables';
 import { exportTables } from '@/services/export/tables';
 import { saveFile } from '@/services/platform/saveFile';
+import type { FileOrder } from '@/services/export/writeFiles';
 import { loadSheets } from '@/services/sheets/load';
 import type { Plan } from '@/services/sync/types';
 
@@ -22,7 +23,7 @@ export function useExport(): (kind: Export, scope: ExportScope) => Promise<void>
   const { t } = wording;
   const sync = useProjectSync();
   return async (kind, scope) => {
-    const { writeCsv, writeXlsx } = await loadSheets();
+    const { writeInBackground } = await loadSheets();
     const { thisWeek, today, ...state } = sync.state.getState();
     const plan = state.plan as Plan;
     const { weeks = plan.weeks(), filter = NO_FILTER } = scope ?? {};
@@ -30,18 +31,21 @@ export function useExport(): (kind: Export, scope: ExportScope) => Promise<void>
     const when = scope
       ? t('print.export.weeksFrom', { count: weeks.length, day: firstDayOf(weeks[0], plan.setup.project) })
       : `${t('print.export.job')} ${today}`;
-    const nameOf = (what: string): string => fileNameFor(wording, filter.companyIds, what, when);
+    const save = async (what: string, order: FileOrder): Promise<void> => {
+      const name = fileNameFor(wording, filter.companyIds, what, when);
+      await saveFile(`${name}.${order.type}`, order.type, await writeInBackground(order));
+    };
 
     if (kind === 'workbook') {
       const tables = exportTables(t, plan, weeks, selection);
-      await saveFile(`${nameOf('')}.xlsx`, 'xlsx', writeXlsx([tables.plan, tables.ppc]));
+      await save('', { type: 'xlsx', tables: [tables.plan, tables.ppc] });
     } else if (kind === 'lookahead') {
       const tables = [lookaheadTable(t, plan, weeks, selection), constraintTable(t, plan, selection)];
-      await saveFile(`${nameOf(tables[0].name)}.xlsx`, 'xlsx', writeXlsx(tables));
+      await save(tables[0].name, { type: 'xlsx', tables });
     } else {
       const table =
         kind === 'constraints' ? constraintTable(t, plan, selection) : exportTables(t, plan, weeks, selection)[kind];
-      await saveFile(`${nameOf(table.name)}.csv`, 'csv', writeCsv(table));
+      await save(table.name, { type: 'csv', table });
     }
   };
 }

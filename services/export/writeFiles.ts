@@ -3,6 +3,8 @@ import { unparse } from 'papaparse';
 
 import type { Cell, Table } from '@/models/export/table';
 
+import type { FileContent } from '../platform/fileTypes';
+
 const DAY_MS = 86_400_000;
 /** The day from which spreadsheets count. */
 const EPOCH = Date.UTC(1899, 11, 30);
@@ -47,3 +49,8 @@ export function writeCsv({ columns, rows }: Table): string {
   // Without the byte order mark, Excel reads UTF-8 as the system's code page.
   return `\ufeff${unparse(lines, { escapeFormulae: FORMULA })}\r\n`;
 }
+
+export type FileOrder = { type: 'xlsx'; tables: readonly Table[] } | { type: 'csv'; table: Table };
+
+export const writeFile = (order: FileOrder): FileContent =>
+  order.type === 'xlsx' ? writeXlsx(order.tables) : writeCsv(order.table);

@@ -1,5 +1,5 @@
 // Everything that needs a spreadsheet library. The app reaches it only through `loadSheets`.
-export { writeCsv, writeXlsx } from '../export/writeFiles';
+export { writeInBackground } from '../export/writeInBackground';
 export { planImport } from '@/models/import/plan/planImport';
 export { layoutOf, readSheet } from '@/models/import/readSheet';
 export { likeliestSheet } from '@/models/import/sheetChoice';

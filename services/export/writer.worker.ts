@@ -1,0 +1,3 @@
+import { type FileOrder, writeFile } from './writeFiles';
+
+self.onmessage = ({ data }: MessageEvent<FileOrder>) => self.postMessage(writeFile(data));
