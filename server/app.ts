@@ -17,7 +17,6 @@ import { serveWebApp } from './http/web-app';
 import { attachLive, type Live } from './live/live';
 import { changeRoutes } from './plan/change-routes';
 import { readRoutes } from './plan/read-routes';
-import { RecentDifferences } from './plan/recent-differences';
 import { inviteRoutes } from './projects/invite-routes';
 import { memberRoutes } from './projects/member-routes';
 import { projectRoutes } from './projects/routes';
@@ -79,7 +78,6 @@ export async function buildServer({ db, settings, clock = Date, bcryptCost }: Se
     live,
     passwords: createPasswords(bcryptCost),
     guesses: createGuessLimits(app),
-    differences: new RecentDifferences(),
   };
   app.decorate('live', live);
 

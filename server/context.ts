@@ -6,7 +6,6 @@ import type { Clock } from './clock';
 import type { Db } from './db/tables';
 import type { TypeBoxProvider } from './http/schemas';
 import type { Live } from './live/live';
-import type { RecentDifferences } from './plan/recent-differences';
 import type { Settings } from './settings';
 
 /** What every route works with. */
@@ -17,7 +16,6 @@ export interface Context {
   live: Live;
   passwords: Passwords;
   guesses: GuessLimits;
-  differences: RecentDifferences;
 }
 
 type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, TypeBoxProvider>;

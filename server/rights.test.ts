@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { PACKED_FORM } from '@/models/packed/messages';
 import { batchOf, join, ok, PASSWORD, type Method } from './testing/client';
 import { serverForTest } from './testing/fixtures';
 import { applyDrafts, createPlan } from './testing/plan';
@@ -60,7 +59,6 @@ const TABLE: [route: string, about: string, expected: Expected, fill?: Fill][] =
   ['POST /subscription', '', SIGNED_IN, () => ({ body: { planId: 'monthly' } })],
   ['DELETE /subscription', '', SIGNED_IN],
   ['GET /projects', '', SIGNED_IN],
-  ['POST /projects/unchanged', '', SIGNED_IN, () => ({ body: { form: PACKED_FORM, projects: [] } })],
   [
     'POST /projects',
     '',
@@ -185,15 +183,4 @@ test.for(TABLE)('%s %s', async ([route, , expected, fill]) => {
     if (answer.status >= 400 || results.at(-1) === 'refused') expect(await look()).toEqual(before);
   }
   expect(results).toEqual(expected);
-});
-
-test.each([
-  ['viewer', 1],
-  ['removed', 0],
-  ['stranger', 0],
-] as const)('a %s who names a project and its cursor hears of %i unchanged', async (caller, count) => {
-  const { callAs, owner, plan } = await scene(await serverForTest(), caller);
-  const { cursor } = await ok(owner.call('GET', `/projects/${plan.projectId}/snapshot`));
-  const body = { form: PACKED_FORM, projects: [{ id: plan.projectId, cursor }] };
-  expect((await ok(callAs('POST', '/projects/unchanged', body))).unchanged).toHaveLength(count);
 });

@@ -19,7 +19,6 @@ export const schemas = {
   liveDifference: packed.LiveDifference,
   snapshotHeader: packed.SnapshotHeader,
   batchAnswer: packed.BatchAnswer,
-  unchangedProjects: packed.UnchangedProjects,
   projectList: packed.ProjectList,
   ...storedSchemas,
 };

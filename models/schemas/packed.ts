@@ -158,7 +158,4 @@ export const BatchAnswer = Type.Object({
   difference: Type.Optional(Difference),
 });
 
-/** An empty difference for each, since members and the subscription can change with no new cursor. */
-export const UnchangedProjects = Type.Object({ unchanged: Type.Array(LiveDifference) });
-
 export const ProjectList = Type.Object({ projects: Type.Array(ProjectListing) });

@@ -6,13 +6,13 @@ import type { Routes } from '../context';
 import { HttpError } from '../http/errors';
 import { projectParams } from '../http/schemas';
 import { applyBatch } from './apply-batch';
+import { isSmall } from './difference';
 import { cursorAt } from './log';
 import { requireOwnForm } from './packed-form';
-import { isSmall } from './recent-differences';
 import { batchAnswer, batchBody } from './schemas';
 
 export const changeRoutes: Routes = (app, context) => {
-  const { live, differences } = context;
+  const { live } = context;
   // A batch that overtook a long one of the same project would make it start again.
   const inTurn = createTurns();
 
@@ -40,7 +40,6 @@ export const changeRoutes: Routes = (app, context) => {
       const answer: BatchAnswer = batch
         ? { now: toIso(now), cursor, results: batch.results, difference }
         : { now: toIso(now), cursor, results: [], reset: true };
-      if (batch && since && difference) differences.keep(batch.access, since, difference);
       // The sender's difference starts at or before the batch, so it serves whoever had everything until then.
       const liveDifference = difference && isSmall(difference) ? { after: cursorBefore, difference } : undefined;
       if (cursor !== cursorBefore) live.announce(params.id, cursor, liveDifference);

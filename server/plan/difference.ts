@@ -1,6 +1,6 @@
 import { rulesOf } from '@/models/changes/applySetupChange';
 import { packActivities } from '@/models/packed/activities';
-import { packHistories } from '@/models/packed/histories';
+import { countHistories, packHistories } from '@/models/packed/histories';
 import type { Difference } from '@/models/packed/messages';
 import type { Company, Setup } from '@/models/types';
 import type { Db } from '../db/tables';
@@ -13,6 +13,10 @@ import { readDeletedCompanies, readSetup } from './setup-rows';
 
 /** A device that is further behind gets the whole plan, which is cheaper to make and to store. It fits any batch. */
 const MOST_IN_A_DIFFERENCE = 2_500;
+
+/** Small enough to send to devices that have not asked. */
+export const isSmall = (difference: Difference): boolean =>
+  countHistories(difference.histories) <= 20 && JSON.stringify(difference).length <= 16_000;
 
 /** What changed after `afterSeq`, up to where `access` stands. */
 export interface Changed {

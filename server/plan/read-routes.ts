@@ -4,13 +4,13 @@ import type { FastifyReply } from 'fastify';
 import { insightWeeks, summarise } from '@/models/ppc/insights';
 import { idsOf } from '@/models/lists';
 import { chunksOf } from '@/models/packed/chunks';
-import type { LiveDifference, SnapshotHeader } from '@/models/packed/messages';
+import type { SnapshotHeader } from '@/models/packed/messages';
 import { isWeek, weekAt } from '@/models/plan/weeks';
 import { toIso } from '../clock';
 import type { Routes } from '../context';
 import { HttpError, invalidField } from '../http/errors';
 import { projectParams } from '../http/schemas';
-import { listAccess, requireMember } from '../projects/access';
+import { requireMember } from '../projects/access';
 import { activitiesByWeek, readBriefs } from './activity-rows';
 import { findChanged, packDifference } from './difference';
 import { cursorAt } from './log';
@@ -38,21 +38,18 @@ async function* startingWith(first: string, rest: AsyncIterable<Buffer>): AsyncG
   yield* rest;
 }
 
-export const readRoutes: Routes = (app, { db, clock, differences }) => {
+export const readRoutes: Routes = (app, { db, clock }) => {
   const downloads = new SharedDownloads();
 
   /** Undefined when the device needs the whole plan. */
   async function readNews(projectId: string, userId: string, since: string): Promise<SnapshotHeader | undefined> {
     const now = clock.now();
-    const { recent, changed } = await inOneView(db, async (trx) => {
+    const changed = await inOneView(db, async (trx) => {
       const access = await requireMember(trx, projectId, userId, now);
-      const recent = differences.find(access, since);
-      const afterSeq = recent ? undefined : await seqOfKnown(trx, access, since);
-      return { recent, changed: afterSeq === undefined ? undefined : await findChanged(trx, access, afterSeq) };
+      const afterSeq = await seqOfKnown(trx, access, since);
+      return afterSeq === undefined ? undefined : findChanged(trx, access, afterSeq);
     });
-    const difference = recent ?? (changed && (await packDifference(db, changed)));
-    if (changed && difference) differences.keep(changed.access, since, difference);
-    return difference && { now: toIso(now), reset: false, difference };
+    return changed && { now: toIso(now), reset: false, difference: await packDifference(db, changed) };
   }
 
   app.get(
@@ -98,29 +95,6 @@ export const readRoutes: Routes = (app, { db, clock, differences }) => {
         });
       });
       return send(reply, query.form ? LINES : JSON_TYPE, body);
-    },
-  );
-
-  app.post(
-    '/projects/unchanged',
-    {
-      schema: {
-        summary: "Which of these projects are still at their cursors, in the app's compact form",
-        body: schemas.unchangedBody,
-      },
-    },
-    async ({ userId, body }) => {
-      requireOwnForm(body.form);
-      const cursors = new Map(body.projects.map(({ id, cursor }) => [id, cursor]));
-      return inOneView(db, async (trx) => {
-        const unchanged: LiveDifference[] = [];
-        for (const access of await listAccess(trx, userId, clock.now())) {
-          const after = cursorAt(access);
-          const nothing = cursors.get(access.project.id) === after && (await findChanged(trx, access, access.seq));
-          if (nothing) unchanged.push({ after, difference: await packDifference(trx, nothing) });
-        }
-        return { unchanged };
-      });
     },
   );
 

@@ -19,8 +19,6 @@ export const activityParams = Type.Object({ id: Text, activityId: Id });
 export const formQuery = Type.Object({ form });
 export const snapshotQuery = Type.Object({ since, form, whole: Type.Optional(OneOf(['true'])) });
 
-export const unchangedBody = Type.Object({ form: Text, projects: List(Type.Object({ id: Text, cursor: Rev })) });
-
 export const batchBody = Type.Object({
   deviceId: Line(128),
   changes: Type.Array(

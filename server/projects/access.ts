@@ -103,14 +103,10 @@ export function withLockedProject<Result>(
   });
 }
 
-/** To each of the user's projects, oldest first. */
-export async function listAccess(db: Db, userId: string, now: Instant): Promise<Access[]> {
-  const rows = await selectAccess(db, userId).orderBy('projects.created_at').orderBy('projects.id').execute();
-  return rows.map((row) => toAccess(row, now));
-}
-
+/** Oldest first. */
 export async function listProjects(db: Db, userId: string, now: Instant): Promise<ProjectListing[]> {
-  return (await listAccess(db, userId, now)).map(({ project, member }) => ({ ...project, role: member.role }));
+  const rows = await selectAccess(db, userId).orderBy('projects.created_at').orderBy('projects.id').execute();
+  return rows.map((row) => toAccess(row, now)).map(({ project, member }) => ({ ...project, role: member.role }));
 }
 
 /** Former members too, marked `deleted`. */

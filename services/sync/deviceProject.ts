@@ -1,6 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { UNDO_WITHIN_MS } from '@/models/changes/undone';
-import type { LiveDifference } from '@/models/packed/messages';
 import { needsUsage } from '@/models/plan/usage';
 import type { Draft, HistoryEvent, Instant, Week } from '@/models/types';
 import { weekAt } from '@/models/plan/weeks';
@@ -82,10 +81,6 @@ export class DeviceProject implements ProjectSync {
     return this.view.hasPending;
   }
 
-  get cursor(): string | undefined {
-    return this.data.snapshot.cursor;
-  }
-
   /** As the snapshot has it, whether or not the project is open. */
   get storedName(): string | undefined {
     return this.data.snapshot.stored && this.data.snapshot.replica.setup?.project.name;
@@ -153,15 +148,16 @@ export class DeviceProject implements ProjectSync {
     this.data.queue.redate(redate);
   }
 
-  async sync(live?: LiveDifference): Promise<boolean> {
+  async sync(): Promise<boolean> {
     if (['unreadable', 'appFault'].includes(this.state.getState().status)) await this.read();
-    return this.loop.run({ live });
+    return this.loop.run();
   }
 
   /** After a spell offline the whole queue goes in one batch, not in the small ones that its failures left. */
-  syncOnNewConnection(news?: LiveDifference): Promise<boolean> {
+  async syncOnNewConnection(): Promise<boolean> {
     this.loop.forgetFailures();
-    return this.sync(news && this.api.readLiveDifference(news));
+    // For a project that the server no longer has for this user, there is nothing more to try.
+    return (await this.sync()) || this.state.getState().absence !== null;
   }
 
   async download(): Promise<boolean> {

@@ -11,7 +11,6 @@ import { DeviceProject } from './deviceProject';
 import { Scheduler, type Attempt } from './scheduler';
 import { ServerClock } from './clock/serverClock';
 import { pauseFor } from './exchange/pause';
-import { syncProject, syncStored } from './storedProjects';
 import type { ProjectSummary, SyncEnvironment, WorkspaceState } from './types';
 import { UNREAD } from './view/projectView';
 
@@ -76,7 +75,7 @@ class DeviceWorkspace implements Workspace {
     // An open project goes first, with any queue that is known to wait: the signal may not last.
     const first = [...this.projects.values()].filter((project) => project.isOpen || project.hasPending);
     const listing = this.state.getState().listed ? undefined : this.refreshList();
-    const syncedFirst = await Promise.all(first.map((project) => syncProject(project)));
+    const syncedFirst = await Promise.all(first.map((project) => project.syncOnNewConnection()));
     const keys = await this.storage.list().catch(() => undefined);
     if (!keys) return false;
     const stored = keys
@@ -85,7 +84,11 @@ class DeviceWorkspace implements Workspace {
     const others = [...new Set(stored.map(({ projectId }) => this.project(projectId)))].filter(
       (project) => !first.includes(project),
     );
-    const synced = await Promise.all([listing ?? this.refreshList(), ...syncedFirst, syncStored(this.env, others)]);
+    const syncingOthers = others.map(async (project) => {
+      if (!project.isOpen) await project.read();
+      return project.syncOnNewConnection();
+    });
+    const synced = await Promise.all([listing ?? this.refreshList(), ...syncedFirst, ...syncingOthers]);
     return synced.every(Boolean);
   }
 

@@ -17,7 +17,7 @@ export interface Round {
   needsPlan: boolean;
   /** Whether the whole plan has yet to be downloaded, though one is stored. */
   afresh: boolean;
-  /** What the socket brought, or one call for many projects. It takes the place of a call, if it is just what the device lacks. */
+  /** What the socket brought. It takes the place of a call, if it is just what the device lacks. */
   live?: LiveDifference;
 }
 
