@@ -87,6 +87,8 @@ write(
   ...Object.entries(declared).map(([name, value]) => `exports.${name} = ${JSON.stringify(value)};`),
   `exports.copyActivity = ${copierOf(Activity)};`,
   `exports.copyPromise = ${copierOf(WeekPromise)};`,
+  // V8 would take a blank 0 for a field of small numbers, and rebuild every copy when the first time is put there.
+  'exports.copyActivity({}); exports.copyPromise({});',
 );
 write(
   'fields.d.ts',
