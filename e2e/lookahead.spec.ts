@@ -195,7 +195,7 @@ test('Select commits an outline and a row together, and deletes only what never 
   await expect(button(bar(page), 'Delete')).toHaveCount(0);
   await backlogCard(page, 'Old idea').click();
   await button(bar(page), 'Delete').click();
-  await expect(toast(page)).toContainText('Deleted: Old idea. 1 left as it was');
+  await expect(toast(page)).toContainText('Deleted: Old idea. Not changed: 1');
   await stored(project, 'Old idea').toBeUndefined();
   await expect(ppc(page)).toContainText('3 open');
 });

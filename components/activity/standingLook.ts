@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/ui';
 import { statusLook, tones } from '@/constants/theme';
 import { type Commitment, isOverdue, type Standing } from '@/models/ppc/promises';
-import type { Day, WeekPromise } from '@/models/types';
+import type { Day } from '@/models/types';
 
 /** How a promise looks, alike on its card, its row and its panel. */
 export interface StandingLook {
@@ -30,17 +30,4 @@ export function standingLook(t: TFunction, commitment: Commitment, today: Day): 
   if (!isOverdue(commitment, today)) return look;
   const warning = t(commitment.standing === 'unmarked' ? 'board.card.needsReason' : 'board.card.overdue');
   return { ...look, mark: tones.danger.mark, icon: 'alert-circle', warning };
-}
-
-/** A word or two about a promise, beside its status. */
-export interface Mark {
-  text: string;
-  /** It tells of a miss, or of one in the making. */
-  alarming?: boolean;
-}
-
-/** What flatters a promise's result: a later finish than was promised, or a finish day that had already ended. */
-export function reliabilityMarks(t: TFunction, { slipped, slippedDays, addedAfter }: WeekPromise): Mark[] {
-  const slip = slippedDays > 0 ? t('board.card.slipped', { count: slippedDays }) : t('board.card.shortened');
-  return [slipped && slip, addedAfter && t('board.card.addedAfter')].flatMap((text) => (text ? [{ text }] : []));
 }

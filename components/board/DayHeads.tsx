@@ -101,6 +101,7 @@ const DayHead = memo(function DayHead(props: HeadProps): ReactElement {
         variant={isNarrow ? 'caption' : 'small'}
         bold={box.width >= WITH_CREW_ICON}
         color={isToday ? color : colors.text}
+        style={isNarrow && styles.capital}
       >
         {isNarrow ? format.day(day, narrowPattern(box.width)) : name}
       </Text>
@@ -156,5 +157,7 @@ const styles = StyleSheet.create({
   crew: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   today: { backgroundColor: colors.primary },
   picked: { backgroundColor: colors.roundButton, boxShadow: `inset 0 0 0 2px ${colors.text}` },
+  // A lone small "l" reads as a one.
+  capital: { textTransform: 'capitalize' },
   centred: { textAlign: 'center' },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { nameOf } from '@/components/activity/moveText';
@@ -24,7 +24,9 @@ import { type SelectionAction, type SelectionQuestion, useSelectionActions } fro
 const ONE_LINE = 1000;
 /** With this much for each, their words stand beside their icons. */
 const FULL_BUTTON = 170;
-const NARROWEST_BUTTON = 68;
+const NARROWEST_BUTTON = 74;
+/** A lower window needs its height for the lanes, so there the buttons scroll in one row. */
+const ROOM_TO_WRAP = 700;
 
 interface Props {
   selection: Selection;
@@ -44,6 +46,7 @@ export function SelectionBar({ selection, lanes, filter, week, width }: Props): 
   const [asking, setAsking] = useState<SelectionQuestion | null>(null);
   const [main, ...lesser] = useSelectionActions({ chosen, days, week }, setAsking);
   const oneLine = useIsShort() || width >= ONE_LINE;
+  const wraps = useWindowDimensions().height >= ROOM_TO_WRAP && !oneLine;
   const isStacked = width < (lesser.length + 2) * FULL_BUTTON;
   const lines = Math.ceil((lesser.length * NARROWEST_BUTTON) / (width - 2 * space.sm));
   const share = { flexBasis: `${Math.floor(90 / Math.ceil(lesser.length / lines))}%` } as const;
@@ -63,9 +66,9 @@ export function SelectionBar({ selection, lanes, filter, week, width }: Props): 
         onPress={() => finish(action.run())}
         style={[
           styles.button,
-          action === main ? styles.main : !oneLine && styles.growing,
+          action === main ? styles.main : wraps && styles.growing,
           stacked && styles.stacked,
-          stacked && !oneLine && share,
+          stacked && wraps && [share, styles.snug],
         ]}
       >
         <Icon name={action.icon} size={stacked ? 16 : 18} color={color} />
@@ -75,6 +78,14 @@ export function SelectionBar({ selection, lanes, filter, week, width }: Props): 
       </Touchable>
     );
   };
+
+  const others = wraps ? (
+    <View style={styles.lesser}>{lesser.map(button)}</View>
+  ) : (
+    <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.inStrip}>
+      {lesser.map(button)}
+    </ScrollView>
+  );
 
   return (
     <View role="toolbar" aria-label={t('board.select.region')} style={styles.bar}>
@@ -91,10 +102,10 @@ export function SelectionBar({ selection, lanes, filter, week, width }: Props): 
             </Text>
           </Touchable>
         )}
-        {oneLine && lesser.map(button)}
+        {oneLine && lesser.length > 0 && others}
         <IconButton icon="close" label={t('board.select.end')} color={colors.onPrimary} onPress={selection.end} />
       </View>
-      {!oneLine && lesser.length > 0 && <View style={styles.lesser}>{lesser.map(button)}</View>}
+      {!oneLine && lesser.length > 0 && others}
       {asking === 'waitsFor' && (
         <WaitsForSheet
           activities={chosen.flatMap(({ activity }) => (activity.finished ? [] : activity))}
@@ -119,11 +130,12 @@ const styles = StyleSheet.create({
   bar: { gap: 6, padding: space.sm, backgroundColor: colors.text },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   lesser: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  strip: { flexGrow: 0, flexShrink: 1 },
+  inStrip: { gap: space.xs },
   count: { flex: 1, minWidth: 64, paddingLeft: 6 },
   all: { justifyContent: 'center', paddingHorizontal: space.md },
   button: {
     flexDirection: 'row',
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
@@ -131,9 +143,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     backgroundColor: colors.roundButton,
   },
-  main: { backgroundColor: colors.primary },
+  main: { maxWidth: '55%', backgroundColor: colors.primary },
+  snug: { paddingHorizontal: 0 },
   growing: { flexGrow: 1 },
   stacked: { flexDirection: 'column', gap: 0, minWidth: NARROWEST_BUTTON - space.xs, paddingHorizontal: space.xs },
   label: { flexShrink: 1, fontWeight: '600', textAlign: 'center' },
-  smallLabel: { fontWeight: '600', lineHeight: 14, textAlign: 'center' },
+  smallLabel: { fontSize: 11, fontWeight: '600', lineHeight: 13, textAlign: 'center' },
 });

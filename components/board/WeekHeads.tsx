@@ -27,7 +27,8 @@ interface Props {
   onWeek(week: Week): void;
 }
 
-/** From this width a week's head has room to say that it is this week. */
+/** From these widths a week's head has room to count its outlines, and to say that it is this week. */
+const WITH_COUNT = 168;
 const ROOMY = 250;
 
 /** Above the days of the lookahead: each week's name, and the button that promises its outlines. */
@@ -72,7 +73,7 @@ export function WeekHeads({ geometry, shown, lanes, mayEdit, onWeek }: Props): R
             style={styles.part}
           >
             <Text variant="caption" bold numberOfLines={1} color={colors.primaryText} style={styles.commit}>
-              {commit}
+              {box.width < WITH_COUNT ? t('board.select.commit') : commit}
             </Text>
           </PressTarget>
         )}
@@ -85,5 +86,5 @@ const styles = StyleSheet.create({
   head: { position: 'absolute', top: 0, flexDirection: 'row', borderLeftWidth: 1, borderLeftColor: colors.gridLine },
   part: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: space.xs },
   name: { flexGrow: 1, flexShrink: 0 },
-  commit: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: 6, backgroundColor: colors.roundButton },
+  commit: { paddingHorizontal: 5, paddingVertical: 2, borderRadius: 6, backgroundColor: colors.roundButton },
 });

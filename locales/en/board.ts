@@ -63,9 +63,6 @@ export default {
   },
   order: { label: 'Lane order', first: 'First', after: 'After {{name}}' },
   card: {
-    slipped: 'Slipped {{count}} d',
-    shortened: 'Slipped: shorter',
-    addedAfter: 'Added after',
     continues: 'Continues →',
     outline: 'Not committed',
     needsReason: 'Needs reason',

@@ -65,9 +65,6 @@ export default {
   },
   order: { label: 'Orden del carril', first: 'Primero', after: 'Después de {{name}}' },
   card: {
-    slipped: 'Aplazada {{count}} d',
-    shortened: 'Acortada',
-    addedAfter: 'Añadida después',
     continues: 'Continúa →',
     outline: 'Sin comprometer',
     needsReason: 'Falta la causa',

@@ -4,7 +4,7 @@ import { NO_FILTER } from '../plan/filters';
 import { chosenOf, type Picked, picksIn, toggled } from './selection';
 import { canDelete, commitMoves, pushMoves, shiftMoves } from './selectionMoves';
 import { boardOf } from './testing/board';
-import { WEEK } from './testing/plan';
+import { electrician, WEEK } from './testing/plan';
 
 const NEXT = '2027-W02';
 
@@ -69,6 +69,12 @@ describe('the selection', () => {
     site.move(commitMoves(chosen(site, ALL), WEEK, site.context));
     expect(site.cards(NEXT).map(({ activity }) => activity.id)).toEqual(['Outline']);
     expect(site.cards(WEEK).map(({ promise }) => promise.plannedStart)).toEqual(jans(5, 4, 6));
+  });
+
+  it('moves only the tasks that are still the foreman’s', () => {
+    const site = Object.assign(busySite(), { me: electrician });
+    const moves = [shiftMoves(chosen(site, ALL), 1, site.context), commitMoves(chosen(site, ALL), WEEK, site.context)];
+    expect(moves.map((each) => each.map(({ activity }) => activity.id))).toEqual([['Outline'], ['Outline']]);
   });
 
   it('offers to delete only what has never counted in a week', () => {

@@ -3,7 +3,7 @@ import * as moves from '@/models/changes/drafts';
 import { type BatchAction, cardsFor, copyToNextWeek, ownerDrafts } from '@/models/moves/batches';
 import type { Move } from '@/models/moves/moveTypes';
 import { type Commitment, isCutShort } from '@/models/ppc/promises';
-import type { Day, Draft } from '@/models/types';
+import type { Draft } from '@/models/types';
 
 import { nameOf, sentences, skippedText, type Verb } from '../moveText';
 import { askOwner } from '../questions';
@@ -14,8 +14,6 @@ type OnCards = (cards: readonly Commitment[]) => Promise<boolean>;
 
 /** For one card or many. Each asks once for all of them, skips those that it is not for, and has one Undo. */
 export interface BatchActions {
-  /** Takes that day from each card, today unless another is named. */
-  push(cards: readonly Commitment[], day?: Day): Promise<boolean>;
   completeAll: OnCards;
   incompleteAll: OnCards;
   copyToNextWeek: OnCards;
@@ -45,8 +43,6 @@ export function batchActions(tools: Tools): BatchActions {
   const activitiesOf = (cards: Commitment[]): Commitment['activity'][] => cards.map(({ activity }) => activity);
 
   return {
-    push: (cards, day = context().today) =>
-      moving('push', 'pushed', ({ activity, promise }) => ({ kind: 'push', activity, week: promise.week, day }))(cards),
     copyToNextWeek: moving('copy', 'copied', (card) => copyToNextWeek(card, context())),
     toBacklog: moving('toBacklog', 'toBacklog', ({ activity, promise }) => ({
       kind: 'toBacklog',
