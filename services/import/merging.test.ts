@@ -5,6 +5,7 @@ import { derivedId } from '@/models/import/ids';
 import { choiceKey, type ImportPlan } from '@/models/import/plan/outcome';
 import { inBrief } from '@/models/packed/brief';
 import { companyOf, constraintOf, locationPath, memberOf } from '@/models/plan/setup';
+import { addDays } from '@/models/plan/weeks';
 
 import { Office } from './testing/office';
 
@@ -129,6 +130,13 @@ describe('matching', () => {
     expect(tasksIn(office)).toEqual(['Inspection 13', 'Inspection 20']);
   });
 
+  test('finds the slipped one among months of daily repeats', async () => {
+    const row = (day: string) => `Sweep,Concrete,Roof,${day},${day}`;
+    const days = Array.from({ length: 90 }, (_, offset) => addDays('2027-01-11', offset - 89));
+    const office = await after([...plain(), ...[...days, '2027-01-20'].map(row)]);
+    expect(await office.preview(plain('Sweep,Concrete,Roof,21'))).toMatchObject({ added: [], changed: { length: 1 } });
+  });
+
   test('sees through renumbering', async () => {
     const office = await after(
       numbered(
@@ -238,6 +246,11 @@ describe('hand-offs and constraints', () => {
     expect(locationPath(office.setup, office.task('Trim').locationId)).toBe('Level 3 › East');
     const [{ id, neededBy }] = office.setup.constraints!;
     expect(neededBy).toBe('2027-01-15');
+    const sooner = sheet(...ROWS.with(1, ROWS[1].replace('01-15', '01-13')));
+    expect(causes(await office.bringIn(sooner, { takes: new Set([choiceKey(2, 'neededBy')]) }))).toContain(
+      'neededBy both',
+    );
+    expect(office.setup.constraints).toMatchObject([{ neededBy: '2027-01-13' }]);
 
     office.edit([
       { kind: 'constraint', targetId: id, set: { cleared: true, name: 'RFI 42, answered' } },

@@ -17,6 +17,7 @@ import type { Task } from './tasks';
 export const CARD_FIELDS = ['companyId', 'locationId', 'crewSize', 'ownerId'] as const;
 const FIELDS = ['title', 'reference', 'wbsId', ...CARD_FIELDS] as const;
 export type PlainField = (typeof FIELDS)[number];
+export const isPlainField = (field: string): boolean => (FIELDS as readonly string[]).includes(field);
 
 /** What a row gives for each field, or null where it is silent. */
 export type RowValues = Pick<Said, PlainField> & {

@@ -2,8 +2,9 @@
 import { LIMITS } from '../../../constants/limits';
 import { idsOf } from '../../lists';
 import { without } from '../../plan/days';
+import { canEditConstraint } from '../../plan/rights';
 import { constraintOf } from '../../plan/setup';
-import type { Activity, Constraint } from '../../types';
+import type { Activity, Constraint, Day } from '../../types';
 import type { SheetConstraint } from '../rows';
 import { nameKey } from '../table';
 import { constraintFinder, type Found, holdsUp, mayClear } from './constraints';
@@ -17,6 +18,8 @@ export interface Links {
   /** Those that the source still gives, and the team has taken off. */
   takenOff: string[];
   clears: Constraint[];
+  /** A constraint of the plan that the sheet needs by another day. */
+  redated?: { constraint: Constraint; neededBy: Day };
 }
 
 export interface SheetLinks {
@@ -75,11 +78,13 @@ export function linksOf(targets: readonly Target[], hasPredecessors: boolean, co
   const inPlan = targets.filter(({ task, outcome }) => outcome.isTicked || (task && !task.activity.deleted));
   const byRow = new Map(inPlan.map((target) => [target.outcome.row, target]));
   const inSheet = new Set(idsOf(inPlan));
-  const stillOpen = new Set(
-    targets.flatMap(({ entry }) =>
-      entry.row.constraints.flatMap(({ text, cleared }) => (cleared ? [] : findConstraint(text).id)),
-    ),
-  );
+  // A constraint is open while any row says so, and is needed by the earliest of their days.
+  const stillOpen = new Map<string, Day | null>();
+  for (const { text, cleared, neededBy } of targets.flatMap(({ entry }) => entry.row.constraints)) {
+    const { id } = findConstraint(text);
+    const earliest = stillOpen.get(id);
+    if (!cleared) stillOpen.set(id, earliest && earliest < (neededBy ?? '~') ? earliest : neededBy);
+  }
   /** Our own workbook names by title, and joins names that may have a semicolon of their own. */
   const waitsForOneCalled = ({ waitsFor }: Activity, text: string): boolean =>
     waitsFor.some(({ id }) =>
@@ -95,13 +100,23 @@ export function linksOf(targets: readonly Target[], hasPredecessors: boolean, co
       isExported && task !== undefined && waitsForOneCalled(task.activity, text);
     const given = new Set<string>();
     const clears: Constraint[] = [];
+    let redated: Links['redated'];
     let dropped = 0;
     for (const constraint of constraints) {
       const found = findConstraint(constraint.text);
       if (isKnown(constraint.text)) continue;
+      const neededBy = stillOpen.get(found.id) ?? null;
       if (holdsUp(found, constraint)) given.add(found.id);
+      if (
+        found.known &&
+        given.has(found.id) &&
+        neededBy &&
+        neededBy !== found.known.neededBy &&
+        canEditConstraint(setup, me, found.known)
+      )
+        redated ??= { constraint: found.known, neededBy };
       if (!found.known && !constraint.cleared && outcome.isTicked && !result.unknown.has(found.id))
-        result.unknown.set(found.id, [found, constraint]);
+        result.unknown.set(found.id, [found, { ...constraint, neededBy }]);
       if (found.known && !stillOpen.has(found.id) && mayClear(found.known, setup, me)) clears.push(found.known);
     }
     for (const { name, row } of follows) {
@@ -119,7 +134,7 @@ export function linksOf(targets: readonly Target[], hasPredecessors: boolean, co
     const attach = fresh.slice(0, Math.max(0, LIMITS.linksPerTask - present.length + detach.length));
     const kept = [...without(before, withdrawn), ...without([...given], [...before, ...fresh]), ...attach];
     const takenOff = without(lacking, fresh);
-    result.of.set(target, { said: kept.slice(-LIMITS.linksPerTask), attach, detach, takenOff, clears });
+    result.of.set(target, { said: kept.slice(-LIMITS.linksPerTask), attach, detach, takenOff, clears, redated });
     if (outcome.isTicked) result.dropped += dropped + fresh.length - attach.length;
   }
   result.dropped += dropCircles(result.of, context);

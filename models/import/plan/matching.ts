@@ -8,7 +8,7 @@ import type { Entry } from './entries';
 import { type Now, settledDaysOf } from './fitDays';
 import { type Judge, type Key, type Match, Pairs, type Verdict } from './pairs';
 import { byStart, firstIdOf, type Signs, type Task } from './tasks';
-import { likenessOf } from './titles';
+import { titleComparer } from './titles';
 
 export interface MatchContext extends Now {
   today: Day;
@@ -81,6 +81,7 @@ export function matchRows(given: readonly Entry[], tasks: Task[], context: Match
   ];
   const repeats = (row: Entry, task: Task): boolean =>
     (rowsOfWork.get(work(row.signs))?.length ?? 0) > 1 || (tasksOfWork.get(work(task.signs))?.length ?? 0) > 1;
+  const likenessOf = titleComparer();
   const hasOtherId = (row: Entry): boolean => {
     const task = pairs.matches.get(row)?.task ?? tasksOfWork.get(work(row.signs))?.[0];
     const isItsTask = task !== undefined && (pairs.matches.has(row) || !repeats(row, task));
@@ -137,6 +138,7 @@ export function matchRows(given: readonly Entry[], tasks: Task[], context: Match
   const byTitle = (judge: Judge): void => {
     pairs.bySigns(work, pairs.judgedBy(judge));
     // Where a company or a location has been filled in, or left empty.
+    if ([...pairs.rows, ...pairs.tasks].every(({ signs }) => signs.company && signs.place)) return;
     pairs.bySigns(({ titleKey, place }) => `${titleKey}\n${place}`, pairs.judgedBy(judge));
     pairs.bySigns(({ titleKey, company }) => `${titleKey}\n${company}`, pairs.judgedBy(judge));
     pairs.bySigns(({ titleKey }) => titleKey, pairs.judgedBy(judge));

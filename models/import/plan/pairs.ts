@@ -1,6 +1,6 @@
 import { groupBy } from '../../lists';
 import type { Entry } from './entries';
-import type { Signs, Task } from './tasks';
+import { byStart, type Signs, type Task } from './tasks';
 
 export interface Match {
   task: Task;
@@ -13,7 +13,7 @@ export type Judge = (row: Entry, task: Task) => Verdict;
 export type Key = (signs: Signs) => string | null;
 
 /** How many tasks with its key a row is held against, where titles must be compared one by one. */
-const MOST_COMPARED = 30;
+const MOST_COMPARED = 20;
 
 /** The rows and tasks that have yet to be paired. */
 export class Pairs {
@@ -45,24 +45,28 @@ export class Pairs {
     this.byKey(keyOf, keyOf, pair);
   }
 
-  /** Each row takes the first task that `judge` allows. */
+  /** Each row takes the first task that `judge` allows. Of very many, it is held against those around its own days. */
   judgedBy(judge: Judge): (rows: Entry[], tasks: Task[]) => void {
+    const take = (row: Entry, waiting: Task[]): boolean => {
+      for (const [place, task] of waiting.entries()) {
+        const verdict = judge(row, task);
+        // Nobody is asked about work that is over or deleted.
+        if (!verdict || (verdict === 'ask' && (row.row.ended || task.activity.deleted))) continue;
+        this.matches.set(row, { task, isSure: verdict === 'same' });
+        waiting.splice(place, 1);
+        return true;
+      }
+      return false;
+    };
     return (rows, tasks) => {
-      const waiting = tasks.slice(0, MOST_COMPARED);
-      let next = waiting.length;
+      const waiting: Task[] = [];
+      let next = 0;
       for (const row of rows) {
-        for (const [place, task] of waiting.entries()) {
-          const verdict = judge(row, task);
-          // Nobody is asked about work that is over or deleted.
-          if (!verdict || (verdict === 'ask' && (row.row.ended || task.activity.deleted))) continue;
-          this.matches.set(row, { task, isSure: verdict === 'same' });
-          waiting.splice(place, 1);
-          break;
+        for (;;) {
+          while (next < tasks.length && waiting.length < MOST_COMPARED) waiting.push(tasks[next++]);
+          if (take(row, waiting) || next === tasks.length || byStart(waiting[MOST_COMPARED - 1], row) > 0) break;
+          waiting.splice(0, MOST_COMPARED / 2);
         }
-        // The window moves on with the rows, past tasks that none of them took.
-        if (next < tasks.length && waiting.length === MOST_COMPARED && waiting[0].signs.finish < row.signs.start)
-          waiting.shift();
-        if (next < tasks.length && waiting.length < MOST_COMPARED) waiting.push(tasks[next++]);
       }
     };
   }

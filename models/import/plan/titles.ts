@@ -1,4 +1,5 @@
 import { foldText } from '../../text';
+import { onceEach } from '../table';
 
 const wordsOf = (title: string): string[] => foldText(title).match(/[\p{L}\p{N}]+/gu) ?? [];
 
@@ -18,10 +19,17 @@ const isSameWord = (a: string, b: string): boolean => a === b || isTypoOf(a, b);
  * `typo`: the same words but for their spelling. `like`: one title has all the words of the other.
  * `related`: they share half their words.
  */
-export function likenessOf(a: string, b: string): 'typo' | 'like' | 'related' | null {
-  const [fewer, more] = [wordsOf(a), wordsOf(b)].sort((x, y) => x.length - y.length);
+type Likeness = 'typo' | 'like' | 'related' | null;
+
+function likenessOf(a: string[], b: string[]): Likeness {
+  const [fewer, more] = a.length <= b.length ? [a, b] : [b, a];
   if (fewer.length === 0) return null;
   if (fewer.length === more.length && fewer.every((word, place) => isSameWord(word, more[place]))) return 'typo';
   const shared = fewer.filter((word) => more.some((other) => isSameWord(word, other))).length;
   return shared === fewer.length ? 'like' : 2 * shared >= more.length ? 'related' : null;
+}
+
+export function titleComparer(): (a: string, b: string) => Likeness {
+  const words = onceEach(wordsOf);
+  return (a, b) => likenessOf(words(a), words(b));
 }

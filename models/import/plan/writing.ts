@@ -1,6 +1,6 @@
 // The drafts of an import, row by row.
 import { LIMITS } from '../../../constants/limits';
-import { type ActivityDraft, draft } from '../../changes/drafts';
+import { type ActivityDraft, draft, restore } from '../../changes/drafts';
 import { without } from '../../plan/days';
 import { isPlanner } from '../../plan/rights';
 import { constraintOf, live, memberOf } from '../../plan/setup';
@@ -8,7 +8,16 @@ import type { ActivitySet, Draft } from '../../types';
 import { cutTo, type Named, setupDrafts } from '../names';
 import { nameKey } from '../table';
 import { makingOf } from './constraints';
-import { CARD_FIELDS, daysSaid, differencesOf, isSameSaid, type RowValues, saidOf, valuesOf } from './differences';
+import {
+  CARD_FIELDS,
+  daysSaid,
+  differencesOf,
+  isPlainField,
+  isSameSaid,
+  type RowValues,
+  saidOf,
+  valuesOf,
+} from './differences';
 import { withDaysRolledOff } from './fitDays';
 import { type Owner, ownerFinder } from './foremen';
 import type { Links, SheetLinks } from './links';
@@ -74,55 +83,21 @@ export class Writer {
   }
 
   merge(target: Target, task: Task): void {
-    const { id, outcome, isExported } = target;
-    const { result, context } = this;
+    const { outcome, isExported } = target;
+    const { source } = this.context;
     const { activity, said: before } = task;
     const links = this.links.of.get(target) ?? NO_LINKS;
-    const values = this.valuesFor(target, task);
-    const isTaken = (each: Difference): boolean =>
-      each.cause === 'file' ||
-      (mayChoose(each) && Boolean(context.choices.takes?.has(choiceKey(outcome.row, each.field))));
-
-    let differences = differencesOf(values, task, context);
-    // A lookahead shows a card's own company and place.
-    if (isExported)
-      differences = differences.filter(
-        ({ field, theirs }) =>
-          field === 'days' ||
-          !activity.promises.some((promise) => (promise as Record<string, unknown>)[field] === theirs),
-      );
-    const newCompany = differences.find(({ field }) => field === 'companyId');
-    const owner =
-      newCompany && !isTaken(newCompany) ? undefined : this.ownerOf(target, values.companyId ?? activity.companyId);
-    if (owner) {
-      values.ownerId = owner.id;
-      differences.push(...differencesOf(values, task, context).filter(({ field }) => field === 'ownerId'));
-    }
+    const { values, owner, differences } = this.compare(target, task);
     outcome.differences = [...differences, ...this.linkDifferences(links)];
-    result[activity.deleted ? 'added' : listFor(outcome)].push(outcome);
+    this.result[activity.deleted ? 'added' : listFor(outcome)].push(outcome);
     // A deleted task follows its row all the same, or it would not be known again once that has slipped.
     if (!outcome.isTicked && !activity.deleted) return;
 
-    const set: ActivitySet = {};
-    for (const each of outcome.isTicked ? differences.filter(isTaken) : []) {
-      if (each.field === 'days') {
-        set.days = without(
-          each.becomes,
-          task.parts.slice(0, -1).flatMap(({ days }) => days),
-        );
-        set.keepsPromises = true;
-      } else if (each.field !== 'ownerId' || this.offer(owner)) Object.assign(set, { [each.field]: each.theirs });
-    }
+    const set = outcome.isTicked ? this.take(target, task, links, owner) : {};
+    // A foreman who was not added is offered again.
     if (owner?.adds && !set.ownerId) values.ownerId = null;
-    if (outcome.isTicked) {
-      if (activity.deleted) this.drafts.push(draft(id, null, { deleted: false }));
-      if (links.attach.length > 0) set.attach = links.attach;
-      if (links.detach.length > 0) this.detachings.push(draft(id, null, { detach: links.detach }));
-      const changes = Object.keys(set).length + links.detach.length + links.clears.length > 0;
-      if (changes || activity.deleted) this.note(target, set);
-    }
     const remembered = outcome.isTicked ? links.said : (before?.links ?? []);
-    const said = context.source && !isExported && saidOf(context.source, values, remembered, before ?? {});
+    const said = source && !isExported && saidOf(source, values, remembered, before ?? {});
     if (said && !(before && isSameSaid(before, said))) set.said = said;
     this.write(task, set);
   }
@@ -163,6 +138,56 @@ export class Writer {
     };
   }
 
+  private isTaken({ outcome }: Target, difference: Difference): boolean {
+    const isChosen = this.context.choices.takes?.has(choiceKey(outcome.row, difference.field)) ?? false;
+    return difference.cause === 'file' || (mayChoose(difference) && isChosen);
+  }
+
+  private compare(target: Target, task: Task): { values: RowValues; owner?: Owner; differences: Difference[] } {
+    const { companyId, promises } = task.activity;
+    // Our Lookahead workbook shows a card's own company and place.
+    const isOfCard = ({ field, theirs }: Difference): boolean =>
+      target.isExported &&
+      (field === 'companyId' || field === 'locationId') &&
+      promises.some((each) => each[field] === theirs);
+    const compared = (values: RowValues): Difference[] =>
+      differencesOf(values, task, this.context).filter((each) => !isOfCard(each));
+    const values = this.valuesFor(target, task);
+    const differences = compared(values);
+    // The row's owner is of the row's company.
+    const keepsCompany = differences.some((each) => each.field === 'companyId' && !this.isTaken(target, each));
+    const owner = keepsCompany ? undefined : this.ownerOf(target, values.companyId ?? companyId);
+    if (!owner) return { values, differences };
+    values.ownerId = owner.id;
+    return { values, owner, differences: compared(values) };
+  }
+
+  /** Adds the drafts that a ticked row needs beside its task's own, and gives the values for that. */
+  private take(target: Target, { activity, parts }: Task, links: Links, owner: Owner | undefined): ActivitySet {
+    const { attach, detach, clears, redated } = links;
+    const set: ActivitySet = {};
+    const count = this.drafts.length;
+    for (const each of target.outcome.differences.filter((difference) => this.isTaken(target, difference))) {
+      if (each.field === 'days') {
+        set.days = without(
+          each.becomes,
+          parts.slice(0, -1).flatMap(({ days }) => days),
+        );
+        set.keepsPromises = true;
+      } else if (each.field === 'neededBy' && redated) {
+        this.drafts.push({ kind: 'constraint', targetId: redated.constraint.id, set: { neededBy: redated.neededBy } });
+      } else if (each.field === 'ownerId' ? this.offer(owner) : isPlainField(each.field)) {
+        Object.assign(set, { [each.field]: each.theirs });
+      }
+    }
+    if (activity.deleted) this.drafts.push(restore(activity));
+    if (attach.length > 0) set.attach = attach;
+    if (detach.length > 0) this.detachings.push(draft(activity.id, null, { detach }));
+    if (this.drafts.length > count || Object.keys(set).length + detach.length + clears.length > 0)
+      this.note(target, set);
+    return set;
+  }
+
   private valuesFor({ entry, isExported }: Target, task: Task): RowValues {
     const { context } = this;
     const days = isExported
@@ -194,7 +219,7 @@ export class Writer {
     return !owner || (owner.adds && this.context.choices.addsForemen === false) ? null : owner.id;
   }
 
-  private linkDifferences({ attach, detach, takenOff, clears }: Links): Difference[] {
+  private linkDifferences({ attach, detach, takenOff, clears, redated }: Links): Difference[] {
     const { plan, setup } = this.context;
     const nameOf = (id: string): string | undefined =>
       constraintOf(setup, id)?.name ??
@@ -208,6 +233,13 @@ export class Writer {
     if (takenOff.length > 0)
       differences.push({ field: 'waitsFor', ours: null, theirs: names(takenOff), cause: 'settled' });
     if (clears.length > 0) differences.push({ field: 'cleared', ours: false, theirs: true, cause: 'file' });
+    if (redated)
+      differences.push({
+        field: 'neededBy',
+        ours: redated.constraint.neededBy,
+        theirs: redated.neededBy,
+        cause: 'both',
+      });
     return differences;
   }
 
