@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { addDays } from '../models/plan/weeks';
 import { expect, openTab, test, toast } from './support';
 import { button, expectIndicator, openSynced } from './support/account';
 
@@ -27,6 +28,22 @@ test('a toast covers no card, row, tab, menu or badge', async ({ page, planner, 
   expect(await coveredBy(page, targets)).toEqual([]);
   await openTab(page, 'Board');
   expect(await coveredBy(page, targets)).toEqual([]);
+});
+
+test('the counts of a toast add up to the cards chosen @desktop', async ({ page, planner, project }) => {
+  const { today, thisWeek: week } = project;
+  const [targetId] = await project.addActivities([
+    { title: 'Pour deck', day: today, days: 2 },
+    ...['Strip forms', 'Tie rebar', 'Set embeds'].map((title) => ({ title, day: today })),
+    ...['Cure deck', 'Cut joints'].map((title) => ({ title, status: 'complete' as const })),
+  ]);
+  const set = { days: [today, addDays(today, 7)] };
+  await project.send([{ kind: 'activity', targetId, week, set, reason: { category: 'weather' } }]);
+  await openSynced(page, planner, project);
+  await page.getByTestId('day-name').nth(2).click();
+  await expect(page.getByRole('toolbar')).toContainText('6 selected');
+  await button(page, 'Complete').click();
+  await expect(toast(page)).toContainText('Complete: 3 activities. Done, but still missed: 1. Not changed: 2');
 });
 
 test('news of an outage waits for an Undo @phone', async ({ page, planner, project }) => {

@@ -46,11 +46,7 @@ export function CommitmentsScreen(): ReactElement {
         tabs
         label={t('commitments.view.label')}
         value={showsConstraints ? 'constraints' : view}
-        options={VIEWS.map((value) => ({
-          value,
-          label: t(`commitments.view.${value}`),
-          shortLabel: wide ? undefined : t(`commitments.shortView.${value}`),
-        }))}
+        options={VIEWS.map((value) => ({ value, label: t(`commitments.view.${value}`) }))}
         onChange={show}
         style={styles.scope}
       />

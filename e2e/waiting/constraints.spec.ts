@@ -118,7 +118,7 @@ test('days that were held up last week are left over, and move with their task',
   await expect(toast(page)).toHaveText(/^1 left out: it waits for a constraint/);
   await openTab(page, 'Commitments');
   await openTab(page, 'Constraints');
-  await button(page, 'Move its tasks: Permit').click();
+  await button(page, 'Move its activities: Permit').click();
   await button(page, '1 week later').click();
   await expect
     .poll(onServer(project, 'Lift'))

@@ -1,6 +1,5 @@
 export default {
   view: { label: 'View', week: 'My week', huddle: 'Daily huddle', constraints: 'Constraints' },
-  shortView: { week: 'My week', huddle: 'Huddle', constraints: 'Constraints' },
   scope: { label: 'Whose commitments', mine: 'Mine', company: 'My company', everyone: 'Everyone' },
   needsReason: 'Needs reason · {{week}}',
   due: 'Due {{day}}',

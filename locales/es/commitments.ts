@@ -2,7 +2,6 @@ import type en from '../en/commitments';
 
 export default {
   view: { label: 'Vista', week: 'Mi semana', huddle: 'Reunión diaria', constraints: 'Restricciones' },
-  shortView: { week: 'Semana', huddle: 'Reunión', constraints: 'Restricciones' },
   scope: { label: 'De quién son los compromisos', mine: 'Míos', company: 'Mi empresa', everyone: 'Todos' },
   needsReason: 'Falta la causa · {{week}}',
   due: 'Para el {{day}}',
