@@ -14,9 +14,11 @@ import { expect, Server, test, waitUntilInstalled } from './support';
 
 const { frozenAt, planner, projects } = shownByRelease;
 
-/** Without the icons, which are characters of a font. 0.1.0 gave a week its number, where it now has its year. */
+/** Without the icons, which are characters of a font, and 0.1.0's week numbers and word for commitments. */
 const wordsOf = (lines: string[]) =>
-  lines.filter((line) => /[\p{L}\p{N}]/u.test(line)).map((line) => line.replace(/ · W\d\d| 20\d\d\b/g, ''));
+  lines
+    .filter((line) => /[\p{L}\p{N}]/u.test(line))
+    .map((line) => line.replace(/ · W\d\d| 20\d\d\b/g, '').replace('promises', 'commitments'));
 
 async function expectPpc(page: Page, address: string, { weeks, reasons }: OnScreen) {
   await page.goto(`${address}/insights`);
