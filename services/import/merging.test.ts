@@ -1,13 +1,16 @@
 import { describe, expect, test } from 'vitest';
 
+import { planner } from '@/models/board/testing/plan';
 import { complete, create, draft, remove } from '@/models/changes/drafts';
 import { derivedId } from '@/models/import/ids';
 import { choiceKey, type ImportPlan } from '@/models/import/plan/outcome';
+import { planImport } from '@/models/import/plan/planImport';
 import { inBrief } from '@/models/packed/brief';
 import { companyOf, constraintOf, locationPath, memberOf } from '@/models/plan/setup';
 import { addDays } from '@/models/plan/weeks';
 
 import { Office } from './testing/office';
+import { read } from './testing/sheets';
 
 const W02 = '2027-W02';
 const jan = (...days: number[]) => days.map((day) => `2027-01-${String(day).padStart(2, '0')}`);
@@ -198,6 +201,17 @@ describe('the preview', () => {
     await office.bringIn(next, { removals: new Set(office.tasks.map(({ id }) => id)) });
     expect(tasksIn(office)).toEqual(['Cure 18', 'Pour 18', 'Strip 18']);
     expect((await office.preview(sheet(row('Frame')))).added).toMatchObject([{ isTicked: true }]);
+  });
+
+  test('leaves a hidden row out until it is ticked', async () => {
+    const office = new Office();
+    const sheet = await read(plain('Form,Concrete,Roof,18', 'Pour,Concrete,Roof,19').join('\n'));
+    sheet.rows[1].hidden = true;
+    const options = { me: planner, today: office.today, fallbacks: {}, whole: true, usualSource: 'Lookahead' };
+    office.edit(planImport(sheet, office.plan, options).drafts!);
+    expect(tasksIn(office)).toEqual(['Form 18']);
+    office.edit(planImport(sheet, office.plan, { ...options, ticks: new Map([[3, true]]) }).drafts!);
+    expect(tasksIn(office)).toEqual(['Form 18', 'Pour 19']);
   });
 
   test('offers each unknown foreman once', async () => {
