@@ -82,7 +82,9 @@ function promiseAtStake(activity: Activity, { now, thisWeek }: MoveContext): Wee
 function leaveChoicesFor(promise: WeekPromise, move: Move, { today, me, plan }: MoveContext): LeaveChoice[] {
   const goesOn =
     move.kind === 'toBacklog' || (move.kind === 'place' && weekOf(move.to.start, plan.setup.project) > promise.week);
-  const mayWithdraw = promise.plannedFinish >= today || isPlanner(me);
+  // By its firm finish too, or stretching an overdue promise would make it one that can be withdrawn.
+  const mayWithdraw =
+    isPlanner(me) || [promise.days, promise.firmDays ?? promise.days].every((days) => days[days.length - 1] >= today);
   return [...(goesOn ? (['continue'] as const) : []), 'missed', ...(mayWithdraw ? (['withdrawn'] as const) : [])];
 }
 

@@ -119,6 +119,13 @@ describe('leaving a running week', () => {
     expect(site.ask([place('a', null)])).toEqual(choices && { ask: 'leave', choices, about: [site.get('a')] });
   });
 
+  it('does not let a last-planner withdraw an overdue promise by stretching it first', () => {
+    site.promise('a', span(4, 5), { companyId: 'Electrical' });
+    site.me = electrician;
+    site.move([{ kind: 'stretch', activity: site.get('a'), week: WEEK, span: span(4, 8) }], { reason: null });
+    expect(site.ask([place('a', null)])).toMatchObject({ choices: ['continue', 'missed'] });
+  });
+
   it('leaves the miss with the company that made it, when the work goes to another', () => {
     site.promise('a', span(6), { companyId: 'Electrical', ownerId: 'Amir' });
     site.move([place('a', on(11), { companyId: 'Concrete' })], { leave: 'missed', reason });
