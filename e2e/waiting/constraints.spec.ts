@@ -166,6 +166,7 @@ test('a hand-off warns, refuses a circle, and moves what follows with one Undo',
   await button(sheet(page, 'Waits for'), 'Close').click();
   await button(page, 'Discard').click();
 
+  const framed = await daysOnServer(project, 'Frame')();
   await field(detail, 'Planned finish').fill(dayOf(project, 11));
   await button(detail, 'Save').click();
   await button(toast(page), 'Move what follows too').click();
@@ -173,6 +174,10 @@ test('a hand-off warns, refuses a circle, and moves what follows with one Undo',
   await expect.poll(daysOnServer(project, 'Tape')).toEqual([dayOf(project, 15)]);
   await button(toast(page), 'Undo').click();
   await expect.poll(daysOnServer(project, 'Tape')).toEqual([dayOf(project, 10)]);
+  await expect.poll(daysOnServer(project, 'Frame')).toEqual(framed);
+  await field(detail, 'Planned finish').fill(dayOf(project, 11));
+  await button(detail, 'Save').click();
+  await expect.poll(daysOnServer(project, 'Frame')).not.toEqual(framed);
   await page.goto(project.path(`activities/${board}`));
   await expect(page.getByRole('group', { name: 'Waits for' })).toContainText('Ends after this starts');
 });

@@ -10,9 +10,10 @@ export interface ProjectSync {
   open(week?: Week): () => void;
   /**
    * Checks the drafts and queues all or none, even if the app is killed. Resolves once they are stored and part of the
-   * plan. `describe` is called then, for the list of recent edits.
+   * plan. `describe` is called then, for the list of recent edits. `joins` is the Undo of an earlier edit, which this
+   * one's then includes.
    */
-  edit(drafts: readonly Draft[], describe?: () => string): Promise<EditResult>;
+  edit(drafts: readonly Draft[], describe?: () => string, joins?: readonly Draft[]): Promise<EditResult>;
   /** The exact Undo of the user's own recent edit that gave that week's result. */
   undoOf(activityId: string, week: Week): Draft[] | undefined;
   newId(): string;

@@ -127,8 +127,8 @@ export class DeviceProject implements ProjectSync {
     view.publish();
   }
 
-  edit(drafts: readonly Draft[], describe?: () => string): Promise<EditResult> {
-    return this.editor.edit(drafts, this.now(), describe);
+  edit(drafts: readonly Draft[], describe?: () => string, joins?: readonly Draft[]): Promise<EditResult> {
+    return this.editor.edit(drafts, this.now(), describe, joins);
   }
 
   undoOf(activityId: string, week: Week): Draft[] | undefined {

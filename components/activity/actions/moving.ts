@@ -43,8 +43,9 @@ interface RunOptions {
   rev?: Draft['rev'];
   /** What is saved before the moves, under the same Undo. */
   first?: { drafts: readonly Draft[]; message: string };
-  /** For moves that follow others: the tasks that could not. */
+  /** For moves that follow others: the tasks that could not, and the Undo of those others. */
   staying?: readonly Activity[];
+  joins?: readonly Draft[];
 }
 
 export function runMoves(
@@ -54,7 +55,7 @@ export function runMoves(
   options: RunOptions = {},
 ): Promise<boolean> {
   const { t, save, context, text } = tools;
-  const { chosen = wanted.length, waiting = 0, rev, first, staying } = options;
+  const { chosen = wanted.length, waiting = 0, rev, first, staying, joins } = options;
   const leftOut = waiting > 0 && t('waiting.leftOut', { count: waiting });
 
   async function finish({ drafts, moved, obstacles: [obstacle] }: PlannedMoves, answers: Answers): Promise<Ending> {
@@ -77,14 +78,16 @@ export function runMoves(
       // While there is an offer, its own toast will name them.
       return sentences([...said, moves.length === 0 && stayingText(tools, left)]);
     }
-    function moveFollowing(): Promise<boolean> {
+    function moveFollowing(undo: readonly Draft[]): Promise<boolean> {
       const { moves, left } = following();
-      return runMoves(tools, 'moved', moves, { staying: left });
+      return runMoves(tools, 'moved', moves, { staying: left, joins: undo });
     }
-    const offer = (): Action | undefined =>
-      following().moves.length > 0 ? { label: t('waiting.followOn.offer'), onPress: moveFollowing } : undefined;
+    const offer = (undo: readonly Draft[]): Action | undefined =>
+      following().moves.length > 0
+        ? { label: t('waiting.followOn.offer'), onPress: () => moveFollowing(undo) }
+        : undefined;
     const own = rev ? drafts.map((draft) => ({ ...draft, rev })) : drafts;
-    const saved = await save([...(first?.drafts ?? []), ...own], { message, offer });
+    const saved = await save([...(first?.drafts ?? []), ...own], { message, offer, joins });
     return saved ? 'saved' : 'failed';
   }
 

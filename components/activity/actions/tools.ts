@@ -17,7 +17,9 @@ export interface SaveOptions {
   /** A function is called once the change is part of the plan, so that it can tell what came of it. */
   message?: string | (() => string);
   /** A second button for the toast, asked for once the change is part of the plan. */
-  offer?: () => Action | undefined;
+  offer?: (undo: readonly Draft[]) => Action | undefined;
+  /** The Undo of an earlier edit that this one completes. Its own Undo then takes back both. */
+  joins?: readonly Draft[];
 }
 
 /** Says why when refused. With a `message`, toasts it with Undo. */
@@ -48,10 +50,10 @@ export function createTools({ sync, userId }: OpenProject, t: TFunction, format:
   const plan = (): Plan => sync.state.getState().plan as Plan;
   const latest: Tools['latest'] = (activity) => plan().activity(activity.id) ?? activity;
 
-  const save: Save = async (drafts, { message, offer } = {}) => {
+  const save: Save = async (drafts, { message, offer, joins } = {}) => {
     if (drafts.length === 0) return true;
     const words = typeof message === 'string' ? () => message : message;
-    const result = await sync.edit(drafts, words);
+    const result = await sync.edit(drafts, words, joins);
     if (!result.saved) {
       refuse(problemText(t, result.problem));
     } else if (words) {
@@ -60,7 +62,7 @@ export function createTools({ sync, userId }: OpenProject, t: TFunction, format:
         if (await save(result.undo)) showToast({ message: t('activity.done.undone') });
       };
       const action = result.undo.length > 0 ? { label: t('common.undo'), onPress: undo } : undefined;
-      showToast({ message: words(), action, secondAction: offer?.() });
+      showToast({ message: words(), action, secondAction: offer?.(result.undo) });
     }
     return result.saved;
   };

@@ -20,17 +20,27 @@ export class Editor {
 
   constructor(private readonly parts: EditorParts) {}
 
-  edit(drafts: readonly Draft[], at: Instant, describe?: () => string): Promise<EditResult> {
+  edit(
+    drafts: readonly Draft[],
+    at: Instant,
+    describe?: () => string,
+    joins: readonly Draft[] = [],
+  ): Promise<EditResult> {
     // One at a time, so that each is checked against those before it and no later one is stored first.
     return (this.edits = this.edits
-      .then(() => this.queue(drafts, at, describe))
+      .then(() => this.queue(drafts, at, describe, joins))
       .catch((error: unknown): EditResult => {
         this.parts.data.noteFailure('saving an edit', error);
         return { saved: false, problem: { code: 'not_saved' } };
       }));
   }
 
-  private async queue(drafts: readonly Draft[], at: Instant, describe?: () => string): Promise<EditResult> {
+  private async queue(
+    drafts: readonly Draft[],
+    at: Instant,
+    describe: (() => string) | undefined,
+    joins: readonly Draft[],
+  ): Promise<EditResult> {
     const { env, data, stateFor, onQueued, remember } = this.parts;
     const { plan, absence, status } = await stateFor(drafts);
     if (absence || plan?.setup.project.subscribed === false) return { saved: false, problem: { code: 'read_only' } };
@@ -41,8 +51,9 @@ export class Editor {
     const before = new Map(drafts.map(({ targetId }) => [targetId, plan.activity(targetId)]));
     await data.enqueue(edit.changes, at);
     const after = onQueued().plan ?? plan;
+    const undo = [...edit.undo, ...joins];
     if (drafts.length > 0)
-      remember({ ...edit, at, words: describe?.(), before: (id) => before.get(id), after: after.activity });
-    return { saved: true, undo: edit.undo };
+      remember({ ...edit, undo, at, words: describe?.(), before: (id) => before.get(id), after: after.activity });
+    return { saved: true, undo };
   }
 }
