@@ -1,26 +1,34 @@
 import { type ReactElement, useState } from 'react';
 
+import { refuse } from '@/components/activity/actions/tools';
 import { nameOf } from '@/components/activity/moveText';
 import { useActivityActions } from '@/components/activity/useActivityActions';
+import { joinParts } from '@/components/board/cardFace';
 import { ShiftSheet } from '@/components/board/ShiftSheet';
 import { Chip } from '@/components/ui';
 import { useMe, useReadOnly } from '@/hooks/useProject';
 import { useWording } from '@/hooks/useWording';
 import { canEditWorkOf } from '@/models/plan/rights';
+import { isOpen } from '@/models/ppc/promises';
 import type { ConstraintRow } from '@/models/waiting/constraints';
 import { movesBehind } from '@/models/waiting/moveBehind';
 
 /** "Move its tasks". Nothing for someone who may edit none of them. */
 export function MoveTasksButton({ constraint, tasks }: ConstraintRow): ReactElement | null {
-  const { t, setup } = useWording();
+  const { t, setup, thisWeek } = useWording();
   const { moveChosen, context } = useActivityActions();
   const me = useMe();
   const [isAsking, setIsAsking] = useState(false);
   if (useReadOnly() || !tasks.some(({ companyId }) => canEditWorkOf(setup, me, companyId))) return null;
 
-  function move(count: number): Promise<boolean> {
+  const promised = tasks.filter((task) => task.promises.some((promise) => isOpen(promise, thisWeek))).length;
+
+  async function move(count: number): Promise<boolean> {
     setIsAsking(false);
-    return moveChosen(movesBehind(tasks, count, context()), 'moved', tasks.length);
+    const moves = movesBehind(tasks, count, context());
+    if (moves.length > 0 || promised === 0) return moveChosen(moves, 'moved', tasks.length);
+    refuse(t('moves.obstacle.promised'));
+    return false;
   }
 
   return (
@@ -33,7 +41,11 @@ export function MoveTasksButton({ constraint, tasks }: ConstraintRow): ReactElem
       />
       {isAsking && (
         <ShiftSheet
-          subject={`${constraint.name} · ${nameOf(t, tasks)}`}
+          subject={joinParts([
+            constraint.name,
+            nameOf(t, tasks),
+            promised > 0 && t('waiting.list.promisesStay', { count: promised }),
+          ])}
           onChoose={move}
           onClose={() => setIsAsking(false)}
         />

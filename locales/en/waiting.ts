@@ -55,6 +55,8 @@ export default {
     staying_other: '{{names}} now start too early, and are committed or another company’s',
   },
   list: {
+    promisesStay_one: '{{count}} has committed days, which stay',
+    promisesStay_other: '{{count}} have committed days, which stay',
     anybody: 'For anybody to clear',
     whose: 'For {{name}} to clear',
     open_one: '{{count}} open',

@@ -57,6 +57,8 @@ export default {
     staying_other: '{{names}} ahora empiezan demasiado pronto, y están comprometidas o son de otra empresa',
   },
   list: {
+    promisesStay_one: '{{count}} tiene días comprometidos, que no se mueven',
+    promisesStay_other: '{{count}} tienen días comprometidos, que no se mueven',
     anybody: 'Libera: cualquiera',
     whose: 'Libera: {{name}}',
     open_one: '{{count}} abierta',

@@ -1,5 +1,6 @@
 // What is offered to somebody who says what a task waits for, or why it was missed.
 import { compareText } from '../lists';
+import { heirOf } from '../plan/rights';
 import { companyOf, listOf, locationPath } from '../plan/setup';
 import { foldText } from '../text';
 import type { Activity, Constraint, Reason, Setup } from '../types';
@@ -68,7 +69,7 @@ function causesOf(activity: Activity, setup: Setup, activityOf: ActivityOf): Nam
     .sort((a, b) => Number(a.cleared) - Number(b.cleared))
     .map(({ id, name, category, companyId }): NamedCause => ({
       ...{ id, name },
-      reason: { category, constraintId: id, ...(companyId && { companyId }) },
+      reason: { category, constraintId: id, ...(companyId && { companyId: heirOf(setup, companyId) }) },
     }));
   const tasks = tasksFollowedBy(activity, activityOf)
     .filter(({ finished, days }) => !finished || days[days.length - 1] >= start)

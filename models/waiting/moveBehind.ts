@@ -2,7 +2,7 @@ import type { Move, MoveContext } from '../moves/moveTypes';
 import { shiftMove } from '../moves/shift';
 import { canEditWorkOf } from '../plan/rights';
 import { heldOverOf, taskDaysOf } from '../plan/taskDays';
-import { addDays, weekOf } from '../plan/weeks';
+import { addDays } from '../plan/weeks';
 import { addWorkingDays } from '../plan/workingDays';
 import type { Activity } from '../types';
 
@@ -10,8 +10,6 @@ function moveOf(activity: Activity, count: number, context: MoveContext): Move |
   const { plan, today, thisWeek } = context;
   const calendar = plan.setup.project;
   const days = taskDaysOf(activity, thisWeek, calendar);
-  const [promised] = days.promised;
-  if (promised) return shiftMove(activity, weekOf(promised, calendar), count, context);
   const [held] = heldOverOf(activity, days, calendar);
   if (!held) return shiftMove(activity, null, count, context);
   const [wanted, earliest] = [addWorkingDays(held, count, calendar), addWorkingDays(addDays(today, -1), 1, calendar)];
@@ -20,7 +18,10 @@ function moveOf(activity: Activity, count: number, context: MoveContext): Move |
     : null;
 }
 
-/** "Move its tasks", by `count` working days. Days that were held up in an ended week come along, to today or later. */
+/**
+ * "Move its tasks", by `count` working days. Only unpromised days move: a promise is its owner's word, and is changed on
+ * its own card. Days that were held up in an ended week come along, to today or later.
+ */
 export const movesBehind = (tasks: readonly Activity[], count: number, context: MoveContext): Move[] =>
   tasks
     .filter(({ companyId }) => canEditWorkOf(context.plan.setup, context.me, companyId))

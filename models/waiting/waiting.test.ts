@@ -84,6 +84,21 @@ describe('a constraint', () => {
     ]);
   });
 
+  it('has no promised day moved with its tasks', () => {
+    site.promise('running', jans(7, 8, 11));
+    site.promise('nextWeek', span(12));
+    site.move(movesBehind(site.live, 5, site.context));
+    expect(site.live.map(({ days }) => days)).toEqual([jans(7, 8, 18), jans(12)]);
+  });
+
+  it('lays a miss at the door of the company that has taken over its clearing', () => {
+    raise('RFI', { companyId: 'Electrical' });
+    link(site.promise('T', span(7)).id, 'RFI');
+    site.setUp({ kind: 'company', targetId: 'Electrical', set: { deleted: true, reassignTo: 'Concrete' } });
+    const [{ reason }] = namedCausesOf(site.live, site.plan.setup, site.plan.activity);
+    expect(reason.companyId).toBe('Concrete');
+  });
+
   it('is edited by the company that raised it or must clear it', () => {
     raise('theirs');
     raise('toClear', { companyId: 'Electrical' });
