@@ -33,6 +33,7 @@ export function fieldText(t: TFunction, format: Format, setup: Setup, activityOf
     switch (field) {
       case 'companyId':
       case 'reassignTo':
+      case 'reasonCompany':
         return companyOf(setup, text)?.name;
       case 'locationId':
       case 'parentId':
@@ -43,6 +44,7 @@ export function fieldText(t: TFunction, format: Format, setup: Setup, activityOf
       }
       case 'ownerId':
         return memberOf(setup, text)?.displayName;
+      case 'reasonConstraint':
       case 'attach':
       case 'detach':
         return text

@@ -8,10 +8,10 @@ import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
+import { checkChange } from '@/models/changes/checkChange';
 import { type ContestedField, contestedFields, putBack, type PutBackContext } from '@/models/changes/conflicts';
 import { contestedSetupFields, putSetupBack } from '@/models/changes/setupConflicts';
 import { isMove } from '@/models/changes/steps/step';
-import { isPlanner } from '@/models/plan/rights';
 import type { Draft } from '@/models/types';
 import type { Notice } from '@/services/sync/types';
 
@@ -26,10 +26,10 @@ function contestOf(notice: Notice, context: PutBackContext): { rows: ContestedFi
     };
   }
   const { kind, row, conflict } = notice;
-  return {
-    rows: contestedSetupFields(row, conflict),
-    draft: isPlanner(context.me) ? putSetupBack(kind, row, conflict) : null,
-  };
+  const draft = putSetupBack(kind, row, conflict);
+  const isAllowed =
+    checkChange(draft, { setup: context.setup, member: context.me, activity: undefined }).problem?.code !== 'forbidden';
+  return { rows: contestedSetupFields(row, conflict), draft: isAllowed ? draft : null };
 }
 
 export function ConflictCard({ notice }: { notice: Notice }): ReactElement {

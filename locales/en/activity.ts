@@ -20,6 +20,8 @@ export default {
     reason: 'Reason',
     category: 'Kind',
     reasonNote: 'Note',
+    reasonConstraint: 'Held up by',
+    reasonCompany: 'Late company',
     note: 'Note',
     created: 'Created',
     deleted: 'Deleted',

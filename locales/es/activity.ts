@@ -22,6 +22,8 @@ export default {
     reason: 'Causa',
     category: 'Tipo',
     reasonNote: 'Nota',
+    reasonConstraint: 'Detenida por',
+    reasonCompany: 'Empresa que se retrasó',
     note: 'Nota',
     created: 'Creada',
     deleted: 'Eliminada',

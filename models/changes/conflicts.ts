@@ -1,7 +1,7 @@
 import { daysIn, datesOf, weeksOf, without } from '../plan/days';
 import { canChangeResult, canMark } from '../plan/rights';
 import { isClosedFor } from '../plan/taskDays';
-import { missReasonOf, promiseFor } from '../ppc/promises';
+import { missReasonOf, promiseFor, reasonDetails } from '../ppc/promises';
 import type { Activity, ActivitySet, Conflict, Instant, Member, Reason, Setup, Week } from '../types';
 import { applyChange } from './applyChange';
 import { rulesOf } from './applySetupChange';
@@ -23,7 +23,7 @@ export interface ContestedField {
 
 const reasonFields = (reason: Reason | null | undefined): Values => ({
   reason: reason?.category ?? null,
-  reasonNote: reason?.note ?? null,
+  ...reasonDetails(reason),
 });
 
 /** Parts of a move or a result that tell how it is to apply, and are no values of the activity. */

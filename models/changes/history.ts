@@ -1,7 +1,7 @@
 import { idsOf, sameItems } from '../lists';
 import { datesOf, plainRun, without, type Days } from '../plan/days';
 import { DETAIL_FIELDS } from '../plan/fields';
-import { missReasonOf, promiseFor } from '../ppc/promises';
+import { missReasonOf, promiseFor, reasonDetails } from '../ppc/promises';
 import type { Activity, FieldEdit, HistoryEvent, HistoryField, Instant, Week } from '../types';
 import { setsWeek, weekWritten, writesOutcome, type Step } from './steps/step';
 
@@ -49,11 +49,10 @@ function editsOf(before: Activity, after: Activity, step: Pick<Step, 'set' | 'we
     if (is.slipReason && !is.cutShort) compare('slipReason', was?.slipReason?.category, is.slipReason.category);
     compare('cutShort', was?.cutShort?.category, is.cutShort?.category);
     compare('reason', was?.reason?.category, is.reason?.category);
-    compare(
-      'reasonNote',
-      was && (missReasonOf(was) ?? was.slipReason)?.note,
-      (missReasonOf(is) ?? is.slipReason)?.note,
-    );
+    const [from, to] = [was && (missReasonOf(was) ?? was.slipReason), missReasonOf(is) ?? is.slipReason];
+    if (from === to || !(from ?? to)) continue;
+    const [had, has] = [reasonDetails(from), reasonDetails(to)];
+    for (const field of Object.keys(has) as (keyof typeof has)[]) compare(field, had[field], has[field]);
   }
   if (before.waitsFor !== after.waitsFor) {
     const [was, is] = [idsOf(before.waitsFor), idsOf(after.waitsFor)];

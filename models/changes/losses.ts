@@ -1,5 +1,5 @@
 import { sameItems } from '../lists';
-import { promiseFor } from '../ppc/promises';
+import { promiseFor, reasonKey } from '../ppc/promises';
 import type { StepObstacle } from './steps/obstacles';
 import { hasTwoDates, isMove, marks, onlyRemembers, setsWeek, weekWritten, writesOutcome } from './steps/step';
 import { DETAIL_FIELDS, type DetailField } from '../plan/fields';
@@ -72,14 +72,18 @@ export class Losses {
   private lastHandOver: Logged | undefined;
   private deletion: Logged | undefined;
 
-  follow(change: Logged, before: Activity, after: Activity, obstacle: StepObstacle | null): void {
+  /** `rival` is a later change that was in the way. */
+  follow(change: Logged, before: Activity, after: Activity, obstacle: StepObstacle | null, rival?: Logged): void {
     if (onlyRemembers(change.set)) return;
     // Whoever edits an activity has seen it made, so the first change never loses.
     if (before.title !== '') {
       this.followFields(change, after, obstacle);
-      if (obstacle) this.followObstacle(change, obstacle);
+      if (rival) this.lose(change, 'move', rival);
+      else if (obstacle) this.followObstacle(change, obstacle);
       else if (isMove(change.set)) this.followMove(change, before, after);
       if (!obstacle && writesOutcome(change.set)) this.followResult(change, before, after);
+      else if (!obstacle && marks(change.set))
+        this.write('outcome', `${change.week}/cut`, reasonKey(change.reason), change);
       this.followDeletion(change, before, after);
     }
     if (obstacle) return;
@@ -127,7 +131,7 @@ export class Losses {
 
   private followResult(change: Logged, before: Activity, after: Activity): void {
     const { set, reason, week = null } = change;
-    this.write('outcome', week, `${set.status}/${reason?.category}/${reason?.note ?? ''}`, change);
+    this.write('outcome', week, `${set.status}/${reasonKey(reason)}`, change);
     if (set.status !== 'complete') return;
     // A Complete overrules the moves of its own card, and every move once it finishes the task.
     const moves = sameItems(before.days, after.days) ? [] : (this.standing.get(`move/${DAYS}`)?.writers ?? []);

@@ -1,12 +1,13 @@
 import { joined } from '../lists';
 import { datesOf } from '../plan/days';
 import { copyActivity } from '../plan/fields';
-import { promiseFor } from '../ppc/promises';
+import { promiseFor, reasonDetails } from '../ppc/promises';
 import type { Activity, ActivitySet, Conflict, HistoryEvent, HistoryField, LoggedChange, Reassignment } from '../types';
 import { applyChange, applyReassignment, blankActivity } from './applyChange';
 import { applyPatch, isNeedless, upsetsPatches, withWeeksCutAnew, type Converted, type Patch } from './converted';
 import { asText, describeStep, describeUndo } from './history';
 import { conflictOf, Losses, lostUndoConflicts, type Loss, type Part } from './losses';
+import { promisedMeanwhile } from './promisedMeanwhile';
 import { placedInTime } from './stamp';
 import { obstacleTo } from './steps/obstacles';
 import type { Rules } from './steps/step';
@@ -31,7 +32,10 @@ const MOVE_FIELDS = [
 /** What of a change's `set` belongs to each part, and what of its history event. */
 const FIELDS: Partial<Record<Part, { set: (keyof ActivitySet)[]; history: HistoryField[] }>> = {
   move: { set: MOVE_FIELDS, history: ['days', 'plannedStart', 'plannedFinish', 'committedWeek', 'status'] },
-  outcome: { set: ['status', 'cardDays', 'allDone', 'cutShort'], history: ['status', 'reason', 'reasonNote'] },
+  outcome: {
+    set: ['status', 'cardDays', 'allDone', 'cutShort'],
+    history: ['status', 'reason', 'reasonNote', 'reasonConstraint', 'reasonCompany'],
+  },
   links: { set: ['attach', 'detach'], history: ['attach', 'detach'] },
   owner: { set: ['ownerId'], history: ['ownerId'] },
 };
@@ -58,13 +62,13 @@ function markLost(event: HistoryEvent, { set, reason }: Logged, before: Activity
       ? {
           status: promise?.outcome ?? 'committed',
           reason: promise?.reason?.category,
-          reasonNote: promise?.reason?.note,
+          ...reasonDetails(promise?.reason),
         }
       : { ...before, ...datesOf(before.days) };
   const wanted: Record<string, unknown> = {
     ...set,
     ...(set.days && datesOf(set.days)),
-    ...{ reason: reason?.category, reasonNote: reason?.note },
+    ...(reason && { reason: reason.category, ...reasonDetails(reason) }),
   };
   for (const field of fields) {
     if (wanted[field] === undefined) continue;
@@ -100,6 +104,7 @@ class Replay {
     id: string,
     { calendar }: Rules,
     private readonly undone: ReadonlyMap<Logged, Logged>,
+    private readonly standing: readonly Logged[],
   ) {
     this.activity = blankActivity(id);
     this.rules = { calendar, reassignments: [] };
@@ -120,11 +125,13 @@ class Replay {
     const isMade = this.activity.title !== '';
     const before = isMade || canMake(change) ? this.activity : (this.unmade ?? this.activity);
     const patch = this.patchesFit ? change.converted : undefined;
+    const rival = patch ? undefined : promisedMeanwhile(before, change, this.standing, this.rules.calendar);
+    const step = rival ? { ...change, isPromisedMeanwhile: true } : change;
     const after = patch
       ? applyPatch(before, patch, change, this.rules.calendar)
       : isNeedless(change, before)
         ? before
-        : applyChange(before, change, this.rules);
+        : applyChange(before, step, this.rules);
     const undo = this.undone.get(change);
     const isNews = undo ? change.converted && !undo.converted : !change.converted;
     if (isNews && upsetsPatches(change)) this.patchesFit = false;
@@ -138,7 +145,7 @@ class Replay {
       this.ignored.push(change.id);
     } else {
       this.activity = after;
-      this.losses.follow(change, before, after, patch ? null : obstacleTo(before, change, this.rules));
+      this.losses.follow(change, before, after, patch ? null : obstacleTo(before, step, this.rules), rival);
       this.taken.set(change, { event, before });
     }
   }
@@ -166,7 +173,7 @@ export function replay(logged: readonly Logged[], rules: Rules): Replayed {
   const events = rules.reassignments.map((event) => ({ id: event.changeId, at: event.at, event }));
 
   const lastConverted = weighed.standing.findLast(({ converted }) => converted);
-  const walk = new Replay(log[0].targetId, rules, weighed.undone);
+  const walk = new Replay(log[0].targetId, rules, weighed.undone, weighed.standing);
   for (const step of [...log, ...events].sort(inOrderMade)) {
     if ('event' in step) walk.reassign(step.event, log[0].converted?.reassigned?.[step.id]);
     else if (step.undoes) {

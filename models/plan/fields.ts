@@ -18,6 +18,7 @@ export const PLACE_FIELDS = ['committedWeek', 'plannedStart', 'plannedFinish', '
 export const HISTORY_FIELDS = [
   ...(['created', 'days', 'status', 'reason', 'reasonNote', 'slipReason', 'cutShort', 'deleted', 'undone'] as const),
   ...(['attach', 'detach', 'name', 'category', 'responsible', 'neededBy', 'note', 'cleared'] as const),
+  ...(['reasonConstraint', 'reasonCompany'] as const),
   ...DETAIL_FIELDS,
   ...PLACE_FIELDS,
 ];

@@ -30,10 +30,22 @@ export const isDone = ({ outcome, doneIn }: WeekPromise): boolean => outcome ===
 
 export const missReasonOf = (promise: WeekPromise): Reason | null => promise.reason ?? promise.cutShort;
 
+/** What a reason says beside its category, by the names that history and notices give each part. */
+export const reasonDetails = (
+  reason: Reason | null | undefined,
+): Record<'reasonNote' | 'reasonConstraint' | 'reasonCompany', string | null> => ({
+  reasonNote: reason?.note ?? null,
+  reasonConstraint: reason?.constraintId ?? null,
+  reasonCompany: reason?.companyId ?? null,
+});
+
+/** Equal for two reasons that say the same. */
+export const reasonKey = (reason: Reason | null | undefined): string =>
+  JSON.stringify([reason?.category, reasonDetails(reason)]);
+
 /** Equal for two promises that have the same result, reason and note. */
 export function resultOf(promise: WeekPromise | undefined): string {
-  const reason = promise && missReasonOf(promise);
-  return JSON.stringify([promise?.outcome, reason?.category, reason?.note, reason?.constraintId, reason?.companyId]);
+  return `${promise?.outcome ?? ''}/${reasonKey(promise && missReasonOf(promise))}`;
 }
 
 /** How a promise counts for as long as its week has not ended. Null when it counts as nothing and is not shown. */

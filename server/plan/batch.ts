@@ -9,11 +9,13 @@ import { marks } from '@/models/changes/steps/step';
 import { UNDO_WITHIN_MS, weighUndos } from '@/models/changes/undone';
 import { canMake, KINDS, referencesIn } from '@/models/plan/kinds';
 import type { WorkingPlan } from '@/models/changes/workingPlan';
-import { listOf, live, rowOf } from '@/models/plan/setup';
+import { constraintOf, listOf, live, rowOf } from '@/models/plan/setup';
 import { deletionProblem } from '@/models/plan/usage';
 import { projectDayAt, weekAt } from '@/models/plan/weeks';
 import { countsOf } from '@/models/ppc/insights';
 import type { Activity, Change, Instant, Member, SetupKind, SetupRow, Week } from '@/models/types';
+import { waitsFor } from '@/models/waiting/links';
+import { attachedBy, isUnseenBy } from './awaited-constraints';
 import { asWhenMade } from './late-rights';
 import { replayStored, type Logs, type StoredChange } from './log';
 import { lastWeekUnaltered, takeProjectChange } from './project-changes';
@@ -130,6 +132,7 @@ export class Batch {
     }
     this.add(stored);
     if (!stored.skipped) this.remakeRowsNamedBy(stored);
+    this.restoreAwaited(stored);
     return stored;
   }
 
@@ -160,6 +163,7 @@ export class Batch {
   private unmakesRowInUse(change: StoredChange, log: readonly StoredChange[]): boolean {
     if (!change.undoes || change.kind === 'activity' || change.kind === 'project') return false;
     if (weighUndos([...log, change]).standing.some(canMake)) return false;
+    if (change.kind === 'constraint') return this.linksTo(change.targetId).length > 0;
     const { setup, usage } = this.input.plan;
     const people = live([...setup.members, ...listOf(setup, 'foreman')]);
     return Boolean(usage?.isUsed(change.targetId, setup)) || people.some((each) => each.companyId === change.targetId);
@@ -168,10 +172,42 @@ export class Batch {
   /** ...also when that work arrives second. */
   private remakeRowsNamedBy(named: StoredChange): void {
     const { setup } = this.input.plan;
-    for (const { kind, id } of referencesIn(named)) {
+    const awaited = attachedBy(named).map((id) => ({ kind: 'constraint' as const, id }));
+    for (const { kind, id } of [...referencesIn(named), ...awaited]) {
       if (!rowOf<SetupRow>(listOf(setup, kind), id)?.unmade) continue;
       const undo = [...weighUndos(this.logOf(id)).undone].find(([change]) => canMake(change))?.[1];
       if (undo) this.force(undo, named.by);
+    }
+  }
+
+  /** The changes by which live tasks wait for the constraint. */
+  private linksTo(constraintId: string): StoredChange[] {
+    const { plan, logs } = this.input;
+    return [...logs.values()].flatMap((log) => {
+      const link = log.findLast((change) => attachedBy(change).includes(constraintId));
+      const task = link && plan.activity(link.targetId);
+      return link && task && !task.deleted && waitsFor(task, constraintId) ? link : [];
+    });
+  }
+
+  /** A link that a delete had not seen restores the constraint in its author's name, whichever arrives first. */
+  private restoreAwaited(change: StoredChange): void {
+    const isDelete = change.kind === 'constraint' && change.set.deleted;
+    for (const targetId of isDelete ? [change.targetId] : attachedBy(change)) {
+      const constraint = constraintOf(this.input.plan.setup, targetId);
+      if (!constraint?.deleted || constraint.unmade) continue;
+      const log = this.logOf(targetId);
+      const deletion = weighUndos(log).standing.findLast(({ set }) => 'deleted' in set);
+      const link =
+        deletion && (isDelete ? this.linksTo(targetId) : [change]).find((each) => isUnseenBy(deletion, each));
+      if (!link) continue;
+      const at = new Date(this.input.now).toISOString();
+      // No sender may restore a row of the setup, so the type of a change lacks this value.
+      const set: object = { deleted: false };
+      const restore = this.stamp({ id: randomUUID(), kind: 'constraint', targetId, at, set }, log)!;
+      this.add(
+        Object.assign(restore, { by: link.by, deviceId: link.deviceId, at: Math.max(restore.at, deletion.at + 1) }),
+      );
     }
   }
 

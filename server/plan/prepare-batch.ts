@@ -15,6 +15,7 @@ import type { Db } from '../db/tables';
 import type { Access } from '../projects/access';
 import { activitiesPromisedAfter, countActivities, readActivities, readUsage } from './activity-rows';
 import { ActivityWrites, type Revision } from './activity-writes';
+import { targetsAcrossLinks } from './awaited-constraints';
 import { Batch, isProblem, type BatchInput, type Taken } from './batch';
 import {
   activitiesThatNamed,
@@ -108,6 +109,8 @@ async function readInput(db: Db, access: Access, changes: Change[], stored: Stor
   const unmade = ROW_KINDS.flatMap((kind) => idsOf(listOf(setup, kind).filter((row) => row.unmade)));
   const logs: Logs = new Map();
   await readTargets(db, project.id, [...changes.map(({ targetId }) => targetId), ...unmade], logs, stored);
+  const across = (await targetsAcrossLinks(db, setup, changes, logs)).filter((id) => !logs.has(id));
+  await readTargets(db, project.id, across, logs, stored);
   await readLinked(db, project.id, changes, stored);
 
   const revs = new Set([...logs.values()].flatMap((log) => log.map(({ rev }) => rev)));

@@ -57,7 +57,7 @@ function obstacleToMove(activity: Activity, step: Step, { calendar }: Rules): St
   const alters = ({ week: each }: { week: string }): boolean =>
     !sameItems(daysIn(days, each, calendar), daysIn(activity.days, each, calendar));
   const promised = activity.promises.filter((promise) => (!promise.left && !promise.doneIn) || promise.outcome);
-  return set.keepsPromises && promised.some(alters) ? 'promised' : null;
+  return set.keepsPromises && (step.isPromisedMeanwhile || promised.some(alters)) ? 'promised' : null;
 }
 
 export function obstacleTo(activity: Activity, step: Step, rules: Rules): StepObstacle | null {

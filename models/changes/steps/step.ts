@@ -25,7 +25,10 @@ export type Step = Pick<
   | 'atWeek'
   | 'atDay'
   | 'by'
->;
+> & {
+  /** Only the replay knows it: see `promisedMeanwhile`. */
+  isPromisedMeanwhile?: boolean;
+};
 
 /** What the replay of an activity needs from its project. */
 export interface Rules {
