@@ -129,7 +129,9 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
         make(placement.plannedFinish, moves.complete(activity, week));
       } else {
         const { category, note } = random.pick(crew.trade.troubles);
-        make(placement.plannedFinish, moves.incomplete(activity, week, { category, note: note && say(note) }));
+        const ahead = plan.showcase && category === 'prerequisiteWork' && crews[crews.indexOf(crew) - 1];
+        const reason = { category, note: note && say(note), ...(ahead && { companyId: ahead.companyId }) };
+        make(placement.plannedFinish, moves.incomplete(activity, week, reason));
         missed.push([{ ...activity, committedWeek: week }, crew]);
       }
     }

@@ -5,17 +5,22 @@ import { daysOfSpan } from '@/models/plan/days';
 import { addDays, addWeeks, firstDayOf, weekOf } from '@/models/plan/weeks';
 import { addWorkingDays, workingDaysIn } from '@/models/plan/workingDays';
 import type { Activity, Day, Reason, Span, Week } from '@/models/types';
+import { attach } from '@/models/waiting/links';
 import { addLookahead } from './lookahead';
 import type { Crew, Stage } from './stage';
 
 const FOREMEN = ['Oscar Hale', 'Rosa Blanco'];
 const RAIN: Reason = { category: 'weather' };
+const CLEARED_TOO_LATE = [
+  { name: ['Hanger delivery', 'Entrega de soportes'], category: 'materials' },
+  { name: ['In-wall inspection', 'Inspección de tabiques'], category: 'inspection' },
+] as const;
 
 const between = (plannedStart: Day, plannedFinish = plannedStart): Span => ({ plannedStart, plannedFinish });
 
 /** Adds to a made-up plan one of each thing that a board can show, and the weeks ahead. */
 export function addShowcase(stage: Stage): void {
-  const { project, today, weeks, random, newWork, make } = stage;
+  const { project, today, weeks, random, say, newWork, make } = stage;
   const thisWeek = weekOf(today, project);
   const lastWeek = addWeeks(thisWeek, -1);
   const daysIn = (week: Week): Day[] => workingDaysIn(week, project);
@@ -65,9 +70,14 @@ export function addShowcase(stage: Stage): void {
   slip(between(wednesday, thursday), between(thursday, friday), today, { category: 'materials' });
   slip(between(thursday, friday), between(friday, addWorkingDays(friday, 1, project)), today, RAIN);
 
-  for (const [index, category] of (['materials', 'inspection'] as const).entries()) {
+  for (const [index, { name, category }] of CLEARED_TOO_LATE.entries()) {
     const day = daysIn(lastWeek)[3 + index];
-    make(day, moves.incomplete(promise(between(day)), lastWeek, { category }));
+    const constraintId = random.id();
+    make(meetingFor(lastWeek), { kind: 'constraint', targetId: constraintId, set: { name: say(name), category } });
+    const held = promise(between(day));
+    make(addDays(day, -1), attach(held, constraintId));
+    make(day, moves.incomplete(held, lastWeek, { category, constraintId }));
+    make(today, { kind: 'constraint', targetId: constraintId, set: { cleared: true } });
   }
 
   // Work that was done, though not as promised: the gap between the two lines of Insights.
