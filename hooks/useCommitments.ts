@@ -20,7 +20,7 @@ import {
   widestScope,
 } from '@/models/ppc/commitments';
 import { tally, type Tally } from '@/models/ppc/ppc';
-import { type Commitment, commitmentsIn } from '@/models/ppc/promises';
+import { type Commitment, commitmentsIn } from '@/models/plan/promises';
 
 import { useBoardChoices } from './board/useBoardChoices';
 import { useMe, usePlan, useProjectState, useProjectSync } from './useProject';

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useCallback } from 'react';
 
 import { LIMITS } from '@/constants/limits';
-import type { Problem, ProblemCode } from '@/models/changes/problems';
+import type { Problem, ProblemCode } from '@/models/problems';
 import { type DetailField, FIELD_RULES } from '@/models/plan/fields';
 
 import { fieldName } from './useFieldText';

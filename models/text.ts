@@ -37,3 +37,6 @@ export function initialsOf(name: string): string {
   const firstAndLast = words.length > 1 ? [words[0], words[words.length - 1]] : words;
   return firstAndLast.map((word) => (Array.from(word)[0] ?? '').toUpperCase()).join('');
 }
+
+export const joinParts = (parts: readonly (string | false | null | undefined)[], separator = ' · '): string =>
+  parts.filter(Boolean).join(separator);

@@ -1,6 +1,6 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { PACKED_FORM } from '@/models/packed/messages';
-import { openDatabase } from './db/open';
+import { openDatabase } from './start-up/open-database';
 import { batchOf, join, ok, PASSWORD, signUp, withToken } from './testing/client';
 import { startCluster } from './testing/cluster';
 import { processForTest, storageForTest } from './testing/command';

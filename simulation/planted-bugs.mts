@@ -45,7 +45,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     check: 'No day is lost',
   },
   'the backlog forgets the rest of promised work': {
-    file: 'models/ppc/promises.ts',
+    file: 'models/plan/promises.ts',
     right: "!finished || status === 'backlog'",
     wrong: "status === 'backlog'",
     check: 'Unfinished work is on some list',
@@ -57,7 +57,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     check: 'Work is complete once',
   },
   'a re-plan forgets an unmarked miss': {
-    file: 'models/ppc/promises.ts',
+    file: 'models/plan/promises.ts',
     right: '(week < thisWeek && enteredIn <= week)',
     wrong: 'false',
     check: 'A miss vanishes',

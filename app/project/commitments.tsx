@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { FilterChip } from '@/components/board/FilterChip';
-import { PpcSummary } from '@/components/board/PpcSummary';
+import { PpcSummary } from '@/components/insights/PpcSummary';
 import { AgendaFooter } from '@/components/commitments/AgendaFooter';
 import { AgendaHeading } from '@/components/commitments/AgendaHeading';
 import { CommitmentRow } from '@/components/commitments/CommitmentRow';

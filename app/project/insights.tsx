@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Figure, PpcSummary } from '@/components/board/PpcSummary';
-import { flatteryParts, formatKept, keptShare } from '@/components/board/ppcWording';
-import { CompanyTable } from '@/components/charts/CompanyTable';
-import { companyName, periodName } from '@/components/charts/insightsWording';
-import { PpcChart } from '@/components/charts/PpcChart';
-import { ReasonBars } from '@/components/charts/ReasonBars';
-import { WeekList } from '@/components/charts/WeekList';
+import { Figure, PpcSummary } from '@/components/insights/PpcSummary';
+import { flatteryParts, formatKept, keptShare } from '@/components/insights/ppcWording';
+import { CompanyTable } from '@/components/insights/CompanyTable';
+import { companyName, periodName } from '@/components/insights/insightsWording';
+import { PpcChart } from '@/components/insights/PpcChart';
+import { ReasonBars } from '@/components/insights/ReasonBars';
+import { WeekList } from '@/components/insights/WeekList';
 import { PrintInsightsButton } from '@/components/print/PrintInsightsButton';
 import { BelowTheFold, Card, EmptyState, Loading, Page, Select, Text, View } from '@/components/ui';
 import { HoldUps } from '@/components/waiting/HoldUps';

@@ -6,7 +6,7 @@ import { colors, radius, shadow, space, tones } from '@/constants/theme';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { useReadOnly } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Commitment } from '@/models/ppc/promises';
+import type { Commitment } from '@/models/plan/promises';
 
 import { useMarkRights } from './useMarkRights';
 

@@ -9,7 +9,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { remove } from '@/models/changes/drafts';
 import { daysToCarry, type Task } from '@/models/moves/moveDays';
 import type { PlaceMode } from '@/models/moves/placeForm';
-import { isDeletable } from '@/models/ppc/promises';
+import { isDeletable } from '@/models/plan/promises';
 import type { Week } from '@/models/types';
 
 import type { RunAction } from './MarkButtons';

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui';
 import { useFieldText } from '@/hooks/useFieldText';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { type Commitment, continues, isCutShort } from '@/models/ppc/promises';
+import { type Commitment, continues, isCutShort } from '@/models/plan/promises';
 import type { Reason } from '@/models/types';
 
 import { restText } from './moveText';

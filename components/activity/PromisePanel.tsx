@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useProjectState, useReadOnly, useSetup } from '@/hooks/useProject';
 import { askReason } from '@/hooks/useReasonQuestion';
 import { useTranslation } from '@/hooks/useTranslation';
-import { type Commitment, missReasonOf } from '@/models/ppc/promises';
+import { type Commitment, missReasonOf } from '@/models/plan/promises';
 import { REASON_CATEGORIES, type Reason } from '@/models/types';
 import { withCategory } from '@/models/waiting/choices';
 

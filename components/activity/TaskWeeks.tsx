@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { joinParts } from '@/components/board/cardFace';
+import { joinParts } from '@/models/text';
 import { Icon, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, space, statusLook } from '@/constants/theme';
 import { useFieldText } from '@/hooks/useFieldText';
@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Task } from '@/models/moves/moveDays';
 import { weeksOfTask } from '@/models/plan/taskWeeks';
-import { missReasonOf } from '@/models/ppc/promises';
+import { missReasonOf } from '@/models/plan/promises';
 import type { Week } from '@/models/types';
 
 import { replannedText } from './moveText';

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { hideToast } from '@/components/ui';
 import { ProjectContext } from '@/hooks/useProject';
 import { DAYS, planner, promised, setup, WEEK } from '@/models/board/testing/plan';
-import { commitmentsIn } from '@/models/ppc/promises';
+import { commitmentsIn } from '@/models/plan/promises';
 import { renderOnPhone } from '@/testing/render';
 
 import { HistoryLog } from './HistoryLog';

@@ -5,7 +5,7 @@ import { sameItems } from '@/models/lists';
 import type { Answers, Moved, ReasonNeed } from '@/models/moves/moveTypes';
 import { isFarFrom } from '@/models/moves/suggestions';
 import type { Days } from '@/models/plan/days';
-import { type Commitment, promiseFor } from '@/models/ppc/promises';
+import { type Commitment, promiseFor } from '@/models/plan/promises';
 import type { Activity } from '@/models/types';
 
 import type { Tools } from './actions/tools';

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { IconName } from '@/components/ui';
 import { statusLook, tones } from '@/constants/theme';
-import { type Commitment, isOverdue, type Standing } from '@/models/ppc/promises';
+import { type Commitment, isOverdue, type Standing } from '@/models/plan/promises';
 import type { Day } from '@/models/types';
 
 /** How a promise looks, alike on its card, its row and its panel. */

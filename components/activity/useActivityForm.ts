@@ -2,7 +2,7 @@ import { type UseFormReturn, useForm } from 'react-hook-form';
 
 import { UNREADABLE_DATE } from '@/components/ui';
 import { formEdit, formProblems, type FormTarget, type FormValues, ownerForCompany } from '@/models/moves/activityForm';
-import type { Problem } from '@/models/changes/problems';
+import type { Problem } from '@/models/problems';
 
 import { restText, sentences } from './moveText';
 import { useActivityActions } from './useActivityActions';

@@ -1,6 +1,6 @@
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
 import { canChangeResult, canGiveResult, canMark } from '@/models/plan/rights';
-import type { Commitment } from '@/models/ppc/promises';
+import type { Commitment } from '@/models/plan/promises';
 
 export interface MarkRights {
   /** Give it a result while it has none. */

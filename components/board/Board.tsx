@@ -31,7 +31,7 @@ import { useDrag } from './drag/useDrag';
 import { EmptyWeek, SetupNeeded } from './EmptyBoard';
 import { Grid } from './Grid';
 import { ROOM_SCREEN, TRAY } from './metrics';
-import { PpcSummary } from './PpcSummary';
+import { PpcSummary } from '@/components/insights/PpcSummary';
 import { QuickAddBar } from './QuickAddBar';
 import { SelectionBar } from './SelectionBar';
 import { ONE_TOOL_ROW, SpanSwitch, ViewChips, WeekSelector } from './Toolbar';

@@ -5,9 +5,10 @@ import { Icon } from '@/components/ui';
 import { Text, View } from '@/components/ui/plain';
 import { colors, radius } from '@/constants/theme';
 
-import { type CardFace, joinParts } from './cardFace';
+import { type CardFace } from './cardFace';
+import { joinParts } from '@/models/text';
 import type { CardFit } from './cardFit';
-import { MEASURES_EXACTLY } from './measureText';
+import { MEASURES_EXACTLY } from '@/components/ui/measureText';
 import { CARD, DETAIL, PILL, TITLE } from './metrics';
 
 interface Props {

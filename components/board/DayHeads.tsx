@@ -13,7 +13,7 @@ import { shownColumns, spanBox } from '@/models/board/layout';
 import type { Day } from '@/models/types';
 
 import { useBoardTools } from './BoardContext';
-import { joinParts } from './cardFace';
+import { joinParts } from '@/models/text';
 import type { Geometry } from './metrics';
 
 interface Props {

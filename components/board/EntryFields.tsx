@@ -7,13 +7,13 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMe, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LENGTHS } from '@/models/board/choices';
-import { inLaneOrder } from '@/models/board/order';
+import { inLaneOrder } from '@/models/plan/laneOrder';
 import type { Entry } from '@/models/board/quickAdd';
 import { ownersFor } from '@/models/plan/owners';
 import { editableCompanies } from '@/models/plan/rights';
 import { live, locationPath, locationTree } from '@/models/plan/setup';
 
-import { joinParts } from './cardFace';
+import { joinParts } from '@/models/text';
 import { ROOM_SCREEN } from './metrics';
 
 interface Props {

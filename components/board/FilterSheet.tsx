@@ -7,12 +7,12 @@ import { radius, space } from '@/constants/theme';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { inLaneOrder } from '@/models/board/order';
+import { inLaneOrder } from '@/models/plan/laneOrder';
 import { type Filter, filterSize, NO_FILTER } from '@/models/plan/filters';
 import { live, locationChain, locationPath, locationTree } from '@/models/plan/setup';
 import type { Setup } from '@/models/types';
 
-import { joinParts } from './cardFace';
+import { joinParts } from '@/models/text';
 
 interface Props {
   filter: Filter;

@@ -5,7 +5,7 @@ import { Pressable, PressTarget, Text, View } from '@/components/ui/plain';
 import { colors, space } from '@/constants/theme';
 
 import { useBoardTools } from './BoardContext';
-import { joinParts } from './cardFace';
+import { joinParts } from '@/models/text';
 import { DETAIL, type Geometry, LANE, TITLE } from './metrics';
 import { Pinned } from './scroll/Pinned';
 import { labelHeight, labelPadding, type LaneWords } from './spacing';

@@ -17,7 +17,7 @@ import { shiftMoves } from '@/models/board/selectionMoves';
 import type { Filter } from '@/models/plan/filters';
 import type { Week } from '@/models/types';
 
-import { ShiftSheet } from './ShiftSheet';
+import { ShiftSheet } from '@/components/activity/ShiftSheet';
 import { type SelectionAction, type SelectionQuestion, useSelectionActions } from './useSelectionActions';
 
 /** From this width all its buttons share one line. */

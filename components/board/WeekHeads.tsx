@@ -15,7 +15,7 @@ import { daysOf } from '@/models/plan/weeks';
 import type { Activity, Week } from '@/models/types';
 
 import { useBoardTools } from './BoardContext';
-import { joinParts } from './cardFace';
+import { joinParts } from '@/models/text';
 import type { Geometry } from './metrics';
 
 interface Props {

@@ -1,3 +1,4 @@
+import { joinParts, initialsOf } from '@/models/text';
 import type { TFunction } from 'i18next';
 
 import { standingLook, type StandingLook } from '@/components/activity/standingLook';
@@ -9,7 +10,6 @@ import { runsOfDays } from '@/models/plan/days';
 import { peopleOf } from '@/models/plan/owners';
 import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';
 import { remembered } from '@/models/remembered';
-import { initialsOf } from '@/models/text';
 import type { Day, Setup } from '@/models/types';
 
 import { type MarkLook, markLook } from './markLook';
@@ -40,9 +40,6 @@ export interface CardFace extends StandingLook {
   /** All of this in words, for a screen reader. */
   spoken(): string;
 }
-
-export const joinParts = (parts: readonly (string | false | null | undefined)[], separator = ' · '): string =>
-  parts.filter(Boolean).join(separator);
 
 /** A viewer owns nothing, and so makes nobody's initials longer. */
 function tagsIn(setup: Setup): Map<string, string> {

@@ -1,6 +1,7 @@
 import { lineCount, rowCount } from '@/models/board/textFit';
 
-import { type CardFace, joinParts } from './cardFace';
+import { type CardFace } from './cardFace';
+import { joinParts } from '@/models/text';
 import { CARD, DETAIL, type Geometry, TITLE, widthOf } from './metrics';
 
 /** How a card's words lie in its width. */

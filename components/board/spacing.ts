@@ -20,7 +20,7 @@ import {
   TITLE,
   widthOf,
 } from './metrics';
-import { laneFigures } from './ppcWording';
+import { laneFigures } from '@/components/insights/ppcWording';
 
 export interface LaneWords {
   name: string;

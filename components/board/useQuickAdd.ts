@@ -10,7 +10,7 @@ import { addEntry, carriedOver, detailsOf, type Entry, type EntryRequest, fillEn
 import { type Filter, matchesFilter } from '@/models/plan/filters';
 import type { Week } from '@/models/types';
 
-import { joinParts } from './cardFace';
+import { joinParts } from '@/models/text';
 
 export interface QuickAdd {
   /** False for someone who may add nothing. */

@@ -1,7 +1,7 @@
 import { nameOf, sentences, skippedText } from '@/components/activity/moveText';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import type { IconName } from '@/components/ui';
-import { useDayOffAction } from '@/components/waiting/useDayOffAction';
+import { useDayOffAction } from '@/components/board/useDayOffAction';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Chosen } from '@/models/board/selection';
 import { canCommit, canDelete, canPush, commitMoves, pushMoves } from '@/models/board/selectionMoves';

@@ -9,7 +9,7 @@ import { useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { companyOf } from '@/models/plan/setup';
 import { type AgendaSection, awaitsMark } from '@/models/ppc/commitments';
-import { isOverdue } from '@/models/ppc/promises';
+import { isOverdue } from '@/models/plan/promises';
 
 export function AgendaHeading({ section }: { section: AgendaSection }): ReactElement {
   const { t } = useTranslation();

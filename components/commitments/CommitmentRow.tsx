@@ -6,7 +6,7 @@ import { MarkButtons } from '@/components/activity/MarkButtons';
 import { replannedText } from '@/components/activity/moveText';
 import { PromiseNotes } from '@/components/activity/PromiseNotes';
 import { standingLook } from '@/components/activity/standingLook';
-import { joinParts } from '@/components/board/cardFace';
+import { joinParts } from '@/models/text';
 import { Badge, Icon, Text, Touchable, View } from '@/components/ui';
 import { reasonText, someNames } from '@/components/waiting/wording';
 import { colors, radius, shadow, space } from '@/constants/theme';
@@ -14,7 +14,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { useProjectState, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { type Commitment, missReasonOf } from '@/models/ppc/promises';
+import { type Commitment, missReasonOf } from '@/models/plan/promises';
 import { companyOf, locationPath, memberOf } from '@/models/plan/setup';
 import { openConstraintsOf } from '@/models/waiting/constraints';
 

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { MarkButtons } from '@/components/activity/MarkButtons';
 import { standingLook } from '@/components/activity/standingLook';
-import { joinParts } from '@/components/board/cardFace';
+import { joinParts } from '@/models/text';
 import { Icon, Text, Touchable, View } from '@/components/ui';
 import { reasonText, someNames } from '@/components/waiting/wording';
 import { colors, radius, shadow, space } from '@/constants/theme';
@@ -12,7 +12,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useProjectState } from '@/hooks/useProject';
 import { useWording } from '@/hooks/useWording';
 import { locationPath } from '@/models/plan/setup';
-import { type Commitment, missReasonOf, standingOf } from '@/models/ppc/promises';
+import { type Commitment, missReasonOf, standingOf } from '@/models/plan/promises';
 import { openConstraintsOf } from '@/models/waiting/constraints';
 
 interface Props extends Commitment {

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { weekDates } from '@/components/charts/insightsWording';
+import { weekDates } from '@/components/insights/insightsWording';
 import { CheckRow, Icon, type IconName, Row, Segmented, Sheet, Text, View } from '@/components/ui';
 import { type Language, LANGUAGES } from '@/config/i18n';
 import { colors, space } from '@/constants/theme';

@@ -1,4 +1,4 @@
-import { firstOf } from '@/components/charts/insightsWording';
+import { firstOf } from '@/components/insights/insightsWording';
 import type { Wording } from '@/hooks/useWording';
 import type { Filter } from '@/models/plan/filters';
 import { codeOf, companyOf, locationPath } from '@/models/plan/setup';

@@ -1,5 +1,5 @@
-import { formatKept, keptShare, ppcBasis } from '@/components/board/ppcWording';
-import { chartShapes, type Shape } from '@/components/charts/chartShapes';
+import { formatKept, keptShare, ppcBasis } from '@/components/insights/ppcWording';
+import { chartShapes, type Shape } from '@/components/insights/chartShapes';
 import {
   type CauseKind,
   causeName,
@@ -9,7 +9,7 @@ import {
   firstOf,
   periodName,
   weekDates,
-} from '@/components/charts/insightsWording';
+} from '@/components/insights/insightsWording';
 import { colors, tones } from '@/constants/theme';
 import type { ShownInsights } from '@/hooks/useInsights';
 import type { Wording } from '@/hooks/useWording';

@@ -1,4 +1,4 @@
-import { companyName, weekDates } from '@/components/charts/insightsWording';
+import { companyName, weekDates } from '@/components/insights/insightsWording';
 import type { Wording } from '@/hooks/useWording';
 import { groupBy } from '@/models/lists';
 import { locationPath } from '@/models/plan/setup';

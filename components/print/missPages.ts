@@ -1,9 +1,9 @@
-import { causeName, companyName } from '@/components/charts/insightsWording';
+import { causeName, companyName } from '@/components/insights/insightsWording';
 import type { Wording } from '@/hooks/useWording';
 import type { Cause } from '@/models/insights/report';
 import { compareText } from '@/models/lists';
 import { constraintOf, locationPath } from '@/models/plan/setup';
-import { type Commitment, missReasonOf } from '@/models/ppc/promises';
+import { type Commitment, missReasonOf } from '@/models/plan/promises';
 
 import { markup } from './markup';
 import { firstColumnBeside, headCells, type NumberedPage, pagesOf, type Row, rowMeasurer, shortened } from './table';

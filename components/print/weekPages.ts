@@ -1,11 +1,11 @@
-import { companyName, weekDates } from '@/components/charts/insightsWording';
+import { companyName, weekDates } from '@/components/insights/insightsWording';
 import type { Wording } from '@/hooks/useWording';
 import { type CompanyPromises, promisesByCompany } from '@/models/export/selection';
 import type { Filter } from '@/models/plan/filters';
 import { codeOf, locationPath, memberOf } from '@/models/plan/setup';
 import { addWeeks, firstDayOf } from '@/models/plan/weeks';
 import { formatPpc, tally } from '@/models/ppc/ppc';
-import { type Commitment, continues, missReasonOf } from '@/models/ppc/promises';
+import { type Commitment, continues, missReasonOf } from '@/models/plan/promises';
 import type { Printout } from '@/models/print/printout';
 import { weekGrid } from '@/models/print/weekGrid';
 import { type Day, REASON_CATEGORIES, type Week } from '@/models/types';

@@ -8,7 +8,7 @@ import { useProjectSync, useSetup } from '@/hooks/useProject';
 import { useSetupEdits } from '@/components/setup/useSetupEdits';
 import { useSetupForm } from '@/components/setup/useSetupForm';
 import { useTranslation } from '@/hooks/useTranslation';
-import { inLaneOrder } from '@/models/board/order';
+import { inLaneOrder } from '@/models/plan/laneOrder';
 import { companyOf, live } from '@/models/plan/setup';
 import { COMPANY_COLOURS, nextCompanyColour } from '@/models/plan/setupLists';
 import type { Company } from '@/models/types';

@@ -8,7 +8,7 @@ import { useSetup } from '@/hooks/useProject';
 import { useSetupEdits } from '@/components/setup/useSetupEdits';
 import { useSetupForm } from '@/components/setup/useSetupForm';
 import { useTranslation } from '@/hooks/useTranslation';
-import { inLaneOrder } from '@/models/board/order';
+import { inLaneOrder } from '@/models/plan/laneOrder';
 import { live, locationOf, locationPath, locationTree } from '@/models/plan/setup';
 import type { Location } from '@/models/types';
 

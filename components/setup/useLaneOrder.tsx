@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useActivityActions } from '@/components/activity/useActivityActions';
 import { Select } from '@/components/ui';
 import { useTranslation } from '@/hooks/useTranslation';
-import { reorderDrafts } from '@/models/board/order';
+import { reorderDrafts } from '@/models/plan/laneOrder';
 import type { Company, Location } from '@/models/types';
 
 interface LaneOrder {

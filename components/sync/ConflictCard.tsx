@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { joinParts } from '@/components/board/cardFace';
+import { joinParts } from '@/models/text';
 import { Button, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useActivityActions } from '@/components/activity/useActivityActions';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { joinParts } from '@/components/board/cardFace';
+import { joinParts } from '@/models/text';
 import { Button, EmptyState, Sheet, Text, View } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { CauseSheet } from '@/components/charts/CauseSheet';
-import { companyName } from '@/components/charts/insightsWording';
-import { RankedBar } from '@/components/charts/RankedBar';
+import { CauseSheet } from '@/components/insights/CauseSheet';
+import { companyName } from '@/components/insights/insightsWording';
+import { RankedBar } from '@/components/insights/RankedBar';
 import { Button, Card, View } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useWording } from '@/hooks/useWording';

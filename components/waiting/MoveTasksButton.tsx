@@ -3,15 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { refuse } from '@/components/activity/actions/tools';
 import { nameOf } from '@/components/activity/moveText';
 import { useActivityActions } from '@/components/activity/useActivityActions';
-import { joinParts } from '@/components/board/cardFace';
-import { ShiftSheet } from '@/components/board/ShiftSheet';
+import { joinParts } from '@/models/text';
+import { ShiftSheet } from '@/components/activity/ShiftSheet';
 import { Chip } from '@/components/ui';
 import { useMe, useReadOnly } from '@/hooks/useProject';
 import { useWording } from '@/hooks/useWording';
 import { canEditWorkOf } from '@/models/plan/rights';
-import { isOpen } from '@/models/ppc/promises';
+import { isOpen } from '@/models/plan/promises';
 import type { ConstraintRow } from '@/models/waiting/constraints';
-import { movesBehind } from '@/models/waiting/moveBehind';
+import { movesBehind } from '@/models/moves/moveBehind';
 
 /** "Move its tasks". Nothing for someone who may edit none of them. */
 export function MoveTasksButton({ constraint, tasks }: ConstraintRow): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { Tools } from '@/components/activity/actions/tools';
 import type { Moved } from '@/models/moves/moveTypes';
 import type { Activity } from '@/models/types';
-import { followOn, type FollowOn } from '@/models/waiting/handOffs';
+import { followOn, type FollowOn } from '@/models/moves/followOn';
 import type { Plan } from '@/services/sync/types';
 
 import { someNames } from './wording';

@@ -8,7 +8,8 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { canEditWorkOf } from '@/models/plan/rights';
 import type { Activity, Constraint, Draft, ReasonCategory, SetByKind } from '@/models/types';
 import { openConstraintNamed } from '@/models/waiting/choices';
-import { attach, detach, waitsFor } from '@/models/waiting/links';
+import { waitsFor } from '@/models/waiting/links';
+import { attach, detach } from '@/models/changes/drafts';
 
 import { dayOffActions, type DayOffActions } from './dayOffActions';
 

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { joinParts } from '@/components/board/cardFace';
+import { joinParts } from '@/models/text';
 import type { Wording } from '@/hooks/useWording';
 import { companyOf, constraintOf, locationPath } from '@/models/plan/setup';
 import type { Activity, Constraint, Day, Reason, Setup } from '@/models/types';

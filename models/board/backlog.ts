@@ -1,7 +1,7 @@
 import { compareText } from '../lists';
 import { type Filter, filterSize, matchesFilter } from '../plan/filters';
 import { codeOf, companyOf, locationPath } from '../plan/setup';
-import { missReasonOf } from '../ppc/promises';
+import { missReasonOf } from '../plan/promises';
 import { foldText } from '../text';
 import type { Activity, Setup } from '../types';
 import { constraintsOf } from '../waiting/constraints';

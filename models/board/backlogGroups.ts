@@ -3,7 +3,7 @@ import { daysIn, type Days } from '../plan/days';
 import { canEditWorkOf } from '../plan/rights';
 import { countedIn, taskDaysOf } from '../plan/taskDays';
 import { firstDayOf, weekOf } from '../plan/weeks';
-import { type Commitment, commitmentOf, lastingStanding } from '../ppc/promises';
+import { type Commitment, commitmentOf, lastingStanding } from '../plan/promises';
 import type { Activity, Member, Setup, Week, WeekRules } from '../types';
 
 /** `earlier` is unfinished work with no day from the shown week on. It moves only when asked. `elsewhere` is for a search. */

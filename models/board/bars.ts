@@ -3,7 +3,7 @@ import type { Days } from '../plan/days';
 import { type Filter, matchesFilter } from '../plan/filters';
 import { taskDaysOf } from '../plan/taskDays';
 import { columnOf, daysOf } from '../plan/weeks';
-import { type Commitment, commitmentOf } from '../ppc/promises';
+import { type Commitment, commitmentOf } from '../plan/promises';
 import type { Activity, Day, Setup, Week, WeekPromise, WeekRules } from '../types';
 import type { Mark } from './mark';
 

@@ -1,6 +1,6 @@
 import { weekdayOf } from '../plan/weeks';
 import { isWorkingDay, type WorkCalendar, workingDaysOf } from '../plan/workingDays';
-import type { Commitment } from '../ppc/promises';
+import { bringsCrew } from '../plan/promises';
 import type { Day } from '../types';
 import type { Bar } from './bars';
 
@@ -10,10 +10,6 @@ export interface Load {
   /** How many bars have a day there. */
   work: number[];
 }
-
-/** Work that was done in another week, or has left unfinished, brings nobody. */
-export const bringsCrew = ({ standing, movedOn }: Commitment): boolean =>
-  standing !== 'done' && (!movedOn || standing === 'complete');
 
 /** A gap in a task's days has no crew. Days that nobody has promised have the task's. */
 export function loadOf(bars: readonly Bar[], dayCount: number): Load {

@@ -3,7 +3,7 @@ import type { Move } from '../moves/moveTypes';
 import type { Days } from '../plan/days';
 import { canEditWorkOf } from '../plan/rights';
 import { addWorkingDays, type WorkCalendar } from '../plan/workingDays';
-import { type Commitment, isOpen } from '../ppc/promises';
+import { type Commitment, isOpen } from '../plan/promises';
 import type { Activity, Member, Setup, Week } from '../types';
 import type { BacklogEntry } from './backlogGroups';
 import { type Bar, type ColumnSpan, daysOfWeeks, type Grouping, laneIdOf, type Part, pieceOf } from './bars';

@@ -6,7 +6,7 @@ import type { Activity, Member } from '../types';
 import { type Bar, barMaker, type BarScope, daysOfWeeks, laneIdOf } from './bars';
 import { type Load, loadOf } from './columns';
 import { isSameMark, type MarkContext, markOf } from './mark';
-import { inLaneOrder } from './order';
+import { inLaneOrder } from '../plan/laneOrder';
 
 interface LaneSubject {
   /** A company's or a location's id. */

@@ -1,6 +1,6 @@
 import type { PlanView } from '../moves/moveTypes';
 import { weekOf } from '../plan/weeks';
-import { type Commitment, isMiss, isOverdue, missReasonOf } from '../ppc/promises';
+import { type Commitment, isMiss, isOverdue, missReasonOf } from '../plan/promises';
 import type { Activity, Day } from '../types';
 import { openConstraintsOf } from '../waiting/constraints';
 import { brokenHandOffsOf, type HandOffTrouble } from '../waiting/handOffs';

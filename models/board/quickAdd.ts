@@ -10,7 +10,7 @@ import type { WorkCalendar } from '../plan/workingDays';
 import type { Activity, ActivitySet, Day, Member, Setup, Week } from '../types';
 import { daysOfWeeks } from './bars';
 import type { LastEntry } from './choices';
-import { inLaneOrder } from './order';
+import { inLaneOrder } from '../plan/laneOrder';
 
 /** All that quick add holds for the next title. */
 export interface Entry {

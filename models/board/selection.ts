@@ -1,6 +1,6 @@
 import type { PlanView } from '../moves/moveTypes';
 import { type Filter, matchesFilter } from '../plan/filters';
-import type { Commitment } from '../ppc/promises';
+import type { Commitment } from '../plan/promises';
 import type { Activity, Day, Week } from '../types';
 import { type Bar, counts, type Part } from './bars';
 import type { Lane } from './lanes';

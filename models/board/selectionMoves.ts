@@ -3,7 +3,7 @@ import { shiftMove } from '../moves/shift';
 import type { Move, MoveContext } from '../moves/moveTypes';
 import { commitMove } from '../moves/suggestions';
 import { canEditWorkOf } from '../plan/rights';
-import { isDeletable } from '../ppc/promises';
+import { isDeletable } from '../plan/promises';
 import type { Week } from '../types';
 import type { Chosen } from './selection';
 

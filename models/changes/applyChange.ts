@@ -2,7 +2,7 @@ import { LIMITS } from '../../constants/limits';
 import { daysAfter, weeksOf } from '../plan/days';
 import { blanks, copyActivity, DETAIL_FIELDS } from '../plan/fields';
 import { weekAt } from '../plan/weeks';
-import { isCutShort, isDeletable, isFixed, isOpen, lastingStanding, promiseFor } from '../ppc/promises';
+import { isCutShort, isDeletable, isFixed, isOpen, lastingStanding, promiseFor } from '../plan/promises';
 import type { Activity, Calendar, Reassignment, Said } from '../types';
 import { inPresentWeeks } from './newWeekStart';
 import { applyMove, overruleMove } from './steps/applyMove';

@@ -7,7 +7,7 @@ import { cleanDraft, draftProblems } from './checkFields';
 import { activityProblem } from './checks/activity';
 import { unknownTarget, type CheckContext, type Found } from './checks/context';
 import { companyProblem, constraintProblem, foremanProblem, locationProblem, projectProblem } from './checks/setup';
-import type { Problem } from './problems';
+import type { Problem } from '../problems';
 import { spellOut } from './spellOut';
 
 export type { CheckContext };

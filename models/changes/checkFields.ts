@@ -1,7 +1,7 @@
 import type { ErrorObject } from 'ajv';
 import { typedFields } from '../generated/fields';
 import * as validators from '../generated/validators';
-import type { Problem, ProblemCode } from './problems';
+import type { Problem, ProblemCode } from '../problems';
 import { cleanText, isStorableText } from '../text';
 import type { Draft, Kind } from '../types';
 import { isDay, isTimeZone, isWeek } from '../plan/weeks';

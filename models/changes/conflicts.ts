@@ -1,7 +1,7 @@
 import { daysIn, datesOf, weeksOf, without } from '../plan/days';
 import { canChangeResult, canMark } from '../plan/rights';
 import { isClosedFor } from '../plan/taskDays';
-import { missReasonOf, promiseFor, reasonDetails } from '../ppc/promises';
+import { missReasonOf, promiseFor, reasonDetails } from '../plan/promises';
 import type { Activity, ActivitySet, Conflict, Instant, Member, Reason, Setup, Week } from '../types';
 import { applyChange } from './applyChange';
 import { rulesOf } from './applySetupChange';

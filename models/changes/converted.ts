@@ -2,7 +2,7 @@
 // with it what it did, in today's terms, and the replay only assigns that. A move or a result that was still
 // queued at the upgrade may come before it, though, and from there on the task is judged by today's rules.
 import { daysIn, weeksOf } from '../plan/days';
-import { isCutShort, isOpen, lastingStanding, promiseFor } from '../ppc/promises';
+import { isCutShort, isOpen, lastingStanding, promiseFor } from '../plan/promises';
 import type { Activity, Calendar, Conflict, HistoryEvent, LoggedChange, Week, WeekPromise } from '../types';
 import { setDays } from './steps/firmness';
 import { withMirror } from './steps/mirror';

@@ -1,6 +1,6 @@
 import type { Days } from '../plan/days';
 import { WORK_FIELDS, type DetailField } from '../plan/fields';
-import { isCutShort, promiseFor } from '../ppc/promises';
+import { isCutShort, promiseFor } from '../plan/promises';
 import type { Activity, ActivitySet, Draft, Reason, Span, Week } from '../types';
 
 export type ActivityDraft = Draft<'activity'>;
@@ -91,3 +91,6 @@ export const remove = (activity: Activity): ActivityDraft =>
 
 export const restore = (activity: Activity): ActivityDraft =>
   draft(activity.id, activity.committedWeek, { deleted: false });
+
+export const attach = (activity: Activity, id: string): ActivityDraft => draft(activity.id, null, { attach: [id] });
+export const detach = (activity: Activity, id: string): ActivityDraft => draft(activity.id, null, { detach: [id] });

@@ -1,7 +1,7 @@
 import { idsOf, sameItems } from '../lists';
 import { datesOf, plainRun, without, type Days } from '../plan/days';
 import { DETAIL_FIELDS } from '../plan/fields';
-import { missReasonOf, promiseFor, reasonDetails } from '../ppc/promises';
+import { missReasonOf, promiseFor, reasonDetails } from '../plan/promises';
 import type { Activity, FieldEdit, HistoryEvent, HistoryField, Instant, Week } from '../types';
 import { setsWeek, weekWritten, writesOutcome, type Step } from './steps/step';
 

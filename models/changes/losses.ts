@@ -1,5 +1,5 @@
 import { sameItems } from '../lists';
-import { promiseFor, reasonKey } from '../ppc/promises';
+import { promiseFor, reasonKey } from '../plan/promises';
 import type { StepObstacle } from './steps/obstacles';
 import { hasTwoDates, isMove, marks, onlyRemembers, setsWeek, weekWritten, writesOutcome } from './steps/step';
 import { DETAIL_FIELDS, type DetailField } from '../plan/fields';

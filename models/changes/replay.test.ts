@@ -4,7 +4,7 @@ import * as moves from './drafts';
 import { unpackActivities, packActivities } from '../packed/activities';
 import { indexHistories, packHistories } from '../packed/histories';
 import { formatPpc, tally } from '../ppc/ppc';
-import { commitmentsIn, standingOf } from '../ppc/promises';
+import { commitmentsIn, standingOf } from '../plan/promises';
 import { replay } from './replay';
 import { naiveCount } from '../testing/naive';
 import { anyActions, details, tell, WEEKS } from '../testing/anyStory';

@@ -1,7 +1,7 @@
 import { joined } from '../lists';
 import { datesOf } from '../plan/days';
 import { copyActivity } from '../plan/fields';
-import { promiseFor, reasonDetails } from '../ppc/promises';
+import { promiseFor, reasonDetails } from '../plan/promises';
 import type { Activity, ActivitySet, Conflict, HistoryEvent, HistoryField, LoggedChange, Reassignment } from '../types';
 import { applyChange, applyReassignment, blankActivity } from './applyChange';
 import { applyPatch, isNeedless, upsetsPatches, withWeeksCutAnew, type Converted, type Patch } from './converted';

@@ -4,7 +4,7 @@ import { daysOfSpan, inOrder } from '../plan/days';
 import { withPresentOwners } from '../plan/owners';
 import { memberOf } from '../plan/setup';
 import { daysBetween, fitsWeek, isDay, isWeek, weekOf } from '../plan/weeks';
-import { isCutShort, promiseFor } from '../ppc/promises';
+import { isCutShort, promiseFor } from '../plan/promises';
 import type { Activity, ActivitySet, Draft, Project, Setup, Span, Week, WeekPromise } from '../types';
 import { startsOf, startsThatFit } from './newWeekStart';
 import { givesResult, hasTwoDates, isMove, setsWeek, weekWritten, writesOutcome } from './steps/step';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { lastingStanding } from '../ppc/promises';
+import { lastingStanding } from '../plan/promises';
 import { anyAction, anyActions, draftFor, tell } from '../testing/anyStory';
 import { RULES, Story, W02 } from '../testing/story';
 import type { Activity } from '../types';

@@ -1,4 +1,4 @@
-import { revertInDays } from '../packed/inDays';
+import { revertInDays } from './revertInDays';
 import type { Usage } from '../plan/usage';
 import type { Activity, Draft, Setup } from '../types';
 import { applyChange, applyReassignment, blankActivity } from './applyChange';

@@ -1,9 +1,9 @@
-import { inLaneOrder } from '../board/order';
+import { inLaneOrder } from '../plan/laneOrder';
 import { compareText, groupBy } from '../lists';
 import { type Days, inOrder } from '../plan/days';
 import { type Filter, matchesFilter } from '../plan/filters';
 import { taskDaysOf } from '../plan/taskDays';
-import { type Commitment, commitmentsIn } from '../ppc/promises';
+import { type Commitment, commitmentsIn } from '../plan/promises';
 import type { Activity, Company, Setup, Week } from '../types';
 
 /** The parts of a plan that are printed and exported. */

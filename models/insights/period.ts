@@ -1,5 +1,5 @@
 import { addWeeks, daysOf, lastDayOf } from '../plan/weeks';
-import { insightWeeks } from '../ppc/insights';
+import { insightWeeks } from './counts';
 import type { Week, WeekRules } from '../types';
 
 /** `2027-01` */

@@ -1,7 +1,7 @@
 import { groupBy } from '../lists';
-import { commitmentsFor, countOf, type Insights, type InsightsQuery, summarise } from '../ppc/insights';
+import { commitmentsFor, countOf, type Insights, type InsightsQuery, summarise } from './counts';
 import { countsAsSlip, tally, type Tally } from '../ppc/ppc';
-import { type Commitment, isMiss, missReasonOf } from '../ppc/promises';
+import { type Commitment, isMiss, missReasonOf } from '../plan/promises';
 import { type Activity, REASON_CATEGORIES, type ReasonCategory, type Week } from '../types';
 
 /** So many promises of one company, or in one location. */

@@ -4,14 +4,14 @@ import * as moves from '../changes/drafts';
 import type { ActivityDraft, NewValues } from '../changes/drafts';
 import { FIELD_RULES, WORK_FIELDS, type WorkField } from '../plan/fields';
 import { defaultOwnerId, ownersFor } from '../plan/owners';
-import type { Problem } from '../changes/problems';
+import type { Problem } from '../problems';
 import { cleanText } from '../text';
 import type { Activity, Setup, Span } from '../types';
 import { isTooLong } from '../changes/spellOut';
 import { datesOf, type Days, daysAfter, daysOfSpan } from '../plan/days';
 import { isDay, weekOf } from '../plan/weeks';
 import type { WorkCalendar } from '../plan/workingDays';
-import { isOpen, promiseFor } from '../ppc/promises';
+import { isOpen, promiseFor } from '../plan/promises';
 import { daysToCarry, daysToMove, type Task } from './moveDays';
 import type { Move } from './moveTypes';
 

@@ -5,7 +5,7 @@ import { canEditWorkOf, canGiveResult } from '../plan/rights';
 import { taskDaysOf } from '../plan/taskDays';
 import { addDays, addWeeks, daysOf, weekdayOf, weekOf } from '../plan/weeks';
 import { countWorkingDays, workingDaysIn } from '../plan/workingDays';
-import { commitmentOf, isMiss, isOpen, type Commitment } from '../ppc/promises';
+import { commitmentOf, isMiss, isOpen, type Commitment } from '../plan/promises';
 import type { Activity, Day, Week } from '../types';
 import { isWaiting } from '../waiting/constraints';
 import { daysToCarry } from './moveDays';

@@ -3,7 +3,7 @@ import { groupBacklog } from '../board/backlogGroups';
 import { setup } from '../board/testing/plan';
 import { contestedFields, putBack } from '../changes/conflicts';
 import * as drafts from '../changes/drafts';
-import { standingOf } from '../ppc/promises';
+import { standingOf } from '../plan/promises';
 import { carryAll, commitAll, copyToNextWeek } from './batches';
 import { replanWeek } from './suggestions';
 import { jan, jans, on, Site, span } from './testing/site';

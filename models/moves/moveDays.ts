@@ -3,7 +3,7 @@ import { daysAfter, daysIn, inOrder, weeksOf, without, type Days } from '../plan
 import { heldOverOf, isClosedFor, taskDaysOf, weeksCounting, type TaskDays } from '../plan/taskDays';
 import { addWeeks, firstDayOf, weekOf } from '../plan/weeks';
 import { addWorkingDays, workingDaysIn } from '../plan/workingDays';
-import { isDone, isOpen, promiseFor } from '../ppc/promises';
+import { isDone, isOpen, promiseFor } from '../plan/promises';
 import type { Activity, ActivitySet, Calendar, Day, Span, Week } from '../types';
 import { runFrom, shifted, withLength, withSpan, type IsFree } from './layDays';
 import type { Destination, Moment, Move, Obstacle } from './moveTypes';

@@ -1,5 +1,5 @@
 import { countedIn } from '../plan/taskDays';
-import { promiseFor } from '../ppc/promises';
+import { promiseFor } from '../plan/promises';
 import type { Week } from '../types';
 import { daysToCarry, lengthToMove, type Task } from './moveDays';
 import type { Destination } from './moveTypes';

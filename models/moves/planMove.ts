@@ -10,7 +10,7 @@ import { canEditWorkOf, isPlanner } from '../plan/rights';
 import { memberOf } from '../plan/setup';
 import { taskDaysOf } from '../plan/taskDays';
 import { weekOf } from '../plan/weeks';
-import { isCutShort, isFirm, isOpen, promiseFor, standingOf } from '../ppc/promises';
+import { isCutShort, isFirm, isOpen, promiseFor, standingOf } from '../plan/promises';
 import type { Activity, ActivitySet, Week, WeekPromise } from '../types';
 import { isWaiting } from '../waiting/constraints';
 import { runFrom, shifted, withLength } from './layDays';

@@ -1,6 +1,6 @@
 import { taskDaysOf } from '../plan/taskDays';
 import { addWorkingDays } from '../plan/workingDays';
-import { isOpen, promiseFor } from '../ppc/promises';
+import { isOpen, promiseFor } from '../plan/promises';
 import type { Activity, Week } from '../types';
 import type { Move, MoveContext } from './moveTypes';
 

@@ -1,12 +1,11 @@
 // Turns what releases 0.1.0 and 0.2.0 stored into today's tasks. Each promise goes on counting as it did, but for work
 // that was counted as complete twice.
 import { withMirror } from '../changes/steps/mirror';
-import type { Revert } from '../changes/undo';
 import { daysOfSpan, inOrder, spanOf } from '../plan/days';
 import { blanks } from '../plan/fields';
 import type { WorkCalendar } from '../plan/workingDays';
-import { isDone, promiseFor } from '../ppc/promises';
-import type { Activity, Day, Week, WeekPromise } from '../types';
+import { isDone } from '../plan/promises';
+import type { Activity, Week, WeekPromise } from '../types';
 import type { TwoDateActivity, TwoDatePromise } from './twoDates';
 
 export const countsAsComplete = ({ outcome, cutShort, doneIn }: TwoDatePromise): boolean =>
@@ -51,34 +50,4 @@ export function inDays(given: TwoDateActivity, thisWeek: Week, calendar: WorkCal
   const overruled = isAlreadyDone ? { days: planned, reason: null } : null;
   const status = isAlreadyDone ? 'complete' : old.status;
   return withMirror({ ...blanks.activity, ...kept, promises, days, overruled, status }, thisWeek, calendar);
-}
-
-type Altered = Revert['fields'];
-
-/** The days that the holder had before two dates were altered, and those that it has now. */
-function daysAltered(holder: Activity | WeekPromise, altered: Altered, calendar: WorkCalendar): Altered {
-  if (!altered.plannedStart && !altered.plannedFinish) return {};
-  const was = (field: 'plannedStart' | 'plannedFinish'): Day | null =>
-    altered[field] ? (altered[field][0] as Day | null) : holder[field];
-  const days = daysOfSpan({ plannedStart: was('plannedStart'), plannedFinish: was('plannedFinish') }, calendar);
-  return { days: [days, holder.days] };
-}
-
-/** How to show an Undo that 0.2.0 queued. Only those have a `week`. */
-export function revertInDays(activity: Activity, revert: Revert, calendar: WorkCalendar): Revert {
-  if (!('week' in revert)) return revert;
-  const { fields } = revert;
-  const [wasIn, wentTo] = fields.committedWeek ?? [];
-  const promises = Object.entries(revert.promises ?? {}).map(([week, altered]) => {
-    const promise = promiseFor(activity, week);
-    if (!altered || !promise) return [week, altered];
-    const leavesAgain = week === wentTo && !promise.outcome && promise.enteredIn <= week;
-    const left = week === wasIn ? { left: [false, true] } : leavesAgain ? { left: [true, false] } : {};
-    return [week, { ...altered, ...daysAltered(promise, altered, calendar), ...left }];
-  });
-  const days = daysAltered(activity, fields, calendar);
-  // Two dates never held the days that were done in other weeks.
-  const done = activity.promises.filter((each) => isDone(each) && !revert.promises?.[each.week]?.plannedStart);
-  if (days.days) days.days[0] = inOrder([...(days.days[0] as Day[]), ...done.flatMap((each) => each.days)]);
-  return { at: revert.at, fields: { ...fields, ...days }, promises: Object.fromEntries(promises) };
 }

@@ -1,4 +1,4 @@
-import { inLaneOrder } from '../board/order';
+import { inLaneOrder } from './laneOrder';
 import { compareText, groupBy } from '../lists';
 import type {
   Company,

@@ -1,5 +1,5 @@
 // What each of a task's days stands for.
-import { isCutShort, isDone, isFixed, lastingStanding, promiseFor } from '../ppc/promises';
+import { isCutShort, isDone, isFixed, lastingStanding, promiseFor } from './promises';
 import type { Activity, Day, Week, WeekPromise, WeekRules } from '../types';
 import { daysIn, type Days } from './days';
 import { weekOf } from './weeks';

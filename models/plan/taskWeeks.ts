@@ -1,5 +1,5 @@
 // One task as its sheet shows it.
-import { type Commitment, commitmentOf } from '../ppc/promises';
+import { type Commitment, commitmentOf } from './promises';
 import type { Activity, Week, WeekRules } from '../types';
 import { daysIn, type Days } from './days';
 import { countedIn, taskDaysOf, weeksCounting } from './taskDays';

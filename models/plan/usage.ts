@@ -1,4 +1,4 @@
-import type { Problem } from '../changes/problems';
+import type { Problem } from '../problems';
 import type { Activity, Draft, Reassignment, Setup } from '../types';
 
 export type Placed = Pick<Activity, 'companyId' | 'locationId' | 'wbsId' | 'deleted'>;

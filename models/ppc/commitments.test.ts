@@ -11,7 +11,7 @@ import {
   scopesFor,
 } from './commitments';
 import { NO_FILTER } from '../plan/filters';
-import { isOverdue, promiseFor } from './promises';
+import { isOverdue, promiseFor } from '../plan/promises';
 import type { Activity } from '../types';
 import { addWeeks } from '../plan/weeks';
 

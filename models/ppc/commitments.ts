@@ -1,7 +1,6 @@
-import { bringsCrew } from '../board/columns';
-import { inLaneOrder } from '../board/order';
+import { bringsCrew, commitmentsIn, type Commitment } from '../plan/promises';
+import { inLaneOrder } from '../plan/laneOrder';
 import { compareText, groupBy } from '../lists';
-import { commitmentsIn, type Commitment } from './promises';
 import { type Filter, matchesFilter } from '../plan/filters';
 import { isPlanner } from '../plan/rights';
 import type { Activity, Day, Member, Setup, Week } from '../types';

@@ -1,5 +1,5 @@
 import type { WeekPromise } from '../types';
-import { isMiss, type Standing } from './promises';
+import { isMiss, type Standing } from '../plan/promises';
 
 export interface Tally {
   /** PPC's denominator: complete plus missed. */

@@ -1,6 +1,7 @@
 import { barMaker, type BarSource, counts, daysOfWeeks, tasksIn } from '../board/bars';
-import { bringsCrew, idleColumns, loadOf } from '../board/columns';
-import { inLaneOrder } from '../board/order';
+import { idleColumns, loadOf } from '../board/columns';
+import { bringsCrew } from '../plan/promises';
+import { inLaneOrder } from '../plan/laneOrder';
 import type { Selection } from '../export/selection';
 import { compareText, groupBy } from '../lists';
 import type { Activity, Company, Day, Setup, Week } from '../types';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { DAYS, promised, setup, WEEK } from '../board/testing/plan';
-import { commitmentsIn } from '../ppc/promises';
+import { commitmentsIn } from '../plan/promises';
 import { paginate } from './paginate';
 import { weekGrid } from './weekGrid';
 

@@ -1,8 +1,9 @@
 import { counts } from '../board/bars';
-import { bringsCrew, idleColumns } from '../board/columns';
+import { idleColumns } from '../board/columns';
+import { bringsCrew } from '../plan/promises';
 import { daysOf } from '../plan/weeks';
 import type { WorkCalendar } from '../plan/workingDays';
-import type { Commitment } from '../ppc/promises';
+import type { Commitment } from '../plan/promises';
 import type { Day, Week } from '../types';
 
 /** Each list has an entry for each of `days`. */

@@ -1,6 +1,6 @@
 // What the server sends to the app. What a column's numbers hold is checked as it is unpacked.
 import { Type, type Static, type TProperties } from '@sinclair/typebox';
-import type { ProblemCode } from '../changes/problems';
+import type { ProblemCode } from '../problems';
 import { Activity, Conflict, Said, Span, WeekPromise } from './activity';
 import { ProjectListing, Setup, WeekRules } from './setup';
 import { Count, Flag, List, OneOf, OrNull, Rev, Text, Week } from './values';

@@ -1,13 +1,9 @@
 // A task waits for constraints and for other tasks. Both are ids in its `waitsFor`.
-import { draft, type ActivityDraft } from '../changes/drafts';
 import type { Activity } from '../types';
 
 export type ActivityOf = (id: string) => Activity | undefined;
 
 export const waitsFor = (activity: Activity, id: string): boolean => activity.waitsFor.some((link) => link.id === id);
-
-export const attach = (activity: Activity, id: string): ActivityDraft => draft(activity.id, null, { attach: [id] });
-export const detach = (activity: Activity, id: string): ActivityDraft => draft(activity.id, null, { detach: [id] });
 
 /** A deleted task holds nothing up. Its links stay, and count again once it is restored. */
 export const tasksFollowedBy = (activity: Activity, activityOf: ActivityOf): Activity[] =>

@@ -9,13 +9,14 @@ import { closeDay, openDay, pushesOff } from '../moves/daysOff';
 import { jan, jans, on, Site, span } from '../moves/testing/site';
 import { constraintOf } from '../plan/setup';
 import { addWorkingDays, countWorkingDays } from '../plan/workingDays';
-import { countsOf, summarise } from '../ppc/insights';
+import { countsOf, summarise } from '../insights/counts';
 import { namedCausesOf, tasksToFollow } from './choices';
 import { constraintRows, openConstraintRows } from './constraints';
-import { brokenHandOffsOf, followOn } from './handOffs';
-import { attach } from './links';
+import { brokenHandOffsOf } from './handOffs';
+import { followOn } from '../moves/followOn';
+import { attach } from '../changes/drafts';
 import { dueSoon } from './log';
-import { movesBehind } from './moveBehind';
+import { movesBehind } from '../moves/moveBehind';
 
 const [W1, W2] = ['2027-W01', '2027-W02'];
 

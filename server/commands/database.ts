@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { openDatabase } from '../db/open';
+import { openDatabase } from '../start-up/open-database';
 import type { Db } from '../db/tables';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';

@@ -1,4 +1,4 @@
-import { reportRebuild } from '../db/migrate';
+import { reportRebuild } from '../start-up/migrate';
 import { rebuildMarked } from '../plan/rebuild';
 import type { Settings } from '../settings';
 import { requireDatabase, withDatabase } from './database';

@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import { setFlagsFromString } from 'node:v8';
 import { buildServer } from '../app';
-import { openDatabase } from '../db/open';
+import { openDatabase } from '../start-up/open-database';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 

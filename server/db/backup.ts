@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { OperatorError } from '../operator-error';
-import { refuseNewerDatabase } from './migrate';
+import { refuseNewerDatabase } from './versions';
 import { connect, sqliteCodeOf, type Sqlite } from './sqlite';
 
 /** A backup holds sessions and codes that may have been ended since. Nobody can tell which, so they all end. */

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { readSettings } from '../settings';
 import { weekboard } from '../testing/command';
 import { folderForTest } from '../testing/fixtures';
-import { openDatabase } from './open';
+import { openDatabase } from '../start-up/open-database';
 
 test('a command that ends leaves the server its log, and the last to close leaves one whole file', async () => {
   const folder = folderForTest();

@@ -1,7 +1,7 @@
 import type { Generated, Kysely } from 'kysely';
 import type { Instant, Role } from '@/models/types';
 import type { GoneCause } from '../http/errors';
-import type { PlanTables } from '../plan/tables';
+import type { PlanTables } from './plan-tables';
 
 /** SQLite has no booleans. */
 export type Flag = 0 | 1;

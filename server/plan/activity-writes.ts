@@ -5,7 +5,7 @@ import type { Activity } from '@/models/types';
 import { ROWS_PER_INSERT } from '../db/slices';
 import type { Db } from '../db/tables';
 import { CountWrites } from './promise-counts';
-import type { PlanTables } from './tables';
+import type { PlanTables } from '../db/plan-tables';
 
 export type Revision = { before: Activity | undefined; after: Activity };
 

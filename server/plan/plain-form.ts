@@ -1,6 +1,6 @@
 import { withPresentOwners } from '@/models/plan/owners';
 import { listNameOf, ROW_KINDS } from '@/models/plan/kinds';
-import { missReasonOf, promiseFor } from '@/models/ppc/promises';
+import { missReasonOf, promiseFor } from '@/models/plan/promises';
 import { codeOf, listOf, live } from '@/models/plan/setup';
 import { withMirror } from '@/models/changes/steps/mirror';
 import { weekAt } from '@/models/plan/weeks';

@@ -1,7 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { rulesOf, setupRowOf } from '@/models/changes/applySetupChange';
 import { schemaProblems } from '@/models/changes/checkFields';
-import type { Problem } from '@/models/changes/problems';
+import type { Problem } from '@/models/problems';
 import { WorkingPlan } from '@/models/changes/workingPlan';
 import * as validators from '@/models/generated/validators';
 import { idsOf } from '@/models/lists';

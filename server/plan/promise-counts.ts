@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { slicesOf } from '@/models/lists';
-import { countsOf, type PromiseCount } from '@/models/ppc/insights';
+import { countsOf, type PromiseCount } from '@/models/insights/counts';
 import type { Activity, Week } from '@/models/types';
 import { ROWS_PER_INSERT } from '../db/slices';
 import type { Db } from '../db/tables';
-import type { PlanTables } from './tables';
+import type { PlanTables } from '../db/plan-tables';
 
 /** Insights reads these counts, so its cost does not grow with the plan. They change in the batch's transaction. */
 export class CountWrites {

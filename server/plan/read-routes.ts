@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { Type } from '@sinclair/typebox';
 import type { FastifyReply } from 'fastify';
-import { insightWeeks, summarise } from '@/models/ppc/insights';
+import { insightWeeks, summarise } from '@/models/insights/counts';
 import { idsOf } from '@/models/lists';
 import { chunksOf } from '@/models/packed/chunks';
 import type { SnapshotHeader } from '@/models/packed/messages';

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import type { ChangeResult } from '@/models/packed/messages';
-import type { Problem, ProblemCode } from '@/models/changes/problems';
+import type { Problem, ProblemCode } from '@/models/problems';
 
 const MESSAGES: Partial<Record<ProblemCode, string>> = {
   required: 'is required.',

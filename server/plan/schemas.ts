@@ -1,6 +1,6 @@
 import { Type, type TProperties } from '@sinclair/typebox';
 import { LIMITS } from '@/constants/limits';
-import { PROBLEM_CODES } from '@/models/changes/problems';
+import { PROBLEM_CODES } from '@/models/problems';
 import { HISTORY_FIELDS } from '@/models/plan/fields';
 import { ActivityFields, Link, Reason, WeekPromise } from '@/models/schemas/activity';
 import { ChangeResult } from '@/models/schemas/packed';

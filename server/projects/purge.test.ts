@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { migrate } from '../db/migrate';
+import { migrate } from '../start-up/migrate';
 import { ok } from '../testing/client';
 import { serverForTest } from '../testing/fixtures';
 import { applyDrafts, createPlan } from '../testing/plan';

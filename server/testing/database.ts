@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { slicesOf } from '@/models/lists';
-import { openDatabase, openMigrated } from '../db/open';
+import { openDatabase, openMigrated } from '../start-up/open-database';
 import { openPool } from '../db/postgres';
 import { openSqlite, sqliteDialect } from '../db/sqlite';
 import type { Db } from '../db/tables';

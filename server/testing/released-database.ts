@@ -2,7 +2,7 @@ import { copyFileSync } from 'node:fs';
 import { Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import { onTestFinished } from 'vitest';
 import { MIGRATIONS } from '../db/migrations';
-import { openDatabase } from '../db/open';
+import { openDatabase } from '../start-up/open-database';
 import { openPool } from '../db/postgres';
 import { openSqlite, sqliteDialect } from '../db/sqlite';
 import type { Tables } from '../db/tables';

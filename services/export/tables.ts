@@ -5,7 +5,7 @@ import type { Cell, Table } from '@/models/export/table';
 import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';
 import { firstDayOf, lastDayOf } from '@/models/plan/weeks';
 import { countsAsSlip, percentOf, tally, type Tally } from '@/models/ppc/ppc';
-import { type Commitment, missReasonOf } from '@/models/ppc/promises';
+import { type Commitment, missReasonOf } from '@/models/plan/promises';
 import type { Activity, Reason, Setup, Week } from '@/models/types';
 
 import { dayCell, tableOf } from './columns';

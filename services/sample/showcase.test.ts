@@ -3,7 +3,7 @@ import { groupBacklog } from '@/models/board/backlogGroups';
 import { setup } from '@/models/board/testing/plan';
 import { WorkingPlan } from '@/models/changes/workingPlan';
 import { dayAt, weekAt } from '@/models/plan/weeks';
-import { commitmentsIn, continues, isOverdue, mayNeedPlanning } from '@/models/ppc/promises';
+import { commitmentsIn, continues, isOverdue, mayNeedPlanning } from '@/models/plan/promises';
 import type { Activity } from '@/models/types';
 import { madeUpChanges } from './madeUpChanges';
 

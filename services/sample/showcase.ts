@@ -5,7 +5,7 @@ import { daysOfSpan } from '@/models/plan/days';
 import { addDays, addWeeks, firstDayOf, weekOf } from '@/models/plan/weeks';
 import { addWorkingDays, workingDaysIn } from '@/models/plan/workingDays';
 import type { Activity, Day, Reason, Span, Week } from '@/models/types';
-import { attach } from '@/models/waiting/links';
+import { attach } from '@/models/changes/drafts';
 import { addLookahead } from './lookahead';
 import type { Crew, Stage } from './stage';
 

@@ -1,4 +1,4 @@
-import type { Problem } from '@/models/changes/problems';
+import type { Problem } from '@/models/problems';
 import type {
   Activity,
   Change,

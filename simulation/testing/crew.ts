@@ -1,7 +1,7 @@
 import * as drafts from '@/models/changes/drafts';
 import type { Answers } from '@/models/moves/moveTypes';
 import { addDays } from '@/models/plan/weeks';
-import { standingOf } from '@/models/ppc/promises';
+import { standingOf } from '@/models/plan/promises';
 import type { Draft } from '@/models/types';
 import { batchOf, ok } from '@/server/testing/client';
 import { expect } from 'vitest';

@@ -5,7 +5,7 @@ import { carryAll, commitAll } from '@/models/moves/batches';
 import type { Answers, Move, MoveContext, Question } from '@/models/moves/moveTypes';
 import { planMoves } from '@/models/moves/planMoves';
 import { memberOf } from '@/models/plan/setup';
-import { commitmentsIn } from '@/models/ppc/promises';
+import { commitmentsIn } from '@/models/plan/promises';
 import type { Draft, Week } from '@/models/types';
 import type { Tab } from './tab';
 

@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { placedInTime } from '@/models/changes/stamp';
 import { groupBy } from '@/models/lists';
 import { reportOf } from '@/models/insights/report';
-import { insightWeeks } from '@/models/ppc/insights';
+import { insightWeeks } from '@/models/insights/counts';
 import { codeOf, live } from '@/models/plan/setup';
 import { naiveCount, naiveTitles, naiveWeekAt } from '@/models/testing/naive';
 import { addWeeks, weekAt } from '@/models/plan/weeks';

@@ -2,7 +2,7 @@ import { askReason } from '@/hooks/useReasonQuestion';
 import * as moves from '@/models/changes/drafts';
 import { type BatchAction, cardsFor, copyToNextWeek, ownerDrafts } from '@/models/moves/batches';
 import type { Move } from '@/models/moves/moveTypes';
-import { type Commitment, isCutShort } from '@/models/ppc/promises';
+import { type Commitment, isCutShort } from '@/models/plan/promises';
 import type { Draft } from '@/models/types';
 
 import { nameOf, sentences, skippedText, type Verb } from '../moveText';

@@ -3,7 +3,7 @@ import { askReason } from '@/hooks/useReasonQuestion';
 import * as drafts from '@/models/changes/drafts';
 import { daysAfter } from '@/models/plan/days';
 import { canEditWorkOf, canMark } from '@/models/plan/rights';
-import { commitmentOf, continues, isCutShort, promiseFor, resultOf } from '@/models/ppc/promises';
+import { commitmentOf, continues, isCutShort, promiseFor, resultOf } from '@/models/plan/promises';
 import type { Activity, Reason, Week } from '@/models/types';
 
 import { restText, sentences } from '../moveText';

@@ -11,7 +11,7 @@ import { canEditWorkOf } from '@/models/plan/rights';
 import { weeksCounting } from '@/models/plan/taskDays';
 import type { Activity, Draft, Reason, Week } from '@/models/types';
 import { isWaiting } from '@/models/waiting/constraints';
-import type { FollowOn } from '@/models/waiting/handOffs';
+import type { FollowOn } from '@/models/moves/followOn';
 
 import { movedText, reasonWords, sentences, skippedText, type Verb } from '../moveText';
 import { askAgain, askLeave, askOwner, askWaiting } from '../questions';

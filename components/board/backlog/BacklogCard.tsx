@@ -8,7 +8,7 @@ import { colors, radius, size } from '@/constants/theme';
 import { useProjectState } from '@/hooks/useProject';
 
 import { useBoardTools } from '../BoardContext';
-import { joinParts } from '../cardFace';
+import { joinParts } from '@/models/text';
 import { CARD, DETAIL, TITLE, TRAY } from '../metrics';
 import { BACKLOG_CARD, type BacklogFace, type BacklogFit } from './backlogFace';
 

@@ -8,7 +8,7 @@ import type { Mark } from '@/models/board/mark';
 import { companyOf, locationPath } from '@/models/plan/setup';
 import type { Setup } from '@/models/types';
 
-import { joinParts } from '../cardFace';
+import { joinParts } from '@/models/text';
 import { markLook } from '../markLook';
 import { CARD, DETAIL, TITLE, widthOf } from '../metrics';
 

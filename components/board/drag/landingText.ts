@@ -6,10 +6,10 @@ import type { DropObstacle, Landing } from '@/models/board/landing';
 import type { Moved } from '@/models/moves/moveTypes';
 import { isFarFrom } from '@/models/moves/suggestions';
 import { companyOf, locationPath } from '@/models/plan/setup';
-import { promiseFor } from '@/models/ppc/promises';
+import { promiseFor } from '@/models/plan/promises';
 import type { Setup } from '@/models/types';
 
-import { joinParts } from '../cardFace';
+import { joinParts } from '@/models/text';
 
 export function obstacleText(t: TFunction, obstacle: DropObstacle): string {
   switch (obstacle) {

@@ -4,7 +4,7 @@ import { KINDS } from '../../plan/kinds';
 import { canEditWorkOf, canMark, heirOf } from '../../plan/rights';
 import { companyOf, constraintOf, memberOf } from '../../plan/setup';
 import { daysBetween, fitsWeek, isDay, isWeek } from '../../plan/weeks';
-import { promiseFor } from '../../ppc/promises';
+import { promiseFor } from '../../plan/promises';
 import type { Draft, Setup, Week } from '../../types';
 import { circleThrough } from '../../waiting/links';
 import { rulesKnownTo, startsOf } from '../newWeekStart';

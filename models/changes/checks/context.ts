@@ -1,5 +1,5 @@
 import type { Activity, Member, Week } from '../../types';
-import type { Problem } from '../problems';
+import type { Problem } from '../../problems';
 import type { Known } from '../spellOut';
 
 export interface CheckContext extends Known {

@@ -1,7 +1,7 @@
 import { sameItems } from '../../lists';
 import { daysIn } from '../../plan/days';
 import { isClosedFor } from '../../plan/taskDays';
-import { isCutShort, isFixed, isOpen, missReasonOf, promiseFor, standingOf } from '../../ppc/promises';
+import { isCutShort, isFixed, isOpen, missReasonOf, promiseFor, standingOf } from '../../plan/promises';
 import type { Calendar, Week, WeekPromise } from '../../types';
 import { markAlreadyDone, writeAroundDone } from './doneDays';
 import { setDays, startFirstHour } from './firmness';

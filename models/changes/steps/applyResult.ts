@@ -1,7 +1,7 @@
 import { sameItems } from '../../lists';
 import { daysAfter, daysIn, inOrder, without, type Days } from '../../plan/days';
 import { finishedIn } from '../../plan/taskDays';
-import { isCutShort, isDone, isOpen, promiseFor } from '../../ppc/promises';
+import { isCutShort, isDone, isOpen, promiseFor } from '../../plan/promises';
 import type { Calendar, Week, WeekPromise } from '../../types';
 import { markAlreadyDone, writeAroundDone } from './doneDays';
 import { firmUp, setDays, slipTo } from './firmness';

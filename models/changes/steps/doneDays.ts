@@ -1,7 +1,7 @@
 // Done days are always among a task's days, and done work is never promised twice.
 import { daysIn, inOrder, without, type Days } from '../../plan/days';
 import { finishedIn } from '../../plan/taskDays';
-import { isDone } from '../../ppc/promises';
+import { isDone } from '../../plan/promises';
 import type { Day, WeekRules } from '../../types';
 import type { Working } from './step';
 

@@ -1,7 +1,7 @@
 // The part of a replay's step that shows what flatters PPC. Each function writes to the step's own copy of a promise.
 import { spanOf, type Days } from '../../plan/days';
 import { daysBetween } from '../../plan/weeks';
-import { isFirm } from '../../ppc/promises';
+import { isFirm } from '../../plan/promises';
 import type { Instant, Reason, Week, WeekPromise } from '../../types';
 
 /** Long enough for a meeting to change its mind. */

@@ -1,7 +1,7 @@
 import { datesOf, inOrder, spanOf } from '../../plan/days';
 import { copyActivity } from '../../plan/fields';
 import { finishedIn, taskDaysOf } from '../../plan/taskDays';
-import { isFixed } from '../../ppc/promises';
+import { isFixed } from '../../plan/promises';
 import type { Activity, Week, WeekRules } from '../../types';
 
 /** The first open promise, or else the latest. None after "To backlog". */

@@ -2,7 +2,7 @@
 // which devices sync does not matter.
 import { sameItems } from '../../lists';
 import { daysIn } from '../../plan/days';
-import { isMiss, isOpen, lastingStanding, promiseFor } from '../../ppc/promises';
+import { isMiss, isOpen, lastingStanding, promiseFor } from '../../plan/promises';
 import type { Activity, Calendar } from '../../types';
 import { inPresentWeeks } from '../newWeekStart';
 import { applyResult } from './applyResult';

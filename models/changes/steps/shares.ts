@@ -3,7 +3,7 @@ import { sameItems } from '../../lists';
 import { daysAfter, daysIn, without, type Days } from '../../plan/days';
 import { blanks } from '../../plan/fields';
 import { projectDayAt } from '../../plan/weeks';
-import { isCutShort, isOpen } from '../../ppc/promises';
+import { isCutShort, isOpen } from '../../plan/promises';
 import type { Calendar, Week, WeekPromise } from '../../types';
 import { setDays, slipTo, startFirstHour } from './firmness';
 import { reasonOf, type Step, type Working } from './step';

@@ -3,7 +3,7 @@ import { sameItems } from '../../lists';
 import { datesOf, type Days, daysOfSpan } from '../../plan/days';
 import { heirOf } from '../../plan/rights';
 import { codeOf, companyOf, locationPath } from '../../plan/setup';
-import { isOpen } from '../../ppc/promises';
+import { isOpen } from '../../plan/promises';
 import type { Said, Setup } from '../../types';
 import type { Named } from '../names';
 import { daysOfRow } from '../rows';

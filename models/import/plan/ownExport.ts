@@ -3,7 +3,7 @@ import { sameItems } from '../../lists';
 import { type Days, inOrder, without } from '../../plan/days';
 import { codeOf, companyOf, locationPath, memberOf } from '../../plan/setup';
 import { taskDaysOf } from '../../plan/taskDays';
-import { promiseFor } from '../../ppc/promises';
+import { promiseFor } from '../../plan/promises';
 import type { Activity, Setup } from '../../types';
 import { nameKey, textOf } from '../table';
 import type { Entry } from './entries';

@@ -3,7 +3,7 @@ import { groupBy } from '../../lists';
 import { isTooLong } from '../../changes/spellOut';
 import { canEditWorkOf, isPlanner } from '../../plan/rights';
 import { addDays, daysBetween, firstDayOf, weekOf } from '../../plan/weeks';
-import { lastingStanding } from '../../ppc/promises';
+import { lastingStanding } from '../../plan/promises';
 import type { Activity, Day, Member } from '../../types';
 import { derivedId } from '../ids';
 import { nameKey } from '../table';

@@ -7,7 +7,7 @@ import type { ActivityDraft, NewValues } from '../../changes/drafts';
 import { replay } from '../../changes/replay';
 import { groupBy } from '../../lists';
 import { addDays, weekOf } from '../../plan/weeks';
-import { commitmentsIn, lastingStanding, mayNeedPlanning } from '../../ppc/promises';
+import { commitmentsIn, lastingStanding, mayNeedPlanning } from '../../plan/promises';
 import type { Activity, Draft, LoggedChange, SetupKind, Span, Week } from '../../types';
 import { withHeldDays } from '../../waiting/constraints';
 import type { Answers, Move, MoveContext } from '../moveTypes';

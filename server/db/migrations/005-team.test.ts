@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { startSession } from '../../auth/sessions';
 import { ok, withToken } from '../../testing/client';
 import { serverForTest } from '../../testing/fixtures';
-import { migrate } from '../migrate';
+import { migrate } from '../../start-up/migrate';
 import { openSqlite, sqliteDialect } from '../sqlite';
 import type { Tables } from '../tables';
 import { MIGRATIONS } from '.';

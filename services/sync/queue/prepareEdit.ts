@@ -1,6 +1,6 @@
 import { applySetupChange, setupRowOf } from '@/models/changes/applySetupChange';
 import { checkChange } from '@/models/changes/checkChange';
-import type { Problem } from '@/models/changes/problems';
+import type { Problem } from '@/models/problems';
 import { obstacleTo } from '@/models/changes/steps/obstacles';
 import { undoOf } from '@/models/changes/undo';
 import { UNDO_WITHIN_MS } from '@/models/changes/undone';

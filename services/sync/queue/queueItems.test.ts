@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { ProblemCode } from '@/models/changes/problems';
+import type { ProblemCode } from '@/models/problems';
 import type { Entry } from '../../storage/queueStore';
 import { entryOf } from '../../storage/testing/memory';
 import { firstBatch, wireForm } from './batches';

@@ -1,6 +1,6 @@
 import { weekWritten, writesOutcome } from '@/models/changes/steps/step';
 import { UNDO_WITHIN_MS } from '@/models/changes/undone';
-import { promiseFor, resultOf } from '@/models/ppc/promises';
+import { promiseFor, resultOf } from '@/models/plan/promises';
 import type { Activity, Change, Draft, Instant, Week } from '@/models/types';
 import type { RecentStore, StoredEdit } from '../../storage/recentStore';
 import type { RecentEdit } from '../types';

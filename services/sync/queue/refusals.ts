@@ -1,6 +1,6 @@
 import { reassignmentsOf, setupRowOf } from '@/models/changes/applySetupChange';
 import { seqOf } from '@/models/changes/cursor';
-import type { ProblemCode } from '@/models/changes/problems';
+import type { ProblemCode } from '@/models/problems';
 import { memberOf } from '@/models/plan/setup';
 import type { Change } from '@/models/types';
 import type { Entry, StoredRefusal } from '../../storage/queueStore';

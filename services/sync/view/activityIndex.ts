@@ -1,5 +1,5 @@
 import { Usage } from '@/models/plan/usage';
-import { lastingStanding, mayNeedPlanning } from '@/models/ppc/promises';
+import { lastingStanding, mayNeedPlanning } from '@/models/plan/promises';
 import type { Activity, Week } from '@/models/types';
 
 const [BACKLOG, DELETED] = ['backlog', 'deleted'];

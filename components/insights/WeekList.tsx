@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatKept, ppcBasis } from '@/components/board/ppcWording';
+import { formatKept, ppcBasis } from '@/components/insights/ppcWording';
 import { Button, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, space, tones } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';

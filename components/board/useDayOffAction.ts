@@ -5,7 +5,7 @@ import { isClosable } from '@/models/moves/daysOff';
 import type { Days } from '@/models/plan/days';
 import { isPlanner } from '@/models/plan/rights';
 
-import { useWaitingActions } from './useWaitingActions';
+import { useWaitingActions } from '@/components/waiting/useWaitingActions';
 
 /** For the days whose heads a planner has tapped: "No work", or "Reopen" once all of them are off. */
 export function useDayOffAction(days: Days): SelectionAction | false {

@@ -1,5 +1,5 @@
 import type { RowKind, Week } from '@/models/types';
-import type { Flag } from '../db/tables';
+import type { Flag } from './tables';
 
 /** `changes` is the plan, and is only ever added to. The other tables hold what its replay gives, ready to be read. */
 export interface PlanTables {

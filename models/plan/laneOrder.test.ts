@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { inLaneOrder, reorderDrafts } from './order';
+import { inLaneOrder, reorderDrafts } from './laneOrder';
 
 it('puts a row where it was asked and leaves the others in order, also among rows made at one instant', () => {
   const moves = fc.array(fc.tuple(fc.nat(), fc.option(fc.nat())), { maxLength: 80 });

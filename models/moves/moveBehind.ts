@@ -1,5 +1,5 @@
-import type { Move, MoveContext } from '../moves/moveTypes';
-import { shiftMove } from '../moves/shift';
+import type { Move, MoveContext } from './moveTypes';
+import { shiftMove } from './shift';
 import { canEditWorkOf } from '../plan/rights';
 import { heldOverOf, taskDaysOf } from '../plan/taskDays';
 import { addDays } from '../plan/weeks';

@@ -4,9 +4,9 @@ import { Kysely, PostgresDialect, type Dialect } from 'kysely';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { migrate } from './migrate';
-import { openPool } from './postgres';
-import { openSqlite, sqliteCodeOf, sqliteDialect } from './sqlite';
-import type { Db, Tables } from './tables';
+import { openPool } from '../db/postgres';
+import { openSqlite, sqliteCodeOf, sqliteDialect } from '../db/sqlite';
+import type { Db, Tables } from '../db/tables';
 
 type DatabaseSettings = Pick<Settings, 'databaseUrl' | 'databaseFile'>;
 

@@ -1,6 +1,6 @@
 import { compareText, groupBy } from '../lists';
-import { tally, type Counted, type Tally } from './ppc';
-import { commitmentsIn, isMiss, lastingStanding, missReasonOf, standingNow, type Commitment } from './promises';
+import { tally, type Counted, type Tally } from '../ppc/ppc';
+import { commitmentsIn, isMiss, lastingStanding, missReasonOf, standingNow, type Commitment } from '../plan/promises';
 import { REASON_CATEGORIES, type Activity, type Reason, type ReasonCategory, type Week } from '../types';
 import { addWeeks } from '../plan/weeks';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatKept } from '@/components/board/ppcWording';
+import { formatKept } from '@/components/insights/ppcWording';
 import { Text, View } from '@/components/ui';
 import { colors, space, tones } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';

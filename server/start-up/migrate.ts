@@ -1,9 +1,9 @@
 import { Migrator, sql } from 'kysely';
-import { OperatorError } from '../operator-error';
 import { rebuildMarked, type OnProgress } from '../plan/rebuild';
 import { purgeDeletedProjects } from '../projects/purge';
-import { MIGRATIONS } from './migrations';
-import type { Db } from './tables';
+import { MIGRATIONS } from '../db/migrations';
+import type { Db } from '../db/tables';
+import { refuseNewerDatabase } from '../db/versions';
 
 export const reportRebuild: OnProgress = (project, done, total) => {
   // As JSON, because a name is a user's text and must not steer the operator's terminal.
@@ -24,9 +24,4 @@ export async function migrate(db: Db): Promise<void> {
   const applied = await sql<{ name: string }>`select name from kysely_migration`.execute(db).catch(() => undefined);
   refuseNewerDatabase(applied?.rows.map(({ name }) => name) ?? []);
   throw error;
-}
-
-export function refuseNewerDatabase(appliedMigrations: string[]): void {
-  if (appliedMigrations.every((name) => name in MIGRATIONS)) return;
-  throw new OperatorError('This database was written by a newer Weekboard. Update Weekboard; nothing was changed.');
 }

@@ -106,3 +106,7 @@ export const isDeletable = (activity: Activity): boolean =>
 
 /** Whether the backlog may have to list it, now or once a week has ended. */
 export const mayNeedPlanning = ({ finished, status }: Activity): boolean => !finished || status === 'backlog';
+
+/** Work that was done in another week, or has left unfinished, brings nobody. */
+export const bringsCrew = ({ standing, movedOn }: Commitment): boolean =>
+  standing !== 'done' && (!movedOn || standing === 'complete');
