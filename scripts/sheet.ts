@@ -5,11 +5,11 @@ import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import texts from '@/locales/en/import';
-import type { DateOrder } from '@/models/import/dates';
+import type { DateOrder } from '@/models/import/sheet/dates';
 import { type Encoding, ENCODINGS } from '@/models/import/encodings';
-import { readSheet } from '@/models/import/readSheet';
+import { readSheet } from '@/models/import/sheet/readSheet';
 import { daysOfRow, type SheetRow } from '@/models/import/rows';
-import { likeliestSheet } from '@/models/import/sheetChoice';
+import { likeliestSheet } from '@/models/import/sheet/sheetChoice';
 import { columnLetter, IMPORT_LIMITS, UnreadableFile } from '@/models/import/table';
 import { dayOf } from '@/models/plan/weeks';
 import type { WorkCalendar } from '@/models/plan/workingDays';

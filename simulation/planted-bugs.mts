@@ -4,7 +4,7 @@
  */
 export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: string; check?: string }> = {
   'a retry is applied again': {
-    file: 'server/plan/batch.ts',
+    file: 'server/plan/writing/batch.ts',
     right: 'const earlier = answered.get(change.id);',
     wrong: 'const earlier = undefined; if (answered.has(change.id)) change = { ...change, id: change.id + this.seq };',
   },
@@ -24,7 +24,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     wrong: 'this.device.now()',
   },
   'a cursor is known by its number alone': {
-    file: 'server/plan/log.ts',
+    file: 'server/plan/store/log.ts',
     right: "randomBytes(4).toString('base64url')",
     wrong: "'same'",
   },
@@ -63,7 +63,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     check: 'A miss vanishes',
   },
   'a new start day that is sent again leaves other weeks alone': {
-    file: 'server/plan/project-changes.ts',
+    file: 'server/plan/writing/project-changes.ts',
     right: 'if (!first) return undefined;',
     wrong: 'return undefined;',
     check: 'Another order of arrival',

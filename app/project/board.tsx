@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Board } from '@/components/board/Board';
-import { KeyboardAvoidingView } from '@/components/ui/plain';
+import { KeyboardAvoidingView } from '@/components/ui/base/plain';
 import type { TabParams } from '@/config/routes';
 import { size } from '@/constants/theme';
 import { useShownWeek } from '@/hooks/board/useShownWeek';

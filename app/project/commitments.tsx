@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { FilterChip } from '@/components/board/FilterChip';
+import { FilterChip } from '@/components/board/tools/FilterChip';
 import { PpcSummary } from '@/components/insights/PpcSummary';
 import { AgendaFooter } from '@/components/commitments/AgendaFooter';
 import { AgendaHeading } from '@/components/commitments/AgendaHeading';

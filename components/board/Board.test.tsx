@@ -17,8 +17,8 @@ import { renderOnPhone } from '@/testing/render';
 import { Board } from './Board';
 
 const mockDrawn: string[] = [];
-jest.mock('./CardContent', () => {
-  const real = jest.requireActual('./CardContent');
+jest.mock('./cards/CardContent', () => {
+  const real = jest.requireActual('./cards/CardContent');
   const CardContent = (props) => {
     mockDrawn.push(props.face.title);
     return real.CardContent(props);

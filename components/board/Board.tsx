@@ -23,19 +23,19 @@ import { filterSize } from '@/models/plan/filters';
 import { live } from '@/models/plan/setup';
 import type { Activity, Day, Week } from '@/models/types';
 
-import { BacklogTray } from './BacklogTray';
+import { BacklogTray } from './backlog/BacklogTray';
 import { BoardContext, type BoardTools } from './BoardContext';
-import type { CardFace } from './cardFace';
+import type { CardFace } from './cards/cardFace';
 import { CardInHand } from './drag/CardInHand';
 import { useDrag } from './drag/useDrag';
 import { EmptyWeek, SetupNeeded } from './EmptyBoard';
-import { Grid } from './Grid';
+import { Grid } from './grid/Grid';
 import { ROOM_SCREEN, TRAY } from './metrics';
 import { PpcSummary } from '@/components/insights/PpcSummary';
-import { QuickAddBar } from './QuickAddBar';
-import { SelectionBar } from './SelectionBar';
-import { ONE_TOOL_ROW, SpanSwitch, ViewChips, WeekSelector } from './Toolbar';
-import { useQuickAdd } from './useQuickAdd';
+import { QuickAddBar } from './quickAdd/QuickAddBar';
+import { SelectionBar } from './selection/SelectionBar';
+import { ONE_TOOL_ROW, SpanSwitch, ViewChips, WeekSelector } from './tools/Toolbar';
+import { useQuickAdd } from './quickAdd/useQuickAdd';
 
 interface Props {
   shown: ShownWeek;

@@ -4,7 +4,7 @@ import { createContext, useContext } from 'react';
 import type { SelectionStore } from '@/hooks/board/useSelection';
 import type { Activity, Day, Week } from '@/models/types';
 
-import type { CardFace } from './cardFace';
+import type { CardFace } from './cards/cardFace';
 import type { Drag } from './drag/createDrag';
 
 /** What every card needs. Nothing here changes with the plan, since a change would redraw them all. */

@@ -3,7 +3,7 @@ import type { BoardSpan } from '@/models/board/choices';
 import { columnEdges, type Edges } from '@/models/board/layout';
 import type { Measure } from '@/models/board/textFit';
 
-import { measureText } from '@/components/ui/measureText';
+import { measureText } from '@/components/ui/base/measureText';
 
 /** The sizes that both the layout's sums and the drawn parts use. Text heights grow with the user's font scale. */
 export const TITLE = { fontSize: fontSize.small, lineHeight: 18 } as const;

@@ -5,7 +5,7 @@ import { CheckRow, Icon, Row, Select, Text, View } from '@/components/ui';
 import { colors, radius, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Reading, SheetChoices } from '@/models/import/readSheet';
+import type { Reading, SheetChoices } from '@/models/import/sheet/readSheet';
 import { columnLetter, FIELDS, type ImportField, isBlank, type Table, textOf } from '@/models/import/table';
 
 import { rangeText } from './rowWording';

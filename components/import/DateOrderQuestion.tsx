@@ -5,7 +5,7 @@ import { CheckRow, Text, View } from '@/components/ui';
 import { radius, space, tones } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { DateDoubt, DateOrder } from '@/models/import/dates';
+import type { DateDoubt, DateOrder } from '@/models/import/sheet/dates';
 
 interface Props {
   doubt: DateDoubt;

@@ -5,7 +5,7 @@ import { Banner, Text, Touchable, View } from '@/components/ui';
 import { colors, radius, space, tones } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { ImportPlan, Outcome } from '@/models/import/plan/outcome';
-import type { Reading } from '@/models/import/readSheet';
+import type { Reading } from '@/models/import/sheet/readSheet';
 
 import { LongList } from './LongList';
 import { PlainRow } from './PlainRow';

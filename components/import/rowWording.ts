@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Format } from '@/hooks/useFormat';
 import type { Entry } from '@/models/import/plan/entries';
 import type { Difference, Exclusion, Outcome, Remark } from '@/models/import/plan/outcome';
-import type { Reading, RowNote } from '@/models/import/readSheet';
+import type { Reading, RowNote } from '@/models/import/sheet/readSheet';
 import { sameItems } from '@/models/lists';
 import { type Days, runsOfDays } from '@/models/plan/days';
 import { codeOf, companyOf, locationPath, memberOf } from '@/models/plan/setup';

@@ -4,7 +4,7 @@ import { useMe, useProjectState, useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Fallbacks } from '@/models/import/plan/entries';
 import type { ImportPlan } from '@/models/import/plan/outcome';
-import type { Layout, Reading, SheetChoices } from '@/models/import/readSheet';
+import type { Layout, Reading, SheetChoices } from '@/models/import/sheet/readSheet';
 import { nameKey } from '@/models/import/table';
 import { isPlanner } from '@/models/plan/rights';
 import { live, locationPath } from '@/models/plan/setup';

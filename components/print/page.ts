@@ -1,4 +1,4 @@
-import { measureText } from '@/components/ui/measureText';
+import { measureText } from '@/components/ui/base/measureText';
 import { colors } from '@/constants/theme';
 import type { Wording } from '@/hooks/useWording';
 import { lineCount } from '@/models/board/textFit';

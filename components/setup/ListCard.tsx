@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 
 import { BelowTheFold, Button, Card, Sheet, Text, View } from '@/components/ui';
-import { SearchList } from '@/components/ui/SearchList';
+import { SearchList } from '@/components/ui/fields/SearchList';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** A longer list would bury the cards under it. */

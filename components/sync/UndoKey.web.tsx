@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import { showToast } from '@/components/ui';
-import { topSheet } from '@/components/ui/openSheets';
+import { topSheet } from '@/components/ui/overlays/openSheets';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useProjectSync } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';

@@ -3,9 +3,9 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { radius, space, type Tone, tones } from '@/constants/theme';
 
-import { Icon, type IconName } from './Icon';
-import { View } from './plain';
-import { Text } from './Text';
+import { Icon, type IconName } from './base/Icon';
+import { View } from './base/plain';
+import { Text } from './base/Text';
 
 interface Props {
   label: string;

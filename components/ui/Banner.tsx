@@ -3,10 +3,10 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { radius, size, space, type Tone, tones } from '@/constants/theme';
 
-import { Icon, type IconName } from './Icon';
-import { View } from './plain';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Icon, type IconName } from './base/Icon';
+import { View } from './base/plain';
+import { Text } from './base/Text';
+import { Touchable } from './controls/Touchable';
 
 export interface Action {
   label: string;

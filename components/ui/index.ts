@@ -1,23 +1,23 @@
 export { Badge } from './Badge';
 export { type Action, Banner } from './Banner';
-export { BelowTheFold } from './BelowTheFold';
-export { Button, type ButtonVariant, IconButton, RoundButton } from './Button';
-export { Card } from './Card';
-export { Chip } from './Chip';
-export { DateField } from './DateField';
-export { UNREADABLE_DATE } from './DateField.types';
-export { type Choice, choose, confirm, DialogHost } from './Dialog';
-export { EmptyState, Loading } from './EmptyState';
-export { Field } from './Field';
-export { Icon, type IconName } from './Icon';
-export { Page } from './Page';
-export { View, type ViewProps } from './plain';
-export { CheckRow, Row } from './Row';
-export { Segmented } from './Segmented';
-export { type Option, Select } from './Select';
-export { Sheet } from './Sheet';
-export { Text } from './Text';
-export { TextField, type TextFieldProps } from './TextField';
+export { BelowTheFold } from './layout/BelowTheFold';
+export { Button, type ButtonVariant, IconButton, RoundButton } from './controls/Button';
+export { Card } from './layout/Card';
+export { Chip } from './controls/Chip';
+export { DateField } from './fields/DateField';
+export { UNREADABLE_DATE } from './fields/DateField.types';
+export { type Choice, choose, confirm, DialogHost } from './overlays/Dialog';
+export { EmptyState, Loading } from './layout/EmptyState';
+export { Field } from './fields/Field';
+export { Icon, type IconName } from './base/Icon';
+export { Page } from './layout/Page';
+export { View, type ViewProps } from './base/plain';
+export { CheckRow, Row } from './controls/Row';
+export { Segmented } from './controls/Segmented';
+export { type Option, Select } from './fields/Select';
+export { Sheet } from './overlays/Sheet';
+export { Text } from './base/Text';
+export { TextField, type TextFieldProps } from './fields/TextField';
 export {
   hideToast,
   showToast,
@@ -26,5 +26,5 @@ export {
   ToastPlace,
   useOwnToastPlaces,
   useToastAboveKeyboard,
-} from './Toast';
-export { Touchable } from './Touchable';
+} from './overlays/Toast';
+export { Touchable } from './controls/Touchable';

@@ -1,5 +1,5 @@
 import { rowsOf } from './delimited';
-import { likelihoodsOf, NAMED } from './headings';
+import { likelihoodsOf, NAMED } from './sheet/headings';
 import { type ImportField, textOf } from './table';
 
 const BULLET = /^[-*•·▪◦] /;

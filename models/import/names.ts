@@ -3,8 +3,8 @@ import { groupBy } from '../lists';
 import { companyOf, live, locationOf, locationPath, rowOf } from '../plan/setup';
 import type { ListKind } from '../plan/setupLists';
 import type { Company, Draft, Location, Setup, WorkBreakdown } from '../types';
-import { comingColours } from './colours';
-import type { KnownNames } from './columns';
+import { comingColours } from './sheet/colours';
+import type { KnownNames } from './sheet/columns';
 import { derivedId } from './ids';
 import { nameKey, onceEach } from './table';
 

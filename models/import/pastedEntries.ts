@@ -2,7 +2,7 @@ import { live } from '../plan/setup';
 import type { ListKind } from '../plan/setupLists';
 import { foldText } from '../text';
 import type { Setup } from '../types';
-import { comingColours } from './colours';
+import { comingColours } from './sheet/colours';
 import { cellsOfLines, headedColumn, pastedLines } from './lines';
 
 export interface PastedEntry {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { derivedId } from './ids';
-import { layoutOf } from './readSheet';
+import { layoutOf } from './sheet/readSheet';
 import { readRemembered, recall, withCorrections } from './remembered';
 
 const layout = (header: string, row: string) =>

@@ -1,8 +1,8 @@
-import type { Columns } from './columns';
+import type { Columns } from './sheet/columns';
 import type { Fallbacks } from './plan/entries';
-import type { Header } from './header';
-import { HEADING_LEVELS } from './outline';
-import type { Layout, SheetChoices } from './readSheet';
+import type { Header } from './sheet/header';
+import { HEADING_LEVELS } from './sheet/outline';
+import type { Layout, SheetChoices } from './sheet/readSheet';
 import { columnLetter, FIELDS, type ImportField, nameKey } from './table';
 
 /** A column that the user chose instead of the one that was found. Both go by heading, and `''` is none. */

@@ -1,5 +1,5 @@
 import { reportRebuild } from '../start-up/migrate';
-import { rebuildMarked } from '../plan/rebuild';
+import { rebuildMarked } from '../plan/store/rebuild';
 import type { Settings } from '../settings';
 import { requireDatabase, withDatabase } from './database';
 

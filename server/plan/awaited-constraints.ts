@@ -3,7 +3,7 @@ import { constraintOf } from '@/models/plan/setup';
 import type { Change, Setup } from '@/models/types';
 import { joinedJson, parseJoined } from '../db/slices';
 import type { Db } from '../db/tables';
-import type { Logs, StoredChange } from './log';
+import type { Logs, StoredChange } from './store/log';
 
 export const attachedBy = ({ kind, set }: Pick<Change, 'kind' | 'set'>): readonly string[] =>
   kind === 'activity' && 'attach' in set && Array.isArray(set.attach) ? set.attach : [];

@@ -7,7 +7,7 @@ import { Role } from '@/models/schemas/setup';
 import type { Routes } from '../context';
 import { once } from '../http/once';
 import { noContent, projectParams, requestId } from '../http/schemas';
-import { readSetup } from '../plan/setup-rows';
+import { readSetup } from '../plan/store/setup-rows';
 import { requireMember, requirePlanner, withLockedProject } from './access';
 import { cancelInvite, createInvite, listInvites } from './invites';
 import { admit, describeAdmission, findAdmission, inviteInvalid, lockAdmission, type Admission } from './joining';

@@ -5,7 +5,7 @@ import type { Invite, Offer } from '@/models/schemas/invites';
 import type { Instant, Member, Setup } from '@/models/types';
 import type { Db } from '../db/tables';
 import { HttpError } from '../http/errors';
-import { readSetup } from '../plan/setup-rows';
+import { readSetup } from '../plan/store/setup-rows';
 import { findAccess, lockProject, noteTeamChange } from './access';
 import { barFromInvites, toInvite } from './invites';
 import { seatOffered, type Seat } from './seats';

@@ -5,7 +5,7 @@ import type { Routes } from '../context';
 import type { Db } from '../db/tables';
 import { HttpError, ProjectGone } from '../http/errors';
 import { noContent, projectParams } from '../http/schemas';
-import { readSetup } from '../plan/setup-rows';
+import { readSetup } from '../plan/store/setup-rows';
 import { listMembers, requireMember, requirePlanner, withLockedProject } from './access';
 import { revokeInvitesKnownTo } from './invites';
 import { checkSeat } from './seats';

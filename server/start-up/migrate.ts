@@ -1,5 +1,5 @@
 import { Migrator, sql } from 'kysely';
-import { rebuildMarked, type OnProgress } from '../plan/rebuild';
+import { rebuildMarked, type OnProgress } from '../plan/store/rebuild';
 import { purgeDeletedProjects } from '../projects/purge';
 import { MIGRATIONS } from '../db/migrations';
 import type { Db } from '../db/tables';

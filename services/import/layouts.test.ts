@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import type { Reading } from '@/models/import/readSheet';
+import type { Reading } from '@/models/import/sheet/readSheet';
 
 import { dateCell, read, workbook } from './testing/sheets';
 

@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
-import { layoutOf, type Reading, readSheet } from '@/models/import/readSheet';
+import { layoutOf, type Reading, readSheet } from '@/models/import/sheet/readSheet';
 import { recall, withCorrections } from '@/models/import/remembered';
 import { daysOfRow, type SheetRow } from '@/models/import/rows';
-import { likeliestSheet } from '@/models/import/sheetChoice';
+import { likeliestSheet } from '@/models/import/sheet/sheetChoice';
 
 import { readTables } from './readTables';
 import { CONTEXT, lookahead, painted, read, workbook } from './testing/sheets';

@@ -1,5 +1,5 @@
 import { rowsOf } from '@/models/import/delimited';
-import { likeliestHeader } from '@/models/import/header';
+import { likeliestHeader } from '@/models/import/sheet/header';
 import { isBlank, type Table } from '@/models/import/table';
 
 const SEPARATORS = ['\t', ';', ',', '|'];

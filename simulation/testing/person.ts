@@ -1,6 +1,6 @@
 import { type BacklogGroup, groupBacklog, promisableIn } from '@/models/board/backlogGroups';
 import { planImport } from '@/models/import/plan/planImport';
-import { readSheet } from '@/models/import/readSheet';
+import { readSheet } from '@/models/import/sheet/readSheet';
 import { carryAll, commitAll } from '@/models/moves/batches';
 import type { Answers, Move, MoveContext, Question } from '@/models/moves/moveTypes';
 import { planMoves } from '@/models/moves/planMoves';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon, IconButton, type IconName, Text, View } from '@/components/ui';
-import { PressTarget } from '@/components/ui/plain';
+import { PressTarget } from '@/components/ui/base/plain';
 import { colors, radius, size } from '@/constants/theme';
 import { useProjectState } from '@/hooks/useProject';
 

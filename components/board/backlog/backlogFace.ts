@@ -9,7 +9,7 @@ import { companyOf, locationPath } from '@/models/plan/setup';
 import type { Setup } from '@/models/types';
 
 import { joinParts } from '@/models/text';
-import { markLook } from '../markLook';
+import { markLook } from '../cards/markLook';
 import { CARD, DETAIL, TITLE, widthOf } from '../metrics';
 
 export const BACKLOG_CARD = { stripe: 5, padX: space.sm, padY: 5, gap: 6 } as const;

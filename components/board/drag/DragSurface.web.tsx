@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
-import { Framed, FramedContent } from '@/components/ui/Framed';
+import { Framed, FramedContent } from '@/components/ui/layout/Framed';
 
 import { useBoardTools } from '../BoardContext';
 import { holdAndDrag, panFor } from './dragGesture';

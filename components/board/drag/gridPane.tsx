@@ -5,8 +5,8 @@ import { type BoardLayout, cardAt, laneAt, type Point } from '@/models/board/lay
 import type { WorkCalendar } from '@/models/plan/workingDays';
 import type { Activity } from '@/models/types';
 
-import { LiftedCard } from '../ActivityCard';
-import type { FaceOf } from '../cardFace';
+import { LiftedCard } from '../cards/ActivityCard';
+import type { FaceOf } from '../cards/cardFace';
 import type { Geometry } from '../metrics';
 import type { Pane } from './createDrag';
 

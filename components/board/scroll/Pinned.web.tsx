@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ViewStyle } from 'react-native';
 
-import { View } from '@/components/ui/plain';
+import { View } from '@/components/ui/base/plain';
 
 import type { PinnedProps } from './types';
 

@@ -1,6 +1,6 @@
 import { weekOf } from '../../plan/weeks';
 import type { Day, Member } from '../../types';
-import type { Reading } from '../readSheet';
+import type { Reading } from '../sheet/readSheet';
 import { textOf } from '../table';
 import { planLog } from './constraints';
 import { entriesOf, type Fallbacks } from './entries';

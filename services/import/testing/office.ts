@@ -5,7 +5,7 @@ import { WorkingPlan } from '@/models/changes/workingPlan';
 import type { ImportPlan } from '@/models/import/plan/outcome';
 import { type ImportOptions, planImport } from '@/models/import/plan/planImport';
 import type { WholePlan } from '@/models/import/plan/tasks';
-import type { SheetChoices } from '@/models/import/readSheet';
+import type { SheetChoices } from '@/models/import/sheet/readSheet';
 import { packActivities, unpackActivities } from '@/models/packed/activities';
 import { weekOf } from '@/models/plan/weeks';
 import type { Activity, Day, Draft, Setup } from '@/models/types';

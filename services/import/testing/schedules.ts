@@ -1,4 +1,4 @@
-import { dayFromNumber, dayNumber } from '@/models/import/dates';
+import { dayFromNumber, dayNumber } from '@/models/import/sheet/dates';
 
 type Records = Record<string, string | number>[];
 

@@ -1,9 +1,9 @@
 import { type BookType, type Range, utils, write } from '@e965/xlsx';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { type Reading, readSheet, type SheetChoices } from '@/models/import/readSheet';
-import { dayFromNumber, dayNumber } from '@/models/import/dates';
-import { likeliestSheet } from '@/models/import/sheetChoice';
+import { type Reading, readSheet, type SheetChoices } from '@/models/import/sheet/readSheet';
+import { dayFromNumber, dayNumber } from '@/models/import/sheet/dates';
+import { likeliestSheet } from '@/models/import/sheet/sheetChoice';
 import type { Day } from '@/models/types';
 
 import { readTables, type Source } from '../readTables';
