@@ -1,7 +1,7 @@
 // Fields are declared in `models/schemas`, which also says what each means.
 import type { Static } from '@sinclair/typebox';
 import type { Converted } from './changes/converted';
-import type { Revert } from './changes/undo';
+import type { Revert } from './changes/revert';
 import type { HISTORY_FIELDS } from './plan/fields';
 import type * as activity from './schemas/activity';
 import type * as change from './schemas/change';

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { placed, W53 } from '@/models/testing/story';
 import type { Device } from './testing/device';
 import { startJob } from './testing/job';
@@ -12,7 +12,7 @@ beforeAll(async () => void (site = await startSite()));
 afterAll(() => site.close());
 
 const details = { title: 'Pour deck', companyId: 'concrete', locationId: 'level' };
-const rename = ({ tab }: Device, title: string) => tab.edit(moves.edit(tab.plan.activity('a')!, { title }));
+const rename = ({ tab }: Device, title: string) => tab.edit(draftTo.edit(tab.plan.activity('a')!, { title }));
 const titleOn = ({ tab }: Device) => tab.plan.activity('a')!.title;
 const isDownload = ({ path }) => path.endsWith('/snapshot');
 
@@ -20,9 +20,9 @@ describe('cases that have hurt users of other offline apps', () => {
   test('create, then rename while the first request is in flight', async () => {
     const { world, phone } = await startJob(site);
     phone.faultFor = () => 'late reply';
-    await phone.tab.edit(moves.create('b', details));
+    await phone.tab.edit(draftTo.create('b', details));
     await world.timeline.runFor(SECOND);
-    await phone.tab.edit(moves.edit(phone.tab.plan.activity('b')!, { title: 'Renamed' }));
+    await phone.tab.edit(draftTo.edit(phone.tab.plan.activity('b')!, { title: 'Renamed' }));
     await world.timeline.runFor(MINUTE);
     expect((await world.snapshot()).activities.filter(({ id }) => id !== 'a')).toMatchObject([{ title: 'Renamed' }]);
     expect(phone.tab.state).toMatchObject({ notices: [], queue: [] });
@@ -43,7 +43,7 @@ describe('cases that have hurt users of other offline apps', () => {
     phone.faultFor = (request) => (isDownload(request) ? 'late reply' : 'lost request');
     const download = phone.tab.project!.download();
     await world.timeline.runFor(SECOND);
-    await phone.tab.edit(moves.complete(phone.tab.plan.activity('a')!, W53));
+    await phone.tab.edit(draftTo.complete(phone.tab.plan.activity('a')!, W53));
     await world.timeline.finish(download);
     expect(phone.tab.plan.activity('a')!.status).toBe('complete');
     expect(phone.tab.state!.queue).toMatchObject([{ state: 'pending' }]);
@@ -55,7 +55,7 @@ describe('cases that have hurt users of other offline apps', () => {
     const saved: number[] = [];
     for (let crewSize = 1; crewSize <= 20; crewSize++) {
       void phone.tab
-        .project!.edit([moves.edit(phone.tab.plan.activity('a')!, { crewSize })!])
+        .project!.edit([draftTo.edit(phone.tab.plan.activity('a')!, { crewSize })!])
         .then(() => saved.push(crewSize));
     }
     await world.timeline.runFor(SECOND);
@@ -106,7 +106,7 @@ describe('cases that have hurt users of other offline apps', () => {
   test.each(['/head/', '/chunk/'])('a damaged snapshot (%s) with 5 pending', async (part) => {
     const { world, phone } = await startJob(site);
     phone.online = false;
-    for (const id of ['b', 'c', 'd', 'e', 'f']) await phone.tab.edit(moves.create(id, details));
+    for (const id of ['b', 'c', 'd', 'e', 'f']) await phone.tab.edit(draftTo.create(id, details));
     for (const key of phone.disk.keys(part)) phone.disk.set(key, phone.disk.get(key)!.slice(0, 99));
     expect((await phone.restart()).state).toMatchObject({ status: 'missing', queue: { length: 5 } });
     phone.online = true;
@@ -139,7 +139,7 @@ describe('cases that have hurt users of other offline apps', () => {
     const second = phone.launch();
     await world.timeline.runUntil(() => second.state?.plan);
     await world.timeline.finish(
-      Promise.all(phone.tabs.map((tab, index) => tab.project!.edit([moves.create('bc'[index], details)]))),
+      Promise.all(phone.tabs.map((tab, index) => tab.project!.edit([draftTo.create('bc'[index], details)]))),
     );
     await world.timeline.runFor(SECOND);
     phone.tab.kill();
@@ -191,8 +191,8 @@ describe('the queue', () => {
     const seat = async (seat) => (await world.owner()).call('PATCH', `${world.path}/members/${foreman.id}`, seat);
     phone.online = false;
     await phone.tab.edit({ kind: 'location', targetId: 'roof', set: { name: 'Roof' } });
-    await phone.tab.edit(moves.create('b', { ...details, locationId: 'roof' }, placed(W53, 1, foreman.id)));
-    await phone.tab.edit(moves.complete(phone.tab.plan.activity('b')!, W53));
+    await phone.tab.edit(draftTo.create('b', { ...details, locationId: 'roof' }, placed(W53, 1, foreman.id)));
+    await phone.tab.edit(draftTo.complete(phone.tab.plan.activity('b')!, W53));
     await rename(phone, 'Goes through');
     await seat({ role: 'lastPlanner', companyId: 'concrete' });
     phone.online = true;
@@ -214,7 +214,7 @@ describe('the queue', () => {
   test('a long queue waits out a lapse, then drains in batches from the list of projects', async () => {
     const { world, phone } = await startJob(site);
     phone.online = false;
-    await phone.tab.edit(...Array.from({ length: 2_100 }, (_, index) => moves.create(`new-${index}`, details)));
+    await phone.tab.edit(...Array.from({ length: 2_100 }, (_, index) => draftTo.create(`new-${index}`, details)));
     await world.setSubscribed(false);
     phone.online = true;
     await phone.tab.sync();
@@ -233,7 +233,7 @@ describe('the queue', () => {
   test('after a spell offline, the queue goes in one batch when the signal returns', async () => {
     const { world, phone } = await startJob(site);
     phone.online = false;
-    await phone.tab.edit(...Array.from({ length: 300 }, (_, index) => moves.create(`new-${index}`, details)));
+    await phone.tab.edit(...Array.from({ length: 300 }, (_, index) => draftTo.create(`new-${index}`, details)));
     await world.timeline.runFor(10 * MINUTE);
     const batches: number[] = [];
     phone.faultFor = ({ path, body }) => void (path.endsWith('/changes') && batches.push((body as any).changes.length));
@@ -259,9 +259,9 @@ describe('the queue', () => {
   test('devices refill a restored server with the edits made since its backup', async () => {
     const { world, phone, office } = await startJob(site);
     const restore = await site.database.backUp();
-    await phone.tab.edit(moves.create('b', details, placed(W53, 1, site.users[0].id)));
+    await phone.tab.edit(draftTo.create('b', details, placed(W53, 1, site.users[0].id)));
     await world.timeline.runFor(SECOND);
-    await office.tab.edit(moves.complete(office.tab.plan.activity('b')!, W53));
+    await office.tab.edit(draftTo.complete(office.tab.plan.activity('b')!, W53));
     await world.timeline.runFor(SECOND);
     const withoutRevs = async () => (await world.snapshot()).activities.map((activity) => ({ ...activity, rev: '' }));
     const before = await withoutRevs();

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { place, placed, W01, W53 } from '@/models/testing/story';
 import { ok } from '@/server/testing/client';
 import type { Reply } from '@/services/api/transport';
@@ -14,7 +14,7 @@ afterAll(() => site.close());
 
 const details = { title: 'Pour deck', companyId: 'concrete', locationId: 'level' };
 const work = ({ tab }: Device) => tab.plan.activity('a')!;
-const rename = (device: Device, title: string) => device.tab.edit(moves.edit(work(device), { title }));
+const rename = (device: Device, title: string) => device.tab.edit(draftTo.edit(work(device), { title }));
 const titles = async (world: World) => (await world.snapshot()).activities.map(({ title }) => title).sort();
 const seat = async (world: World, seat: object) =>
   ok((await world.owner()).call('PATCH', `${world.path}/members/${site.users[1].id}`, seat));
@@ -67,7 +67,7 @@ describe('a proxy that takes only small bodies', () => {
   async function queueBehind(refusal: Reply) {
     const { world, phone } = await startJob(site);
     phone.refusalFor = ({ body }) => (JSON.stringify(body ?? '').length > 2_000 ? refusal : undefined);
-    await phone.tab.edit(...Array.from({ length: 60 }, (_, index) => moves.create(`new-${index}`, details)));
+    await phone.tab.edit(...Array.from({ length: 60 }, (_, index) => draftTo.create(`new-${index}`, details)));
     return { world, phone };
   }
 
@@ -171,7 +171,7 @@ describe('refused and losing changes', () => {
     { way: 'a retry of it alone', hasPlan: true },
     { way: 'a retry of it alone', hasPlan: false },
   ])('an Undo follows a refused change that $way gets through (plan stored: $hasPlan)', async ({ way, hasPlan }) => {
-    const { world, phone, undo } = await refusedJob(({ tab }) => tab.edit(moves.create('b', details)));
+    const { world, phone, undo } = await refusedJob(({ tab }) => tab.edit(draftTo.create('b', details)));
     const lateCopy = JSON.parse(phone.tab.project!.exportQueue());
     const [{ id }] = lateCopy.changes;
     await phone.tab.edit(...undo);
@@ -216,10 +216,14 @@ describe("a result's Undo", () => {
   test('takes back the re-plan that came with it, a later note, and no other card of the batch', async () => {
     const { phone } = await startJob(site);
     const { tab } = phone;
-    await tab.edit(moves.create('b', details, placed(W53, 3, tab.userId)));
+    await tab.edit(draftTo.create('b', details, placed(W53, 3, tab.userId)));
     const replan = place(work(phone), placed(W01, 1, tab.userId));
-    await tab.edit(moves.incomplete(work(phone), W53, reason), replan, moves.complete(tab.plan.activity('b')!, W53));
-    await tab.edit(moves.incomplete(work(phone), W53, { ...reason, note: 'Frost' }));
+    await tab.edit(
+      draftTo.incomplete(work(phone), W53, reason),
+      replan,
+      draftTo.complete(tab.plan.activity('b')!, W53),
+    );
+    await tab.edit(draftTo.incomplete(work(phone), W53, { ...reason, note: 'Frost' }));
     await tab.sync();
     await tab.edit(...undoOn(phone)!);
     await tab.sync();
@@ -233,9 +237,9 @@ describe("a result's Undo", () => {
 
   test("is not offered for somebody else's result, nor after ten minutes", async () => {
     const { world, phone, office } = await startJob(site);
-    await phone.tab.edit(moves.complete(work(phone), W53));
+    await phone.tab.edit(draftTo.complete(work(phone), W53));
     await world.timeline.runFor(SECOND);
-    await office.tab.edit(moves.incomplete(work(office), W53, reason));
+    await office.tab.edit(draftTo.incomplete(work(office), W53, reason));
     await world.timeline.runFor(SECOND);
     expect([undoOn(phone), undoOn(office)?.length]).toEqual([undefined, 1]);
     world.timeline.skip(10 * MINUTE);

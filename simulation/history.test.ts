@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { PACKED_FORM } from '@/models/packed/messages';
 import { batchOf, ok } from '@/server/testing/client';
 import { startJob } from './testing/job';
@@ -13,7 +13,7 @@ afterAll(() => site.close());
 test('a long history arrives edit by edit, and is whole offline after late changes and compaction', async () => {
   const { world, office, phone } = await startJob(site);
   const { timeline } = world;
-  const describe = ({ tab }, description: string) => tab.edit(moves.edit(tab.plan.activity('a'), { description }));
+  const describe = ({ tab }, description: string) => tab.edit(draftTo.edit(tab.plan.activity('a'), { description }));
   async function expectWholeOffline(device) {
     const { history } = await ok((await world.owner()).call('GET', `${world.path}/activities/a/history`));
     device.online = false;

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { type ImportOptions, planImport } from '@/models/import/plan/planImport';
 import { companyOf, live, locationPath, memberOf } from '@/models/plan/setup';
 import { place, placed, W01, W53 } from '@/models/testing/story';
@@ -86,7 +86,7 @@ describe('a first import', () => {
     await bringIn(office, sheet);
     await office.tab.edit(
       place(titled(office, 'Patch slab'), placed(W01, 3, site.users[0].id)),
-      moves.edit(titled(office, 'Hang board'), { crewSize: 2 }),
+      draftTo.edit(titled(office, 'Hang board'), { crewSize: 2 }),
     );
     await world.timeline.runFor(MINUTE);
     await bringIn(phone, sheet, { user: 1 });
@@ -180,12 +180,12 @@ describe("next week's file", () => {
   test('from two sources on two offline devices is remembered for each, with no history, notice or restoring', async () => {
     const { world, office, phone } = await startJob(site);
     const row = 'Pour deck,Concrete,Level 1,2026-12-31';
-    await office.tab.edit(moves.create('b', { title: 'Strip', companyId: 'concrete', locationId: 'level' }));
+    await office.tab.edit(draftTo.create('b', { title: 'Strip', companyId: 'concrete', locationId: 'level' }));
     await world.timeline.runFor(MINUTE);
     phone.online = false;
     const sheet = ['Task,Company,Area,Start', row, 'Strip,Concrete,Level 1,'];
     await bringIn(office, sheet, { source: 'Schedule' });
-    await office.tab.edit(moves.remove(titled(office, 'Strip')));
+    await office.tab.edit(draftTo.remove(titled(office, 'Strip')));
     await world.timeline.runFor(MINUTE);
     const { history } = await world.snapshot();
     await bringIn(phone, sheet, { user: 1, source: 'Concrete' });
@@ -205,7 +205,7 @@ describe("next week's file", () => {
       ...rows.map((row, index) => `${index + 1},${row.replace(' on ', ',Concrete,Level 1,')}`),
     ];
     await bringIn(office, sheet('Sweep on 2027-01-15', 'Sweep on 2027-01-08', 'Cure on 2027-01-04'));
-    await office.tab.edit(moves.edit(titled(office, 'Cure'), { title: 'Cure and cover' }));
+    await office.tab.edit(draftTo.edit(titled(office, 'Cure'), { title: 'Cure and cover' }));
     const first = office.tab.plan.backlog().find(({ plannedStart }) => plannedStart === '2027-01-08')!;
     const result = await bringIn(
       office,
@@ -229,7 +229,7 @@ describe("next week's file", () => {
     ];
     await bringIn(office, sheet('2026-12-30', '2027-01-06'));
     const first = office.tab.plan.backlog().find(({ plannedStart }) => plannedStart === '2026-12-30')!;
-    await office.tab.edit(place(first, placed(W53, 2, site.users[0].id)), moves.complete(first, W53));
+    await office.tab.edit(place(first, placed(W53, 2, site.users[0].id)), draftTo.complete(first, W53));
     expect((await bringIn(office, sheet('2027-01-06', '2027-01-13'))).counts).toEqual([1, 0, 1]);
     expect(backlog(office)).toEqual(['Sweep 01-06 01-06', 'Sweep 01-13 01-13']);
   });

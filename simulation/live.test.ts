@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { startJob } from './testing/job';
 import { HOUR, SECOND } from './testing/timeline';
 import { expectEqualToServer } from './testing/verdict';
@@ -13,8 +13,8 @@ async function watchedJob() {
   const { world, office, phone } = await startJob(site);
   const calls: string[] = [];
   phone.faultFor = ({ path }) => void calls.push(path);
-  async function editInOffice(details: Partial<moves.Details>) {
-    await office.tab.edit(moves.edit(office.tab.plan.activity('a')!, details));
+  async function editInOffice(details: Partial<draftTo.Details>) {
+    await office.tab.edit(draftTo.edit(office.tab.plan.activity('a')!, details));
     await world.timeline.runFor(10 * SECOND);
   }
   return { world, office, phone, calls, editInOffice };
@@ -33,7 +33,7 @@ test('an edit reaches another device, and its storage, with no call', async () =
 test('a device that missed a message asks, and does not skip what it missed', async () => {
   const { world, office, phone, editInOffice } = await watchedJob();
   phone.tab.hasSocket = false;
-  await office.tab.edit(moves.create('b', { title: 'Strip forms', companyId: 'concrete', locationId: 'level' }));
+  await office.tab.edit(draftTo.create('b', { title: 'Strip forms', companyId: 'concrete', locationId: 'level' }));
   await world.timeline.runFor(SECOND);
   phone.tab.hasSocket = true;
   await editInOffice({ crewSize: 4 });

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import * as drafts from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { jan, RAIN, startCrew, W1, W2, W3 } from './testing/crew';
 import { Person } from './testing/person';
 import { startSite, type Site } from './testing/world';
@@ -67,7 +67,7 @@ describe.each(['office', 'foreman'])('when the %s syncs first', (first) => {
   test('6. a note and a crew stay when the days come into one week', async () => {
     const { at, office, foreman, shown } = await withTask();
     await at(4, 6);
-    await foreman.save([drafts.edit(foreman.task(), { description: 'Gate 2', crewSize: 4 })]);
+    await foreman.save([draftTo.edit(foreman.task(), { description: 'Gate 2', crewSize: 4 })]);
     await office.drag(4);
     expect(await shown()).toEqual(['4 5 6 7 8', 'open: 4 5 6 7 8']);
     expect(office.task()).toMatchObject({ description: 'Gate 2', crewSize: 4, promises: [{ crewSize: 4 }] });
@@ -145,7 +145,7 @@ describe.each(['office', 'foreman'])('when the %s syncs first', (first) => {
     const { world, office, foreman, shown } = await startCrew(site, first, 0);
     const details = { title: 'T', companyId: 'concrete', locationId: 'level' };
     const placement = { week: W2, days: [10, 11, 12, 13, 14].map(jan), ownerId: site.users[2].id };
-    await foreman.save([drafts.create('T', details, placement)]);
+    await foreman.save([draftTo.create('T', details, placement)]);
     await office.set('project', world.project.id, { weekStartDay: 1 });
     expect(await shown()).toEqual(['10 11 12 13 14', 'open: 10', 'open: 11 12 13 14']);
   });

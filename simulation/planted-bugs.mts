@@ -14,7 +14,7 @@ export const PLANTED_BUGS: Record<string, { file: string; right: string; wrong: 
     wrong: 'await queue.remove(accepted); const record = async (): Promise<void> => {',
   },
   'changes are replayed in order of arrival': {
-    file: 'models/changes/undone.ts',
+    file: 'models/changes/undo.ts',
     right: 'a.at - b.at || (a.id < b.id ? -1 : 1)',
     wrong: '(a.seq ?? a.event.seq) - (b.seq ?? b.event.seq)',
   },

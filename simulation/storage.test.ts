@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { addWeeks } from '@/models/plan/weeks';
 import { ok } from '@/server/testing/client';
 import { madeUpChanges } from '@/services/sample';
@@ -78,7 +78,7 @@ test(
 
     // An edit writes about as much as in the smallest plan.
     const before = cramped.disk.used;
-    await cramped.tab.edit(moves.edit(cramped.tab.plan.activity(oldest.id)!, { crewSize: 99 }));
+    await cramped.tab.edit(draftTo.edit(cramped.tab.plan.activity(oldest.id)!, { crewSize: 99 }));
     await world.timeline.runFor(SECOND);
     expect(cramped.disk.used - before).toBeLessThan(4_000);
     expect(await world.timeline.finish(cramped.tab.project!.download())).toBe(true);
@@ -92,7 +92,7 @@ test('a kill at any write of a download or a compaction leaves a whole plan', as
   const activities = [...device.tab.plan.all()];
   const renameMany = (title: string) =>
     device.tab.edit(
-      ...activities.slice(0, 100).map((activity) => moves.edit(activity, { title, description: title.repeat(300) })),
+      ...activities.slice(0, 100).map((activity) => draftTo.edit(activity, { title, description: title.repeat(300) })),
     );
   for (let step = 0; step < 60; step += 1) {
     if (step % 2) {
@@ -128,7 +128,7 @@ test("full storage gives up another project's snapshot, never a queue, and then 
   phone.disk.capacity = phone.disk.used;
   const results = [];
   for (let crewSize = 1; crewSize < 20; crewSize++)
-    results.push(await phone.tab.edit(moves.edit(phone.tab.plan.activity('a')!, { crewSize })));
+    results.push(await phone.tab.edit(draftTo.edit(phone.tab.plan.activity('a')!, { crewSize })));
   const saved = results.filter((result) => result.saved).length;
   expect([saved > 4, results.at(-1)]).toEqual([true, { saved: false, problem: { code: 'not_saved' } }]);
   expect(phone.disk.keys(other)).toEqual([`${other}queue/1`]);
@@ -142,7 +142,7 @@ test.each([
 ])('a newer value under %s is kept, and the app asks for an update', async (part, mark) => {
   const { world, phone } = await startJob(site);
   phone.online = false;
-  await phone.tab.edit(moves.edit(phone.tab.plan.activity('a')!, { crewSize: 1 }));
+  await phone.tab.edit(draftTo.edit(phone.tab.plan.activity('a')!, { crewSize: 1 }));
   const [key] = phone.disk.keys(part);
   phone.disk.set(key, JSON.stringify({ [mark]: 9, shape: 'unknown' }));
   // Chunks are read after the queue has been sent.
@@ -169,10 +169,10 @@ test('a malformed snapshot never stops the app or jams the queue', async () => {
     anyWrongValue,
     async (part, place, wrong) => {
       const { world, phone } = await startJob(site);
-      await phone.tab.edit(moves.edit(phone.tab.plan.activity('a')!, { crewSize: 1 }));
+      await phone.tab.edit(draftTo.edit(phone.tab.plan.activity('a')!, { crewSize: 1 }));
       await phone.tab.sync();
       phone.online = false;
-      await phone.tab.edit(moves.edit(phone.tab.plan.activity('a')!, { title: 'Mine' }));
+      await phone.tab.edit(draftTo.edit(phone.tab.plan.activity('a')!, { title: 'Mine' }));
       const [key] = phone.disk.keys(part);
       const value = JSON.parse(phone.disk.get(key)!);
       const places = paths(value).filter((path) => path.length > 0 && !['format', 'version'].includes(path.at(-1)));

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import type { Move } from '@/models/moves/moveTypes';
 import { addDays, daysFrom, weekdayOf } from '@/models/plan/weeks';
 import type { Activity, Day, Draft } from '@/models/types';
@@ -44,7 +44,7 @@ test.each([
   const tasks = [1, 2, 3, 5, 8].map((length) => {
     const days = nearDays().slice(random.between(0, 1)).slice(0, length);
     const details = { title: `${length} days`, companyId: 'concrete', locationId: 'level' };
-    return moves.create(`task${length}`, { ...details, plannedStart: days[0], plannedFinish: days.at(-1) });
+    return draftTo.create(`task${length}`, { ...details, plannedStart: days[0], plannedFinish: days.at(-1) });
   });
   await tab.edit({ kind: 'project', targetId: world.project.id, set: { workingDays } }, ...tasks);
   const planned = daysPlanned(tab.plan.all());

@@ -87,9 +87,11 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
       {activity.deleted && (
         <Banner
           icon="trash-outline"
-          message={t(`activity.detail.${isDirty ? 'deletedMeanwhile' : activity.unmade ? 'unmade' : 'deleted'}`)}
+          message={t(
+            `activity.detail.${isDirty ? 'deletedMeanwhile' : activity.creationUndone ? 'creationUndone' : 'deleted'}`,
+          )}
           action={
-            hasRight && !isDirty && !activity.unmade
+            hasRight && !isDirty && !activity.creationUndone
               ? { label: t('activity.action.restore'), onPress: bringBack }
               : undefined
           }

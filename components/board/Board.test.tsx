@@ -10,7 +10,7 @@ import { ProjectContext } from '@/hooks/useProject';
 import { applyChange, blankActivity } from '@/models/changes/applyChange';
 import { DAYS, promised, setup, waiting, WEEK } from '@/models/board/testing/plan';
 import { RULES } from '@/models/testing/story';
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { ActivityIndex } from '@/services/sync/view/activityIndex';
 import { renderOnPhone } from '@/testing/render';
 
@@ -77,9 +77,9 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 it.each([
-  ['Complete', moves.complete(busyWeek[0], WEEK)],
+  ['Complete', draftTo.complete(busyWeek[0], WEEK)],
   // The reason takes a line of its own, which pushes down every card below.
-  ['Incomplete', moves.incomplete(busyWeek[0], WEEK, { category: 'prerequisiteWork' })],
+  ['Incomplete', draftTo.incomplete(busyWeek[0], WEEK, { category: 'prerequisiteWork' })],
 ])('marking a card %s redraws that card and no other', async (status, draft) => {
   const { sync } = await showBoard([...busyWeek, waiting('Later')]);
   press(/^Backlog/);

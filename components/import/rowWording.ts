@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Format } from '@/hooks/useFormat';
-import type { Entry } from '@/models/import/plan/entries';
+import type { ImportRow } from '@/models/import/plan/entries';
 import type { Difference, Exclusion, Outcome, Remark } from '@/models/import/plan/outcome';
 import type { Reading, RowNote } from '@/models/import/sheet/readSheet';
 import { sameItems } from '@/models/lists';
@@ -12,7 +12,7 @@ import type { Activity, Day, Setup } from '@/models/types';
 export type Note = Reading['skipped' | 'badValues'][number] | RowNote<Exclusion | Remark>;
 
 export interface RowWording {
-  entry(entry: Entry): string;
+  entry(entry: ImportRow): string;
   task(activity: Activity): string;
   /** What a row says, with the changes that it makes and those that it cannot. */
   outcome(outcome: Outcome): string;
@@ -97,7 +97,7 @@ export function rowWording(t: TFunction, format: Format, setup: Setup): RowWordi
     return cause === 'file' ? joined([line, aroundPromises(difference)]) : line;
   }
 
-  function entryText({ row, days, company, location, code }: Entry): string {
+  function entryText({ row, days, company, location, code }: ImportRow): string {
     const crew = row.crew !== null && `${t('import.field.crew')}\u00a0${row.crew}`;
     return joined([dates(days), company?.name, location?.name, code?.name, crew]);
   }

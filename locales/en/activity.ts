@@ -141,7 +141,7 @@ export default {
     missing: 'This activity is not in the plan',
     missingHelp: 'Check the link. If it is new, it may not have reached this device yet.',
     deleted: 'This activity has been deleted.',
-    unmade: 'Adding this activity was undone.',
+    creationUndone: 'Adding this activity was undone.',
     deletedMeanwhile: 'This activity has been deleted. Saving brings it back.',
     readOnly: 'Read-only: edits are off until the subscription is renewed.',
     otherCompany: 'Only {{company}} and the planners can change this activity.',

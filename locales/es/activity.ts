@@ -144,7 +144,7 @@ export default {
     missing: 'Esta actividad no está en el plan',
     missingHelp: 'Revisa el enlace. Si es nueva, puede que aún no haya llegado a este dispositivo.',
     deleted: 'Esta actividad se ha eliminado.',
-    unmade: 'Se deshizo la creación de esta actividad.',
+    creationUndone: 'Se deshizo la creación de esta actividad.',
     deletedMeanwhile: 'Esta actividad se ha eliminado. Al guardar se recupera.',
     readOnly: 'Solo lectura: no se puede editar hasta que se renueve la suscripción.',
     otherCompany: 'Solo {{company}} y los planificadores pueden cambiar esta actividad.',

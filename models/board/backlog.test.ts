@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import * as moves from '../changes/drafts';
+import * as draftTo from '../changes/drafts';
 import { jans, on, Site, span } from '../moves/testing/site';
 import { NO_FILTER } from '../plan/filters';
 import { searchBacklog } from './backlog';
@@ -24,7 +24,7 @@ describe('the groups', () => {
     site.wait('Stale', span(-10));
     site.wait('Next', span(12));
     site.wait('Undated');
-    site.save([moves.remove(site.wait('Gone'))]);
+    site.save([draftTo.remove(site.wait('Gone'))]);
     const rest = { undated: ['Undated'], deleted: ['Gone'] };
     expect(titles(groupsOf(site))).toEqual({ planned: ['Friday'], earlier: ['Stale'], later: ['Next'], ...rest });
     expect(titles(groupsOf(site, NEXT))).toEqual({ planned: ['Next'], earlier: ['Stale', 'Friday'], ...rest });
@@ -40,9 +40,9 @@ describe('the groups', () => {
       ['Today', 6],
     ] as const) {
       const activity = site.promise(id, span(date));
-      site.save([moves.incomplete(activity, activity.committedWeek as string, reason)]);
+      site.save([draftTo.incomplete(activity, activity.committedWeek as string, reason)]);
     }
-    site.save([moves.edit(site.get('Dismissed'), { dismissedMiss: LAST })]);
+    site.save([draftTo.edit(site.get('Dismissed'), { dismissedMiss: LAST })]);
     site.move([{ kind: 'place', activity: site.get('Replanned'), week: null, to: on(7) }]);
     expect(titles(groupsOf(site))).toEqual({ missed: ['Unmarked', 'Marked'], dismissed: ['Dismissed'] });
     expect(titles(groupsOf(site, NEXT)).missed).toEqual(['Unmarked', 'Marked', 'Today']);
@@ -83,7 +83,7 @@ describe('the groups', () => {
   it('put earlier work aside when it is dismissed', () => {
     const site = new Site();
     const stale = site.wait('Stale', span(-10));
-    site.save([moves.edit(stale, { dismissedMiss: weekToDismiss(groupsOf(site).earlier[0], setup.project) })]);
+    site.save([draftTo.edit(stale, { dismissedMiss: weekToDismiss(groupsOf(site).earlier[0], setup.project) })]);
     expect(titles(groupsOf(site))).toEqual({ dismissed: ['Stale'] });
   });
 });
@@ -93,7 +93,7 @@ describe('the search', () => {
   site.wait('slab', { title: 'Hormigón de losa', wbsId: 'code' });
   site.wait('feeders', { title: 'Pull feeders', companyId: 'Electrical', locationId: 'East' });
   site.promise('Set anchors', span(5), { description: 'Use the new template', reference: 'A1040' });
-  site.save([moves.complete(site.get('Set anchors'), WEEK)]);
+  site.save([draftTo.complete(site.get('Set anchors'), WEEK)]);
   const found = (search: string, filter = NO_FILTER, group = 'undated') =>
     titles(searchBacklog(groupsOf(site), site.plan, filter, search))[group] ?? [];
 
@@ -112,7 +112,7 @@ describe('the search', () => {
 
   it('finds work by what it waits for', () => {
     site.setUp({ kind: 'constraint', targetId: 'rfi', set: { name: 'RFI 042', category: 'materials' } });
-    site.save([moves.draft('feeders', null, { attach: ['rfi'] })]);
+    site.save([draftTo.draft('feeders', null, { attach: ['rfi'] })]);
     expect(found('rfi 042')).toEqual(['Pull feeders']);
   });
 

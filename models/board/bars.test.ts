@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import * as drafts from '../changes/drafts';
+import * as draftTo from '../changes/drafts';
 import { jan, jans, on, Site, span } from '../moves/testing/site';
 import { boardOf } from './testing/board';
 import { WEEK } from './testing/plan';
@@ -48,14 +48,14 @@ describe('a task', () => {
 
   it('leaves a card behind for a miss that was carried', () => {
     const site = new Site();
-    site.save([drafts.incomplete(site.promise('Pour', span(5)), WEEK, weather)]);
+    site.save([draftTo.incomplete(site.promise('Pour', span(5)), WEEK, weather)]);
     site.move([{ kind: 'place', activity: site.get('Pour'), week: WEEK, to: on(11) }]);
     expect(shapes(site, 3)).toEqual([[['incomplete', 1]], [['open', 7]]]);
   });
 
   it('keeps an ended week’s lane and crew when the rest gets others', () => {
     const site = withLongTask({ crewSize: 3 }).at(11);
-    site.save([drafts.edit(site.get('Wall'), { locationId: 'East', crewSize: 8 })]);
+    site.save([draftTo.edit(site.get('Wall'), { locationId: 'East', crewSize: 8 })]);
     const { bars, crew } = boardOf(site, 3, { grouping: 'location' });
     expect(bars.map(({ laneId, first }) => [laneId, first])).toEqual([
       ['East', 7],
@@ -86,6 +86,6 @@ it('gives a card one mark: the miss, else overdue, else that it continues', () =
   expect(mark()).toEqual({ kind: 'overdue' });
   site.at(11);
   expect(mark()).toEqual({ kind: 'miss', detail: undefined });
-  site.save([drafts.incomplete(site.get('Wall'), WEEK, weather)]);
+  site.save([draftTo.incomplete(site.get('Wall'), WEEK, weather)]);
   expect(mark()).toEqual({ kind: 'miss', detail: 'weather' });
 });

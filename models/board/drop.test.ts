@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import * as drafts from '../changes/drafts';
+import * as draftTo from '../changes/drafts';
 import type { Move } from '../moves/moveTypes';
 import { previewMove } from '../moves/planMove';
 import { jans, on, Site, span } from '../moves/testing/site';
@@ -101,7 +101,7 @@ describe('a card', () => {
     expect(dropOn({ lane: { ...layout.lanes[1].lane, deleted: true }, column: 1 }, take(150), query)).toBe(
       'deletedLane',
     );
-    site.save([drafts.complete(site.get('Pour'), WEEK)]);
+    site.save([draftTo.complete(site.get('Pour'), WEEK)]);
     const marked = handOn(site);
     expect(marked.landing(marked.take(150), 1, 1)).toMatchObject({ obstacle: 'counted', first: 1, last: 3 });
     expect(marked.landing(marked.take(150), 2).obstacle).toBe('hasResult');

@@ -13,7 +13,7 @@ import type { LastEntry } from './choices';
 import { inLaneOrder } from '../plan/laneOrder';
 
 /** All that quick add holds for the next title. */
-export interface Entry {
+export interface QuickAddValues {
   companyId: string;
   locationId: string;
   wbsId: string | null;
@@ -27,10 +27,10 @@ export interface Entry {
   days: number;
 }
 
-export type EntryRequest = Partial<Entry> & Pick<Entry, 'column'>;
+export type QuickAddRequest = Partial<QuickAddValues> & Pick<QuickAddValues, 'column'>;
 
 /** A code, an owner and a crew belong to one trade's work, so they last until the company changes. */
-export function carriedOver(before: EntryRequest, companyId: string, next: EntryRequest): EntryRequest {
+export function carriedOver(before: QuickAddRequest, companyId: string, next: QuickAddRequest): QuickAddRequest {
   if ((next.companyId ?? companyId) !== companyId) return next;
   const { wbsId, ownerId, crew } = before;
   return { wbsId, ownerId, crew, ...next };
@@ -41,12 +41,12 @@ export function carriedOver(before: EntryRequest, companyId: string, next: Entry
  * Null when the member has no company to add to, or the project has no location.
  */
 export function fillEntry(
-  asked: EntryRequest,
+  asked: QuickAddRequest,
   last: LastEntry,
   setup: Setup,
   me: Member,
   filter: Filter,
-): Entry | null {
+): QuickAddValues | null {
   const pick = (
     field: 'companyId' | 'locationId',
     ids: string[],
@@ -75,7 +75,7 @@ export function fillEntry(
 
 type Details = Pick<Activity, 'companyId' | 'locationId' | 'wbsId' | 'crewSize'>;
 
-export const detailsOf = ({ companyId, locationId, wbsId, crew }: Entry): Details => ({
+export const detailsOf = ({ companyId, locationId, wbsId, crew }: QuickAddValues): Details => ({
   ...{ companyId, locationId, wbsId },
   crewSize: readWholeNumber(crew),
 });
@@ -83,13 +83,13 @@ export const detailsOf = ({ companyId, locationId, wbsId, crew }: Entry): Detail
 /** In the week view, work on a day is promised. In a longer span it is only given its days. */
 const isPromising = (weeks: readonly Week[]): boolean => weeks.length === 1;
 
-const daysOfEntry = ({ column, days }: Entry, weeks: readonly Week[], calendar: WorkCalendar): Day[] =>
+const daysOfEntry = ({ column, days }: QuickAddValues, weeks: readonly Week[], calendar: WorkCalendar): Day[] =>
   column === null ? [] : runFrom(daysOfWeeks(weeks, calendar)[column], days, calendar);
 
 /** All that quick add holds, as the full form takes it. */
 export function fullFormValues(
   title: string,
-  entry: Entry,
+  entry: QuickAddValues,
   weeks: readonly Week[],
   calendar: WorkCalendar,
 ): ActivitySet {
@@ -105,7 +105,13 @@ export interface Added {
   rest: Days;
 }
 
-export function addEntry(id: string, title: string, entry: Entry, weeks: readonly Week[], { project }: Setup): Added {
+export function addEntry(
+  id: string,
+  title: string,
+  entry: QuickAddValues,
+  weeks: readonly Week[],
+  { project }: Setup,
+): Added {
   const { ownerId } = entry;
   const [week] = weeks;
   const details = { title, ...detailsOf(entry) };

@@ -22,8 +22,8 @@ import type { Rules } from './steps/step';
 import { conflictOf, hasSeen, lostUndoConflicts } from './losses';
 import { pastValuesOf } from './pastValues';
 import { withTrueTimes } from './stamp';
-import { reverted } from './undo';
-import { inOrderMade, weighUndos } from './undone';
+import { reverted } from './revert';
+import { inOrderMade, resolveUndos } from './undo';
 
 export type SetupStep = Draft<SetupKind> &
   Pick<LoggedChange, 'id' | 'at' | 'atWeek' | 'atDay' | 'by' | 'creates' | 'forCompany' | 'resent'> & { seq?: number };
@@ -110,17 +110,21 @@ export function applySetupChange(setup: Setup, step: SetupStep): Setup {
   const row: Values | undefined = setupRowOf(setup, step);
   if (step.undoes && row) {
     const fields = step.reverts?.fields ?? {};
-    const back = reverted({ unmade: false, ...row } as Values, fields);
+    const back = reverted({ creationUndone: false, ...row } as Values, fields);
     return write(setup, step, Object.fromEntries(Object.keys(fields).map((field) => [field, back[field]])));
   }
-  if (step.creates && row && !row.unmade) return setup;
+  if (step.creates && row && !row.creationUndone) return setup;
   const { weekStartDay: _, ...given }: Values = step.set;
   const set = {
     ...given,
     ...workedOut(step.kind, row ?? {}, [step], [step], setup.project),
     ...pastValuesOf(step.kind, row ?? {}, [step]),
   };
-  return write(setup, step, row?.unmade && canMake(step) ? { ...set, deleted: false, unmade: null } : set);
+  return write(
+    setup,
+    step,
+    row?.creationUndone && canMake(step) ? { ...set, deleted: false, creationUndone: null } : set,
+  );
 }
 
 type Logged = LoggedChange<SetupKind>;
@@ -159,9 +163,9 @@ export function replaySetupRow(setup: Setup, logged: readonly Logged[], rev: str
   const wasRefusedByUse = ({ kind, set, lost }: Logged): boolean => kind === 'location' && 'deleted' in set && !!lost;
   const marked = logged.map((change) => (wasRefusedByUse(change) ? { ...change, skipped: true } : change));
   const log = withTrueTimes(marked, setup.project);
-  const weighed = weighUndos(log);
+  const resolved = resolveUndos(log);
   // Two devices that import one file both make its rows. The second changes nothing.
-  const standing = weighed.standing.filter((change, place) => !change.creates || place === 0);
+  const standing = resolved.standing.filter((change, place) => !change.creates || place === 0);
   const { kind } = log[0];
   const isMade = kind === 'project' || standing.some(canMake);
 
@@ -174,14 +178,14 @@ export function replaySetupRow(setup: Setup, logged: readonly Logged[], rev: str
   // A row that is not made keeps its name, for the history of what referred to it.
   Object.assign(values, ...(isMade ? standing : [log[0]]).map(({ set }) => set));
   if (kind !== 'project')
-    Object.assign(values, { deleted: !isMade || values.deleted === true, unmade: !isMade || null });
+    Object.assign(values, { deleted: !isMade || values.deleted === true, creationUndone: !isMade || null });
 
   Object.assign(values, workedOut(kind, {}, [...log].sort(inOrderMade), standing, setup.project));
 
   const blocked = log.filter(({ skipped }) => skipped);
   const conflicts: SetupConflict[] = [
     ...lostValues(kind === 'project' ? standing : standing.slice(1)),
-    ...lostUndoConflicts(weighed),
+    ...lostUndoConflicts(resolved),
     ...blocked.map((change) => ({ ...conflictOf(change, change, change.set), lostTo: '', isUndo: !!change.undoes })),
   ];
   const last = log[log.length - 1];

@@ -3,7 +3,7 @@ import { electrician, planner, setup } from '../board/testing/plan';
 import { jans, on, Site, span } from '../moves/testing/site';
 import type { Conflict } from '../types';
 import { causeOfLoss, contestedFields, putBack } from './conflicts';
-import * as drafts from './drafts';
+import * as draftTo from './drafts';
 
 const W01 = '2027-W01';
 const RAIN = { category: 'weather', note: 'All day' } as const;
@@ -21,7 +21,7 @@ it('gives both values of the fields that differ, and no others', () => {
 });
 
 it("compares an outcome with its own week's, after the work has been carried", () => {
-  site.save([drafts.incomplete(task(), W01, { category: 'weather' })]);
+  site.save([draftTo.incomplete(task(), W01, { category: 'weather' })]);
   site.move([{ kind: 'place', activity: task(), week: W01, to: on(12) }]);
   expect(contestedFields(task(), lost({ status: 'incomplete' }, { category: 'materials' }))).toEqual([
     { field: 'reason', mine: 'materials', current: 'weather' },
@@ -57,7 +57,7 @@ it('offers no way back once that week has ended', () => {
 
 it('lets only a planner put a result back over one of an ended week, and says why', () => {
   site.promise('Wire', span(7, 8), { companyId: 'Electrical' });
-  site.save([drafts.incomplete(site.get('Wire'), W01, RAIN)]);
+  site.save([draftTo.incomplete(site.get('Wire'), W01, RAIN)]);
   site.at(11);
   const [wire, complete] = [site.get('Wire'), lost({ status: 'complete' })];
   const as = (me) => ({ ...site.context, setup, me });

@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { fieldProblems } from './checkFields';
-import * as moves from './drafts';
+import * as draftTo from './drafts';
 import { during, placed, Story, W01, W53 } from '../testing/story';
 import { foldText, initialsOf } from '../text';
 
 const { activity } = new Story().add(
-  moves.create(
+  draftTo.create(
     'a',
     { title: 'Pour deck', companyId: 'c', locationId: 'l' },
     { ...placed(W01), plannedFinish: '2027-01-07' },
@@ -14,8 +14,8 @@ const { activity } = new Story().add(
 );
 
 test('a form writes only what changed', () => {
-  expect(moves.edit(activity, { title: 'Pour deck', crewSize: null })).toBeNull();
-  expect(moves.edit(activity, { title: 'Pour deck', crewSize: 3 })?.set).toEqual({ crewSize: 3 });
+  expect(draftTo.edit(activity, { title: 'Pour deck', crewSize: null })).toBeNull();
+  expect(draftTo.edit(activity, { title: 'Pour deck', crewSize: 3 })?.set).toEqual({ crewSize: 3 });
 });
 
 test('every bad field is named', () => {

@@ -3,7 +3,7 @@ import { promiseFor, reasonKey } from '../plan/promises';
 import type { StepObstacle } from './steps/obstacles';
 import { hasTwoDates, isMove, marks, onlyRemembers, setsWeek, weekWritten, writesOutcome } from './steps/step';
 import { DETAIL_FIELDS, type DetailField } from '../plan/fields';
-import type { WeighedLog } from './undone';
+import type { ResolvedLog } from './undo';
 import type { Activity, Conflict, LoggedChange, Week } from '../types';
 
 type Logged = LoggedChange<'activity'>;
@@ -49,7 +49,7 @@ export function conflictOf<Set>(
   };
 }
 
-export const lostUndoConflicts = ({ lostUndos }: WeighedLog<LoggedChange>): Conflict[] =>
+export const lostUndoConflicts = ({ lostUndos }: ResolvedLog<LoggedChange>): Conflict[] =>
   [...lostUndos]
     .filter(([undo]) => undo.forcedBy === undefined)
     .map(([undo, winner]) => ({ ...conflictOf(undo, winner, {}), isUndo: true }));

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import * as moves from './drafts';
+import * as draftTo from './drafts';
 import { unpackActivities, packActivities } from '../packed/activities';
 import { indexHistories, packHistories } from '../packed/histories';
 import { formatPpc, tally } from '../ppc/ppc';
@@ -13,7 +13,7 @@ import { putBack } from './conflicts';
 
 const rain = { category: 'weather' } as const;
 const committedTo = (week: string, time = during(W52)) =>
-  new Story().add(moves.create('a', details, placed(week)), time);
+  new Story().add(draftTo.create('a', details, placed(week)), time);
 const standings = ({ activity }: Story, thisWeek: string) =>
   Object.fromEntries(activity.promises.map((promise) => [promise.week, standingOf(promise, thisWeek)]));
 
@@ -36,7 +36,7 @@ describe('how a promise counts', () => {
 
   test('a re-plan leaves the miss, its dates and its reason in the old week', () => {
     const story = committedTo(W53);
-    story.add(moves.incomplete(story.activity, W53, rain), during(W53));
+    story.add(draftTo.incomplete(story.activity, W53, rain), during(W53));
     const [missed] = story.activity.promises;
     story.add(place(story.activity, placed(W01, 3, 'finn')), during(W01));
     expect(story.activity).toMatchObject({ status: 'committed', committedWeek: W01, ownerId: 'finn' });
@@ -46,8 +46,8 @@ describe('how a promise counts', () => {
 
   test('it counts for the company that held it when it was last open', () => {
     const story = committedTo(W53);
-    story.add(moves.edit(story.activity, { companyId: 'masonry' }), during(W53));
-    story.add(moves.edit(story.activity, { companyId: 'drywall' }), during(W01));
+    story.add(draftTo.edit(story.activity, { companyId: 'masonry' }), during(W53));
+    story.add(draftTo.edit(story.activity, { companyId: 'drywall' }), during(W01));
     expect(story.activity).toMatchObject({ companyId: 'drywall', promises: [{ companyId: 'masonry' }] });
   });
 
@@ -73,8 +73,8 @@ describe('two people who have not seen each other', () => {
 
   test('the later title wins, and the history holds both', () => {
     const { activity, history } = meet(
-      (a) => moves.edit(a, { title: 'One' }),
-      (a) => moves.edit(a, { title: 'Two' }),
+      (a) => draftTo.edit(a, { title: 'One' }),
+      (a) => draftTo.edit(a, { title: 'Two' }),
     );
     expect(activity).toMatchObject({
       title: 'Two',
@@ -89,14 +89,14 @@ describe('two people who have not seen each other', () => {
   test('a title does not undo "complete", and the same value twice is no conflict', () => {
     expect(
       meet(
-        (a) => moves.complete(a, W53),
-        (a) => moves.edit(a, { title: 'Two' }),
+        (a) => draftTo.complete(a, W53),
+        (a) => draftTo.edit(a, { title: 'Two' }),
       ).activity,
     ).toMatchObject({ title: 'Two', status: 'complete', conflicts: [] });
     expect(
       meet(
-        (a) => moves.complete(a, W53),
-        (a) => moves.complete(a, W53),
+        (a) => draftTo.complete(a, W53),
+        (a) => draftTo.complete(a, W53),
       ).activity.conflicts,
     ).toEqual([]);
   });
@@ -104,7 +104,7 @@ describe('two people who have not seen each other', () => {
   test('done work goes back to the week in which it was done', () => {
     const { activity, story } = meet(
       (a) => place(a, placed(W01)),
-      (a) => moves.complete(a, W53),
+      (a) => draftTo.complete(a, W53),
     );
     expect(activity).toMatchObject({ committedWeek: W53, status: 'complete', conflicts: [{ by: 'first' }] });
     expect(standings(story, W02)).toEqual({ [W53]: 'complete', [W01]: 'done' });
@@ -122,11 +122,11 @@ describe('two people who have not seen each other', () => {
   });
 
   test.each([
-    ['an edit after a delete restores it', moves.remove, (a) => moves.edit(a, { crewSize: 2 }), false, 'first'],
-    ['a delete replaces an earlier edit', (a) => moves.edit(a, { crewSize: 2 }), moves.remove, true, 'first'],
-    ['a delete of what was since committed loses', (a) => place(a, placed(W01)), moves.remove, false, 'second'],
+    ['an edit after a delete restores it', draftTo.remove, (a) => draftTo.edit(a, { crewSize: 2 }), false, 'first'],
+    ['a delete replaces an earlier edit', (a) => draftTo.edit(a, { crewSize: 2 }), draftTo.remove, true, 'first'],
+    ['a delete of what was since committed loses', (a) => place(a, placed(W01)), draftTo.remove, false, 'second'],
   ])('%s', (_, first, second, deleted, loser) => {
-    const { activity } = meet(first, second, new Story().add(moves.create('a', details), during(W52)));
+    const { activity } = meet(first, second, new Story().add(draftTo.create('a', details), during(W52)));
     expect(activity).toMatchObject({ deleted, conflicts: [{ by: loser }] });
   });
 });

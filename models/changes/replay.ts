@@ -11,7 +11,7 @@ import { promisedMeanwhile } from './promisedMeanwhile';
 import { placedInTime } from './stamp';
 import { obstacleTo } from './steps/obstacles';
 import type { Rules } from './steps/step';
-import { inOrderMade, weighUndos } from './undone';
+import { inOrderMade, resolveUndos } from './undo';
 import { canMake } from '../plan/kinds';
 
 type Logged = LoggedChange<'activity'>;
@@ -98,7 +98,7 @@ class Replay {
   private readonly taken = new Map<Logged, { event: HistoryEvent; before: Activity }>();
   private patchesFit = true;
   /** What it would be, had its making not been undone. */
-  private unmade: Activity | undefined;
+  private creationUndone: Activity | undefined;
 
   constructor(
     id: string,
@@ -123,7 +123,7 @@ class Replay {
 
   take(change: Logged): void {
     const isMade = this.activity.title !== '';
-    const before = isMade || canMake(change) ? this.activity : (this.unmade ?? this.activity);
+    const before = isMade || canMake(change) ? this.activity : (this.creationUndone ?? this.activity);
     const patch = this.patchesFit ? change.converted : undefined;
     const rival = patch ? undefined : promisedMeanwhile(before, change, this.standing, this.rules.calendar);
     const step = rival ? { ...change, isPromisedMeanwhile: true } : change;
@@ -140,7 +140,7 @@ class Replay {
 
     if (this.undone.has(change) || !(isMade || canMake(change))) {
       event.undone = true;
-      if (!isMade) this.unmade = after;
+      if (!isMade) this.creationUndone = after;
     } else if (after === before) {
       this.ignored.push(change.id);
     } else {
@@ -159,8 +159,8 @@ class Replay {
       conflicts.push(lostPartOf(change, loss));
     }
     if (this.activity.title !== '') return Object.assign(copyActivity(this.activity), { conflicts });
-    const gone = { deleted: true, unmade: true, committedWeek: null, status: 'backlog', promises: [] } as const;
-    return { ...this.activity, ...this.unmade, ...gone, finished: false };
+    const gone = { deleted: true, creationUndone: true, committedWeek: null, status: 'backlog', promises: [] } as const;
+    return { ...this.activity, ...this.creationUndone, ...gone, finished: false };
   }
 }
 
@@ -169,16 +169,16 @@ export function replay(logged: readonly Logged[], rules: Rules): Replayed {
   const { calendar } = rules;
   const inOrderOfArrival = [...logged].sort((a, b) => a.seq - b.seq);
   const log = placedInTime(inOrderOfArrival, calendar);
-  const weighed = weighUndos(log);
+  const resolved = resolveUndos(log);
   const events = rules.reassignments.map((event) => ({ id: event.changeId, at: event.at, event }));
 
-  const lastConverted = weighed.standing.findLast(({ converted }) => converted);
-  const walk = new Replay(log[0].targetId, rules, weighed.undone, weighed.standing);
+  const lastConverted = resolved.standing.findLast(({ converted }) => converted);
+  const walk = new Replay(log[0].targetId, rules, resolved.undone, resolved.standing);
   for (const step of [...log, ...events].sort(inOrderMade)) {
     if ('event' in step) walk.reassign(step.event, log[0].converted?.reassigned?.[step.id]);
     else if (step.undoes) {
       const target = log.find(({ id }) => id === step.undoes) ?? step;
-      const hasLost = weighed.lostUndos.has(step) || Boolean(step.skipped);
+      const hasLost = resolved.lostUndos.has(step) || Boolean(step.skipped);
       if (!target.undoes) walk.history.push(describeUndo(step, target.at, hasLost));
     } else if (!step.skipped) walk.take(step);
     if (step === lastConverted) walk.activity = withWeeksCutAnew(walk.activity, step, calendar);
@@ -186,6 +186,6 @@ export function replay(logged: readonly Logged[], rules: Rules): Replayed {
 
   const activity = walk.finish();
   const earlier = joined(log.map(({ converted }) => converted?.conflicts ?? []));
-  activity.conflicts = [...earlier, ...activity.conflicts, ...lostUndoConflicts(weighed)];
+  activity.conflicts = [...earlier, ...activity.conflicts, ...lostUndoConflicts(resolved)];
   return { activity, history: walk.history.filter((event) => event.edits.length > 0), ignored: walk.ignored };
 }

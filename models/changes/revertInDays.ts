@@ -2,7 +2,7 @@ import { daysOfSpan, inOrder } from '../plan/days';
 import type { WorkCalendar } from '../plan/workingDays';
 import { isDone, promiseFor } from '../plan/promises';
 import type { Activity, Day, WeekPromise } from '../types';
-import type { Revert } from './undo';
+import type { Revert } from './revert';
 
 type Altered = Revert['fields'];
 

@@ -7,8 +7,8 @@ import type { Activity } from '../types';
 import { replay } from './replay';
 import { withMirror } from './steps/mirror';
 import { isMove } from './steps/step';
-import { undoOf } from './undo';
-import { layOn } from './workingPlan';
+import { undoOf } from './revert';
+import { applyOnTop } from './workingPlan';
 
 const seeded = { seed: 11, numRuns: 1_000 };
 
@@ -68,7 +68,7 @@ test('a device shows its own Undo as the server will replay it', () => {
     }
     let shown = story.activity;
     for (const { change, draft } of undos) {
-      shown = layOn(shown, { ...story.undo(change).log.at(-1)!, ...draft }, RULES);
+      shown = applyOnTop(shown, { ...story.undo(change).log.at(-1)!, ...draft }, RULES);
     }
     expect(cardsOf(story.activity)).toEqual(cardsOf(before));
     expect(cardsOf(shown)).toEqual(cardsOf(before));

@@ -1,76 +1,66 @@
-// An Undo names a change, and the server's replay then skips both. A device holds no log, so until it has synced it
-// shows the Undo by putting back the values that the change replaced.
-import type { Activity, Calendar, Change, Draft, Instant, Week, WeekPromise } from '../types';
-import { writeAroundDone } from './steps/doneDays';
-import { withMirror } from './steps/mirror';
-import { shareQuietly } from './steps/shares';
+// Which changes of one target's log still stand, once its Undos have been resolved.
+import { groupBy } from '../lists';
+import { canMake } from '../plan/kinds';
+import type { Draft, LoggedChange } from '../types';
+import { writesToPromise } from './steps/step';
 
-type Values = Record<string, unknown>;
+export const UNDO_WITHIN_MS = 10 * 60_000;
 
-/** For each field that a change altered, its value before and after. Null stands for a value that was absent too. */
-type Altered = Record<string, [was: unknown, became: unknown]>;
+/** The order in which people acted. Ties go by change id. */
+export const inOrderMade = (a: { at: number; id: string }, b: { at: number; id: string }): number =>
+  a.at - b.at || (a.id < b.id ? -1 : 1);
 
-export interface Revert {
-  /** When the change was made. */
-  at: Instant;
-  fields: Altered;
-  /** Null for a promise that the change made. */
-  promises?: Record<Week, Altered | null>;
+const TARGET = 'target';
+
+/** What would not be there without the change: its target, or the promise for a week. */
+function providedBy(change: Draft): string[] {
+  const week = change.kind === 'activity' && change.set.committedWeek;
+  return [...(canMake(change) ? [TARGET] : []), ...(week ? [week] : [])];
 }
 
-const isSame = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
-
-function altered(before: Values, after: Values): Altered {
-  const fields = Object.keys(after).filter((field) => field !== 'promises' && !isSame(before[field], after[field]));
-  return Object.fromEntries(fields.map((field) => [field, [before[field] ?? null, after[field]]]));
+function neededBy(change: Draft): string[] {
+  if (change.undoes || change.kind === 'project') return [];
+  const week = change.kind === 'activity' && writesToPromise(change) && change.week;
+  return [...(canMake(change) ? [] : [TARGET]), ...(week ? [week] : [])];
 }
 
-/** A value that somebody has changed again since stays. */
-export function reverted<Target extends Values>(target: Target, fields: Altered): Target {
-  const back = Object.entries(fields).filter(([field, [, became]]) => isSame(target[field], became));
-  return { ...target, ...Object.fromEntries(back.map(([field, [was]]) => [field, was])) };
+export interface ResolvedLog<Logged> {
+  /** In the order made, with no Undo, and nothing that one has taken back. */
+  standing: Logged[];
+  /** Each change that is taken back, with its Undo. */
+  undone: Map<Logged, Logged>;
+  /** Each Undo that has lost, with the change that depends on its target. */
+  lostUndos: Map<Logged, Logged>;
 }
 
-function revertOf(before: Values | undefined, after: Values): Omit<Revert, 'at'> {
-  if (!before) return { fields: { deleted: [true, false], unmade: [true, false] } };
-  const [was, is] = [before, after].map(({ promises = [] }) => promises as WeekPromise[]);
-  const promises = is.map((promise) => {
-    const earlier = was.find(({ week }) => week === promise.week);
-    return [promise.week, earlier ? altered(earlier, promise) : null];
-  });
-  return { fields: altered(before, after), promises: Object.fromEntries(promises) };
-}
+/** The result depends on the changes alone, so it is the same whichever of them arrived first. */
+export function resolveUndos<Logged extends LoggedChange>(log: readonly Logged[]): ResolvedLog<Logged> {
+  const changes = log.filter(({ skipped }) => !skipped).sort(inOrderMade);
+  const undone = new Map<Logged, Logged>();
+  const lostUndos = new Map<Logged, Logged>();
+  if (!changes.some(({ undoes }) => undoes)) return { standing: changes, undone, lostUndos };
+  const undosOf = groupBy(changes, ({ undoes }) => undoes);
 
-/** The draft that takes a change back. `before` and `after` are its target; there is no `before` if it made that. */
-export const undoOf = (
-  { kind, targetId, id, at, together }: Change,
-  before: Values | undefined,
-  after: Values,
-): Draft =>
-  ({
-    ...{ kind, targetId, set: {}, undoes: id, together },
-    reverts: { at: Date.parse(at), ...revertOf(before, after) },
-  }) as Draft;
-
-export function revertActivity(before: Activity, revert: Revert, thisWeek: Week, calendar: Calendar): Activity {
-  const { fields, promises } = revert;
-  if (!promises) {
-    return {
-      ...before,
-      deleted: true,
-      unmade: true,
-      committedWeek: null,
-      status: 'backlog',
-      promises: [],
-      finished: false,
-    };
+  // Latest first, since only later changes can undo one or depend on it.
+  for (let index = changes.length - 1; index >= 0; index--) {
+    const change = changes[index];
+    const undo = undosOf.get(change.id)?.find((each) => !undone.has(each));
+    if (!undo) continue;
+    const provided = providedBy(change);
+    const isProvidedBefore = (need: string, place: number): boolean =>
+      changes.slice(0, place).some((other) => !undosOf.has(other.id) && providedBy(other).includes(need));
+    const dependant = changes.find(
+      (other, place) =>
+        place > index &&
+        // The server's own Undo must not take anybody's work with it.
+        (other.by !== change.by || undo.forcedBy !== undefined) &&
+        !undone.has(other) &&
+        neededBy(other).some((need) => provided.includes(need) && !isProvidedBefore(need, place)),
+    );
+    if (dependant) lostUndos.set(undo, dependant);
+    else undone.set(change, undo);
   }
-  const kept = before.promises.filter(({ week, outcome }) => promises[week] !== null || outcome);
-  const activity = {
-    ...reverted(before, fields),
-    promises: kept.map((each) => reverted(each, promises[each.week] ?? {})),
-  };
-  writeAroundDone(activity, activity.days, calendar);
-  shareQuietly(activity, thisWeek, calendar);
-  return withMirror(activity, thisWeek, calendar);
+  // An Undo that the server has itself undone has lost to whoever forced that.
+  for (const [change, undo] of undone) if (change.undoes) lostUndos.set(change, undo);
+  return { standing: changes.filter((change) => !change.undoes && !undone.has(change)), undone, lostUndos };
 }

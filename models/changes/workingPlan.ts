@@ -4,19 +4,19 @@ import type { Activity, Draft, Setup } from '../types';
 import { applyChange, applyReassignment, blankActivity } from './applyChange';
 import { reassignmentsOf, rulesOf } from './applySetupChange';
 import type { Rules, Step } from './steps/step';
-import { revertActivity } from './undo';
+import { revertActivity } from './revert';
 import { canMake } from '../plan/kinds';
 
 export type ActivityStep = Step & Draft<'activity'>;
 
 /** A change laid on top of an activity, where the replay would give it its place in time. */
-export function layOn(activity: Activity | undefined, step: ActivityStep, rules: Rules): Activity {
+export function applyOnTop(activity: Activity | undefined, step: ActivityStep, rules: Rules): Activity {
   const { calendar } = rules;
   if (activity && step.undoes) {
     const revert = step.reverts && revertInDays(activity, step.reverts, calendar);
     return revert ? revertActivity(activity, revert, step.atWeek, calendar) : activity;
   }
-  if (activity && !activity.unmade) return applyChange(activity, step, rules);
+  if (activity && !activity.creationUndone) return applyChange(activity, step, rules);
   if (activity && !canMake(step)) return activity;
   return applyChange({ ...blankActivity(step.targetId), rev: activity?.rev ?? null }, step, rules);
 }
@@ -62,7 +62,7 @@ export class WorkingPlan {
   }
 
   lay(step: ActivityStep): Activity {
-    const activity = layOn(this.activity(step.targetId), step, this.rules);
+    const activity = applyOnTop(this.activity(step.targetId), step, this.rules);
     this.put(step.targetId, activity);
     return activity;
   }

@@ -47,7 +47,7 @@ function heirOf(setup: Setup, company: Company | undefined): Company | undefined
 
 export function namesIn(setup: Setup, mayAdd: boolean): Names {
   /** What an earlier import made of this name, whatever it is called now; otherwise an id that is free. */
-  function imported<Row extends { unmade?: boolean }>(
+  function imported<Row extends { creationUndone?: boolean }>(
     key: string,
     rowWith: (id: string) => Row | undefined,
     successor: (row: Row) => Named | undefined,
@@ -55,7 +55,7 @@ export function namesIn(setup: Setup, mayAdd: boolean): Names {
     for (let turn = 0; ; turn++) {
       const id = derivedId(setup.project.id, key, turn);
       const row = rowWith(id);
-      const found = row && !row.unmade ? successor(row) : id;
+      const found = row && !row.creationUndone ? successor(row) : id;
       if (found) return found;
     }
   }

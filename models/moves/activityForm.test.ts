@@ -95,7 +95,7 @@ describe('a form whose activity changed meanwhile', () => {
   });
 
   it('makes it again when its making was undone', () => {
-    const target = since({ ...seen, deleted: true, unmade: true });
+    const target = since({ ...seen, deleted: true, creationUndone: true });
     expect(formDraft(target, typed({ crewSize: '3' })).set).toMatchObject({ title: seen.title, crewSize: 3 });
   });
 

@@ -1,6 +1,6 @@
 import { checkChange, type CheckContext } from '../changes/checkChange';
 import { fieldProblems } from '../changes/checkFields';
-import * as moves from '../changes/drafts';
+import * as draftTo from '../changes/drafts';
 import type { ActivityDraft, NewValues } from '../changes/drafts';
 import { FIELD_RULES, WORK_FIELDS, type WorkField } from '../plan/fields';
 import { defaultOwnerId, ownersFor } from '../plan/owners';
@@ -134,9 +134,9 @@ function typedSpan({ plannedStart, plannedFinish }: FormValues): Span | null {
 function making(id: string, values: FormValues, committed: boolean, calendar: WorkCalendar): FormEdit {
   const { plannedStart: _, plannedFinish: __, ...details } = readForm(values);
   const days = daysOfSpan(typedSpan(values) ?? {}, calendar);
-  if (!committed || days.length === 0) return { draft: moves.create(id, { ...details, days }) };
+  if (!committed || days.length === 0) return { draft: draftTo.create(id, { ...details, days }) };
   const week = weekOf(days[0], calendar);
-  const draft = moves.create(id, details, { week, days, ownerId: details.ownerId });
+  const draft = draftTo.create(id, details, { week, days, ownerId: details.ownerId });
   return { draft, rest: daysAfter(days, week, calendar) };
 }
 
@@ -146,11 +146,11 @@ export function formEdit(target: FormTarget, values: FormValues): FormEdit {
   if (Object.keys(changed).length === 0) return {};
   const { activity, week, calendar } = fromFirstDay(target.latest);
   // An edit restores what was deleted, but what was never made has to be made.
-  if (activity.unmade) return making(activity.id, values, false, calendar);
+  if (activity.creationUndone) return making(activity.id, values, false, calendar);
 
   const { plannedStart, plannedFinish: _, ...edits } = changed;
   const rev = changedMeanwhile(target, values).length > 0 ? target.seen.activity.rev : undefined;
-  const draft = { ...moves.draft(activity.id, week, edits), ...(rev && { rev }) };
+  const draft = { ...draftTo.draft(activity.id, week, edits), ...(rev && { rev }) };
   if (plannedStart === undefined) return { draft };
   // As it was seen, if it has been marked since: the move then stops instead of planning finished work again.
   const card = { activity: datesLock(target.latest) ? target.seen.activity : activity, week, edits };

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { groupBacklog } from '../board/backlogGroups';
 import { setup } from '../board/testing/plan';
 import { contestedFields, putBack } from '../changes/conflicts';
-import * as drafts from '../changes/drafts';
+import * as draftTo from '../changes/drafts';
 import { standingOf } from '../plan/promises';
 import { carryAll, commitAll, copyToNextWeek } from './batches';
 import { replanWeek } from './suggestions';
@@ -42,9 +42,9 @@ const push = (site: Site) => site.move([{ ...card(site), kind: 'push', day: site
 const drag = (site: Site, date: number, answers = {}, week: string | null = W1) =>
   site.move([{ ...card(site, week), kind: 'place', to: on(date) }], answers);
 const complete = (site: Site, week = W1, allDone = false) =>
-  site.save([drafts.complete(site.get('T'), week, { allDone })]);
-const miss = (site: Site, week = W1) => site.save([drafts.incomplete(site.get('T'), week, RAIN)]);
-const reopen = (site: Site, week = W1) => site.save([drafts.reopen(site.get('T'), week)]);
+  site.save([draftTo.complete(site.get('T'), week, { allDone })]);
+const miss = (site: Site, week = W1) => site.save([draftTo.incomplete(site.get('T'), week, RAIN)]);
+const reopen = (site: Site, week = W1) => site.save([draftTo.reopen(site.get('T'), week)]);
 
 describe('a late Complete', () => {
   it('takes back what was carried, with no slip, and clearing it gives that back', () => {
@@ -267,7 +267,7 @@ describe('a finished task', () => {
 describe('one record', () => {
   it('keeps a note and a crew when its days come into one week', () => {
     const site = siteWith().at(4);
-    site.save([drafts.edit(site.get('T'), { description: 'Gate 2', crewSize: 4 })]);
+    site.save([draftTo.edit(site.get('T'), { description: 'Gate 2', crewSize: 4 })]);
     drag(site, 4);
     expect(shown(site)).toEqual(['4 5 6 7 8', 'open: 4 5 6 7 8']);
     expect([site.get('T').description, site.get('T').promises[0].crewSize]).toEqual(['Gate 2', 4]);
@@ -297,7 +297,7 @@ describe('one record', () => {
   it('leaves an ended week its place, crew and company', () => {
     const site = siteWith().at(11);
     commit(site);
-    site.save([drafts.edit(site.get('T'), { locationId: 'East', crewSize: 9, companyId: 'Electrical' })]);
+    site.save([draftTo.edit(site.get('T'), { locationId: 'East', crewSize: 9, companyId: 'Electrical' })]);
     expect(
       site.get('T').promises.map(({ locationId, crewSize, companyId }) => [locationId, crewSize, companyId]),
     ).toEqual([

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { electrician } from '../board/testing/plan';
-import * as moves from '../changes/drafts';
+import * as draftTo from '../changes/drafts';
 import { cardsFor, carryAll, commitAll, copyToNextWeek } from './batches';
 import type { Destination, Move } from './moveTypes';
 import { jan, jans, on, Site, span } from './testing/site';
@@ -47,7 +47,7 @@ describe('work that runs past its week', () => {
   it('plans no day in a week that has its result', () => {
     site.promise('a', jans(8, 11));
     site.move(commitAll(site.live, NEXT, site.context));
-    site.save([moves.incomplete(site.get('a'), NEXT, reason)]);
+    site.save([draftTo.incomplete(site.get('a'), NEXT, reason)]);
     site.move([{ ...card('a'), kind: 'push', day: jan(8) }], { reason });
     expect(site.get('a').days).toEqual(jans(11, 18));
   });
@@ -73,7 +73,7 @@ describe('a push', () => {
     const all = [span(6, 7), span(7, 8), span(8)].map((dates, index) => push(site.promise(`a${index}`, dates).id));
     expect(site.ask(all, { reason: null })).toMatchObject({ ask: 'reason', need: 'miss', misses: 2 });
     site.move(all, { reason });
-    site.save([moves.complete(site.get('a1'), WEEK)]);
+    site.save([draftTo.complete(site.get('a1'), WEEK)]);
     expect(site.cards(WEEK)).toMatchObject([
       { standing: 'open', promise: { slipReason: reason } },
       { standing: 'incomplete', promise: { cutShort: reason, ...span(8) } },
@@ -84,13 +84,13 @@ describe('a push', () => {
 
   it('can have its reason corrected, which leaves the part that stayed open', () => {
     site.move([push(site.promise('a', span(7, 8)).id)], { reason });
-    site.save([moves.correctReason(site.get('a'), WEEK, { category: 'labour' })]);
+    site.save([draftTo.correctReason(site.get('a'), WEEK, { category: 'labour' })]);
     expect(site.get('a').promises).toMatchObject([{ outcome: null, cutShort: { category: 'labour' } }]);
   });
 
   it('leaves out a card that somebody marked while the reason was being chosen', () => {
     const both = ['a', 'b'].map((id) => push(site.promise(id, span(8)).id));
-    site.save([moves.complete(site.get('a'), WEEK)]);
+    site.save([draftTo.complete(site.get('a'), WEEK)]);
     expect(site.move(both, { reason }).obstacles).toEqual(['overtaken']);
     expect(standings(WEEK)).toEqual(['complete', 'incomplete']);
   });
@@ -207,7 +207,7 @@ describe('a meeting', () => {
 it('a batch skips results, work already done, and other companies’ cards', () => {
   for (const id of ['open', 'marked', 'done']) site.promise(id, span(6), { companyId: 'Electrical' });
   site.promise('other', span(6));
-  site.save([moves.incomplete(site.get('marked'), WEEK, reason)]);
+  site.save([draftTo.incomplete(site.get('marked'), WEEK, reason)]);
   site.get('done').promises[0].doneIn = LAST;
   site.me = electrician;
   const ids = (action) => cardsFor(action, site.cards(WEEK), site.context).map(({ activity }) => activity.id);
@@ -218,8 +218,8 @@ it('a batch skips results, work already done, and other companies’ cards', () 
 it('taking back a Complete on a faded card gives the later week its promise again', () => {
   site.promise('a', span(5));
   site.move([place('a', on(12))], { leave: 'missed', reason });
-  site.save([moves.complete(site.get('a'), WEEK)]);
-  site.save([moves.reopen(site.get('a'), WEEK)]);
+  site.save([draftTo.complete(site.get('a'), WEEK)]);
+  site.save([draftTo.reopen(site.get('a'), WEEK)]);
   expect(site.get('a')).toMatchObject({ committedWeek: NEXT, ...span(12) });
   expect([...standings(WEEK), ...standings(NEXT)]).toEqual(['incomplete', 'open']);
 });

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { groupBacklog, isDismissable } from '../board/backlogGroups';
 import { promised, setup } from '../board/testing/plan';
 import { putBack } from '../changes/conflicts';
-import * as drafts from '../changes/drafts';
+import * as draftTo from '../changes/drafts';
 import { carryAll, copyToNextWeek } from './batches';
 import { planMoves } from './planMoves';
 import { jan, jans, on, Site, span } from './testing/site';
@@ -16,26 +16,26 @@ function siteWith(...dates: number[]) {
   return site;
 }
 const card = (site: Site, week = W1) => ({ activity: site.get('T'), week });
-const miss = (site: Site) => site.save([drafts.incomplete(site.get('T'), W1, RAIN)]);
+const miss = (site: Site) => site.save([draftTo.incomplete(site.get('T'), W1, RAIN)]);
 const backlog = (site: Site) => groupBacklog(site.plan, W2, site.context.thisWeek, setup.project);
 
 describe('a dismissed miss', () => {
   function dismissed() {
     const site = siteWith(4, 5);
     miss(site);
-    site.save([drafts.edit(site.get('T'), { dismissedMiss: W1 })]);
+    site.save([draftTo.edit(site.get('T'), { dismissedMiss: W1 })]);
     return site;
   }
 
   it('is listed again when it is opened in its week and missed once more', () => {
     const site = dismissed();
-    site.save([drafts.reopen(site.get('T'), W1)]);
+    site.save([draftTo.reopen(site.get('T'), W1)]);
     expect(backlog(site.at(11))).toMatchObject({ missed: [{ days: jans(4, 5) }], dismissed: [] });
   });
 
   it('stays dismissed when only its result is corrected after the week', () => {
     const site = dismissed().at(11);
-    site.save([drafts.reopen(site.get('T'), W1)]);
+    site.save([draftTo.reopen(site.get('T'), W1)]);
     miss(site);
     expect(backlog(site)).toMatchObject({ missed: [], dismissed: [{ days: jans(4, 5) }] });
   });
@@ -54,20 +54,20 @@ describe('withdrawn work that is deleted in its week', () => {
   function deleted() {
     const site = siteWith(7, 8);
     site.move([{ ...card(site), kind: 'toBacklog' }], { leave: 'withdrawn' });
-    site.save([drafts.remove(site.get('T'))]);
+    site.save([draftTo.remove(site.get('T'))]);
     return site;
   }
 
   it('is withdrawn again when it is restored, and left over when the week ends', () => {
     const site = deleted();
-    site.save([drafts.restore(site.get('T'))]);
+    site.save([draftTo.restore(site.get('T'))]);
     expect(site.cards(W1)).toMatchObject([{ standing: 'withdrawn' }]);
     expect(backlog(site.at(11)).missed).toMatchObject([{ days: jans(7, 8) }]);
   });
 
   it('does not change that week by being restored after it', () => {
     const site = deleted().at(11);
-    site.save([drafts.restore(site.get('T'))]);
+    site.save([draftTo.restore(site.get('T'))]);
     expect(site.cards(W1)).toEqual([]);
   });
 });
@@ -75,7 +75,7 @@ describe('withdrawn work that is deleted in its week', () => {
 it('a card that was already done has not slipped when its work is planned again', () => {
   const site = siteWith(4, 5).at(11);
   site.move(carryAll(site.live, W2, site.context), { reason: null });
-  site.at(12).save([drafts.complete(site.get('T'), W1)]);
+  site.at(12).save([draftTo.complete(site.get('T'), W1)]);
   site.move([{ ...card(site, W2), kind: 'place', to: on(14) }], { again: true });
   expect(site.cards(W2)).toMatchObject([{ standing: 'open', promise: { days: jans(14, 15), slipped: false } }]);
 });
@@ -102,7 +102,7 @@ describe('Copy to next week', () => {
 it.each([9, 11])('whoever dragged a card to next week is told of a Complete made at %i o’clock', (hour) => {
   const office = siteWith(7, 8, 11, 12, 13).at(7, 8);
   const phone = office.offline().at(7, hour);
-  phone.save([drafts.complete(phone.get('T'), W1)]);
+  phone.save([draftTo.complete(phone.get('T'), W1)]);
   office.at(7, 10).move([{ ...card(office), kind: 'place', to: on(11) }], { leave: 'missed', reason: RAIN });
   expect(office.sync(phone).get('T').conflicts).toMatchObject([{ deviceId: 'office', reason: RAIN }]);
 });

@@ -5,7 +5,7 @@ import { blanks } from '../plan/fields';
 import { weekAt } from '../plan/weeks';
 import type * as packed from '../schemas/packed';
 import type { Activity, Calendar, Span, Week, WeekPromise } from '../types';
-import { fillIn, inBrief, unreadActivity, unreadPromise, type BriefActivity } from './brief';
+import { fillIn, toSparse, unreadActivity, unreadPromise, type SparseActivity } from './sparse';
 import { MalformedData } from './dictionary';
 import { unpackFirstVersion } from './firstVersion';
 import { packIds, unpackIds } from './ids';
@@ -30,8 +30,8 @@ const NEAR = {
   enteredIn: '',
 };
 
-export function packBriefs(activities: readonly BriefActivity[]): Static<typeof packed.Chunk> {
-  const columnOf = (valueOf: (activity: BriefActivity) => unknown): unknown[] => activities.map(valueOf);
+export function packSparse(activities: readonly SparseActivity[]): Static<typeof packed.Chunk> {
+  const columnOf = (valueOf: (activity: SparseActivity) => unknown): unknown[] => activities.map(valueOf);
   const table = tableOf(activities)
     .set(
       'promises',
@@ -60,7 +60,7 @@ export function packBriefs(activities: readonly BriefActivity[]): Static<typeof 
 }
 
 export const packActivities = (activities: readonly Activity[]): Static<typeof packed.Chunk> =>
-  packBriefs(activities.map(inBrief));
+  packSparse(activities.map(toSparse));
 
 /** More than the weeks of any job. It keeps a damaged count from filling memory. */
 const MOST_PROMISES = 60_000;

@@ -40,7 +40,8 @@ function promiseInDays(old: TwoDatePromise, of: TwoDateActivity, thisWeek: Week,
 /** `thisWeek` is that of the activity's last change. The parts of a split stay separate tasks. */
 export function inDays(given: TwoDateActivity, thisWeek: Week, calendar: WorkCalendar): Activity {
   const old = { ...given, promises: [...given.promises].sort((a, b) => (a.week < b.week ? -1 : 1)) };
-  const { doneIn, ...kept } = old;
+  const { doneIn, unmade, ...fields } = old;
+  const kept = { ...fields, ...(unmade && { creationUndone: true }) };
   const promises = old.promises.map((promise) => promiseInDays(promise, old, thisWeek, calendar));
   const current = promises.find(({ week }) => week === old.committedWeek);
   const planned = current?.days ?? daysOfSpan(old, calendar);

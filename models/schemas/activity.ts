@@ -194,7 +194,7 @@ export const Activity = Type.Object({
   /** The last move, where a Complete has overruled it. Clearing the Complete lets it stand. */
   overruled: OrNull(Type.Object({ days: Days, reason: OrNull(Reason) })),
   /** It is `deleted` because its making was undone. */
-  unmade: Type.Optional(Flag),
+  creationUndone: Type.Optional(Flag),
   conflicts: List(Conflict),
   updatedAt: Count,
   updatedBy: Id,

@@ -106,7 +106,7 @@ function rowKind<
     createdAt: Count,
     deleted: Flag,
     /** It is `deleted` because its making was undone, and so can be made again. */
-    unmade: Type.Optional(Flag),
+    creationUndone: Type.Optional(Flag),
     conflicts,
     rev: OrNull(Rev),
   };

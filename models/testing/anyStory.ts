@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import * as moves from '../changes/drafts';
+import * as draftTo from '../changes/drafts';
 import { planMoves } from '../moves/planMoves';
 import { dayAt, daysOf, weekOf } from '../plan/weeks';
 import { during, SETUP, Story, W01, W02, W52, W53 } from './story';
@@ -35,12 +35,12 @@ export function draftFor(activity, { move, week, column }, now: number) {
     () => moved({ kind: 'place', to: { start } }),
     () => moved({ kind: 'place', to: { start, length: 1 + column } }),
     () => moved({ kind: 'toBacklog' }),
-    () => promised && moves.complete(activity, promised),
-    () => promised && moves.complete(activity, promised, { allDone: true }),
-    () => promised && moves.incomplete(activity, promised, reason),
-    () => promised && moves.reopen(activity, promised),
-    () => moves.remove(activity),
-    () => moves.edit(activity, { title: `Title ${column}` }),
+    () => promised && draftTo.complete(activity, promised),
+    () => promised && draftTo.complete(activity, promised, { allDone: true }),
+    () => promised && draftTo.incomplete(activity, promised, reason),
+    () => promised && draftTo.reopen(activity, promised),
+    () => draftTo.remove(activity),
+    () => draftTo.edit(activity, { title: `Title ${column}` }),
     () => moved({ kind: 'commit', into: week }),
     () => moved({ kind: 'push', day: today }),
   ][move]();
@@ -50,7 +50,7 @@ export function draftFor(activity, { move, week, column }, now: number) {
 /** An Undo is made three minutes after its change, so others may act in between. */
 export function tell(actions) {
   let time = during(W52, 0);
-  const story = new Story().add(moves.create('a', details), time);
+  const story = new Story().add(draftTo.create('a', details), time);
   const waiting = [];
   const undoUntil = (until) => {
     while (waiting[0]?.at + 3 * MINUTE < until) story.undo(waiting[0], waiting.shift().at + 3 * MINUTE);

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { LIMITS } from '../../constants/limits';
 import { groupBacklog } from '../board/backlogGroups';
 import { electrician } from '../board/testing/plan';
-import * as drafts from '../changes/drafts';
+import * as draftTo from '../changes/drafts';
 import { idsOf } from '../lists';
 import { carryAll, commitAll, copyToNextWeek } from '../moves/batches';
 import { closeDay, openDay, pushesOff } from '../moves/daysOff';
@@ -143,7 +143,7 @@ describe('a constraint', () => {
       { constraintId: 'RFI' },
     ];
     reasons.forEach((cause, index) =>
-      site.save([drafts.incomplete(site.promise(`T${index}`, span(5)), W1, { category: 'other', ...cause })]),
+      site.save([draftTo.incomplete(site.promise(`T${index}`, span(5)), W1, { category: 'other', ...cause })]),
     );
     expect(summarise(site.live.flatMap(countsOf), { weeks: [W1], thisWeek: W1 })).toMatchObject({
       constraints: [
@@ -214,9 +214,9 @@ describe('a hand-off', () => {
     link('waits', 'RFI');
     link('T', site.promise('missed', span(-2)).id);
     link('T', site.promise('finished', span(8)).id);
-    site.save([drafts.complete(site.get('finished'), W1), drafts.remove(site.get('deleted'))]);
+    site.save([draftTo.complete(site.get('finished'), W1), draftTo.remove(site.get('deleted'))]);
     expect(troubles('T')).toEqual(['late late', 'waits waiting', 'missed missed']);
-    site.save([drafts.restore(site.get('deleted'))]);
+    site.save([draftTo.restore(site.get('deleted'))]);
     expect(troubles('T')).toContain('deleted late');
   });
 

@@ -25,7 +25,7 @@ export interface PlanTables {
     location_id: string;
     wbs_id: string | null;
     deleted: Flag;
-    /** JSON: a `BriefActivity`. */
+    /** JSON: a `SparseActivity`. */
     state: string;
   };
   setup_rows: {

@@ -5,7 +5,7 @@ import { complete, create, draft, remove } from '@/models/changes/drafts';
 import { derivedId } from '@/models/import/ids';
 import { choiceKey, type ImportPlan } from '@/models/import/plan/outcome';
 import { planImport } from '@/models/import/plan/planImport';
-import { inBrief } from '@/models/packed/brief';
+import { toSparse } from '@/models/packed/sparse';
 import { companyOf, constraintOf, locationPath, memberOf } from '@/models/plan/setup';
 import { addDays } from '@/models/plan/weeks';
 
@@ -40,7 +40,7 @@ describe('the merge', () => {
   test('changes only what the source has changed, and keeps the team’s value unless told', async () => {
     const first = crewed('A1,Frame walls,Concrete,Roof,4,18-19');
     const office = await after(first);
-    expect(inBrief(office.tasks[0]).sources).toEqual([{ source: 'Concrete' }]);
+    expect(toSparse(office.tasks[0]).sources).toEqual([{ source: 'Concrete' }]);
     office.edit([draft(office.tasks[0].id, null, { title: 'Frame east walls', crewSize: 6, days: jan(20, 21) })]);
     const unchanged = await office.preview(first);
     expect([unchanged.drafts, unchanged.same, causes(unchanged)]).toEqual([

@@ -1,5 +1,5 @@
 import { blankActivity } from '@/models/changes/applyChange';
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import type { Activity, Calendar, Change, Day, Draft, Instant, Span, Week } from '@/models/types';
 import { daysOfSpan } from '@/models/plan/days';
 import { addDays, addWeeks, dayAt, firstDayOf, weekAt } from '@/models/plan/weeks';
@@ -74,7 +74,7 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
   }).flat();
 
   /** A crew goes through its tasks in turn, so that one week seldom has the same title twice. */
-  function newWork(crew: Crew): moves.Details {
+  function newWork(crew: Crew): draftTo.Details {
     const { title, wbsId } = crew.tasks[crew.tasksDone++ % crew.tasks.length];
     return {
       title,
@@ -118,7 +118,7 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
       const promised = { days, status: 'committed', committedWeek: week, ownerId: crew.ownerId } as const;
       make(
         meetingDay,
-        moves.draft(
+        draftTo.draft(
           activity.id,
           activity.committedWeek,
           activity.committedWeek ? promised : { ...newWork(crew), ...promised },
@@ -126,18 +126,18 @@ export function madeUpChanges(plan: MadeUpPlan): Change[] {
       );
       if (placement.plannedFinish >= today) continue;
       if (random.chance(reliability)) {
-        make(placement.plannedFinish, moves.complete(activity, week));
+        make(placement.plannedFinish, draftTo.complete(activity, week));
       } else {
         const { category, note } = random.pick(crew.trade.troubles);
         const ahead = plan.showcase && category === 'prerequisiteWork' && crews[crews.indexOf(crew) - 1];
         const reason = { category, note: note && say(note), ...(ahead && { companyId: ahead.companyId }) };
-        make(placement.plannedFinish, moves.incomplete(activity, week, reason));
+        make(placement.plannedFinish, draftTo.incomplete(activity, week, reason));
         missed.push([{ ...activity, committedWeek: week }, crew]);
       }
     }
   }
   for (let number = 0; number < backlog; number++)
-    make(today, moves.create(random.id(), newWork(crews[number % crews.length])));
+    make(today, draftTo.create(random.id(), newWork(crews[number % crews.length])));
   if (plan.showcase) addShowcase({ project, today, weeks, random, crews, locationIds, say, newWork, make });
   return changes;
 }

@@ -1,5 +1,5 @@
 import { blankActivity } from '@/models/changes/applyChange';
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { runFrom } from '@/models/moves/layDays';
 import { daysOfSpan } from '@/models/plan/days';
 import { addDays, addWeeks, firstDayOf, weekOf } from '@/models/plan/weeks';
@@ -43,7 +43,7 @@ export function addShowcase(stage: Stage): void {
   function promise(span: Span, on?: Day): Activity & { committedWeek: Week } {
     const crew = nextCrew();
     const week = weekOf(span.plannedStart, project);
-    const draft = moves.create(random.id(), newWork(crew), {
+    const draft = draftTo.create(random.id(), newWork(crew), {
       week,
       days: daysOfSpan(span, project),
       ownerId: crew.ownerId,
@@ -54,19 +54,19 @@ export function addShowcase(stage: Stage): void {
 
   function slip(from: Span, to: Span, on: Day, reason: Reason): Activity {
     const activity = promise(from);
-    make(on, moves.draft(activity.id, activity.committedWeek, { days: daysOfSpan(to, project) }, reason));
+    make(on, draftTo.draft(activity.id, activity.committedWeek, { days: daysOfSpan(to, project) }, reason));
     return activity;
   }
 
   const [, , wednesday, thursday, friday] = daysIn(thisWeek);
   const longJob = nextCrew();
   const longPromise = { week: thisWeek, days: runFrom(thursday, 5, project), ownerId: longJob.ownerId };
-  make(meetingFor(thisWeek), moves.create(random.id(), newWork(longJob), longPromise));
+  make(meetingFor(thisWeek), draftTo.create(random.id(), newWork(longJob), longPromise));
   const yesterday = addWorkingDays(today, -1, project);
   // Left open, so that it is overdue.
   promise(between(yesterday));
   const added = promise(between(yesterday), today);
-  make(today, moves.complete(added, added.committedWeek));
+  make(today, draftTo.complete(added, added.committedWeek));
   slip(between(wednesday, thursday), between(thursday, friday), today, { category: 'materials' });
   slip(between(thursday, friday), between(friday, addWorkingDays(friday, 1, project)), today, RAIN);
 
@@ -76,7 +76,7 @@ export function addShowcase(stage: Stage): void {
     make(meetingFor(lastWeek), { kind: 'constraint', targetId: constraintId, set: { name: say(name), category } });
     const held = promise(between(day));
     make(addDays(day, -1), attach(held, constraintId));
-    make(day, moves.incomplete(held, lastWeek, { category, constraintId }));
+    make(day, draftTo.incomplete(held, lastWeek, { category, constraintId }));
     make(today, { kind: 'constraint', targetId: constraintId, set: { cleared: true } });
   }
 
@@ -86,9 +86,9 @@ export function addShowcase(stage: Stage): void {
     const [, due, late, afterwards] = daysIn(week);
     if (back % 3 > 0) {
       const slipped = slip(between(due), between(late), due, { category: 'prerequisiteWork' });
-      make(late, moves.complete(slipped, week));
+      make(late, draftTo.complete(slipped, week));
     }
-    if (back % 2 > 0) make(afterwards, moves.complete(promise(between(due), afterwards), week));
+    if (back % 2 > 0) make(afterwards, draftTo.complete(promise(between(due), afterwards), week));
   }
 
   addLookahead({ ...stage, crews });

@@ -2,7 +2,7 @@ import * as validators from '@/models/generated/validators';
 import type { Instant } from '@/models/types';
 import { parseStored, serialise, unlessMalformed } from './format';
 import { keysUnder, padded, type ProjectKeys } from './keys';
-import type { Entry } from './queueStore';
+import type { QueueEntry } from './queueStore';
 import type { ScopedStorage } from './scopedStorage';
 
 const DAY_MS = 24 * 3_600_000;
@@ -14,7 +14,7 @@ const SHARED_LENGTH = 12_000;
 
 interface AcceptedChanges {
   cursor: string;
-  entries: Entry[];
+  entries: QueueEntry[];
 }
 
 /** A key ends in `<number>-<day>`. */
@@ -47,7 +47,7 @@ export class AcceptedStore {
     return text ? read(text)?.cursor : undefined;
   }
 
-  async add(entries: readonly Entry[], cursor: string, now: Instant): Promise<void> {
+  async add(entries: readonly QueueEntry[], cursor: string, now: Instant): Promise<void> {
     const today = Math.floor(now / DAY_MS);
     const lastKey = this.stored.at(-1);
     const [number, day] = lastKey ? numbersOf(lastKey) : [0, 0];
@@ -60,7 +60,7 @@ export class AcceptedStore {
   }
 
   /** The last key goes last, so that after a kill its cursor still tells of the restore. */
-  async handOver(take: (entries: Entry[]) => Promise<void>): Promise<void> {
+  async handOver(take: (entries: QueueEntry[]) => Promise<void>): Promise<void> {
     while (this.stored.length > 0) {
       const [text] = await this.storage.read([this.stored[0]]);
       await take(read(text)?.entries ?? []);

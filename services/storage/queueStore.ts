@@ -4,19 +4,19 @@ import { parseStored, serialise, unlessMalformed, type Valid } from './format';
 import { keysUnder, padded, type ProjectKeys } from './keys';
 import type { ScopedStorage } from './scopedStorage';
 
-export type Entry = Omit<Valid<typeof validators.storedEntry>, 'change'> & { change: Change & { order: number } };
+export type QueueEntry = Omit<Valid<typeof validators.storedEntry>, 'change'> & { change: Change & { order: number } };
 export type StoredRefusal = Valid<typeof validators.storedRefusal>;
 
 /** Tells apart the times that one change was queued, so that settling the first does not remove a later one. */
-export const nameOf = ({ change, resent = 0 }: Entry): string => `${change.id}.${resent}`;
+export const nameOf = ({ change, resent = 0 }: QueueEntry): string => `${change.id}.${resent}`;
 
 /**
  * The stored queue and its copy in memory. An entry is written once under its own key and never changed, so tabs
  * cannot overwrite each other's edits, and a list of keys shows all that another tab has done.
  */
 export class QueueStore {
-  private readonly byKey = new Map<string, Entry>();
-  private sorted: Entry[] | null = null;
+  private readonly byKey = new Map<string, QueueEntry>();
+  private sorted: QueueEntry[] | null = null;
   private lastOrder = 0;
   /** The entries that this run of the app has dated. */
   private readonly ownKeys = new Set<string>();
@@ -30,8 +30,8 @@ export class QueueStore {
   ) {}
 
   /** Oldest first. */
-  get entries(): readonly Entry[] {
-    return (this.sorted ??= [...this.byKey.keys()].sort().map((key) => this.byKey.get(key) as Entry));
+  get entries(): readonly QueueEntry[] {
+    return (this.sorted ??= [...this.byKey.keys()].sort().map((key) => this.byKey.get(key) as QueueEntry));
   }
 
   /** Lists the project's keys, takes in what other tabs did to the queue, and returns the list. Call it under the storage lock. */
@@ -50,7 +50,7 @@ export class QueueStore {
     newKeys.forEach((key, index) => {
       const text = texts[index];
       if (text === null) return;
-      const entry = unlessMalformed(() => parseStored(text, validators.storedEntry) as Entry);
+      const entry = unlessMalformed(() => parseStored(text, validators.storedEntry) as QueueEntry);
       if (entry?.edit && marks.includes(this.keys.unfinished + entry.edit)) leftovers.push(key);
       else if (entry && this.keyOf(entry) === key) this.remember(entry);
       else this.damaged.set(key, text);
@@ -76,7 +76,7 @@ export class QueueStore {
   }
 
   /** For changes that a restored server has lost. */
-  async addAgain(accepted: readonly Entry[]): Promise<void> {
+  async addAgain(accepted: readonly QueueEntry[]): Promise<void> {
     const entries = accepted.map(({ change, resent = 0 }) => ({ change, resent: resent + 1 }));
     await this.write(entries);
     for (const entry of entries) this.remember(entry);
@@ -91,7 +91,7 @@ export class QueueStore {
     }
   }
 
-  async remove(entries: readonly Entry[]): Promise<void> {
+  async remove(entries: readonly QueueEntry[]): Promise<void> {
     const keys = entries.map((entry) => this.keyOf(entry));
     await this.clearRefusals(entries.map(({ change }) => change.id));
     await this.storage.remove(keys);
@@ -113,12 +113,12 @@ export class QueueStore {
     return (this.lastOrder = Math.max(this.lastOrder + 1, now));
   }
 
-  private write(entries: readonly Entry[]): Promise<void> {
+  private write(entries: readonly QueueEntry[]): Promise<void> {
     return this.storage.writeMany(entries.map((entry) => [this.keyOf(entry), serialise(entry)]));
   }
 
   /** Removing the mark is the one step that makes the entries count. While it stays, a refresh clears them away. */
-  private async writeAllOrNone(entries: readonly Entry[], mark: string): Promise<void> {
+  private async writeAllOrNone(entries: readonly QueueEntry[], mark: string): Promise<void> {
     await this.storage.write(mark, '1');
     try {
       await this.write(entries);
@@ -129,12 +129,12 @@ export class QueueStore {
     await this.storage.remove([mark]);
   }
 
-  private keyOf(entry: Entry): string {
+  private keyOf(entry: QueueEntry): string {
     return `${this.keys.queue}${padded(entry.change.order)}-${nameOf(entry)}`;
   }
 
   /** Returns the entry's key. */
-  private remember(entry: Entry): string {
+  private remember(entry: QueueEntry): string {
     const key = this.keyOf(entry);
     this.byKey.set(key, entry);
     this.lastOrder = Math.max(this.lastOrder, entry.change.order);

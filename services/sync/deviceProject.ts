@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { UNDO_WITHIN_MS } from '@/models/changes/undone';
+import { UNDO_WITHIN_MS } from '@/models/changes/undo';
 import { needsUsage } from '@/models/plan/usage';
 import type { Draft, HistoryEvent, Instant, Week } from '@/models/types';
 import { weekAt } from '@/models/plan/weeks';

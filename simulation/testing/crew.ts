@@ -1,4 +1,4 @@
-import * as drafts from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import type { Answers } from '@/models/moves/moveTypes';
 import { addDays } from '@/models/plan/weeks';
 import { standingOf } from '@/models/plan/promises';
@@ -36,8 +36,8 @@ function handsOn(device: Device) {
     carryAll: (week = W2, answers?: Answers) => save(person(answers).carryAll(week)),
     push: () => move({ kind: 'push', day: device.tab.state!.today }, { reason: RAIN }),
     drag: (date: number, length?: number) => move({ kind: 'place', to: { start: jan(date), length } }),
-    complete: (week = W1) => save([drafts.complete(task(), week)]),
-    miss: (week = W1) => save([drafts.incomplete(task(), week, RAIN)]),
+    complete: (week = W1) => save([draftTo.complete(task(), week)]),
+    miss: (week = W1) => save([draftTo.incomplete(task(), week, RAIN)]),
     importSheet: (rows: string[][]) => save(person().importSheet(rows)),
     set: (kind, targetId: string, set: object) => save([{ kind, targetId, set }]),
     undo: () => save(undo),
@@ -85,7 +85,7 @@ export async function startCrew(site: Site, first: string, weekStartDay = 1) {
     async plan(days: number[], week: string | null = W1, id = 'T') {
       const values = { title: id, companyId: 'concrete', locationId: 'level', days: days.map(jan) };
       await office.save([
-        drafts.create(id, values, week ? { week, days: values.days, ownerId: users[1].id } : undefined),
+        draftTo.create(id, values, week ? { week, days: values.days, ownerId: users[1].id } : undefined),
       ]);
       await sync();
     },

@@ -1,4 +1,4 @@
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { placed, W53 } from '@/models/testing/story';
 import { batchOf, ok } from '@/server/testing/client';
 import { SECOND } from './timeline';
@@ -12,7 +12,11 @@ export async function startJob(site: Site, { clockError = 0 } = {}) {
     [
       { kind: 'company', targetId: 'concrete', set: { name: 'Concrete' } },
       { kind: 'location', targetId: 'level', set: { name: 'Level 1' } },
-      moves.create('a', { title: 'Pour deck', companyId: 'concrete', locationId: 'level' }, placed(W53, 3, planner.id)),
+      draftTo.create(
+        'a',
+        { title: 'Pour deck', companyId: 'concrete', locationId: 'level' },
+        placed(W53, 3, planner.id),
+      ),
     ],
     world.timeline.time,
   );

@@ -1,6 +1,6 @@
 import { weekToDismiss } from '@/models/board/backlogGroups';
 import { putBack } from '@/models/changes/conflicts';
-import * as drafts from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { cardsFor, copyToNextWeek } from '@/models/moves/batches';
 import { runFrom } from '@/models/moves/layDays';
 import type { Answers, Move, Question } from '@/models/moves/moveTypes';
@@ -64,9 +64,9 @@ type Act = (scene: Scene) => Draft | Draft[] | null | undefined | false | '';
 function newWork({ random, setup, calendar, context, companyId, someId, name, day }: Scene) {
   const details = { title: name, companyId, locationId: someId(setup.locations), wbsId: someId(setup.workBreakdowns) };
   const days = runFrom(day, random.pick([1, 2, 3, 5, 8]), calendar);
-  if (random.chance(0.3)) return drafts.create(random.id(), { ...details, ...(random.chance(0.7) && { days }) });
+  if (random.chance(0.3)) return draftTo.create(random.id(), { ...details, ...(random.chance(0.7) && { days }) });
   const ownerId = defaultOwnerId(setup, companyId, context.me.userId);
-  return drafts.create(random.id(), details, { week: weekOf(day, calendar), days, ownerId });
+  return draftTo.create(random.id(), details, { week: weekOf(day, calendar), days, ownerId });
 }
 
 /** Everybody has a version of one schedule, so devices make and update the same tasks. */
@@ -110,31 +110,34 @@ const ACTIONS: Record<string, [weight: number, act: Act, effect?: 'moves']> = {
   'copy to next week': [2, (s) => s.card && s.person.move([copyToNextWeek(s.card, s.context)]), 'moves'],
   'days left': [2, (s) => s.moveCard({ kind: 'place', to: { start: s.day, length: s.random.between(1, 4) } })],
   stretch: [1, (s) => s.moveCard({ kind: 'stretch', span: { plannedStart: s.day, plannedFinish: addDays(s.day, 2) } })],
-  complete: [9, ({ anyCard: card }) => card && drafts.complete(card.activity, card.promise.week)],
-  'all of it is done': [2, ({ card }) => card && drafts.complete(card.activity, card.promise.week, { allDone: true })],
-  incomplete: [5, ({ anyCard: card, reason }) => card && drafts.incomplete(card.activity, card.promise.week, reason())],
+  complete: [9, ({ anyCard: card }) => card && draftTo.complete(card.activity, card.promise.week)],
+  'all of it is done': [2, ({ card }) => card && draftTo.complete(card.activity, card.promise.week, { allDone: true })],
+  incomplete: [
+    5,
+    ({ anyCard: card, reason }) => card && draftTo.incomplete(card.activity, card.promise.week, reason()),
+  ],
   'clear a result': [
     2,
-    ({ anyCard: card }) => card?.promise.outcome && drafts.reopen(card.activity, card.promise.week),
+    ({ anyCard: card }) => card?.promise.outcome && draftTo.reopen(card.activity, card.promise.week),
   ],
   dismiss: [
     1,
-    ({ row, calendar }) => row?.miss && drafts.edit(row.activity, { dismissedMiss: weekToDismiss(row, calendar) }),
+    ({ row, calendar }) => row?.miss && draftTo.edit(row.activity, { dismissedMiss: weekToDismiss(row, calendar) }),
   ],
   add: [5, newWork],
   import: [3, importSchedule],
-  rename: [3, (s) => s.activity && drafts.edit(s.activity, { title: s.name, crewSize: s.random.between(0, 9) })],
+  rename: [3, (s) => s.activity && draftTo.edit(s.activity, { title: s.name, crewSize: s.random.between(0, 9) })],
   'hand over': [
     2,
-    (s) => s.activity && drafts.edit(s.activity, { companyId: s.companyId, locationId: s.someId(s.setup.locations) }),
+    (s) => s.activity && draftTo.edit(s.activity, { companyId: s.companyId, locationId: s.someId(s.setup.locations) }),
   ],
   'new owner': [
     1,
     ({ card, random, setup }) =>
       card &&
-      drafts.handTo(card.activity, card.promise.week, random.pick(ownersFor(setup, card.activity.companyId)).userId),
+      draftTo.handTo(card.activity, card.promise.week, random.pick(ownersFor(setup, card.activity.companyId)).userId),
   ],
-  delete: [1, (s) => s.row && drafts.remove(s.row.activity)],
+  delete: [1, (s) => s.row && draftTo.remove(s.row.activity)],
   'put mine back': [2, putMineBack],
   'name a company': [1, (s) => s.set('company', s.random.pick([s.random.id(), s.companyId]), { name: s.name })],
   'merge companies': [

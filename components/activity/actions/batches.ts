@@ -1,5 +1,5 @@
 import { askReason } from '@/hooks/useReasonQuestion';
-import * as moves from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { type BatchAction, cardsFor, copyToNextWeek, ownerDrafts } from '@/models/moves/batches';
 import type { Move } from '@/models/moves/moveTypes';
 import { type Commitment, isCutShort } from '@/models/plan/promises';
@@ -51,7 +51,7 @@ export function batchActions(tools: Tools): BatchActions {
     })),
     completeAll: batch('complete', (current, chosen) => {
       const cards = current();
-      const drafts = cards.map(({ activity, promise }) => moves.complete(activity, promise.week));
+      const drafts = cards.map(({ activity, promise }) => draftTo.complete(activity, promise.week));
       const kept = cards.filter(({ promise }) => !isCutShort(promise));
       const count = cards.length - kept.length;
       const said = [
@@ -66,7 +66,7 @@ export function batchActions(tools: Tools): BatchActions {
         about: activitiesOf(current()),
         given: null,
         accept(reason) {
-          const drafts = current().map(({ activity, promise }) => moves.incomplete(activity, promise.week, reason));
+          const drafts = current().map(({ activity, promise }) => draftTo.incomplete(activity, promise.week, reason));
           if (drafts.length === 0) refuse(t('moves.markedMeanwhile'));
           const words = { count: drafts.length, reason: t(`common.reason.${reason.category}`) };
           return saveEach(drafts, chosen, t('moves.many.incomplete', words));

@@ -1,6 +1,6 @@
 import type { Action } from '@/components/ui';
 import { askReason } from '@/hooks/useReasonQuestion';
-import * as drafts from '@/models/changes/drafts';
+import * as draftTo from '@/models/changes/drafts';
 import { daysAfter } from '@/models/plan/days';
 import { canEditWorkOf, canMark } from '@/models/plan/rights';
 import { commitmentOf, continues, isCutShort, promiseFor, resultOf } from '@/models/plan/promises';
@@ -49,7 +49,7 @@ export function markActions(tools: Tools, { replanAction }: MoveActions): MarkAc
     const message = (): string => completeText(activity, week, t('activity.done.allDone', { title: activity.title }));
     return {
       label: t('activity.action.allDone'),
-      onPress: () => save([drafts.complete(latest(activity), week, { allDone: true })], { message }),
+      onPress: () => save([draftTo.complete(latest(activity), week, { allDone: true })], { message }),
     };
   }
 
@@ -58,7 +58,7 @@ export function markActions(tools: Tools, { replanAction }: MoveActions): MarkAc
     seen: Activity,
     week: Week,
     reason: Reason,
-    draftOf: typeof drafts.incomplete,
+    draftOf: typeof draftTo.incomplete,
   ): Promise<boolean> {
     const activity = latest(seen);
     if (resultOf(promiseFor(seen, week)) !== resultOf(promiseFor(activity, week))) {
@@ -74,18 +74,18 @@ export function markActions(tools: Tools, { replanAction }: MoveActions): MarkAc
   return {
     allDoneAction,
     markComplete: (activity, week) =>
-      save([drafts.complete(latest(activity), week)], {
+      save([draftTo.complete(latest(activity), week)], {
         message: () => completeText(activity, week, t('activity.done.complete', { title: activity.title })),
         offer: () => allDoneAction(activity, week),
       }),
     markIncomplete(activity, week) {
       const seen = latest(activity);
-      const accept = (reason: Reason): Promise<boolean> => giveReason(seen, week, reason, drafts.incomplete);
+      const accept = (reason: Reason): Promise<boolean> => giveReason(seen, week, reason, draftTo.incomplete);
       return askReason({ title: seen.title, about: [seen], given: null, accept });
     },
-    correctReason: (activity, week, reason) => giveReason(activity, week, reason, drafts.correctReason),
+    correctReason: (activity, week, reason) => giveReason(activity, week, reason, draftTo.correctReason),
     reopen: (activity, week) =>
-      save(sync.undoOf(activity.id, week) ?? [drafts.reopen(latest(activity), week)], {
+      save(sync.undoOf(activity.id, week) ?? [draftTo.reopen(latest(activity), week)], {
         message: () => reopenedText(activity, week),
       }),
   };

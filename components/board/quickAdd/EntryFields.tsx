@@ -8,7 +8,7 @@ import { useMe, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LENGTHS } from '@/models/board/choices';
 import { inLaneOrder } from '@/models/plan/laneOrder';
-import type { Entry } from '@/models/board/quickAdd';
+import type { QuickAddValues } from '@/models/board/quickAdd';
 import { ownersFor } from '@/models/plan/owners';
 import { editableCompanies } from '@/models/plan/rights';
 import { live, locationPath, locationTree } from '@/models/plan/setup';
@@ -17,8 +17,8 @@ import { joinParts } from '@/models/text';
 import { ROOM_SCREEN } from '../metrics';
 
 interface Props {
-  entry: Entry;
-  onChoose(values: Partial<Entry>): void;
+  entry: QuickAddValues;
+  onChoose(values: Partial<QuickAddValues>): void;
 }
 
 /** Quick add's company, day, location and length. */

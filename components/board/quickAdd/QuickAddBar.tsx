@@ -11,7 +11,7 @@ import { useIsWide } from '@/hooks/useIsWide';
 import { useProblemText } from '@/hooks/useProblemText';
 import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
-import { detailsOf, type Entry, fullFormValues } from '@/models/board/quickAdd';
+import { detailsOf, type QuickAddValues, fullFormValues } from '@/models/board/quickAdd';
 import { fieldProblems } from '@/models/changes/checkFields';
 import { linesOf } from '@/models/import/lines';
 
@@ -73,7 +73,7 @@ export function QuickAddBar({ quickAdd, shown, onClosed }: Props): ReactElement 
     quickAdd.close();
     onClosed();
   };
-  const choose = (values: Partial<Entry>): void => {
+  const choose = (values: Partial<QuickAddValues>): void => {
     change(values);
     // Arrow keys change a list at every step, so the cursor goes back to the title only after a tap or click.
     if (Platform.OS === 'web' && !byKeyboard.current) input.current?.focus();

@@ -6,7 +6,14 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMe, useProjectState, useProjectSync, useReadOnly, useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { readLastEntry } from '@/models/board/choices';
-import { addEntry, carriedOver, detailsOf, type Entry, type EntryRequest, fillEntry } from '@/models/board/quickAdd';
+import {
+  addEntry,
+  carriedOver,
+  detailsOf,
+  type QuickAddValues,
+  type QuickAddRequest,
+  fillEntry,
+} from '@/models/board/quickAdd';
 import { type Filter, matchesFilter } from '@/models/plan/filters';
 import type { Week } from '@/models/types';
 
@@ -16,11 +23,11 @@ export interface QuickAdd {
   /** False for someone who may add nothing. */
   available: boolean;
   /** Null while quick add is closed. */
-  entry: Entry | null;
+  entry: QuickAddValues | null;
   /** Changes with every `open`, also one for the same place, so that the title field can take the cursor again. */
   opening: object | null;
-  open(request: EntryRequest): void;
-  change(values: Partial<Entry>): void;
+  open(request: QuickAddRequest): void;
+  change(values: Partial<QuickAddValues>): void;
   close(): void;
   /** One activity for each title, with one Undo. False when they were refused. */
   add(titles: readonly string[]): Promise<boolean>;
@@ -35,7 +42,7 @@ export function useQuickAdd(weeks: readonly Week[], filter: Filter, dayCount: nu
   const readOnly = useReadOnly();
   const { save } = useActivityActions();
   const stored = useProjectState(({ preferences }) => preferences.lastEntry);
-  const [opened, setOpened] = useState<{ opening: object; request: EntryRequest } | null>(null);
+  const [opened, setOpened] = useState<{ opening: object; request: QuickAddRequest } | null>(null);
 
   const last = useMemo(() => readLastEntry(stored), [stored]);
   const filled = useMemo(() => {
@@ -45,7 +52,7 @@ export function useQuickAdd(weeks: readonly Week[], filter: Filter, dayCount: nu
     return readOnly ? null : fillEntry({ ...request, column }, last, setup, me, filter);
   }, [readOnly, opened, dayCount, last, setup, me, filter]);
   const entry = opened && filled;
-  const remember = ({ companyId, locationId, days }: Entry): void => {
+  const remember = ({ companyId, locationId, days }: QuickAddValues): void => {
     const same = companyId === last.companyId && locationId === last.locationId && days === last.days;
     if (!same) sync.setPreference('lastEntry', { companyId, locationId, days });
   };

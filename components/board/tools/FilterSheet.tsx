@@ -22,7 +22,7 @@ interface Props {
   children?: ReactNode;
 }
 
-interface Entry {
+interface FilterOption {
   list: keyof Filter;
   id: string;
   label: string;
@@ -35,14 +35,14 @@ interface Entry {
 
 const HEADINGS = { companyIds: 'companies', locationIds: 'locations', wbsIds: 'codes' } as const;
 
-const entriesOf = (setup: Setup): Entry[] => [
-  ...inLaneOrder(live(setup.companies)).map(({ id, name, colour }): Entry => ({
+const entriesOf = (setup: Setup): FilterOption[] => [
+  ...inLaneOrder(live(setup.companies)).map(({ id, name, colour }): FilterOption => ({
     list: 'companyIds',
     id,
     label: name,
     colour,
   })),
-  ...locationTree(setup).map(({ id, name, parentId }): Entry => {
+  ...locationTree(setup).map(({ id, name, parentId }): FilterOption => {
     return {
       list: 'locationIds',
       id,
@@ -51,7 +51,7 @@ const entriesOf = (setup: Setup): Entry[] => [
       parentIds: locationChain(setup, parentId).map((each) => each.id),
     };
   }),
-  ...live(setup.workBreakdowns).map(({ id, code, title }): Entry => ({
+  ...live(setup.workBreakdowns).map(({ id, code, title }): FilterOption => ({
     list: 'wbsIds',
     id,
     label: joinParts([code, title]),
@@ -60,7 +60,7 @@ const entriesOf = (setup: Setup): Entry[] => [
 
 export function FilterSheet({ filter, onChange, onClose, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const toggle = useLatestCallback(({ list, id }: Entry, checked: boolean) =>
+  const toggle = useLatestCallback(({ list, id }: FilterOption, checked: boolean) =>
     onChange({ ...filter, [list]: checked ? [...filter[list], id] : filter[list].filter((each) => each !== id) }),
   );
   const footer = (
@@ -93,7 +93,7 @@ export function FilterSheet({ filter, onChange, onClose, children }: Props): Rea
   );
 }
 
-type Toggle = (entry: Entry, checked: boolean) => void;
+type Toggle = (entry: FilterOption, checked: boolean) => void;
 
 /** The rows read the filter from here, so that a tap redraws those that change and not the whole list. */
 const ChosenFilter = createContext(NO_FILTER);
@@ -127,7 +127,7 @@ const EntryList = memo(function EntryList({ onToggle }: { onToggle: Toggle }): R
 });
 
 interface RowProps {
-  entry: Entry;
+  entry: FilterOption;
   /** Its parents may not be above it, so it names them. */
   apart: boolean;
   heading: string | null;

@@ -23,7 +23,8 @@ const missing = (set: object, fields: readonly string[]): Found => {
 function unknownIds(setup: Setup, { set, order }: ActivityDraft): Found {
   const company = companyOf(setup, set.companyId);
   // Work for a deleted company follows its reassignment; without one it has nowhere to go.
-  if (company?.deleted && !company.unmade && !company.reassignment) return { code: 'unknown_id', field: 'companyId' };
+  if (company?.deleted && !company.creationUndone && !company.reassignment)
+    return { code: 'unknown_id', field: 'companyId' };
   // The app names only members, so one that is unknown was lost in a restore. `withPresentOwners` finds another.
   const isUnknown = Boolean(set.ownerId) && order === undefined && !memberOf(setup, set.ownerId);
   return isUnknown && { code: 'unknown_id', field: 'ownerId' };

@@ -50,6 +50,7 @@ export function constraintProblem(draft: Draft<'constraint'> & { creates?: boole
   const constraint = constraintOf(setup, draft.targetId);
   // A second making changes nothing, and whoever could edit it when they did may take that back.
   const wasTheirs = (id: string): boolean => canEditWorkOf(setup, member, heirOf(setup, id));
-  if (!constraint || constraint.unmade || draft.creates || draft.undoes || named?.companyIds.some(wasTheirs)) return;
+  if (!constraint || constraint.creationUndone || draft.creates || draft.undoes || named?.companyIds.some(wasTheirs))
+    return;
   return !canEditConstraint(setup, member, constraint) && { code: 'forbidden' };
 }

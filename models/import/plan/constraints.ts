@@ -26,7 +26,8 @@ export function constraintFinder(setup: Setup): (text: string) => Found {
     const name = cutTo(LIMITS.title, text);
     const id = derivedId(setup.project.id, `constraint ${nameKey(text)}`, 0);
     const [namesakes, made] = [byName.get(nameKey(text)), constraintOf(setup, id)];
-    const known = namesakes?.find(({ cleared }) => !cleared) ?? namesakes?.[0] ?? (made?.unmade ? undefined : made);
+    const known =
+      namesakes?.find(({ cleared }) => !cleared) ?? namesakes?.[0] ?? (made?.creationUndone ? undefined : made);
     return { id: known?.id ?? id, name: known?.name ?? name, known };
   });
 }

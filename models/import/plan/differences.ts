@@ -8,7 +8,7 @@ import type { Said, Setup } from '../../types';
 import type { Named } from '../names';
 import { daysOfRow } from '../rows';
 import { nameKey, textOf } from '../table';
-import type { Entry } from './entries';
+import type { ImportRow } from './entries';
 import { fitted, type Now } from './fitDays';
 import type { Cause, Difference } from './outcome';
 import type { Task } from './tasks';
@@ -28,7 +28,7 @@ export type RowValues = Pick<Said, PlainField> & {
 export const daysSaid = (said: Said, { project }: Setup): Days => daysOfRow({ days: null, ...said }, project);
 
 /** Names may repeat in a project, and a task keeps the one that it has. */
-export function valuesOf(entry: Entry, days: Days, task: Task | undefined, setup: Setup): RowValues {
+export function valuesOf(entry: ImportRow, days: Days, task: Task | undefined, setup: Setup): RowValues {
   const { title, reference, company, location, code, signs, row } = entry;
   const isFromDates = !row.days && days === entry.days;
   const own = task?.activity;

@@ -12,7 +12,7 @@ import type { Signs } from './tasks';
 export type Fallbacks = Partial<Record<'company' | 'location', string>>;
 
 /** A row, with its names looked up in the project. */
-export interface Entry {
+export interface ImportRow {
   row: SheetRow;
   title: string;
   reference: string | null;
@@ -26,7 +26,7 @@ export interface Entry {
   writtenKey: string;
 }
 
-export function entriesOf(rows: readonly SheetRow[], setup: Setup, me: Member, fallbacks: Fallbacks): Entry[] {
+export function entriesOf(rows: readonly SheetRow[], setup: Setup, me: Member, fallbacks: Fallbacks): ImportRow[] {
   const names = namesIn(setup, isPlanner(me));
   const own = isPlanner(me) ? undefined : companyOf(setup, me.companyId);
   const ownCompany: Named | undefined = own && { kind: 'company', id: own.id, name: own.name };

@@ -4,7 +4,7 @@ import { type Days, inOrder, without } from '../../plan/days';
 import { isClosedFor, taskDaysOf } from '../../plan/taskDays';
 import { firstDayOf, weekOf } from '../../plan/weeks';
 import type { Day, Setup, Week } from '../../types';
-import type { Entry } from './entries';
+import type { ImportRow } from './entries';
 import type { Task } from './tasks';
 
 export interface Now {
@@ -58,7 +58,7 @@ export function fitted(wanted: Days, task: Task, now: Now): Days {
  * A lookahead that rolls on shows a running task without the days of the weeks that have ended. They are still part
  * of its length, or the days done would be counted against those that remain.
  */
-export function withDaysRolledOff({ days, row }: Entry, before: Days, sheetStart: Day, task: Task, now: Now): Days {
+export function withDaysRolledOff({ days, row }: ImportRow, before: Days, sheetStart: Day, task: Task, now: Now): Days {
   if (days.length === 0 || before.length === 0 || before[0] >= days[0]) return days;
   const weekStart = firstDayOf(now.thisWeek, now.setup.project);
   const ended = before.filter((day) => day < weekStart && day < days[0]);

@@ -27,7 +27,8 @@ export function ownerFinder(setup: Setup, mayAdd: boolean): (name: string, compa
         owners.find(({ userId }) => userId === memberOf(setup, id)?.userId);
       if (owner) return { id: owner.userId, name: owner.displayName };
       const made = rowOf(listOf(setup, 'foreman'), id);
-      if (!mayAdd || members.has(nameKey(name)) || (made && !made.unmade) || !/\p{L}/u.test(name)) return undefined;
+      if (!mayAdd || members.has(nameKey(name)) || (made && !made.creationUndone) || !/\p{L}/u.test(name))
+        return undefined;
       return { id, name, adds: { kind: 'foreman', targetId: id, set: { name, companyId } } };
     });
   });

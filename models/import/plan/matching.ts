@@ -4,7 +4,7 @@ import { groupBy } from '../../lists';
 import { addDays, daysBetween } from '../../plan/weeks';
 import type { Day } from '../../types';
 import { derivedId } from '../ids';
-import type { Entry } from './entries';
+import type { ImportRow } from './entries';
 import { type Now, settledDaysOf } from './fitDays';
 import { type Judge, type Key, type Match, Pairs, type Verdict } from './pairs';
 import { byStart, firstIdOf, type Signs, type Task } from './tasks';
@@ -30,7 +30,7 @@ const agree = (a: string, b: string): boolean => a === b || a === '' || b === ''
 const overlap = (a: Signs, b: Signs): boolean => a.start <= b.finish && b.start <= a.finish;
 
 /** A task that an earlier release imported has no memory, but its id tells what its row said. */
-function recallEarlierImports(rows: Entry[], tasks: Task[], projectId: string): void {
+function recallEarlierImports(rows: ImportRow[], tasks: Task[], projectId: string): void {
   const unknown = new Map(tasks.filter(({ said }) => !said).map((task) => [firstIdOf(task.activity), task]));
   if (unknown.size === 0) return;
   for (const [key, [{ signs }, ...twins]] of groupBy(rows, ({ writtenKey }) => writtenKey)) {
@@ -66,7 +66,7 @@ function pairEqualDays(pairs: Pairs): void {
   );
 }
 
-export function matchRows(given: readonly Entry[], tasks: Task[], context: MatchContext): Map<Entry, Match> {
+export function matchRows(given: readonly ImportRow[], tasks: Task[], context: MatchContext): Map<ImportRow, Match> {
   const { today, hasLastingIds, setup } = context;
   if (tasks.length === 0) return new Map();
   const rows = [...given].sort(byStart);
@@ -79,16 +79,16 @@ export function matchRows(given: readonly Entry[], tasks: Task[], context: Match
     groupBy(rows, (row) => work(row.signs)),
     groupBy(tasks, (task) => work(task.signs)),
   ];
-  const repeats = (row: Entry, task: Task): boolean =>
+  const repeats = (row: ImportRow, task: Task): boolean =>
     (rowsOfWork.get(work(row.signs))?.length ?? 0) > 1 || (tasksOfWork.get(work(task.signs))?.length ?? 0) > 1;
   const likenessOf = titleComparer();
-  const hasOtherId = (row: Entry): boolean => {
+  const hasOtherId = (row: ImportRow): boolean => {
     const task = pairs.matches.get(row)?.task ?? tasksOfWork.get(work(row.signs))?.[0];
     const isItsTask = task !== undefined && (pairs.matches.has(row) || !repeats(row, task));
     return isItsTask && !agree(row.signs.reference, task.signs.reference);
   };
   const isRenumbered = !hasLastingIds && rows.some(hasOtherId);
-  const isLater = ({ signs }: Entry, task: Task): boolean =>
+  const isLater = ({ signs }: ImportRow, task: Task): boolean =>
     task.signs.finish !== '' && signs.start > task.signs.finish && signs.start > task.present.finish;
   /** All its days are promised or done, so a later row that took it would add none. */
   const isSpokenFor = (task: Task): boolean => {
@@ -99,10 +99,10 @@ export function matchRows(given: readonly Entry[], tasks: Task[], context: Match
     (task.signs.finish || '~') >= today && !task.said?.gone && !isSpokenFor(task);
   const isMissed = (task: Task): boolean => settledDaysOf(task, context).leftOver;
 
-  const fits = ({ signs }: Entry, task: Task): boolean =>
+  const fits = ({ signs }: ImportRow, task: Task): boolean =>
     agree(signs.company, task.signs.company) && agree(signs.place, task.signs.place);
   /** A row without a company may well be another trade's than a task that another source brought. */
-  const unlessForeign = (row: Entry, { said, activity }: Task): Verdict =>
+  const unlessForeign = (row: ImportRow, { said, activity }: Task): Verdict =>
     !row.signs.company && !said && activity.sources.length > 0 && row.company?.id !== activity.companyId
       ? 'ask'
       : 'same';
@@ -132,7 +132,7 @@ export function matchRows(given: readonly Entry[], tasks: Task[], context: Match
     return task.said ? 'same' : 'ask';
   };
   const ask =
-    (isDoubtful: (row: Entry, task: Task) => unknown): Judge =>
+    (isDoubtful: (row: ImportRow, task: Task) => unknown): Judge =>
     (row, task) =>
       isDoubtful(row, task) ? 'ask' : null;
   const byTitle = (judge: Judge): void => {
@@ -149,7 +149,7 @@ export function matchRows(given: readonly Entry[], tasks: Task[], context: Match
       judge(row, task) === 'same' ? 'same' : null;
   const idAlone = withId(() => '');
   const idAndTitle = withId(({ titleKey }) => titleKey);
-  const hasLikeTitle = (row: Entry, { signs, present }: Task): boolean =>
+  const hasLikeTitle = (row: ImportRow, { signs, present }: Task): boolean =>
     [signs, present].some(({ title }) => ['typo', 'like'].includes(likenessOf(row.title, title) ?? ''));
 
   if (hasLastingIds) pairs.bySigns(idAndTitle, pairs.judgedBy(sure(byId)));

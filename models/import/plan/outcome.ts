@@ -4,7 +4,7 @@ import type { Activity, Draft } from '../../types';
 import type { Named } from '../names';
 import type { RowNote, SheetConstraint } from '../rows';
 import type { PlainField } from './differences';
-import type { Entry, Fallbacks } from './entries';
+import type { ImportRow, Fallbacks } from './entries';
 
 export type Exclusion =
   'promised' | 'otherCompany' | 'later' | 'earlierPromise' | 'finished' | 'cancelled' | 'deleted' | 'tooLong';
@@ -39,13 +39,13 @@ export interface Outcome {
   /** Why it came unticked. */
   unticked?: 'hidden' | 'deleted';
   differences: Difference[];
-  entry?: Entry;
+  entry?: ImportRow;
   constraint?: SheetConstraint;
 }
 
 /** "The same task, or a new one?" */
 export interface Question {
-  entry: Entry;
+  entry: ImportRow;
   activity: Activity;
   /** Its key in `Choices.sameTasks`. */
   key: string;

@@ -6,14 +6,18 @@ import { taskDaysOf } from '../../plan/taskDays';
 import { promiseFor } from '../../plan/promises';
 import type { Activity, Setup } from '../../types';
 import { nameKey, textOf } from '../table';
-import type { Entry } from './entries';
+import type { ImportRow } from './entries';
 import type { Now } from './fitDays';
 import type { WholePlan } from './tasks';
 
 /** A row that was copied in the spreadsheet has its original's id, and is a task of its own. */
-export function exportedTasks(entries: readonly Entry[], plan: WholePlan, hasWeeks: boolean): Map<Entry, Activity> {
-  const exported = new Map<Entry, Activity>();
-  const written = new Map<string, Entry>();
+export function exportedTasks(
+  entries: readonly ImportRow[],
+  plan: WholePlan,
+  hasWeeks: boolean,
+): Map<ImportRow, Activity> {
+  const exported = new Map<ImportRow, Activity>();
+  const written = new Map<string, ImportRow>();
   for (const entry of entries) {
     const { activityId, week } = entry.row;
     const activity = activityId ? plan.activity(activityId) : undefined;
@@ -28,9 +32,9 @@ export function exportedTasks(entries: readonly Entry[], plan: WholePlan, hasWee
 }
 
 /** Another project's export has a row for each promise of a task. Its row without a week, or its latest, stands for it. */
-export function earlierPromises(entries: readonly Entry[]): Set<Entry> {
-  const latest = new Map<string, Entry>();
-  const weekOfRow = ({ row }: Entry): string => row.week ?? '~';
+export function earlierPromises(entries: readonly ImportRow[]): Set<ImportRow> {
+  const latest = new Map<string, ImportRow>();
+  const weekOfRow = ({ row }: ImportRow): string => row.week ?? '~';
   const exported = entries.filter(({ row }) => row.activityId);
   for (const entry of exported) {
     const other = latest.get(entry.row.activityId as string);
@@ -39,9 +43,9 @@ export function earlierPromises(entries: readonly Entry[]): Set<Entry> {
   return new Set(exported.filter((entry) => entry.row.week && latest.get(entry.row.activityId as string) !== entry));
 }
 
-const spans = ({ signs }: Entry, days: Days): boolean => signs.start === days[0] && signs.finish === days.at(-1);
+const spans = ({ signs }: ImportRow, days: Days): boolean => signs.start === days[0] && signs.finish === days.at(-1);
 
-export function showsItsPromise(entry: Entry, activity: Activity, setup: Setup): boolean {
+export function showsItsPromise(entry: ImportRow, activity: Activity, setup: Setup): boolean {
   const { row, title } = entry;
   const promise = promiseFor(activity, row.week);
   const agrees = (written: string | null, own = ''): boolean => written === null || nameKey(written) === nameKey(own);
@@ -58,7 +62,7 @@ export function showsItsPromise(entry: Entry, activity: Activity, setup: Setup):
 }
 
 /** All the days that the row wants for its task. Two dates cannot show gaps, so unchanged ones change nothing. */
-export function exportedDays(entry: Entry, activity: Activity, hasWeeks: boolean, { setup, thisWeek }: Now): Days {
+export function exportedDays(entry: ImportRow, activity: Activity, hasWeeks: boolean, { setup, thisWeek }: Now): Days {
   if (entry.days.length === 0) return [];
   if (!hasWeeks) return entry.row.days || !spans(entry, activity.days) ? entry.days : activity.days;
   const { planned, passed, leftOver } = taskDaysOf(activity, thisWeek, setup.project);

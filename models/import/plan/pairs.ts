@@ -1,5 +1,5 @@
 import { groupBy } from '../../lists';
-import type { Entry } from './entries';
+import type { ImportRow } from './entries';
 import { byStart, type Signs, type Task } from './tasks';
 
 export interface Match {
@@ -9,7 +9,7 @@ export interface Match {
 }
 
 export type Verdict = 'same' | 'ask' | null;
-export type Judge = (row: Entry, task: Task) => Verdict;
+export type Judge = (row: ImportRow, task: Task) => Verdict;
 export type Key = (signs: Signs) => string | null;
 
 /** How many tasks with its key a row is held against, where titles must be compared one by one. */
@@ -17,18 +17,18 @@ const MOST_COMPARED = 20;
 
 /** The rows and tasks that have yet to be paired. */
 export class Pairs {
-  readonly matches = new Map<Entry, Match>();
+  readonly matches = new Map<ImportRow, Match>();
 
   constructor(
-    public rows: Entry[],
+    public rows: ImportRow[],
     public tasks: Task[],
   ) {}
 
   /** Gives `pair` the rows and tasks of each key, both in date order. */
   byKey(
-    ofRow: (row: Entry) => string | null,
+    ofRow: (row: ImportRow) => string | null,
     ofTask: (task: Task) => string | null,
-    pair: (rows: Entry[], tasks: Task[]) => void,
+    pair: (rows: ImportRow[], tasks: Task[]) => void,
   ): void {
     if (this.rows.length === 0 || this.tasks.length === 0) return;
     const tasks = groupBy(this.tasks, ofTask);
@@ -40,14 +40,14 @@ export class Pairs {
     this.tasks = this.tasks.filter((task) => !taken.has(task));
   }
 
-  bySigns(key: Key, pair: (rows: Entry[], tasks: Task[]) => void): void {
+  bySigns(key: Key, pair: (rows: ImportRow[], tasks: Task[]) => void): void {
     const keyOf = ({ signs }: { signs: Signs }): string | null => key(signs);
     this.byKey(keyOf, keyOf, pair);
   }
 
   /** Each row takes the first task that `judge` allows. Of very many, it is held against those around its own days. */
-  judgedBy(judge: Judge): (rows: Entry[], tasks: Task[]) => void {
-    const take = (row: Entry, waiting: Task[]): boolean => {
+  judgedBy(judge: Judge): (rows: ImportRow[], tasks: Task[]) => void {
+    const take = (row: ImportRow, waiting: Task[]): boolean => {
       for (const [place, task] of waiting.entries()) {
         const verdict = judge(row, task);
         // Nobody is asked about work that is over or deleted.

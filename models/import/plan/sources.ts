@@ -3,12 +3,14 @@ import { groupBy } from '../../lists';
 import type { Said } from '../../types';
 import { cutTo } from '../names';
 import { nameKey, textOf } from '../table';
-import type { Entry } from './entries';
+import type { ImportRow } from './entries';
 import type { WholePlan } from './tasks';
 
 /** What each source still has, by its name. */
 export function sourcesIn(plan: WholePlan): Map<string, Said[]> {
-  const entries = [...plan.all(), ...plan.deleted()].flatMap(({ sources, unmade }) => (unmade ? [] : sources));
+  const entries = [...plan.all(), ...plan.deleted()].flatMap(({ sources, creationUndone }) =>
+    creationUndone ? [] : sources,
+  );
   return groupBy(
     entries.filter(({ gone }) => !gone),
     ({ source }) => source,
@@ -16,7 +18,7 @@ export function sourcesIn(plan: WholePlan): Map<string, Said[]> {
 }
 
 /** The company of a trade's own sheet. */
-export function onlyCompanyOf(entries: readonly Entry[]): Entry['company'] {
+export function onlyCompanyOf(entries: readonly ImportRow[]): ImportRow['company'] {
   const named = entries.filter(({ signs }) => signs.company);
   return named.length > 0 && named.every(({ signs }) => signs.company === named[0].signs.company)
     ? named[0].company
@@ -24,7 +26,7 @@ export function onlyCompanyOf(entries: readonly Entry[]): Entry['company'] {
 }
 
 /** The source that had most of these rows, or else the name of the sheet's one company, or else `otherwise`. */
-export function suggestSource(entries: readonly Entry[], known: Map<string, Said[]>, otherwise: string): string {
+export function suggestSource(entries: readonly ImportRow[], known: Map<string, Said[]>, otherwise: string): string {
   const titles = new Set(entries.map(({ signs }) => signs.titleKey));
   const companies = new Set(entries.map(({ company }) => company?.id));
   const trade = onlyCompanyOf(entries);

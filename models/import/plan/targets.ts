@@ -7,7 +7,7 @@ import { lastingStanding } from '../../plan/promises';
 import type { Activity, Day, Member } from '../../types';
 import { derivedId } from '../ids';
 import { nameKey } from '../table';
-import type { Entry } from './entries';
+import type { ImportRow } from './entries';
 import { type MatchContext, matchRows } from './matching';
 import { choiceKey, type Choices, type Exclusion, type ImportPlan, type Missing, type Outcome } from './outcome';
 import { earlierPromises, exportedTasks, showsItsPromise } from './ownExport';
@@ -15,7 +15,7 @@ import { onlyCompanyOf } from './sources';
 import { firstIdOf, type Task, taskFrom, tasksOf, type WholePlan } from './tasks';
 
 export interface Target {
-  entry: Entry;
+  entry: ImportRow;
   id: string;
   /** Undefined for new work. */
   task: Task | undefined;
@@ -41,12 +41,12 @@ const SIX_WEEKS = 42;
 const LONG_SCHEDULE = 56;
 
 function comingWeeks(
-  entries: Entry[],
+  entries: ImportRow[],
   { setup: { project }, today }: ImportContext,
-): { isLong: boolean; includes(entry: Entry): boolean } {
+): { isLong: boolean; includes(entry: ImportRow): boolean } {
   const first = firstDayOf(weekOf(today, project), project);
   const last = addDays(today, SIX_WEEKS - 1);
-  const includes = ({ signs: { start, finish } }: Entry): boolean => !start || (start <= last && finish >= first);
+  const includes = ({ signs: { start, finish } }: ImportRow): boolean => !start || (start <= last && finish >= first);
   let [earliest, latest]: Day[] = ['~', ''];
   for (const { signs } of entries) {
     if (signs.start && signs.start < earliest) earliest = signs.start;
@@ -63,10 +63,10 @@ function comingWeeks(
  * The same on every device. A row without a reference is told from its repeats by its start, so that two devices
  * with different files never give one id to two tasks. Only an Undo frees an id for use again.
  */
-function newIds(entries: Entry[], plan: WholePlan): Map<Entry, string> {
-  const ids = new Map<Entry, string>();
-  const isTaken = (activity?: Activity): boolean => activity !== undefined && !activity.unmade;
-  const keyOf = ({ writtenKey, signs }: Entry): string => `${writtenKey}\n${signs.reference || signs.start}`;
+function newIds(entries: ImportRow[], plan: WholePlan): Map<ImportRow, string> {
+  const ids = new Map<ImportRow, string>();
+  const isTaken = (activity?: Activity): boolean => activity !== undefined && !activity.creationUndone;
+  const keyOf = ({ writtenKey, signs }: ImportRow): string => `${writtenKey}\n${signs.reference || signs.start}`;
   for (const [key, twins] of groupBy(entries, keyOf)) {
     let turn = 0;
     for (const entry of twins) {
@@ -87,7 +87,7 @@ interface Targets extends Pick<ImportPlan, 'same' | 'questions' | 'missing' | 'l
   gone: Task[];
 }
 
-export function targetsOf(entries: Entry[], context: ImportContext): Targets {
+export function targetsOf(entries: ImportRow[], context: ImportContext): Targets {
   const { plan, setup, me, choices, source, whole, today } = context;
   const mayEdit = (companyId = ''): boolean => isPlanner(me) || canEditWorkOf(setup, me, companyId);
   const exported = exportedTasks(entries, plan, context.hasWeeks);
@@ -116,7 +116,7 @@ export function targetsOf(entries: Entry[], context: ImportContext): Targets {
       found.missing.push({ activity, why, mayRemove: neverPromised(task) });
   }
 
-  function taskOf(entry: Entry): Task | undefined {
+  function taskOf(entry: ImportRow): Task | undefined {
     const match = matches.get(entry);
     if (!match || match.isSure) return match?.task;
     const { activity } = match.task;
@@ -127,7 +127,7 @@ export function targetsOf(entries: Entry[], context: ImportContext): Targets {
     return isSame ? match.task : undefined;
   }
 
-  function exclusionOf(entry: Entry, task: Task | undefined): Exclusion | null {
+  function exclusionOf(entry: ImportRow, task: Task | undefined): Exclusion | null {
     const { row, company } = entry;
     if (row.ended) return row.ended;
     if (superseded.has(entry)) return 'earlierPromise';

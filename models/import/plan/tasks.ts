@@ -73,7 +73,9 @@ export function taskFrom(parts: Activity[], source: string | null, plan: WholePl
 
 /** With those that the team has deleted while the source still has them, or they would come back every week. */
 export function tasksOf(plan: WholePlan, source: string | null): Task[] {
-  const deleted = plan.deleted().filter((each) => !each.unmade && saidBy(source, each) && !saidBy(source, each)?.gone);
+  const deleted = plan
+    .deleted()
+    .filter((each) => !each.creationUndone && saidBy(source, each) && !saidBy(source, each)?.gone);
   const inDateOrder = (a: Activity, b: Activity): number => compareText(a.days[0] ?? '~', b.days[0] ?? '~');
   return [...groupBy(plan.all(), firstIdOf).values(), ...deleted.map((activity) => [activity])]
     .map((parts) => taskFrom(parts.sort(inDateOrder), source, plan))

@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { planner, setup } from '../../board/testing/plan';
 import { applySetupChange, rulesOf } from '../../changes/applySetupChange';
 import { checkChange } from '../../changes/checkChange';
-import * as drafts from '../../changes/drafts';
+import * as draftTo from '../../changes/drafts';
 import type { ActivityDraft, NewValues } from '../../changes/drafts';
 import { replay } from '../../changes/replay';
 import { groupBy } from '../../lists';
@@ -117,7 +117,7 @@ export class Site {
   }
 
   wait(id: string, values: NewValues = {}) {
-    this.save([drafts.create(id, { title: id, companyId: 'Concrete', locationId: 'Roof', ...values })]);
+    this.save([draftTo.create(id, { title: id, companyId: 'Concrete', locationId: 'Roof', ...values })]);
     return this.get(id);
   }
 
@@ -126,7 +126,10 @@ export class Site {
     const days = Array.isArray(dates) ? { days: dates } : dates;
     const week = weekOf(Array.isArray(dates) ? dates[0] : dates.plannedStart, setup.project);
     const placement = { week, ...days, ownerId: values.ownerId ?? 'Maria' };
-    this.save([drafts.create(id, { title: id, companyId: 'Concrete', locationId: 'Roof', ...values }, placement)], day);
+    this.save(
+      [draftTo.create(id, { title: id, companyId: 'Concrete', locationId: 'Roof', ...values }, placement)],
+      day,
+    );
     return this.get(id);
   }
 

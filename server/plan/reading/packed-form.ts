@@ -1,14 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { rulesOf } from '@/models/changes/applySetupChange';
-import { packBriefs } from '@/models/packed/activities';
-import { inBrief } from '@/models/packed/brief';
+import { packSparse } from '@/models/packed/activities';
+import { toSparse } from '@/models/packed/sparse';
 import { packHistories, shortIdsOf, type LazyHistory } from '@/models/packed/histories';
 import { HttpError } from '../../http/errors';
 import { PACKED_FORM } from '@/models/packed/messages';
 import type { Replayed } from '@/models/changes/replay';
 import type { Setup } from '@/models/types';
 import type { Db } from '../../db/tables';
-import { readBriefs } from '../store/activity-rows';
+import { readSparse } from '../store/activity-rows';
 import { readLogs, replayStored } from '../store/log';
 import { replayInPages } from '../store/pages';
 
@@ -31,13 +31,13 @@ export async function* chunkLines(
 ): AsyncGenerator<string> {
   const projectId = setup.project.id;
   for (const page of chunks) {
-    const briefs = await readBriefs(db, projectId, page, seq);
+    const sparseRows = await readSparse(db, projectId, page, seq);
     // The few that were edited since the download began are replayed as they were then.
-    const edited = page.filter((id) => !briefs.has(id));
+    const edited = page.filter((id) => !sparseRows.has(id));
     for (const [id, log] of await readLogs(db, projectId, edited, seq)) {
-      briefs.set(id, inBrief(replayStored(log, rulesOf(setup)).activity));
+      sparseRows.set(id, toSparse(replayStored(log, rulesOf(setup)).activity));
     }
-    yield line(packBriefs(page.map((id) => briefs.get(id)!)));
+    yield line(packSparse(page.map((id) => sparseRows.get(id)!)));
     await nextTurn();
   }
 }

@@ -12,7 +12,10 @@ import { toIso } from '../../clock';
 
 /** What is stored mirrors the promise that was open at the activity's last change. A script gets today's. */
 function plainActivity(setup: Setup, activity: Activity, thisWeek: Week): object {
-  const shown = withPresentOwners(setup, activity.unmade ? activity : withMirror(activity, thisWeek, setup.project));
+  const shown = withPresentOwners(
+    setup,
+    activity.creationUndone ? activity : withMirror(activity, thisWeek, setup.project),
+  );
   return {
     ...shown,
     ownerId: (promiseFor(shown, shown.committedWeek) ?? shown).ownerId,

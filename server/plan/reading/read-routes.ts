@@ -11,7 +11,7 @@ import type { Routes } from '../../context';
 import { HttpError, invalidField } from '../../http/errors';
 import { projectParams } from '../../http/schemas';
 import { requireMember } from '../../projects/access';
-import { activitiesByWeek, readBriefs } from '../store/activity-rows';
+import { activitiesByWeek, readSparse } from '../store/activity-rows';
 import { findChanged, packDifference } from './difference';
 import { cursorAt } from '../store/log';
 import { chunkLines, historyLines, line, requireOwnForm } from './packed-form';
@@ -101,7 +101,7 @@ export const readRoutes: Routes = (app, { db, clock }) => {
   const readForHistory = (projectId: string, userId: string, activityId: string) =>
     inOneView(db, async (trx) => {
       const { project, seq } = await requireMember(trx, projectId, userId, clock.now());
-      if ((await readBriefs(trx, projectId, [activityId])).size === 0) {
+      if ((await readSparse(trx, projectId, [activityId])).size === 0) {
         throw new HttpError('not_found', 'This project has no such activity.');
       }
       return { seq, setup: await readSetup(trx, project), ids: [activityId] };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { idsOf } from '@/models/lists';
 import { Usage } from '@/models/plan/usage';
-import { inFull, type BriefActivity } from '@/models/packed/brief';
+import { fromSparse, type SparseActivity } from '@/models/packed/sparse';
 import type { Activity } from '@/models/types';
 import type { Db } from '../../db/tables';
 import { joinedJson, parseJoined, selectInSlices } from '../../db/slices';
@@ -9,27 +9,27 @@ import { joinedJson, parseJoined, selectInSlices } from '../../db/slices';
 const activitiesOf = (db: Db, projectId: string) => db.selectFrom('activities').where('project_id', '=', projectId);
 
 /** Leaves out those that have changed after `upToSeq`. */
-export async function readBriefs(
+export async function readSparse(
   db: Db,
   projectId: string,
   ids: Iterable<string>,
   upToSeq?: number,
-): Promise<Map<string, BriefActivity>> {
+): Promise<Map<string, SparseActivity>> {
   const all = activitiesOf(db, projectId).select(joinedJson('state'));
   // With "+ 0", SQLite finds the rows by their ids, and does not walk the index of all change numbers.
   const unchanged = upToSeq === undefined ? all : all.where(sql`seq + 0`, '<=', upToSeq);
-  const briefs = await selectInSlices(ids, (slice) =>
+  const sparseRows = await selectInSlices(ids, (slice) =>
     unchanged
       .where('id', 'in', slice)
       .execute()
-      .then(parseJoined<BriefActivity>),
+      .then(parseJoined<SparseActivity>),
   );
-  return new Map(briefs.map((brief) => [brief.id, brief]));
+  return new Map(sparseRows.map((sparse) => [sparse.id, sparse]));
 }
 
 export async function readActivities(db: Db, projectId: string, ids: Iterable<string>): Promise<Map<string, Activity>> {
-  const briefs = await readBriefs(db, projectId, ids);
-  return new Map([...briefs.values()].map((brief) => [brief.id, inFull(brief)]));
+  const sparseRows = await readSparse(db, projectId, ids);
+  return new Map([...sparseRows.values()].map((sparse) => [sparse.id, fromSparse(sparse)]));
 }
 
 const selectChanged = (db: Db, projectId: string, afterSeq: number) =>

@@ -1,5 +1,5 @@
 import { slicesOf } from '@/models/lists';
-import { inBrief } from '@/models/packed/brief';
+import { toSparse } from '@/models/packed/sparse';
 import { lastWeekOf } from '@/models/packed/chunks';
 import type { Activity } from '@/models/types';
 import { ROWS_PER_INSERT } from '../../db/slices';
@@ -34,7 +34,7 @@ export class ActivityWrites {
         location_id: after.locationId,
         wbs_id: after.wbsId,
         deleted: after.deleted ? 1 : 0,
-        state: JSON.stringify(inBrief(after)),
+        state: JSON.stringify(toSparse(after)),
       });
     }
     return this;

@@ -6,7 +6,7 @@ import type { Problem } from '@/models/problems';
 import { hasSeen } from '@/models/changes/losses';
 import { EARLIEST, stampOf } from '@/models/changes/stamp';
 import { marks } from '@/models/changes/steps/step';
-import { UNDO_WITHIN_MS, weighUndos } from '@/models/changes/undone';
+import { UNDO_WITHIN_MS, resolveUndos } from '@/models/changes/undo';
 import { canMake, KINDS, referencesIn } from '@/models/plan/kinds';
 import type { WorkingPlan } from '@/models/changes/workingPlan';
 import { constraintOf, listOf, live, rowOf } from '@/models/plan/setup';
@@ -162,7 +162,7 @@ export class Batch {
   /** An Undo of a row's making loses to work that has been put there... */
   private unmakesRowInUse(change: StoredChange, log: readonly StoredChange[]): boolean {
     if (!change.undoes || change.kind === 'activity' || change.kind === 'project') return false;
-    if (weighUndos([...log, change]).standing.some(canMake)) return false;
+    if (resolveUndos([...log, change]).standing.some(canMake)) return false;
     if (change.kind === 'constraint') return this.linksTo(change.targetId).length > 0;
     const { setup, usage } = this.input.plan;
     const people = live([...setup.members, ...listOf(setup, 'foreman')]);
@@ -174,8 +174,8 @@ export class Batch {
     const { setup } = this.input.plan;
     const awaited = attachedBy(named).map((id) => ({ kind: 'constraint' as const, id }));
     for (const { kind, id } of [...referencesIn(named), ...awaited]) {
-      if (!rowOf<SetupRow>(listOf(setup, kind), id)?.unmade) continue;
-      const undo = [...weighUndos(this.logOf(id)).undone].find(([change]) => canMake(change))?.[1];
+      if (!rowOf<SetupRow>(listOf(setup, kind), id)?.creationUndone) continue;
+      const undo = [...resolveUndos(this.logOf(id)).undone].find(([change]) => canMake(change))?.[1];
       if (undo) this.force(undo, named.by);
     }
   }
@@ -195,9 +195,9 @@ export class Batch {
     const isDelete = change.kind === 'constraint' && change.set.deleted;
     for (const targetId of isDelete ? [change.targetId] : attachedBy(change)) {
       const constraint = constraintOf(this.input.plan.setup, targetId);
-      if (!constraint?.deleted || constraint.unmade) continue;
+      if (!constraint?.deleted || constraint.creationUndone) continue;
       const log = this.logOf(targetId);
-      const deletion = weighUndos(log).standing.findLast(({ set }) => 'deleted' in set);
+      const deletion = resolveUndos(log).standing.findLast(({ set }) => 'deleted' in set);
       const link =
         deletion && (isDelete ? this.linksTo(targetId) : [change]).find((each) => isUnseenBy(deletion, each));
       if (!link) continue;

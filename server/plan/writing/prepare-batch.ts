@@ -106,9 +106,9 @@ async function readInput(db: Db, access: Access, changes: Change[], stored: Stor
   const { project, member, seq } = access;
   const setup = await readSetup(db, project);
   // A change may bring back a row whose making was undone.
-  const unmade = ROW_KINDS.flatMap((kind) => idsOf(listOf(setup, kind).filter((row) => row.unmade)));
+  const creationUndone = ROW_KINDS.flatMap((kind) => idsOf(listOf(setup, kind).filter((row) => row.creationUndone)));
   const logs: Logs = new Map();
-  await readTargets(db, project.id, [...changes.map(({ targetId }) => targetId), ...unmade], logs, stored);
+  await readTargets(db, project.id, [...changes.map(({ targetId }) => targetId), ...creationUndone], logs, stored);
   const across = (await targetsAcrossLinks(db, setup, changes, logs)).filter((id) => !logs.has(id));
   await readTargets(db, project.id, across, logs, stored);
   await readLinked(db, project.id, changes, stored);
@@ -136,7 +136,7 @@ async function readInput(db: Db, access: Access, changes: Change[], stored: Stor
 }
 
 /** A clock that shows a time before the project was made has been reset, and must not pull earlier changes back. */
-function believable(now: Instant, { project }: Access, logs: Logs): Instant {
+function notBeforeCreation(now: Instant, { project }: Access, logs: Logs): Instant {
   const createdAt = Date.parse(project.createdAt);
   if (now >= createdAt) return now;
   return [...logs.values()].flat().reduce((latest, { receivedAt }) => Math.max(latest, receivedAt), createdAt);
@@ -221,7 +221,7 @@ export async function prepareBatch(
   const stored: Stored = new Map();
   const changes = groups.flat().filter((change): change is Change => !isProblem(change));
   const input = await readInput(db, access, changes, stored);
-  const batch = new Batch({ ...input, deviceId, now: believable(now, access, input.logs) });
+  const batch = new Batch({ ...input, deviceId, now: notBeforeCreation(now, access, input.logs) });
   const { plan, tag } = batch.input;
   const setupBefore = plan.setup;
   const taken: Taken[] = [];

@@ -1,6 +1,6 @@
 import type { Change } from '@/models/types';
 import { projectKeys } from '../keys';
-import type { Entry } from '../queueStore';
+import type { QueueEntry } from '../queueStore';
 import { ScopedStorage } from '../scopedStorage';
 import type { BulkStore } from '../types';
 
@@ -24,7 +24,7 @@ export function memoryStorage() {
   return { disk, store, keys, storage: new ScopedStorage(store, keys.root) };
 }
 
-export const entryOf = (id: string, change: Partial<Change> = {}): Entry => ({
+export const entryOf = (id: string, change: Partial<Change> = {}): QueueEntry => ({
   change: {
     id,
     kind: 'activity',
@@ -33,5 +33,5 @@ export const entryOf = (id: string, change: Partial<Change> = {}): Entry => ({
     at: '2027-01-06T09:00:00Z',
     ...change,
     order: 1,
-  } as Entry['change'],
+  } as QueueEntry['change'],
 });

@@ -1,7 +1,7 @@
 import type { Instant } from '@/models/types';
 import type { ScopedStorage } from '../../storage/scopedStorage';
 import type { DeviceClock } from '../types';
-import { blame, errorAt, type Jump, SLACK_MS } from './jumps';
+import { jumpsBehindError, errorAt, type Jump, SLACK_MS } from './jumps';
 
 /** A smaller drift is not worth a write. */
 const STORE_AFTER_MS = 500;
@@ -79,13 +79,13 @@ export class ServerClock {
     // When the old offset is far out it tells nothing. Requests are short and downloads long, so the start is the better guess.
     this.offset = Math.abs(nearest - before) > most - least ? most : nearest;
     const error = before - this.offset;
-    const blamed = blame(this.jumps, error, this.measuredAt + 1);
+    const falseJumps = jumpsBehindError(this.jumps, error, this.measuredAt + 1);
     const now = (this.measuredAt = this.now());
     this.jumps = [];
     this.hasMissedCall = false;
     if (Math.abs(error) < LEAST_JUMP_MS) return;
     this.onWrong((at, isOwn) => {
-      const byJumps = isOwn ? at - errorAt(blamed, at) : at;
+      const byJumps = isOwn ? at - errorAt(falseJumps, at) : at;
       // Whoever dated an edit that lies in the future was ahead too.
       return byJumps === at && at > now + SLACK_MS && error > 0 ? at - error : byJumps;
     });

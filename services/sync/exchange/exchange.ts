@@ -1,13 +1,13 @@
 import type { LiveDifference, BatchAnswer } from '@/models/packed/messages';
 import { ApiError } from '../../api/types';
-import type { Entry } from '../../storage/queueStore';
+import type { QueueEntry } from '../../storage/queueStore';
 import { requeueAccepted, storeResults, storeWholePlan } from './storeAnswer';
 import type { PlanApi } from './planApi';
 import type { ProjectData } from '../projectData';
 import type { ServerClock } from '../clock/serverClock';
 import { firstBatch } from '../queue/batches';
 import { runsOf } from '../queue/queueItems';
-import { mayPassNow, undoneInVain, withTheirRuns } from '../queue/refusals';
+import { mayPassNow, refusedAndUndone, withTheirRuns } from '../queue/refusals';
 import type { DataEvents, Pause } from '../types';
 
 const MAX_BATCH = 1_000;
@@ -33,7 +33,7 @@ interface Progress extends Round {
 }
 
 /** A proxy with a limit on bodies answers 413 or 400. Any other failure points to size when a smaller batch has just passed. */
-function mayPassInParts(batch: readonly Entry[], error: unknown, { passedSize = Infinity }: Progress): boolean {
+function mayPassInParts(batch: readonly QueueEntry[], error: unknown, { passedSize = Infinity }: Progress): boolean {
   if (!(error instanceof ApiError) || error.retryAfterMs > 0 || [...runsOf(batch)].length < 2) return false;
   return error.code === 'too_large' || error.code === 'invalid_request' || batch.length > passedSize;
 }
@@ -153,7 +153,7 @@ export class Exchange {
 
   /** The server may have taken the change since it refused it. Only `retryRefused` finds that out, and it needs the plan. */
   private async dropUndone(): Promise<boolean> {
-    const entries = this.data.snapshot.cursor ? undoneInVain(this.data.items()) : [];
+    const entries = this.data.snapshot.cursor ? refusedAndUndone(this.data.items()) : [];
     if (entries.length > 0) await this.store(() => this.data.queue.remove(entries));
     return entries.length > 0;
   }
@@ -163,7 +163,7 @@ export class Exchange {
     return lapsed || Boolean(cursor && !replica.setup?.project.subscribed);
   }
 
-  private pending(): Entry[] {
+  private pending(): QueueEntry[] {
     return this.data.items().flatMap(({ entry, state }) => (state === 'pending' ? entry : []));
   }
 
@@ -171,7 +171,7 @@ export class Exchange {
     return this.data.snapshot.cursor ?? this.data.accepted.lastCursor();
   }
 
-  private async send(batch: readonly Entry[]): Promise<BatchAnswer | 'lapsed'> {
+  private async send(batch: readonly QueueEntry[]): Promise<BatchAnswer | 'lapsed'> {
     try {
       const answer = await this.api.send(batch, await this.since());
       this.batchSize = Math.min(MAX_BATCH, this.batchSize * 4);

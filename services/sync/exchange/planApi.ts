@@ -7,7 +7,7 @@ import type { Activity, Setup, Week } from '@/models/types';
 import { hasCode } from '../../api/transport';
 import type { ApiRequest } from '../../api/types';
 import { checked, parse, unlessMalformed } from '../../storage/format';
-import type { Entry } from '../../storage/queueStore';
+import type { QueueEntry } from '../../storage/queueStore';
 import type { ServerClock } from '../clock/serverClock';
 import { wireForm } from '../queue/batches';
 import type { SyncEnvironment } from '../types';
@@ -48,7 +48,7 @@ export class PlanApi {
     this.path = `/projects/${encodeURIComponent(projectId)}`;
   }
 
-  send(batch: readonly Entry[], since: string | undefined): Promise<BatchAnswer | 'lapsed'> {
+  send(batch: readonly QueueEntry[], since: string | undefined): Promise<BatchAnswer | 'lapsed'> {
     const { api, deviceId, userId } = this.env;
     const changes = batch.map(wireForm);
     const answered = this.clock.measure(async () => {

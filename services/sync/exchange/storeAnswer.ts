@@ -2,7 +2,7 @@
 import type { BatchAnswer } from '@/models/packed/messages';
 import type { Instant } from '@/models/types';
 import { StorageFull } from '../../storage/format';
-import { nameOf, type Entry, type StoredRefusal } from '../../storage/queueStore';
+import { nameOf, type QueueEntry, type StoredRefusal } from '../../storage/queueStore';
 import type { WholePlan } from './planApi';
 import type { ProjectData } from '../projectData';
 import { rightsIn } from '../queue/refusals';
@@ -13,13 +13,13 @@ import { rightsIn } from '../queue/refusals';
  */
 export async function storeResults(
   data: ProjectData,
-  batch: readonly Entry[],
+  batch: readonly QueueEntry[],
   { results, cursor, difference }: BatchAnswer,
   now: Instant,
   onStored: () => void,
 ): Promise<void> {
   const { queue, snapshot } = data;
-  const accepted: Entry[] = [];
+  const accepted: QueueEntry[] = [];
   for (const [index, entry] of batch.entries()) {
     const { outcome, at = entry.change.at, weeks } = results[index];
     // It is kept with the time and the weeks that the server gave it, to take the same place if it must be sent again.
@@ -67,6 +67,6 @@ export async function storeWholePlan(data: ProjectData, whole: WholePlan, reset:
 /** For a server that has been restored from a backup. */
 export async function requeueAccepted(data: ProjectData): Promise<void> {
   const queued = new Set(data.items().map(({ change }) => change.id));
-  const isNew = ({ change }: Entry): boolean => !queued.has(change.id) && Boolean(queued.add(change.id));
+  const isNew = ({ change }: QueueEntry): boolean => !queued.has(change.id) && Boolean(queued.add(change.id));
   await data.accepted.handOver((entries) => data.queue.addAgain(entries.filter(isNew)));
 }

@@ -2,8 +2,8 @@ import { applySetupChange, setupRowOf } from '@/models/changes/applySetupChange'
 import { checkChange } from '@/models/changes/checkChange';
 import type { Problem } from '@/models/problems';
 import { obstacleTo } from '@/models/changes/steps/obstacles';
-import { undoOf } from '@/models/changes/undo';
-import { UNDO_WITHIN_MS } from '@/models/changes/undone';
+import { undoOf } from '@/models/changes/revert';
+import { UNDO_WITHIN_MS } from '@/models/changes/undo';
 import { canMake } from '@/models/plan/kinds';
 import { WorkingPlan } from '@/models/changes/workingPlan';
 import { memberOf } from '@/models/plan/setup';
@@ -51,7 +51,7 @@ export function prepareEdit(drafts: readonly Draft[], plan: Plan, { userId, at, 
     if (problem) return { problem };
 
     const target = targetOf(given);
-    const before = target && 'unmade' in target && target.unmade ? undefined : target;
+    const before = target && 'creationUndone' in target && target.creationUndone ? undefined : target;
     const id = inTimeOrder(newId(), at);
     // A group is named after its first change, so that the next edit in the queue can never join it.
     const joins = given.together && given.together === drafts[index - 1]?.together;

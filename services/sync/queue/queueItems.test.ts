@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 import type { ProblemCode } from '@/models/problems';
-import type { Entry } from '../../storage/queueStore';
+import type { QueueEntry } from '../../storage/queueStore';
 import { entryOf } from '../../storage/testing/memory';
 import { firstBatch, wireForm } from './batches';
 import { classify } from './queueItems';
-import { undoneInVain, withTheirRuns } from './refusals';
+import { refusedAndUndone, withTheirRuns } from './refusals';
 
 const idsOf = (items: readonly { change: { id: string } }[]) => items.map(({ change }) => change.id).join(' ');
-const refused = (entries: Entry[], codes: Record<string, ProblemCode>) =>
+const refused = (entries: QueueEntry[], codes: Record<string, ProblemCode>) =>
   classify(entries, new Map(Object.entries(codes).map(([id, code]) => [id, { problem: { code }, cursor: '1.a' }])));
 
 const split = [entryOf('a'), entryOf('b', { together: 's' }), entryOf('c', { together: 's' }), entryOf('d')];
@@ -36,10 +36,10 @@ test('an Undo is held by its refused change, and then both go', () => {
   const entries = [entryOf('a'), entryOf('b'), entryOf('undo', { targetId: 'a', undoes: 'a', set: {} })];
   const items = refused(entries, { a: 'forbidden', b: 'forbidden' });
   expect(items[2].state).toBe('held');
-  expect(idsOf(undoneInVain(items))).toBe('a undo');
-  expect(undoneInVain(refused(entries, { undo: 'undo_expired' }))).toEqual([]);
+  expect(idsOf(refusedAndUndone(items))).toBe('a undo');
+  expect(refusedAndUndone(refused(entries, { undo: 'undo_expired' }))).toEqual([]);
   const resent = entries.map((entry) => ({ ...entry, resent: 1 }));
-  expect(undoneInVain(refused(resent, { a: 'unknown_id' }))).toEqual([]);
+  expect(refusedAndUndone(refused(resent, { a: 'unknown_id' }))).toEqual([]);
 });
 
 test('what only the device needs is not sent', () => {
@@ -50,6 +50,6 @@ test('what only the device needs is not sent', () => {
 test('what a restored server once accepted does not wait for a refused change', () => {
   const commit = entryOf('commit', { targetId: 'a', set: { committedWeek: '2027-W01' } });
   const result = entryOf('result', { targetId: 'a', week: '2027-W01', set: { status: 'complete' } });
-  const stateOf = (entry: Entry) => refused([commit, entry], { commit: 'forbidden' })[1].state;
+  const stateOf = (entry: QueueEntry) => refused([commit, entry], { commit: 'forbidden' })[1].state;
   expect([stateOf(result), stateOf({ ...result, resent: 1 })]).toEqual(['held', 'pending']);
 });

@@ -2,18 +2,18 @@ import { writesToPromise } from '@/models/changes/steps/step';
 import { idsOf } from '@/models/lists';
 import { referencesIn } from '@/models/plan/kinds';
 import type { Change } from '@/models/types';
-import type { Entry, StoredRefusal } from '../../storage/queueStore';
+import type { QueueEntry, StoredRefusal } from '../../storage/queueStore';
 import type { QueueItem } from '../types';
 
-export type QueuedEntry = QueueItem & { entry: Entry };
+export type QueuedEntry = QueueItem & { entry: QueueEntry };
 
 /** What would not exist without this change: itself, its target, or its activity's promise for a week. */
-function provides({ change }: Entry): string[] {
+function provides({ change }: QueueEntry): string[] {
   const week = change.kind === 'activity' && change.set.committedWeek;
   return [change.id, ...(change.creates ? [change.targetId] : []), ...(week ? [`${change.targetId}/${week}`] : [])];
 }
 
-function needs({ change }: Entry): unknown[] {
+function needs({ change }: QueueEntry): unknown[] {
   const writesPromise = change.kind === 'activity' && writesToPromise(change);
   return [
     change.targetId,
@@ -33,7 +33,7 @@ export function* runsOf<Item extends { change: Change }>(items: readonly Item[])
 }
 
 /** A refused change holds back only its run, and the changes that depend on that. */
-export function classify(entries: readonly Entry[], refusals: ReadonlyMap<string, StoredRefusal>): QueuedEntry[] {
+export function classify(entries: readonly QueueEntry[], refusals: ReadonlyMap<string, StoredRefusal>): QueuedEntry[] {
   const blocked = new Set<unknown>();
   const items: QueuedEntry[] = [];
   for (const run of runsOf(entries)) {

@@ -1,5 +1,5 @@
 import { weekWritten, writesOutcome } from '@/models/changes/steps/step';
-import { UNDO_WITHIN_MS } from '@/models/changes/undone';
+import { UNDO_WITHIN_MS } from '@/models/changes/undo';
 import { promiseFor, resultOf } from '@/models/plan/promises';
 import type { Activity, Change, Draft, Instant, Week } from '@/models/types';
 import type { RecentStore, StoredEdit } from '../../storage/recentStore';

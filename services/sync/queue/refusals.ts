@@ -3,7 +3,7 @@ import { seqOf } from '@/models/changes/cursor';
 import type { ProblemCode } from '@/models/problems';
 import { memberOf } from '@/models/plan/setup';
 import type { Change } from '@/models/types';
-import type { Entry, StoredRefusal } from '../../storage/queueStore';
+import type { QueueEntry, StoredRefusal } from '../../storage/queueStore';
 import type { Replica } from '../snapshot/replica';
 import { type QueuedEntry, runsOf } from './queueItems';
 
@@ -18,7 +18,7 @@ export function rightsIn({ setup, cursor }: Replica, userId: string): string | u
 }
 
 /** Whether anything has happened since the refusal that could give another answer. */
-export function mayPassNow({ change }: Entry, refusal: StoredRefusal, replica: Replica, userId: string): boolean {
+export function mayPassNow({ change }: QueueEntry, refusal: StoredRefusal, replica: Replica, userId: string): boolean {
   const { setup, cursor, activities } = replica;
   if (!setup || !cursor) return false;
   if (refusal.rights !== rightsIn(replica, userId)) return true;
@@ -40,21 +40,21 @@ export function discardedWith<Item extends { change: Change }>(
   changeIds: readonly string[],
 ): Item[] {
   const ids = new Set<unknown>(changeIds);
-  const unmade = new Set<string>();
+  const creationUndone = new Set<string>();
   const goes = ({ change }: Item): boolean =>
-    ids.has(change.id) || ids.has(change.undoes) || (!change.creates && unmade.has(change.targetId));
+    ids.has(change.id) || ids.has(change.undoes) || (!change.creates && creationUndone.has(change.targetId));
   return [...runsOf(items)].flatMap((run) => {
     const isDiscarded = run.some(goes);
     for (const { change } of run) {
       if (isDiscarded) ids.add(change.id);
-      if (change.creates) unmade[isDiscarded ? 'add' : 'delete'](change.targetId);
+      if (change.creates) creationUndone[isDiscarded ? 'add' : 'delete'](change.targetId);
     }
     return isDiscarded ? run : [];
   });
 }
 
 /** Changes that the server has not taken and that their author has undone, with their Undos: nothing is left to ask. */
-export function undoneInVain(items: readonly QueuedEntry[]): Entry[] {
+export function refusedAndUndone(items: readonly QueuedEntry[]): QueueEntry[] {
   const byId = new Map(items.map((item) => [item.change.id, item]));
   return items.flatMap(({ entry, change, problem }) => {
     // What a restored server once had may have others' work on it, and then its Undo lost.

@@ -60,7 +60,7 @@ export class ActivityIndex {
     if (!present) this.withConflicts.delete(activity);
     else if (activity.conflicts.length > 0) this.withConflicts.add(activity);
     this.counted?.add(activity, present ? 1 : -1);
-    if (activity.deleted && !activity.unmade) this.fileUnder(DELETED, activity, present);
+    if (activity.deleted && !activity.creationUndone) this.fileUnder(DELETED, activity, present);
     if (!activity.deleted && mayNeedPlanning(activity)) this.fileUnder(BACKLOG, activity, present);
     // An ended week keeps a withdrawn card, even of work that has been deleted.
     for (const promise of activity.promises)

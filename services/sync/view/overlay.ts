@@ -3,8 +3,8 @@ import { applySetupChange, reassignmentsOf, setupRowOf } from '@/models/changes/
 import { describeStep, describeUndo } from '@/models/changes/history';
 import { spellOut } from '@/models/changes/spellOut';
 import { writesOutcome } from '@/models/changes/steps/step';
-import { undoOf } from '@/models/changes/undo';
-import { layOn } from '@/models/changes/workingPlan';
+import { undoOf } from '@/models/changes/revert';
+import { applyOnTop } from '@/models/changes/workingPlan';
 import { withPresentOwners } from '@/models/plan/owners';
 import { memberOf } from '@/models/plan/setup';
 import { weekAt } from '@/models/plan/weeks';
@@ -66,7 +66,11 @@ export function overlayActivity(
     reassignUntil(step.at);
     const before: Activity = activity ?? blankActivity(change.targetId);
     // As the server will: a result closes the promise under the owner that people saw.
-    activity = layOn(activity && writesOutcome(step.set) ? withPresentOwners(setup, activity) : activity, step, rules);
+    activity = applyOnTop(
+      activity && writesOutcome(step.set) ? withPresentOwners(setup, activity) : activity,
+      step,
+      rules,
+    );
     if (whole !== change && !change.creates) revertsAnew.set(change.id, undoOf(change, before, activity).reverts);
     events?.push(step.reverts ? describeUndo(step, step.reverts.at, false) : describeStep(before, activity, step));
   }

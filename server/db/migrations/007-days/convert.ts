@@ -96,7 +96,7 @@ export function convertLog(logged: readonly Logged[], rules: Rules, thisWeek: We
       ...(isUnderWay && { upgradedIn: thisWeek }),
     };
     const set = spelledOut(change, corrected, rules);
-    // What did nothing is not weighed again: an Undo that lost might win today.
+    // What did nothing is not resolved again: an Undo that lost might win today.
     const step = shown.steps.get(change.id);
     const didNothing = step ? step.after === step.before : shown.lostUndos.has(change);
     return {

@@ -6,7 +6,7 @@ import { blanks, copyActivity, copyPromise } from '../plan/fields';
 import type { Activity, Said, WeekPromise } from '../types';
 import { isUsual, type Row } from './table';
 
-export type BriefActivity = Partial<Omit<Activity, 'promises' | 'sources'>> & {
+export type SparseActivity = Partial<Omit<Activity, 'promises' | 'sources'>> & {
   id: string;
   promises: Partial<WeekPromise>[];
   sources?: Partial<Said>[];
@@ -74,12 +74,12 @@ function unusualPartOf<Whole extends Row & Dated>(row: Whole, usual: Whole): Par
   return part;
 }
 
-export function inBrief(activity: Activity): BriefActivity {
+export function toSparse(activity: Activity): SparseActivity {
   const usual = usualPromise(activity);
-  const brief = unusualPartOf(activity, activity.status === 'complete' ? FINISHED : blanks.activity) as BriefActivity;
-  brief.promises = activity.promises.map((promise) => unusualPartOf(promise, usual));
-  if (brief.sources) brief.sources = unusualSources(activity);
-  return brief;
+  const sparse = unusualPartOf(activity, activity.status === 'complete' ? FINISHED : blanks.activity) as SparseActivity;
+  sparse.promises = activity.promises.map((promise) => unusualPartOf(promise, usual));
+  if (sparse.sources) sparse.sources = unusualSources(activity);
+  return sparse;
 }
 
 /** A row to read into, without the values that follow from others. `fillIn` then adds those that are still missing. */
@@ -97,8 +97,8 @@ export function fillIn(activity: Activity): Activity {
   return activity;
 }
 
-export function inFull(brief: BriefActivity): Activity {
-  const activity = Object.assign(unreadActivity(brief.id), brief) as Activity;
-  activity.promises = brief.promises.map((promise) => Object.assign(unreadPromise(activity), promise));
+export function fromSparse(sparse: SparseActivity): Activity {
+  const activity = Object.assign(unreadActivity(sparse.id), sparse) as Activity;
+  activity.promises = sparse.promises.map((promise) => Object.assign(unreadPromise(activity), promise));
   return fillIn(activity);
 }

@@ -1,0 +1,76 @@
+// An Undo names a change, and the server's replay then skips both. A device holds no log, so until it has synced it
+// shows the Undo by putting back the values that the change replaced.
+import type { Activity, Calendar, Change, Draft, Instant, Week, WeekPromise } from '../types';
+import { writeAroundDone } from './steps/doneDays';
+import { withMirror } from './steps/mirror';
+import { shareQuietly } from './steps/shares';
+
+type Values = Record<string, unknown>;
+
+/** For each field that a change altered, its value before and after. Null stands for a value that was absent too. */
+type Altered = Record<string, [was: unknown, became: unknown]>;
+
+export interface Revert {
+  /** When the change was made. */
+  at: Instant;
+  fields: Altered;
+  /** Null for a promise that the change made. */
+  promises?: Record<Week, Altered | null>;
+}
+
+const isSame = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+
+function altered(before: Values, after: Values): Altered {
+  const fields = Object.keys(after).filter((field) => field !== 'promises' && !isSame(before[field], after[field]));
+  return Object.fromEntries(fields.map((field) => [field, [before[field] ?? null, after[field]]]));
+}
+
+/** A value that somebody has changed again since stays. */
+export function reverted<Target extends Values>(target: Target, fields: Altered): Target {
+  const back = Object.entries(fields).filter(([field, [, became]]) => isSame(target[field], became));
+  return { ...target, ...Object.fromEntries(back.map(([field, [was]]) => [field, was])) };
+}
+
+function revertOf(before: Values | undefined, after: Values): Omit<Revert, 'at'> {
+  if (!before) return { fields: { deleted: [true, false], creationUndone: [true, false] } };
+  const [was, is] = [before, after].map(({ promises = [] }) => promises as WeekPromise[]);
+  const promises = is.map((promise) => {
+    const earlier = was.find(({ week }) => week === promise.week);
+    return [promise.week, earlier ? altered(earlier, promise) : null];
+  });
+  return { fields: altered(before, after), promises: Object.fromEntries(promises) };
+}
+
+/** The draft that takes a change back. `before` and `after` are its target; there is no `before` if it made that. */
+export const undoOf = (
+  { kind, targetId, id, at, together }: Change,
+  before: Values | undefined,
+  after: Values,
+): Draft =>
+  ({
+    ...{ kind, targetId, set: {}, undoes: id, together },
+    reverts: { at: Date.parse(at), ...revertOf(before, after) },
+  }) as Draft;
+
+export function revertActivity(before: Activity, revert: Revert, thisWeek: Week, calendar: Calendar): Activity {
+  const { fields, promises } = revert;
+  if (!promises) {
+    return {
+      ...before,
+      deleted: true,
+      creationUndone: true,
+      committedWeek: null,
+      status: 'backlog',
+      promises: [],
+      finished: false,
+    };
+  }
+  const kept = before.promises.filter(({ week, outcome }) => promises[week] !== null || outcome);
+  const activity = {
+    ...reverted(before, fields),
+    promises: kept.map((each) => reverted(each, promises[each.week] ?? {})),
+  };
+  writeAroundDone(activity, activity.days, calendar);
+  shareQuietly(activity, thisWeek, calendar);
+  return withMirror(activity, thisWeek, calendar);
+}
