@@ -239,15 +239,15 @@ test('next week’s file keeps an edit made on site, asks about a repeat, and of
   await expect(sheet(page).getByLabel('Source').locator('option:checked')).toHaveText('Site lookahead');
   await expectCounts(page, 'New: 1', 'Changed: 2', 'The same: 1');
   await expect(sheet(page).getByRole('radio', { name: 'A new one' })).toBeChecked();
-  await sheet(page).getByRole('radio', { name: 'The same task' }).click();
+  await sheet(page).getByRole('radio', { name: 'The same activity' }).click();
   await expectCounts(page, 'New: 0', 'Changed: 3');
   await check(/^Remove “Mock-up”/).click();
   await check(/^Crew: take the file’s, 5/)
     .last()
     .click();
   await expectAccessible(page);
-  await button(page, 'Import 3 rows · Remove 1 task').click();
-  await expect(toast(page)).toContainText('1 task removed');
+  await button(page, 'Import 3 rows · Remove 1 activity').click();
+  await expect(toast(page)).toContainText('1 activity removed');
   const tasks = async () =>
     (await project.snapshot()).activities
       .filter(({ status }) => status === 'backlog')

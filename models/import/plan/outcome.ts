@@ -43,7 +43,7 @@ export interface Outcome {
   constraint?: SheetConstraint;
 }
 
-/** "The same task, or a new one?" */
+/** "The same activity, or a new one?" */
 export interface Question {
   entry: ImportRow;
   activity: Activity;
