@@ -1,7 +1,6 @@
 import { sameItems } from '../lists';
-import { daysIn } from '../plan/days';
+import { daysIn, type Days } from '../plan/days';
 import type { Activity, Calendar, LoggedChange } from '../types';
-import { hasSeen } from './losses';
 import { withAllDays } from './steps/twoDates';
 
 type Logged = LoggedChange<'activity'>;
@@ -18,11 +17,15 @@ export function promisedMeanwhile(
   calendar: Calendar,
 ): Logged | undefined {
   if (!move.set.keepsPromises) return undefined;
-  const { days = before.days } = withAllDays(before, move, calendar).set;
+  const daysBy = (change: Logged): Days => withAllDays(before, change, calendar).set.days ?? before.days;
   const commit = standing.find(
     ({ at, set: { committedWeek: week } }) =>
-      at > move.at && week && !sameItems(daysIn(days, week, calendar), daysIn(before.days, week, calendar)),
+      at > move.at && week && !sameItems(daysIn(daysBy(move), week, calendar), daysIn(before.days, week, calendar)),
   );
-  // One that names its days writes them itself, and one with no `rev` does not tell what its author saw.
-  return commit && !commit.set.days && commit.seenSeq > 0 && !hasSeen(commit, move) ? commit : undefined;
+  // Its days tell what its author saw, where a `rev` would not on a restored server.
+  const { cardDays, committedWeek } = commit?.set ?? {};
+  if (!commit || !cardDays || !committedWeek) return undefined;
+  const wasSeen = (days: Days): boolean => sameItems(daysIn(days, committedWeek, calendar), cardDays);
+  const lastMove = standing.findLast(({ at, set }) => set.days && at >= move.at && at < commit.at) ?? move;
+  return wasSeen(before.days) && !wasSeen(daysBy(lastMove)) ? commit : undefined;
 }

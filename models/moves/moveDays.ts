@@ -15,7 +15,10 @@ export interface Task extends Pick<Moment, 'today' | 'thisWeek'> {
   calendar: Calendar;
 }
 
-export type MoveSet = Pick<ActivitySet, 'days' | 'committedWeek' | 'carries' | 'dismissedMiss' | 'keepsPromises'>;
+export type MoveSet = Pick<
+  ActivitySet,
+  'days' | 'committedWeek' | 'carries' | 'dismissedMiss' | 'keepsPromises' | 'cardDays'
+>;
 
 const daysOfTask = ({ activity, thisWeek, calendar }: Task): TaskDays => taskDaysOf(activity, thisWeek, calendar);
 const isClosed = ({ activity, thisWeek }: Task, week: Week): boolean => isClosedFor(activity, week, thisWeek);
@@ -159,7 +162,10 @@ function push(day: Day, alsoOff: Days, task: Task): MoveSet | Obstacle {
 
 function commit(week: Week, task: Task): MoveSet | Obstacle {
   if (isClosed(task, week)) return 'hasResult';
-  return daysIn(task.activity.days, week, task.calendar).length > 0 ? { committedWeek: week } : 'noDays';
+  const cardDays = daysIn(task.activity.days, week, task.calendar);
+  if (cardDays.length === 0) return 'noDays';
+  // Beside a card's week they would be read as that card's.
+  return { committedWeek: week, ...(!task.week && { cardDays }) };
 }
 
 export function setFor(move: Exclude<Move, { kind: 'copy' }>, task: Task): MoveSet | Obstacle {

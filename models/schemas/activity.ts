@@ -89,7 +89,7 @@ export const ActivitySet = Type.Partial(
     asked: Yes,
     /** On a move: it loses if it would alter a promised week. */
     keepsPromises: Yes,
-    /** On a result: the days of the card that its author saw. */
+    /** On a result or a Commit: the days of the card that its author saw. */
     cardDays: List(Day, { minItems: 1, maxItems: 13 }),
     /** On a Complete: the task's other days from that week on are dropped. */
     allDone: Yes,

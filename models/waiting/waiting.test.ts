@@ -254,6 +254,23 @@ describe('a hand-off', () => {
   });
 });
 
+describe('an outline', () => {
+  const moveTo = (where: Site, date: number) =>
+    where.move([{ kind: 'schedule', activity: where.get('T'), week: null, to: on(date) }]);
+
+  it.each([
+    [[18, 25], 2],
+    [[18, 11], 0],
+  ])('that is moved offline to %j keeps the days that are then promised, with %i notices', (dates, notices) => {
+    wait('T', 11, 12);
+    const phone = site.offline();
+    for (const date of dates) moveTo(phone, date);
+    site.at(7).move(commitAll(site.live, W2, site.context));
+    const { promises, conflicts } = site.sync(phone).get('T');
+    expect([promises.map(({ days }) => days), conflicts.length]).toEqual([[jans(11, 12)], notices]);
+  });
+});
+
 describe('a day off', () => {
   it('pushes what lies on it, outlines too, and later moves skip it', () => {
     site.promise('firm', span(7, 8));

@@ -64,7 +64,11 @@ function checkDays({ change, before, after, lengths, calendar }: Turn, evidence)
   }
   if (change.set.allDone || change.set.plannedStart) return;
   const isCleared = isResult(change) && completed(before).length > 0 && change.set.status !== 'complete';
-  const allowed = isCleared ? lengths : [before.days.length, change.set.days?.length];
+  // A Commit that had not seen a move of its outline gets the task back as it was, with the very days that it saw.
+  const { committedWeek, cardDays } = change.set;
+  const holds = (task: Activity) => String(within(task.days, committedWeek, calendar)) === String(cardDays);
+  const overrulesMove = committedWeek && cardDays && !holds(before) && holds(after);
+  const allowed = isCleared || overrulesMove ? lengths : [before.days.length, change.set.days?.length];
   const isAllDone = days.length === doneDays(after).length && days.length > Math.min(...lengths);
   insist(
     isAllDone || [...allowed, before.days.length].includes(days.length),

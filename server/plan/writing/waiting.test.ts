@@ -105,7 +105,8 @@ test('a change of a reason’s names alone is in the history, and is told when i
 });
 
 describe('a queued move of an outline', () => {
-  const commit = (committedWeek: string) => ({ status: 'committed', committedWeek });
+  const SEEN = { [W02]: ['2027-01-11', '2027-01-12'], [W03]: ['2027-01-18', '2027-01-19'] };
+  const commit = (committedWeek: string) => ({ status: 'committed', committedWeek, cardDays: SEEN[committedWeek] });
   async function queuedMove() {
     const diary = await newDiary();
     const { maria, fran, details } = diary;
@@ -126,7 +127,7 @@ describe('a queued move of an outline', () => {
 
   test('stands when its new days were promised first', async () => {
     const { maria, fran, move, activity } = await queuedMove();
-    const promised = fran.make('pour', commit(W03));
+    const promised = fran.make('pour', commit(W03), { week: null });
     await maria.does('pour', commit(W02));
     await fran.send(move, promised);
     expect(await activity('pour')).toMatchObject({ committedWeek: W03, days: ['2027-01-18', '2027-01-19'] });
