@@ -1,5 +1,5 @@
 import { canEditWorkOf } from '../plan/rights';
-import { heldOverOf, taskDaysOf } from '../plan/taskDays';
+import { taskDaysOf } from '../plan/taskDays';
 import { addWorkingDays } from '../plan/workingDays';
 import type { Activity, Day } from '../types';
 import { daysStillToDo } from '../waiting/constraints';

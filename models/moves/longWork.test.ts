@@ -100,6 +100,16 @@ describe('a late Complete', () => {
     expect(shown(site.sync(phone))).toEqual(['7 8', 'complete, slipped: 7 8']);
   });
 
+  it('counts it once when two missed weeks are completed after the week to which both were carried', () => {
+    const site = siteWith();
+    commit(site);
+    carry(site.at(18), W3);
+    for (const week of [W3, W1, W2]) complete(site.at(22), week);
+    expect(shown(site)).toEqual(['7 8 11 12 13', 'complete: 7 8', 'complete: 11 12 13', 'done: 18 19 20 21 22']);
+    reopen(site, W2);
+    expect(shown(site).slice(2)).toEqual(['unmarked: 11 12 13', 'complete: 18 19 20 21 22']);
+  });
+
   it('takes only the days that were carried', () => {
     const site = siteWith().at(11);
     site.move([{ ...card(site), kind: 'place', to: on(11, 1) }], { reason: null });

@@ -3,7 +3,7 @@ import { daysAfter, daysIn, inOrder, without, type Days } from '../../plan/days'
 import { finishedIn } from '../../plan/taskDays';
 import { isCutShort, isDone, isOpen, promiseFor } from '../../plan/promises';
 import type { Calendar, Week, WeekPromise } from '../../types';
-import { markAlreadyDone, writeAroundDone } from './doneDays';
+import { dropDoneTwice, markAlreadyDone, writeAroundDone } from './doneDays';
 import { firmUp, setDays, slipTo } from './firmness';
 import { addPromise, shareQuietly, takeShare } from './shares';
 import { reasonOf, type Step, type Working } from './step';
@@ -29,6 +29,7 @@ function complete(promise: WeekPromise, activity: Working, step: Step, calendar:
   if (promise.doneIn) return;
 
   writeAroundDone(activity, before, calendar);
+  if (!sameItems(before, activity.days)) dropDoneTwice(activity, promise.week);
   if (allDone) {
     const later = activity.promises.filter((each) => isDone(each) && each.week > promise.week);
     const kept = [...days, ...later.flatMap((each) => each.days)];

@@ -2,7 +2,7 @@
 import { daysIn, inOrder, without, type Days } from '../../plan/days';
 import { finishedIn } from '../../plan/taskDays';
 import { isDone } from '../../plan/promises';
-import type { Day, WeekRules } from '../../types';
+import type { Day, Week, WeekRules } from '../../types';
 import type { Working } from './step';
 
 /** A promise after the week that finished the task is already done. */
@@ -29,4 +29,19 @@ export function writeAroundDone(activity: Working, written: Days, rules: WeekRul
   }
   activity.days = days;
   markAlreadyDone(activity, rules);
+}
+
+/**
+ * Late Completes, one after another, may each take only a part of a later complete card. Once the weeks before that
+ * card hold as many done days as the task was last given, it is already done.
+ */
+export function dropDoneTwice(activity: Working, week: Week): void {
+  const length = activity.overruled?.days.length ?? Infinity;
+  let done = 0;
+  for (const promise of activity.promises.filter(isDone)) {
+    if (promise.week > week && done >= length) {
+      promise.doneIn = week;
+      activity.days = without(activity.days, promise.days);
+    } else done += promise.days.length;
+  }
 }
