@@ -51,11 +51,11 @@ function newRow(setup: Setup, kind: RowKind, { targetId, at }: SetupStep): Setup
 }
 
 /** The delete that was made first stands. */
-function withReassignment(setup: Setup, before: Company, changed: Values, step: SetupStep): Values {
+function withReassignment(setup: Setup, changed: Values, step: SetupStep): Values {
   const { reassignTo: _, ...company } = changed;
   const { reassignTo } = step.set as SetByKind['company'];
   if (!company.deleted) return { ...company, reassignment: null };
-  const isFirst = !before.deleted || step.at < (before.reassignment?.at ?? 0);
+  const isFirst = step.at < ((company as Company).reassignment?.at ?? Infinity);
   if (!isFirst || !reassignTo || !canTakeOver(setup, step.targetId, reassignTo, step.at)) return company;
   const { id: changeId, targetId: from, at, atWeek, by, seq = 0, resent } = step;
   return {
@@ -80,7 +80,7 @@ function write(setup: Setup, step: SetupStep, set: Values): Setup {
   if (kind === 'project') {
     return { ...setup, project: { ...(row as Setup['project']), updatedAt: new Date(step.at).toISOString() } };
   }
-  if (kind === 'company') row = withReassignment(setup, before as Company, row, step);
+  if (kind === 'company') row = withReassignment(setup, row, step);
   if (kind === 'location') row = withPlaceInTree(setup, before as Location, row, set);
   return { ...setup, [listNameOf(kind)]: withRow<SetupRow>(listOf(setup, kind), row as SetupRow) };
 }
@@ -190,5 +190,8 @@ export function replaySetupRow(setup: Setup, logged: readonly Logged[], rev: str
   ];
   const last = log[log.length - 1];
   const step = standing.find(({ set }) => 'reassignTo' in set && set.deleted) ?? last;
+  // A merge that is undone gives way to one that somebody else has made.
+  const merge = companyOf(setup, last.targetId)?.reassignment;
+  if (merge && !standing.some(({ id }) => id === merge.changeId)) values.reassignment = null;
   return write(setup, step, { ...values, conflicts: conflicts.length > 0 ? conflicts : null, rev });
 }

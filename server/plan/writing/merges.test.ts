@@ -50,3 +50,14 @@ describe.each([[[0, 1]], [[1, 0]]])('two merges that arrive as %j', (order) => {
     expect(companies).toEqual([heir, 'masons']);
   });
 });
+
+test('a merge that is undone leaves the work with the heir of a later one, which arrived before it', async () => {
+  const { maria, promise, activity } = await newDiary();
+  await maria.does('masons', { name: 'Masons' }, { kind: 'company' });
+  await promise('a', W01, 5);
+  const mergeInto = (reassignTo: string) => maria.make('concrete', { deleted: true, reassignTo }, { kind: 'company' });
+  const first = mergeInto('steel');
+  const undo = maria.undo(first);
+  await maria.send(mergeInto('masons'), first, undo);
+  expect((await activity('a')).companyId).toBe('masons');
+});
