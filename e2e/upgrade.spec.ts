@@ -48,12 +48,6 @@ async function expectActivities(page: Page, address: string, { activities, histo
   }
 }
 
-const launchAt = (time: string) =>
-  Server.launch({
-    NODE_OPTIONS: `--require ${JSON.stringify(join(__dirname, 'support/setClock.cjs'))}`,
-    CLOCK_STARTS_AT: time,
-  });
-
 /** The new app's files arrive, but the app does not run before the signal has gone. */
 async function updateAppAndLoseSignal(page: Page, server: Server, time: string) {
   await page.context().clock.setSystemTime(time);
@@ -73,7 +67,7 @@ test('what 0.1.0 stored opens with no signal after the upgrade, and its queue dr
   newDevice,
 }) => {
   test.slow();
-  const server = await launchAt(frozenAt);
+  const server = await Server.launchAt(frozenAt);
   const addressOf = (id: string) => `${server.url}/app/projects/${id}`;
   try {
     const page = await newDevice({ storageState: releaseBrowserAt(server.url) });
@@ -108,7 +102,7 @@ test('what 0.1.0 stored opens with no signal after the upgrade, and its queue dr
 
 test('so does what 0.2.0 stored, with its splits, pushes and Undos @desktop', async ({ newDevice }) => {
   test.slow();
-  const server = await launchAt(shown.frozenAt);
+  const server = await Server.launchAt(shown.frozenAt);
   const address = `${server.url}/app/projects/${shown.projectId}`;
   try {
     const page = await newDevice({ storageState: phoneAsBrowserAt(server.url) });

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { addDays, addWeeks, weekdayOf } from '../../models/plan/weeks';
 import {
@@ -188,10 +187,7 @@ test('three weeks of long tasks, with a foreman who is offline from Monday to Mo
   test.slow();
   const start = Date.now();
   const clockAt = (day: number) => new Date(Date.now() + day * DAY_MS).toISOString();
-  const server = await Server.launch({
-    NODE_OPTIONS: `--require ${JSON.stringify(join(__dirname, '../support/setClock.cjs'))}`,
-    CLOCK_STARTS_AT: new Date(start).toISOString(),
-  });
+  const server = await Server.launchAt(new Date(start).toISOString());
   try {
     const project = await onMonday(await signUp(server.url, 'Maria Reyes', { subscribed: true }));
     const owner = await project.addMember('Juan Ortiz', 'lastPlanner', 'Concrete');

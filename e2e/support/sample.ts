@@ -10,7 +10,7 @@ interface Sample {
 }
 
 /** The sample project, with a last-planner for each trade. */
-export async function makeSample(serverUrl: string): Promise<Sample> {
+export async function makeSample(serverUrl: string, now = Date.now()): Promise<Sample> {
   const planner = await signUp(serverUrl, 'Maria Reyes', { subscribed: true });
   const settings = { name: 'Riverside Clinic (sample)', weekStartDay: 1, timeZone: 'UTC' };
   const project = await planner.api('POST', '/projects', settings);
@@ -22,7 +22,7 @@ export async function makeSample(serverUrl: string): Promise<Sample> {
     await foreman.api('POST', '/invites/redeem', { code });
     ownerIds.push(foreman.id);
   }
-  const changes = madeUpChanges({ seed: 7, project, ownerIds, now: Date.now(), showcase: true });
+  const changes = madeUpChanges({ seed: 7, project, ownerIds, now, showcase: true });
   const deviceId = randomUUID();
   const send = (some: typeof changes): Promise<unknown> =>
     planner.api('POST', `${route}/changes`, { deviceId, changes: some });

@@ -27,6 +27,12 @@ export class Server {
     return server;
   }
 
+  /** A server whose clock starts at `time`, and runs on from there. */
+  static launchAt(time: string): Promise<Server> {
+    const NODE_OPTIONS = `--require ${JSON.stringify(join(__dirname, 'setClock.cjs'))}`;
+    return Server.launch({ NODE_OPTIONS, CLOCK_STARTS_AT: time });
+  }
+
   get pid(): number {
     return this.process?.pid ?? NaN;
   }
