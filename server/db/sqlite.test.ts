@@ -23,7 +23,7 @@ test('a command that ends leaves the server its log, and the last to close leave
   await restarted.destroy();
 });
 
-test('a damaged file is not falseJumps on DATA_DIR', async () => {
+test('a damaged file is not blamed on DATA_DIR', async () => {
   const settings = readSettings({ DATA_DIR: folderForTest() });
   writeFileSync(settings.databaseFile, 'not a database');
   await expect(openDatabase(settings)).rejects.toThrow('The file is damaged');

@@ -10,25 +10,25 @@ const idsOf = (items: readonly { change: { id: string } }[]) => items.map(({ cha
 const refused = (entries: QueueEntry[], codes: Record<string, ProblemCode>) =>
   classify(entries, new Map(Object.entries(codes).map(([id, code]) => [id, { problem: { code }, cursor: '1.a' }])));
 
-const split = [entryOf('a'), entryOf('b', { together: 's' }), entryOf('c', { together: 's' }), entryOf('d')];
+const withPair = [entryOf('a'), entryOf('b', { together: 's' }), entryOf('c', { together: 's' }), entryOf('d')];
 
 test.each([
   [1, 'a'],
   [2, 'a'],
   [3, 'a b c'],
-])('a batch of at most %i does not part a split', (size, ids) => {
-  expect(idsOf(firstBatch(split, size))).toBe(ids);
-  expect(idsOf(firstBatch(split.slice(1), 1))).toBe('b c');
+])('a batch of at most %i does not part changes made together', (size, ids) => {
+  expect(idsOf(firstBatch(withPair, size))).toBe(ids);
+  expect(idsOf(firstBatch(withPair.slice(1), 1))).toBe('b c');
 });
 
-test('a split is refused for its true cause, and retried or discarded whole', () => {
-  const items = refused(split, { b: 'split_refused', c: 'forbidden' });
+test('changes made together are refused for their true cause, and retried or discarded whole', () => {
+  const items = refused(withPair, { b: 'split_refused', c: 'forbidden' });
   expect(items.map(({ problem }) => problem?.code)).toEqual([undefined, 'forbidden', 'forbidden', undefined]);
   expect(idsOf(withTheirRuns(items, ['c']))).toBe('b c');
 });
 
-test('a split waits whole when one part needs a refused change', () => {
-  const items = refused([entryOf('made', { targetId: 'c', creates: true }), ...split], { made: 'forbidden' });
+test('changes made together all wait when one needs a refused change', () => {
+  const items = refused([entryOf('made', { targetId: 'c', creates: true }), ...withPair], { made: 'forbidden' });
   expect(items.map(({ state }) => state)).toEqual(['refused', 'pending', 'held', 'held', 'pending']);
 });
 
