@@ -175,7 +175,7 @@ export const ROW_KINDS = {
   ),
 };
 
-/** Every kind of record. Adding one here is most of the work: see docs/architecture.md. */
+/** Every kind of record. Adding one here is most of the work: see docs/extending.md. */
 export const KINDS = {
   activity: {
     label: 'title',
