@@ -1,7 +1,6 @@
 // Redraws the manual's pictures in docs/images from the made-up sample project, on a server of its own.
 import { join } from 'node:path';
 import { type BrowserContextOptions, chromium, type Page } from '@playwright/test';
-import { showSpan } from '../e2e/support/board';
 import { launchOptions } from '../e2e/support/browser';
 import { openTab, signIn } from '../e2e/support/pages';
 import { makeSample } from '../e2e/support/sample';
@@ -43,7 +42,7 @@ async function shootPrintout(page: Page, name: string): Promise<void> {
 async function shootWide(page: Page): Promise<void> {
   await shoot(page, 'board-wide');
   await shootPrintout(page, 'printed-week');
-  await showSpan(page, '6 weeks');
+  await page.getByRole('radio', { name: '6 weeks' }).click();
   await page.getByText('⚑').first().waitFor();
   await shoot(page, 'six-weeks');
   await openTab(page, 'Insights');
