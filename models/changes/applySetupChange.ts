@@ -1,7 +1,7 @@
 import { blanks } from '../plan/fields';
 import { canMake, listNameOf } from '../plan/kinds';
 import { canTakeOver } from '../plan/rights';
-import { listOf, locationOf, rowOf, withRow } from '../plan/setup';
+import { companyOf, listOf, locationOf, rowOf, withRow } from '../plan/setup';
 import { inOrder, without, type Days } from '../plan/days';
 import { constraintAfter } from './constraintAfter';
 import type {
