@@ -29,7 +29,7 @@ function printedRows(rows: SheetRow[], calendar: WorkCalendar): object[] {
   const names = new Map(rows.map(({ row, reference, title }) => [row, reference ?? title]));
   return rows
     .filter(({ ended }) => ended !== 'cancelled')
-    .map(({ row, activityId, week, ended, ...fields }) => ({
+    .map(({ row, activityId, week, ended, otherLinks, ...fields }) => ({
       ...fields,
       days: daysOfRow(fields, calendar),
       finished: ended === 'finished',

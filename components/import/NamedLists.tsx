@@ -9,11 +9,13 @@ import type { ImportPlan } from '@/models/import/plan/outcome';
 import type { Chooser } from './useChoices';
 
 const KINDS = ['company', 'location', 'workBreakdown'] as const;
+const LOSSES = ['droppedLags', 'otherLinks', 'droppedLinks'] as const;
 const NAMES_SHOWN = 8;
 
 /** What the import adds beside tasks, and the companies, locations and codes of the project that it uses. */
 export function NamedLists({ outcome, chooser }: { outcome: ImportPlan; chooser: Chooser }): ReactElement | null {
-  const { named, constraints, foremen, handOffs, droppedLinks } = outcome;
+  const { named, constraints, foremen, handOffs } = outcome;
+  const losses = LOSSES.filter((kind) => outcome[kind] > 0);
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const ofSetup = KINDS.flatMap((kind) =>
@@ -27,7 +29,7 @@ export function NamedLists({ outcome, chooser }: { outcome: ImportPlan; chooser:
   const lines = [...ofSetup, { label: t('import.lists.adds.constraint'), names: constraints }].filter(
     ({ names }) => names.length > 0,
   );
-  if (lines.length + foremen.length + handOffs + droppedLinks === 0) return null;
+  if (lines.length + foremen.length + handOffs + losses.length === 0) return null;
 
   const listed = (names: string[]): string =>
     showsAll || names.length <= NAMES_SHOWN
@@ -47,7 +49,11 @@ export function NamedLists({ outcome, chooser }: { outcome: ImportPlan; chooser:
         </View>
       ))}
       {handOffs > 0 && <Text variant="small" bold>{`${t('import.lists.adds.handOff')} (${handOffs})`}</Text>}
-      {droppedLinks > 0 && <Text variant="small">{t('import.droppedLinks', { count: droppedLinks })}</Text>}
+      {losses.map((kind) => (
+        <Text key={kind} variant="small">
+          {t(`import.${kind}`, { count: outcome[kind] })}
+        </Text>
+      ))}
       {foremen.length > 0 && (
         <CheckRow
           label={t('import.foremen', { count: foremen.length })}

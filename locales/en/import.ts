@@ -233,6 +233,12 @@ export default {
   droppedLinks_one: '{{count}} link is dropped: its row is left out, it closes a circle, or its activity has too many',
   droppedLinks_other:
     '{{count, number}} links are dropped: their rows are left out, they close a circle, or their activity has too many',
+  otherLinks_one:
+    '{{count}} link is dropped: it is not finish-to-start, or has a negative lag, or goes to a summary or another project',
+  otherLinks_other:
+    '{{count, number}} links are dropped: they are not finish-to-start, or have a negative lag, or go to a summary or another project',
+  droppedLags_one: '{{count}} hand-off comes without its lag',
+  droppedLags_other: '{{count, number}} hand-offs come without their lag',
   foremen_one: 'Add {{count}} foreman without an account',
   foremen_other: 'Add {{count, number}} foremen without accounts',
   saveLog_one: 'Import {{count}} constraint',

@@ -242,6 +242,12 @@ export default {
     'Se descarta {{count}} vínculo: su fila se omite, cierra un círculo o su actividad tiene demasiados',
   droppedLinks_other:
     'Se descartan {{count, number}} vínculos: sus filas se omiten, cierran un círculo o su actividad tiene demasiados',
+  otherLinks_one:
+    'Se descarta {{count}} vínculo: no es de fin a comienzo, tiene desfase negativo, o va a un resumen o a otro proyecto',
+  otherLinks_other:
+    'Se descartan {{count, number}} vínculos: no son de fin a comienzo, tienen desfase negativo, o van a un resumen o a otro proyecto',
+  droppedLags_one: '{{count}} vínculo entra sin su desfase',
+  droppedLags_other: '{{count, number}} vínculos entran sin su desfase',
   foremen_one: 'Añadir {{count}} encargado sin cuenta',
   foremen_other: 'Añadir {{count, number}} encargados sin cuenta',
   saveLog_one: 'Importar {{count}} restricción',

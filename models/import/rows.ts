@@ -29,6 +29,8 @@ export interface Predecessor {
   name: string;
   /** The number of its row, or null where that is none of the sheet's tasks. */
   row: number | null;
+  /** The sheet leaves time between the two, which a hand-off does not keep. */
+  hasLag?: true;
 }
 
 /** One task, as the sheet has it. */
@@ -50,6 +52,8 @@ export interface SheetRow {
   /** Null for work that is still to do. */
   ended: 'finished' | 'cancelled' | null;
   follows: readonly Predecessor[];
+  /** How many more links it has that can be no hand-off. */
+  otherLinks?: number;
   constraints: readonly SheetConstraint[];
   /** The heading rows that it stands under, the outermost first. */
   headings: readonly string[];

@@ -58,6 +58,8 @@ export interface Table {
   hiddenRows?: ReadonlySet<number>;
   /** One project of a P6 or MS Project file. */
   isProject?: boolean;
+  /** By row, how many of a schedule's links its cells cannot name: those from other projects, or into a summary task. */
+  otherLinks?: readonly number[];
   /** Set where its letters depend on a guess at the file's encoding. */
   spelling?: Spelling;
   /** Its serial numbers count from 1904, as in old Mac workbooks. */

@@ -4,7 +4,7 @@ import { Parser } from 'htmlparser2';
 import { type Table, UnreadableFile } from '@/models/import/table';
 import { groupBy } from '@/models/lists';
 
-import { type ScheduledTask, tableOfSchedule } from './schedule';
+import { type ScheduledLink, type ScheduledTask, tableOfSchedule } from './schedule';
 
 /** An element: the text of its plain children, and its other children, by their names. */
 interface Element {
@@ -14,7 +14,10 @@ interface Element {
 
 /** Most of a large file is hours and costs by the day. */
 const UNWANTED = new Set(['Calendars', 'TimephasedData', 'Baseline']);
-const FINISH_TO_START = '1';
+/** By a link's Type. */
+const LINK_KINDS = ['FF', 'FS', 'SF', 'SS'];
+/** A lag is written in tenths of a minute. */
+const LAG_UNITS_AN_HOUR = 600;
 const WORK_RESOURCE = '1';
 
 const newElement = (): Element => ({ text: Object.create(null), children: Object.create(null) });
@@ -74,6 +77,12 @@ function statusOf({ text }: Element): ScheduledTask['status'] {
   return text.ActualStart ? 'In progress' : 'Not started';
 }
 
+const linkOf = ({ text }: Element): ScheduledLink => ({
+  id: text.PredecessorUID ?? '',
+  kind: LINK_KINDS[Number(text.Type ?? 1)] ?? 'FS',
+  lagHours: Number(text.LinkLag ?? 0) / LAG_UNITS_AN_HOUR,
+});
+
 /** The table of a file that MS Project, or another program in its format, saved as XML. */
 export function tableOfProjectXml(xml: string): Table {
   const project = projectOf(xml);
@@ -90,23 +99,27 @@ export function tableOfProjectXml(xml: string): Table {
     .sort((a, b) => Number(a.text.ID) - Number(b.text.ID));
 
   const above: { level: number; title: string }[] = [];
+  let intoSummaries = 0;
   const tasks = outline.flatMap((task): ScheduledTask | [] => {
     const { text, children } = task;
     const [id, title, level] = [text.UID ?? '', text.Name ?? '', Number(text.OutlineLevel ?? 1)];
     while (above.length > 0 && above[above.length - 1].level >= level) above.pop();
+    const follows = (children.PredecessorLink ?? []).map(linkOf);
     if (isSet(text.Summary)) {
       above.push({ level, title });
+      intoSummaries += follows.length;
       return [];
     }
+    const otherLinks = intoSummaries;
+    intoSummaries = 0;
     return {
       id,
       title,
       start: text.ActualStart || text.Start || text.EarlyStart || '',
       finish: text.ActualFinish || text.Finish || text.EarlyFinish || '',
       status: statusOf(task),
-      follows: (children.PredecessorLink ?? []).flatMap(({ text: link }) =>
-        (link.Type ?? FINISH_TO_START) === FINISH_TO_START ? (link.PredecessorUID ?? []) : [],
-      ),
+      follows,
+      otherLinks,
       headings: above.map((heading) => heading.title),
       codes: codesOf(task),
       resources: [

@@ -1,6 +1,14 @@
 import { IMPORT_LIMITS, type Cell, type Table } from '@/models/import/table';
 import { addDays, isDay } from '@/models/plan/weeks';
 
+export interface ScheduledLink {
+  /** The predecessor's. */
+  id: string;
+  /** FS, SS, FF or SF. */
+  kind: string;
+  lagHours: number;
+}
+
 /** A task of a scheduling program, whichever wrote it. */
 export interface ScheduledTask {
   id: string;
@@ -9,8 +17,9 @@ export interface ScheduledTask {
   start: string;
   finish: string;
   status: 'Not started' | 'In progress' | 'Complete' | 'Cancelled';
-  /** The tasks that must finish before it starts. */
-  follows: string[];
+  follows: ScheduledLink[];
+  /** How many links from other projects it has, and into the summary tasks that it is the first of. */
+  otherLinks: number;
   /** From the outermost in. */
   headings: string[];
   /** Activity codes and custom fields, by their names. */
@@ -32,6 +41,12 @@ function lastDayOf({ start, finish }: ScheduledTask): string {
   return MIDNIGHT.test(finish) && !MIDNIGHT.test(start) ? addDays(last, -1) : last;
 }
 
+/** As a scheduler's export writes it: `A10`, `A10 SS` or `A10 FS+16h`. */
+function writtenLink({ id, kind, lagHours }: ScheduledLink): string {
+  const lag = lagHours ? `${lagHours > 0 ? '+' : '-'}${Math.ceil(Math.abs(lagHours))}h` : '';
+  return kind === 'FS' && !lag ? id : `${id} ${kind}${lag}`;
+}
+
 /** One resource to a task is its trade. Several are its gangs and scaffolds, which Import must not take for a company. */
 function resourceHeading(tasks: ScheduledTask[]): string {
   const having = (least: number): number => tasks.filter(({ resources }) => resources.length >= least).length;
@@ -50,7 +65,7 @@ export function tableOfSchedule(name: string, all: ScheduledTask[]): Table {
     ['Start', ({ start }) => dayIn(start)],
     ['Finish', lastDayOf],
     ['Status', ({ status }) => status],
-    ['Predecessors', ({ follows }) => follows.join(', ')],
+    ['Predecessors', ({ follows }) => follows.map(writtenLink).join(', ')],
     ...Array.from({ length: depth }, (_, level): Column => [`Heading ${level + 1}`, ({ headings }) => headings[level]]),
     ...[...codeNames].map((code): Column => [code, ({ codes }) => codes.get(code)]),
     [resourceHeading(tasks), ({ resources }) => resources[0]],
@@ -61,6 +76,7 @@ export function tableOfSchedule(name: string, all: ScheduledTask[]): Table {
     name,
     isProject: true,
     rows: [used.map(([heading]) => heading), ...tasks.map((task) => used.map(([, cellOf]) => cellOf(task) || null))],
+    otherLinks: [0, ...tasks.map(({ otherLinks }) => otherLinks)],
     overflows: all.length > tasks.length,
   };
 }

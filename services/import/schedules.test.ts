@@ -69,7 +69,7 @@ describe('a P6 .xer', () => {
       ['A10', 'Dig', '2026-12-14', '2026-12-16', 'Complete', null],
       ['A20', 'Core 4" sleeves', '2027-01-05', '2027-01-13', 'In progress', null],
       ['A30', 'Cure', '2027-01-13', '2027-01-15', 'Not started', 'A20'],
-      ['A40', 'Inspect', '2027-01-18', '2027-01-18', 'Not started', null],
+      ['A40', 'Inspect', '2027-01-18', '2027-01-18', 'Not started', 'A30 SS'],
       ['A50', 'Slab done', '2027-01-15', '2027-01-15', 'Not started', null],
     ]);
   });
@@ -180,7 +180,7 @@ describe('MS Project XML', () => {
 
   test.each([file, `\ufeff${file}`])('gives its tasks in the order of its outline', async (text) => {
     expect((await tasksOf(text)).map(Object.values)).toEqual([
-      ['7', 'Tape & sand', '2027-01-18', '2027-01-20', 'Not started', '3', 'Gym', 'East', 'Apex'],
+      ['7', 'Tape & sand', '2027-01-18', '2027-01-20', 'Not started', '3, 4 SS', 'Gym', 'East', 'Apex'],
       ['3', 'Hang board', '2027-01-04', '2027-01-05', 'Complete', null, 'Gym', null, null],
       ['4', 'Baños', '2027-01-18', '2027-01-20', 'Cancelled', null, null, null, null],
     ]);

@@ -27,7 +27,7 @@ const WANTED = {
     'target_start_date',
     'target_end_date',
   ],
-  TASKPRED: ['task_id', 'pred_task_id', 'pred_type'],
+  TASKPRED: ['task_id', 'pred_task_id', 'pred_type', 'lag_hr_cnt'],
   ACTVTYPE: ['actv_code_type_id', 'actv_code_type'],
   ACTVCODE: ['actv_code_id', 'actv_code_type_id', 'actv_code_name', 'short_name'],
   TASKACTV: ['task_id', 'actv_code_id'],
@@ -97,7 +97,7 @@ function taskReader(database: Database): (task: Row<'TASK'>) => ScheduledTask {
     const groups = groupBy(rows, ({ task_id }) => task_id);
     return ({ task_id }) => groups.get(task_id) ?? [];
   };
-  const linksOf = ofTasks(database.TASKPRED.filter(({ pred_type }) => pred_type === 'PR_FS'));
+  const linksOf = ofTasks(database.TASKPRED);
   const [codesOf, assignmentsOf] = [ofTasks(database.TASKACTV), ofTasks(database.TASKRSRC)];
 
   function headingsOf({ wbs_id }: Row<'TASK'>): string[] {
@@ -112,16 +112,23 @@ function taskReader(database: Database): (task: Row<'TASK'>) => ScheduledTask {
     return [...above].reverse().map(({ wbs_name }) => wbs_name);
   }
 
+  function predecessorsOf(task: Row<'TASK'>): Pick<ScheduledTask, 'follows' | 'otherLinks'> {
+    const links = linksOf(task);
+    const follows = links.flatMap(({ pred_task_id, pred_type, lag_hr_cnt }) => {
+      // Another project's task may have the ID of one of ours.
+      const before = tasks.get(pred_task_id);
+      if (before?.proj_id !== task.proj_id) return [];
+      return { id: before.task_code, kind: pred_type.slice(3, 5), lagHours: parseFloat(lag_hr_cnt.replace(',', '.')) };
+    });
+    return { follows, otherLinks: links.length - follows.length };
+  }
+
   return (task) => ({
     id: task.task_code,
     title: task.task_name,
     ...datesOf(task),
     status: task.act_end_date ? 'Complete' : (STATUS[task.status_code] ?? 'Not started'),
-    follows: linksOf(task).flatMap(({ pred_task_id }) => {
-      // Another project's task may have the ID of one of ours.
-      const before = tasks.get(pred_task_id);
-      return before?.proj_id === task.proj_id ? before.task_code : [];
-    }),
+    ...predecessorsOf(task),
     headings: headingsOf(task),
     codes: new Map(
       codesOf(task).flatMap(({ actv_code_id }) => {

@@ -27,6 +27,9 @@ export interface SheetLinks {
   /** The first mention of each constraint that the project lacks, by its id. */
   unknown: Map<string, [Found, SheetConstraint]>;
   dropped: number;
+  /** The links that can be no hand-off, and the new hand-offs that come without their lag. */
+  others: number;
+  lags: number;
 }
 
 /** The tasks that lie on a circle, or between two: what is left once all that starts or ends a chain has been peeled off. */
@@ -74,7 +77,7 @@ function dropCircles(all: Map<Target, Links>, { plan }: ImportContext): number {
 export function linksOf(targets: readonly Target[], hasPredecessors: boolean, context: ImportContext): SheetLinks {
   const { plan, setup, me } = context;
   const findConstraint = constraintFinder(setup);
-  const result: SheetLinks = { of: new Map(), unknown: new Map(), dropped: 0 };
+  const result: SheetLinks = { of: new Map(), unknown: new Map(), dropped: 0, others: 0, lags: 0 };
   const inPlan = targets.filter(({ task, outcome }) => outcome.isTicked || (task && !task.activity.deleted));
   const byRow = new Map(inPlan.map((target) => [target.outcome.row, target]));
   const inSheet = new Set(idsOf(inPlan));
@@ -93,7 +96,8 @@ export function linksOf(targets: readonly Target[], hasPredecessors: boolean, co
 
   for (const target of targets) {
     const { id, entry, task, outcome, isExported } = target;
-    const { follows, constraints } = entry.row;
+    const { follows, constraints, otherLinks = 0 } = entry.row;
+    if (outcome.isTicked) result.others += otherLinks;
     const before = task?.said?.links ?? [];
     if (follows.length + constraints.length + before.length === 0) continue;
     const isKnown = (text: string): boolean =>
@@ -138,5 +142,9 @@ export function linksOf(targets: readonly Target[], hasPredecessors: boolean, co
     if (outcome.isTicked) result.dropped += dropped + fresh.length - attach.length;
   }
   result.dropped += dropCircles(result.of, context);
+  for (const [{ entry, outcome }, { attach }] of result.of) {
+    const isNew = (row: number | null): boolean => attach.includes(byRow.get(row ?? 0)?.id ?? '');
+    if (outcome.isTicked) result.lags += entry.row.follows.filter(({ hasLag, row }) => hasLag && isNew(row)).length;
+  }
   return result;
 }

@@ -97,6 +97,9 @@ export interface ImportPlan {
   foremen: string[];
   handOffs: number;
   droppedLinks: number;
+  /** Links that can be no hand-off, and new hand-offs that come without their lag. */
+  otherLinks: number;
+  droppedLags: number;
   /** How many rows take the fallback. */
   unnamed: Record<keyof Fallbacks, number>;
   /** The fallback that must be given first. */
@@ -112,7 +115,8 @@ export interface ImportPlan {
 
 export const emptyPlan = (): ImportPlan => ({
   ...{ source: null, sources: [], added: [], changed: [], differing: [], same: [], questions: [], missing: [] },
-  ...{ leftOut: [], remarks: [], named: [], constraints: [], foremen: [], handOffs: 0, droppedLinks: 0 },
+  ...{ leftOut: [], remarks: [], named: [], constraints: [], foremen: [], handOffs: 0 },
+  ...{ droppedLinks: 0, otherLinks: 0, droppedLags: 0 },
   ...{ unnamed: { company: 0, location: 0 }, lacks: null, isLong: false, count: 0, removed: 0, drafts: null },
 });
 

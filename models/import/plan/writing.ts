@@ -134,6 +134,8 @@ export class Writer {
       foremen: foremen.map(({ name }) => name),
       constraints: constraints.map(([{ name }]) => name),
       droppedLinks: this.links.dropped,
+      otherLinks: this.links.others,
+      droppedLags: this.links.lags,
       drafts: result.lacks ? null : drafts,
     };
   }

@@ -10,17 +10,34 @@ const KIND_AND_LAG =
   /(?:(?<=\d)|[ :(]+)(FS|SS|FF|SF|FC|CC|CF)(?: ?[+-]? ?\d+(?:[.,]\d+(?= ?[a-z%]))?(?: ?(?:\p{L}+|%)\??)?)?\)?(?= ?(?:[,;]|$))/giu;
 const BARE_LAG = /(?<=\d) ?(?:\+ ?\d+ ?\p{L}*|- ?\d+ ?(?:d|days?|d[ií]as?))$/iu;
 const FINISH_TO_START = /^(FS|FC)$/i;
-const OTHER_KIND = '\0';
+const [OTHER_KIND, LAG] = ['\0', '\x01'];
 const LONGEST_LIST = 2_000;
 
-/** The finish-to-start links of a cell. The others make no task wait until its predecessor is done. */
-const namesIn = (text: string): string[] =>
+/** A lead lets a task start before its predecessor is done, as the other kinds of link do. */
+function markOf(kind: string, lag: string): string {
+  const hasAmount = /[1-9]/.test(lag);
+  return !FINISH_TO_START.test(kind) || (hasAmount && lag.includes('-')) ? OTHER_KIND : hasAmount ? LAG : '';
+}
+
+interface Link {
+  name: string;
+  /** It makes the task wait until its predecessor is done. */
+  isHandOff: boolean;
+  hasLag: boolean;
+}
+
+const linksIn = (text: string): Link[] =>
   text
     .slice(0, LONGEST_LIST)
-    .replace(KIND_AND_LAG, (_, kind: string) => (FINISH_TO_START.test(kind) ? '' : OTHER_KIND))
+    .replace(KIND_AND_LAG, (written, kind: string) => markOf(kind, written))
     .split(/[,;]/)
-    .map((name) => valueOf(name.includes(OTHER_KIND) ? '' : name).replace(BARE_LAG, ''))
-    .filter(Boolean);
+    .map((written) => written.trim().replace(BARE_LAG, (lag) => markOf('FS', lag)))
+    .map((marked) => ({
+      name: valueOf(marked.replace(OTHER_KIND, '').replace(LAG, '')),
+      isHandOff: !marked.includes(OTHER_KIND),
+      hasLag: marked.includes(LAG),
+    }))
+    .filter(({ name }) => name);
 
 const UNIQUE_ID = /unique|exclusivo|\buid\b/i;
 
@@ -42,6 +59,7 @@ export function linkRows(
   { table, header, columns }: { table: Table; header: Header; columns: Columns },
 ): void {
   const { follows, rowId, reference, outline, title } = columns;
+  for (const row of table.otherLinks ? rows : []) row.otherLinks = table.otherLinks?.[row.row - 1];
   if (follows === undefined) return;
   // MS Project's Predecessors are row numbers, which its unique IDs only resemble.
   const isUnique = (column = -1): boolean => UNIQUE_ID.test(header.headings[column]?.label ?? '');
@@ -69,10 +87,13 @@ export function linkRows(
       return !lineNamed(name) && parts.every(lineNamed) ? parts : [name];
     };
     // A title may have a comma of its own.
-    const names = lineNamed(text) ? [text] : namesIn(text).flatMap(apart);
-    row.follows = [...new Set(names)].map((name): Predecessor => {
+    const links = lineNamed(text) ? [{ name: text, isHandOff: true, hasLag: false }] : linksIn(text);
+    const handOffs = links.filter(({ isHandOff }) => isHandOff);
+    if (handOffs.length < links.length) row.otherLinks = (row.otherLinks ?? 0) + links.length - handOffs.length;
+    const lags = new Map(handOffs.flatMap(({ name, hasLag }) => apart(name).map((part) => [part, hasLag] as const)));
+    row.follows = Array.from(lags, ([name, hasLag]): Predecessor => {
       const line = lineNamed(name);
-      return { name, row: line && tasks.has(line.index + 1) ? line.index + 1 : null };
+      return { name, row: line && tasks.has(line.index + 1) ? line.index + 1 : null, ...(hasLag && { hasLag }) };
     });
   }
 }
