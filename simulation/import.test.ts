@@ -105,6 +105,20 @@ describe('a first import', () => {
     expect([phone.tab.state!.queue, phone.tab.state!.notices, office.tab.state!.notices]).toEqual([[], [], []]);
   });
 
+  test('on a second, offline device does not bring back what was deleted after the first', async () => {
+    const { world, office, phone } = await startJob(site);
+    phone.online = false;
+    await bringIn(office, SHEET);
+    await office.tab.edit(draftTo.remove(titled(office, 'Patch slab')));
+    await world.timeline.runFor(MINUTE);
+    await bringIn(phone, SHEET, { user: 1 });
+    phone.online = true;
+    await phone.tab.sync();
+    await world.timeline.runFor(MINUTE);
+    expectEqualToServer(phone.tab, await world.snapshot());
+    expect(backlog(phone)).toEqual(['Frame walls 01-04 01-06', 'Hang board 01-07 01-13']);
+  });
+
   test('asks once for a missing company and location, and offers six weeks of a long schedule', async () => {
     const { office } = await startJob(site);
     const sheet = [
@@ -175,6 +189,44 @@ describe("next week's file", () => {
       ['days', 'locationId', 'crewSize'],
       [],
     ]);
+  });
+
+  test.each([
+    ['somebody who had not seen it', 'office', 5],
+    ['the one who imported it', 'phone', 9],
+  ])('is made first, and then a week is promised by %s, whose card stays as they saw it', async (_, who, crewSize) => {
+    const job = await startJob(site);
+    const { world, office, phone } = job;
+    await bringIn(office, SHEET);
+    await world.timeline.runFor(MINUTE);
+    phone.online = false;
+    await bringIn(phone, SHEET.with(1, SHEET[1].replace(/5$/, '9')), { user: 1 });
+    await world.timeline.runFor(MINUTE);
+    const { id } = titled(office, 'Frame walls');
+    await job[who].tab.edit(draftTo.draft(id, null, { committedWeek: W01, ownerId: site.users[0].id }));
+    await world.timeline.runFor(MINUTE);
+    phone.online = true;
+    await phone.tab.sync();
+    await world.timeline.runFor(MINUTE);
+    expectEqualToServer(phone.tab, await world.snapshot());
+    expect(titled(office, 'Frame walls').promises).toMatchObject([{ crewSize }]);
+  });
+
+  test('leaves alone the card of a miss that was carried while the file was queued', async () => {
+    const { world, office, phone } = await startJob(site);
+    const sheet = (crew: number) => [SHEET[0], `A1,Cure,Concrete,Level 1,,2026-12-22,2026-12-22,${crew}`];
+    const ownerId = site.users[0].id;
+    await bringIn(office, sheet(2));
+    await office.tab.edit(place(titled(office, 'Cure'), placed('2026-W52', 1, ownerId)));
+    await world.timeline.runFor(MINUTE);
+    phone.online = false;
+    await office.tab.edit(place(titled(office, 'Cure'), placed(W01, 1, ownerId)));
+    await world.timeline.runFor(MINUTE);
+    expect((await bringIn(phone, sheet(9), { user: 1 })).counts).toEqual([0, 1, 0]);
+    phone.online = true;
+    await phone.tab.sync();
+    await world.timeline.runFor(MINUTE);
+    expect(titled(office, 'Cure').promises.at(-1)).toMatchObject({ week: W01, crewSize: 2 });
   });
 
   test('from two sources on two offline devices is remembered for each, with no history, notice or restoring', async () => {

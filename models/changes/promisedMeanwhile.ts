@@ -1,9 +1,17 @@
 import { sameItems } from '../lists';
 import { daysIn, type Days } from '../plan/days';
 import type { Activity, Calendar, LoggedChange } from '../types';
+import { hasSeen } from './losses';
+import { isMove } from './steps/step';
 import { withAllDays } from './steps/twoDates';
 
 type Logged = LoggedChange<'activity'>;
+
+/** An import's company, place and crew would go onto the card of any week. Only a Commit's `rev` tells if it saw them. */
+function unawareCommit(edit: Logged, standing: readonly Logged[]): Logged | undefined {
+  const commit = standing.find(({ at, set }) => at > edit.at && set.committedWeek);
+  return commit && commit.seenSeq > 0 && !hasSeen(commit, edit) ? commit : undefined;
+}
 
 /**
  * The Commit to which a move of unpromised days loses although the move was made first. A Commit promises the days that
@@ -17,6 +25,7 @@ export function promisedMeanwhile(
   calendar: Calendar,
 ): Logged | undefined {
   if (!move.set.keepsPromises) return undefined;
+  if (!isMove(move.set)) return unawareCommit(move, standing);
   const daysBy = (change: Logged): Days => withAllDays(before, change, calendar).set.days ?? before.days;
   const commit = standing.find(
     ({ at, set: { committedWeek: week } }) =>

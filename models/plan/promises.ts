@@ -110,3 +110,7 @@ export const mayNeedPlanning = ({ finished, status }: Activity): boolean => !fin
 /** Work that was done in another week, or has left unfinished, brings nobody. */
 export const bringsCrew = ({ standing, movedOn }: Commitment): boolean =>
   standing !== 'done' && (!movedOn || standing === 'complete');
+
+/** It has a card in that week or a later one, whose company, place and crew would follow the task's. */
+export const isPromisedFrom = ({ promises }: Activity, week: Week): boolean =>
+  promises.some((each) => each.week >= week && (isOpen(each, week) || Boolean(each.outcome)));

@@ -2,7 +2,7 @@
 // which devices sync does not matter.
 import { sameItems } from '../../lists';
 import { daysIn } from '../../plan/days';
-import { isMiss, isOpen, lastingStanding, promiseFor } from '../../plan/promises';
+import { isMiss, isOpen, isPromisedFrom, lastingStanding, promiseFor } from '../../plan/promises';
 import type { Activity, Calendar } from '../../types';
 import { inPresentWeeks } from '../newWeekStart';
 import { applyResult } from './applyResult';
@@ -63,9 +63,11 @@ function obstacleToMove(activity: Activity, step: Step, { calendar }: Rules): St
 export function obstacleTo(activity: Activity, step: Step, rules: Rules): StepObstacle | null {
   // A second making must not change what has been promised since the first.
   if (step.creates && !activity.deleted && activity.promises.some(lastingStanding)) return 'committed';
-  // Nor may a second import of the same row put back what has been edited since.
-  if (step.creates && step.set.said && !activity.deleted && activity.title !== '') return 'committed';
+  // Nor may a second import of the same row put back what has been edited or deleted since.
+  if (step.creates && step.set.said && !activity.creationUndone && activity.title !== '') return 'committed';
   if (step.backlogOnly && activity.committedWeek) return 'committed';
+  const keepsCards = step.set.keepsPromises && !isMove(step.set);
+  if (keepsCards && (step.isPromisedMeanwhile || isPromisedFrom(activity, step.atWeek))) return 'committed';
   if (marks(step.set)) {
     const obstacles = inPresentWeeks(step, activity, rules.calendar).map((each) =>
       obstacleToMarking(activity, each, rules),

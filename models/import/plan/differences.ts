@@ -3,7 +3,7 @@ import { sameItems } from '../../lists';
 import { datesOf, type Days, daysOfSpan } from '../../plan/days';
 import { heirOf } from '../../plan/rights';
 import { codeOf, companyOf, locationPath } from '../../plan/setup';
-import { isOpen } from '../../plan/promises';
+import { isPromisedFrom } from '../../plan/promises';
 import type { Said, Setup } from '../../types';
 import type { Named } from '../names';
 import { daysOfRow } from '../rows';
@@ -62,11 +62,7 @@ function plainDifference(field: PlainField, theirs: string | number, task: Task,
   // Nobody on site has a use for a reference, and next week's rows are found by it.
   if (field === 'reference') cause = ours === null && cause === 'both' ? 'file' : cause;
   else if (activity.finished) cause = 'finished';
-  else if (
-    isOnCard &&
-    activity.promises.some((each) => each.week >= now.thisWeek && (isOpen(each, now.thisWeek) || each.outcome))
-  )
-    cause = 'promised';
+  else if (isOnCard && isPromisedFrom(activity, now.thisWeek)) cause = 'promised';
   return { field, ours, theirs, cause };
 }
 

@@ -248,12 +248,12 @@ export class Writer {
   /** A card's own fields go in a change that does nothing if the task is promised while it is queued. */
   private write({ activity }: Task, set: ActivitySet): void {
     const ofCard: ActivitySet = {};
-    for (const field of activity.committedWeek ? [] : CARD_FIELDS) {
+    for (const field of CARD_FIELDS) {
       if (field in set) Object.assign(ofCard, { [field]: set[field] });
       delete set[field];
     }
     if (Object.keys(set).length > 0) this.drafts.push(draft(activity.id, null, set));
-    if (Object.keys(ofCard).length > 0) this.drafts.push({ ...draft(activity.id, null, ofCard), backlogOnly: true });
+    if (Object.keys(ofCard).length > 0) this.drafts.push(draft(activity.id, null, { ...ofCard, keepsPromises: true }));
   }
 
   /** Counts a row that changes the plan, with what it needs of the setup. */
