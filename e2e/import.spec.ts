@@ -173,9 +173,11 @@ test('a P6 file asks which project, and keeps it when other letters are chosen',
   await sheet(page)
     .getByRole('button', { name: /^Update/ })
     .click();
+  await expect(sheet(page)).toContainText('This file does not say which alphabet it uses');
   await sheet(page)
     .getByLabel(/^Wrong letters/)
     .selectOption({ label: 'Albañilería · Macintosh' });
+  await expect(sheet(page)).not.toContainText('which alphabet');
   await expect(sheet(page).getByRole('listitem')).toContainText('Albañilería');
   await sheet(page).getByLabel('Company for the row without one').selectOption('Concrete');
   await sheet(page).getByLabel('Location for the row without one').selectOption('Level 1');

@@ -49,6 +49,8 @@ export default {
     back: 'Choose another file',
   },
   encoding: {
+    guessed:
+      'This file does not say which alphabet it uses, so its letters are a guess: “{{sample}}”. If that is wrong, as is usual with Cyrillic, Arabic, Chinese, Japanese or Korean, choose below or save it as CSV UTF-8.',
     label: 'Wrong letters? Choose the line that reads right',
     'windows-1252': 'Windows, Western',
     macintosh: 'Macintosh',
@@ -161,6 +163,7 @@ export default {
     unknownTask: 'The plan has no unfinished activity “{{value}}” that you can edit, so nothing waits for it',
     severalTasks: 'Several activities go by “{{value}}”. The first to start waits for it',
     badCrew: '“{{value}}” is not a headcount, so it has no crew',
+    strayMarks: 'It has marks outside its start and finish, so only those two dates are read',
     longTitle: 'Its title is cut short, and stands whole in its description',
     longCode: 'The code “{{value}}” is too long, so it has none',
     unknownCode: 'The project has no code “{{value}}”, so it has none',

@@ -52,6 +52,8 @@ export default {
     back: 'Elegir otro archivo',
   },
   encoding: {
+    guessed:
+      'El archivo no dice qué alfabeto usa, y sus letras se han leído así: «{{sample}}». Si están mal, como pasa con el cirílico, árabe, chino, japonés o coreano, elige abajo o guárdalo como CSV UTF-8.',
     label: '¿Letras raras? Elige la línea que se lee bien',
     'windows-1252': 'Windows, occidental',
     macintosh: 'Macintosh',
@@ -164,6 +166,7 @@ export default {
     unknownTask: 'El plan no tiene una actividad «{{value}}» sin terminar que puedas editar, así que nada la espera',
     severalTasks: 'Varias actividades responden a «{{value}}». La espera la primera en empezar',
     badCrew: '«{{value}}» no es un número de personas, así que entra sin cuadrilla',
+    strayMarks: 'Tiene marcas fuera de su inicio y su fin, así que solo se leen esas dos fechas',
     longTitle: 'Su título se acorta, y queda entero en su descripción',
     longCode: 'La partida «{{value}}» es demasiado larga, así que entra sin ella',
     unknownCode: 'El proyecto no tiene la partida «{{value}}», así que entra sin ella',

@@ -22,5 +22,7 @@ export type Encoding = (typeof ENCODINGS)[number];
 /** How a file was read, and how a few of its words come out in each encoding. */
 export interface Spelling {
   encoding: Encoding;
+  /** The user has yet to choose. */
+  isGuess: boolean;
   samples: Record<Encoding, string>;
 }

@@ -58,5 +58,5 @@ export function decoded(bytes: Uint8Array, chosen?: Encoding): { text: string; s
   if (!encoding || (encoding === 'utf-8' && !chosen)) return { text };
   const sample = sampleOf(names);
   const samples = Object.fromEntries(ENCODINGS.map((each) => [each, decode(sample, each)]));
-  return { text, spelling: { encoding, samples: samples as Spelling['samples'] } };
+  return { text, spelling: { encoding, isGuess: !chosen, samples: samples as Spelling['samples'] } };
 }

@@ -33,10 +33,14 @@ test.each([
   ['macintosh', 'Albañilería'],
   ['cp850', 'Albañilería'],
   ['windows-1251', 'Опалубка стен'],
+  ['windows-1256', 'صب الخرسانة'],
+  ['gb18030', '模板安装'],
+  ['shift_jis', '型枠工事'],
+  ['euc-kr', '거푸집 설치'],
   ['windows-1250', 'Ściany żelbet'],
 ] as const)('text in %s shows its words in that choice, and comes right with it', async (encoding, title) => {
   const bytes = encode(csv([title]), encoding);
-  expect((await readTables(bytes))[0].spelling.samples[encoding]).toBe(title);
+  expect((await readTables(bytes))[0].spelling).toMatchObject({ isGuess: true, samples: { [encoding]: title } });
   expect((await read({ bytes, encoding })).rows).toMatchObject([{ title }]);
 });
 

@@ -99,6 +99,26 @@ describe('the merge', () => {
     expect(tasksIn(office)).toEqual(['Hang board 14,15', 'Hang board 18,19,20']);
   });
 
+  test('takes a day that was closed since for no edit, and a push for one', async () => {
+    const first = plain('Frame,Concrete,Roof,18-22', 'Tape,Concrete,Roof,18-22');
+    const office = await after(first);
+    office.setup = { ...office.setup, project: { ...office.setup.project, daysOff: jan(20) } };
+    office.edit([draft(office.task('Tape').id, null, { days: jan(18, 19, 21, 22, 25) })]);
+    expect(causes(await office.preview(first))).toEqual(['days team']);
+    await office.bringIn(plain('Frame,Concrete,Roof,25-26', 'Tape,Concrete,Roof,25-26'));
+    expect(tasksIn(office)).toEqual(['Frame 25,26', 'Tape 18,19,21,22,25']);
+  });
+
+  test('knows a row whose typo is mended while its company or location is filled in', async () => {
+    const fallbacks = { company: 'Concrete', location: 'Roof' };
+    const office = await after(plain('Frme walls,TBD,Roof,18', 'Hang baord,Concrete,TBD,19'), {
+      fallbacks,
+      source: 'A',
+    });
+    await office.bringIn(plain('Frame walls,Apex,Roof,18', 'Hang board,Concrete,Level 1,19'), { source: 'A' });
+    expect(tasksIn(office)).toEqual(['Frame walls 18', 'Hang board 19']);
+  });
+
   test('does not bring back what the team deleted, unless its row is ticked', async () => {
     const office = await after(plain('Cure,Concrete,Roof,18'));
     office.edit([remove(office.tasks[0])]);

@@ -3,7 +3,8 @@ import { LIMITS } from '../../../constants/limits';
 import { groupBy } from '../../lists';
 import { canEditConstraint, canEditWorkOf } from '../../plan/rights';
 import { constraintOf, listOf, live } from '../../plan/setup';
-import type { Activity, Constraint, Day, Draft, Member, Setup } from '../../types';
+import type { Activity, Constraint, Day, Draft, Member, Setup, Week } from '../../types';
+import { constraintRowOf } from '../../waiting/constraints';
 import { waitsFor } from '../../waiting/links';
 import { derivedId } from '../ids';
 import { cutTo, type Named } from '../names';
@@ -78,8 +79,18 @@ function taskFinder(plan: WholePlan): (task: NonNullable<LoggedConstraint['task'
 }
 
 /** What importing a constraint log would do. It makes no task. */
-export function planLog(log: readonly LoggedConstraint[], plan: WholePlan, me: Member, choices: Choices): ImportPlan {
+export function planLog(
+  log: readonly LoggedConstraint[],
+  plan: WholePlan,
+  me: Member,
+  thisWeek: Week,
+  choices: Choices,
+): ImportPlan {
   const { setup } = plan;
+  const unfinished = [...plan.all()].filter(({ finished }) => !finished);
+  const source = { setup, backlog: () => unfinished };
+  // One without a date of its own is shown, and exported, with the day before its first task.
+  const dueOf = (constraint: Constraint): Day | null => constraintRowOf(constraint, source, thisWeek).neededBy;
   const result = emptyPlan();
   const drafts: Draft[] = [];
   const [find, findTasks] = [constraintFinder(setup), taskFinder(plan)];
@@ -134,7 +145,7 @@ export function planLog(log: readonly LoggedConstraint[], plan: WholePlan, me: M
       const cause = first.cleared && mayClear(known, setup, me) ? 'file' : 'settled';
       outcome.differences.push({ field: 'cleared', ours: known.cleared, theirs: first.cleared, cause });
       if (cause === 'file') own.push({ kind: 'constraint', targetId: id, set: { cleared: true } });
-    } else if (known && !known.cleared && first.neededBy && first.neededBy !== known.neededBy) {
+    } else if (known && !known.cleared && first.neededBy && first.neededBy !== dueOf(known)) {
       const cause = canEditConstraint(setup, me, known) ? 'both' : 'settled';
       outcome.differences.push({ field: 'neededBy', ours: known.neededBy, theirs: first.neededBy, cause });
       if (cause === 'both' && takes('neededBy'))

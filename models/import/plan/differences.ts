@@ -1,6 +1,6 @@
 // The three-way comparison of a row, its task, and what the row's source said last time.
 import { sameItems } from '../../lists';
-import { datesOf, type Days, daysOfSpan } from '../../plan/days';
+import { datesOf, type Days, daysOfSpan, inOrder } from '../../plan/days';
 import { heirOf } from '../../plan/rights';
 import { codeOf, companyOf, locationPath } from '../../plan/setup';
 import { isPromisedFrom } from '../../plan/promises';
@@ -66,12 +66,20 @@ function plainDifference(field: PlainField, theirs: string | number, task: Task,
   return { field, ours, theirs, cause };
 }
 
+/** Two dates gave the task the days between them that were worked then. Closing one is no edit of the task. */
+function withDaysClosedSince(said: Days, ours: Days, { project: { daysOff } }: Setup): Days {
+  const closed = ours.filter((day) => day > said[0] && day < said[said.length - 1] && daysOff?.includes(day));
+  return closed.length > 0 ? inOrder([...said, ...closed]) : said;
+}
+
 function daysDifference(theirs: Days, task: Task, now: Now): Difference | undefined {
   const ours = task.days;
   if (theirs.length === 0 || sameItems(ours, theirs)) return;
   const becomes = fitted(theirs, task, now);
   const before = task.said && daysSaid(task.said, now.setup);
-  const isUntouched = before?.length === ours.length && sameItems(fitted(before, task, now), ours);
+  const laid = before && (task.said?.days ? before : withDaysClosedSince(before, ours, now.setup));
+  const isUntouched = laid?.length === ours.length && sameItems(fitted(laid, task, now), ours);
+  if (before && laid && sameItems(before, theirs) && sameItems(laid, ours)) return;
 
   let cause: Cause = before && sameItems(before, theirs) ? 'team' : isUntouched ? 'file' : 'both';
   if (sameItems(becomes, ours)) cause = task.activity.finished ? 'finished' : 'promised';

@@ -162,6 +162,9 @@ export function matchRows(given: readonly ImportRow[], tasks: Task[], context: M
     pairs.judgedBy((row, task) => (!isRenumbered && hasLikeTitle(row, task) ? sure(byId)(row, task) : null)),
   );
   pairs.bySigns((signs) => `${signs.company}\n${signs.place}\n${dates(signs)}`, pairs.judgedBy(bySpelling));
+  // Whoever mends a title may fill in its company or location too.
+  pairs.bySigns((signs) => `${signs.place}\n${dates(signs)}`, pairs.judgedBy(bySpelling));
+  pairs.bySigns((signs) => `${signs.company}\n${dates(signs)}`, pairs.judgedBy(bySpelling));
 
   // What is left could be either.
   pairs.bySigns(idAndTitle, pairs.judgedBy(byId));

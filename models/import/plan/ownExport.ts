@@ -21,7 +21,7 @@ export function exportedTasks(
   for (const entry of entries) {
     const { activityId, week } = entry.row;
     const activity = activityId ? plan.activity(activityId) : undefined;
-    if (!activity || (!week && activity.deleted)) continue;
+    if (!activity || (!week && activity.creationUndone)) continue;
     const first = week ? undefined : written.get(activity.id);
     // A lookahead has a task twice where its cards differ in company or place.
     if (first && (hasWeeks || first.title !== entry.title || first.signs.start !== entry.signs.start)) continue;

@@ -29,7 +29,8 @@ type Sheet = Pick<Reading, 'rows' | 'constraints' | 'skipped' | 'columns' | 'isL
 export function planImport(sheet: Sheet, plan: WholePlan, options: ImportOptions): ImportPlan {
   const { setup } = plan;
   const { me, today, fallbacks, whole, usualSource, isSchedule = false, ...choices } = options;
-  if (sheet.isLog) return planLog(sheet.constraints, plan, me, choices);
+  const thisWeek = weekOf(today, setup.project);
+  if (sheet.isLog) return planLog(sheet.constraints, plan, me, thisWeek, choices);
 
   const entries = entriesOf(sheet.rows, setup, me, fallbacks);
   const known = sourcesIn(plan);
@@ -39,7 +40,7 @@ export function planImport(sheet: Sheet, plan: WholePlan, options: ImportOptions
     : sourceNamed(textOf(choices.source) || suggestSource(entries, known, usualSource), known.keys());
   const context: ImportContext = {
     ...{ plan, setup, me, today, whole, choices, source },
-    thisWeek: weekOf(today, setup.project),
+    thisWeek,
     hasLastingIds: isSchedule,
     hasWeeks: sheet.columns.week !== undefined,
     unread: sheet.skipped.filter(({ value, why }) => value ?? why === 'cutOff').map(({ title }) => title),

@@ -49,8 +49,8 @@ export interface Reading extends Layout {
   /** The rows of a constraint log. */
   constraints: LoggedConstraint[];
   skipped: RowNote<Scaffolding | RowFault | 'otherTable'>[];
-  /** Rows that are read without their crew, or without the date that a constraint is needed by. */
-  badValues: RowNote<'badCrew' | 'badNeedBy'>[];
+  /** Rows that are read without their crew, their marks, or the date that a constraint is needed by. */
+  badValues: RowNote<'badCrew' | 'badNeedBy' | 'strayMarks'>[];
   /** The columns that hold something and are not read. */
   unused: number[];
   /** Set when day and month could be either. Until the user has said which, there are no rows. */

@@ -15,6 +15,8 @@ interface Dated {
   finish: Day | null;
   days?: Day[];
   crew?: number | null;
+  /** The grid marks a day outside its two dates. */
+  hasStrayMarks?: boolean;
   fault?: undefined;
 }
 
@@ -68,7 +70,9 @@ export function spanReader(sources: Sources): (line: Line) => RowSpan {
     const agrees = marked && (start ?? marked.start) === marked.start && (finish ?? marked.finish) === marked.finish;
     if (agrees && ((start && finish) || !hasDuration)) return marked;
     if (start && finish) {
-      return finish < start ? { fault: 'finishBeforeStart', value: textOf(cells[finishAt]) } : { start, finish };
+      if (finish < start) return { fault: 'finishBeforeStart', value: textOf(cells[finishAt]) };
+      const hasStrayMarks = !marks?.weekly && marked?.days?.some((each) => each < start || each > finish);
+      return { start, finish, hasStrayMarks };
     }
     if (!hasDuration) return { start: day, finish: day };
     const duration = durations(cells[durationAt]);

@@ -26,7 +26,7 @@ interface Sources extends ConstraintSources {
 export interface Tasks {
   rows: SheetRow[];
   skipped: RowNote<Scaffolding | SpanFault | 'noTitle'>[];
-  badValues: RowNote<'badCrew'>[];
+  badValues: RowNote<'badCrew' | 'strayMarks'>[];
   fillDown: boolean | null;
 }
 
@@ -63,6 +63,7 @@ export function readTasks(lines: Line[], banners: ReadonlySet<number>, sources: 
     const crew = crews(cells[columns.crew ?? -1]);
     if (crew === null && value('crew'))
       tasks.badValues.push(noteOn(line, 'badCrew', textOf(cells[columns.crew ?? -1])));
+    if (span.hasStrayMarks) tasks.badValues.push(noteOn(line, 'strayMarks'));
     // A company or a location may stand on a row of its own, above its work.
     const above = lines[place - 1]?.title === '' && !lines[place - 1].isDated ? lines[place - 1].cells : null;
     groups.push(GROUPED.map((role) => value(role) ?? (above && (values(above[columns[role] ?? -1]) || null))));
