@@ -50,7 +50,7 @@ export default {
   },
   encoding: {
     guessed:
-      'This file does not say which alphabet it uses, so its letters are a guess: “{{sample}}”. If that is wrong, as is usual with Cyrillic, Arabic, Chinese, Japanese or Korean, choose below or save it as CSV UTF-8.',
+      'This file does not say which alphabet it uses, so its letters are a guess: “{{sample}}”. If that is wrong, as is usual with Cyrillic, Arabic, Chinese, Japanese or Korean, choose below.',
     label: 'Wrong letters? Choose the line that reads right',
     'windows-1252': 'Windows, Western',
     macintosh: 'Macintosh',

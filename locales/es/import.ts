@@ -53,7 +53,7 @@ export default {
   },
   encoding: {
     guessed:
-      'El archivo no dice qué alfabeto usa, y sus letras se han leído así: «{{sample}}». Si están mal, como pasa con el cirílico, árabe, chino, japonés o coreano, elige abajo o guárdalo como CSV UTF-8.',
+      'El archivo no dice qué alfabeto usa, y sus letras se han leído así: «{{sample}}». Si están mal, como pasa con el cirílico, árabe, chino, japonés o coreano, elige abajo.',
     label: '¿Letras raras? Elige la línea que se lee bien',
     'windows-1252': 'Windows, occidental',
     macintosh: 'Macintosh',
