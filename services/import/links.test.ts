@@ -41,3 +41,9 @@ test('so are MS Project’s, and its links into a summary task', async () => {
   ].map((task, index) => ({ UID: index + 1, ID: index + 1, ...task }));
   expect(await preview(projectXml({ Tasks: { Task } }))).toMatchObject(COUNTS);
 });
+
+test('a task with hundreds of links takes as many as it may, and the rest are counted', async () => {
+  const ids = Array.from({ length: 400 }, (_, index) => `A${1000 + index}`);
+  const rows = [...ids.map((id) => `${id}\tPour room ${id}\t`), `Z1\tHand over\t${ids.join(', ')}`];
+  expect(await preview('ID\tActivity\tPredecessors', ...rows)).toMatchObject({ handOffs: 50, droppedLinks: 350 });
+});

@@ -7,11 +7,12 @@ import { nameKey, onceEach, type Table, textOf, valueOf } from '../table';
 
 /** `FS`, `SS+2 days` or `: FF 3`. MS Project in Spanish writes FC, CC, FF and CF. */
 const KIND_AND_LAG =
-  /(?:(?<=\d)|[ :(]+)(FS|SS|FF|SF|FC|CC|CF)(?: ?[+-]? ?\d+(?:[.,]\d+(?= ?[a-z%]))?(?: ?(?:\p{L}+|%)\??)?)?\)?(?= ?(?:[,;]|$))/giu;
+  /(?:(?<=\d)|[ :(]{1,4})(FS|SS|FF|SF|FC|CC|CF)(?: ?[+-]? ?\d+(?:[.,]\d+(?= ?[a-z%]))?(?: ?(?:\p{L}+|%)\??)?)?\)?(?= ?(?:[,;]|$))/giu;
 const BARE_LAG = /(?<=\d) ?(?:\+ ?\d+ ?\p{L}*|- ?\d+ ?(?:d|days?|d[ií]as?))$/iu;
 const FINISH_TO_START = /^(FS|FC)$/i;
 const [OTHER_KIND, LAG] = ['\0', '\x01'];
-const LONGEST_LIST = 2_000;
+/** The most that a cell of Excel holds. A final milestone may follow hundreds of tasks. */
+const LONGEST_LIST = 32_767;
 
 /** A lead lets a task start before its predecessor is done, as the other kinds of link do. */
 function markOf(kind: string, lag: string): string {
