@@ -1,4 +1,4 @@
-import { formatKept, keptShare, ppcBasis } from '@/components/insights/ppcWording';
+import { basisParts, flatteryParts, formatKept, keptShare } from '@/components/insights/ppcWording';
 import { chartShapes, type Shape } from '@/components/insights/chartShapes';
 import {
   type CauseKind,
@@ -55,7 +55,7 @@ const CSS = `${TABLE_CSS}
   .chart { display: block; width: 100%; }
   .figures { display: flex; height: ${FIGURES_HEIGHT}px; padding-top: 8px; font-size: ${FONT}px; line-height: ${LINE}px; }
   .figures > div { display: flex; flex: 1; align-items: center; }
-  .figures > div:first-child { flex: 1.5; padding-right: 8px; }
+  .figures > div:first-child { padding-right: 8px; }
   .figures strong { padding-right: 8px; font-size: 30px; white-space: nowrap; }
   main table, .none { font-size: ${FONT}px; line-height: ${LINE}px; }
   main th, main td { padding: 2px 5px; border-bottom: 1px solid #c4c9d1; vertical-align: top; }
@@ -79,9 +79,9 @@ const drawn = (shapes: Shape[]): Markup[] =>
   });
 
 function figures({ t }: Wording, { total }: Report): Markup {
-  const kept = t('board.ppc.counted', keptShare(total));
+  const kept = [t('board.ppc.counted', keptShare(total)), ...flatteryParts(t, total)].join(' · ');
   return markup`<div class="figures">
-    <div><strong>${formatPpc(total)}</strong><p><b>${t('insights.series.ppc')}</b><br>${ppcBasis(t, total)}</p></div>
+    <div><strong>${formatPpc(total)}</strong><p><b>${t('insights.series.ppc')}</b><br>${basisParts(t, total).join(' · ') || t('board.ppc.nothing')}</p></div>
     <div><strong>${formatKept(total)}</strong><p><b>${t('insights.series.kept')}</b><br>${kept}</p></div></div>`;
 }
 

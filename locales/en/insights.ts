@@ -10,7 +10,7 @@ export default {
   series: { ppc: 'PPC', kept: 'Kept as promised' },
   keptShort: '{{share}} as promised',
   keptMeans:
-    'Stricter than PPC: slipped and withdrawn commitments count against it. Work added after it was due is left out.',
+    'Kept as promised is stricter than PPC: slipped and withdrawn commitments count against it. Work added after it was due is left out.',
   chart: 'Line chart of PPC by week. The list “Week by week” has the same figures.',
   soFar: 'so far',
   weeks: 'Week by week',

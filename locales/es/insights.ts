@@ -12,7 +12,7 @@ export default {
   series: { ppc: 'PPC', kept: 'Según lo prometido' },
   keptShort: '{{share}} según lo prometido',
   keptMeans:
-    'Más estricto que el PPC: los compromisos aplazados y retirados cuentan en contra, y lo añadido después no cuenta.',
+    '«Según lo prometido» es más estricto que el PPC: los compromisos aplazados y retirados cuentan en contra, y lo añadido después no cuenta.',
   chart: 'Gráfico de líneas del PPC por semana. La lista «Semana a semana» tiene las mismas cifras.',
   soFar: 'hasta ahora',
   weeks: 'Semana a semana',

@@ -1,5 +1,4 @@
-import { weekdayOf } from '../plan/weeks';
-import { isWorkingDay, type WorkCalendar, workingDaysOf } from '../plan/workingDays';
+import { isWorkingDay, isWorkingWeekday, type WorkCalendar } from '../plan/workingDays';
 import { bringsCrew } from '../plan/promises';
 import type { Day } from '../types';
 import type { Bar } from './bars';
@@ -31,9 +30,6 @@ export function idleColumns(days: readonly Day[], work: readonly number[], calen
   const idle = days.flatMap((day, column) => (isWorkingWeekday(day, calendar) || work[column] > 0 ? [] : [column]));
   return idle.length < days.length ? idle : [];
 }
-
-const isWorkingWeekday = (day: Day, calendar: WorkCalendar): boolean =>
-  workingDaysOf(calendar).includes(weekdayOf(day));
 
 /** A date on which the site does not work, although it does on that day of the week. It keeps its column. */
 export const isClosedDay = (day: Day, calendar: WorkCalendar): boolean =>

@@ -9,7 +9,7 @@ const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 /** Weekday numbers, where 0 is Sunday. */
 export const workingDaysOf = ({ workingDays }: WorkCalendar): readonly number[] => workingDays ?? MONDAY_TO_FRIDAY;
 
-const isWorkingWeekday = (day: Day, calendar: WorkCalendar): boolean =>
+export const isWorkingWeekday = (day: Day, calendar: WorkCalendar): boolean =>
   workingDaysOf(calendar).includes(weekdayOf(day));
 
 export const isWorkingDay = (day: Day, calendar: WorkCalendar): boolean =>

@@ -91,7 +91,7 @@ function Words(props: FaceProps & { icon?: IconName }): ReactElement {
             {place}
             {note ? (
               <Text bold color={alarming ? colors.danger : colors.badgeText} style={styles.note}>
-                {` ${note}`}
+                {` · ${note}`}
               </Text>
             ) : null}
           </Text>

@@ -65,7 +65,7 @@ export function backlogFit(face: BacklogFace, width: number, fontScale: number):
   const titleLines = lineCount(face.title, widthOf.title, Math.max(titleWidth, size.target));
   // A mark is bold, which is a tenth wider at most.
   const detailWidth = textWidth - CARD.smallIcon - widthOf.detail(face.note) / 10;
-  const detailLines = lineCount(joinParts([face.place, face.note], ' '), widthOf.detail, detailWidth);
+  const detailLines = lineCount(joinParts([face.place, face.note]), widthOf.detail, detailWidth);
   const text = (titleLines * TITLE.lineHeight + detailLines * DETAIL.lineHeight) * fontScale;
   return { titleLines, detailLines, height: Math.ceil(text + 2 * padY + 2) };
 }

@@ -14,10 +14,11 @@ import { BAR } from '../metrics';
 export function BarContent({ face, fit }: { face: CardFace; fit: BarFit }): ReactElement {
   const { note, context } = face;
   const isOneLine = fit.detailLines === 0;
+  const markStyle = note?.alarming ? styles.alarm : styles.note;
   const detail = (
     <Text numberOfLines={isOneLine ? undefined : limit(fit.detailLines)} style={[styles.detail, fit.type.detail]}>
       {isOneLine ? `  ${context}` : context}
-      {note && <Text style={note.alarming ? styles.alarm : styles.note}>{` ${noteOf(face)}`}</Text>}
+      {note && !fit.markBelow && <Text style={markStyle}>{` ${noteOf(face)}`}</Text>}
     </Text>
   );
   const title = (
@@ -46,6 +47,11 @@ export function BarContent({ face, fit }: { face: CardFace; fit: BarFit }): Reac
         title
       )}
       {!isOneLine && detail}
+      {fit.markBelow && (
+        <Text numberOfLines={1} style={[markStyle, fit.type.detail]}>
+          {noteOf(face)}
+        </Text>
+      )}
     </>
   );
 }

@@ -12,6 +12,8 @@ export interface BarFit {
   wordsWidth: number;
   titleLines: number;
   detailLines: number;
+  /** The mark has a line of its own, where it may be cut, so that a long one does not push the words out of the bar. */
+  markBelow: boolean;
   height: number;
   type: BarType;
 }
@@ -36,30 +38,45 @@ function measure(face: CardFace, barWidth: number, geometry: Geometry): BarFit {
   const { title, context } = face;
   const note = noteOf(face);
   const icon = hasIcon(face) ? BAR.icon + BAR.gap : 0;
-  const detail = note ? `${context} ${note}` : context;
   const titleWidth = type.widthOf.title;
-  const detailWidth = note ? type.widthOf.note : type.widthOf.detail;
-  const wanted = oneLine
-    ? icon + titleWidth(title) + detailWidth(`  ${detail}`)
-    : Math.max(icon + titleWidth(title), detailWidth(detail));
-
   const inside = (barWidth - frameWidth(face)) / fontScale;
-  const outside = Math.min(wanted, oneLine ? WIDEST_BESIDE.oneLine : WIDEST_BESIDE.twoLines);
-  const mayWrap = !oneLine && 2 * inside >= wanted;
-  const isInside =
-    inside >= outside ||
-    (mayWrap &&
-      wholeLines(title, titleWidth, inside - icon) + wholeLines(detail, detailWidth, inside) <= MOST_LINES_INSIDE);
-  const room = isInside ? Math.min(inside, wanted) : outside;
+
+  function roomFor(detail: string, detailWidth: Measure) {
+    const wanted = oneLine
+      ? icon + titleWidth(title) + detailWidth(`  ${detail}`)
+      : Math.max(icon + titleWidth(title), detailWidth(detail));
+    const outside = Math.min(wanted, oneLine ? WIDEST_BESIDE.oneLine : WIDEST_BESIDE.twoLines);
+    const mayWrap = !oneLine && 2 * inside >= wanted;
+    const isInside =
+      inside >= outside ||
+      (mayWrap &&
+        wholeLines(title, titleWidth, inside - icon) + wholeLines(detail, detailWidth, inside) <= MOST_LINES_INSIDE);
+    return { detail, detailWidth, wanted, isInside, room: isInside ? Math.min(inside, wanted) : outside };
+  }
+
+  const together = note ? roomFor(`${context} ${note}`, type.widthOf.note) : roomFor(context, type.widthOf.detail);
+  const apart = note && !oneLine && inside < together.wanted ? roomFor(context, type.widthOf.detail) : undefined;
+  const markBelow = Boolean(apart?.isInside);
+  const { detail, detailWidth, wanted, isInside, room } = apart?.isInside ? { ...apart, room: inside } : together;
   const wraps = !oneLine && room < wanted;
   const titleLines = wraps ? lineCount(title, titleWidth, room - icon) : 1;
   const detailLines = wraps ? lineCount(detail, detailWidth, room) : Number(!oneLine);
 
-  const text = Math.ceil((titleLines * type.title.lineHeight + detailLines * type.detail.lineHeight) * fontScale);
+  const text = Math.ceil(
+    (titleLines * type.title.lineHeight + (detailLines + Number(markBelow)) * type.detail.lineHeight) * fontScale,
+  );
   const lowest = oneLine ? slimRow : density === DENSITIES[0] && !namesBeside ? size.target : 0;
   const wordsWidth = Math.ceil(room * fontScale);
   const height = Math.max(text + 2 * density.padY + (face.faded ? 2 : 0), lowest);
-  return { type, titleLines, detailLines, wordsWidth, beside: isInside ? 0 : wordsWidth + 2 * BAR.padX, height };
+  return {
+    type,
+    titleLines,
+    detailLines,
+    markBelow,
+    wordsWidth,
+    beside: isInside ? 0 : wordsWidth + 2 * BAR.padX,
+    height,
+  };
 }
 
 const fits = new WeakMap<CardFace, { barWidth: number; geometry: Geometry; fit: BarFit }[]>();

@@ -13,7 +13,8 @@ import { useSetup } from '@/hooks/useProject';
 import { useTranslation } from '@/hooks/useTranslation';
 import { SPANS } from '@/models/board/choices';
 import type { Week } from '@/models/types';
-import { addWeeks, lastDayOf } from '@/models/plan/weeks';
+import { addWeeks, daysOf } from '@/models/plan/weeks';
+import { isWorkingWeekday } from '@/models/plan/workingDays';
 
 import { FilterChip } from './FilterChip';
 
@@ -38,9 +39,9 @@ export const WeekSelector = memo(function WeekSelector({ shown, onWeek }: WeekPr
   const { project } = useSetup();
   const roomy = width >= ROOMY;
   const { week, thisWeek, days } = shown;
-  const range = format.range(days[0], width < WHOLE_RANGE ? lastDayOf(week, project) : days[days.length - 1], {
-    year: roomy,
-  });
+  const named = width < WHOLE_RANGE ? daysOf(week, project) : days;
+  const worked = named.filter((day) => isWorkingWeekday(day, project));
+  const range = format.range(worked[0] ?? named[0], worked.at(-1) ?? named[named.length - 1], { year: roomy });
   return (
     <View style={styles.week}>
       <IconButton icon="chevron-back" label={t('board.week.previous')} onPress={() => onWeek(addWeeks(week, -1))} />
