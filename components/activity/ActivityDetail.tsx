@@ -63,9 +63,9 @@ export function ActivityDetail({ activity, week, onShowWeek, onClose }: Props): 
   if (!isDirty && seen !== task) setSeen(task);
   const leave = useLatestCallback(useLeaveGuard(isDirty));
 
-  // The status answers a tap first; the history, further down, follows.
+  // The status answers a tap first; the form and the history, further down, follow.
   const forHistory = useDeferredValue(activity);
-  const lock = datesLock(task);
+  const lock = useDeferredValue(datesLock(task));
 
   // Whatever was typed is saved first, so that an owner just chosen counts for Commit.
   const run: RunAction = useLatestCallback(async (action) => (await submit()) && action());

@@ -46,16 +46,24 @@ type OpenGroups = Record<BacklogGroup, boolean>;
 
 const isEmpty = (groups: GroupedBacklog): boolean => BACKLOG_GROUPS.every((group) => groups[group].length === 0);
 
+/** A folded tray shows only a count, which can follow the lanes. An open one has buttons that act on its rows. */
+function useLaterIf<Value>(isFolded: boolean, value: Value): Value {
+  const deferred = useDeferredValue(value);
+  return isFolded ? deferred : value;
+}
+
 export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement {
-  const { filter, week, width, beside, open, onToggle, onAdd, tools } = props;
+  const { filter, width, beside, open, onToggle, onAdd, tools } = props;
   const { t, drag } = useBoardTools();
   const dragging = useStore(drag.state, ({ lifted }) => lifted !== null);
   const aimedAt = useStore(drag.state, ({ target, lifted }) => target === 'backlog' && Boolean(lifted?.held.card));
   const thisWeek = useProjectState((state) => state.thisWeek);
-  const plan = useHeldStill(
+  const latest = useHeldStill(
     usePlan((whole) => whole),
     dragging,
   );
+  const plan = useLaterIf(!open, latest);
+  const week = useLaterIf(!open, props.week);
   const { setup, isWhole } = plan;
   const [search, setSearch] = useState('');
   const searched = useDeferredValue(open ? search.trim() : '');

@@ -31,7 +31,7 @@ export function plainSurface(face: CardFace): ViewStyle {
 
 /** A gap on days that are hidden is none. */
 export const stretchesShown = ({ stretches }: CardFace, edges: Edges): Stretch[] =>
-  stretches.filter(({ first, last }) => edges[last + 1] > edges[first]);
+  stretches().filter(({ first, last }) => edges[last + 1] > edges[first]);
 
 interface Props {
   face: CardFace;

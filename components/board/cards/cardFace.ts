@@ -20,8 +20,11 @@ export interface Stretch extends ColumnSpan {
   fill: string | 'outline' | 'gap';
 }
 
-/** All that a card shows. It keeps its identity while its bar is unchanged, which spares the card a redraw. */
-export interface CardFace extends StandingLook {
+/**
+ * All that a card shows. It keeps its identity while its bar is unchanged, which spares the card a redraw. Every bar is
+ * measured and few are drawn, so what only drawing needs is a function.
+ */
+export interface CardFace extends Omit<StandingLook, 'warning'> {
   bar: Bar;
   title: string;
   /** What its lane does not say: the location, or else the company. */
@@ -36,7 +39,9 @@ export interface CardFace extends StandingLook {
   faded: boolean;
   /** None of it is promised. */
   isOutline: boolean;
-  stretches: Stretch[];
+  /** It is overdue, or it waits for something. */
+  warning: boolean;
+  stretches(): Stretch[];
   /** All of this in words, for a screen reader. */
   spoken(): string;
 }
@@ -82,6 +87,7 @@ export function boardFaces({ setup, grouping, today, isLookahead }: FaceScope, t
   const lookOf = ({ card }: Part): StandingLook => (card ? standingLook(t, card, today) : outline);
   const dayName = (day: Day): string => format.day(day, isLookahead ? 'EEE d MMM' : 'EEE d');
   const crewTexts = remembered<string>();
+  const paths = remembered<string>();
   const when = ({ days }: Part): string[] =>
     runsOfDays(days).map((run) => joinParts([dayName(run[0]), run.length > 1 && dayName(run[run.length - 1])], ' – '));
 
@@ -89,7 +95,7 @@ export function boardFaces({ setup, grouping, today, isLookahead }: FaceScope, t
     const { activity, parts, lead, mark } = bar;
     const owner = memberOf(setup, (lead.card?.promise ?? activity).ownerId ?? '');
     const company = grouping === 'location' ? companyOf(setup, lead.companyId) : undefined;
-    const location = locationPath(setup, lead.locationId);
+    const location = paths(lead.locationId, () => locationPath(setup, lead.locationId));
     const title = activity.title.replace(/\s+/g, ' ');
     const code = codeOf(setup, activity.wbsId)?.code ?? '';
     const note = mark && markLook(mark, t);
@@ -102,7 +108,7 @@ export function boardFaces({ setup, grouping, today, isLookahead }: FaceScope, t
         [
           title,
           label,
-          note?.text !== label && (note?.waiting ?? note?.text),
+          note?.text !== label && (note?.waiting?.() ?? note?.text),
           ...days,
           place,
           code,
@@ -124,14 +130,14 @@ export function boardFaces({ setup, grouping, today, isLookahead }: FaceScope, t
       icon: look.icon,
       label: look.label,
       mark: note?.waiting ? colors.danger : look.mark,
-      warning: note?.waiting ?? look.warning,
+      warning: Boolean(note?.waiting ?? look.warning),
       context: company?.name ?? location,
       initials: owner ? (tags.get(owner.userId) ?? initialsOf(owner.displayName)) : '',
       stripe: company ? { colour: company.colour, width: sizes.stripe } : null,
       padX: sizes.padX,
       faded: Boolean(lead.card?.movedOn),
       isOutline: parts.every(({ card }) => !card),
-      stretches: stretchesOf(bar, (part) => lookOf(part).fill),
+      stretches: () => stretchesOf(bar, (part) => lookOf(part).fill),
     };
   }
 

@@ -7,8 +7,8 @@ export interface MarkLook {
   text: string;
   /** Red: it tells of a miss, or of one in the making. */
   alarming: boolean;
-  /** For work that waits: the same in full, with no symbol. */
-  waiting?: string;
+  /** For work that waits: the same in full, with no symbol. Only a card that is drawn needs it. */
+  waiting?(): string;
 }
 
 const MOST_LETTERS = 24;
@@ -37,14 +37,14 @@ export function markLook({ kind, detail }: Mark, t: TFunction): MarkLook {
       return {
         text: `⚑\u00a0${briefly(detail)}`,
         alarming: true,
-        waiting: t('waiting.mark.constraint', { name: detail }),
+        waiting: () => t('waiting.mark.constraint', { name: detail }),
       };
     case 'late':
     case 'missed':
     case 'waiting': {
       const words = (name = ''): string => t(`waiting.mark.${kind}`, { name });
       // The selector keeps the sign from being drawn as an emoji.
-      return { text: `⚠\ufe0e\u00a0${words(briefly(detail))}`, alarming: true, waiting: words(detail) };
+      return { text: `⚠\ufe0e\u00a0${words(briefly(detail))}`, alarming: true, waiting: () => words(detail) };
     }
     default:
       return { text: t(`board.card.${kind}`), alarming: false };
