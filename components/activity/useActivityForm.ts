@@ -1,4 +1,6 @@
+import { useEffect, useRef } from 'react';
 import { type UseFormReturn, useForm } from 'react-hook-form';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { UNREADABLE_DATE } from '@/components/ui';
 import { formEdit, formProblems, type FormTarget, type FormValues, ownerForCompany } from '@/models/moves/activityForm';
@@ -39,7 +41,7 @@ export function useActivityForm(target: FormTarget, values: FormValues): Activit
   }
 
   const form = useForm<FormValues>({
-    values,
+    defaultValues: values,
     resolver(typed) {
       const problems = [...formProblems(target, typed, { setup, member, activity })];
       if (problems.length === 0) return { values: typed, errors: {} };
@@ -50,6 +52,13 @@ export function useActivityForm(target: FormTarget, values: FormValues): Activit
       return { values: {}, errors: Object.fromEntries(errors) };
     },
   });
+
+  // The form's own `values` option also resets it when it is new, which draws every field twice.
+  const filledWith = useRef(values);
+  useEffect(() => {
+    if (!shallow(filledWith.current, values)) form.reset(values, { keepFieldsRef: true });
+    filledWith.current = values;
+  }, [form, values]);
 
   const editNow = useLatestCallback(() => formEdit(target, form.getValues()));
 
