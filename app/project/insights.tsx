@@ -86,7 +86,7 @@ export function InsightsScreen(): ReactElement {
             <Card title={t('insights.byWeek')}>
               <PpcChart weeks={report.weeks} height={wide ? 280 : 220} />
             </Card>
-            {twoColumns && tables}
+            {twoColumns && <BelowTheFold evenIfWide>{tables}</BelowTheFold>}
           </View>
           <BelowTheFold>
             <View style={styles.side}>
