@@ -11,6 +11,7 @@ test('Recent changes takes back a batch as one, after a reload', async ({ page, 
   await button(page, /^Select Concrete/).click();
   await button(page, 'Complete').click();
   await expect(ppc(page)).toContainText('100%');
+  await expectIndicator(page, 'Synced');
   await page.reload();
   await rename(page, 'Pour deck', 'Pour slab');
 
