@@ -10,8 +10,9 @@ async function submitAs(page: Page, { email, password }: TestUser): Promise<void
 
 /** In one move, however many steps the app has added since. */
 async function backToSignInPage(page: Page): Promise<void> {
+  // Later, since leaving at once may end the page before it has answered.
   await page.evaluate(
-    `void navigation.traverseTo(navigation.entries().findLast(({ url }) => !url?.includes('/app/')).key)`,
+    `void setTimeout(() => navigation.traverseTo(navigation.entries().findLast(({ url }) => !url?.includes('/app/')).key), 200)`,
   );
   await page.waitForURL(/\/auth\//);
 }

@@ -204,10 +204,11 @@ test('work moved by somebody who had not seen it completed is already done @phon
 test('arrow keys in the Reason menu save only the reason that is left there @desktop', async ({ page, project }) => {
   const { detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'incomplete' });
   const menu = field(detail, 'Reason');
-  const sent: string[] = [];
+  // A change may be sent twice, and is applied once.
+  const sent = new Map<string, string>();
   page.on('request', (request) => {
     if (!request.url().endsWith('/changes')) return;
-    sent.push(...request.postDataJSON().changes.map((change) => JSON.stringify(change)));
+    for (const change of request.postDataJSON().changes) sent.set(change.id, JSON.stringify(change));
   });
   const saved: string[] = [];
   for (const [step, leave] of [
@@ -221,5 +222,5 @@ test('arrow keys in the Reason menu save only the reason that is left there @des
     await page.keyboard.press(leave);
     await expect.poll(onServer(project, 'Pour deck')).toMatchObject({ promises: [{ reason: { category } }] });
   }
-  expect(sent).toEqual(saved.map((category) => expect.stringContaining(`"category":"${category}"`)));
+  expect([...sent.values()]).toEqual(saved.map((category) => expect.stringContaining(`"category":"${category}"`)));
 });
