@@ -92,11 +92,14 @@ const stillCutShort = (draft: ActivityDraft, card: WeekPromise | undefined): Act
     ? { ...draft, set: { ...draft.set, cutShort: true }, reason: card.cutShort }
     : draft;
 
-/** A Complete cannot mend a miss that its `rev` has seen by leaving `cutShort` out. A restore forgets what that was. */
-function withMissSeen(draft: ActivityDraft & { resent?: boolean }, { activity, seen }: Known): ActivityDraft {
-  const { set, week, resent } = draft;
+/**
+ * A script's Complete cannot mend a miss that its `rev` has seen by leaving `cutShort` out. The app's says what its
+ * screen showed, which the server cannot work out again.
+ */
+function withMissSeen(draft: ActivityDraft & { order?: number }, { activity, seen }: Known): ActivityDraft {
+  const { set, week, order } = draft;
   const card = activity && promiseFor(activity, week);
-  const isInDoubt = set.status === 'complete' && !set.cutShort && !resent && card && isCutShort(card);
+  const isInDoubt = set.status === 'complete' && !set.cutShort && order === undefined && card && isCutShort(card);
   const asSeen = isInDoubt && seen?.();
   return asSeen ? stillCutShort(draft, promiseFor(asSeen, week)) : draft;
 }
