@@ -17,6 +17,7 @@ export { Segmented } from './controls/Segmented';
 export { type Option, Select } from './fields/Select';
 export { Sheet } from './overlays/Sheet';
 export { Text } from './base/Text';
+export { SearchField } from './fields/SearchField';
 export { TextField, type TextFieldProps } from './fields/TextField';
 export {
   hideToast,

@@ -11,7 +11,7 @@ import {
 import { Keyboard, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button, Text, TextField, View } from '@/components/ui';
+import { Button, SearchField, Text, View } from '@/components/ui';
 import { colors, radius, shadow, space } from '@/constants/theme';
 import { useHeldStill } from '@/hooks/board/useHeldStill';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
@@ -109,13 +109,8 @@ export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement
       {open && (
         <>
           <View style={styles.tools}>
-            <TextField
-              hideLabel
+            <SearchField
               label={t('moves.backlog.search')}
-              placeholder={t('moves.backlog.search')}
-              icon="search-outline"
-              inputMode="search"
-              autoCorrect={false}
               value={search}
               onChangeText={(text) => {
                 setSearch(text);

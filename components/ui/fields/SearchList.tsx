@@ -7,7 +7,7 @@ import { foldText } from '@/models/text';
 
 import { View } from '../base/plain';
 import { Text } from '../base/Text';
-import { TextField } from './TextField';
+import { SearchField } from './SearchField';
 
 /** A list with more entries than this is quicker to search than to read. */
 export const LONG_LIST = 15;
@@ -57,13 +57,8 @@ export function SearchList<Item>({ items, keyOf, textOf, renderRow, onPick }: Pr
     // As tall as the sheet allows, so that the field stays put while the matches dwindle.
     <View style={[styles.list, searchable && { height }]}>
       {searchable && (
-        <TextField
-          hideLabel
+        <SearchField
           label={t('search.label')}
-          placeholder={t('search.label')}
-          icon="search-outline"
-          inputMode="search"
-          autoCorrect={false}
           autoFocus={Boolean(onPick)}
           value={typed}
           onChangeText={setTyped}
