@@ -56,7 +56,7 @@ function withReassignment(setup: Setup, changed: Values, step: SetupStep): Value
   const { reassignTo } = step.set as SetByKind['company'];
   if (!company.deleted) return { ...company, reassignment: null };
   const isFirst = step.at < ((company as Company).reassignment?.at ?? Infinity);
-  if (!isFirst || !reassignTo || !canTakeOver(setup, step.targetId, reassignTo, step.at)) return company;
+  if (!isFirst || !reassignTo || !canTakeOver(setup, step.targetId, reassignTo)) return company;
   const { id: changeId, targetId: from, at, atWeek, by, seq = 0, resent } = step;
   return {
     ...company,

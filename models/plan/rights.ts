@@ -1,5 +1,5 @@
 import { companyOf, live } from './setup';
-import type { Company, Instant, Constraint, Member, Setup, Week, WeekPromise } from '../types';
+import type { Company, Constraint, Member, Setup, Week, WeekPromise } from '../types';
 
 type Who = Pick<Member, 'role' | 'companyId' | 'deleted'> | undefined;
 
@@ -23,12 +23,11 @@ export function heirOf(setup: Setup, companyId: string): string {
   return to ? heirOf(setup, to) : companyId;
 }
 
-/** Whether a company was there to take over another's work at that time. A later merge must not send it round in a circle. */
-export function canTakeOver(setup: Setup, from: string, to: string, at: Instant): boolean {
+/** Whether a company, or the heir of one that was merged, can take over another's work. It must not go round in a circle. */
+export function canTakeOver(setup: Setup, from: string, to: string): boolean {
   const company = companyOf(setup, to);
   if (!company || to === from) return false;
-  const merge = company.reassignment;
-  return !company.deleted || Boolean(merge && merge.at > at && canTakeOver(setup, from, merge.to, at));
+  return company.reassignment ? canTakeOver(setup, from, company.reassignment.to) : !company.deleted;
 }
 
 /** A promise is marked by the company that it counts for, whoever has the task by now. */

@@ -22,20 +22,12 @@ export function projectProblem(
 export const foremanProblem = ({ targetId, set }: Draft<'foreman'>, { setup }: CheckContext): Found =>
   !set.companyId && !rowOf(listOf(setup, 'foreman'), targetId) && { code: 'required', field: 'companyId' };
 
-export function companyProblem(
-  { targetId, set, at }: Draft<'company'> & { at?: string },
-  { setup }: CheckContext,
-): Found {
+export function companyProblem({ targetId, set }: Draft<'company'>, { setup }: CheckContext): Found {
   const { deleted, reassignTo } = set;
   if (!companyOf(setup, targetId) && deleted) return unknownTarget;
   if (!reassignTo) return;
   if (!deleted || reassignTo === targetId) return { code: 'invalid', field: 'reassignTo' };
-  return (
-    !canTakeOver(setup, targetId, reassignTo, at ? Date.parse(at) : Infinity) && {
-      code: 'unknown_id',
-      field: 'reassignTo',
-    }
-  );
+  return !canTakeOver(setup, targetId, reassignTo) && { code: 'unknown_id', field: 'reassignTo' };
 }
 
 export function locationProblem({ targetId, set: { parentId } }: Draft<'location'>, { setup }: CheckContext): Found {

@@ -31,6 +31,14 @@ describe.each([[[0, 1]], [[1, 0]]])('two merges that arrive as %j', (order) => {
     expect(await merged(merges, order)).toEqual({ heir: 'masons', companies: ['masons'] });
   });
 
+  test('pass work on although its heir had been merged already', async () => {
+    const merges = [
+      ['steel', 'masons'],
+      ['concrete', 'steel'],
+    ];
+    expect(await merged(merges, order)).toEqual({ heir: 'masons', companies: ['masons'] });
+  });
+
   test('of one company give its work to the first heir that was named', async () => {
     const merges = [
       ['concrete', 'steel'],
