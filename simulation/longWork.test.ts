@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import * as draftTo from '@/models/changes/drafts';
+import { batchOf, ok } from '@/server/testing/client';
 import { jan, RAIN, startCrew, W1, W2, W3 } from './testing/crew';
 import { Person } from './testing/person';
 import { startSite, type Site } from './testing/world';
@@ -232,6 +233,21 @@ describe.each(['office', 'foreman'])('when the %s syncs first', (first) => {
       await desk.sync();
       world.devices.pop();
       expect(await shown()).toEqual(['5 6', 'unmarked: 5 6']);
+    });
+
+    test('when a merge that was undone comes back after the opposite one', async () => {
+      const { world, at, sync, office, restore } = await withTask();
+      await office.set('company', 'concrete', { deleted: true, reassignTo: 'steel' });
+      await office.undo();
+      await sync();
+      await restore();
+      await at(5);
+      const set = { deleted: true, reassignTo: 'concrete' };
+      const merge = batchOf([{ kind: 'company', targetId: 'steel', set }], world.timeline.time);
+      await ok((await world.owner()).call('POST', `${world.path}/changes`, merge));
+      await sync();
+      expect(office.device.tab.state.queue).toEqual([]);
+      expect((await world.snapshot()).companies).toMatchObject([{ id: 'concrete' }]);
     });
 
     test.each(Object.keys(endings))('after a push and %s', async (ending) => {

@@ -1,10 +1,11 @@
 import { sameItems } from '../lists';
 import { promiseFor, reasonKey } from '../plan/promises';
+import { inPresentWeeks } from './newWeekStart';
 import type { StepObstacle } from './steps/obstacles';
 import { hasTwoDates, isMove, marks, onlyRemembers, setsWeek, weekWritten, writesOutcome } from './steps/step';
 import { DETAIL_FIELDS, type DetailField } from '../plan/fields';
 import type { ResolvedLog } from './undo';
-import type { Activity, Conflict, LoggedChange, Week } from '../types';
+import type { Activity, Calendar, Conflict, LoggedChange, Week } from '../types';
 
 type Logged = LoggedChange<'activity'>;
 
@@ -72,6 +73,8 @@ export class Losses {
   private lastHandOver: Logged | undefined;
   private deletion: Logged | undefined;
 
+  constructor(private readonly calendar: Calendar) {}
+
   /** `rival` is a later change that was in the way. */
   follow(change: Logged, before: Activity, after: Activity, obstacle: StepObstacle | null, rival?: Logged): void {
     if (onlyRemembers(change.set)) return;
@@ -120,8 +123,9 @@ export class Losses {
       const isOverruled = !hasTwoDates(set) && !sameItems(set.days, after.days);
       const isComplete = [week, change.week].some((each) => promiseFor(after, each)?.outcome === 'complete');
       if (isOverruled && isComplete) this.lose(change, 'move', this.lastResult ?? change);
-    } else if (week && !isPromised(after, week)) {
-      this.lose(change, 'move', this.lastMove ?? change);
+    } else if (week) {
+      const weeks = inPresentWeeks(change, before, this.calendar).map(weekWritten);
+      if (!weeks.some((each) => isPromised(after, each))) this.lose(change, 'move', this.lastMove ?? change);
     }
     if (setsWeek(set) && week && isPromised(after, week)) this.write('move', week, true, change);
     for (const { week: each } of before.promises) {

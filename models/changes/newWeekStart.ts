@@ -3,7 +3,7 @@
 import { daysIn, weeksOf } from '../plan/days';
 import { fitsWeek } from '../plan/weeks';
 import type { Activity, ActivitySet, Span, Week, WeekRules } from '../types';
-import { writesOutcome, type Step } from './steps/step';
+import { weekWritten, writesOutcome, type Step } from './steps/step';
 
 export const startsOf = ({ startChanges }: WeekRules): number => startChanges?.length ?? 0;
 
@@ -28,8 +28,9 @@ export function inPresentWeeks(step: Step, activity: Activity, rules: WeekRules)
   const known = rulesKnownTo(step, rules);
   const { set } = step;
   // After a restore, its author may have known another start day than any that the project has now.
+  const cardWeek = weekWritten(step);
   const isAstray =
-    step.starts && step.week && set.cardDays && daysIn(set.cardDays, step.week, known).length < set.cardDays.length;
+    step.starts && cardWeek && set.cardDays && daysIn(set.cardDays, cardWeek, known).length < set.cardDays.length;
   if (known === rules && !isAstray) return [step];
   const weeksFor = (week: Week, days: readonly string[]): Week[] => {
     const weeks = weeksOf(daysIn(days, week, known), rules);
@@ -45,9 +46,9 @@ export function inPresentWeeks(step: Step, activity: Activity, rules: WeekRules)
       return { ...step, week, set: { ...set, allDone, cardDays: cardDays?.length ? cardDays : undefined } };
     });
   }
-  const first = { ...step, week: seen[0] ?? null };
+  const first = { ...step, week: (step.week && seen[0]) ?? null };
   if (!set.committedWeek) return [first];
-  const promised = weeksFor(set.committedWeek, set.days ?? activity.days);
+  const promised = isAstray ? seen : weeksFor(set.committedWeek, set.days ?? activity.days);
   return promised.map((committedWeek, index) => {
     const own: ActivitySet = index === 0 ? set : { ownerId: set.ownerId };
     return { ...first, set: { ...own, committedWeek } };

@@ -93,7 +93,7 @@ class Replay {
   activity: Activity;
   readonly history: HistoryEvent[] = [];
   readonly ignored: string[] = [];
-  private readonly losses = new Losses();
+  private readonly losses: Losses;
   private readonly rules: Rules & { reassignments: Reassignment[] };
   private readonly taken = new Map<Logged, { event: HistoryEvent; before: Activity }>();
   private patchesFit = true;
@@ -107,6 +107,7 @@ class Replay {
     private readonly standing: readonly Logged[],
   ) {
     this.activity = blankActivity(id);
+    this.losses = new Losses(calendar);
     this.rules = { calendar, reassignments: [] };
   }
 

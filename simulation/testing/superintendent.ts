@@ -97,8 +97,12 @@ function checkCompleteOnce({ after, lengths }: Turn, evidence) {
 
 function checkMisses({ change, before, after, calendar }: Turn, evidence) {
   const { atWeek, set } = change;
-  // A change that was made under another start day names its week by that.
-  const isFor = (week: string) => change.week === week || change.starts !== (calendar.startChanges?.length ?? 0);
+  // A change that was made under another start day names its week by that. After a restore, only its days tell.
+  const cards = after.promises.filter(({ week }) =>
+    set.cardDays ? within(set.cardDays, week, calendar).length > 0 : week === change.week,
+  );
+  const hasPresentStart = change.starts === (calendar.startChanges?.length ?? 0);
+  const isFor = (week: string) => !hasPresentStart || cards.some((card) => card.week === week);
   for (const was of before.promises) {
     const is = cardIn(after, was.week)!;
     const [then, now] = [was, is].map((promise) => naiveStanding(promise, atWeek));
@@ -130,13 +134,9 @@ function checkMisses({ change, before, after, calendar }: Turn, evidence) {
       );
     }
   }
-  if (
-    isResult(change) &&
-    !change.forCompany &&
-    set.status !== 'committed' &&
-    change.starts === (calendar.startChanges?.length ?? 0)
-  ) {
-    insist(cardIn(after, change.week)?.outcome === set.status, 'misses', "a planner's result is not there", evidence);
+  if (isResult(change) && !change.forCompany && set.status !== 'committed' && hasPresentStart) {
+    const isThere = cards.length > 0 && cards.every(({ outcome }) => outcome === set.status);
+    insist(isThere, 'misses', "a planner's result is not there", evidence);
   }
 }
 

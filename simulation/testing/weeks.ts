@@ -76,7 +76,10 @@ export async function playWeeks(site: Site, seed: number) {
   const resent = (await world.log()).map(({ id }) => id);
   // An edit that was refused at first may now come before what was in its way. That is another plan.
   if (refused.some((id) => resent.includes(id))) return;
-  const missing = log.filter(({ id, forcedBy }) => forcedBy === undefined && !resent.includes(id));
+  const absent = log.filter(({ id, forcedBy }) => forcedBy === undefined && !resent.includes(id));
+  // A merge that would now go round in a circle is dropped together with its Undo.
+  const undos = absent.filter(({ undoes }) => absent.some(({ id, set }) => id === undoes && set.reassignTo));
+  const missing = absent.filter(({ id }) => !undos.some((undo) => undo.id === id || undo.undoes === id));
   const waiting = devices.flatMap(({ tab }) => tab.state!.queue).filter(({ change }) => !refused.includes(change.id));
   expect(missing, JSON.stringify(waiting.map(({ change, problem }) => [problem, change.kind, change.set]))).toEqual([]);
   checkSamePlan(plan, await world.snapshot());

@@ -5,6 +5,9 @@ import { addWeeks, isWeek, weekAt, withNewStart } from '@/models/plan/weeks';
 import type { Calendar, Instant, Project, SetByKind, Setup, SetupKind, Week, WeekRules } from '@/models/types';
 import type { StoredChange } from '../store/log';
 
+/** A restore may have lost the project's zone too, and none has a later date than this one. */
+const FURTHEST_EAST = 'Pacific/Kiritimati';
+
 const sameStarts = (shorter: WeekRules, longer: WeekRules): boolean =>
   (shorter.startChanges ?? []).every(({ through, day }, index) => {
     const other = longer.startChanges?.[index];
@@ -15,10 +18,11 @@ const sameStarts = (shorter: WeekRules, longer: WeekRules): boolean =>
  * The weeks after a change that a restored server gets again: those that it first led to, or the present ones if they
  * include that. None if the start day has since been changed another way.
  */
-function weeksAgain(present: WeekRules, first: WeekRules | undefined, thisWeek: Week): WeekRules | undefined {
+function weeksAgain(present: WeekRules, first: WeekRules | undefined, now: Instant): WeekRules | undefined {
   if (!first) return undefined;
   if (sameStarts(first, present)) return present;
   const replacedDay = first.startChanges?.[startsOf(present)]?.day;
+  const thisWeek = weekAt(now, { ...first, timeZone: FURTHEST_EAST });
   const haveBegun = first.startChanges?.every(
     ({ through }) => through === '' || (isWeek(through) && through <= thisWeek),
   );
@@ -44,7 +48,7 @@ export function takeProjectChange(
   const thisWeek = weekAt(now, { ...project, weekStartDay: before.weekStartDay });
   const isNewStart = project.weekStartDay !== before.weekStartDay && (fields.includes('weekStartDay') || change.undoes);
   const { weekStartDay, startChanges } =
-    weeksAgain(before, change.weeks, thisWeek) ??
+    weeksAgain(before, change.weeks, now) ??
     (isNewStart
       ? withNewStart(before, project.weekStartDay, hasPromisesBy(thisWeek) ? thisWeek : null, change.seq)
       : before);

@@ -4,7 +4,7 @@ import { addDays, addWeeks, daysOf, lastDayOf, weekOf, withNewStart } from '@/mo
 import { dates, diariesOnOneServer, jan, W01, W02, W03 } from '../testing/diary';
 
 const newDiary = diariesOnOneServer();
-const [SUNDAY, MONDAY, THURSDAY] = [0, 1, 4];
+const [SUNDAY, MONDAY, WEDNESDAY, THURSDAY, FRIDAY] = [0, 1, 3, 4, 5];
 const startOn = ({ maria, project }, weekStartDay: number) =>
   maria.does(project.id, { weekStartDay }, { kind: 'project' });
 
@@ -97,4 +97,44 @@ test('a project with no promise in a begun week changes at once, and an Undo cha
     { weekStartDay: MONDAY },
     { committedWeek: W02 },
   ]);
+});
+
+test('a restored server that gets the second of two new start days first has the weeks of both', async () => {
+  const { at, maria, project } = await newDiary(THURSDAY);
+  // A Friday, which is in W03 when weeks start on Friday and in W02 when they start on Thursday.
+  at(jan(15));
+  const startChanges = [
+    { through: W01, day: THURSDAY, seq: 5 },
+    { through: W03, day: FRIDAY, seq: 6 },
+  ];
+  const weeks = { weekStartDay: SUNDAY, startChanges };
+  await maria.does(project.id, { weekStartDay: SUNDAY }, { kind: 'project', resent: true, weeks });
+  expect((await maria.look()).project).toMatchObject(weeks);
+});
+
+test('a Commit whose start day a restore has replaced promises the week that holds its card', async () => {
+  const diary = await newDiary(WEDNESDAY);
+  const { at, maria, fran, details, promise, activity } = diary;
+  await promise('begun', W01, 6);
+  const days = ['2027-01-09', '2027-01-11'];
+  await maria.does('a', { ...details, days });
+  at(jan(7));
+  // Its author's server had begun the weeks on Friday since W01, and so had these days in W02.
+  const set = { status: 'committed', committedWeek: W02, cardDays: days, ownerId: fran.id };
+  const commit = maria.make('a', set, { week: null, starts: 1, resent: true });
+  await startOn(diary, FRIDAY);
+  expect(await maria.send(commit)).toMatchObject([{ outcome: 'applied' }]);
+  expect(await activity('a')).toMatchObject({ promises: [{ week: W01, days }] });
+});
+
+test('a queued Commit whose days a new start day has put in another week has lost nothing', async () => {
+  const diary = await newDiary(MONDAY);
+  const { at, maria, fran, details, promise, activity } = diary;
+  await promise('begun', W01, 6);
+  await maria.does('a', { ...details, days: ['2027-01-17'] });
+  at(jan(6));
+  const commit = maria.make('a', { committedWeek: W02, ownerId: fran.id }, { week: null, starts: 0 });
+  await startOn(diary, SUNDAY);
+  expect(await maria.send(commit)).toMatchObject([{ outcome: 'applied' }]);
+  expect(await activity('a')).toMatchObject({ promises: [{ week: W03, ...dates(17) }] });
 });

@@ -57,11 +57,13 @@ export function discardedWith<Item extends { change: Change }>(
 export function refusedAndUndone(items: readonly QueuedEntry[]): QueueEntry[] {
   const byId = new Map(items.map((item) => [item.change.id, item]));
   return items.flatMap(({ entry, change, problem }) => {
-    // What a restored server once had may have others' work on it, and then its Undo lost.
-    if (!change.undoes || entry.resent) return [];
+    if (!change.undoes) return [];
     const undone = byId.get(change.undoes);
+    // What a restored server once had may have others' work on it, and then its Undo lost. Nothing builds on a merge.
+    const isMerge = change.kind === 'company' && (!undone || 'reassignTo' in undone.change.set);
+    if ((entry.resent || undone?.entry.resent) && !isMerge) return [];
     // The change goes first, so a kill can leave only its Undo, which the server then does not know.
     if (!undone) return problem?.code === 'unknown_id' ? entry : [];
-    return undone.state === 'pending' || undone.entry.resent ? [] : [undone.entry, entry];
+    return undone.state === 'pending' ? [] : [undone.entry, entry];
   });
 }
