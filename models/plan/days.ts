@@ -1,5 +1,5 @@
 // Lists of days, which are always in order and hold each day once.
-import { remembered } from '../remembered';
+import { rememberedByBoth } from '../remembered';
 import type { Day, Span, Week, WeekRules } from '../types';
 import { addDays, daysFrom, daysOf, weekdayOf, weekOf } from './weeks';
 import { isWorkingDay, type WorkCalendar } from './workingDays';
@@ -45,13 +45,12 @@ export function daysOfSpan(
 }
 
 const PLAIN_WEEK: WorkCalendar = { weekStartDay: 1 };
-const plainRunsFrom = remembered<ReturnType<typeof remembered<Days>>>();
+const plainRunBetween = rememberedByBoth((first: Day, last: Day): Days =>
+  daysOfSpan({ plannedStart: first || null, plannedFinish: last || null }, PLAIN_WEEK),
+);
 
 /** The same, Monday to Friday. Most lists are such a run, so their two ends are enough to store and to show. */
-export const plainRun = (first: Day | null, last: Day | null): Days =>
-  plainRunsFrom(first ?? '', remembered)(last ?? '', () =>
-    daysOfSpan({ plannedStart: first, plannedFinish: last }, PLAIN_WEEK),
-  );
+export const plainRun = (first: Day | null, last: Day | null): Days => plainRunBetween(first ?? '', last ?? '');
 
 /** The list cut where it has a gap. A weekend that is not worked is none. */
 export function runsOfDays(days: Days): Day[][] {

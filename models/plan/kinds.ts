@@ -26,8 +26,9 @@ export interface Reference {
 }
 
 /** The rows that a change names. */
-export const referencesIn = ({ kind, set }: Pick<Draft, 'kind' | 'set'>): Reference[] =>
-  Object.entries(KINDS[kind].refers ?? {}).flatMap(([field, to]) => {
-    const id = (set as Values)[field];
-    return typeof id === 'string' ? { field, kind: to, id } : [];
-  });
+export function referencesIn({ kind, set }: Pick<Draft, 'kind' | 'set'>): Reference[] {
+  const { refers = {} } = KINDS[kind];
+  return Object.keys(refers)
+    .filter((field) => typeof (set as Values)[field] === 'string')
+    .map((field) => ({ field, kind: refers[field], id: (set as Values)[field] as string }));
+}

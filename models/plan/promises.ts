@@ -41,7 +41,7 @@ export const reasonDetails = (
 
 /** Equal for two reasons that say the same. */
 export const reasonKey = (reason: Reason | null | undefined): string =>
-  JSON.stringify([reason?.category, reasonDetails(reason)]);
+  reason ? JSON.stringify([reason.category, reasonDetails(reason)]) : '';
 
 /** Equal for two promises that have the same result, reason and note. */
 export function resultOf(promise: WeekPromise | undefined): string {

@@ -5,16 +5,14 @@ import { getISOWeekYear } from 'date-fns/getISOWeekYear';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { remembered } from '../remembered';
+import { remembered, rememberedByBoth } from '../remembered';
 import type { Calendar, Day, Instant, Week, WeekRules } from '../types';
 
 /** Noon on the device's clock, which no clock change moves to another date. For calendar sums and display only. */
 export const dateOf = (day: Day): Date => new Date(`${day}T12:00:00`);
 export const dayOf = (date: Date): Day => lightFormat(date, 'yyyy-MM-dd');
 
-const sums = remembered<Day>();
-export const addDays = (day: Day, days: number): Day =>
-  sums(`${day}+${days}`, () => dayOf(addCalendarDays(dateOf(day), days)));
+export const addDays = rememberedByBoth((day: Day, days: number): Day => dayOf(addCalendarDays(dateOf(day), days)));
 
 // A day alone is read as midnight in UTC, where no clock changes.
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
@@ -25,19 +23,15 @@ const validDays = remembered<boolean>();
 export const isDay = (text: string): boolean =>
   /^2\d{3}-\d\d-\d\d$/.test(text) && validDays(text, () => isValid(parseISO(text)));
 
-const weeks = remembered<Week>();
-
 /** A project week is named after the ISO week of its fourth day. */
-const evenWeekOf = (day: Day, weekStartDay: number): Week =>
-  weeks(`${day}/${weekStartDay}`, () => {
-    const fourthDay = dateOf(addDays(day, 3 - ((weekdayOf(day) - weekStartDay + 7) % 7)));
-    return `${getISOWeekYear(fourthDay)}-W${String(getISOWeek(fourthDay)).padStart(2, '0')}`;
-  });
+const evenWeekOf = rememberedByBoth((day: Day, weekStartDay: number): Week => {
+  const fourthDay = dateOf(addDays(day, 3 - ((weekdayOf(day) - weekStartDay + 7) % 7)));
+  return `${getISOWeekYear(fourthDay)}-W${String(getISOWeek(fourthDay)).padStart(2, '0')}`;
+});
 
-const starts = remembered<Day>();
-
-const evenFirstDayOf = (week: Week, weekStartDay: number): Day =>
-  starts(`${week}/${weekStartDay}`, () => addDays(dayOf(parseISO(`${week}-1T12:00`)), ((weekStartDay + 2) % 7) - 3));
+const evenFirstDayOf = rememberedByBoth((week: Week, weekStartDay: number): Day =>
+  addDays(dayOf(parseISO(`${week}-1T12:00`)), ((weekStartDay + 2) % 7) - 3),
+);
 
 export const addWeeks = (week: Week, count: number): Week => evenWeekOf(addDays(evenFirstDayOf(week, 1), count * 7), 1);
 
@@ -61,12 +55,16 @@ export function daysFrom(first: Day, last: Day): Day[] {
   return days;
 }
 
-const dayLists = new WeakMap<WeekRules, ReturnType<typeof remembered<readonly Day[]>>>();
+const evenDaysOf = rememberedByBoth((week: Week, weekStartDay: number): readonly Day[] =>
+  daysFrom(evenFirstDayOf(week, weekStartDay), lastDayOf(week, { weekStartDay })),
+);
 
-export function daysOf(week: Week, rules: WeekRules): readonly Day[] {
-  if (!dayLists.has(rules)) dayLists.set(rules, remembered());
-  return dayLists.get(rules)!(week, () => daysFrom(firstDayOf(week, rules), lastDayOf(week, rules)));
-}
+const daysWithin = rememberedByBoth<Day, Day, readonly Day[]>(daysFrom);
+
+export const daysOf = (week: Week, rules: WeekRules): readonly Day[] =>
+  rules.startChanges?.length
+    ? daysWithin(firstDayOf(week, rules), lastDayOf(week, rules))
+    : evenDaysOf(week, rules.weekStartDay);
 
 /**
  * The rules after a change of the start day. The weeks up to `thisWeek` keep their days; without it every week changes.
@@ -118,13 +116,17 @@ export const zoneHere = (timeZone: string): string | undefined => (isTimeZone(ti
 
 /** Every zone's midnight falls on a quarter hour. */
 const QUARTER_HOUR = 15 * 60_000;
-const zonedDays = remembered<Day>();
+
+const dayOfQuarter = rememberedByBoth((quarter: number, timeZone: string): Day => {
+  const [month, day, year] =
+    formatIn(zoneHere(timeZone))
+      .format(quarter * QUARTER_HOUR)
+      .match(/\d+/g) ?? [];
+  return `${year}-${month}-${day}`;
+});
 
 export const dayAt = (instant: Instant, timeZone: string): Day =>
-  zonedDays(`${Math.floor(instant / QUARTER_HOUR)}/${timeZone}`, () => {
-    const [month, day, year] = formatIn(zoneHere(timeZone)).format(instant).match(/\d+/g) ?? [];
-    return `${year}-${month}-${day}`;
-  });
+  dayOfQuarter(Math.floor(instant / QUARTER_HOUR), timeZone);
 
 /** The day by the zone that the project had then. A zone further west holds the day until it has caught up. */
 export function projectDayAt(instant: Instant, { timeZone, pastZones = [] }: Calendar): Day {

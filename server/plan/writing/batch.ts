@@ -64,13 +64,15 @@ export class Batch {
 
   /** Takes all of the changes or none. */
   takeTogether(changes: readonly (Change | Problem)[]): Taken[] {
+    const takeOne = (change: Change | Problem): Taken => (isProblem(change) ? change : this.take(change));
+    if (changes.length === 1) return changes.map(takeOne);
     const { plan } = this.input;
     const { setup } = plan;
     const first = this.added.length;
     const targets = changes.flatMap((change) => (isProblem(change) ? [] : change.targetId));
-    const activities = changes.length > 1 ? targets.map((id) => plan.activity(id)) : [];
-    const taken = changes.map((change) => (isProblem(change) ? change : this.take(change)));
-    if (changes.length === 1 || !taken.some(isProblem)) return taken;
+    const activities = targets.map((id) => plan.activity(id));
+    const taken = changes.map(takeOne);
+    if (!taken.some(isProblem)) return taken;
 
     const dropped = this.added.splice(first);
     for (const { id, targetId } of dropped) {
@@ -113,7 +115,8 @@ export class Batch {
     if (change.undoes && !undone) return { code: 'unknown_id', field: 'undoes' };
 
     const activity = plan.activity(change.targetId);
-    const seen = (): Activity | null => this.seenBy(change, log);
+    let asSeen: Activity | null | undefined;
+    const seen = (): Activity | null => (asSeen ??= this.seenBy(change, log));
     const thisWeek = weekAt(Math.max(EARLIEST, Math.min(Date.parse(change.at), this.input.now)), setup.project);
     const activityOf = (id: string): Activity | undefined => plan.activity(id);
     const context = { setup, member, activity, seen, thisWeek, activityOf, named: namedIn(log) };
