@@ -24,7 +24,11 @@ export function startsThatFit({ plannedStart, plannedFinish }: Span, week: Week,
 }
 
 /** One step for each week that the given one now stands for. */
-export function inPresentWeeks(step: Step, activity: Activity, rules: WeekRules): Step[] {
+export function inPresentWeeks<Given extends Pick<Step, 'week' | 'set' | 'starts'>>(
+  step: Given,
+  activity: Activity,
+  rules: WeekRules,
+): Given[] {
   const known = rulesKnownTo(step, rules);
   const { set } = step;
   // After a restore, its author may have known another start day than any that the project has now.

@@ -7,7 +7,7 @@ import { daysBetween, fitsWeek, isDay, isWeek } from '../../plan/weeks';
 import { promiseFor } from '../../plan/promises';
 import type { Draft, Setup, Week } from '../../types';
 import { circleThrough } from '../../waiting/links';
-import { rulesKnownTo, startsOf } from '../newWeekStart';
+import { inPresentWeeks, rulesKnownTo, startsOf } from '../newWeekStart';
 import { isTooLong } from '../spellOut';
 import { hasTwoDates, isMove, marks, setsWeek, weekWritten, writesToPromise } from '../steps/step';
 import { unknownTarget, type CheckContext, type Found } from './context';
@@ -65,6 +65,14 @@ function promiseProblem(draft: ActivityDraft, week: Week, { setup, activity }: C
   return daysIn(days, week, rules).length === 0 && { code: 'dates_outside_week', field: 'plannedStart' };
 }
 
+/** Under another start day, its promise may have been made for one week, seen in a second and lie in a third. */
+function hasPromise(draft: ActivityDraft, { setup, activity, named }: CheckContext): boolean {
+  const present = activity ? inPresentWeeks(draft, activity, setup.project) : [];
+  return [draft, ...present]
+    .map(weekWritten)
+    .some((week) => (activity && promiseFor(activity, week)) || named?.weeks.includes(week as Week));
+}
+
 const RESULT_FIELDS = ['status', 'cardDays', 'cutShort', 'ownerId'];
 
 /** A result belongs to its promise's company, and anything else to the task's. */
@@ -109,7 +117,7 @@ function saidProblem({ set: { said } }: ActivityDraft): Found {
 }
 
 export function activityProblem(draft: ActivityDraft, context: CheckContext): Found {
-  const { setup, activity, named } = context;
+  const { setup, activity } = context;
   const { set } = draft;
   const week = weekWritten(draft);
   if (!activity && set.title === undefined) return unknownTarget;
@@ -123,8 +131,7 @@ export function activityProblem(draft: ActivityDraft, context: CheckContext): Fo
   if (set.status === 'committed' && !week && !(set.ownerId ?? activity?.ownerId)) {
     return { code: 'owner_required', field: 'ownerId' };
   }
-  const isPromised = (activity && promiseFor(activity, week)) || named?.weeks.includes(week as Week);
-  if (writesToPromise(draft) && !isPromised) return { code: 'no_promise', field: 'week' };
+  if (writesToPromise(draft) && !hasPromise(draft, context)) return { code: 'no_promise', field: 'week' };
   return (
     (!activity && missing(set, KINDS.activity.needs)) ||
     (('plannedStart' in set || 'plannedFinish' in set) && missing(set, ['plannedStart', 'plannedFinish'])) ||

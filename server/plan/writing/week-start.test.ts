@@ -138,3 +138,16 @@ test('a queued Commit whose days a new start day has put in another week has los
   expect(await maria.send(commit)).toMatchObject([{ outcome: 'applied' }]);
   expect(await activity('a')).toMatchObject({ promises: [{ week: W03, ...dates(17) }] });
 });
+
+test('a result that was queued between two new start days finds its promise', async () => {
+  const diary = await newDiary(MONDAY);
+  const { at, fran, promise, activity } = diary;
+  await promise('begun', W01, 6);
+  await promise('a', W02, 17);
+  at(jan(6));
+  await startOn(diary, SUNDAY);
+  const complete = fran.make('a', { status: 'complete', cardDays: ['2027-01-17'] }, { week: W03, starts: 1 });
+  await startOn(diary, MONDAY);
+  expect(await fran.send(complete)).toMatchObject([{ outcome: 'applied' }]);
+  expect(await activity('a')).toMatchObject({ promises: [{ week: W02, outcome: 'complete' }] });
+});
