@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import * as draftTo from '../changes/drafts';
 import { jans, on, Site, span } from '../moves/testing/site';
 import { NO_FILTER } from '../plan/filters';
-import { searchBacklog } from './backlog';
+import { searchBacklog, searchPlan } from './backlog';
 import { groupBacklog, type GroupedBacklog, promisableIn, weekToDismiss, weekToOpen } from './backlogGroups';
 import { electrician, planner, setup, WEEK } from './testing/plan';
 
@@ -95,7 +95,7 @@ describe('the search', () => {
   site.promise('Set anchors', span(5), { description: 'Use the new template', reference: 'A1040' });
   site.save([draftTo.complete(site.get('Set anchors'), WEEK)]);
   const found = (search: string, filter = NO_FILTER, group = 'undated') =>
-    titles(searchBacklog(groupsOf(site), site.plan, filter, search))[group] ?? [];
+    titles(searchBacklog(groupsOf(site), site.plan, filter, search, searchPlan(site.plan, search)))[group] ?? [];
 
   it('finds words in any order, case and accent, in the title, place, company and code', () => {
     expect(found('  LOSA   hormigon ')).toEqual(['Hormigón de losa']);

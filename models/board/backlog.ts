@@ -1,4 +1,4 @@
-import { compareText } from '../lists';
+import { compareText, idsOf, joined } from '../lists';
 import { type Filter, filterSize, matchesFilter } from '../plan/filters';
 import { codeOf, companyOf, locationPath } from '../plan/setup';
 import { missReasonOf } from '../plan/promises';
@@ -35,28 +35,39 @@ function searchText(activity: Activity, setup: Setup): string {
   return text;
 }
 
+const wordsIn = (search: string): string[] => foldText(search).split(' ').filter(Boolean);
+
+const hasAll = (words: readonly string[], activity: Activity, setup: Setup): boolean =>
+  words.every((word) => searchText(activity, setup).includes(word));
+
+/** Every word must occur in the title, location, company, code, notes, reference or constraints. Latest first. */
+export function searchPlan(plan: { setup: Setup; all(): Iterable<Activity> }, search: string): string[] {
+  const words = wordsIn(search);
+  const found = words.length > 0 ? [...plan.all()].filter((activity) => hasAll(words, activity, plan.setup)) : [];
+  return idsOf(found.sort((a, b) => compareText(b.days[0] ?? '', a.days[0] ?? '') || compareText(a.id, b.id)));
+}
+
 /**
- * The rows that the filter and the search leave. Every word must occur in the title, location, company, code, notes,
- * reference or constraints. Whatever else the search finds in the plan, promised, finished or hidden by the filter, is `elsewhere`.
+ * The rows that the filter and the search leave. The rest of what `searchPlan` has found, promised, finished or hidden
+ * by the filter, is `elsewhere`.
  */
 export function searchBacklog(
   groups: GroupedBacklog,
-  plan: { setup: Setup; all(): Iterable<Activity> },
+  plan: { setup: Setup; activity(id: string): Activity | undefined },
   filter: Filter,
   search: string,
+  foundIds: readonly string[],
 ): GroupedBacklog {
   const { setup } = plan;
-  const words = foldText(search).split(' ').filter(Boolean);
+  const words = wordsIn(search);
   if (words.length === 0 && filterSize(filter) === 0) return groups;
-  const isFound = (activity: Activity): boolean => words.every((word) => searchText(activity, setup).includes(word));
-  const isShown = ({ activity }: BacklogEntry): boolean => matchesFilter(filter, setup, activity) && isFound(activity);
+  const isShown = ({ activity }: BacklogEntry): boolean =>
+    matchesFilter(filter, setup, activity) && hasAll(words, activity, setup);
   const shown = Object.fromEntries(BACKLOG_GROUPS.map((group) => [group, groups[group].filter(isShown)]));
-  if (words.length === 0) return shown as GroupedBacklog;
 
-  const listed = new Set(Object.values(shown).flatMap((entries) => entries.map(({ activity }) => activity)));
-  const elsewhere = [...plan.all()]
-    .filter((activity) => !listed.has(activity) && isFound(activity))
-    .sort((a, b) => compareText(b.days[0] ?? '', a.days[0] ?? '') || compareText(a.id, b.id))
+  const listed = new Set(joined(Object.values(shown)).map(({ activity }) => activity.id));
+  const elsewhere = foundIds
+    .flatMap((id) => (listed.has(id) ? [] : (plan.activity(id) ?? [])))
     .map((activity): BacklogEntry => ({ group: 'elsewhere', activity, days: activity.days }));
   return { ...(shown as GroupedBacklog), elsewhere };
 }

@@ -18,11 +18,16 @@ export interface Revert {
   promises?: Record<Week, Altered | null>;
 }
 
-const isSame = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+const isSame = (a: unknown, b: unknown): boolean =>
+  (a ?? null) === (b ?? null) || (typeof a === 'object' && JSON.stringify(a) === JSON.stringify(b));
 
 function altered(before: Values, after: Values): Altered {
-  const fields = Object.keys(after).filter((field) => field !== 'promises' && !isSame(before[field], after[field]));
-  return Object.fromEntries(fields.map((field) => [field, [before[field] ?? null, after[field]]]));
+  const fields: Altered = {};
+  for (const field in after) {
+    if (field !== 'promises' && !isSame(before[field], after[field]))
+      fields[field] = [before[field] ?? null, after[field]];
+  }
+  return fields;
 }
 
 /** A value that somebody has changed again since stays. */

@@ -38,6 +38,7 @@ export interface FollowOn {
 export function followOn(moved: readonly Activity[], context: MoveContext & { plan: LinkedPlan }): FollowOn {
   const { plan, me, thisWeek, today } = context;
   const { setup } = plan;
+  if (moved.every(({ id }) => tasksBehind(id, plan).length === 0)) return { moves: [], left: [] };
   const lastDayOf = (activity: Activity): Day => daysStillToDo(activity, thisWeek, setup).at(-1) ?? '';
   const newEnds = new Map(moved.map((activity) => [activity.id, lastDayOf(activity)]));
   const result: FollowOn = { moves: [], left: [] };

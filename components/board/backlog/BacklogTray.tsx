@@ -16,7 +16,7 @@ import { colors, radius, shadow, space } from '@/constants/theme';
 import { useHeldStill } from '@/hooks/board/useHeldStill';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { usePlan, useProjectState } from '@/hooks/useProject';
-import { countWaiting, searchBacklog, startsOpen } from '@/models/board/backlog';
+import { countWaiting, searchBacklog, searchPlan, startsOpen } from '@/models/board/backlog';
 import { BACKLOG_GROUPS, type BacklogGroup, groupBacklog, type GroupedBacklog } from '@/models/board/backlogGroups';
 import type { Filter } from '@/models/plan/filters';
 import type { Week } from '@/models/types';
@@ -68,7 +68,13 @@ export const BacklogTray = memo(function BacklogTray(props: Props): ReactElement
   const [search, setSearch] = useState('');
   const searched = useDeferredValue(open ? search.trim() : '');
   const all = useMemo(() => groupBacklog(plan, week, thisWeek, setup.project), [plan, week, thisWeek, setup]);
-  const groups = useMemo(() => searchBacklog(all, plan, filter, searched), [all, plan, filter, searched]);
+  // Reading the whole plan again can wait until an edit has been drawn.
+  const planToSearch = useDeferredValue(searched ? plan : null) ?? plan;
+  const foundIds = useMemo(() => searchPlan(planToSearch, searched), [planToSearch, searched]);
+  const groups = useMemo(
+    () => searchBacklog(all, plan, filter, searched, foundIds),
+    [all, plan, filter, searched, foundIds],
+  );
   const frame = usePane({ cardAt: () => null, targetAt: () => 'backlog' });
 
   const [chosen, setChosen] = useState<Partial<OpenGroups>>({});
