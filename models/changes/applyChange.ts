@@ -1,6 +1,6 @@
 import { LIMITS } from '../../constants/limits';
 import { daysAfter, weeksOf } from '../plan/days';
-import { blanks, copyActivity, DETAIL_FIELDS } from '../plan/fields';
+import { blanks, copyActivity, detailsIn } from '../plan/fields';
 import { weekAt } from '../plan/weeks';
 import { isCutShort, isDeletable, isFixed, isOpen, lastingStanding, promiseFor } from '../plan/promises';
 import type { Activity, Calendar, Reassignment, Said } from '../types';
@@ -8,7 +8,7 @@ import { inPresentWeeks } from './newWeekStart';
 import { applyMove, overruleMove } from './steps/applyMove';
 import { applyResult } from './steps/applyResult';
 import { firmUp } from './steps/firmness';
-import { withMirror } from './steps/mirror';
+import { writeMirror } from './steps/mirror';
 import { obstacleTo, type StepObstacle } from './steps/obstacles';
 import { isMove, onlyRemembers, reasonOf, successorOf, workingCopyOf, writesOutcome } from './steps/step';
 import type { Rules, Step, Working } from './steps/step';
@@ -40,9 +40,10 @@ function markCutShort(activity: Working, step: Step): void {
 }
 
 function writeDetails(activity: Working, { set }: Step, obstacle: StepObstacle | null, rules: Rules): void {
-  // A move that loses dismisses nothing.
-  const fields = obstacle ? DETAIL_FIELDS.filter((field) => field !== 'dismissedMiss') : DETAIL_FIELDS;
-  for (const field of fields) if (set[field] !== undefined) (activity[field] as unknown) = set[field];
+  for (const field of detailsIn(set)) {
+    // A move that loses dismisses nothing.
+    if (!obstacle || field !== 'dismissedMiss') (activity[field] as unknown) = set[field];
+  }
   if (set.ownerId !== undefined && !writesOutcome(set)) activity.ownerId = set.ownerId;
   activity.companyId = successorOf(activity.companyId, rules.reassignments);
 }
@@ -106,7 +107,7 @@ export function applyChange(before: Activity, given: Step, rules: Rules): Activi
   writeDeletion(activity, given);
   activity.updatedAt = given.at;
   activity.updatedBy = given.by;
-  return withMirror(activity, given.atWeek, calendar);
+  return writeMirror(activity, given.atWeek, calendar);
 }
 
 /** A company's deletion as a step of the replay. Returns the same object when the activity is not that company's. */

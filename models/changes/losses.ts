@@ -3,7 +3,7 @@ import { promiseFor, reasonKey } from '../plan/promises';
 import { inPresentWeeks } from './newWeekStart';
 import type { StepObstacle } from './steps/obstacles';
 import { hasTwoDates, isMove, marks, onlyRemembers, setsWeek, weekWritten, writesOutcome } from './steps/step';
-import { DETAIL_FIELDS, type DetailField } from '../plan/fields';
+import { detailsIn, type DetailField } from '../plan/fields';
 import type { ResolvedLog } from './undo';
 import type { Activity, Calendar, Conflict, LoggedChange, Week } from '../types';
 
@@ -148,9 +148,9 @@ export class Losses {
 
   private followFields(change: Logged, after: Activity, obstacle: StepObstacle | null): void {
     const { set } = change;
-    for (const field of DETAIL_FIELDS) {
+    for (const field of detailsIn(set)) {
       const isPartOfMove = field === 'dismissedMiss' && (obstacle || isMove(set));
-      if (set[field] !== undefined && !isPartOfMove) this.write(field, null, after[field], change);
+      if (!isPartOfMove) this.write(field, null, after[field], change);
     }
     for (const id of set.detach ?? []) this.write('links', id, false, change);
     for (const id of set.attach ?? []) this.write('links', id, true, change);

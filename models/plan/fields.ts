@@ -13,6 +13,12 @@ export type DetailField = keyof typeof FIELD_RULES;
 export const WORK_FIELDS = Object.keys(workFields) as WorkField[];
 /** The fields to which the last write wins, whatever week the activity is in. */
 export const DETAIL_FIELDS = Object.keys(FIELD_RULES) as DetailField[];
+const DETAILS = new Set<string>(DETAIL_FIELDS);
+
+/** Those that a change writes. */
+export const detailsIn = (set: Partial<Record<DetailField, unknown>>): DetailField[] =>
+  (Object.keys(set) as DetailField[]).filter((field) => DETAILS.has(field) && set[field] !== undefined);
+
 export const PLACE_FIELDS = ['committedWeek', 'plannedStart', 'plannedFinish', 'ownerId'] as const;
 
 export const HISTORY_FIELDS = [

@@ -1,4 +1,4 @@
-import { datesOf, inOrder, spanOf } from '../../plan/days';
+import { inOrder, type Days } from '../../plan/days';
 import { copyActivity } from '../../plan/fields';
 import { finishedIn, taskDaysOf } from '../../plan/taskDays';
 import { isFixed } from '../../plan/promises';
@@ -10,19 +10,23 @@ function mirrored({ promises, status }: Activity, thisWeek: Week): Activity['pro
   return shown.find((promise) => !isFixed(promise, thisWeek)) ?? (status === 'backlog' ? undefined : shown.at(-1));
 }
 
-/** The activity with the fields that follow from its days and promises. */
-export function withMirror(activity: Activity, thisWeek: Week, rules: WeekRules): Activity {
-  const finished = finishedIn(activity, rules) !== null;
-  const promise = mirrored(activity, thisWeek);
-  if (promise) {
-    const status = promise.outcome ?? (promise.reason ? 'incomplete' : 'committed');
-    return Object.assign(
-      copyActivity(activity),
-      { finished, status, committedWeek: promise.week },
-      spanOf(promise.days),
-    );
-  }
-  const days = activity.promises.length > 0 && taskDaysOf(activity, thisWeek, rules);
-  const toDo = days ? inOrder([...days.leftOver, ...days.dismissed, ...days.passed, ...days.planned]) : activity.days;
-  return Object.assign(copyActivity(activity), { finished, status: 'backlog', committedWeek: null }, datesOf(toDo));
+function daysToDo(activity: Activity, thisWeek: Week, rules: WeekRules): Days {
+  if (activity.promises.length === 0) return activity.days;
+  const { leftOver, dismissed, passed, planned } = taskDaysOf(activity, thisWeek, rules);
+  return inOrder([...leftOver, ...dismissed, ...passed, ...planned]);
 }
+
+/** Writes the fields that follow from its days and promises. `activity` must be the caller's own copy. */
+export function writeMirror(activity: Activity, thisWeek: Week, rules: WeekRules): Activity {
+  const promise = mirrored(activity, thisWeek);
+  const days = promise?.days ?? daysToDo(activity, thisWeek, rules);
+  activity.finished = finishedIn(activity, rules) !== null;
+  activity.status = promise ? (promise.outcome ?? (promise.reason ? 'incomplete' : 'committed')) : 'backlog';
+  activity.committedWeek = promise?.week ?? null;
+  activity.plannedStart = days[0] ?? null;
+  activity.plannedFinish = days.at(-1) ?? null;
+  return activity;
+}
+
+export const withMirror = (activity: Activity, thisWeek: Week, rules: WeekRules): Activity =>
+  writeMirror(copyActivity(activity), thisWeek, rules);

@@ -39,8 +39,11 @@ export interface Rules {
 /** A step's own copy of its activity, which it may write to, promises included. */
 export type Working = Activity & { promises: WeekPromise[] };
 
-export const workingCopyOf = (activity: Activity): Working =>
-  Object.assign(copyActivity(activity), { promises: activity.promises.map(copyPromise) });
+export function workingCopyOf(activity: Activity): Working {
+  const copy = copyActivity(activity) as Working;
+  copy.promises = activity.promises.map(copyPromise);
+  return copy;
+}
 
 /** It promises a week, or sends the task to the backlog. */
 export const setsWeek = (set: ActivitySet): boolean => set.committedWeek !== undefined;
