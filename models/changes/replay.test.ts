@@ -166,3 +166,13 @@ describe('any story', () => {
     fc.assert(property, seeded);
   });
 });
+
+test('taking back a Complete that counted as nothing does not make a later one count', () => {
+  const story = committedTo(W52);
+  const complete = (week: string) => story.add(draftTo.complete(story.activity, week), during(W01));
+  for (const week of [W53, W01]) story.add(place(story.activity, placed(week)), during(week, 0));
+  for (const week of [W01, W53, W52]) complete(week);
+  const once = { [W52]: 'complete', [W53]: 'done', [W01]: 'done' };
+  expect(standings(story, W02)).toEqual(once);
+  expect(standings(story.add(draftTo.reopen(story.activity, W53), during(W01)), W02)).toEqual(once);
+});

@@ -51,7 +51,7 @@ function clear(promise: WeekPromise, activity: Working, step: Step, calendar: Ca
   const wasDone = isDone(promise);
   const hadGone = promise.left && promise.outcome && !promise.withdrawn && !promise.doneIn && !isCutShort(promise);
   Object.assign(promise, { outcome: null, reason: null }, hadGone && { cutFrom: promise.days.length });
-  for (const each of activity.promises) if (each.doneIn === week) each.doneIn = null;
+  for (const each of activity.promises) if (each.doneIn === week) each.doneIn = promise.doneIn;
   const givesBack = wasDone && overruled && !finishedIn(activity, calendar);
   writeAroundDone(activity, givesBack ? overruled.days : before, calendar);
   if (givesBack && sameItems(overruled.days, activity.days)) activity.overruled = null;
