@@ -1,9 +1,12 @@
 // An Undo names a change, and the server's replay then skips both. A device holds no log, so until it has synced it
 // shows the Undo by putting back the values that the change replaced.
+import { isOpen, lastingStanding } from '../plan/promises';
 import type { Activity, Calendar, Change, Draft, Instant, Week, WeekPromise } from '../types';
 import { writeAroundDone } from './steps/doneDays';
+import { firmUp } from './steps/firmness';
 import { withMirror } from './steps/mirror';
-import { shareQuietly } from './steps/shares';
+import { leave, shareQuietly, takeShareAgain } from './steps/shares';
+import type { Step, Working } from './steps/step';
 
 type Values = Record<string, unknown>;
 
@@ -57,7 +60,15 @@ export const undoOf = (
     reverts: { at: Date.parse(at), ...revertOf(before, after) },
   }) as Draft;
 
-export function revertActivity(before: Activity, revert: Revert, thisWeek: Week, calendar: Calendar): Activity {
+/** Work that was moved while its card had a result is replayed as having left an open promise. */
+function followMoveSince(promise: WeekPromise, activity: Working, step: Step, calendar: Calendar): void {
+  const move = { ...step, set: { carries: [promise.week] } };
+  firmUp(promise, step);
+  if (promise.left && !lastingStanding(promise)) leave(promise, move);
+  else if (isOpen(promise, step.atWeek)) takeShareAgain(promise, activity, activity.days, move, calendar);
+}
+
+export function revertActivity(before: Activity, revert: Revert, step: Step, calendar: Calendar): Activity {
   const { fields, promises } = revert;
   if (!promises) {
     return {
@@ -76,6 +87,10 @@ export function revertActivity(before: Activity, revert: Revert, thisWeek: Week,
     promises: kept.map((each) => reverted(each, promises[each.week] ?? {})),
   };
   writeAroundDone(activity, activity.days, calendar);
-  shareQuietly(activity, thisWeek, calendar);
-  return withMirror(activity, thisWeek, calendar);
+  for (const promise of activity.promises) {
+    const isReopened = promises[promise.week]?.outcome && !promises[promise.week]?.left && !promise.outcome;
+    if (isReopened && before.updatedAt > revert.at) followMoveSince(promise, activity, step, calendar);
+  }
+  shareQuietly(activity, step.atWeek, calendar);
+  return withMirror(activity, step.atWeek, calendar);
 }

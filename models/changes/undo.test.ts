@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { lastingStanding } from '../plan/promises';
+import { isMiss, lastingStanding, promiseFor } from '../plan/promises';
+import { weekAt } from '../plan/weeks';
 import { anyAction, anyActions, draftFor, tell } from '../testing/anyStory';
 import { RULES, Story, W02 } from '../testing/story';
 import type { Activity } from '../types';
@@ -74,4 +75,29 @@ test('a device shows its own Undo as the server will replay it', () => {
     expect(cardsOf(shown)).toEqual(cardsOf(before));
   });
   fc.assert(property, seeded);
+});
+
+test('a device counts a miss that was carried and then undone as the server will', () => {
+  const [INCOMPLETE, MOVES] = [5, [0, 1, 2]];
+  const anyMove = fc.tuple(anyAction, fc.constantFrom(...MOVES)).map(([action, move]) => ({ ...action, move }));
+  const standings = ({ promises }: Activity) =>
+    promises.flatMap((each) => lastingStanding(each) ?? []).map((each) => (isMiss(each) ? 'missed' : each));
+  const property = fc.property(anyActions, anyAction, anyMove, (actions, miss, move) => {
+    const { story, time } = tell(actions);
+    const was = story.activity;
+    const draft = draftFor(was, { ...miss, move: INCOMPLETE }, time);
+    fc.pre(
+      Boolean(draft) &&
+        lastingStanding(promiseFor(was, draft.week)) === 'open' &&
+        draft.week >= weekAt(time, RULES.calendar),
+    );
+    const change = story.add(draft, time).log.at(-1)!;
+    const undo = undoOf({ ...change, at: new Date(change.at).toISOString() }, was, story.activity);
+    const carry = draftFor(story.activity, { ...move, column: miss.column }, time);
+    fc.pre(Boolean(carry?.set.carries?.includes(draft.week)));
+    const before = story.add(carry, time).activity;
+    const shown = applyOnTop(before, { ...story.undo(change).log.at(-1)!, ...undo }, RULES);
+    expect(standings(shown)).toEqual(standings(story.activity));
+  });
+  fc.assert(property, { ...seeded, numRuns: 200 });
 });

@@ -14,7 +14,7 @@ export function applyOnTop(activity: Activity | undefined, step: ActivityStep, r
   const { calendar } = rules;
   if (activity && step.undoes) {
     const revert = step.reverts && revertInDays(activity, step.reverts, calendar);
-    return revert ? revertActivity(activity, revert, step.atWeek, calendar) : activity;
+    return revert ? revertActivity(activity, revert, step, calendar) : activity;
   }
   if (activity && !activity.creationUndone) return applyChange(activity, step, rules);
   if (activity && !canMake(step)) return activity;

@@ -5,7 +5,7 @@ import { isCutShort, isDone, isOpen, promiseFor } from '../../plan/promises';
 import type { Calendar, Week, WeekPromise } from '../../types';
 import { dropDoneTwice, markAlreadyDone, writeAroundDone } from './doneDays';
 import { firmUp, setDays, slipTo } from './firmness';
-import { addPromise, shareQuietly, takeShare } from './shares';
+import { addPromise, shareQuietly, takeShareAgain } from './shares';
 import { reasonOf, type Step, type Working } from './step';
 
 function fixDays(promise: WeekPromise, days: Days): void {
@@ -57,10 +57,9 @@ function clear(promise: WeekPromise, activity: Working, step: Step, calendar: Ca
   if (givesBack && sameItems(overruled.days, activity.days)) activity.overruled = null;
 
   // Its work may have gone on meanwhile. That leaves a miss, or taking back a result alone would lift PPC.
-  const had = inOrder([...without(before, daysAfter(before, week, calendar)), ...promise.days]);
   const set = promise.withdrawn ? {} : { carries: [week] };
   const move = { ...step, set, reason: givesBack ? overruled.reason : null };
-  if (isOpen(promise, step.atWeek)) takeShare(promise, activity, had, move, calendar);
+  if (isOpen(promise, step.atWeek)) takeShareAgain(promise, activity, before, move, calendar);
   shareQuietly(activity, step.atWeek, calendar);
 }
 

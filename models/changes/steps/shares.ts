@@ -1,6 +1,6 @@
 // An open promise's days are its task's days in that week. These keep them so, and say what a loss of days means.
 import { sameItems } from '../../lists';
-import { daysAfter, daysIn, without, type Days } from '../../plan/days';
+import { daysAfter, daysIn, inOrder, without, type Days } from '../../plan/days';
 import { blanks } from '../../plan/fields';
 import { projectDayAt } from '../../plan/weeks';
 import { isCutShort, isOpen } from '../../plan/promises';
@@ -63,6 +63,18 @@ export function takeShare(promise: WeekPromise, { days }: Working, before: Days,
   const hasMoreLater = daysAfter(days, week, calendar).length > daysAfter(before, week, calendar).length;
   if (isShorter && hasMoreLater) cutShort(promise, step);
   slipTo(promise, share, reasonOf(step));
+}
+
+/** For a promise whose result has been taken back, and whose work may have gone on meanwhile. `before` as above. */
+export function takeShareAgain(
+  promise: WeekPromise,
+  activity: Working,
+  before: Days,
+  step: Step,
+  calendar: Calendar,
+): void {
+  const had = inOrder([...without(before, daysAfter(before, promise.week, calendar)), ...promise.days]);
+  takeShare(promise, activity, had, step, calendar);
 }
 
 /** After a Complete has taken days or given them back, which is no slip and no withdrawal. */
