@@ -1,6 +1,6 @@
 import type { Days } from '../plan/days';
 import { WORK_FIELDS, type DetailField } from '../plan/fields';
-import { isCutShort, promiseFor } from '../plan/promises';
+import { isCutShort, promiseFor, staysMissed } from '../plan/promises';
 import type { Activity, ActivitySet, Draft, Reason, Span, Week } from '../types';
 
 export type ActivityDraft = Draft<'activity'>;
@@ -60,7 +60,7 @@ export const handTo = (activity: Activity, week: Week | null, ownerId: string): 
 /** Covers that week's card as `activity` has it. With `allDone`, the task's other days from that week on are dropped. */
 export function complete(activity: Activity, week: Week, { allDone = false } = {}): ActivityDraft {
   const card = promiseFor(activity, week);
-  const isMissed = card && isCutShort(card);
+  const isMissed = card && staysMissed(card);
   const set: ActivitySet = {
     status: 'complete',
     ...(card && { cardDays: card.days }),

@@ -4,7 +4,7 @@ import { daysOfSpan, inOrder } from '../plan/days';
 import { withPresentOwners } from '../plan/owners';
 import { memberOf } from '../plan/setup';
 import { daysBetween, fitsWeek, isDay, isWeek, weekOf } from '../plan/weeks';
-import { isCutShort, promiseFor } from '../plan/promises';
+import { promiseFor, staysMissed } from '../plan/promises';
 import type { Activity, ActivitySet, Draft, Project, Setup, Span, Week, WeekPromise } from '../types';
 import { startsOf, startsThatFit } from './newWeekStart';
 import { givesResult, hasTwoDates, isMove, setsWeek, weekWritten, writesOutcome } from './steps/step';
@@ -88,7 +88,7 @@ function withWhatWasSeen(draft: ActivityDraft, known: Known): ActivityDraft {
 }
 
 const stillCutShort = (draft: ActivityDraft, card: WeekPromise | undefined): ActivityDraft =>
-  draft.set.status === 'complete' && card && isCutShort(card)
+  draft.set.status === 'complete' && card && staysMissed(card)
     ? { ...draft, set: { ...draft.set, cutShort: true }, reason: card.cutShort }
     : draft;
 
@@ -99,7 +99,7 @@ const stillCutShort = (draft: ActivityDraft, card: WeekPromise | undefined): Act
 function withMissSeen(draft: ActivityDraft & { order?: number }, { activity, seen }: Known): ActivityDraft {
   const { set, week, order } = draft;
   const card = activity && promiseFor(activity, week);
-  const isInDoubt = set.status === 'complete' && !set.cutShort && order === undefined && card && isCutShort(card);
+  const isInDoubt = set.status === 'complete' && !set.cutShort && order === undefined && card && staysMissed(card);
   const asSeen = isInDoubt && seen?.();
   return asSeen ? stillCutShort(draft, promiseFor(asSeen, week)) : draft;
 }

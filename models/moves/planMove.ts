@@ -10,7 +10,7 @@ import { canEditWorkOf, isPlanner } from '../plan/rights';
 import { memberOf } from '../plan/setup';
 import { taskDaysOf } from '../plan/taskDays';
 import { weekOf } from '../plan/weeks';
-import { isCutShort, isFirm, isOpen, promiseFor, standingOf } from '../plan/promises';
+import { isCutShort, isDone, isFirm, isOpen, promiseFor, standingOf } from '../plan/promises';
 import type { Activity, ActivitySet, Week, WeekPromise } from '../types';
 import { isWaiting } from '../waiting/constraints';
 import { runFrom, shifted, withLength } from './layDays';
@@ -128,13 +128,14 @@ function reasonNeedOf(
   return promise?.slipped && promise.plannedFinish > atStake!.plannedFinish ? 'slip' : undefined;
 }
 
-const promisedWeeks = ({ promises }: Activity): Week[] => promises.flatMap(({ week, left }) => (left ? [] : week));
+const promisedWeeks = ({ promises }: Activity): string[] =>
+  promises.filter(({ left }) => !left).map((promise) => `${promise.week}/${isDone(promise)}`);
 
 /** "Missed" must not overwrite the "complete" that somebody tapped while a question was open, or a card was in the hand. */
 function isOvertaken({ activity: seen, week, kind }: Move, activity: Activity): boolean {
   const [was, is] = [promiseFor(seen, week), promiseFor(activity, week)];
-  if (activity.deleted || !sameItems(seen.days, activity.days)) return true;
-  // The days that were unpromised may have been promised since.
+  if (activity.deleted || (activity.finished && !seen.finished) || !sameItems(seen.days, activity.days)) return true;
+  // The days that were unpromised or left over may have been promised or done since.
   if (!week) return kind !== 'commit' && !sameItems(promisedWeeks(seen), promisedWeeks(activity));
   return was?.outcome !== is?.outcome || was?.left !== is?.left;
 }

@@ -135,3 +135,25 @@ it('a re-plan with fewer days left that loses to Carry all can be put back', () 
   expect(office.get('T').days).toEqual(jans(4, 13));
   expect(backlog(office).missed).toEqual([]);
 });
+
+it('a miss that was re-planned by mistake is kept once it is cleared and completed', () => {
+  const site = siteWith(4, 5, 6).at(6);
+  miss(site);
+  site.move([{ ...card(site), kind: 'place', to: { start: jan(11) } }]);
+  site.save([draftTo.reopen(site.get('T'), W1)]);
+  expect(site.cards(W1)).toMatchObject([{ standing: 'unmarked' }]);
+  site.save([draftTo.complete(site.get('T'), W1)]);
+  expect([...site.cards(W1), ...site.cards(W2)]).toMatchObject([{ standing: 'complete' }, { standing: 'done' }]);
+});
+
+it.each([
+  ['all of it', [7, 8]],
+  ['its first week', [7, 8, 11]],
+])('Carry all leaves out a miss when %s is completed while the reason is asked', (_, dates) => {
+  const site = siteWith(...dates);
+  site.promise('U', jans(5));
+  site.at(11);
+  const moves = carryAll([site.get('T'), site.get('U')], W2, site.context);
+  site.save([draftTo.complete(site.get('T'), W1)]);
+  expect(site.move(moves, { reason: RAIN })).toMatchObject({ drafts: [{ targetId: 'U' }], obstacles: ['overtaken'] });
+});

@@ -25,6 +25,10 @@ export const isOpen = (promise: WeekPromise, thisWeek: Week): boolean =>
 
 export const isCutShort = ({ cutShort, cutFrom }: WeekPromise): boolean => cutShort !== null || cutFrom > 0;
 
+/** A Complete of its card leaves it a miss. One that left whole and with no reason gets all its days back instead. */
+export const staysMissed = ({ cutShort, cutFrom, days }: WeekPromise): boolean =>
+  cutShort !== null || cutFrom > days.length;
+
 /** Its days are done, although it is a miss if it was cut short. */
 export const isDone = ({ outcome, doneIn }: WeekPromise): boolean => outcome === 'complete' && !doneIn;
 

@@ -2,7 +2,7 @@ import { askReason } from '@/hooks/useReasonQuestion';
 import * as draftTo from '@/models/changes/drafts';
 import { type BatchAction, cardsFor, copyToNextWeek, ownerDrafts } from '@/models/moves/batches';
 import type { Move } from '@/models/moves/moveTypes';
-import { type Commitment, isCutShort } from '@/models/plan/promises';
+import { type Commitment, staysMissed } from '@/models/plan/promises';
 import type { Draft } from '@/models/types';
 
 import { nameOf, sentences, skippedText, type Verb } from '../moveText';
@@ -52,7 +52,7 @@ export function batchActions(tools: Tools): BatchActions {
     completeAll: batch('complete', (current, chosen) => {
       const cards = current();
       const drafts = cards.map(({ activity, promise }) => draftTo.complete(activity, promise.week));
-      const kept = cards.filter(({ promise }) => !isCutShort(promise));
+      const kept = cards.filter(({ promise }) => !staysMissed(promise));
       const count = cards.length - kept.length;
       const said = [
         kept.length > 0 && t('activity.done.complete', { title: nameOf(t, activitiesOf(kept)) }),
