@@ -7,14 +7,15 @@ import type { Draft } from '../../types';
 import { unknownTarget, type CheckContext, type Found } from './context';
 
 export function projectProblem(
-  { targetId, set }: Draft<'project'>,
+  { targetId, set, resent }: Draft<'project'> & { resent?: boolean },
   { setup: { project }, thisWeek = '' }: CheckContext,
 ): Found {
   if (targetId !== project.id) return unknownTarget;
   const field = (['closeDays', 'openDays'] as const).find((each) =>
     set[each]?.some((day) => weekOf(day, project) < thisWeek),
   );
-  if (field) return { code: 'week_closed', field };
+  // A restored server may have a later start day or zone than the one under which it first took the change.
+  if (field && !resent) return { code: 'week_closed', field };
   const count = (project.daysOff?.length ?? 0) + (set.closeDays?.length ?? 0);
   return Boolean(set.closeDays) && count > LIMITS.daysOff && { code: 'out_of_range', field: 'closeDays' };
 }

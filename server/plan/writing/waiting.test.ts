@@ -160,6 +160,15 @@ test('days off that two planners close both stand, are skipped by two dates, and
   expect((await maria.look()).project.daysOff).toEqual(['2027-01-12']);
 });
 
+test('a day off that a restored server gets again stands, although a later start day has put it in an ended week', async () => {
+  const { at, maria, project } = await newDiary(4);
+  at(jan(5));
+  const closing = maria.make(project.id, { closeDays: ['2027-01-03'] }, { kind: 'project', resent: true });
+  await maria.does(project.id, { weekStartDay: 1 }, { kind: 'project' });
+  await maria.send(closing);
+  expect((await maria.look()).project.daysOff).toEqual(['2027-01-03']);
+});
+
 test('the server takes every change of the sample project', async () => {
   const { maria, project } = await newDiary();
   const outcomes = new Set<string>();
