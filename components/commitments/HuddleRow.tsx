@@ -30,14 +30,16 @@ export const HuddleRow = memo(function HuddleRow({ onMark, ...commitment }: Prop
   const pending = useProjectState((state) => state.pendingIds.has(activity.id));
   const look = standingLook(t, commitment, today);
 
+  // The buttons mark this card, so the row says which days those are, and where the earlier ones are marked.
+  const unmarked = activity.promises.find((each) => each !== promise && standingOf(each, thisWeek) === 'unmarked');
+
   function trouble(): string | undefined {
     const reason = missReasonOf(promise);
     if (reason) return reasonText(t, setup, reason);
     if (look.warning) return look.warning;
     const awaited = promise.outcome ? [] : openConstraintsOf(activity, setup).map(({ name }) => name);
     if (awaited.length > 0) return someNames(t, awaited);
-    const unmarked = activity.promises.find((each) => standingOf(each, thisWeek) === 'unmarked');
-    return unmarked && t('commitments.needsReason', { week: format.days(unmarked.days) });
+    return unmarked && t('commitments.openToMark', { days: format.days(unmarked.days) });
   }
   const wrong = trouble();
 
@@ -54,7 +56,7 @@ export const HuddleRow = memo(function HuddleRow({ onMark, ...commitment }: Prop
         <Text variant={wide ? 'small' : 'caption'} secondary numberOfLines={2}>
           {joinParts([
             locationPath(setup, promise.locationId),
-            (wide || promise.week !== thisWeek) && format.days(promise.days),
+            (wide || unmarked || promise.week !== thisWeek) && format.days(promise.days),
           ])}
           {wrong && (
             <Text variant={wide ? 'small' : 'caption'} bold color={colors.danger}>

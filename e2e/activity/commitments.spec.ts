@@ -1,6 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, addWeeks } from '../../models/plan/weeks';
 import { expect, expectAccessible, openTab, seedProject, signIn, test, toast } from '../support';
+import { doubleTap } from '../support/doubleTap';
 import { button, onServer, reasonPicker, row } from './steps';
 
 const tab = (page) => page.getByRole('tab', { name: 'Commitments' });
@@ -147,8 +148,11 @@ test('the huddle shows seven companies on a phone, each with its crew for the da
   await expect(headings.first()).toHaveText('ConcreteCrew today: 3');
   await expect(headings.last()).toHaveText('PaintingCrew today: 5');
   await expect(page.getByTestId('commitment').nth(6)).toBeInViewport({ ratio: 1 });
-  await button(page, 'Complete: Concrete rough-in').click();
-  await expect(button(page, 'Undo: Concrete rough-in')).toBeVisible();
+  const undo = button(page, 'Undo: Concrete rough-in');
+  await doubleTap(page, button(page, 'Complete: Concrete rough-in'), 200, () => undo.waitFor());
+  await button(page, 'Complete: Framing rough-in').click();
+  await expect(undo).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByTestId('commitment').nth(6)).toBeInViewport({ ratio: 1 });
 });
 

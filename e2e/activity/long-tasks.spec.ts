@@ -65,7 +65,7 @@ test('a Complete for last week, after Carry all, leaves this week its own days @
   await openTab(page, 'Commitments');
   await openTab(page, 'Daily huddle');
   await expect(row(page, 'Pour deck')).toHaveCount(1);
-  await expect(row(page, 'Pour deck')).toContainText(/Needs reason · /);
+  await expect(row(page, 'Pour deck')).toContainText(/Open it to mark /);
   await row(page, 'Pour deck').getByText('Pour deck').click();
   const detail = sheet(page, 'Pour deck');
   const weeks = detail.getByTestId('task-weeks').getByRole('button');

@@ -2,6 +2,7 @@ export default {
   view: { label: 'View', week: 'My week', huddle: 'Daily huddle', constraints: 'Constraints' },
   scope: { label: 'Whose commitments', mine: 'Mine', company: 'My company', everyone: 'Everyone' },
   needsReason: 'Needs reason · {{week}}',
+  openToMark: 'Open it to mark {{days}}',
   due: 'Due {{day}}',
   dueToday: 'Due today',
   marked: 'Marked this week',

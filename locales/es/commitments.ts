@@ -4,6 +4,7 @@ export default {
   view: { label: 'Vista', week: 'Mi semana', huddle: 'Reunión diaria', constraints: 'Restricciones' },
   scope: { label: 'De quién son los compromisos', mine: 'Míos', company: 'Mi empresa', everyone: 'Todos' },
   needsReason: 'Falta la causa · {{week}}',
+  openToMark: 'Ábrela para marcar {{days}}',
   due: 'Para el {{day}}',
   dueToday: 'Para hoy',
   marked: 'Marcadas esta semana',

@@ -11,6 +11,7 @@ type Target = HTMLElement | SVGElement;
 interface Look {
   words: string | null;
   left: number;
+  right: number;
   top: number;
 }
 
@@ -18,8 +19,8 @@ const tapOf = ({ clientX, clientY, timeStamp }: MouseEvent): Tap => ({ x: client
 const targetOf = (element: Element): Target => element.closest<Target>(CONTROLS) ?? (element as Target);
 
 function lookOf(target: Target): Look {
-  const { left, top } = target.getBoundingClientRect();
-  return { words: target.ariaLabel ?? (target.matches(CONTROLS) ? target.textContent : null), left, top };
+  const { left, right, top } = target.getBoundingClientRect();
+  return { words: target.ariaLabel ?? (target.matches(CONTROLS) ? target.textContent : null), left, right, top };
 }
 
 const targetsNear = ({ x, y }: Tap): Set<Target> =>
@@ -70,7 +71,9 @@ class TapWatch {
     const was = this.before.get(target);
     const now = lookOf(target);
     if (was?.words !== now.words) return true;
-    return target !== this.tapped && Math.hypot(now.left - was.left, now.top - was.top) > SAME_PLACE_PX;
+    // A neighbour may also have grown into the room that the tapped control has left.
+    const sideways = Math.max(Math.abs(now.left - was.left), Math.abs(now.right - was.right));
+    return target !== this.tapped && Math.hypot(sideways, now.top - was.top) > SAME_PLACE_PX;
   }
 
   private lookBeforePainting(): void {
