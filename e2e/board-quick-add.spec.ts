@@ -111,6 +111,15 @@ test('another company starts without the last one’s code and crew @desktop', a
   await enter(page, 'Set panels');
   await expect.poll(() => project.activity('Set panels')).toMatchObject({ wbsId: null, crewSize: null });
   expect(await project.activity('Pour deck')).toMatchObject({ wbsId: project.codes['03-100'], crewSize: 4 });
+
+  await form(page).getByRole('textbox', { name: 'Crew' }).fill('2');
+  await page.getByRole('button', { name: 'Filter' }).click();
+  await page.getByRole('checkbox', { name: 'Concrete' }).click();
+  await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'New activity' }).click();
+  await enter(page, 'Strip forms');
+  const filtered = { companyId: project.companies.Concrete, crewSize: null };
+  await expect.poll(() => project.activity('Strip forms')).toMatchObject(filtered);
 });
 
 test('added in the tray it has no owner, and the search finds it', async ({ page, project }) => {

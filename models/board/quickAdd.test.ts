@@ -32,7 +32,7 @@ describe('quick add', () => {
 
   it('keeps a code, an owner and a crew for the same company only', () => {
     const before = { column: 0, wbsId: 'code', ownerId: 'Maria', crew: '4' };
-    expect(carriedOver(before, 'Concrete', { column: 3 })).toEqual({ ...before, column: 3 });
+    expect(carriedOver(before, 'Concrete', { column: 3 })).toEqual({ ...before, companyId: 'Concrete', column: 3 });
     expect(carriedOver(before, 'Concrete', { column: 3, companyId: 'Electrical' })).not.toHaveProperty('crew');
   });
 

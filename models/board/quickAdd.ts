@@ -33,7 +33,7 @@ export type QuickAddRequest = Partial<QuickAddValues> & Pick<QuickAddValues, 'co
 export function carriedOver(before: QuickAddRequest, companyId: string, next: QuickAddRequest): QuickAddRequest {
   if ((next.companyId ?? companyId) !== companyId) return next;
   const { wbsId, ownerId, crew } = before;
-  return { wbsId, ownerId, crew, ...next };
+  return { companyId, wbsId, ownerId, crew, ...next };
 }
 
 /**

@@ -61,8 +61,12 @@ export function useQuickAdd(weeks: readonly Week[], filter: Filter, dayCount: nu
     available: filled !== null,
     entry,
     opening: entry && opened.opening,
-    open: (request) =>
-      setOpened({ opening: {}, request: entry ? carriedOver(opened.request, entry.companyId, request) : request }),
+    open(request) {
+      // The filter may have chosen another company since.
+      const companyId = fillEntry(request, last, setup, me, filter)?.companyId;
+      const next = entry ? carriedOver(opened.request, entry.companyId, { ...request, companyId }) : request;
+      setOpened({ opening: {}, request: next });
+    },
     change(values) {
       if (!entry) return;
       const { companyId, locationId, days } = entry;
