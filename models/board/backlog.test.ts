@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import * as draftTo from '../changes/drafts';
 import { jans, on, Site, span } from '../moves/testing/site';
 import { NO_FILTER } from '../plan/filters';
-import { searchBacklog, searchPlan } from './backlog';
+import { searchBacklog, searchPlan, statusNow } from './backlog';
 import { groupBacklog, type GroupedBacklog, promisableIn, weekToDismiss, weekToOpen } from './backlogGroups';
 import { electrician, planner, setup, WEEK } from './testing/plan';
 
@@ -119,4 +119,15 @@ describe('the search', () => {
   it('obeys the board’s filter', () => {
     expect(found('', { ...NO_FILTER, locationIds: ['Level 1'] })).toEqual(['Pull feeders']);
   });
+});
+
+it('a task that the search finds elsewhere has the status of all its weeks', () => {
+  const site = new Site();
+  const status = (id: string, week = WEEK) => statusNow(site.get(id), week);
+  const complete = (id: string) => site.save([draftTo.complete(site.get(id), WEEK)]);
+  site.promise('long', jans(7, 8, 11));
+  site.promise('short', span(7));
+  expect([status('short'), status('short', '2027-W02')]).toEqual(['committed', 'incomplete']);
+  for (const id of ['long', 'short']) complete(id);
+  expect([status('long'), status('short')]).toEqual(['backlog', 'complete']);
 });

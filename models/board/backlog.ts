@@ -1,9 +1,9 @@
 import { compareText, idsOf, joined } from '../lists';
 import { type Filter, filterSize, matchesFilter } from '../plan/filters';
 import { codeOf, companyOf, locationPath } from '../plan/setup';
-import { missReasonOf } from '../plan/promises';
+import { isMiss, missReasonOf, standingOf } from '../plan/promises';
 import { foldText } from '../text';
-import type { Activity, Setup } from '../types';
+import type { Activity, Setup, Week } from '../types';
 import { constraintsOf } from '../waiting/constraints';
 import { BACKLOG_GROUPS, type BacklogEntry, type BacklogGroup, type GroupedBacklog } from './backlogGroups';
 
@@ -70,6 +70,14 @@ export function searchBacklog(
     .flatMap((id) => (listed.has(id) ? [] : (plan.activity(id) ?? [])))
     .map((activity): BacklogEntry => ({ group: 'elsewhere', activity, days: activity.days }));
   return { ...(shown as GroupedBacklog), elsewhere };
+}
+
+/** Of the whole task. Its own `status` is that of one card, when it was last changed. */
+export function statusNow(activity: Activity, thisWeek: Week): Activity['status'] {
+  if (activity.finished) return 'complete';
+  const standings = activity.promises.map((promise) => standingOf(promise, thisWeek));
+  if (standings.includes('open')) return 'committed';
+  return activity.committedWeek && isMiss(standings.findLast(Boolean) ?? 'open') ? 'incomplete' : 'backlog';
 }
 
 /** What waits to be promised, without what has been put aside. */

@@ -3,10 +3,11 @@ import type { TFunction } from 'i18next';
 import { size, space } from '@/constants/theme';
 import type { Format } from '@/hooks/useFormat';
 import type { BacklogEntry } from '@/models/board/backlogGroups';
+import { statusNow } from '@/models/board/backlog';
 import { lineCount } from '@/models/board/textFit';
 import type { Mark } from '@/models/board/mark';
 import { companyOf, locationPath } from '@/models/plan/setup';
-import type { Setup } from '@/models/types';
+import type { Setup, Week } from '@/models/types';
 
 import { joinParts } from '@/models/text';
 import { markLook } from '../cards/markLook';
@@ -29,6 +30,7 @@ export interface BacklogFace {
 export function backlogFace(
   entry: BacklogEntry,
   mark: Mark | null,
+  thisWeek: Week,
   setup: Setup,
   t: TFunction,
   format: Format,
@@ -36,7 +38,7 @@ export function backlogFace(
   const { group, activity, days, miss } = entry;
   const company = companyOf(setup, activity.companyId);
   const dates = days.length > 0 ? format.range(days[0], days[days.length - 1]) : '';
-  const status = t(`common.status.${group === 'elsewhere' ? activity.status : 'backlog'}`);
+  const status = t(`common.status.${group === 'elsewhere' ? statusNow(activity, thisWeek) : 'backlog'}`);
   const look =
     mark?.kind === 'continues' ? { text: t('moves.backlog.continued'), alarming: false } : mark && markLook(mark, t);
   return {

@@ -59,6 +59,7 @@ export function useBacklogRows(
 
   return useMemo(() => {
     const rows: BacklogRow[] = [];
+    const thisWeek = weekOf(today, setup.project);
     let top = 0;
     const add = (row: Omit<BacklogRow, 'top'>): void => {
       rows.push({ ...row, top });
@@ -70,12 +71,10 @@ export function useBacklogRows(
       for (const entry of openGroups[group] ? groups[group].slice(0, limit - rows.length) : []) {
         const { activity, miss, continues = false } = entry;
         const canEdit = !readOnly && canEditWorkOf(setup, me, activity.companyId);
-        const action = isDismissable(entry, weekOf(today, setup.project), setup.project)
-          ? 'dismiss'
-          : SIDE_ACTIONS[group];
+        const action = isDismissable(entry, thisWeek, setup.project) ? 'dismiss' : SIDE_ACTIONS[group];
         const side = canEdit ? action : undefined;
         const mark = markOf({ activity, cards: miss ? [miss] : [], continues }, { plan, today });
-        const face = backlogFace(entry, mark, setup, t, format);
+        const face = backlogFace(entry, mark, thisWeek, setup, t, format);
         const fit = backlogFit(face, cardWidth - (side ? size.target : 0), fontScale);
         const movable = canEdit && group !== 'deleted' && group !== 'elsewhere';
         const card = { entry, face: { ...face, ...fit }, movable, side };
