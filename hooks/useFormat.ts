@@ -21,7 +21,7 @@ export interface Format {
   /** `4–10 Jan`, `28 Dec – 3 Jan`, or `6 Jan` when both are the same day; `year` adds the last day's year. */
   range: (first: Day, last: Day, options?: { year?: boolean }) => string;
   /** `4–5 Jan, 7–11 Jan`: a task's days, with their gaps. */
-  days: (days: Days) => string;
+  days: (days: Days, options?: { year?: boolean }) => string;
   /** `6 Jan 2027, 14:05`, in `timeZone` if the device knows it, or else the device's. */
   instant: (at: Instant, timeZone?: string) => string;
   /** `5 minutes ago`. */
@@ -63,9 +63,9 @@ function createFormat(locale: Locale): Format {
   return {
     day,
     range,
-    days: (list) =>
+    days: (list, options) =>
       runsOfDays(list)
-        .map((run) => range(run[0], run[run.length - 1]))
+        .map((run, index, runs) => range(run[0], run[run.length - 1], index === runs.length - 1 ? options : {}))
         .join(', '),
     instant(at, timeZone) {
       const zone = timeZone && isKnownZone(timeZone) ? timeZone : undefined;

@@ -53,7 +53,7 @@ export function rowWording(t: TFunction, format: Format, setup: Setup): RowWordi
     const runs = runsOfDays(days);
     const last = days[days.length - 1];
     if (runs.length === 1 || runs.length > MOST_RUNS) return rangeText(format, days[0], last);
-    return `${format.days(days)} ${last.slice(0, 4)}`;
+    return format.days(days, { year: true });
   }
 
   /** A name that the project has yet to get is the row's. */
