@@ -204,6 +204,8 @@ test('work moved by somebody who had not seen it completed is already done @phon
 test('arrow keys in the Reason menu save only the reason that is left there @desktop', async ({ page, project }) => {
   const { detail } = await openSeeded(page, project, { title: 'Pour deck', status: 'incomplete' });
   const menu = field(detail, 'Reason');
+  // The sheet takes the focus as it finishes opening.
+  await expect(detail.locator(':focus')).toHaveCount(1);
   // A change may be sent twice, and is applied once.
   const sent = new Map<string, string>();
   page.on('request', (request) => {
