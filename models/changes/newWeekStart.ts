@@ -31,8 +31,8 @@ export function inPresentWeeks<Given extends Pick<Step, 'week' | 'set' | 'starts
 ): Given[] {
   const known = rulesKnownTo(step, rules);
   const { set } = step;
-  // After a restore, its author may have known another start day than any that the project has now.
   const cardWeek = weekWritten(step);
+  // After a restore, its author may have known another start day than any that the project has now.
   const isAstray =
     step.starts && cardWeek && set.cardDays && daysIn(set.cardDays, cardWeek, known).length < set.cardDays.length;
   if (known === rules && !isAstray) return [step];

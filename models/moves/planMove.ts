@@ -128,7 +128,8 @@ function reasonNeedOf(
   return promise?.slipped && promise.plannedFinish > atStake!.plannedFinish ? 'slip' : undefined;
 }
 
-const promisedWeeks = ({ promises }: Activity): string[] =>
+/** Each promised week, and whether it is done. */
+const promiseStates = ({ promises }: Activity): string[] =>
   promises.filter(({ left }) => !left).map((promise) => `${promise.week}/${isDone(promise)}`);
 
 /** "Missed" must not overwrite the "complete" that somebody tapped while a question was open, or a card was in the hand. */
@@ -136,7 +137,7 @@ function isOvertaken({ activity: seen, week, kind }: Move, activity: Activity): 
   const [was, is] = [promiseFor(seen, week), promiseFor(activity, week)];
   if (activity.deleted || (activity.finished && !seen.finished) || !sameItems(seen.days, activity.days)) return true;
   // The days that were unpromised or left over may have been promised or done since.
-  if (!week) return kind !== 'commit' && !sameItems(promisedWeeks(seen), promisedWeeks(activity));
+  if (!week) return kind !== 'commit' && !sameItems(promiseStates(seen), promiseStates(activity));
   return was?.outcome !== is?.outcome || was?.left !== is?.left;
 }
 
